@@ -1,0 +1,49 @@
+import js from '@eslint/js';
+import reactHooks from 'eslint-plugin-react-hooks';
+import globals from 'globals';
+import tseslint from 'typescript-eslint';
+
+const tests = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'integration/**', 'bench/**'];
+
+const folder = (names) => ({
+  regex: `^(@/|(\\.\\./)+(src/)?)(${names.join('|')})(/|$)`,
+  message: 'Imports run one way: app → components and hooks → services → contract → golf; server → contract.',
+});
+const platform = {
+  regex: '^(react|expo|@react|@expo|axios|zustand|localforage|fastify|kysely|node:)',
+  message: 'The rules run on both the phone and the server, so they import from neither.',
+};
+const layer = (files, ...patterns) => ({
+  files,
+  ignores: tests,
+  rules: { 'no-restricted-imports': ['error', { patterns }] },
+});
+const aboveServices = ['app', 'server', 'components', 'hooks'];
+
+export default tseslint.config(
+  { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
+  js.configs.recommended,
+  tseslint.configs.recommended,
+  {
+    files: ['**/*.{ts,tsx}'],
+    ignores: tests,
+    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+  },
+  { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
+  {
+    files: ['app/**', 'src/**'],
+    plugins: { 'react-hooks': reactHooks },
+    rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['**/*.{js,mjs}'],
+    languageOptions: { globals: globals.node },
+    rules: { '@typescript-eslint/no-require-imports': 'off' },
+  },
+  layer(['src/golf/**'], folder([...aboveServices, 'theme', 'services', 'contract']), platform),
+  layer(['src/contract/**'], folder([...aboveServices, 'theme', 'services']), platform),
+  layer(['src/services/**', 'src/theme/**'], folder(aboveServices)),
+  layer(['src/components/**', 'src/hooks/**'], folder(['app', 'server'])),
+  layer(['app/**'], folder(['server'])),
+  layer(['server/**'], folder(['components', 'hooks', 'theme', 'services'])),
+);
