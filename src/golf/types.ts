@@ -1,14 +1,6 @@
-export const FORMAT_IDS = [
-  'stroke',
-  'wolf',
-  'bestNetBall',
-  'bestBall',
-  'niners',
-  'sixes',
-  'skins',
-  'house',
-] as const;
-export type FormatId = (typeof FORMAT_IDS)[number];
+import type { FormatId } from './formats';
+
+export type { FormatId };
 
 export const FOURSOME_SIZE = 4;
 export const MAX_STROKES = 15;

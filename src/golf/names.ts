@@ -1,0 +1,35 @@
+/** Letters that Unicode does not take apart into a plain letter and an accent. */
+const PLAIN_LETTERS: Record<string, string> = {
+  ø: 'o',
+  ß: 'ss',
+  ł: 'l',
+  æ: 'ae',
+  œ: 'oe',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  ħ: 'h',
+  ı: 'i',
+  ς: 'σ',
+};
+
+/** Text as it is compared: lower-case words of any script, without accents or punctuation. */
+export function foldText(text: string): string {
+  return text
+    .replace(/['’‘`´ʼʻ]/g, '')
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[\u0300-\u036f\ufe00-\ufe0f]/g, '')
+    .replace(/[^ -~]/g, (letter) => PLAIN_LETTERS[letter] ?? letter)
+    .replace(/[^\p{L}\p{M}\p{N}]+/gu, ' ')
+    .trim()
+    .normalize('NFC');
+}
+
+/** Whether each word of the query is somewhere in the fields. Spacing is ignored, so "standrews" finds "St Andrews". */
+export function matchesSearch(query: string, ...fields: string[]): boolean {
+  const texts = fields.map((field) => foldText(field).replace(/ /g, ''));
+  return foldText(query)
+    .split(' ')
+    .every((word) => texts.some((text) => text.includes(word)));
+}
