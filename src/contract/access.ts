@@ -1,0 +1,47 @@
+import { ownRef, playersOf } from './players';
+import type { Group, Round } from './records';
+import { Refusal } from './refusal';
+
+export function isRoundAdmin(round: Round, group: Group | undefined, profileId: string): boolean {
+  return round.groupId === null ? round.ownerId === profileId : !!group?.adminIds.includes(profileId);
+}
+
+/** A group that is hidden from this user is refused in the same words as one that does not exist. */
+export function visibleGroup(group: Group | undefined, profileId: string): Group {
+  if (group?.memberIds.includes(profileId)) return group;
+  throw new Refusal('not_found', 'That group no longer exists, or you are not in it.');
+}
+
+export function administeredGroup(group: Group | undefined, profileId: string): Group {
+  const visible = visibleGroup(group, profileId);
+  if (visible.adminIds.includes(profileId)) return visible;
+  throw new Refusal('not_allowed', 'Only an admin of the group can do that.');
+}
+
+export function visibleRound(round: Round | undefined, group: Group | undefined, profileId: string): Round {
+  if (
+    round &&
+    (round.groupId === null ? round.ownerId === profileId : group?.memberIds.includes(profileId))
+  ) {
+    return round;
+  }
+  throw new Refusal('not_found', 'That round was deleted, or you are not in its group.');
+}
+
+export function administeredRound(
+  round: Round | undefined,
+  group: Group | undefined,
+  profileId: string,
+): Round {
+  const visible = visibleRound(round, group, profileId);
+  if (isRoundAdmin(visible, group, profileId)) return visible;
+  throw new Refusal('not_allowed', 'Only an admin of the group can do that.');
+}
+
+/** Former foursome mates count: a phone with no signal cannot know that someone was moved. */
+export function scorableKeys(round: Round, group: Group | undefined, profileId: string): Set<string> {
+  if (isRoundAdmin(round, group, profileId)) return new Set(playersOf(round).map((ref) => ref.playerKey));
+  const ownKey = ownRef(round, profileId)?.playerKey ?? profileId;
+  const lineups = round.foursomes.map(({ playerRefs }) => playerRefs.map((ref) => ref.playerKey));
+  return new Set([...lineups, ...round.pastLineups].filter((keys) => keys.includes(ownKey)).flat());
+}

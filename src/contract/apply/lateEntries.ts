@@ -1,0 +1,66 @@
+import type { InferOutput } from 'valibot';
+import type { Scores } from '@/golf/types';
+import { administeredRound } from '../access';
+import { byStamp, cellHistories, cellKey, enteredAt, scoresOf, valueIn, valueOf, withValues } from '../cells';
+import type { Entry, Round } from '../records';
+import { Refusal } from '../refusal';
+import type { reviewSchema } from '../schemas/entries';
+import { sameAuthor, stampToCorrect } from '../stamps';
+import { completed } from './result';
+import type { Effects, Situation } from './types';
+
+export function sameAsStanding(entry: Entry, scores: Scores): boolean {
+  const standing = valueIn(scores, entry);
+  return standing === undefined ? 'strokes' in entry && entry.strokes === null : standing === valueOf(entry);
+}
+
+/** Sorts what a non-admin sends after completion into what counts, what is held and what is only kept. */
+export function judgeLateEntries(
+  round: Round,
+  stored: Entry[],
+  arrivals: Entry[],
+): { newEntries: Entry[]; heldIds: string[] } {
+  const scores = scoresOf(round, stored);
+  const held = new Set(round.heldIds);
+  const newEntries: Entry[] = [];
+  for (const [key, history] of cellHistories(arrivals)) {
+    const latest = history[history.length - 1];
+    const own = (cellHistories(stored).get(key) ?? []).filter((entry) => sameAuthor(entry, latest));
+    const outdated = own.some((entry) => byStamp(entry, latest) > 0);
+    const empty = valueIn(scores, latest) === undefined;
+    const differs = !outdated && !sameAsStanding(latest, scores);
+    const counts = differs && empty && enteredAt(latest) <= (round.endedAt ?? '');
+    // An author's new word on a cell replaces their held one, and a filled-in par never challenges a number.
+    if (!outdated) for (const entry of own) held.delete(entry.id);
+    if (differs && !counts && (empty || !latest.filledAt)) held.add(latest.id);
+    newEntries.push(
+      ...history.map((entry): Entry => (counts && entry === latest ? entry : { ...entry, setAside: true })),
+    );
+  }
+  const unchanged = held.size === round.heldIds.length && round.heldIds.every((id) => held.has(id));
+  return { newEntries, heldIds: unchanged ? round.heldIds : [...held] };
+}
+
+export function reviewHeld(
+  situation: Situation,
+  { entryId, acceptAs }: InferOutput<typeof reviewSchema>,
+): Effects {
+  const { actor, group, entries, now } = situation;
+  const before = administeredRound(situation.round, group, actor.id);
+  const held = before.heldIds.includes(entryId) && entries.find(({ id }) => id === entryId);
+  if (!held) return {};
+  const round = { ...before, heldIds: before.heldIds.filter((id) => id !== entryId) };
+  if (acceptAs === null) return { round };
+  if (entries.some(({ id }) => id === acceptAs))
+    throw new Refusal('taken', 'Another entry already has that id.');
+
+  const { setAside, claimedAt, filledAt, ...value } = held;
+  const history = cellHistories(entries).get(cellKey(held)) ?? [];
+  const accepted = {
+    ...value,
+    id: acceptAs,
+    updatedAt: stampToCorrect(history, { enteredBy: actor.id }, now),
+  };
+  const scores = withValues(scoresOf(round, entries), [accepted], round.card.holes);
+  return { round: completed(round, scores, now), newEntries: [accepted] };
+}

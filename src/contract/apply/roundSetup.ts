@@ -1,0 +1,114 @@
+import type { InferOutput } from 'valibot';
+import { administeredGroup, administeredRound } from '../access';
+import { hasAnyScore, scoresOf } from '../cells';
+import { personKey, playersOf } from '../players';
+import type { Group, PlayerRef, Round } from '../records';
+import { Refusal } from '../refusal';
+import type { newRoundSchema, RoundDetails } from '../schemas/round';
+import { knownCourse } from './courses';
+import { checkField, foursomesFrom, regrouped } from './field';
+import { withPlayers } from './groups';
+import { settled } from './result';
+import type { Effects, Situation } from './types';
+
+type Schedule = Pick<Round, 'name' | 'teeTime' | 'teeIntervalMinutes'>;
+type Game = Pick<Round, 'courseId' | 'teeId' | 'format' | 'allowancePct' | 'houseRules'>;
+type Venue = Pick<Round, 'courseName' | 'teeName' | 'card'>;
+
+const scheduleOf = ({ name, teeTime, teeIntervalMinutes }: Schedule): Schedule => ({
+  name,
+  teeTime,
+  teeIntervalMinutes,
+});
+
+function gameOf({ courseId, teeId, format, allowancePct, houseRules }: Game): Game {
+  if (format === 'house' && !houseRules) {
+    throw new Refusal('invalid', 'House rules need points for winning a hole and for a birdie.');
+  }
+  return { courseId, teeId, format, allowancePct, houseRules: format === 'house' ? houseRules : null };
+}
+
+/** A copy, so that later edits to the course change no result. */
+function venueOf(situation: Situation, teeId: string): Venue {
+  const { name, holes, par, strokeIndex, tees } = knownCourse(situation.course);
+  const tee = tees.find(({ id }) => id === teeId);
+  if (!tee) throw new Refusal('invalid', `${name} has no such tees. Choose them again.`);
+  return {
+    courseName: name,
+    teeName: tee.name,
+    card: { holes, par, strokeIndex, rating: tee.rating, slope: tee.slope },
+  };
+}
+
+/** The group remembers these players and their indexes. Undefined when it has nothing to learn. */
+export function remembering(group: Group | undefined, refs: PlayerRef[]): Group | undefined {
+  if (!group) return undefined;
+  const usual = new Map(group.players.map((player) => [player.playerKey, player]));
+  const players = refs.map((ref) => ({
+    ...(usual.get(personKey(ref)) ?? { playerKey: ref.playerKey, kind: ref.kind, name: ref.name }),
+    handicapIndex: ref.indexUsed,
+  }));
+  const updated = withPlayers(group, players);
+  return updated === group ? undefined : updated;
+}
+
+export function createRound(situation: Situation, body: InferOutput<typeof newRoundSchema>): Effects {
+  const { actor, group, round: existing } = situation;
+  if (existing && existing.ownerId !== actor.id)
+    throw new Refusal('taken', 'Another round already has that id.');
+  if (existing) {
+    administeredRound(existing, group, actor.id);
+    return {};
+  }
+  if (body.groupId !== null) administeredGroup(group, actor.id);
+  const round: Round = {
+    id: body.id,
+    groupId: body.groupId,
+    ownerId: actor.id,
+    state: 'upcoming',
+    ...scheduleOf(body),
+    ...gameOf(body),
+    ...venueOf(situation, body.teeId),
+    foursomes: foursomesFrom(body, situation),
+    pastLineups: [],
+    heldIds: [],
+    endedAt: null,
+    result: null,
+  };
+  checkField(round);
+  return { round, group: remembering(group, playersOf(round)) };
+}
+
+export function editRound(situation: Situation, details: RoundDetails): Effects {
+  const { actor, group, entries, now } = situation;
+  const before = administeredRound(situation.round, group, actor.id);
+  if (before.state === 'completed') {
+    throw new Refusal('wrong_state', 'This round is over. Only its scores and handicaps can be corrected.');
+  }
+  const scores = scoresOf(before, entries);
+  const game = gameOf(details);
+  const underWay = hasAnyScore(scores);
+  if (underWay && JSON.stringify(game) !== JSON.stringify(gameOf(before))) {
+    throw new Refusal(
+      'wrong_state',
+      'Scores are in, so the course, tees, format and handicap percentage are fixed.',
+    );
+  }
+  const round: Round = {
+    ...regrouped(before, scores, foursomesFrom(details, situation)),
+    ...scheduleOf(details),
+    ...(!underWay && { ...game, ...venueOf(situation, details.teeId) }),
+  };
+  checkField(round);
+  const stayers = new Set(playersOf(before));
+  const newcomers = playersOf(round).filter((ref) => !stayers.has(ref));
+  return { round: settled(round, scores, now), group: remembering(group, newcomers) };
+}
+
+export function deleteRound({ round: found, group, actor }: Situation): Effects {
+  const round = administeredRound(found, group, actor.id);
+  if (round.groupId !== null && round.state !== 'upcoming') {
+    throw new Refusal('wrong_state', 'Only an upcoming tournament can be deleted.');
+  }
+  return { deletedRoundId: round.id };
+}

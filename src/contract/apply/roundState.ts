@@ -1,0 +1,39 @@
+import type { InferOutput } from 'valibot';
+import { administeredRound } from '../access';
+import { hasAnyScore, scoresOf } from '../cells';
+import { Refusal } from '../refusal';
+import type { endingSchema } from '../schemas/round';
+import { checkField, regrouped } from './field';
+import { completed } from './result';
+import type { Effects, Situation } from './types';
+
+export function startRound({ round: found, group, actor }: Situation): Effects {
+  const round = administeredRound(found, group, actor.id);
+  if (round.state === 'completed') throw new Refusal('wrong_state', 'This round is already over.');
+  return round.state === 'live' ? {} : { round: { ...round, state: 'live' } };
+}
+
+export function revertRound({ round: found, group, actor, entries }: Situation): Effects {
+  const round = administeredRound(found, group, actor.id);
+  if (round.state === 'completed') throw new Refusal('wrong_state', 'This round is already over.');
+  if (hasAnyScore(scoresOf(round, entries))) {
+    throw new Refusal('wrong_state', 'Someone has scored, so the round cannot return to Upcoming.');
+  }
+  return round.state === 'upcoming' ? {} : { round: { ...round, state: 'upcoming' } };
+}
+
+export function endRound(situation: Situation, { noShows }: InferOutput<typeof endingSchema>): Effects {
+  const before = administeredRound(situation.round, situation.group, situation.actor.id);
+  if (before.state === 'completed') return {};
+  if (before.state === 'upcoming') throw new Refusal('wrong_state', 'This round has not started.');
+  const scores = scoresOf(before, situation.entries);
+  const foursomes = before.foursomes
+    .map((each) => ({
+      ...each,
+      playerRefs: each.playerRefs.filter((ref) => !noShows.includes(ref.playerKey)),
+    }))
+    .filter(({ playerRefs }) => playerRefs.length > 0);
+  const round = regrouped(before, scores, foursomes);
+  checkField(round);
+  return { round: completed(round, scores, situation.now) };
+}

@@ -1,0 +1,17 @@
+export const LIMITS = {
+  batchItems: 3000,
+  entriesPerRound: 50_000,
+  playersPerRound: 288,
+  playersPerGroup: 1000,
+  groupsPerUser: 100,
+  teesPerCourse: 20,
+  soloGuests: 3,
+  guestName: 20,
+  displayName: 40,
+  name: 80,
+  email: 254,
+  minPassword: 8,
+  maxPassword: 200,
+  housePoints: 100,
+  teeIntervalMinutes: 60,
+} as const;

@@ -1,0 +1,49 @@
+import { listed } from '@/golf/words';
+import type { Foursome, Group, PlayerRef, Profile, Round, UsualPlayer } from './records';
+
+export function playersOf(round: Pick<Round, 'foursomes'>): PlayerRef[] {
+  return round.foursomes.flatMap((foursome) => foursome.playerRefs);
+}
+
+/** The key that a person goes by across rounds, and in their group's usual players. */
+export function personKey(ref: Pick<PlayerRef, 'playerKey' | 'profileId'>): string {
+  return ref.profileId ?? ref.playerKey;
+}
+
+export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
+  return playersOf(round).find((ref) => ref.profileId === profileId);
+}
+
+export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {
+  return round.foursomes.find(({ playerRefs }) => playerRefs.some((ref) => ref.playerKey === playerKey));
+}
+
+export function unconfirmedPlayers(round: Round): PlayerRef[] {
+  return playersOf(round).filter((ref) => !ref.confirmed);
+}
+
+export function withRefs(round: Round, change: (ref: PlayerRef) => PlayerRef): Round {
+  const foursomes = round.foursomes.map((each) => ({ ...each, playerRefs: each.playerRefs.map(change) }));
+  return { ...round, foursomes };
+}
+
+export function asUsualPlayer({ id, displayName, handicapIndex }: Profile): UsualPlayer {
+  return { playerKey: id, kind: 'member', name: displayName, handicapIndex };
+}
+
+/** Guests and today's members. */
+export function usualPlayers(group: Group): UsualPlayer[] {
+  const memberIds = new Set(group.memberIds);
+  return group.players.filter((player) => player.kind === 'guest' || memberIds.has(player.playerKey));
+}
+
+export function listNames(players: { name: string }[]): string {
+  return listed(players.map((player) => player.name));
+}
+
+/** Why scoring is blocked, or null when it is not. */
+export function confirmationBlock(round: Round): string | null {
+  const waiting = unconfirmedPlayers(round);
+  if (waiting.length === 0) return null;
+  return `Scoring opens once every handicap is confirmed. Still to confirm: ${listNames(waiting)}.`;
+}

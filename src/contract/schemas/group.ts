@@ -1,0 +1,23 @@
+import * as v from 'valibot';
+import { LIMITS } from '../limits';
+import { handicapIndex, line, uuid, wholeNumber } from './fields';
+
+const groupName = line('a name for the group', LIMITS.name);
+
+export const guestName = line('the guest’s name', LIMITS.guestName);
+
+const guests = v.pipe(
+  v.array(v.object({ playerKey: uuid, name: guestName, handicapIndex: v.optional(handicapIndex, null) })),
+  v.maxLength(LIMITS.playersPerGroup, `A group has at most ${LIMITS.playersPerGroup} players.`),
+);
+
+export const newGroupSchema = v.object({ id: uuid, name: groupName, guests: v.optional(guests, []) });
+
+export const groupDetailsSchema = v.object({
+  name: v.optional(groupName),
+  seasonYear: v.optional(wholeNumber('The season', 1900, 2999)),
+});
+
+export const guestListSchema = v.object({ guests });
+
+export const playerChoiceSchema = v.object({ playerKey: uuid });
