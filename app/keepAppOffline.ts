@@ -1,0 +1,2 @@
+/** An installed phone app already holds all of its own files. */
+export function keepAppOffline(): void {}

@@ -1,0 +1,7 @@
+import type { Palette } from './palette';
+
+export { columnWidth, radius, space, touchSize } from './metrics';
+export { darkTheme, lightTheme, useAppTheme } from './themes';
+export { typeScale, type TypeVariant } from './typeScale';
+
+export type ColorName = keyof Palette;
