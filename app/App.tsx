@@ -1,13 +1,13 @@
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement } from 'react';
-import { useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
-import { darkTheme, lightTheme } from '@/theme';
+import { AppFrame } from '@/components/common';
+import { Navigator } from './navigation/Navigator';
 
 export function App(): ReactElement {
   return (
-    <PaperProvider theme={useColorScheme() === 'dark' ? darkTheme : lightTheme}>
+    <AppFrame>
       <StatusBar style="auto" />
-    </PaperProvider>
+      <Navigator signedIn />
+    </AppFrame>
   );
 }

@@ -1,0 +1,55 @@
+import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import { createStackNavigator } from '@react-navigation/stack';
+import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { CrashGuard } from '@/components/common';
+import type { Routes } from '@/hooks/routes';
+import { useAppTheme } from '@/theme';
+import { linking } from './linking';
+import { screens } from './screens';
+
+type Name = keyof Routes;
+
+const Stack = createStackNavigator<Routes>();
+
+/** The tabs of a round replace one another, so they do not slide in. */
+const roundTabs: Name[] = ['Score', 'Card', 'Leaderboard'];
+
+function isOpen(name: Name, signedIn: boolean): boolean {
+  return name === 'Join' || (name === 'SignIn') !== signedIn;
+}
+
+/** A link that needs an account opens once the user has signed in. */
+export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
+  const { dark, colors } = useAppTheme();
+  const theme = useMemo(() => {
+    const base = dark ? DarkTheme : DefaultTheme;
+    return { ...base, colors: { ...base.colors, background: colors.background } };
+  }, [dark, colors]);
+  const first = signedIn ? 'Home' : 'SignIn';
+  const names = (Object.keys(screens) as Name[]).filter((name) => isOpen(name, signedIn));
+
+  return (
+    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+      <Stack.Navigator
+        initialRouteName={first}
+        UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
+        screenOptions={{ headerShown: false, cardStyle: styles.card }}
+        screenLayout={({ children, navigation }) => (
+          <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>{children}</CrashGuard>
+        )}
+      >
+        {names.map((name) => (
+          <Stack.Screen
+            key={name}
+            name={name}
+            getComponent={screens[name] as () => ComponentType}
+            options={roundTabs.includes(name) ? { animation: 'none' } : undefined}
+          />
+        ))}
+      </Stack.Navigator>
+    </NavigationContainer>
+  );
+}
+
+const styles = StyleSheet.create({ card: { flex: 1 } });

@@ -1,0 +1,21 @@
+/* eslint-disable @typescript-eslint/no-require-imports -- a screen's code runs only when it is first opened */
+import type { ComponentType } from 'react';
+import type { Routes, ScreenProps } from '@/hooks/routes';
+
+export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> } = {
+  Home: () => require('../home/HomeScreen').HomeScreen,
+
+  // Account
+
+  // Groups
+
+  // Setting up a round
+
+  // Playing a round
+
+  // Results
+
+  // Courses
+
+  // Player
+};

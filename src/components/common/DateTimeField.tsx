@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { space } from '@/theme';
+import { Field, type FieldWording } from './Field';
+import { MomentInput } from './MomentInput';
+import type { MomentProps } from './moment';
+
+interface Props extends FieldWording, Omit<MomentProps, 'part' | 'label'> {
+  mode?: 'date' | 'time' | 'datetime';
+}
+
+/** In the phone's own time zone. With both parts, the inputs are named "<label>, date" and "<label>, time". */
+export function DateTimeField(props: Props): ReactElement {
+  const { mode = 'datetime', value, onChange, minimumDate, maximumDate, ...wording } = props;
+  const nameOf = (part: string) => (mode === 'datetime' ? `${wording.label}, ${part}` : wording.label);
+  return (
+    <Field {...wording}>
+      <View style={styles.parts}>
+        {mode !== 'time' && (
+          <MomentInput
+            part="date"
+            label={nameOf('date')}
+            {...{ value, onChange, minimumDate, maximumDate }}
+          />
+        )}
+        {mode !== 'date' && <MomentInput part="time" label={nameOf('time')} {...{ value, onChange }} />}
+      </View>
+    </Field>
+  );
+}
+
+const styles = StyleSheet.create({ parts: { flexDirection: 'row', gap: space.sm } });

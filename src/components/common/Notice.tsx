@@ -1,0 +1,61 @@
+import { mdiAlertCircleOutline, mdiAlertOutline, mdiInformationOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { radius, space, useAppTheme } from '@/theme';
+import { Button, type Action } from './Button';
+import { Cluster } from './Cluster';
+import { Icon } from './Icon';
+import { Text } from './Text';
+import { tones } from './tones';
+
+const icons = { info: mdiInformationOutline, warning: mdiAlertOutline, error: mdiAlertCircleOutline };
+
+interface Props {
+  message: string;
+  title?: string;
+  tone?: keyof typeof icons;
+  icon?: string;
+  actions?: readonly Action[];
+}
+
+/** Something to know or mend, shown in the flow of a page. */
+export function Notice({
+  message,
+  title,
+  tone = 'info',
+  icon = icons[tone],
+  actions = [],
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const { ground, ink } = tones[tone];
+  return (
+    <View style={[styles.notice, { backgroundColor: colors[ground] }]}>
+      <Icon path={icon} size={20} color={ink} />
+      <View style={styles.body}>
+        <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
+          {title ? (
+            <Text variant="label" color={ink}>
+              {title}
+            </Text>
+          ) : null}
+          <Text variant="detail" color={ink}>
+            {message}
+          </Text>
+        </View>
+        {actions.length > 0 && (
+          <Cluster>
+            {actions.map((action) => (
+              <Button key={action.label} variant="outlined" {...action} />
+            ))}
+          </Cluster>
+        )}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  notice: { flexDirection: 'row', gap: 10, padding: space.md, borderRadius: radius.field },
+  body: { flex: 1, gap: space.sm },
+  words: { gap: 2, paddingTop: 1 },
+});

@@ -1,0 +1,62 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { space } from '@/theme';
+import { PageFooter, type PageAction } from './PageFooter';
+import { PageHeader, type HeaderProps } from './PageHeader';
+
+interface Props extends HeaderProps {
+  children: ReactNode;
+  /** Stays under the header while the body scrolls. */
+  tabs?: ReactNode;
+  /** False gives a bare body, for a list that scrolls itself with `pageContent` as its content style. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+  /** The next thing to do: the big button in the footer. */
+  action?: PageAction;
+  /** False leaves Home and Stats out of the footer. */
+  shortcuts?: boolean;
+}
+
+export function Page(props: Props): ReactElement {
+  const { children, tabs, scroll = true, scrollRef, action, shortcuts = true, ...header } = props;
+  const { top } = useSafeAreaInsets();
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${header.title} · Golf Tracker`;
+    }, [header.title]),
+  );
+  return (
+    <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
+      <View role="banner">
+        <PageHeader {...header} />
+        {tabs ? <View style={styles.tabs}>{tabs}</View> : null}
+      </View>
+      <View role="main" style={styles.fill}>
+        {scroll ? (
+          <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={styles.content}>
+            {children}
+          </ScrollView>
+        ) : (
+          children
+        )}
+      </View>
+      <PageFooter action={action} shortcuts={shortcuts} />
+    </KeyboardAvoidingView>
+  );
+}
+
+/** One tap works while the keyboard is up, and a computer's keyboard can scroll content that has no control. */
+export const scrolling = {
+  keyboardShouldPersistTaps: 'handled',
+  tabIndex: Platform.OS === 'web' ? 0 : undefined,
+} as const;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  tabs: { paddingHorizontal: space.lg, paddingBottom: 6, gap: space.sm },
+  content: { flexGrow: 1, gap: 10, paddingHorizontal: space.lg, paddingTop: 6, paddingBottom: space.lg },
+});
+
+export const pageContent = styles.content;

@@ -1,0 +1,49 @@
+import { mdiArrowLeft } from '@mdi/js';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useAppNavigation } from '@/hooks/routes';
+import { space } from '@/theme';
+import { IconButton } from './IconButton';
+import { Text } from './Text';
+
+export interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** False hides the arrow, and a function replaces going back. */
+  back?: boolean | (() => void);
+  right?: ReactNode;
+}
+
+export function PageHeader({ title, subtitle, back = true, right }: HeaderProps): ReactElement {
+  const navigation = useAppNavigation();
+  // A page opened by a link has nothing behind it.
+  const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
+  return (
+    <View style={[styles.header, back !== false && styles.withArrow]}>
+      {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={back === true ? goBack : back} />}
+      <View style={styles.titles}>
+        <Text variant={back ? 'title' : 'headline'} role="heading" aria-level={1} numberOfLines={1}>
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="detail" numberOfLines={1}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {right}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.xs,
+    minHeight: 60,
+    paddingHorizontal: space.lg,
+  },
+  withArrow: { paddingLeft: 6 },
+  titles: { flex: 1 },
+});

@@ -1,0 +1,31 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
+
+interface Props extends TextProps {
+  variant?: TypeVariant;
+  /** By default the small regular variants are quiet, and the rest full strength. */
+  color?: ColorName;
+  centred?: boolean;
+  /** Gives every digit one width, so that scores line up. */
+  tabular?: boolean;
+}
+
+export function Text({ variant = 'body', color, centred, tabular, style, ...rest }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  const quiet = variant === 'detail' || variant === 'caption';
+  const ink = colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')];
+  return (
+    <NativeText
+      maxFontSizeMultiplier={1.6}
+      {...rest}
+      style={[styles[variant], centred && styles.centred, tabular && styles.tabular, { color: ink }, style]}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  ...typeScale,
+  centred: { textAlign: 'center' },
+  tabular: { fontVariant: ['tabular-nums'] },
+});

@@ -1,0 +1,7 @@
+export interface ChoiceProps<Value> {
+  /** The accessible name of the whole set. */
+  label: string;
+  options: readonly { value: Value; label: string; disabled?: boolean }[];
+  value: Value | null | undefined;
+  onChange: (value: Value) => void;
+}

@@ -1,0 +1,33 @@
+import { useNavigation } from '@react-navigation/native';
+import type { StackNavigationProp, StackScreenProps } from '@react-navigation/stack';
+
+type ById = { id: string };
+
+/** Every screen, with what it is opened with. */
+export type Routes = {
+  SignIn: undefined;
+  Home: { tab?: 'rounds' | 'groups' | 'courses' } | undefined;
+  Group: ById;
+  NewGroup: undefined;
+  Invite: ById;
+  Join: { code: string; roundId?: string };
+  NewRound: { groupId?: string; copyOf?: string } | undefined;
+  TrackRound: undefined;
+  Round: ById;
+  EditRound: ById;
+  Score: ById;
+  Card: ById;
+  Leaderboard: ById;
+  EndRound: ById;
+  Recap: ById;
+  Course: ById;
+  NewCourse: undefined;
+  EditCourse: ById;
+  Stats: undefined;
+  Settings: undefined;
+  Sync: undefined;
+};
+
+export type ScreenProps<Name extends keyof Routes> = StackScreenProps<Routes, Name>;
+
+export const useAppNavigation = (): StackNavigationProp<Routes> => useNavigation();
