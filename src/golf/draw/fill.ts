@@ -1,0 +1,78 @@
+import { type FormatId, formats, lineupProblem, sidesOf } from '../formats';
+import { sum } from '../numbers';
+import { swapPlayers } from './edit';
+import { cutInto, foursomeSizes } from './sizes';
+
+export interface DrawPlayer {
+  playerKey: string;
+  indexUsed: number | null;
+  /** Can keep the foursome's score on their own phone. */
+  hasAccount: boolean;
+}
+
+export const hasScorer = (foursome: readonly DrawPlayer[]): boolean =>
+  foursome.some((player) => player.hasAccount);
+
+/** Gives each foursome someone to score, with one swap each, for as long as another has an account to spare. */
+function spreadScorers<Player extends DrawPlayer>(draw: Player[][]): Player[][] {
+  const lacking = draw.find((foursome) => !hasScorer(foursome));
+  const spare = draw.flatMap((foursome) => foursome.filter((player) => player.hasAccount).slice(1)).pop();
+  if (!lacking || !spare) return draw;
+  return spreadScorers(swapPlayers(draw, spare.playerKey, lacking[lacking.length - 1].playerKey));
+}
+
+/** Foursomes in the order that the players are listed, but for the swaps that give each a scorer. */
+export const drawFoursomes = <Player extends DrawPlayer>(
+  format: FormatId,
+  players: readonly Player[],
+): Player[][] => spreadScorers(cutInto(foursomeSizes(format, players.length), players));
+
+/** The largest sizes go to the foursomes that keep the most players. Any that are not needed get 0. */
+function sizesFor(format: FormatId, playerCount: number, staying: number[]): number[] {
+  const wanted = foursomeSizes(format, playerCount);
+  const sizes = Array<number>(Math.max(wanted.length, staying.length)).fill(0);
+  const fullestFirst = [...sizes.keys()].sort((a, b) => (staying[b] ?? 0) - (staying[a] ?? 0));
+  wanted.forEach((size, nth) => (sizes[fullestFirst[nth]] = size));
+  return sizes;
+}
+
+/**
+ * Fits an earlier draw, given as player keys, to today's players and format. Newcomers take the empty places,
+ * and those who stay move only to even the sizes or to give a foursome a scorer.
+ */
+export function refitFoursomes<Player extends DrawPlayer>(
+  format: FormatId,
+  earlier: readonly (readonly string[])[],
+  players: readonly Player[],
+): Player[][] {
+  const byKey = new Map(players.map((player) => [player.playerKey, player]));
+  const seats = earlier.map((keys) => keys.map((key) => byKey.get(key)));
+  // Whole pairs go first, so that closing a gap does not split one.
+  const closeGaps = (row: (Player | undefined)[]): Player[] =>
+    (formats[format].hasPairs ? sidesOf(row) : [row])
+      .map((side) => side.filter((player) => player !== undefined))
+      .sort((a, b) => b.length - a.length)
+      .flat();
+  const staying = seats.map(closeGaps);
+
+  const earlierSizes = earlier.map((keys) => keys.length);
+  const sameShape = sum(earlierSizes) === players.length && lineupProblem(format, earlierSizes) === null;
+  if (sameShape && staying.flat().length === players.length) return staying;
+
+  const sizes = sameShape
+    ? earlierSizes
+    : sizesFor(
+        format,
+        players.length,
+        staying.map((foursome) => foursome.length),
+      );
+  const kept = new Set(staying.flatMap((foursome, nth) => foursome.slice(0, sizes[nth])));
+  const waiting = [...new Set([...staying.flat(), ...players])].filter((player) => !kept.has(player));
+
+  const refitted = sizes.map((size, nth) => {
+    const row = (seats[nth] ?? []).map((player) => (player && kept.has(player) ? player : undefined));
+    const joining = waiting.splice(0, size - row.filter(Boolean).length);
+    return [...closeGaps(row.map((player) => player ?? joining.shift())), ...joining];
+  });
+  return spreadScorers(refitted.filter((foursome) => foursome.length > 0));
+}

@@ -1,0 +1,124 @@
+import { coursePar } from '../card';
+import { mean } from '../numbers';
+import { countsForIndex, estimatedIndex } from './estimatedIndex';
+import { oldestFirst, type PlayedRound } from './playedRound';
+
+export interface SeasonStep {
+  roundId: string;
+  teeTime: string;
+  /** Against par, for 18 holes. */
+  netToPar: number;
+  points: number;
+  /** Season points so far. */
+  total: number;
+}
+
+export interface MonthFigures {
+  /** Such as "2026-05", in local time. */
+  month: string;
+  rounds: number;
+  /** The mean against par, for 18 holes: a 9-hole round's figure is doubled. */
+  netToPar: number;
+}
+
+export interface Records {
+  bestGross: PlayedRound | null;
+  bestNet: PlayedRound | null;
+}
+
+export interface CourseFigures extends Records {
+  courseId: string;
+  courseName: string;
+  holes: 9 | 18;
+  rounds: number;
+  averageGross: number;
+  averageNet: number;
+}
+
+export interface PlayerStats {
+  rounds: number;
+  /** How many of the rounds count towards the index. */
+  indexRounds: number;
+  estimatedIndex: number | null;
+  /** Each round of the season year, oldest first. One outside a group earns no points. */
+  trajectory: SeasonStep[];
+  /** Oldest first. */
+  months: MonthFigures[];
+  /** Most played first. */
+  courses: CourseFigures[];
+  records: { eighteen: Records; nine: Records };
+}
+
+function grouped(rounds: PlayedRound[], keyOf: (round: PlayedRound) => string): [string, PlayedRound[]][] {
+  const groups = new Map<string, PlayedRound[]>();
+  for (const round of rounds) {
+    const key = keyOf(round);
+    if (!groups.get(key)?.push(round)) groups.set(key, [round]);
+  }
+  return [...groups];
+}
+
+const netToPar = ({ net, card }: PlayedRound): number => (net - coursePar(card)) * (18 / card.holes);
+
+function monthOf({ teeTime }: PlayedRound): string {
+  const date = new Date(teeTime);
+  return `${date.getFullYear()}-${String(date.getMonth() + 1).padStart(2, '0')}`;
+}
+
+/** A record stays with the round that first set it. */
+function records(rounds: PlayedRound[]): Records {
+  const lowest = (total: 'gross' | 'net'): PlayedRound | null =>
+    rounds
+      .filter((round) => round.scoredEveryHole)
+      .reduce<PlayedRound | null>(
+        (best, round) => (best && best[total] <= round[total] ? best : round),
+        null,
+      );
+  return { bestGross: lowest('gross'), bestNet: lowest('net') };
+}
+
+function trajectory(rounds: PlayedRound[]): SeasonStep[] {
+  let total = 0;
+  return rounds.map((round) => {
+    const points = round.seasonPoints ?? 0;
+    total += points;
+    return { roundId: round.roundId, teeTime: round.teeTime, netToPar: netToPar(round), points, total };
+  });
+}
+
+function courseFigures(rounds: PlayedRound[]): CourseFigures {
+  const { courseId, courseName, card } = rounds[rounds.length - 1];
+  return {
+    courseId,
+    courseName,
+    holes: card.holes,
+    rounds: rounds.length,
+    averageGross: mean(rounds.map((round) => round.gross)),
+    averageNet: mean(rounds.map((round) => round.net)),
+    ...records(rounds),
+  };
+}
+
+/** The season is that of the latest round unless a year is given. */
+export function playerStats(playedRounds: readonly PlayedRound[], seasonYear?: number): PlayerStats {
+  const rounds = oldestFirst(playedRounds);
+  const yearOf = (round: PlayedRound): number => new Date(round.teeTime).getFullYear();
+  const over = (holes: number): PlayedRound[] => rounds.filter((round) => round.card.holes === holes);
+  return {
+    rounds: rounds.length,
+    indexRounds: rounds.filter(countsForIndex).length,
+    estimatedIndex: estimatedIndex(rounds),
+    trajectory: trajectory(
+      rounds.filter((round) => yearOf(round) === (seasonYear ?? yearOf(rounds[rounds.length - 1]))),
+    ),
+    months: grouped(rounds, monthOf).map(([month, played]) => ({
+      month,
+      rounds: played.length,
+      netToPar: mean(played.map(netToPar)),
+    })),
+    courses: grouped(rounds, (round) => `${round.courseId} ${round.card.holes}`)
+      .map(([, played]) => courseFigures(played))
+      .sort((a, b) => b.rounds - a.rounds),
+    records: { eighteen: records(over(18)), nine: records(over(9)) },
+  };
+}
