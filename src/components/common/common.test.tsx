@@ -1,0 +1,101 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { renderScreen } from '../testing/renderScreen';
+import { confirm, CrashGuard, Page, RankedChips, Sheet, Text, TextField, toast } from '.';
+
+const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
+const show = (content) => renderScreen({ Round: () => <Page title="Round">{content}</Page> });
+const question = { title: 'Delete this round?', confirmLabel: 'Delete' };
+
+beforeEach(() => jest.useFakeTimers());
+
+test('Back from a page opened by a link goes Home', () => {
+  renderScreen({ Round: () => <Page title="Round">{null}</Page>, Home: () => <Text>At home</Text> });
+  press('Back');
+  expect(screen.getByText('At home')).toBeVisible();
+});
+
+test('a busy footer button ignores presses', () => {
+  const onPress = jest.fn();
+  renderScreen({
+    Round: () => (
+      <Page title="Round" action={{ label: 'Create', onPress, busy: true }}>
+        {null}
+      </Page>
+    ),
+  });
+  press('Create');
+  expect(onPress).not.toHaveBeenCalled();
+});
+
+test.each([
+  ['Delete', true],
+  ['Cancel', false],
+])('a question asked over a sheet shows once, and %s answers %s', async (button, agreed) => {
+  show(
+    <Sheet title="Players" onClose={() => {}}>
+      {null}
+    </Sheet>,
+  );
+  let answer;
+  act(() => void (answer = confirm(question)));
+  press(button);
+  expect(await answer).toBe(agreed);
+  expect(screen.queryByText(question.title)).toBeNull();
+});
+
+test('a newer question answers the open one with no', async () => {
+  show(null);
+  let answers;
+  act(() => void (answers = [confirm(question), confirm(question)]));
+  press('Delete');
+  expect(await Promise.all(answers)).toEqual([false, true]);
+});
+
+test('a toast runs its action, and otherwise goes by itself', () => {
+  show(null);
+  const onPress = jest.fn();
+  act(() => toast('Ana changed the 7th', { label: 'Put it back', onPress }));
+  press('Put it back');
+  expect(onPress).toHaveBeenCalledTimes(1);
+
+  act(() => toast('Link copied'));
+  expect(screen.getByText('Link copied')).toBeVisible();
+  act(() => jest.advanceTimersByTime(4000));
+  expect(screen.queryByText('Link copied')).toBeNull();
+});
+
+test('a field is named by its label, and its error replaces its hint', () => {
+  show(<TextField label="Slope" hint="On the scorecard" error="Enter 55 to 155." defaultValue="12" />);
+  expect(screen.getByLabelText('Slope')).toHaveDisplayValue('12');
+  expect(screen.getByRole('alert')).toHaveTextContent('Enter 55 to 155.');
+  expect(screen.queryByText('On the scorecard')).toBeNull();
+});
+
+test('ranked chips crown every winner and count the rest', () => {
+  const entries = ['Ana', 'Ben', 'Cal', 'Dee', 'Eli'].map((name, place) => ({
+    name,
+    score: 70,
+    winner: place < 2,
+  }));
+  show(<RankedChips entries={entries} />);
+  expect(screen.getAllByLabelText(/^Winner/)).toHaveLength(2);
+  expect(screen.getByText('+2')).toBeVisible();
+});
+
+test('a screen that failed can be tried again', () => {
+  const quiet = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let broken = true;
+  function Fragile() {
+    if (broken) throw new Error('broken');
+    return <Text>Mended</Text>;
+  }
+  show(
+    <CrashGuard>
+      <Fragile />
+    </CrashGuard>,
+  );
+  broken = false;
+  press('Try again');
+  expect(screen.getByText('Mended')).toBeVisible();
+  quiet.mockRestore();
+});
