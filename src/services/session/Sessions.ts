@@ -1,0 +1,121 @@
+import type { AxiosRequestConfig } from 'axios';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import type { Profile } from '@/contract/records';
+import { type Api, createApi, Unreachable } from '../api/client';
+import { upgradeStore } from '../storage/format';
+import type { KeyValueStore } from '../storage/types';
+import { type Device, LocalStore } from '../store/LocalStore';
+import { SyncLoop } from '../sync/SyncLoop';
+
+/** The signed-in user's store, their line to the server, and the loop that joins the two. */
+export interface Session {
+  store: LocalStore;
+  api: Api;
+  sync: SyncLoop;
+}
+
+export type SessionState =
+  | { phase: 'starting' }
+  | { phase: 'failed'; message: string }
+  | { phase: 'signedOut'; expired: boolean }
+  | { phase: 'signedIn'; session: Session };
+
+export interface Platform extends Omit<Device, 'id'> {
+  secrets: Pick<KeyValueStore, 'get' | 'set' | 'remove'>;
+  http: AxiosRequestConfig;
+  /** Returns the function that stops following. */
+  followDevice: (loop: SyncLoop) => () => void;
+}
+
+interface Credentials {
+  token: string;
+  profile: Profile;
+}
+
+const CREDENTIALS_KEY = 'credentials';
+const DEVICE_KEY = 'device';
+
+export class Sessions {
+  readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({ phase: 'starting' }));
+  /** For the calls that need no account. */
+  readonly publicApi: Api;
+  private current?: { session: Session; token: string; unfollow: () => void };
+
+  constructor(private readonly platform: Platform) {
+    this.publicApi = createApi(platform.http);
+  }
+
+  /** Reopens the last session from the device alone. */
+  async resume(): Promise<void> {
+    try {
+      const [credentials] = await Promise.all([
+        this.storedCredentials(),
+        upgradeStore(this.platform.storage),
+      ]);
+      if (credentials) await this.open(credentials);
+      else this.state.setState({ phase: 'signedOut', expired: false }, true);
+    } catch (error) {
+      this.state.setState({ phase: 'failed', message: (error as Error).message }, true);
+    }
+  }
+
+  async signIn(route: 'login' | 'register' | 'apple', body: object): Promise<void> {
+    const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
+    if (!token) throw new Unreachable();
+    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify({ token, profile }));
+    await this.open({ token, profile });
+  }
+
+  /** Unsent changes stay on the phone for when this user returns. With none, nothing of theirs does. */
+  async signOut(): Promise<void> {
+    const session = await this.close(false);
+    if (!session) return;
+    // With no signal the token cannot be revoked, but no copy of it is left to use.
+    session.api.post('/auth/logout').catch(() => undefined);
+    await session.store.refresh();
+    if (session.store.state.getState().queue.length === 0) await session.store.erase();
+  }
+
+  async deleteAccount(): Promise<void> {
+    const session = this.current?.session;
+    await session?.api.post('/me/delete');
+    await this.close(false);
+    await session?.store.erase();
+  }
+
+  private async storedCredentials(): Promise<Credentials | null> {
+    return JSON.parse((await this.platform.secrets.get(CREDENTIALS_KEY)) ?? 'null');
+  }
+
+  private async deviceId(): Promise<string> {
+    const { storage, newId } = this.platform;
+    const stored = await storage.get(DEVICE_KEY);
+    if (stored) return stored;
+    const id = newId().slice(0, 8);
+    await storage.set(DEVICE_KEY, id);
+    return id;
+  }
+
+  private async open({ token, profile }: Credentials): Promise<void> {
+    const { storage, newId, now, http, followDevice } = this.platform;
+    const store = await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile);
+    const api = createApi(http, token);
+    const sync = new SyncLoop(store, api, () => void this.close(true));
+    const session = { store, api, sync };
+    this.current = { session, token, unfollow: followDevice(sync) };
+    this.state.setState({ phase: 'signedIn', session }, true);
+  }
+
+  private async close(expired: boolean): Promise<Session | undefined> {
+    const closing = this.current;
+    if (!closing) return undefined;
+    this.current = undefined;
+    closing.unfollow();
+    await closing.session.sync.stop();
+    // Another tab may have signed in since.
+    if ((await this.storedCredentials())?.token === closing.token)
+      await this.platform.secrets.remove(CREDENTIALS_KEY);
+    this.state.setState({ phase: 'signedOut', expired }, true);
+    return closing.session;
+  }
+}

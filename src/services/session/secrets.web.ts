@@ -1,0 +1,2 @@
+// A browser has no keychain.
+export { deviceStore as secrets } from '../storage/deviceStore';

@@ -1,0 +1,108 @@
+import type { Profile } from '@/contract/records';
+import type { Change } from '../store/changes';
+import type { Records } from '../store/records';
+import { decodeList, encodeList, gather, isRecordKey, type Layout, layOut } from './recordKeys';
+import type { KeyValueStore } from './types';
+
+/** The server's state as far as `cursor`, which is null before the first pull. */
+export interface Snapshot {
+  records: Records;
+  cursor: string | null;
+}
+
+interface Head {
+  cursor: string | null;
+  /** New on every write, so that another tab can tell that its copy is stale. */
+  revision: string;
+}
+
+const sameItems = (a: unknown[], b: unknown[] | undefined): boolean =>
+  a.length === b?.length && a.every((item, position) => item === b[position]);
+
+/** One user's corner of the device's storage. */
+export class UserDisk {
+  private layout: Layout = new Map();
+  private revision: string | undefined;
+  private readonly prefix: string;
+
+  constructor(
+    private readonly store: KeyValueStore,
+    private readonly profile: Profile,
+  ) {
+    this.prefix = `user/${profile.id}/`;
+  }
+
+  async readSnapshot(): Promise<Snapshot> {
+    // The head is read first and written last, so the records are never older than its cursor.
+    const head = await this.readHead();
+    const stored = await this.readAll(isRecordKey);
+    this.layout = new Map(stored.map(([key, value]) => [key, decodeList(key, value)]));
+    this.revision = head?.revision;
+    return { records: gather(this.layout, this.profile), cursor: head?.cursor ?? null };
+  }
+
+  async isSnapshotStale(): Promise<boolean> {
+    return (await this.readHead())?.revision !== this.revision;
+  }
+
+  /** Writes only the keys whose records changed. Cut short, it leaves the old cursor, so the pull is repeated. */
+  async writeSnapshot({ records, cursor }: Snapshot, revision: string): Promise<void> {
+    const layout = layOut(records);
+    for (const [key, list] of layout) {
+      if (sameItems(list, this.layout.get(key))) continue;
+      await this.store.set(this.prefix + key, encodeList(key, list));
+      this.layout.set(key, list);
+    }
+    for (const key of [...this.layout.keys()].filter((stored) => !layout.has(stored))) {
+      await this.store.remove(this.prefix + key);
+      this.layout.delete(key);
+    }
+    await this.store.set(`${this.prefix}head`, JSON.stringify({ cursor, revision } satisfies Head));
+    this.revision = revision;
+  }
+
+  async readQueue(): Promise<Change[]> {
+    const stored = await this.readAll((key) => key.startsWith('queue/'));
+    return stored.map(([, value]) => JSON.parse(value) as Change);
+  }
+
+  writeChange(change: Change): Promise<void> {
+    return this.store.set(`${this.prefix}queue/${change.id}`, JSON.stringify(change));
+  }
+
+  removeChange(id: string): Promise<void> {
+    return this.store.remove(`${this.prefix}queue/${id}`);
+  }
+
+  async readNotes(): Promise<Record<string, unknown>> {
+    const stored = await this.readAll((key) => key.startsWith('note/'));
+    return Object.fromEntries(stored.map(([key, value]) => [key.slice('note/'.length), JSON.parse(value)]));
+  }
+
+  writeNote(name: string, value: unknown): Promise<void> {
+    const key = `${this.prefix}note/${name}`;
+    return value === undefined ? this.store.remove(key) : this.store.set(key, JSON.stringify(value));
+  }
+
+  async erase(): Promise<void> {
+    await this.store.remove(`${this.prefix}head`);
+    await Promise.all((await this.ownKeys()).map((key) => this.store.remove(this.prefix + key)));
+  }
+
+  private async readHead(): Promise<Head | null> {
+    return JSON.parse((await this.store.get(`${this.prefix}head`)) ?? 'null');
+  }
+
+  private async ownKeys(): Promise<string[]> {
+    const own = (await this.store.keys()).filter((key) => key.startsWith(this.prefix));
+    return own.map((key) => key.slice(this.prefix.length)).sort();
+  }
+
+  private async readAll(wanted: (key: string) => boolean): Promise<[string, string][]> {
+    const keys = (await this.ownKeys()).filter(wanted);
+    const values = await Promise.all(keys.map((key) => this.store.get(this.prefix + key)));
+    return values.flatMap((value, position): [string, string][] =>
+      value === null ? [] : [[keys[position], value]],
+    );
+  }
+}

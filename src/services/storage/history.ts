@@ -1,0 +1,83 @@
+import { deflateSync, inflateSync, strFromU8, strToU8 } from 'fflate';
+import type { PlayerRef, Result, ResultRow, Round } from '@/contract/records';
+
+// Past rounds name the same people week after week, and Android stores 6 MB in all. So each person is written
+// once, a card is one hex digit a hole, and the whole is deflated.
+
+type Person = Omit<PlayerRef, 'indexUsed'>;
+type Seat = [person: number, indexUsed: number | null, card: string];
+type Row = [person: number, gross: number | null, net: number | null, points: number, rank: number | null];
+/** Each pick is a hole and the partner, who is null for a lone Wolf. */
+type Picks = [hole: number, person: number | null][];
+
+interface PackedRound extends Omit<Round, 'foursomes' | 'result'> {
+  foursomes: [id: string, startHole: number, seats: Seat[], picks: Picks][];
+  rows: Row[];
+  winners: string[];
+}
+
+export type CompletedRound = Round & { result: Result };
+
+export function packHistory(rounds: CompletedRound[]): string {
+  const people = new Map<string, number>();
+  const packed = rounds.map(({ foursomes, result, ...rest }): PackedRound => {
+    const personByKey = new Map<string, number>();
+    const seatOf = ({ indexUsed, ...person }: PlayerRef): Seat => {
+      const text = JSON.stringify(person);
+      const number = people.get(text) ?? people.size;
+      people.set(text, number);
+      personByKey.set(person.playerKey, number);
+      const card = result.scores.strokes[person.playerKey] ?? [];
+      return [number, indexUsed, card.map((strokes) => strokes.toString(16)).join('')];
+    };
+    const picksOf = (foursomeId: string): Picks =>
+      Object.entries(result.scores.picks[foursomeId] ?? {}).flatMap(([hole, partnerKey]): Picks => {
+        const partner = partnerKey === null ? null : personByKey.get(partnerKey);
+        return partner === undefined ? [] : [[Number(hole), partner]];
+      });
+    return {
+      ...rest,
+      foursomes: foursomes.map(({ id, startHole, playerRefs }) => [
+        id,
+        startHole,
+        playerRefs.map(seatOf),
+        picksOf(id),
+      ]),
+      rows: result.rows.map((row) => [
+        personByKey.get(row.playerKey)!,
+        row.gross,
+        row.net,
+        row.points,
+        row.rank,
+      ]),
+      winners: result.winners,
+    };
+  });
+  const json = `[[${[...people.keys()].join()}],${JSON.stringify(packed)}]`;
+  return btoa(strFromU8(deflateSync(strToU8(json)), true));
+}
+
+export function unpackHistory(stored: string): CompletedRound[] {
+  const json = strFromU8(inflateSync(strToU8(atob(stored), true)));
+  const [people, packed] = JSON.parse(json) as [Person[], PackedRound[]];
+  return packed.map(({ foursomes, rows, winners, ...rest }) => {
+    const scores: Result['scores'] = { strokes: {}, picks: {} };
+    const refOf = ([person, indexUsed, card]: Seat): PlayerRef => {
+      if (card) scores.strokes[people[person].playerKey] = card.split('').map((digit) => parseInt(digit, 16));
+      return { ...people[person], indexUsed };
+    };
+    const rowOf = ([person, gross, net, points, rank]: Row): ResultRow => {
+      return { playerKey: people[person].playerKey, gross, net, points, rank };
+    };
+    return {
+      ...rest,
+      foursomes: foursomes.map(([id, startHole, seats, picks]) => {
+        for (const [hole, partner] of picks) {
+          (scores.picks[id] ??= {})[hole] = partner === null ? null : people[partner].playerKey;
+        }
+        return { id, startHole, playerRefs: seats.map(refOf) };
+      }),
+      result: { rows: rows.map(rowOf), winners, scores },
+    };
+  });
+}

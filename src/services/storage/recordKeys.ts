@@ -1,0 +1,64 @@
+import type { Course, Entry, Group, Profile, Round } from '@/contract/records';
+import { byId, emptyRecords, type Records } from '../store/records';
+import { type CompletedRound, packHistory, unpackHistory } from './history';
+
+/** The records under each storage key. Lists are compared by identity to tell which keys need writing. */
+export type Layout = Map<string, unknown[]>;
+
+const ENTRIES_PER_KEY = 250;
+
+/** No key grows with the whole history, so a change rewrites little and none nears Android's 2 MB. */
+export function layOut(records: Records): Layout {
+  const layout: Layout = new Map();
+  const history: Layout = new Map();
+  const add = (to: Layout, key: string, record: unknown): void => {
+    const list = to.get(key);
+    if (list) list.push(record);
+    else to.set(key, [record]);
+  };
+  add(layout, 'profile', records.profile);
+  for (const course of Object.values(records.courses)) add(layout, 'courses', course);
+  for (const group of Object.values(records.groups)) add(layout, `group/${group.id}`, group);
+  for (const round of Object.values(records.rounds)) {
+    if (round.result && !records.entries[round.id]) add(history, `history/${round.id[0]}`, round);
+    else add(layout, `round/${round.id}`, round);
+  }
+  for (const [roundId, entries] of Object.entries(records.entries)) {
+    for (let start = 0; start < entries.length; start += ENTRIES_PER_KEY) {
+      const part = String(start / ENTRIES_PER_KEY).padStart(3, '0');
+      layout.set(`entries/${roundId}/${part}`, entries.slice(start, start + ENTRIES_PER_KEY));
+    }
+  }
+  // History is written last: a round leaving it must first be safe under its own key.
+  return new Map([...layout, ...history]);
+}
+
+const kindOf = (key: string): string => key.split('/')[0];
+
+export function isRecordKey(key: string): boolean {
+  return ['profile', 'courses', 'group', 'round', 'entries', 'history'].includes(kindOf(key));
+}
+
+export function encodeList(key: string, list: unknown[]): string {
+  return kindOf(key) === 'history' ? packHistory(list as CompletedRound[]) : JSON.stringify(list);
+}
+
+export function decodeList(key: string, stored: string): unknown[] {
+  return kindOf(key) === 'history' ? unpackHistory(stored) : JSON.parse(stored);
+}
+
+/** Takes a layout in key order. After a write that was cut short, a record may be in it twice. */
+export function gather(layout: Layout, profile: Profile): Records {
+  const all = <T>(kind: string): T[] =>
+    [...layout].flatMap(([key, list]) => (kindOf(key) === kind ? (list as T[]) : []));
+  const entries: Records['entries'] = {};
+  for (const entry of all<Entry>('entries')) (entries[entry.roundId] ??= []).push(entry);
+  for (const [roundId, list] of Object.entries(entries)) entries[roundId] = Object.values(byId(list));
+  return {
+    ...emptyRecords(all<Profile>('profile')[0] ?? profile),
+    courses: byId(all<Course>('courses')),
+    groups: byId(all<Group>('group')),
+    rounds: byId([...all<Round>('history'), ...all<Round>('round')]),
+    entries,
+  };
+}

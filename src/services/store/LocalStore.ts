@@ -1,0 +1,246 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import {
+  type Command,
+  type CommandBody,
+  type CommandType,
+  isCreate,
+  parseCommand,
+} from '@/contract/commands';
+import type { Course, Profile } from '@/contract/records';
+import { Refusal } from '@/contract/refusal';
+import type { KeyValueStore } from '../storage/types';
+import { type Snapshot, UserDisk } from '../storage/UserDisk';
+import { type Change, itemOf } from './changes';
+import { labelOf } from './labels';
+import { emptyRecords, including } from './records';
+import { StoredQueue } from './StoredQueue';
+import { project, type View, withRun } from './view';
+
+export interface Device {
+  id: string;
+  storage: KeyValueStore;
+  newId: () => string;
+  now: () => number;
+}
+
+export interface LocalState {
+  view: View;
+  queue: Change[];
+  /** Changes that the device's storage refused: they are lost if the app closes before they are sent. */
+  unsavedIds: ReadonlySet<string>;
+  storageFailed: boolean;
+  /** Small things that stay on this phone, such as a draft. */
+  notes: Record<string, unknown>;
+}
+
+/** What a reply from the server does to the store. */
+export interface Update {
+  snapshot: Snapshot;
+  answeredIds: string[];
+  /** Added to the queue, or replacing the change with the same id. */
+  changes: Change[];
+}
+
+/** One user's data on this device. Every change shows at once and is written straight after. */
+export class LocalStore {
+  readonly state: StoreApi<LocalState>;
+  /** What the server has confirmed. */
+  snapshot: Snapshot;
+  /** Milliseconds that the server's clock is ahead of this device's. */
+  clockOffset = 0;
+  private writtenSnapshot: Snapshot;
+  private readonly disk: UserDisk;
+  private readonly queue: StoredQueue;
+  private lastTurn: Promise<unknown> = Promise.resolve();
+
+  private constructor(
+    readonly device: Device,
+    profile: Profile,
+  ) {
+    this.disk = new UserDisk(device.storage, profile);
+    this.queue = new StoredQueue(this.disk);
+    this.writtenSnapshot = this.snapshot = { records: emptyRecords(profile), cursor: null };
+    const view = project(this.snapshot.records, [], device.id);
+    const { changes, unsavedIds } = this.queue;
+    this.state = createStore<LocalState>(() => ({
+      view,
+      queue: changes,
+      unsavedIds,
+      storageFailed: false,
+      notes: {},
+    }));
+  }
+
+  static async open(device: Device, profile: Profile): Promise<LocalStore> {
+    const store = new LocalStore(device, profile);
+    const [notes] = await Promise.all([store.disk.readNotes(), store.refresh()]);
+    store.state.setState({ notes });
+    store.clockOffset = (notes.clockOffset as number | undefined) ?? 0;
+    store.release();
+    return store;
+  }
+
+  get view(): View {
+    return this.state.getState().view;
+  }
+
+  /** The server's time, as best this device knows it. */
+  now(): number {
+    return this.device.now() + this.clockOffset;
+  }
+
+  /** Makes a change, or throws the `Refusal` that says why not. */
+  submit<Type extends CommandType>(type: Type, targetId: string, body: CommandBody<Type>): void {
+    const command = parseCommand(type, targetId, body);
+    const run = [this.changeFor(command)];
+    const { effects } = withRun(this.view, run, this.device.id);
+    // A second tap on Create finds its record already there.
+    if (isCreate(type) && Object.keys(effects).length === 0) return;
+    this.edit([...this.released(command.targetId), ...run]);
+  }
+
+  /** The path of every tap on the scorecard: it builds on the view instead of replaying the queue. */
+  submitEntries(commands: Command[], keptBack: boolean): void {
+    const run = commands.map((command, position): Change => ({
+      ...this.changeFor(command, position),
+      ...(keptBack && { keptBack }),
+    }));
+    const { view, effects } = withRun(this.view, run, this.device.id);
+    const rejected = effects.results?.find(({ status }) => status === 'rejected');
+    if (rejected) throw new Refusal('invalid', rejected.message!);
+    this.edit(run, view);
+  }
+
+  /** Lets kept-back scores go, so that they are sent and can complete the round. */
+  release(): void {
+    this.edit(this.released());
+  }
+
+  retry(ids: string[]): void {
+    const refused = this.queue.changes.filter(({ id }) => ids.includes(id));
+    this.edit(refused.map(({ refusal, ...change }) => change));
+  }
+
+  async discard(ids: string[]): Promise<void> {
+    this.queue.finish(ids);
+    this.publish();
+    await this.guarded(() => this.queue.removeFinished(ids));
+    this.device.storage.tabs?.announceWrite();
+  }
+
+  /** Undefined removes the note. */
+  setNote(name: string, value: unknown): void {
+    this.state.setState(({ notes }) => ({ notes: { ...notes, [name]: value } }));
+    void this.guarded(() => this.disk.writeNote(name, value));
+  }
+
+  /** Keeps courses from a search, so that they can be chosen with no signal. */
+  async rememberCourses(courses: Course[]): Promise<void> {
+    await this.update(({ records, cursor }) => ({
+      snapshot: { cursor, records: { ...records, courses: including(records.courses, courses) } },
+      answeredIds: [],
+      changes: [],
+    }));
+  }
+
+  /** Runs `decide` on the newest state that any tab has stored. Resolves to false if it declines. */
+  update(decide: (snapshot: Snapshot, queue: Change[]) => Update | undefined): Promise<boolean> {
+    return this.inTurn(async () => {
+      if (this.device.storage.tabs && (await this.disk.isSnapshotStale())) await this.readDisk();
+      const update = decide(this.snapshot, this.queue.changes);
+      if (!update) return false;
+      this.snapshot = update.snapshot;
+      this.queue.put(update.changes);
+      this.queue.finish(update.answeredIds);
+      this.publish();
+      await this.writeAll();
+      return true;
+    });
+  }
+
+  /** Takes in what another tab has stored. */
+  refresh(): Promise<void> {
+    return this.inTurn(() => this.readDisk());
+  }
+
+  /** Tries again to write whatever the storage refused. */
+  async flush(): Promise<void> {
+    await this.update((snapshot) => ({ snapshot, answeredIds: [], changes: [] }));
+  }
+
+  erase(): Promise<void> {
+    return this.inTurn(() => this.disk.erase());
+  }
+
+  changeFor(command: Command, position = 0): Change {
+    const last = this.queue.changes.at(-1)?.sequence ?? 0;
+    return {
+      id: itemOf({ command })?.id ?? this.device.newId(),
+      sequence: Math.max(this.device.now(), last + 1) + position,
+      madeAt: this.now(),
+      command,
+      label: labelOf(command, this.view),
+    };
+  }
+
+  private released(roundId?: string): Change[] {
+    return this.queue.changes
+      .filter(({ keptBack, command }) => keptBack && (roundId ?? command.targetId) === command.targetId)
+      .map(({ keptBack, ...change }) => change);
+  }
+
+  private edit(changes: Change[], view?: View): void {
+    if (changes.length === 0) return;
+    this.queue.put(changes);
+    // The write starts before the screen redraws, since the app may be killed at any moment.
+    void this.writeQueue();
+    this.publish(view);
+  }
+
+  private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
+    this.state.setState({ view, queue: this.queue.changes, unsavedIds: this.queue.unsavedIds });
+  }
+
+  private async readDisk(): Promise<void> {
+    // The queue is read first: a change that has left it is by then in the snapshot.
+    await this.queue.read();
+    if (await this.disk.isSnapshotStale())
+      this.writtenSnapshot = this.snapshot = await this.disk.readSnapshot();
+    this.publish();
+  }
+
+  private async writeQueue(): Promise<void> {
+    if (await this.queue.write()) this.device.storage.tabs?.announceWrite();
+    const { unsavedIds } = this.queue;
+    if (unsavedIds !== this.state.getState().unsavedIds) this.state.setState({ unsavedIds });
+  }
+
+  private async writeAll(): Promise<void> {
+    await this.writeQueue();
+    // Salvaged changes replace records that this write drops, so they must be on disk first.
+    if (this.queue.changes.some(({ id, salvaged }) => salvaged && this.queue.unsavedIds.has(id))) return;
+    if (this.snapshot === this.writtenSnapshot && !this.queue.hasFinished) return;
+    await this.guarded(async () => {
+      const { snapshot } = this;
+      await this.disk.writeSnapshot(snapshot, this.device.newId());
+      this.writtenSnapshot = snapshot;
+      await this.queue.removeFinished();
+    });
+    this.device.storage.tabs?.announceWrite();
+  }
+
+  private async guarded(write: () => Promise<void>): Promise<void> {
+    const storageFailed = await write().then(
+      () => this.state.getState().storageFailed && this.snapshot !== this.writtenSnapshot,
+      () => true,
+    );
+    if (storageFailed !== this.state.getState().storageFailed) this.state.setState({ storageFailed });
+  }
+
+  private inTurn<T>(work: () => Promise<T>): Promise<T> {
+    const { tabs } = this.device.storage;
+    const turn = this.lastTurn.then(() => (tabs ? tabs.exclusively(work) : work()));
+    this.lastTurn = turn.catch(() => undefined);
+    return turn;
+  }
+}

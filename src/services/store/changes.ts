@@ -1,0 +1,66 @@
+import type { Command } from '@/contract/commands';
+import { LIMITS } from '@/contract/limits';
+import type { EntryItem } from '@/contract/schemas/entries';
+
+/** One thing that the user did, waiting for the server's answer. Each score or Wolf pick is its own change. */
+export interface Change {
+  id: string;
+  /** Orders the queue, and never goes back with the clock. */
+  sequence: number;
+  /** Milliseconds on the server's clock, as best the phone knows it. */
+  madeAt: number;
+  command: Command;
+  /** Says what it is, even once its round is gone. */
+  label: string;
+  /** The hole that finishes a card, which waits until the scorer is done with it. */
+  keptBack?: true;
+  /** Queued again because a restored server lacks it. */
+  salvaged?: true;
+  /** The server said no. It stays until the user retries or discards it. */
+  refusal?: { code: string; message: string };
+}
+
+export function inQueueOrder(changes: Change[]): Change[] {
+  return [...changes].sort((a, b) => a.sequence - b.sequence || (a.id < b.id ? -1 : 1));
+}
+
+export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {
+  if (command.type !== 'enterScores') return undefined;
+  return (command.body.scores ?? command.body.wolfPicks)?.[0] as EntryItem;
+}
+
+export function entryCommand(roundId: string, items: EntryItem[], deviceId?: string): Command {
+  const scores = items.filter((item) => 'playerKey' in item);
+  const wolfPicks = items.filter((item) => 'foursomeId' in item);
+  const body = { ...(scores.length > 0 && { scores }), ...(wolfPicks.length > 0 && { wolfPicks }), deviceId };
+  return { type: 'enterScores', targetId: roundId, body };
+}
+
+/** Splits changes into requests: a round's entries travel together until some other change to it comes. */
+export function runsOf(changes: Change[]): Change[][] {
+  const runs: Change[][] = [];
+  const openRuns = new Map<string, Change[]>();
+  for (const change of changes) {
+    const { type, targetId } = change.command;
+    const open = openRuns.get(targetId);
+    if (type === 'enterScores' && open && open.length < LIMITS.batchItems) {
+      open.push(change);
+      continue;
+    }
+    const run = [change];
+    runs.push(run);
+    if (type === 'enterScores') openRuns.set(targetId, run);
+    else openRuns.delete(targetId);
+  }
+  return runs;
+}
+
+export function commandOf(run: Change[], deviceId: string): Command {
+  const [{ command }] = run;
+  if (command.type !== 'enterScores') return command;
+  return entryCommand(
+    command.targetId,
+    run.map((change) => itemOf(change)!),
+    deviceId,
+  );
+}

@@ -1,0 +1,90 @@
+import type { Course, Entry, Group, Profile, Round, SyncPage } from '@/contract/records';
+
+/** All that a phone knows for one user. A record keeps its identity until it changes. */
+export interface Records {
+  profile: Profile;
+  groups: Record<string, Group>;
+  courses: Record<string, Course>;
+  rounds: Record<string, Round>;
+  /** By round id. Absent for a round completed a while ago, which is whole without them. */
+  entries: Record<string, Entry[]>;
+}
+
+export const NO_ENTRIES: Entry[] = [];
+
+export function emptyRecords(profile: Profile): Records {
+  return { profile, groups: {}, courses: {}, rounds: {}, entries: {} };
+}
+
+export function byId<T extends { id: string }>(list: T[]): Record<string, T> {
+  return Object.fromEntries(list.map((record) => [record.id, record]));
+}
+
+export function including<T extends { id: string }>(table: Record<string, T>, list: T[]): Record<string, T> {
+  return list.length === 0 ? table : { ...table, ...byId(list) };
+}
+
+function excluding<T>(table: Record<string, T>, ids: string[]): Record<string, T> {
+  if (!ids.some((id) => id in table)) return table;
+  const rest = { ...table };
+  for (const id of ids) delete rest[id];
+  return rest;
+}
+
+export function withoutRounds<R extends Records>(records: R, ids: string[]): R {
+  return { ...records, rounds: excluding(records.rounds, ids), entries: excluding(records.entries, ids) };
+}
+
+/** Drops groups together with their rounds. */
+export function withoutGroups<R extends Records>(records: R, ids: string[]): R {
+  if (ids.length === 0) return records;
+  const rounds = Object.values(records.rounds).filter(({ groupId }) => groupId && ids.includes(groupId));
+  const roundIds = rounds.map(({ id }) => id);
+  return { ...withoutRounds(records, roundIds), groups: excluding(records.groups, ids) };
+}
+
+function withEntries(table: Records['entries'], arrivals: Entry[]): Records['entries'] {
+  if (arrivals.length === 0) return table;
+  const merged = { ...table };
+  for (const roundId of new Set(arrivals.map((entry) => entry.roundId))) {
+    const held = table[roundId] ?? NO_ENTRIES;
+    const known = new Set(held.map(({ id }) => id));
+    const fresh = arrivals.filter((entry) => entry.roundId === roundId && !known.has(entry.id));
+    if (fresh.length > 0) merged[roundId] = [...held, ...fresh];
+  }
+  return merged;
+}
+
+export function withPage(records: Records, { changes, groupIds }: SyncPage): Records {
+  const merged: Records = {
+    profile: changes.profile ?? records.profile,
+    groups: including(records.groups, changes.groups),
+    courses: including(records.courses, changes.courses),
+    rounds: including(records.rounds, changes.rounds),
+    entries: withEntries(records.entries, changes.entries),
+  };
+  const left = groupIds ? Object.keys(merged.groups).filter((id) => !groupIds.includes(id)) : [];
+  return withoutGroups(withoutRounds(merged, changes.deletedRoundIds), left);
+}
+
+const LOGS_KEPT = { rounds: 3, entries: 3000 };
+
+/** Keeps who entered what only for the last few completed rounds. The server has the rest. */
+export function withOldEntriesDropped(records: Records, queuedRoundIds: Set<string>): Records {
+  const finished = Object.keys(records.entries)
+    .map((id) => records.rounds[id])
+    .filter((round) => round?.endedAt && round.heldIds.length === 0 && !queuedRoundIds.has(round.id))
+    .sort((a, b) => (a.endedAt! < b.endedAt! ? 1 : -1));
+  let total = 0;
+  const old = finished.filter(({ id }, position) => {
+    total += records.entries[id].length;
+    return position >= LOGS_KEPT.rounds || (position > 0 && total > LOGS_KEPT.entries);
+  });
+  return {
+    ...records,
+    entries: excluding(
+      records.entries,
+      old.map(({ id }) => id),
+    ),
+  };
+}

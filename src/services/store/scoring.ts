@@ -1,0 +1,68 @@
+import { type Cell, cellHistories, cellKey, scoresOf, valueIn, withValues } from '@/contract/cells';
+import type { Entry, Round } from '@/contract/records';
+import { Refusal } from '@/contract/refusal';
+import type { EntryItem } from '@/contract/schemas/entries';
+import { stampToCorrect, stampToFill } from '@/contract/stamps';
+import { entryCommand } from './changes';
+import type { LocalStore } from './LocalStore';
+import { scorersEntries } from './view';
+
+export type CellValue =
+  | { playerKey: string; hole: number; strokes: number | null }
+  | { foursomeId: string; hole: number; partnerKey: string | null };
+
+function roundIn(store: LocalStore, roundId: string): Round {
+  const round = store.view.rounds[roundId];
+  if (!round) throw new Refusal('not_found', 'That round was deleted.');
+  return round;
+}
+
+function historyOf(store: LocalStore, roundId: string, cell: Cell): Entry[] {
+  return cellHistories(scorersEntries(store.view, roundId)).get(cellKey(cell)) ?? [];
+}
+
+function finishesCard(store: LocalStore, round: Round, items: EntryItem[]): boolean {
+  const scores = withValues(scoresOf(round, scorersEntries(store.view, round.id)), items, round.card.holes);
+  const keys = items.flatMap((item) => {
+    if ('playerKey' in item) return item.playerKey;
+    return (
+      round.foursomes.find(({ id }) => id === item.foursomeId)?.playerRefs.map((ref) => ref.playerKey) ?? []
+    );
+  });
+  return keys.some((key) => scores.strokes[key]?.every(Boolean));
+}
+
+function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
+  if (items.length === 0) return;
+  // Were it sent at once, the first of two taps on + could complete the round and lock it.
+  const keptBack =
+    round.state !== 'completed' &&
+    (store.state.getState().queue.some((change) => change.keptBack && change.command.targetId === round.id) ||
+      finishesCard(store, round, items));
+  store.submitEntries(
+    items.map((item) => entryCommand(round.id, [item])),
+    keptBack,
+  );
+}
+
+/** Records, corrects or clears a score, or makes a Wolf pick. Throws a `Refusal` if it is not allowed. */
+export function enter(store: LocalStore, roundId: string, value: CellValue): void {
+  const author = { enteredBy: store.view.profile.id, deviceId: store.device.id };
+  const updatedAt = stampToCorrect(historyOf(store, roundId, value), author, store.now());
+  submit(store, roundIn(store, roundId), [{ ...value, id: store.device.newId(), updatedAt }]);
+}
+
+/** "Par for the rest": par for those of these players who have no score on the hole. */
+export function fillPars(store: LocalStore, roundId: string, playerKeys: string[], hole: number): void {
+  const round = roundIn(store, roundId);
+  const scores = scoresOf(round, scorersEntries(store.view, roundId));
+  const empty = playerKeys.map((playerKey) => ({ playerKey, hole })).filter((cell) => !valueIn(scores, cell));
+  const items = empty.map((cell) => ({
+    ...cell,
+    id: store.device.newId(),
+    strokes: round.card.par[hole - 1],
+    updatedAt: stampToFill(historyOf(store, roundId, cell)),
+    filledAt: new Date(store.now()).toISOString(),
+  }));
+  submit(store, round, items);
+}

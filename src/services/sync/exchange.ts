@@ -1,0 +1,91 @@
+import { commandRules } from '@/contract/commands';
+import type { SyncPage } from '@/contract/records';
+import type { EntryResult } from '@/contract/schemas/entries';
+import { ServerRefusal, Unreachable } from '../api/client';
+import { type Change, commandOf } from '../store/changes';
+import { nextRun } from './nextRun';
+import { type Answer, type Link, pull, received, takeIn } from './pages';
+
+export function isSignedOut(error: unknown): boolean {
+  return error instanceof ServerRefusal && error.status === 401;
+}
+
+/** A "no" that asking again would not change. */
+function isFinal(error: unknown): error is ServerRefusal {
+  return (
+    error instanceof ServerRefusal &&
+    error.status < 500 &&
+    ![401, 408, 429].includes(error.status) &&
+    error.code !== 'unconfirmed'
+  );
+}
+
+function answerFrom(run: Change[], results: EntryResult[] | undefined): Answer {
+  if (run[0].command.type !== 'enterScores') return { answeredIds: [run[0].id], refused: [] };
+  const byId = new Map(results?.map((result) => [result.id, result]));
+  const answer: Answer = { answeredIds: [], refused: [] };
+  for (const change of run) {
+    const result = byId.get(change.id);
+    if (!result) throw new Unreachable();
+    if (result.status !== 'rejected') answer.answeredIds.push(change.id);
+    else answer.refused.push({ ...change, refusal: { code: 'rejected', message: result.message ?? '' } });
+  }
+  return answer;
+}
+
+/** Resolves to whether the reply also brought the phone up to date. */
+async function send(link: Link, run: Change[]): Promise<boolean> {
+  const { store, api, options } = link;
+  const { type, targetId, body } = commandOf(run, store.device.id);
+  const since = store.snapshot.cursor;
+  const path = commandRules[type].path.replace(':id', targetId);
+  const headers = type === 'enterScores' ? {} : { 'Idempotency-Key': run[0].id };
+  try {
+    type Reply = { results?: EntryResult[]; sync?: SyncPage };
+    const { results, sync } = await api.post<Reply>(path, body, { ...options, headers, params: { since } });
+    await takeIn(link, received(store, sync), since, answerFrom(run, results));
+    return true;
+  } catch (error) {
+    if (!isFinal(error)) throw error;
+    const { code, message } = error;
+    // After a restore, another phone may have put the same record back first.
+    const needless = run[0].salvaged && code === 'taken';
+    await store.update((snapshot) => ({
+      snapshot,
+      answeredIds: needless ? [run[0].id] : [],
+      changes: needless ? [] : run.map((change) => ({ ...change, refusal: { code, message } })),
+    }));
+    return false;
+  }
+}
+
+/**
+ * Sends all that can be sent and takes in what is new. If some request fails, the rest still go, and then the
+ * failure is thrown so that the caller tries again.
+ */
+export async function exchange(link: Link): Promise<void> {
+  const { store } = link;
+  const stuckIds = new Set<string>();
+  const failures: unknown[] = [];
+  let upToDate = store.snapshot.cursor === null;
+  if (upToDate) await pull(link);
+
+  for (;;) {
+    const run = nextRun(store.state.getState().queue, store.snapshot.records, stuckIds);
+    if (run) {
+      upToDate = await send(link, run).catch((error: unknown) => {
+        if (isSignedOut(error)) throw error;
+        stuckIds.add(run[0].command.targetId);
+        failures.push(error);
+        return false;
+      });
+    } else if (upToDate) {
+      break;
+    } else {
+      // What comes in may unblock more of the queue.
+      await pull(link);
+      upToDate = true;
+    }
+  }
+  if (failures.length > 0) throw failures[0];
+}

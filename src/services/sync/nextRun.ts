@@ -1,0 +1,27 @@
+import { isCreate, recordsNamed } from '@/contract/commands';
+import { type Change, runsOf } from '../store/changes';
+import type { Records } from '../store/records';
+import { isScoringBlocked } from '../store/view';
+
+/** The next request to send. A record in `stuckIds` holds up only the changes that name it. */
+export function nextRun(
+  queue: Change[],
+  records: Records,
+  stuckIds: ReadonlySet<string>,
+): Change[] | undefined {
+  const waitingIds = new Set(stuckIds);
+  const candidates = queue.filter(({ refusal, command }) => !refusal || isCreate(command.type));
+  for (const run of runsOf(candidates)) {
+    const [{ command, refusal }] = run;
+    // Blocked scores let the confirmation behind them go first.
+    if (command.type === 'enterScores' && isScoringBlocked(records.rounds[command.targetId])) continue;
+    const needed = [command.targetId, ...Object.values(recordsNamed(command))];
+    // Leaving a group would shut out the scores still on their way to it.
+    const waits =
+      command.type === 'removePlayer' ? waitingIds.size > 0 : needed.some((id) => waitingIds.has(id));
+    const ready = refusal || waits ? [] : run.filter(({ keptBack }) => !keptBack);
+    if (ready.length > 0) return ready;
+    waitingIds.add(command.targetId);
+  }
+  return undefined;
+}
