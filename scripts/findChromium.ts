@@ -3,7 +3,7 @@ import { delimiter, join } from 'node:path';
 
 /** The system's Chromium, if it has one. Without it, Playwright uses its own. */
 export function findChromium(): string | undefined {
-  const folders = (process.env.PATH ?? '').split(delimiter);
+  const folders: string[] = (process.env.PATH ?? '').split(delimiter);
   const candidates = ['chromium', 'google-chrome'].flatMap((name) =>
     folders.map((folder) => join(folder, name)),
   );

@@ -5,6 +5,8 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 import { AppFrame } from '@/components/common';
 
+jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
+
 const Stack = createStackNavigator();
 
 /** Renders the first of `screens` as the app would, as if a link had opened it. */
