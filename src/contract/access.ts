@@ -18,14 +18,17 @@ export function administeredGroup(group: Group | undefined, profileId: string): 
   throw new Refusal('not_allowed', 'Only an admin of the group can do that.');
 }
 
+export function canSeeRound(round: Round, group: Group | undefined, profileId: string): boolean {
+  return round.groupId === null ? round.ownerId === profileId : !!group?.memberIds.includes(profileId);
+}
+
+export function noSuchRound(): Refusal {
+  return new Refusal('not_found', 'That round was deleted, or you are not in its group.');
+}
+
 export function visibleRound(round: Round | undefined, group: Group | undefined, profileId: string): Round {
-  if (
-    round &&
-    (round.groupId === null ? round.ownerId === profileId : group?.memberIds.includes(profileId))
-  ) {
-    return round;
-  }
-  throw new Refusal('not_found', 'That round was deleted, or you are not in its group.');
+  if (round && canSeeRound(round, group, profileId)) return round;
+  throw noSuchRound();
 }
 
 export function administeredRound(

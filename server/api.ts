@@ -1,0 +1,62 @@
+import compress from '@fastify/compress';
+import rateLimit from '@fastify/rate-limit';
+import { millisecondsInMinute } from 'date-fns/constants';
+import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
+import { Refusal } from '@/contract/refusal';
+import { authenticate, type Session } from './auth/sessions';
+import type { Context } from './context';
+import { routes } from './routes';
+
+declare module 'fastify' {
+  interface FastifyRequest {
+    session: Session | null;
+  }
+}
+
+/** Every body is read as JSON, whatever it is labelled: a bearer token leaves no cross-site form to fear. */
+function readBodiesAsJson(api: FastifyInstance): void {
+  const parseJson = api.getDefaultJsonParser('error', 'error');
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser<string>('*', { parseAs: 'string' }, (request, text, done) => {
+    if (text === '') done(null, undefined);
+    else parseJson(request, text, done);
+  });
+}
+
+export async function serveApi(
+  api: FastifyInstance,
+  context: Context,
+  callsPerMinute: number,
+): Promise<void> {
+  await api.register(compress, {
+    threshold: 500,
+    encodings: ['gzip'],
+    requestEncodings: ['gzip', 'identity'],
+  });
+  await api.register(rateLimit, { global: false, cache: 50_000 });
+  readBodiesAsJson(api);
+  api.decorateRequest('session', null);
+
+  const countCall = api.createRateLimit({
+    max: callsPerMinute,
+    timeWindow: millisecondsInMinute,
+    keyGenerator: (request) => request.session?.tokenHash ?? request.ip,
+  });
+
+  for (const route of routes) {
+    api.route({
+      method: route.method,
+      url: route.path,
+      // Runs before the body is read, so that a stranger's body never is.
+      async onRequest(request: FastifyRequest, reply: FastifyReply) {
+        reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+        if (!route.open) request.session = await authenticate(context.db, request.headers.authorization);
+        const calls = await countCall(request);
+        if (calls.isAllowed || !calls.isExceeded) return;
+        reply.header('retry-after', calls.ttlInSeconds);
+        throw new Refusal('too_many', 'Too many calls. Wait a minute, then try again.');
+      },
+      handler: async (request) => (await route.handle(context, request, request.session as Session)) ?? {},
+    });
+  }
+}

@@ -1,0 +1,51 @@
+import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
+import { serveApi } from './api';
+import { appleVerifier } from './auth/apple';
+import type { Context } from './context';
+import type { Db } from './db/tables';
+import { BODY_MEGABYTES, describeError } from './errors';
+import type { Settings } from './settings';
+import { serveWebApp } from './web';
+
+export const CALLS_PER_MINUTE = 3000;
+
+export interface AppOptions extends Partial<Pick<Settings, 'webDir' | 'publicUrl' | 'trustProxy' | 'apple'>> {
+  db: Db;
+  now?: () => number;
+  callsPerMinute?: number;
+  log?: (line: string) => void;
+}
+
+/** The API, and the web app if there is a `webDir`. The caller opens and closes the database. */
+export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
+  const { db, now = Date.now, publicUrl, apple, webDir, log = console.error } = options;
+  const context: Context = {
+    db,
+    now,
+    publicUrl,
+    apple: apple && appleVerifier(apple.clientIds, apple.keysUrl),
+  };
+
+  function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
+    const { status, code, message } = describeError(error);
+    // The route's pattern and the stack only: a URL, header, body or database detail may hold a secret.
+    if (status >= 500) log(`${request.method} ${request.routeOptions.url}: ${Object(error).stack}`);
+    reply.code(status).send({ code, message });
+  }
+
+  const app = Fastify({
+    bodyLimit: BODY_MEGABYTES * 2 ** 20,
+    requestTimeout: 120_000,
+    trustProxy: options.trustProxy,
+    exposeHeadRoutes: true,
+    // While it stops, the server still answers on the connections that it has, and then closes them.
+    return503OnClosing: false,
+    frameworkErrors: sendError,
+  });
+  app.setErrorHandler(sendError);
+  app.setNotFoundHandler((request, reply) => sendError({ statusCode: 404 }, request, reply));
+  app.register((api) => serveApi(api, context, options.callsPerMinute ?? CALLS_PER_MINUTE));
+  if (webDir) app.register((web) => serveWebApp(web, webDir));
+  await app.ready();
+  return app;
+}

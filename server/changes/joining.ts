@@ -1,0 +1,79 @@
+import { randomBytes } from 'node:crypto';
+import { administeredGroup } from '@/contract/access';
+import type { claimGuest } from '@/contract/apply/claims';
+import { withMember } from '@/contract/apply/groups';
+import type { Group } from '@/contract/records';
+import { Refusal } from '@/contract/refusal';
+import type { Context } from '../context';
+import { recordOf } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { loadGroup, saveGroup, withdrawInvite } from '../store/groups';
+import { roundsIn, saveRound } from '../store/rounds';
+import { userScope, writing } from '../store/scopes';
+import { loadProfile } from '../store/users';
+
+function asAdmin<T>(context: Context, userId: string, groupId: string, work: (db: Db) => Promise<T>) {
+  return writing(context, [groupId], async ({ db }) => {
+    administeredGroup(await loadGroup(db, groupId), userId);
+    return work(db);
+  });
+}
+
+/** A group has one code, the same until it is withdrawn. */
+export function inviteCode(context: Context, userId: string, groupId: string): Promise<string> {
+  return asAdmin(context, userId, groupId, async (db) => {
+    const { code } = await db
+      .insertInto('invites')
+      .values({ group_id: groupId, code: randomBytes(16).toString('hex') })
+      .onConflict((conflict) => conflict.column('group_id').doUpdateSet({ group_id: groupId }))
+      .returning('code')
+      .executeTakeFirstOrThrow();
+    return code;
+  });
+}
+
+export function closeInvite(context: Context, userId: string, groupId: string): Promise<void> {
+  return asAdmin(context, userId, groupId, (db) => withdrawInvite(db, groupId));
+}
+
+export async function invitingGroup(db: Db, code: string): Promise<Group> {
+  const group = recordOf<Group>(
+    await db
+      .selectFrom('invites')
+      .innerJoin('groups', 'groups.id', 'group_id')
+      .select('record')
+      .where('code', '=', code)
+      .execute(),
+  );
+  if (group) return group;
+  throw new Refusal(
+    'not_found',
+    'That invite link no longer works. Ask an admin of the group for a new one.',
+  );
+}
+
+export async function acceptInvite(context: Context, userId: string, code: string): Promise<Group> {
+  const { id } = await invitingGroup(context.db, code);
+  return writing(context, [userScope(userId), id], async (write) => {
+    // Read again under the lock: the group may have changed, or withdrawn the link.
+    const before = await invitingGroup(write.db, code);
+    const group = withMember(before, await loadProfile(write.db, userId));
+    await saveGroup(write, group, before);
+    return group;
+  });
+}
+
+/** Takes over a name-only player, or undoes that. */
+export function changeClaim(
+  context: Context,
+  change: typeof claimGuest,
+  { userId, groupId, playerKey }: { userId: string; groupId: string; playerKey: string },
+): Promise<Group> {
+  return writing(context, [groupId], async (write) => {
+    const before = await loadGroup(write.db, groupId);
+    const { group, rounds } = change(before, await roundsIn(write.db, groupId), userId, playerKey);
+    await saveGroup(write, group, before);
+    for (const round of rounds) await saveRound(write, round);
+    return group;
+  });
+}

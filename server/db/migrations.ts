@@ -1,0 +1,73 @@
+import { randomBytes } from 'node:crypto';
+import { PostgresAdapter, sql } from 'kysely';
+import type { Db } from './tables';
+
+/** Each list runs once, on SQLite and PostgreSQL alike. Add to the end, and never change a released one. */
+const MIGRATIONS: string[][] = [
+  [
+    'create table scopes (id text primary key, version integer not null, tag text not null)',
+    `create table commits (
+      scope_id text not null, version integer not null, tag text not null, primary key (scope_id, version))`,
+    `create table users (
+      id text primary key, email text unique, password_hash text, apple_id text unique,
+      version integer not null, record text not null)`,
+    `create table sessions (
+      token_hash text primary key, user_id text not null references users on delete cascade,
+      created_at text not null)`,
+    'create index sessions_by_user on sessions (user_id)',
+    'create table sign_in_attempts (key text primary key, count integer not null, expires_at text not null)',
+    'create index sign_in_attempts_by_expiry on sign_in_attempts (expires_at)',
+    `create table memberships (
+      user_id text not null references users on delete cascade, scope_id text not null,
+      active integer not null, primary key (user_id, scope_id))`,
+    `create table applied_changes (
+      user_id text not null references users on delete cascade, key text not null,
+      primary key (user_id, key))`,
+    'create table "groups" (id text primary key, version integer not null, record text not null)',
+    'create table invites (code text primary key, group_id text not null unique)',
+    'create table courses (id text primary key, record text not null)',
+    'create table course_names (id text primary key, words text not null, letters text not null)',
+    `create table rounds (
+      id text primary key, scope_id text not null, version integer not null,
+      entries_until text not null, record text)`,
+    'create index rounds_by_version on rounds (scope_id, version)',
+    'create index rounds_by_activity on rounds (scope_id, entries_until, id)',
+    `create table entries (
+      round_id text not null, id text not null, version integer not null, record text not null,
+      primary key (round_id, id))`,
+    'create index entries_by_version on entries (round_id, version)',
+    `create table forecasts (
+      course_id text not null, time text not null, temp_c double precision not null,
+      precip_prob double precision, symbol text not null, primary key (course_id, time))`,
+  ],
+];
+
+const MIGRATION_LOCK = 0x601f;
+
+export function newEpoch(): string {
+  return randomBytes(4).toString('hex');
+}
+
+export async function migrate(db: Db): Promise<void> {
+  await db.transaction().execute(async (trx) => {
+    // Processes that start together take turns. On SQLite the transaction itself sees to that.
+    if (trx.getExecutor().adapter instanceof PostgresAdapter) {
+      await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
+    }
+    await sql`create table if not exists meta (schema_version integer not null, epoch text not null)`.execute(
+      trx,
+    );
+    const meta = await trx.selectFrom('meta').select('schema_version').executeTakeFirst();
+    if (!meta) await trx.insertInto('meta').values({ schema_version: 0, epoch: newEpoch() }).execute();
+    const applied = meta?.schema_version ?? 0;
+    if (applied > MIGRATIONS.length) {
+      throw new Error(
+        `This database was written by a newer release (its schema is version ${applied}, and this release ` +
+          `knows ${MIGRATIONS.length}). Install the newer release, or restore an older backup.`,
+      );
+    }
+    if (applied === MIGRATIONS.length) return;
+    for (const statement of MIGRATIONS.slice(applied).flat()) await sql.raw(statement).execute(trx);
+    await trx.updateTable('meta').set({ schema_version: MIGRATIONS.length }).execute();
+  });
+}

@@ -1,0 +1,34 @@
+import { mkdirSync } from 'node:fs';
+import { join } from 'node:path';
+import { type Dialect, Kysely } from 'kysely';
+import { migrate } from './migrations';
+import type { Db, Tables } from './tables';
+
+export interface DatabaseLocation {
+  dataDir: string;
+  /** PostgreSQL, in place of the SQLite file in `dataDir`. */
+  databaseUrl?: string;
+}
+
+export function sqliteFile(dataDir: string): string {
+  return join(dataDir, 'golf.sqlite');
+}
+
+/** Connects and brings the tables up to date. */
+export async function connect(dialect: Dialect): Promise<Db> {
+  const db = new Kysely<Tables>({ dialect });
+  try {
+    await migrate(db);
+    return db;
+  } catch (error) {
+    await db.destroy();
+    throw error;
+  }
+}
+
+/** Loads only the driver that is needed. */
+export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
+  if (databaseUrl) return connect((await import('./postgres')).postgresDialect(databaseUrl));
+  mkdirSync(dataDir, { recursive: true, mode: 0o700 });
+  return connect((await import('./sqlite')).sqliteDialect(sqliteFile(dataDir)));
+}

@@ -1,0 +1,93 @@
+import type { FastifyRequest } from 'fastify';
+import { is } from 'valibot';
+import { administeredGroup, canSeeRound } from '@/contract/access';
+import type { Effects } from '@/contract/apply/types';
+import { type Command, commandRules, type CommandType, parseCommand } from '@/contract/commands';
+import { Refusal } from '@/contract/refusal';
+import { uuid } from '@/contract/schemas/fields';
+import type { Session } from '../auth/sessions';
+import { runCommand } from '../changes/commands';
+import { checkAccess } from '../changes/situation';
+import type { Context } from '../context';
+import { loadGroup } from '../store/groups';
+import { decodeCursor } from '../sync/cursor';
+import { pull } from '../sync/pull';
+import { pathKey, queryText, type Route } from './route';
+
+const SUMMARIES: Record<CommandType, string> = {
+  editProfile: 'Change your name or handicap index',
+  createCourse: 'Add a course',
+  editCourse: 'Correct a course that you added',
+  addTee: 'Add a set of tees to a course',
+  createGroup: 'Create a group, with you as its admin',
+  editGroup: 'Rename a group or start a season',
+  saveGuests: 'Add or change a group’s name-only players',
+  addAdmin: 'Make a member an admin',
+  removePlayer: 'Remove a player from a group, or leave it',
+  createRound: 'Create a tournament or a solo round',
+  editRound: 'Change a round’s details and foursomes',
+  deleteRound: 'Delete an upcoming tournament or a solo round',
+  confirmHandicaps: 'Confirm or change handicaps',
+  startRound: 'Start a round',
+  revertRound: 'Return a round with no scores to Upcoming',
+  endRound: 'End a round',
+  enterScores: 'Send a batch of scores and Wolf picks',
+  reviewHeld: 'Accept or dismiss a held score',
+};
+
+async function commandIn({ db }: Context, request: FastifyRequest, userId: string, type: CommandType) {
+  const body = request.body ?? {};
+  try {
+    return parseCommand(type, commandRules[type].target === 'profile' ? userId : pathKey(request), body);
+  } catch (invalid) {
+    const { groupId } = Object(body);
+    if (type === 'createRound' && is(uuid, groupId)) {
+      administeredGroup(await loadGroup(db, groupId.toLowerCase()), userId);
+    }
+    await checkAccess(db, userId, type, pathKey(request));
+    throw invalid;
+  }
+}
+
+/** A batch of scores needs no key: its entries' ids make a repeat harmless, and it owes their results. */
+function changeKeyIn(request: FastifyRequest, { type }: Command): string | undefined {
+  const key = request.headers['idempotency-key'];
+  if (key === undefined || type === 'enterScores') return undefined;
+  if (typeof key === 'string' && /^[!-~]{1,100}$/.test(key)) return key;
+  throw new Refusal('invalid', 'An Idempotency-Key is 1 to 100 characters, without spaces.');
+}
+
+function recordFor(userId: string, type: CommandType, outcome: Effects): object {
+  const { group, round, results } = outcome;
+  const { target } = commandRules[type];
+  if (results) return { results };
+  if (target === 'group' && !group?.memberIds.includes(userId)) return {};
+  if (target === 'round' && !(round && canSeeRound(round, group, userId))) return {};
+  return outcome[target] ?? {};
+}
+
+async function handle(context: Context, request: FastifyRequest, session: Session, type: CommandType) {
+  const { userId } = session;
+  const command = await commandIn(context, request, userId, type);
+  const since = queryText(request, 'since');
+  // An unreadable cursor is refused before anything is written.
+  if (since) decodeCursor(since, userId);
+  const outcome = await runCommand(context, userId, command, changeKeyIn(request, command));
+  if (since === undefined) return recordFor(userId, type, outcome);
+
+  const sync = await pull(context, session, since);
+  const { course, results } = outcome;
+  if (course && commandRules[type].target === 'course') {
+    sync.changes.courses = [...sync.changes.courses.filter(({ id }) => id !== course.id), course];
+  }
+  return { results, sync };
+}
+
+export const commandRoutes = (Object.keys(commandRules) as CommandType[]).map((type): Route => ({
+  method: 'POST',
+  path: commandRules[type].path,
+  summary: SUMMARIES[type],
+  body: commandRules[type].schema,
+  query: { since: 'A sync cursor, or empty. The reply then holds `sync` in place of the record.' },
+  handle: (context, request, session) => handle(context, request, session, type),
+}));

@@ -1,0 +1,70 @@
+import { administeredGroup, visibleGroup } from '@/contract/access';
+import { claimGuest, undoClaim } from '@/contract/apply/claims';
+import { playerChoiceSchema } from '@/contract/schemas/group';
+import { parseOrRefuse } from '@/contract/schemas/parse';
+import { acceptInvite, changeClaim, closeInvite, inviteCode, invitingGroup } from '../changes/joining';
+import { groupsOf, loadGroup } from '../store/groups';
+import { pathKey, type Route } from './route';
+
+const claimRoute = (
+  path: string,
+  summary: string,
+  checkAccess: typeof visibleGroup,
+  change: typeof claimGuest,
+): Route => ({
+  method: 'POST',
+  path,
+  summary,
+  body: playerChoiceSchema,
+  async handle(context, request, { userId }) {
+    const group = checkAccess(await loadGroup(context.db, pathKey(request)), userId);
+    const { playerKey } = parseOrRefuse(playerChoiceSchema, request.body);
+    return changeClaim(context, change, { userId, groupId: group.id, playerKey });
+  },
+});
+
+export const groupRoutes: Route[] = [
+  {
+    method: 'GET',
+    path: '/groups',
+    summary: 'Your groups',
+    handle: async ({ db }, _request, { userId }) => ({ groups: await groupsOf(db, userId) }),
+  },
+  {
+    method: 'GET',
+    path: '/groups/:id',
+    summary: 'One group',
+    handle: async ({ db }, request, { userId }) =>
+      visibleGroup(await loadGroup(db, pathKey(request)), userId),
+  },
+  {
+    method: 'POST',
+    path: '/groups/:id/invites',
+    summary: 'The group’s invite link',
+    handle: async (context, request, { userId }) => {
+      const code = await inviteCode(context, userId, pathKey(request));
+      return { code, url: `${context.publicUrl ?? `${request.protocol}://${request.host}`}/join/${code}` };
+    },
+  },
+  {
+    method: 'POST',
+    path: '/groups/:id/invites/withdraw',
+    summary: 'Withdraw the group’s invite link',
+    handle: (context, request, { userId }) => closeInvite(context, userId, pathKey(request)),
+  },
+  {
+    method: 'GET',
+    path: '/invites/:code',
+    summary: 'The name of the group that a link leads to',
+    open: true,
+    handle: async ({ db }, request) => ({ groupName: (await invitingGroup(db, pathKey(request))).name }),
+  },
+  {
+    method: 'POST',
+    path: '/invites/:code/accept',
+    summary: 'Join a group',
+    handle: (context, request, { userId }) => acceptInvite(context, userId, pathKey(request)),
+  },
+  claimRoute('/groups/:id/claims', 'Take over a name-only player and their rounds', visibleGroup, claimGuest),
+  claimRoute('/groups/:id/claims/undo', 'Undo the taking over of a player', administeredGroup, undoClaim),
+];

@@ -1,0 +1,45 @@
+import { existsSync } from 'node:fs';
+import type { AddressInfo } from 'node:net';
+import { networkInterfaces } from 'node:os';
+import { buildApp } from './app';
+import { openDatabase } from './db/open';
+import type { Settings } from './settings';
+
+const GRACE_MS = 5000;
+
+function addressLines({ address, family, port }: AddressInfo): string[] {
+  const everywhere = address === '0.0.0.0' || address === '::';
+  const host = everywhere ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address;
+  const ready = `Golf Tournament Tracker is ready at http://${host}:${port}`;
+  if (address.startsWith('127.') || address === '::1') {
+    return [ready, 'Only this computer can reach it. To open it to phones, start it with HOST=0.0.0.0.'];
+  }
+  const networks = everywhere ? Object.values(networkInterfaces()).flatMap((each) => each ?? []) : [];
+  const reachable = networks.filter((network) => network.family === 'IPv4' && !network.internal);
+  return [ready, ...reachable.map((network) => `Phones on this network: http://${network.address}:${port}`)];
+}
+
+/** Listens until SIGINT or SIGTERM, then finishes the calls under way and closes the database. */
+export async function serve(settings: Settings): Promise<void> {
+  const { host, port } = settings;
+  const webDir = settings.webDir && existsSync(settings.webDir) ? settings.webDir : undefined;
+  const db = await openDatabase(settings).catch((cause) => {
+    throw new Error(`Cannot open the database: ${cause.message || cause.code}`, { cause });
+  });
+  const app = await buildApp({ ...settings, webDir, db });
+
+  let stopping: Promise<void> | undefined;
+  const stop = (): Promise<void> => {
+    setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
+    return (stopping ??= app.close().then(() => db.destroy()));
+  };
+
+  await app.listen({ host, port }).catch(async (cause) => {
+    await stop();
+    const reason = cause.code === 'EADDRINUSE' ? 'it is in use. Set PORT to another.' : cause.message;
+    throw new Error(`Cannot listen on ${host}, port ${port}: ${reason}`, { cause });
+  });
+  process.on('SIGINT', stop).on('SIGTERM', stop);
+  console.log(addressLines(app.server.address() as AddressInfo).join('\n'));
+  if (!webDir) console.log(`There is no web app in ${settings.webDir}, so only the API is served.`);
+}

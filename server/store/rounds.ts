@@ -1,0 +1,115 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+import type { Entry, Round } from '@/contract/records';
+import { isoTime } from '../context';
+import { prepared, recordOf, recordsOf } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { roundScope, type Write } from './scopes';
+
+const ALWAYS = '9999';
+const NEVER = '';
+const ENTRIES_PER_INSERT = 500;
+
+/** A completed round is whole through its result, so phones need its entries only for a while. */
+function entriesUntil(round: Round, now: number): string {
+  return round.state !== 'completed' || round.heldIds.length > 0 ? ALWAYS : isoTime(now + millisecondsInWeek);
+}
+
+const selectScope = prepared((db, id: string) =>
+  db.selectFrom('rounds').select('scope_id').where('id', '=', id),
+);
+
+/** A round's scope never changes, and outlives the round. */
+export async function scopeOfRound(db: Db, id: string): Promise<string | undefined> {
+  return (await selectScope(db, id))[0]?.scope_id;
+}
+
+const selectRound = prepared((db, id: string) =>
+  db.selectFrom('rounds').select('record').where('id', '=', id),
+);
+
+export async function loadRound(db: Db, id: string | undefined): Promise<Round | undefined> {
+  return id ? recordOf(await selectRound(db, id)) : undefined;
+}
+
+export async function hasTombstone(db: Db, id: string): Promise<boolean> {
+  return (await selectRound(db, id))[0]?.record === null;
+}
+
+export async function roundsIn(db: Db, scopeId: string): Promise<Round[]> {
+  return recordsOf(await db.selectFrom('rounds').select('record').where('scope_id', '=', scopeId).execute());
+}
+
+export async function unfinishedRoundsIn(db: Db, scopeId: string): Promise<Round[]> {
+  const rows = await db
+    .selectFrom('rounds')
+    .select('record')
+    .where('scope_id', '=', scopeId)
+    .where('entries_until', '=', ALWAYS)
+    .execute();
+  return recordsOf<Round>(rows).filter((round) => round.state !== 'completed');
+}
+
+const selectVisible = prepared((db, userId: string) =>
+  db
+    .selectFrom('memberships')
+    .innerJoin('rounds', 'rounds.scope_id', 'memberships.scope_id')
+    .select('record')
+    .where('user_id', '=', userId)
+    .where('active', '=', 1),
+);
+
+/** Latest tee time first. */
+export async function roundsVisibleTo(db: Db, userId: string): Promise<Round[]> {
+  const rounds = recordsOf<Round>(await selectVisible(db, userId));
+  return rounds.sort((a, b) => Date.parse(b.teeTime) - Date.parse(a.teeTime) || (a.id < b.id ? -1 : 1));
+}
+
+const insertRound = prepared(
+  (db, id: string, scope_id: string, version: number, entries_until: string, record: string) =>
+    db.insertInto('rounds').values({ id, scope_id, version, entries_until, record }),
+);
+
+/** Fails, and overwrites nothing, if another scope has just taken the id. */
+export async function addRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
+  const scope = roundScope(round);
+  await insertRound(db, round.id, scope, nextVersion(scope), entriesUntil(round, now), JSON.stringify(round));
+}
+
+const updateRound = prepared(
+  (db, id: string, version: number, entries_until: string, record: string | null) =>
+    db.updateTable('rounds').set({ version, entries_until, record }).where('id', '=', id),
+);
+
+export async function saveRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
+  const version = nextVersion(roundScope(round));
+  await updateRound(db, round.id, version, entriesUntil(round, now), JSON.stringify(round));
+}
+
+export async function buryRound({ db, nextVersion }: Write, round: Round): Promise<void> {
+  await updateRound(db, round.id, nextVersion(roundScope(round)), NEVER, null);
+  await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
+}
+
+const selectEntries = prepared((db, roundId: string) =>
+  db.selectFrom('entries').select('record').where('round_id', '=', roundId).orderBy('version'),
+);
+
+export async function loadEntries(db: Db, roundId: string): Promise<Entry[]> {
+  return recordsOf(await selectEntries(db, roundId));
+}
+
+export async function addEntries(write: Write, round: Round, entries: Entry[]): Promise<void> {
+  const scope = roundScope(round);
+  const rows = entries.map((entry) => ({
+    round_id: round.id,
+    id: entry.id,
+    version: write.nextVersion(scope),
+    record: JSON.stringify(entry),
+  }));
+  for (let start = 0; start < rows.length; start += ENTRIES_PER_INSERT) {
+    await write.db
+      .insertInto('entries')
+      .values(rows.slice(start, start + ENTRIES_PER_INSERT))
+      .execute();
+  }
+}

@@ -1,0 +1,93 @@
+import type { SyncChanges } from '@/contract/records';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+
+const PAGE_CHARACTERS = 1_000_000;
+const ROUNDS_PER_QUERY = 50;
+const ENTRIES_PER_QUERY = 2000;
+
+const selectProfile = prepared((db, id: string, after: number) =>
+  db.selectFrom('users').select('record').where('id', '=', id).where('version', '>', after),
+);
+const selectGroup = prepared((db, id: string, after: number) =>
+  db.selectFrom('groups').select('record').where('id', '=', id).where('version', '>', after),
+);
+const selectRounds = prepared((db, scopeId: string, after: number) =>
+  db
+    .selectFrom('rounds')
+    .select(['id', 'version', 'record'])
+    .where('scope_id', '=', scopeId)
+    .where('version', '>', after)
+    .orderBy('version')
+    .limit(ROUNDS_PER_QUERY),
+);
+const selectEntries = prepared((db, scopeId: string, after: number, upTo: number, now: string) =>
+  db
+    .selectFrom('rounds')
+    .innerJoin('entries', 'round_id', 'rounds.id')
+    .select(['entries.version', 'entries.record'])
+    .where('scope_id', '=', scopeId)
+    .where('entries_until', '>', now)
+    .where('entries.version', '>', after)
+    .where('entries.version', '<=', upTo)
+    .orderBy('entries.version')
+    .limit(ENTRIES_PER_QUERY),
+);
+
+export function noChanges(): SyncChanges {
+  return { groups: [], courses: [], rounds: [], entries: [], deletedRoundIds: [] };
+}
+
+/** Gathers one page of changes from a snapshot of the database. */
+export class PageFiller {
+  readonly changes = noChanges();
+  private size = 0;
+
+  constructor(
+    private readonly db: Db,
+    private readonly now: string,
+  ) {}
+
+  get isFull(): boolean {
+    return this.size >= PAGE_CHARACTERS;
+  }
+
+  async addProfile(userId: string, after: number): Promise<void> {
+    for (const { record } of await selectProfile(this.db, userId, after)) {
+      this.changes.profile = this.take(record);
+    }
+  }
+
+  /** Sent ahead of its turn, so that no round arrives before its group. */
+  async addGroup(groupId: string, after: number): Promise<void> {
+    for (const { record } of await selectGroup(this.db, groupId, after)) {
+      this.changes.groups.push(this.take(record));
+    }
+  }
+
+  /** Adds rounds and entries in version order, and gives the version that the page has reached. */
+  async addRounds(scopeId: string, after: number, latest: number): Promise<number> {
+    let reached = after;
+    while (reached < latest) {
+      // A list that was cut short says nothing of the versions beyond its end.
+      const rounds = await selectRounds(this.db, scopeId, reached);
+      const roundsEnd = rounds[ROUNDS_PER_QUERY - 1]?.version ?? latest;
+      const entries = await selectEntries(this.db, scopeId, reached, roundsEnd, this.now);
+      const end = entries[ENTRIES_PER_QUERY - 1]?.version ?? roundsEnd;
+      const rows = [...rounds.filter(({ version }) => version <= end), ...entries];
+      for (const row of rows.sort((a, b) => a.version - b.version)) {
+        if (!('id' in row)) this.changes.entries.push(this.take(row.record));
+        else if (row.record !== null) this.changes.rounds.push(this.take(row.record));
+        else this.changes.deletedRoundIds.push(this.take(JSON.stringify(row.id)));
+        if (this.isFull) return row.version;
+      }
+      reached = end;
+    }
+    return reached;
+  }
+
+  private take<T>(json: string): T {
+    this.size += json.length;
+    return JSON.parse(json);
+  }
+}

@@ -1,0 +1,25 @@
+import { randomUUID } from 'node:crypto';
+import pg from 'pg';
+import { connect } from '../db/open';
+import { postgresDialect } from '../db/postgres';
+import { sqliteDialect } from '../db/sqlite';
+
+/** The throw-away cluster, in the jest project that runs on PostgreSQL. */
+export const clusterUrl: string | undefined = globalThis.ON_POSTGRES && process.env.TEST_POSTGRES_URL;
+
+export async function onCluster(statement: string, url = clusterUrl) {
+  const client = new pg.Client(url);
+  await client.connect();
+  await client.query(statement).finally(() => client.end());
+}
+
+/** The address of a new, empty PostgreSQL database. */
+export async function createPostgresDatabase(url = clusterUrl) {
+  const name = `golf_${randomUUID().replaceAll('-', '')}`;
+  await onCluster(`create database ${name}`, url);
+  return new URL(name, url).href;
+}
+
+export async function freshDatabase() {
+  return connect(clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:'));
+}

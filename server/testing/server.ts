@@ -1,0 +1,56 @@
+import { randomUUID } from 'node:crypto';
+import type { Profile } from '@/contract/records';
+import { type AppOptions, buildApp } from '../app';
+import { startSession } from '../auth/sessions';
+import { createUser } from '../store/users';
+import { freshDatabase } from './database';
+
+export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
+export type Client = ReturnType<TestServer['client']>;
+export type User = Awaited<ReturnType<TestServer['signUp']>>;
+
+/**
+ * The real app on a fresh database, reached without a socket (`app.listen` gives it one).
+ * A `db` that is passed in stays open at `close`.
+ */
+export async function startTestServer(options: Partial<AppOptions> = {}) {
+  const db = options.db ?? (await freshDatabase());
+  const now = options.now ?? Date.now;
+  const app = await buildApp({ ...options, db, now });
+
+  function client(token?: string) {
+    async function call(method: 'GET' | 'POST', url: string, payload?: unknown, headers = {}) {
+      const authorization = token ? { authorization: `Bearer ${token}` } : {};
+      const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+      return { status: reply.statusCode, body: reply.json(), headers: reply.headers };
+    }
+    /** Gives the body of a call that must succeed. */
+    async function must(method: 'GET' | 'POST', url: string, payload?: unknown) {
+      const { status, body } = await call(method, url, payload);
+      if (status !== 200) throw new Error(`${method} ${url} gave ${status}: ${body.message}`);
+      return body;
+    }
+    return {
+      call,
+      get: (url: string) => call('GET', url),
+      post: (url: string, payload: unknown = {}, headers = {}) => call('POST', url, payload, headers),
+      read: (url: string) => must('GET', url),
+      send: (url: string, payload: unknown = {}) => must('POST', url, payload),
+    };
+  }
+
+  /** An account without a password, which spares the cost of hashing one. */
+  async function signUp(displayName: string, handicapIndex: number | null = null) {
+    const credentials = { email: `${randomUUID()}@example.com` };
+    const profile = (await createUser({ db, now }, credentials, { displayName, handicapIndex })) as Profile;
+    const { token } = await startSession({ db, now }, profile);
+    return { id: profile.id, profile, token, ...client(token) };
+  }
+
+  async function close() {
+    await app.close();
+    if (!options.db) await db.destroy();
+  }
+
+  return { app, db, client, signUp, close };
+}
