@@ -6,6 +6,7 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   Home: () => require('../home/HomeScreen').HomeScreen,
 
   // Account
+  SignIn: () => require('../account/SignInScreen').SignInScreen,
 
   // Groups
 

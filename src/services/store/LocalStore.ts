@@ -25,6 +25,8 @@ export interface Device {
 
 export interface LocalState {
   view: View;
+  /** False until the first pull has finished. */
+  pulled: boolean;
   queue: Change[];
   /** Changes that the device's storage refused: they are lost if the app closes before they are sent. */
   unsavedIds: ReadonlySet<string>;
@@ -64,6 +66,7 @@ export class LocalStore {
     const { changes, unsavedIds } = this.queue;
     this.state = createStore<LocalState>(() => ({
       view,
+      pulled: false,
       queue: changes,
       unsavedIds,
       storageFailed: false,
@@ -198,7 +201,8 @@ export class LocalStore {
   }
 
   private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
-    this.state.setState({ view, queue: this.queue.changes, unsavedIds: this.queue.unsavedIds });
+    const { changes: queue, unsavedIds } = this.queue;
+    this.state.setState({ view, queue, unsavedIds, pulled: this.snapshot.cursor !== null });
   }
 
   private async readDisk(): Promise<void> {

@@ -1,0 +1,45 @@
+import { button, expect, PASSWORD, shown, test } from './testing';
+
+test('acceptance 1: a fresh account sees the empty Home with both actions', async ({ phone }) => {
+  const page = await phone();
+  await button(page, 'New here? Create an account').click();
+  await page.getByLabel('Your name').fill('Ana');
+  await page.getByLabel('E-mail').fill(' Ana@Example.com ');
+  await page.getByLabel('Password').fill(PASSWORD);
+  await button(page, 'Create account').click();
+
+  for (const name of ['Create a group', 'Track a round', 'New tournament']) {
+    await expect(button(page, name)).toBeVisible();
+  }
+  await page.reload();
+  await expect(button(page, 'Create a group')).toBeVisible();
+});
+
+test('bad input gets a message beside its field and keeps what was typed', async ({ phone }) => {
+  const page = await phone();
+  await button(page, 'New here? Create an account').click();
+  await page.getByLabel('E-mail').fill('ana.example.com');
+  await page.getByLabel('Password').fill('short');
+  await page.getByLabel('Handicap index').fill('60');
+  await button(page, 'Create account').click();
+
+  await expect(page.getByLabel('Your name')).toHaveAccessibleDescription(/Enter your name/);
+  await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/Enter an e-mail address/);
+  await expect(page.getByLabel('Password')).toHaveAccessibleDescription(/at least 8/);
+  await expect(page.getByLabel('Handicap index')).toHaveAccessibleDescription(/54/);
+  await expect(page.getByLabel('E-mail')).toHaveValue('ana.example.com');
+});
+
+test('a wrong password and a missing connection each say so', async ({ phone, seed }) => {
+  const ana = await seed.user('Ana');
+  const page = await phone();
+  await page.getByLabel('E-mail').fill(ana.email);
+  await page.getByLabel('Password').fill('not the password');
+  await button(page, 'Sign in').click();
+  await expect(page.getByRole('alert')).toContainText(/password/i);
+
+  await page.context().setOffline(true);
+  await button(page, 'Sign in').click();
+  await expect(shown(page, 'The server cannot be reached')).toBeVisible();
+  await expect(page.getByLabel('E-mail')).toHaveValue(ana.email);
+});

@@ -1,0 +1,56 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+
+const COMMAND = 'dist/server/cli.mjs';
+
+/** The built server, on a free loopback port and a database of its own. */
+export async function startServer() {
+  const dataDir = mkdtempSync(join(tmpdir(), 'golf-e2e-'));
+  const env = { PATH: process.env.PATH, HOST: '127.0.0.1', DATA_DIR: dataDir };
+
+  async function launch(port) {
+    const child = spawn(process.execPath, [COMMAND, 'serve'], {
+      env: { ...env, PORT: port },
+      stdio: ['ignore', 'pipe', 'inherit'],
+    });
+    const url = await new Promise<string>((resolve, reject) => {
+      child.once('exit', (code) => reject(new Error(`The server stopped with code ${code}.`)));
+      child.stdout.on('data', (text) => {
+        const address = /http:\/\/(127\.0\.0\.1|localhost):(\d+)/.exec(String(text));
+        if (address) resolve(`http://127.0.0.1:${address[2]}`);
+      });
+    });
+    return { child, url };
+  }
+
+  let running = await launch('0');
+  async function halt() {
+    if (running.child.exitCode !== null) return;
+    running.child.kill();
+    await once(running.child, 'exit');
+  }
+
+  return {
+    url: running.url,
+    /** Runs another subcommand on the same database. */
+    async command(...args) {
+      const child = spawn(process.execPath, [COMMAND, ...args], {
+        env,
+        stdio: ['ignore', 'ignore', 'inherit'],
+      });
+      const [code] = await once(child, 'exit');
+      if (code !== 0) throw new Error(`${args[0]} stopped with code ${code}.`);
+    },
+    async restart() {
+      await halt();
+      running = await launch(new URL(running.url).port);
+    },
+    async stop() {
+      await halt();
+      rmSync(dataDir, { recursive: true });
+    },
+  };
+}

@@ -1,0 +1,106 @@
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { AppMark, Button, Notice, Page, Text, TextField } from '@/components/common';
+import { LIMITS } from '@/contract/limits';
+import { registrationSchema, signInSchema } from '@/contract/schemas/account';
+import { fieldProblems } from '@/contract/schemas/parse';
+import { parseIndex } from '@/golf/notation';
+import { useSessionState } from '@/hooks/session';
+import { useAttempt } from '@/hooks/useAttempt';
+import { sessions } from '@/services/session';
+import { space } from '@/theme';
+import { IndexField } from './IndexField';
+import { FirstPull } from './FirstPull';
+
+interface Props {
+  /** Says why the user is here, such as an invite, and starts on creating an account. */
+  invitation?: string;
+}
+
+export function SignInForm({ invitation }: Props): ReactElement {
+  const state = useSessionState();
+  const [isNew, setIsNew] = useState(invitation !== undefined);
+  const [typed, setTyped] = useState({ displayName: '', email: '', password: '', handicapIndex: '' });
+  const [problems, setProblems] = useState<Record<string, string | undefined>>({});
+  const attempt = useAttempt();
+
+  if (state.phase === 'signedIn') return <FirstPull session={state.session} />;
+
+  function submit(): void {
+    const index = parseIndex(isNew ? typed.handicapIndex : '');
+    const body = { ...typed, handicapIndex: 'index' in index ? index.index : null };
+    const found = fieldProblems(isNew ? registrationSchema : signInSchema, body);
+    if ('problem' in index) found.handicapIndex = index.problem;
+    setProblems(found);
+    if (Object.keys(found).length === 0)
+      void attempt.run(() => sessions.signIn(isNew ? 'register' : 'login', body));
+  }
+
+  const field = (name: keyof typeof typed) => ({
+    value: typed[name],
+    error: problems[name],
+    onSubmitEditing: submit,
+    onChangeText(text: string): void {
+      setTyped((before) => ({ ...before, [name]: text }));
+      setProblems((before) => ({ ...before, [name]: undefined }));
+    },
+  });
+
+  return (
+    <Page
+      title={isNew ? 'Create your account' : 'Welcome'}
+      back={false}
+      shortcuts={false}
+      action={{ label: isNew ? 'Create account' : 'Sign in', onPress: submit, busy: attempt.busy }}
+    >
+      <View style={isNew ? styles.banner : styles.hero}>
+        <AppMark size={isNew ? 48 : 84} />
+        {!isNew && <Text variant="headline">Golf Tournament Tracker</Text>}
+        <Text color="onSurfaceVariant" centred={!isNew} style={styles.pitch}>
+          {invitation ?? 'Set up in seconds, score with no signal, and follow the leaderboard live. Free.'}
+        </Text>
+      </View>
+      {state.phase === 'signedOut' && state.expired && (
+        <Notice
+          tone="warning"
+          message="You were signed out. Your scores are safe, and are sent once you are back in."
+        />
+      )}
+      {attempt.problem && <Notice tone="error" message={attempt.problem} />}
+      {isNew && (
+        <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
+      )}
+      <TextField
+        label="E-mail"
+        inputMode="email"
+        autoComplete="email"
+        autoCapitalize="none"
+        autoCorrect={false}
+        {...field('email')}
+      />
+      <TextField
+        label="Password"
+        secureTextEntry
+        autoCapitalize="none"
+        autoComplete={isNew ? 'new-password' : 'current-password'}
+        hint={isNew ? `At least ${LIMITS.minPassword} characters.` : undefined}
+        {...field('password')}
+      />
+      {isNew && <IndexField hint="Optional. Write a plus index as +2.2." {...field('handicapIndex')} />}
+      <Button
+        variant="text"
+        label={isNew ? 'I already have an account' : 'New here? Create an account'}
+        onPress={() => {
+          setIsNew(!isNew);
+          setProblems({});
+        }}
+      />
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
+  banner: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  pitch: { flexShrink: 1, maxWidth: 320 },
+});

@@ -1,0 +1,33 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback, type ReactElement } from 'react';
+import { Message, Page } from '@/components/common';
+import { useAppNavigation } from '@/hooks/routes';
+import { useSession, useView } from '@/hooks/session';
+import { roundData, type RoundData } from '@/services/store/roundData';
+
+interface Props {
+  id: string;
+  /** Returns an element, so hooks belong in the component that it draws. */
+  children: (data: RoundData) => ReactElement;
+}
+
+/** Opens a round for a screen and keeps it live while that screen is in front. */
+export function RoundGate({ id, children }: Props): ReactElement {
+  const { sync } = useSession();
+  const navigation = useAppNavigation();
+  const data = useView((view) => roundData(view, id));
+  useFocusEffect(useCallback(() => sync.watchRound(), [sync]));
+  if (data) return children(data);
+  return (
+    <Page title="Round">
+      <Message
+        title="This round is not here"
+        message="It was deleted, belongs to a group that you are not in, or has not reached this phone yet. Anything that you scored is kept under Sync."
+        actions={[
+          { label: 'Go to Home', onPress: () => navigation.popTo('Home') },
+          { label: 'Open Sync', onPress: () => navigation.navigate('Sync') },
+        ]}
+      />
+    </Page>
+  );
+}

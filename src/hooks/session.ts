@@ -1,0 +1,51 @@
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
+import { sessions } from '@/services/session';
+import type { Session, SessionState } from '@/services/session/Sessions';
+import type { LocalState } from '@/services/store/LocalStore';
+import type { View } from '@/services/store/view';
+import type { SyncStatus } from '@/services/sync/SyncLoop';
+
+/** Outlives a sign-out, so that screens on their way out can still draw. */
+export const SessionContext = createContext<Session | undefined>(undefined);
+
+export function useSessionState(): SessionState {
+  return useStore(sessions.state);
+}
+
+/** The signed-in session, once its first pull is done. For the screens that also open signed out. */
+export function useReadySession(): Session | undefined {
+  const state = useSessionState();
+  const session = state.phase === 'signedIn' ? state.session : undefined;
+  const subscribe = useCallback(
+    (listener: () => void) => session?.store.state.subscribe(listener) ?? (() => undefined),
+    [session],
+  );
+  return useSyncExternalStore(subscribe, () => session?.store.state.getState().pulled) ? session : undefined;
+}
+
+export function useSession(): Session {
+  const session = useContext(SessionContext);
+  if (!session) throw new Error('This screen needs a signed-in user.');
+  return session;
+}
+
+/** Redraws only when what `select` picks has changed, so it must not build a new object or list. */
+export function useLocal<T>(select: (state: LocalState) => T): T {
+  return useStore(useSession().store.state, select);
+}
+
+export function useView<T>(select: (view: View) => T): T {
+  return useLocal(({ view }) => select(view));
+}
+
+export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
+  return useStore(useSession().sync.status, select);
+}
+
+/** A small value that stays on this phone for this user. Setting undefined removes it. */
+export function useNote<T>(name: string): [T | undefined, (value: T | undefined) => void] {
+  const { store } = useSession();
+  const set = useCallback((value: T | undefined) => store.setNote(name, value), [store, name]);
+  return [useLocal(({ notes }) => notes[name] as T | undefined), set];
+}
