@@ -1,3 +1,4 @@
+import { playedRounds } from '@/contract/history';
 import {
   appleSignInSchema,
   passwordChangeSchema,
@@ -5,10 +6,12 @@ import {
   signInSchema,
 } from '@/contract/schemas/account';
 import { parseOrRefuse } from '@/contract/schemas/parse';
+import { playerStats } from '@/golf/stats';
 import { signInWithApple } from '../auth/apple';
 import { changePassword, register, signIn } from '../auth/passwords';
 import { endSession } from '../auth/sessions';
 import { deleteAccount } from '../changes/account';
+import { roundsVisibleTo } from '../store/rounds';
 import { loadProfile } from '../store/users';
 import type { Route } from './route';
 
@@ -48,6 +51,13 @@ export const accountRoutes: Route[] = [
     path: '/me',
     summary: 'Your profile',
     handle: ({ db }, _request, { userId }) => loadProfile(db, userId),
+  },
+  {
+    method: 'GET',
+    path: '/me/stats',
+    summary: 'Your estimated index, records and trends',
+    handle: async ({ db }, _request, { userId }) =>
+      playerStats(playedRounds(await roundsVisibleTo(db, userId), userId)),
   },
   {
     method: 'POST',
