@@ -1,3 +1,5 @@
+const { findPostgres } = require('./server/testing/postgresCluster');
+
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
 const phone = (platform) => ({
@@ -11,8 +13,8 @@ const phone = (platform) => ({
 const server = {
   displayName: 'server',
   testEnvironment: 'node',
-  roots: ['<rootDir>/server', '<rootDir>/integration'],
-  testMatch: ['**/*.test.ts'],
+  testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/integration/**/*.test.ts'],
+  testPathIgnorePatterns: ['\\.postgres\\.test\\.ts$'],
   moduleNameMapper,
   transform: {
     '\\.[jt]s$': [
@@ -27,4 +29,20 @@ const server = {
   transformIgnorePatterns: ['/node_modules/(?!(jose|cookie)/)'],
 };
 
-module.exports = { projects: [phone('ios'), phone('android'), server], testTimeout: 60_000 };
+// The server's tests again, on a throw-away cluster. A `*.postgres.test.ts` runs only here.
+const postgres = {
+  ...server,
+  displayName: 'postgres',
+  testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/integration/**/*.postgres.test.ts'],
+  testPathIgnorePatterns: [],
+  globals: { ON_POSTGRES: true },
+  globalSetup: '<rootDir>/server/testing/postgresSetup.js',
+  globalTeardown: '<rootDir>/server/testing/postgresTeardown.js',
+};
+
+const withPostgres = findPostgres() || process.env.REQUIRE_POSTGRES === '1';
+
+module.exports = {
+  projects: [phone('ios'), phone('android'), server, ...(withPostgres ? [postgres] : [])],
+  testTimeout: 60_000,
+};

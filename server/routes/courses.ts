@@ -1,9 +1,19 @@
+import type { FastifyRequest } from 'fastify';
 import { knownCourse } from '@/contract/apply/courses';
 import { Refusal } from '@/contract/refusal';
+import type { Context } from '../context';
 import { loadCourse, searchCourses } from '../store/courses';
 import { pathKey, queryText, type Route } from './route';
 
 const QUERY_CHARACTERS = 200;
+
+async function search({ db }: Context, request: FastifyRequest): Promise<object> {
+  const query = queryText(request, 'q') ?? '';
+  if (query.length > QUERY_CHARACTERS) {
+    throw new Refusal('invalid', `Keep the search to ${QUERY_CHARACTERS} characters.`);
+  }
+  return { courses: await searchCourses(db, query) };
+}
 
 export const courseRoutes: Route[] = [
   {
@@ -11,13 +21,7 @@ export const courseRoutes: Route[] = [
     path: '/courses',
     summary: 'Search courses, best match first',
     query: { q: 'Words of the name or town, in any order.' },
-    handle: async ({ db }, request) => {
-      const query = queryText(request, 'q') ?? '';
-      if (query.length > QUERY_CHARACTERS) {
-        throw new Refusal('invalid', `Keep the search to ${QUERY_CHARACTERS} characters.`);
-      }
-      return { courses: await searchCourses(db, query) };
-    },
+    handle: search,
   },
   {
     method: 'GET',

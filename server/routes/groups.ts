@@ -1,8 +1,11 @@
+import type { FastifyRequest } from 'fastify';
 import { administeredGroup, visibleGroup } from '@/contract/access';
 import { claimGuest, undoClaim } from '@/contract/apply/claims';
 import { playerChoiceSchema } from '@/contract/schemas/group';
 import { parseOrRefuse } from '@/contract/schemas/parse';
+import type { Session } from '../auth/sessions';
 import { acceptInvite, changeClaim, closeInvite, inviteCode, invitingGroup } from '../changes/joining';
+import type { Context } from '../context';
 import { groupsOf, loadGroup } from '../store/groups';
 import { pathKey, type Route } from './route';
 
@@ -23,6 +26,11 @@ const claimRoute = (
   },
 });
 
+async function invite(context: Context, request: FastifyRequest, { userId }: Session): Promise<object> {
+  const code = await inviteCode(context, userId, pathKey(request));
+  return { code, url: `${context.publicUrl ?? `${request.protocol}://${request.host}`}/join/${code}` };
+}
+
 export const groupRoutes: Route[] = [
   {
     method: 'GET',
@@ -41,10 +49,7 @@ export const groupRoutes: Route[] = [
     method: 'POST',
     path: '/groups/:id/invites',
     summary: 'The group’s invite link',
-    handle: async (context, request, { userId }) => {
-      const code = await inviteCode(context, userId, pathKey(request));
-      return { code, url: `${context.publicUrl ?? `${request.protocol}://${request.host}`}/join/${code}` };
-    },
+    handle: invite,
   },
   {
     method: 'POST',

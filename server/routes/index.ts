@@ -1,3 +1,4 @@
+import type { Context } from '../context';
 import { poll } from '../sync/pull';
 import { accountRoutes } from './account';
 import { commandRoutes } from './commands';
@@ -6,16 +7,18 @@ import { groupRoutes } from './groups';
 import { roundRoutes } from './rounds';
 import { queryText, type Route } from './route';
 
+async function health({ db }: Context): Promise<object> {
+  await db.selectFrom('meta').select('epoch').execute();
+  return { status: 'ok' };
+}
+
 export const routes: Route[] = [
   {
     method: 'GET',
     path: '/health',
     summary: 'Whether the server and its database are ready',
     open: true,
-    handle: async ({ db }) => {
-      await db.selectFrom('meta').select('epoch').execute();
-      return { status: 'ok' };
-    },
+    handle: health,
   },
   {
     method: 'GET',
