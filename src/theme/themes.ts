@@ -1,4 +1,4 @@
-import { configureFonts, MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
 import { darkPalette, lightPalette, type Palette } from './palette';
 import { fontFamily } from './typeScale';
 
@@ -6,15 +6,19 @@ export type AppTheme = MD3Theme & { colors: Palette };
 
 const fonts = configureFonts({ config: { fontFamily, letterSpacing: 0 } });
 
-function dress(base: MD3Theme, palette: Palette): AppTheme {
+// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper: its Babel plugin does not know them.
+function dress(palette: Palette, dark: boolean): AppTheme {
   const { surface } = palette;
   return {
-    ...base,
+    ...DefaultTheme,
+    dark,
     fonts,
     colors: {
-      ...base.colors,
+      ...DefaultTheme.colors,
       ...palette,
       onBackground: palette.onSurface,
+      surfaceDisabled: palette.divider,
+      onSurfaceDisabled: palette.faint,
       primaryContainer: palette.chip,
       onPrimaryContainer: palette.onChip,
       secondary: palette.fairway,
@@ -26,7 +30,7 @@ function dress(base: MD3Theme, palette: Palette): AppTheme {
       tertiaryContainer: palette.winner,
       onTertiaryContainer: palette.onWinner,
       elevation: {
-        ...base.colors.elevation,
+        ...DefaultTheme.colors.elevation,
         level1: surface,
         level2: surface,
         level3: surface,
@@ -37,7 +41,7 @@ function dress(base: MD3Theme, palette: Palette): AppTheme {
   };
 }
 
-export const lightTheme = dress(MD3LightTheme, lightPalette);
-export const darkTheme = dress(MD3DarkTheme, darkPalette);
+export const lightTheme = dress(lightPalette, false);
+export const darkTheme = dress(darkPalette, true);
 
 export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
