@@ -82,6 +82,7 @@ const skip = ({ line, cells }: Row): Reading => ({ line, skipped: cells.filter(B
 
 function readHeaded(rows: Row[], header: Row): Reading[] {
   const body = rows.filter((row) => row.line > header.line && nameColumns(row).length === 0);
+  if (body.length === 0) return [{ line: header.line, problem: 'No players follow this header.' }];
   const slots = headedSlots(header, body);
   const readings = body.flatMap((row): Reading[] => {
     if (!row.cells.slice(header.cells.length).some((cell) => /^\d/.test(cell))) return readRow(row, slots);

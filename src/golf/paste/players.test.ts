@@ -140,6 +140,7 @@ describe('readPlayerList', () => {
     ],
     ['an index with no name', 'Name\tHCP\n\t4.1\nBen\t18', /^Line 2: .*no name/, ['Ben']],
     ['a date in the index column', 'Name;HCP\nAna;04. Jan\nBen;18', /^Line 2: Ana has “04. Jan”/, ['Ben']],
+    ['a header alone', 'Name,HCP', /^Line 1: No players follow/, []],
     ['too much text', 'Ana\n'.repeat(20_000), /too much text/, []],
   ])('says what is wrong with %s', (_, text, message, kept) => {
     expect(messages(text)[0]).toMatch(message);
@@ -211,8 +212,8 @@ describe('matchPlayers', () => {
   });
 
   test('asks to shorten a long name only if it is new', () => {
-    expect(found('Ana Maria Lee-Fernandez\nCal Montgomery-Featherstone')).toEqual(['?', 'Cal']);
-    expect(match('Ana Maria Lee-Fernandez').problems[0].message).toMatch(/^Line 1: Shorten .* 20 characters/);
+    expect(found('Dee Maria Lee-Fernandez\nCal Montgomery-Featherstone')).toEqual(['?', 'Cal']);
+    expect(match('Dee Maria Lee-Fernandez').problems[0].message).toMatch(/^Line 1: Shorten .* 20 characters/);
   });
 
   test('never matches one player twice', () => {

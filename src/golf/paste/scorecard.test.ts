@@ -42,6 +42,7 @@ test.each([
   ],
   ['labels before commas', `Par: ${par.join(', ')}\nSI: ${strokeIndex.join(', ')}`],
   ['dashes', `Par ${par.join('-')}\nIndex ${strokeIndex.join('-')}`],
+  ['a hole number missing', rows(',', ['Hole', '', holes.slice(1)], ['Par', par], ['SI', strokeIndex])],
   ['no labels', rows(' ', [holes], [yards], [par], [strokeIndex])],
   ['labels above their numbers', rows(' ', ['Par'], [par], ['Handicap'], [strokeIndex])],
   [
@@ -185,7 +186,7 @@ test.each([
     rows(' ', ['Hole', holes], ['Par', front(par)], ['SI', strokeIndex]),
     /9 pars for 18 holes/,
   ],
-  ['no stroke indexes', rows(' ', ['Par', par]), /No row or column is headed “Stroke index”/],
+  ['no stroke indexes', rows(' ', ['Par', par]), /No numbers were found for “Stroke index”/],
   ['too much text', '4 '.repeat(30_000), /too much text/],
 ])('says what is wrong with %s', (_, text, message) => {
   expect(messages(text)).toEqual([expect.stringMatching(message)]);

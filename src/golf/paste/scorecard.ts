@@ -38,14 +38,18 @@ const LONGEST_NINE = 13;
 
 const holeNumbers = (row: CardRow): number[] => row.cells.map(cellNumber).filter((hole) => hole !== null);
 
+const isForHole = (value: number | null): boolean => value !== null && value > 0 && value < LEAST_TOTAL;
+
 function valuesOf({ cells, under, isAligned }: Placed): Values {
   if (isAligned && under?.cells.length === cells.length) {
-    return cells.filter((_, nth) => cellNumber(under.cells[nth]) !== null).map(cellNumber);
+    return cells
+      .map(cellNumber)
+      .filter((value, nth) => isForHole(value) || cellNumber(under.cells[nth]) !== null);
   }
   return cells
     .filter((cell) => /\d|^[?x]$/i.test(cell))
     .map(cellNumber)
-    .filter((value) => value === null || (value > 0 && value < LEAST_TOTAL));
+    .filter((value) => value === null || isForHole(value));
 }
 
 function placeRows(rows: CardRow[]): Placed[] {
@@ -116,7 +120,9 @@ export function readScorecard(pasted: string): PastedCard {
       { field, holes: marked, line, message },
     ];
     if (line === null)
-      return say(`No row or column is headed “${ROW_NAMES[field]}”. Paste it with the rest of the card.`);
+      return say(
+        `No numbers were found for “${ROW_NAMES[field]}”. Paste that row or column with its heading.`,
+      );
 
     const lines = [...new Set(own.map((row) => row.line))];
     const where = `${lines.length > 1 ? 'Lines' : 'Line'} ${listed(lines)}`;

@@ -1,0 +1,16 @@
+import { foldText, matchesSearch } from './names';
+
+test.each([
+  ["St. Andrew's", 'st andrews'],
+  ['SØREN Weiß-Łukasz', 'soren weiss lukasz'],
+  ['  José  Núñez ', 'jose nunez'],
+  ['İzmir', 'izmir'],
+  ['川奈ゴルフ', '川奈ゴルフ'],
+  ['Москва!', 'москва'],
+])('folds %s', (text, folded) => expect(foldText(text)).toBe(folded));
+
+test('a search needs each of its words in some field', () => {
+  const finds = (query) => matchesSearch(query, 'St Andrews Old Course', 'Fife');
+  expect(["st. andrew's", 'standrews', 'fife old', ''].map(finds)).toEqual([true, true, true, true]);
+  expect(['new course', 'coursefife'].map(finds)).toEqual([false, false]);
+});
