@@ -19,7 +19,8 @@ export type Routes = {
   Card: ById;
   Leaderboard: ById;
   EndRound: ById;
-  Recap: ById;
+  /** `share` is set on the phone that finished the round, and opens the share sheet once. */
+  Recap: ById & { share?: true };
   Course: ById;
   NewCourse: undefined;
   EditCourse: ById;
