@@ -1,9 +1,8 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
 import { ordinal } from './notation';
+import { MONTH } from './words';
 
-const MONTH =
-  '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
 const LABEL = '(?:\\b(?:week|wk|round|rd|day|night|match|game|event|leg|no)\\.?|#)';
 
 /** Numbers that do not count the series: years, times, dates, a total, and the likes of "9 holes". */

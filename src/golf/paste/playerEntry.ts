@@ -21,12 +21,14 @@ const TRAILING_NO_INDEX = /[ (](n\/a|nh|tb[acd]|no (handicap|hcp|index))\)?$/i;
 /** Emoji, ticks, bullets and a chat's bold marks. */
 const DECORATION = /\[[ xX]?\]|\d\ufe0f?\u20e3|[\p{So}\u{1f3fb}-\u{1f3ff}•·‣◦▪→*_>]|\ufe0f|\u200d/gu;
 const REMARK =
-  /(?:[-–—,(] ?|\s)(in|yes|paid|confirmed|guest|organi[sz]er|captain|cart|buggy|walking)[)!.]*(?= [\d(+]|$)/gi;
+  /(?:[-–—,(] ?|\s)(in|yes|paid|unpaid|owes|confirmed|guest|organi[sz]er|captain|cart|buggy|walking)[)!.]*(?= [\d(+]|$)/gi;
 const DOUBT =
   /[❌❎✗✘✖🚫👎❓]|~.+~|\p{L} ?\?|[-–—( ](out|maybe|reserve|sub|away|cancell?ed|withdrawn|injured)\)?$/iu;
 /** Only in lower case, since several are also names. */
 const SENTENCE_WORDS =
   /(^| )([Ii]['’]m|is|are|in|on|at|to|the|for|not|you|we|me|it|there|all|please|can['’]?t)( |$)/;
+/** The number in "Guest 2" is part of the name. */
+const STAND_IN = /^(player|guest|golfer) ?\d+(?![.,]?\d)/i;
 const MAX_NAME_WORDS = 5;
 
 export const undecorated = (text: string): string =>
@@ -47,19 +49,20 @@ export function firstNameFirst(name: string): string {
 /** Parts "Ana (hcp 4.1)" into the name and the index as written, which is empty if there is none. */
 export function splitEntry(text: string): { name: string; indexText: string } {
   const plain = undecorated(text)
-    .replace(REMARK, (remark, word: string) => (/^ [A-Z][a-z]/.test(remark) && word !== 'Paid' ? remark : ''))
+    .replace(REMARK, (remark, word: string) => (/^ [A-Z][a-z]/.test(remark) && word === 'In' ? remark : ''))
     .replace(TRAILING_NO_INDEX, '')
     // A dash is a minus sign only with a space before it and none after.
     .replace(/(\p{L})[-–—](?=[\d+])|[-–—] /gu, (dash, letter?: string) => (letter ? `${letter} ` : '– '))
     .replace(/ –(?=\d)/, ' -');
-  const found = TRAILING_INDEX.exec(plain);
+  const match = TRAILING_INDEX.exec(plain);
+  const found = match && match.index >= (STAND_IN.exec(plain)?.[0].length ?? 0) ? match : null;
   const name = plain.slice(0, found?.index).replace(/^[@\-–—\s]+|[-–—:=,([@!\s]+$|\s?\.{2,}\s*$/g, '');
   return { name, indexText: found?.[1] ?? '' };
 }
 
 const isName = (name: string): boolean =>
   foldText(name) !== '' &&
-  !/[\d@:;=!<\ufffd]|– /.test(name) &&
+  !/[\d@:;=!<\ufffd]|– /.test(name.replace(STAND_IN, '')) &&
   !SENTENCE_WORDS.test(name) &&
   name.split(' ').length <= MAX_NAME_WORDS;
 

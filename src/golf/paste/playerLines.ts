@@ -15,13 +15,16 @@ const CHAT_STAMP = /^\[?\d[\d/.:, -]{8,}(?:[ap]m)?[\d/., ]*(?:\]| -) ([^:]{1,40}
 const SAYS_YES = /^((i ?a?m|count me) )?in( too| please)?$|^(me|yes)( too| please)?$|^$/;
 const BULLET =
   /^(?:#?\d{1,3}[.)]+(?!\d)|\(\d{1,3}\)|#\d{1,3}|[a-z]\)|(?:\d\ufe0f?\u20e3)+|🔟|[-–—•·‣◦▪]|\* |\[[ xX]?\])\s*/u;
-const LEADING_NUMBER = /^(\+?\d{1,3}(?:[.,]\d)?)(?:\s*[-–—:,;\t]\s*|\s+|$)(?![\d\s]|[ap]m\b)/i;
+const LEADING_NUMBER = /^(\+?\d{1,3}(?:[.,]\d)?)(?:\s*[-–—:,;\t]\s*|\s+)(?![\d\s]|[ap]m\b)/i;
 const TEE_TIME = /^\d\d?[:.]\d\d ?(?:[ap]m)?[\s\-–—:,]+/i;
 const SEPARATOR = /\s*[\t|;&]\s*|\s*,\s*(?:and )?|\s(?:and|vs?\.?|\+(?= \p{L}))\s|\s?\/\s?(?=\p{L}{2})/u;
 
 function toLine(raw: string, line: number): Line {
   const sender = CHAT_STAMP.exec(raw)?.[1];
-  const message = raw.replace(CHAT_STAMP, '').trim();
+  const message = raw
+    .replace(CHAT_STAMP, '')
+    .replace(/ ?<\S+@\S+>/g, '')
+    .trim();
   if (sender && SAYS_YES.test(foldText(message)) && !/[👎❌]/u.test(message))
     return { line, text: sender, isItem: true };
   const text = message.replace(BULLET, '');

@@ -1,6 +1,6 @@
 import { foldText } from '../names';
 import { isBlankIndex, isIndexLike, readEntry, type Reading, splitEntry } from './playerEntry';
-import { isHeading } from './playerHeadings';
+import { isHeading, listsAbsentees } from './playerHeadings';
 import { delimitedRows, DELIMITERS, type Row } from './text';
 
 /** The columns that hold one player. A sheet may have several side by side. */
@@ -15,6 +15,7 @@ const HEADINGS = {
   name: /^((full|players?|golfers?|members?|display|guest) ?)?names?( \d)?$|^(player|golfer|participant)s?( ?\d)?$/,
   index: /\b(index|idx|whs|hi|h i|exact)\b|^handicapindex$/,
   handicap: /\b(handicaps?|h ?cap|h ?cp|h c|hdcp|hc)\b/,
+  reply: /^(playing|attending|coming|in|rsvp|status)$/,
   notIndex: /\b(course|playing|low|previous|old|date|id|number|no)\b/,
 };
 
@@ -38,6 +39,7 @@ const columnsHeaded = (header: Row, heading: RegExp): number[] =>
   [...header.cells.keys()].filter((nth) => heading.test(foldText(header.cells[nth])));
 
 function nameColumns(header: Row): number[][] {
+  if (header.cells.some(isIndexLike)) return [];
   const [first, last, names] = [HEADINGS.first, HEADINGS.last, HEADINGS.name].map((heading) =>
     columnsHeaded(header, heading),
   );
@@ -51,7 +53,9 @@ function headedSlots(header: Row, body: Row[]): Slot[] {
   const unwanted = columnsHeaded(header, HEADINGS.notIndex);
   // A column headed "Index" may only number the rows.
   const indexes = [
-    ...columnsHeaded(header, HEADINGS.index).filter((nth) => !isSerial(column(body, nth))),
+    ...columnsHeaded(header, HEADINGS.index).filter(
+      (nth) => nth > names[0][0] || !isSerial(column(body, nth)),
+    ),
     ...columnsHeaded(header, HEADINGS.handicap),
   ].filter((nth) => !unwanted.includes(nth));
   if (names.length === 1) return [{ name: names[0], index: indexes[0] }];
@@ -73,18 +77,23 @@ function readRow({ line, cells }: Row, slots: Slot[]): Reading[] {
     .filter(({ name, index }) => name !== '' || !isBlankIndex(index));
   const text = cells.filter(Boolean).join(' ');
   const isLabel =
-    cells.filter(Boolean).length === 1 ? isHeading(text) : /^(totals?|average|mean|count)\b/i.test(text);
+    cells.filter(Boolean).length === 1 ? isHeading(text) : /^(totals?|average|mean|count)\W+\d/i.test(text);
   if (filled.length === 0 || isLabel) return [{ line, skipped: text }];
   return filled.map(({ name, index }) => ({ line, ...readEntry(name, index) }));
 }
 
 const skip = ({ line, cells }: Row): Reading => ({ line, skipped: cells.filter(Boolean).join(' ') });
 
-function readHeaded(rows: Row[], header: Row): Reading[] {
+function readHeaded(rows: Row[], header: Row): Reading[] | null {
   const body = rows.filter((row) => row.line > header.line && nameColumns(row).length === 0);
-  if (body.length === 0) return [{ line: header.line, problem: 'No players follow this header.' }];
+  if (body.length === 0) return null;
   const slots = headedSlots(header, body);
+  const replies = columnsHeaded(header, HEADINGS.reply);
   const readings = body.flatMap((row): Reading[] => {
+    const reply = replies
+      .map((nth) => row.cells[nth] ?? '')
+      .find((cell) => /^(no?|false|declined)$/i.test(cell) || listsAbsentees(cell));
+    if (reply) return [{ line: row.line, problem: `This player is marked “${reply}”, so is left out.` }];
     if (!row.cells.slice(header.cells.length).some((cell) => /^\d/.test(cell))) return readRow(row, slots);
     const problem = 'This row has more cells than the header. If an index has a decimal comma, use a point.';
     return [{ line: row.line, problem }];
@@ -101,7 +110,7 @@ function readHeaded(rows: Row[], header: Row): Reading[] {
 /** Tells the columns by what they hold. Null where that leaves doubt. */
 function guessedSlots(rows: Row[], indexes: number[], width: number): Slot[] | null {
   const isWords = (cell: string): boolean =>
-    /\p{L}/u.test(cell) && !/@|\d:\d/.test(cell) && !isIndexLike(cell);
+    /\p{L}/u.test(cell) && !/@|\d:\d|^[A-Z]$/.test(cell) && !isIndexLike(cell);
   const texts = [...Array(width).keys()].filter((nth) => {
     const cells = column(rows, nth);
     const isCategory = cells.length > 3 && new Set(cells).size * 2 <= cells.length;

@@ -59,6 +59,33 @@ describe('readPlayerList', () => {
       ],
     ],
     ['a header parted by spaces', 'Name    Handicap\nAna     4.1\nBen     18', ANA_BEN],
+    ['addresses from an e-mail', 'Ana <ana@example.com>, Ben <ben@example.com>', NAMES],
+    ['a column of flights', 'A\tAna\t4.1\nB\tBen\t18', ANA_BEN],
+    [
+      'indexes that happen to count up',
+      'Name,Index\nAna,1\nBen,2',
+      [
+        ['Ana', 1],
+        ['Ben', 2],
+      ],
+    ],
+    [
+      'names like months and titles',
+      '1 Mark\n2 May\n3 Jo Page',
+      [
+        ['Mark', null],
+        ['May', null],
+        ['Jo Page', null],
+      ],
+    ],
+    [
+      'numbered stand-ins',
+      'Guest 1 12.4\nPlayer 2',
+      [
+        ['Guest 1', 12.4],
+        ['Player 2', null],
+      ],
+    ],
     ['a lone column', 'Name\nAna\nBen', NAMES],
     ['cells with no header', 'Ana\t4.1\nBen\t18', ANA_BEN],
     ['commas with no header', 'Ana,4.1\nBen,18', ANA_BEN],
@@ -140,7 +167,9 @@ describe('readPlayerList', () => {
     ],
     ['an index with no name', 'Name\tHCP\n\t4.1\nBen\t18', /^Line 2: .*no name/, ['Ben']],
     ['a date in the index column', 'Name;HCP\nAna;04. Jan\nBen;18', /^Line 2: Ana has “04. Jan”/, ['Ben']],
-    ['a header alone', 'Name,HCP', /^Line 1: No players follow/, []],
+    ['a header alone', 'Name,HCP', /^Line 1: .*no players follow/, []],
+    ['a reply of no', 'Name,Playing?\nAna,Yes\nBen,No', /^Line 3: .*marked “No”/, ['Ana']],
+    ['an index on a line of its own', 'Ana\n12', /^Line 2: “12” has no name/, ['Ana']],
     ['too much text', 'Ana\n'.repeat(20_000), /too much text/, []],
   ])('says what is wrong with %s', (_, text, message, kept) => {
     expect(messages(text)[0]).toMatch(message);

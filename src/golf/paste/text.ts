@@ -2,7 +2,9 @@ import Papa from 'papaparse';
 
 const MAX_PASTE_LENGTH = 50_000;
 export const TOO_LONG = 'That is too much text to read. Copy only the rows that you need.';
+const MAX_LINES = 2_000;
 const MAX_LINE_LENGTH = 5_000;
+const MAX_CELL_LENGTH = 500;
 
 /** In the order tried: a comma is the likeliest to be something other than a delimiter. */
 export const DELIMITERS = ['\t', '|', ';', ','];
@@ -13,8 +15,13 @@ export interface Row {
   cells: string[];
 }
 
-export const isTooLong = (text: string): boolean =>
-  text.length > MAX_PASTE_LENGTH || text.split(/[\r\n]/).some((line) => line.length > MAX_LINE_LENGTH);
+export function isTooLong(text: string): boolean {
+  if (text.length > MAX_PASTE_LENGTH) return true;
+  const lines = text.split(/\r\n?|\n/);
+  const hasLongCell = (line: string): boolean =>
+    line.split(/[\t|;,]/).some((cell) => cell.trim().length > MAX_CELL_LENGTH);
+  return lines.length > MAX_LINES || lines.some((line) => line.length > MAX_LINE_LENGTH || hasLongCell(line));
+}
 
 /** One kind of line ending and of space, plain digits and punctuation, and no invisible marks. */
 export const plainText = (text: string): string =>
