@@ -8,6 +8,7 @@ export const bestBall: Format = {
   sizes: [4],
   fixedLineup: true,
   hasPairs: true,
+  isMatch: true,
   usesPicks: false,
   pointsLabel: 'Match',
   score({ card, foursomes }) {

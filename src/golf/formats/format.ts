@@ -42,6 +42,8 @@ export interface Format {
   fixedLineup: boolean;
   /** Players 1 and 2 are a side, as are 3 and 4. */
   hasPairs: boolean;
+  /** Its points say only who leads a match, so the match status is shown in their place. */
+  isMatch?: true;
   usesPicks: boolean;
   /** The heading of its column on the leaderboard; null where players are ranked by net instead. */
   pointsLabel: string | null;

@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { Card, Notice, Row, Sheet, Text } from '@/components/common';
+import type { Round } from '@/contract/records';
+import type { Golfer } from '@/golf/types';
+import { workingSteps } from '@/golf/workingSteps';
+
+interface Props {
+  round: Round;
+  player: Pick<Golfer, 'name' | 'indexUsed'>;
+  onClose: () => void;
+}
+
+/** A sheet that shows how one player's playing handicap comes about. */
+export function HandicapWorking({ round, player, onClose }: Props): ReactElement {
+  const { steps, strokes } = workingSteps(player.indexUsed, round.card, round.allowancePct);
+  return (
+    <Sheet
+      title={`Playing handicap for ${player.name}`}
+      subtitle={`${round.courseName} · ${round.teeName}`}
+      onClose={onClose}
+    >
+      <Card flush>
+        {steps.map(({ title, detail, value }) => (
+          <Row
+            key={title}
+            title={title}
+            subtitle={detail}
+            trailing={
+              <Text variant="headline" tabular>
+                {value}
+              </Text>
+            }
+          />
+        ))}
+      </Card>
+      <Notice message={strokes} />
+    </Sheet>
+  );
+}

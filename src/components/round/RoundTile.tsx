@@ -1,0 +1,54 @@
+import { memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Pill, RankedChips, Text } from '@/components/common';
+import { playersOf } from '@/contract/players';
+import { counted } from '@/golf/words';
+import { useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { leadersOf } from '@/services/results/leaders';
+import { roundData, type RoundData } from '@/services/store/roundData';
+import { space } from '@/theme';
+import { summaryText } from './wording';
+
+const FEWEST_CHIPS = 3;
+const MOST_CHIPS = 6;
+
+function screenFor({ round, me }: RoundData): 'Round' | 'Score' | 'Leaderboard' | 'Recap' {
+  if (round.state === 'live') return me ? 'Score' : 'Leaderboard';
+  return round.state === 'completed' ? 'Recap' : 'Round';
+}
+
+/** A round in a list. It opens the screen that suits the round's state. */
+export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string }) {
+  const navigation = useAppNavigation();
+  const data = useView((view) => roundData(view, roundId));
+  if (!data) return null;
+  const { round, isAdmin } = data;
+  const leaders = round.state === 'upcoming' ? [] : leadersOf(data);
+  const winners = round.result?.winners.length ?? 0;
+  const held = isAdmin ? round.heldIds.length : 0;
+  return (
+    <Card onPress={() => navigation.navigate(screenFor(data), { id: roundId })}>
+      <View style={styles.top}>
+        <View style={styles.words}>
+          <Text variant="strong" numberOfLines={2}>
+            {round.name}
+          </Text>
+          <Text variant="detail">{summaryText(round)}</Text>
+        </View>
+        {round.state === 'live' && <Pill label="Live" />}
+        {held > 0 && <Pill tone="warning" label={`${held} held`} />}
+      </View>
+      {leaders.length > 0 ? (
+        <RankedChips entries={leaders} limit={Math.min(MOST_CHIPS, Math.max(FEWEST_CHIPS, winners))} />
+      ) : (
+        <Text variant="detail">{counted(playersOf(round).length, 'player')}</Text>
+      )}
+    </Card>
+  );
+});
+
+const styles = StyleSheet.create({
+  top: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  words: { flex: 1, gap: 2 },
+});
