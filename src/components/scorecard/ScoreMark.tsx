@@ -1,0 +1,48 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '@/components/common';
+import { radius, useAppTheme } from '@/theme';
+
+interface Props {
+  /** Null or 0 leaves the place blank. */
+  strokes: number | null;
+  par: number;
+  size?: number;
+  /** Faint and dashed: a number that nobody entered, or one that does not count. */
+  provisional?: boolean;
+}
+
+/** A score as it is marked on paper: ringed under par, boxed over par, and doubly so from two strokes. */
+export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
+  const { strokes, par, size = 30, provisional } = props;
+  const { colors } = useAppTheme();
+  const toPar = strokes && !provisional ? strokes - par : 0;
+  const ink = provisional ? 'faint' : toPar < 0 ? 'underPar' : 'onSurface';
+  const line = size < 40 ? 1 : 2;
+  const frame = provisional
+    ? ({ borderColor: colors.outline, borderRadius: size / 4, borderStyle: 'dashed' } as const)
+    : { borderColor: colors[ink], borderRadius: toPar < 0 ? radius.pill : line * 2 };
+  const fontSize = Math.max(13, Math.round(size * (strokes && strokes > 9 ? 0.48 : 0.56)));
+  return (
+    <View style={[styles.mark, { width: size, height: size }]}>
+      {(provisional || toPar !== 0) && (
+        <View style={[styles.frame, frame, { inset: 0, borderWidth: line }]} />
+      )}
+      {Math.abs(toPar) > 1 && <View style={[styles.frame, frame, { inset: line + 2, borderWidth: line }]} />}
+      <Text
+        variant={provisional ? 'body' : 'strong'}
+        color={ink}
+        tabular
+        allowFontScaling={false}
+        style={{ fontSize, lineHeight: size }}
+      >
+        {strokes || ''}
+      </Text>
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  mark: { alignItems: 'center', justifyContent: 'center' },
+  frame: { position: 'absolute' },
+});

@@ -1,0 +1,44 @@
+import { type Cell, valueIn, valueOf } from '@/contract/cells';
+import { playersOf } from '@/contract/players';
+import type { Entry } from '@/contract/records';
+import { ordinal } from '@/golf/notation';
+import type { RoundData } from '../store/roundData';
+
+type People = Pick<RoundData, 'round' | 'group' | 'profileId'>;
+
+function playerName({ round }: People, playerKey: string): string {
+  return playersOf(round).find((ref) => ref.playerKey === playerKey)?.name ?? 'A former player';
+}
+
+export function authorName({ round, group, profileId }: People, { enteredBy }: Entry): string {
+  if (enteredBy === profileId) return 'You';
+  const author =
+    playersOf(round).find((ref) => ref.profileId === enteredBy) ??
+    group?.players.find(({ playerKey }) => playerKey === enteredBy);
+  return author?.name ?? 'A former member';
+}
+
+/** "Ben's 7th". */
+export function cellName(people: People, cell: Cell): string {
+  const hole = ordinal(cell.hole);
+  return 'playerKey' in cell
+    ? `${playerName(people, cell.playerKey)}'s ${hole}`
+    : `the Wolf's pick on the ${hole}`;
+}
+
+/** "5", "Ben" or "Lone Wolf". */
+export function valueName(people: People, cell: Cell, value: ReturnType<typeof valueIn>): string {
+  if ('playerKey' in cell) return String(value ?? 'no score');
+  if (value === undefined) return 'no pick';
+  return value === null ? 'Lone Wolf' : playerName(people, String(value));
+}
+
+export function heldEntries({ round, entries }: RoundData): Entry[] {
+  return round.heldIds.length === 0 ? [] : entries.filter(({ id }) => round.heldIds.includes(id));
+}
+
+export function describeHeld(data: RoundData, entry: Entry): string {
+  const sent = valueName(data, entry, valueOf(entry));
+  const standing = valueName(data, entry, valueIn(data.scores, entry));
+  return `${authorName(data, entry)} sent ${sent} for ${cellName(data, entry)} after the round ended. The card has ${standing}.`;
+}
