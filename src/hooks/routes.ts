@@ -9,7 +9,7 @@ export type Routes = {
   Home: { tab?: 'rounds' | 'groups' | 'courses' } | undefined;
   Group: ById;
   NewGroup: undefined;
-  Invite: ById;
+  Invite: ById & { roundId?: string };
   Join: { code: string; roundId?: string };
   NewRound: { groupId?: string; copyOf?: string } | undefined;
   TrackRound: undefined;
@@ -22,7 +22,7 @@ export type Routes = {
   /** `share` is set on the phone that finished the round, and opens the share sheet once. */
   Recap: ById & { share?: true };
   Course: ById;
-  NewCourse: undefined;
+  NewCourse: { name?: string; from?: 'picker' } | undefined;
   EditCourse: ById;
   Stats: undefined;
   Settings: undefined;

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+import { confirm, Sheet } from '@/components/common';
+import type { Course } from '@/contract/records';
+import { coursePar } from '@/golf/card';
+import { useSubmit } from '@/hooks/useSubmit';
+import { type TeeDraft, teeDraftProblems, teeOf } from '@/services/course/teeDraft';
+import { newId } from '@/services/ids';
+import { TeeFields } from './TeeFields';
+
+interface Props {
+  course: Course;
+  onAdded: (teeId: string) => void;
+  onClose: () => void;
+}
+
+export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
+  const submit = useSubmit();
+  const [tee, setTee] = useState<TeeDraft>(() => ({ id: newId(), name: '', rating: '', slope: '' }));
+  const [tried, setTried] = useState(false);
+  const problems = teeDraftProblems(tee, coursePar(course), course.tees);
+
+  function save(): void {
+    if (Object.keys(problems).length > 0) setTried(true);
+    else if (submit('addTee', course.id, teeOf(tee))) onAdded(tee.id);
+  }
+
+  async function close(): Promise<void> {
+    const question = { title: 'Discard these tees?', confirmLabel: 'Discard', cancelLabel: 'Keep typing' };
+    if (!(tee.name || tee.rating || tee.slope) || (await confirm({ ...question, danger: true }))) onClose();
+  }
+
+  return (
+    <Sheet
+      title="Add tees"
+      subtitle={course.name}
+      onClose={() => void close()}
+      action={{ label: 'Save tees', onPress: save }}
+    >
+      <TeeFields
+        tee={tee}
+        onChange={setTee}
+        propsOf={(field) => ({ error: tried ? problems[field] : undefined, onSubmitEditing: save })}
+      />
+    </Sheet>
+  );
+}

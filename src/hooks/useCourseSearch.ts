@@ -1,0 +1,68 @@
+import { useEffect, useMemo, useState } from 'react';
+import type { Course } from '@/contract/records';
+import { type CourseListing, lastTees, listCourses } from '@/services/course/listing';
+import { useSession, useView } from './session';
+
+const TYPING_PAUSE_MS = 200;
+
+export interface CourseSearch extends CourseListing {
+  /** The tees last played, by course id. */
+  played: ReadonlyMap<string, string>;
+  searching: boolean;
+  /** Why the server's courses are missing. */
+  problem: string | null;
+  retry: () => void;
+}
+
+/** Searches this phone's courses at once, and adds the server's as they come. */
+export function useCourseSearch(query: string): CourseSearch {
+  const { api, store } = useSession();
+  const cached = useView((view) => view.courses);
+  const rounds = useView((view) => view.rounds);
+  const [fromServer, setFromServer] = useState<Course[]>([]);
+  const [outcome, setOutcome] = useState<{ query: string; problem: string | null }>();
+  const [tries, setTries] = useState(0);
+
+  useEffect(() => {
+    const abort = new AbortController();
+    const { signal } = abort;
+    async function search(): Promise<void> {
+      try {
+        const { courses } = await api.get<{ courses: Course[] }>('/courses', {
+          params: { q: query },
+          signal,
+        });
+        setFromServer(courses);
+        setOutcome({ query, problem: null });
+        const known = store.snapshot.records.courses;
+        const corrected = courses.filter(
+          (course) => known[course.id] && JSON.stringify(known[course.id]) !== JSON.stringify(course),
+        );
+        if (corrected.length > 0) await store.rememberCourses(corrected);
+      } catch (error) {
+        if (!signal.aborted) setOutcome({ query, problem: (error as Error).message });
+      }
+    }
+    const timer = setTimeout(search, query ? TYPING_PAUSE_MS : 0);
+    return () => {
+      clearTimeout(timer);
+      abort.abort();
+    };
+  }, [api, store, query, tries]);
+
+  const played = useMemo(() => lastTees(Object.values(rounds)), [rounds]);
+  const listing = useMemo(
+    () => listCourses(query, cached, fromServer, played),
+    [query, cached, fromServer, played],
+  );
+  return {
+    ...listing,
+    played,
+    searching: outcome?.query !== query,
+    problem: outcome?.problem ?? null,
+    retry() {
+      setOutcome(undefined);
+      setTries(tries + 1);
+    },
+  };
+}

@@ -1,0 +1,44 @@
+import type { Course, Round, Tee } from '@/contract/records';
+import { coursePar } from '@/golf/card';
+import { matchesSearch } from '@/golf/names';
+
+/** The tees of the latest round on each course, by course id, with the latest course first. */
+export function lastTees(rounds: readonly Round[]): Map<string, string> {
+  const latestFirst = [...rounds].sort((a, b) => (a.teeTime < b.teeTime ? 1 : -1));
+  const tees = new Map<string, string>();
+  for (const { courseId, teeId } of latestFirst) if (!tees.has(courseId)) tees.set(courseId, teeId);
+  return tees;
+}
+
+export function usualTee(course: Course, played: ReadonlyMap<string, string>): Tee {
+  return course.tees.find(({ id }) => id === played.get(course.id)) ?? course.tees[0];
+}
+
+export interface CourseListing {
+  recent: Course[];
+  /** The server's come last, so that a late reply moves no row from under a thumb. */
+  others: Course[];
+}
+
+export function listCourses(
+  query: string,
+  cached: Record<string, Course>,
+  fromServer: readonly Course[],
+  played: ReadonlyMap<string, string>,
+): CourseListing {
+  const matches = ({ name, town }: Course): boolean => matchesSearch(query, name, town);
+  const unplayed = Object.values(cached)
+    .filter(({ id }) => !played.has(id))
+    .sort((a, b) => a.name.localeCompare(b.name));
+  return {
+    recent: [...played.keys()].flatMap((id) => cached[id] ?? []).filter(matches),
+    others: [...unplayed, ...fromServer.filter(({ id }) => !cached[id])].filter(matches),
+  };
+}
+
+export const courseSummary = (course: Course): string =>
+  `${course.town} · ${course.holes} holes · Par ${coursePar(course)}`;
+
+/** "71.2 / 128". */
+export const teeFigures = ({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): string =>
+  `${rating.toFixed(1)} / ${slope}`;
