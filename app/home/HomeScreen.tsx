@@ -1,23 +1,47 @@
+import { mdiAccountCircle } from '@mdi/js';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
-import { Message, Page } from '@/components/common';
+import { IconButton, Page, Tabs } from '@/components/common';
+import { GroupList } from '@/components/group/GroupList';
+import { HomeRounds } from '@/components/home/HomeRounds';
+import { SyncBadge } from '@/components/sync/SyncBadge';
 import type { ScreenProps } from '@/hooks/routes';
+import { useLocal } from '@/hooks/session';
+import { useNow } from '@/hooks/useNow';
 
-export function HomeScreen({ navigation }: ScreenProps<'Home'>): ReactElement {
+const tabs = [
+  { value: 'rounds', label: 'Rounds' },
+  { value: 'groups', label: 'Groups' },
+] as const;
+
+export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
+  const { value: tab } = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0];
+  const now = useNow();
+  const hasBadge = useLocal(({ queue }) => queue.length > 0);
   return (
     <Page
-      title={format(new Date(), 'EEEE, d MMMM')}
+      title={format(now, hasBadge ? 'EEE d MMM' : 'EEEE, d MMMM')}
       back={false}
+      right={
+        <>
+          <SyncBadge quiet />
+          <IconButton
+            icon={mdiAccountCircle}
+            size={34}
+            color="primary"
+            label="Settings"
+            onPress={() => navigation.navigate('Settings')}
+          />
+        </>
+      }
+      tabs={
+        <Tabs label="Home" options={tabs} value={tab} onChange={(tab) => navigation.setParams({ tab })} />
+      }
+      scroll={tab === 'groups'}
       action={{ label: 'New tournament', onPress: () => navigation.navigate('NewRound') }}
     >
-      <Message
-        title="Ready to play?"
-        message="Bring your regular players together, or keep score of a round on your own."
-        actions={[
-          { label: 'Create a group', onPress: () => navigation.navigate('NewGroup') },
-          { label: 'Track a round', onPress: () => navigation.navigate('TrackRound') },
-        ]}
-      />
+      {tab === 'rounds' && <HomeRounds now={now} />}
+      {tab === 'groups' && <GroupList />}
     </Page>
   );
 }

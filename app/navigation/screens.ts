@@ -9,6 +9,8 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   SignIn: () => require('../account/SignInScreen').SignInScreen,
 
   // Groups
+  Group: () => require('../group/GroupScreen').GroupScreen,
+  NewGroup: () => require('../group/NewGroupScreen').NewGroupScreen,
 
   // Setting up a round
 

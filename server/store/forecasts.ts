@@ -1,8 +1,9 @@
 import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
+import { LIMITS } from '@/contract/limits';
 import type { Forecast, Round } from '@/contract/records';
 import { type Context, isoTime } from '../context';
 
-const HORIZON = 10 * millisecondsInDay;
+const HORIZON = LIMITS.forecastDays * millisecondsInDay;
 const NEAR = 3 * millisecondsInHour;
 
 /** The loaded forecast that is nearest to the tee time. */

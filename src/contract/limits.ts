@@ -14,4 +14,5 @@ export const LIMITS = {
   maxPassword: 200,
   housePoints: 100,
   teeIntervalMinutes: 60,
+  forecastDays: 10,
 } as const;

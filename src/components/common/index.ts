@@ -2,6 +2,7 @@ export { AppFrame } from './AppFrame';
 export { AppMark } from './AppMark';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
+export { CardList } from './CardList';
 export { Chips } from './Chips';
 export { Cluster } from './Cluster';
 export { confirm } from './confirm';

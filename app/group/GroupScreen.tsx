@@ -1,0 +1,90 @@
+import { mdiAccountPlus, mdiCogOutline } from '@mdi/js';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, IconButton, Message, Page, Tabs } from '@/components/common';
+import { GroupPlayers } from '@/components/group/GroupPlayers';
+import { GroupSettings } from '@/components/group/GroupSettings';
+import { SeasonRace } from '@/components/group/SeasonRace';
+import { RoundList } from '@/components/round/RoundList';
+import { usualPlayers } from '@/contract/players';
+import type { Group } from '@/contract/records';
+import { counted } from '@/golf/words';
+import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { agendaOf } from '@/services/agenda/agenda';
+
+const tabs = [
+  { value: 'season', label: 'Season' },
+  { value: 'tournaments', label: 'Tournaments' },
+  { value: 'players', label: 'Players' },
+] as const;
+
+function GroupPage({ group }: { group: Group }): ReactElement {
+  const { id } = group;
+  const navigation = useAppNavigation();
+  const rounds = useView((view) => view.rounds);
+  const isAdmin = useView(({ profile }) => group.adminIds.includes(profile.id));
+  const { live, upcoming, played } = useMemo(
+    () => agendaOf(Object.values(rounds).filter(({ groupId }) => groupId === id)),
+    [rounds, id],
+  );
+  const [tab, setTab] = useState<(typeof tabs)[number]['value']>(() => {
+    if (played.length > 0) return 'season';
+    return live.length + upcoming.length > 0 ? 'tournaments' : 'players';
+  });
+  const [settingsOpen, setSettingsOpen] = useState(false);
+  const create = { label: 'New tournament', onPress: () => navigation.navigate('NewRound', { groupId: id }) };
+  const invite = {
+    label: 'Invite',
+    icon: mdiAccountPlus,
+    onPress: () => navigation.navigate('Invite', { id }),
+  };
+
+  return (
+    <Page
+      title={group.name}
+      subtitle={counted(usualPlayers(group).length, 'player')}
+      right={
+        <>
+          {isAdmin && <Button variant="outlined" {...invite} />}
+          <IconButton icon={mdiCogOutline} label="Group settings" onPress={() => setSettingsOpen(true)} />
+        </>
+      }
+      tabs={<Tabs label="Group" options={tabs} value={tab} onChange={setTab} />}
+      scroll={false}
+      action={isAdmin ? create : undefined}
+    >
+      {tab === 'season' && <SeasonRace key={group.seasonYear} {...{ group, played, isAdmin }} />}
+      {tab === 'tournaments' && (
+        <RoundList
+          sections={[
+            { title: 'Live now', rounds: live },
+            { title: 'Upcoming', rounds: upcoming },
+            { title: 'Played', rounds: played },
+          ]}
+          empty={
+            <Message
+              title="No tournaments yet"
+              message={isAdmin ? 'Set up the first with the button below.' : 'An admin sets them up.'}
+            />
+          }
+        />
+      )}
+      {tab === 'players' && <GroupPlayers {...{ group, isAdmin }} />}
+      {settingsOpen && <GroupSettings {...{ group, isAdmin }} onClose={() => setSettingsOpen(false)} />}
+    </Page>
+  );
+}
+
+export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactElement {
+  const group = useView(({ groups }): Group | undefined => groups[route.params.id]);
+  if (group) return <GroupPage key={group.id} group={group} />;
+  return (
+    <Page title="Group">
+      <Message
+        title="You are not in this group"
+        message="To join it, ask one of its admins for the invite link."
+        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,61 @@
+import { mdiDotsVertical, mdiPlus } from '@mdi/js';
+import { useMemo, useState, type ReactElement } from 'react';
+import { Button, CardList, Heading, IconButton, Row, Text } from '@/components/common';
+import { usualPlayers } from '@/contract/players';
+import type { Group, UsualPlayer } from '@/contract/records';
+import { formatIndex } from '@/golf/notation';
+import { useView } from '@/hooks/session';
+import { newId } from '@/services/ids';
+import { GuestSheet } from './GuestSheet';
+import { MemberSheet } from './MemberSheet';
+
+function roleOf({ kind, playerKey }: UsualPlayer, { adminIds }: Group): string {
+  if (kind === 'guest') return 'Guest, no account';
+  return adminIds.includes(playerKey) ? 'Admin' : 'Member';
+}
+
+export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
+  const profileId = useView(({ profile }) => profile.id);
+  const players = useMemo(() => usualPlayers(group).sort((a, b) => a.name.localeCompare(b.name)), [group]);
+  const [opened, setOpened] = useState<UsualPlayer>();
+  const addGuest = (): void =>
+    setOpened({ playerKey: newId(), kind: 'guest', name: '', handicapIndex: null });
+  const PlayerSheet = opened?.kind === 'guest' ? GuestSheet : MemberSheet;
+
+  return (
+    <>
+      <CardList
+        items={players}
+        keyOf={(player) => player.playerKey}
+        header={
+          <Heading title="Usual players">
+            {isAdmin && <Button variant="outlined" icon={mdiPlus} label="Add a guest" onPress={addGuest} />}
+          </Heading>
+        }
+      >
+        {(player) => (
+          <Row
+            title={player.playerKey === profileId ? `${player.name} (you)` : player.name}
+            subtitle={roleOf(player, group)}
+            trailing={
+              <Text tabular color="onSurfaceVariant">
+                {formatIndex(player.handicapIndex) || 'No index'}
+              </Text>
+            }
+            control={
+              isAdmin && (
+                <IconButton
+                  icon={mdiDotsVertical}
+                  label={`Manage ${player.name}`}
+                  disabled={player.playerKey === profileId}
+                  onPress={() => setOpened(player)}
+                />
+              )
+            }
+          />
+        )}
+      </CardList>
+      {opened && <PlayerSheet group={group} player={opened} onClose={() => setOpened(undefined)} />}
+    </>
+  );
+}

@@ -1,0 +1,75 @@
+import { mdiCalendarStar, mdiExitToApp, mdiUndo } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { Button, Card, confirm, Row, Sheet, TextField } from '@/components/common';
+import type { Group } from '@/contract/records';
+import { groupDetailsSchema } from '@/contract/schemas/group';
+import { fieldProblems } from '@/contract/schemas/parse';
+import { useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { useFields } from '@/hooks/useFields';
+import { useSubmit } from '@/hooks/useSubmit';
+
+interface Props {
+  group: Group;
+  isAdmin: boolean;
+  onClose: () => void;
+}
+
+export function GroupSettings({ group, isAdmin, onClose }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const submit = useSubmit();
+  const profileId = useView(({ profile }) => profile.id);
+  const { typed, field, passes } = useFields({ name: group.name });
+  const thisYear = new Date().getFullYear();
+  const isAhead = group.seasonYear > thisYear;
+  const seasonYear = group.seasonYear === thisYear ? thisYear + 1 : thisYear;
+  const seasonChange = `${isAhead ? 'Go back to' : 'Start'} the ${seasonYear} season`;
+
+  function rename(): void {
+    if (passes(fieldProblems(groupDetailsSchema, typed)) && submit('editGroup', group.id, typed)) onClose();
+  }
+
+  async function changeSeason(): Promise<void> {
+    const agreed = await confirm({
+      title: `${seasonChange}?`,
+      message: `The race will count the tournaments played in ${seasonYear}. Other seasons are kept.`,
+      confirmLabel: isAhead ? 'Go back' : 'Start season',
+    });
+    if (agreed && submit('editGroup', group.id, { seasonYear })) onClose();
+  }
+
+  async function leave(): Promise<void> {
+    const agreed = await confirm({
+      title: `Leave ${group.name}?`,
+      message:
+        group.memberIds.length === 1
+          ? 'You are its only member, so the group and its tournaments will be gone for good.'
+          : 'Its tournaments leave your history and stats. You will need an invite link to come back.',
+      confirmLabel: 'Leave',
+      danger: true,
+    });
+    if (agreed && submit('removePlayer', group.id, { playerKey: profileId })) navigation.popTo('Home');
+  }
+
+  return (
+    <Sheet title="Group settings" onClose={onClose}>
+      {isAdmin && (
+        <>
+          <TextField label="Group name" autoComplete="off" onSubmitEditing={rename} {...field('name')} />
+          <Button variant="tonal" label="Rename" onPress={rename} />
+        </>
+      )}
+      <Card flush>
+        {isAdmin && (
+          <Row
+            icon={isAhead ? mdiUndo : mdiCalendarStar}
+            title={seasonChange}
+            trailing={null}
+            onPress={changeSeason}
+          />
+        )}
+        <Row danger icon={mdiExitToApp} title="Leave group" trailing={null} onPress={leave} />
+      </Card>
+    </Sheet>
+  );
+}

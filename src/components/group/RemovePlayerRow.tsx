@@ -1,0 +1,31 @@
+import { mdiAccountRemoveOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { confirm, Row } from '@/components/common';
+import type { Group, UsualPlayer } from '@/contract/records';
+import { useSubmit } from '@/hooks/useSubmit';
+
+export interface PlayerProps {
+  group: Group;
+  player: UsualPlayer;
+  onClose: () => void;
+}
+
+export function RemovePlayerRow({ group, player, onClose }: PlayerProps): ReactElement {
+  const { playerKey, name, kind } = player;
+  const submit = useSubmit();
+
+  async function remove(): Promise<void> {
+    const access = kind === 'member' ? ' They will no longer see the group or its rounds.' : '';
+    const agreed = await confirm({
+      title: `Remove ${name}?`,
+      message: `Their past results stay.${access}`,
+      confirmLabel: 'Remove',
+      danger: true,
+    });
+    if (agreed && submit('removePlayer', group.id, { playerKey })) onClose();
+  }
+
+  return (
+    <Row danger icon={mdiAccountRemoveOutline} title="Remove from group" trailing={null} onPress={remove} />
+  );
+}

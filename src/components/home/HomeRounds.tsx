@@ -1,0 +1,108 @@
+import { mdiAccountGroup, mdiGolfTee } from '@mdi/js';
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Button, Heading, Message, Notice } from '@/components/common';
+import { RoundList } from '@/components/round/RoundList';
+import { RoundTile } from '@/components/round/RoundTile';
+import { isRoundAdmin } from '@/contract/access';
+import { counted } from '@/golf/words';
+import { useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { useGroups } from '@/hooks/useGroups';
+import { agendaOf, nextRound } from '@/services/agenda/agenda';
+import { space } from '@/theme';
+import { NextRoundCard } from './NextRoundCard';
+
+/** Live rounds past this many go under the next round, so that they cannot bury it. */
+const LIVE_ON_TOP = 2;
+
+export function HomeRounds({ now }: { now: number }): ReactElement {
+  const navigation = useAppNavigation();
+  const rounds = useView((view) => view.rounds);
+  const profileId = useView(({ profile }) => profile.id);
+  const groups = useGroups();
+  const agenda = useMemo(() => agendaOf(Object.values(rounds)), [rounds]);
+  const next = nextRound(agenda, profileId, now);
+  const sections = useMemo(
+    () => [
+      { title: 'Also live', rounds: agenda.live.slice(LIVE_ON_TOP) },
+      { title: 'Upcoming', rounds: agenda.upcoming.filter((round) => round !== next) },
+      { title: 'Played', rounds: agenda.played },
+    ],
+    [agenda, next],
+  );
+  const track = { label: 'Track a round', onPress: () => navigation.navigate('TrackRound') };
+  const hasRounds = Object.keys(rounds).length > 0;
+
+  if (!hasRounds && groups.length === 0) {
+    const welcome = (
+      <Message
+        title="Ready to play?"
+        message="Bring your regular players together, or keep score of a round on your own."
+        actions={[{ label: 'Create a group', onPress: () => navigation.navigate('NewGroup') }, track]}
+      />
+    );
+    return <RoundList sections={sections} empty={welcome} />;
+  }
+
+  const toReview = agenda.played.filter(
+    (round) =>
+      round.heldIds.length > 0 &&
+      isRoundAdmin(
+        round,
+        groups.find(({ id }) => id === round.groupId),
+        profileId,
+      ),
+  );
+  const header = (
+    <>
+      {toReview.map(({ id, name, heldIds }) => (
+        <Notice
+          key={id}
+          tone="warning"
+          title={`${counted(heldIds.length, 'late score')} to review`}
+          message={`The result of ${name} stands until you decide.`}
+          actions={[
+            {
+              label: 'Review',
+              'aria-label': `Review ${name}`,
+              onPress: () => navigation.navigate('Recap', { id }),
+            },
+          ]}
+        />
+      ))}
+      {agenda.live.length > 0 && <Heading title="Live now" />}
+      {agenda.live.slice(0, LIVE_ON_TOP).map(({ id }) => (
+        <RoundTile key={id} roundId={id} />
+      ))}
+      {next && <NextRoundCard round={next} />}
+      <ScrollView
+        horizontal
+        showsHorizontalScrollIndicator={false}
+        style={styles.strip}
+        contentContainerStyle={styles.shortcuts}
+      >
+        <Button variant="outlined" icon={mdiGolfTee} {...track} />
+        {groups.map(({ id, name }) => (
+          <Button
+            key={id}
+            variant="outlined"
+            icon={mdiAccountGroup}
+            label={name}
+            aria-label={`Group: ${name}`}
+            onPress={() => navigation.navigate('Group', { id })}
+          />
+        ))}
+      </ScrollView>
+    </>
+  );
+  const none = (
+    <Message title="No rounds yet" message="Your groups’ tournaments and your own rounds show here." />
+  );
+  return <RoundList sections={sections} header={header} empty={hasRounds ? undefined : none} />;
+}
+
+const styles = StyleSheet.create({
+  strip: { marginHorizontal: -space.lg },
+  shortcuts: { gap: space.sm, paddingHorizontal: space.lg },
+});

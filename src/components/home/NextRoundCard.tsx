@@ -1,0 +1,58 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Button, Card, Tap, Text } from '@/components/common';
+import { WeatherLine } from '@/components/round/WeatherLine';
+import { setupText, teeTimeText } from '@/components/round/wording';
+import { ownRef } from '@/contract/players';
+import type { Round } from '@/contract/records';
+import { formatIndex } from '@/golf/notation';
+import { useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { useSubmit } from '@/hooks/useSubmit';
+import { space } from '@/theme';
+
+export function NextRoundCard({ round }: { round: Round }): ReactElement {
+  const navigation = useAppNavigation();
+  const submit = useSubmit();
+  const me = useView(({ profile }) => ownRef(round, profile.id));
+  const open = (): void => navigation.navigate('Round', { id: round.id });
+
+  return (
+    <Card feature aria-label="Next round" style={styles.card}>
+      <Tap onPress={open} style={styles.summary}>
+        <Text variant="label" color="onFeatureVariant" style={styles.when}>
+          Next round · {teeTimeText(round.teeTime)}
+        </Text>
+        <Text variant="headline" color="onFeature" numberOfLines={2}>
+          {round.name}
+        </Text>
+        <Text color="onFeature">{setupText(round)}</Text>
+      </Tap>
+      <WeatherLine round={round} color="onFeature" />
+      {me?.awaitsAdmin && (
+        <Text variant="detail" color="onFeatureVariant">
+          Your new index is waiting for an admin.
+        </Text>
+      )}
+      {me && !me.confirmed && !me.awaitsAdmin ? (
+        <Button
+          variant="onFeature"
+          label={`Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`}
+          onPress={() =>
+            submit('confirmHandicaps', round.id, {
+              entries: [{ playerKey: me.playerKey, indexUsed: me.indexUsed }],
+            })
+          }
+        />
+      ) : (
+        <Button variant="onFeature" label="Open round" onPress={open} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: 10, padding: space.lg },
+  summary: { gap: 2 },
+  when: { fontSize: 13, textTransform: 'uppercase' },
+});

@@ -1,0 +1,48 @@
+import { useFocusEffect } from '@react-navigation/native';
+import { useCallback } from 'react';
+import type { Forecast, Round } from '@/contract/records';
+import {
+  type CachedForecast,
+  FORECASTS_NOTE,
+  isSameOuting,
+  isTooFarOff,
+  withForecast,
+} from '@/services/weather/forecasts';
+import { useLocal, useNote, useSession, useSyncStatus } from './session';
+import { useNow } from './useNow';
+
+/** The weather at a round's tee time. With no connection it is the last that was fetched, if any. */
+export function useForecast(round: Round): Forecast | undefined {
+  const { id, courseId, teeTime } = round;
+  const { api, store } = useSession();
+  const [cache] = useNote<CachedForecast[]>(FORECASTS_NOTE);
+  const tooFarOff = isTooFarOff(teeTime, useNow());
+  const connected = useSyncStatus(({ problem }) => problem === null);
+  // Until a new or moved round has been sent, the server would answer for another time.
+  const sent = useLocal(() => {
+    const known: Round | undefined = store.snapshot.records.rounds[id];
+    return known !== undefined && isSameOuting(known, round);
+  });
+
+  useFocusEffect(
+    useCallback(() => {
+      if (tooFarOff || !connected || !sent) return;
+      const request = new AbortController();
+      api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
+        (forecast) => {
+          const held = store.state.getState().notes[FORECASTS_NOTE] as CachedForecast[] | undefined;
+          store.setNote(
+            FORECASTS_NOTE,
+            withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),
+          );
+        },
+        // The cached forecast stands.
+        () => undefined,
+      );
+      return () => request.abort();
+    }, [api, store, id, courseId, teeTime, tooFarOff, connected, sent]),
+  );
+
+  if (tooFarOff) return { status: 'not_available_yet' };
+  return cache?.find((each) => isSameOuting(each, round))?.forecast;
+}

@@ -1,0 +1,31 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { LIMITS } from '@/contract/limits';
+import type { Forecast, Round, Weather } from '@/contract/records';
+
+export const FORECASTS_NOTE = 'forecasts';
+const FORECASTS_KEPT = 20;
+
+type Outing = Pick<Round, 'courseId' | 'teeTime'>;
+
+/** Kept by place and time, so that a round that is moved never shows its old weather. */
+export interface CachedForecast extends Outing {
+  fetchedAt: number;
+  forecast: Forecast;
+}
+
+export const isSameOuting = (a: Outing, b: Outing): boolean =>
+  a.courseId === b.courseId && a.teeTime === b.teeTime;
+
+export const isTooFarOff = (teeTime: string, now: number): boolean =>
+  Date.parse(teeTime) - now > LIMITS.forecastDays * millisecondsInDay;
+
+/** Newest first; the oldest drop out. */
+export function withForecast(cache: CachedForecast[] = [], fresh: CachedForecast): CachedForecast[] {
+  return [fresh, ...cache.filter((each) => !isSameOuting(each, fresh))].slice(0, FORECASTS_KEPT);
+}
+
+/** "18° · 30% rain". */
+export function weatherText({ tempC, precipProb }: Weather): string {
+  const temperature = `${Math.round(tempC)}°`.replace('-', '−');
+  return precipProb === null ? temperature : `${temperature} · ${Math.round(precipProb * 100)}% rain`;
+}
