@@ -7,6 +7,7 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
 
   // Account
   SignIn: () => require('../account/SignInScreen').SignInScreen,
+  Settings: () => require('../account/SettingsScreen').SettingsScreen,
 
   // Groups
   Group: () => require('../group/GroupScreen').GroupScreen,
@@ -21,4 +22,5 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   // Courses
 
   // Player
+  Stats: () => require('../player/StatsScreen').StatsScreen,
 };

@@ -23,7 +23,7 @@ export const newPassword = v.pipe(
   v.minLength(LIMITS.minPassword, `Choose a password of at least ${LIMITS.minPassword} characters.`),
 );
 
-const displayName = line('your name', LIMITS.displayName);
+export const displayName = line('your name', LIMITS.displayName);
 
 export const signInSchema = v.object({ email, password });
 

@@ -12,6 +12,8 @@ export interface Session {
   store: LocalStore;
   api: Api;
   sync: SyncLoop;
+  /** False for an account made with Apple. */
+  hasPassword: boolean;
 }
 
 export type SessionState =
@@ -30,6 +32,7 @@ export interface Platform extends Omit<Device, 'id'> {
 interface Credentials {
   token: string;
   profile: Profile;
+  hasPassword: boolean;
 }
 
 const CREDENTIALS_KEY = 'credentials';
@@ -62,8 +65,9 @@ export class Sessions {
   async signIn(route: 'login' | 'register' | 'apple', body: object): Promise<void> {
     const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
     if (!token) throw new Unreachable();
-    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify({ token, profile }));
-    await this.open({ token, profile });
+    const credentials = { token, profile, hasPassword: route !== 'apple' };
+    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials));
+    await this.open(credentials);
   }
 
   /** Unsent changes stay on the phone for when this user returns. With none, nothing of theirs does. */
@@ -96,12 +100,12 @@ export class Sessions {
     return id;
   }
 
-  private async open({ token, profile }: Credentials): Promise<void> {
+  private async open({ token, profile, hasPassword }: Credentials): Promise<void> {
     const { storage, newId, now, http, followDevice } = this.platform;
     const store = await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile);
     const api = createApi(http, token);
     const sync = new SyncLoop(store, api, () => void this.close(true));
-    const session = { store, api, sync };
+    const session = { store, api, sync, hasPassword };
     this.current = { session, token, unfollow: followDevice(sync) };
     this.state.setState({ phase: 'signedIn', session }, true);
   }

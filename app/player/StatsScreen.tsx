@@ -1,0 +1,43 @@
+import { mdiChartLine } from '@mdi/js';
+import { useMemo, type ReactElement } from 'react';
+import { Message, Page } from '@/components/common';
+import { CourseAverages } from '@/components/stats/CourseAverages';
+import { IndexCard } from '@/components/stats/IndexCard';
+import { PersonalRecords } from '@/components/stats/PersonalRecords';
+import { Trends } from '@/components/stats/Trends';
+import { playedRounds } from '@/contract/history';
+import { playerStats, ROUNDS_FOR_INDEX } from '@/golf/stats';
+import { counted } from '@/golf/words';
+import type { ScreenProps } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+
+export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement {
+  const rounds = useView((view) => view.rounds);
+  const profileId = useView(({ profile }) => profile.id);
+  const stats = useMemo(
+    () => playerStats(playedRounds(Object.values(rounds), profileId)),
+    [rounds, profileId],
+  );
+  return (
+    <Page
+      title="Stats"
+      subtitle={stats.rounds > 0 ? counted(stats.rounds, 'completed round') : undefined}
+      action={{ label: 'Track a round', onPress: () => navigation.navigate('TrackRound') }}
+    >
+      {stats.rounds === 0 ? (
+        <Message
+          icon={mdiChartLine}
+          title="No stats yet"
+          message={`Charts need at least 1 completed round, and the estimated index needs ${ROUNDS_FOR_INDEX}.`}
+        />
+      ) : (
+        <>
+          <IndexCard stats={stats} />
+          <Trends stats={stats} />
+          <PersonalRecords records={stats.records} />
+          <CourseAverages courses={stats.courses} />
+        </>
+      )}
+    </Page>
+  );
+}
