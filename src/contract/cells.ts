@@ -13,9 +13,10 @@ export function valueOf(entry: EntryItem): number | string | null {
   return 'strokes' in entry ? entry.strokes : entry.partnerKey;
 }
 
-/** The latest stamp wins, and a tie goes to the greater id. */
-export function byStamp(a: Pick<Entry, 'id' | 'updatedAt'>, b: Pick<Entry, 'id' | 'updatedAt'>): number {
+/** The latest stamp wins. A tie goes to a number over a filled-in par, and then to the greater id. */
+export function byStamp(a: EntryItem, b: EntryItem): number {
   if (a.updatedAt !== b.updatedAt) return a.updatedAt < b.updatedAt ? -1 : 1;
+  if ('filledAt' in a !== 'filledAt' in b) return 'filledAt' in a ? -1 : 1;
   return a.id === b.id ? 0 : a.id < b.id ? -1 : 1;
 }
 

@@ -1,12 +1,9 @@
-import { standingEntry } from './cells';
+import { standingEntry, valueOf } from './cells';
 import type { Entry } from './records';
 
 const iso = (ms: number): string => new Date(ms).toISOString();
 
-const standingStamp = (history: Entry[]): number => {
-  const standing = standingEntry(history);
-  return standing ? Date.parse(standing.updatedAt) : 0;
-};
+const claimOf = (entry: Entry): string => entry.claimedAt ?? entry.updatedAt;
 
 type Author = Pick<Entry, 'enteredBy' | 'deviceId'>;
 
@@ -17,22 +14,30 @@ export function sameAuthor(a: Author, b: Author): boolean {
 /** A stamp that beats the value it corrects and this author's earlier ones, whatever the clock says. */
 export function stampToCorrect(history: Entry[], author: Author, now: number): string {
   const known = history.map((entry) =>
-    Date.parse((sameAuthor(entry, author) && entry.claimedAt) || entry.updatedAt),
+    Date.parse(sameAuthor(entry, author) ? claimOf(entry) : entry.updatedAt),
   );
   return iso(known.reduce((latest, stamp) => Math.max(latest, stamp + 1), now));
 }
 
 /** A stamp that fills an empty or cleared cell, and loses to any number entered on another phone. */
 export function stampToFill(history: Entry[]): string {
-  return iso(standingStamp(history) + 1);
+  const cleared = standingEntry(history);
+  return iso(cleared ? Date.parse(claimOf(cleared)) + 1 : 1);
 }
 
-/** Brings a stamp from the future down to now, keeping the order of one author's lowered stamps. */
+/**
+ * Brings a stamp from the future down to now, keeping the order of one author's lowered stamps. A filled-in
+ * par comes down to just after the clearing that it followed, or to the start of time.
+ */
 export function lowered<E extends Entry>(entry: E, history: Entry[], now: number): E {
   const claimedAt = entry.updatedAt;
-  const claimed = Date.parse(claimedAt);
-  if (claimed <= now) return entry;
+  if (entry.filledAt) {
+    const cleared = history.findLast((other) => valueOf(other) === null && claimOf(other) < claimedAt);
+    return { ...entry, updatedAt: iso(cleared ? Date.parse(cleared.updatedAt) + 1 : 1) };
+  }
+  const standing = standingEntry(history);
+  const latestFair = Math.max(now, standing ? Date.parse(standing.updatedAt) + 1 : 0);
+  if (Date.parse(claimedAt) <= latestFair) return entry;
   const next = history.find((other) => sameAuthor(other, entry) && (other.claimedAt ?? '') > claimedAt);
-  const stamp = next ? Date.parse(next.updatedAt) - 1 : Math.max(now, standingStamp(history) + 1);
-  return { ...entry, claimedAt, updatedAt: iso(Math.min(stamp, claimed)) };
+  return { ...entry, claimedAt, updatedAt: iso(next ? Date.parse(next.updatedAt) - 1 : latestFair) };
 }
