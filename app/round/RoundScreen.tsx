@@ -1,0 +1,74 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { type Action, Heading, Page, Text } from '@/components/common';
+import { DeleteRound, HubActions } from '@/components/hub/HubActions';
+import { HubField } from '@/components/hub/HubField';
+import { HubSummary } from '@/components/hub/HubSummary';
+import { Outstanding } from '@/components/hub/Outstanding';
+import { RoundGate } from '@/components/round/RoundGate';
+import { HeldScores } from '@/components/sync/HeldScores';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { unconfirmedPlayers } from '@/contract/players';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import type { RoundData } from '@/services/store/roundData';
+
+const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
+const DOUBLE_TAP_MS = 350;
+
+function useNextStep(data: RoundData): Action {
+  const { round, me, isAdmin } = data;
+  const navigation = useAppNavigation();
+  const confirmHandicaps = useConfirmHandicaps(data);
+  // "Confirm all" appears where "Create" was, and the second half of a double tap must not press it.
+  const [justOpened, setJustOpened] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, []);
+
+  const opening = (screen: 'Recap' | 'Score' | 'Leaderboard'): Action => ({
+    label: screen,
+    onPress: () => navigation.navigate(screen, { id: round.id }, { pop: true }),
+  });
+  const waiting = unconfirmedPlayers(round);
+  if (round.state === 'completed') return opening('Recap');
+  if (isAdmin && waiting.length > 0) {
+    return { label: 'Confirm all', disabled: justOpened, onPress: () => confirmHandicaps(...waiting) };
+  }
+  if (me && !me.confirmed && !me.awaitsAdmin)
+    return { label: 'Confirm my index', onPress: () => confirmHandicaps(me) };
+  return opening(me || isAdmin ? 'Score' : 'Leaderboard');
+}
+
+function Hub({ data }: { data: RoundData }): ReactElement {
+  const { round, group } = data;
+  return (
+    <Page
+      title={round.name}
+      subtitle={`${STATES[round.state]} · ${group?.name ?? 'Your own round'}`}
+      right={<SyncBadge quiet />}
+      scroll={false}
+      action={useNextStep(data)}
+    >
+      <HubField
+        data={data}
+        above={
+          <>
+            <HeldScores data={data} />
+            <HubSummary round={round} />
+            <HubActions data={data} />
+            <Outstanding round={round} />
+            <Heading title="Handicaps">
+              <Text variant="detail">Index → course → playing</Text>
+            </Heading>
+          </>
+        }
+        below={<DeleteRound data={data} />}
+      />
+    </Page>
+  );
+}
+
+export function RoundScreen({ route }: ScreenProps<'Round'>): ReactElement {
+  return <RoundGate id={route.params.id}>{(data) => <Hub data={data} />}</RoundGate>;
+}

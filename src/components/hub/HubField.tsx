@@ -1,0 +1,100 @@
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { Card, pageContent, scrolling, Text } from '@/components/common';
+import { HandicapWorking } from '@/components/round/HandicapWorking';
+import { clockText } from '@/components/round/wording';
+import type { Foursome, PlayerRef } from '@/contract/records';
+import { foursomeTeeTime } from '@/golf/draw';
+import { formats } from '@/golf/formats';
+import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import type { RoundData } from '@/services/store/roundData';
+import { space, useAppTheme } from '@/theme';
+import { HandicapRow } from './HandicapRow';
+import { IndexSheet } from './IndexSheet';
+
+interface Props {
+  data: RoundData;
+  above: ReactElement;
+  below: ReactElement;
+}
+
+/** The foursomes with every handicap, as the page's scrolling list. */
+export function HubField({ data, above, below }: Props): ReactElement {
+  const { round, me, isAdmin } = data;
+  const { colors } = useAppTheme();
+  const confirmHandicaps = useConfirmHandicaps(data);
+  const [explained, setExplained] = useState<PlayerRef>();
+  const [edited, setEdited] = useState<PlayerRef>();
+  const mayEdit = (player: PlayerRef) => isAdmin || (player === me && round.state === 'upcoming');
+  const mayConfirm = (player: PlayerRef) =>
+    !player.confirmed && (isAdmin || (player === me && !player.awaitsAdmin));
+
+  function drawFoursome({ item, index }: { item: Foursome; index: number }): ReactElement {
+    const title = `Foursome ${index + 1}`;
+    const start = clockText(foursomeTeeTime(round.teeTime, index, round.teeIntervalMinutes));
+    return (
+      <Card flush aria-label={title} style={styles.foursome}>
+        <View style={styles.heading}>
+          <Text variant="label">{title}</Text>
+          <Text variant="detail">
+            {item.startHole === 1 ? start : `${start} · from hole ${item.startHole}`}
+          </Text>
+        </View>
+        {item.playerRefs.map((player, place) => (
+          <View key={player.playerKey}>
+            {place === 2 && formats[round.format].hasPairs && (
+              <Text variant="caption" style={[styles.against, { backgroundColor: colors.surfaceVariant }]}>
+                against
+              </Text>
+            )}
+            <HandicapRow
+              player={player}
+              card={round.card}
+              allowancePct={round.allowancePct}
+              isMe={player === me}
+              onExplain={setExplained}
+              onEdit={mayEdit(player) ? setEdited : undefined}
+              onConfirm={mayConfirm(player) ? confirmHandicaps : undefined}
+            />
+          </View>
+        ))}
+      </Card>
+    );
+  }
+
+  return (
+    <>
+      <FlatList
+        {...scrolling}
+        data={round.foursomes}
+        keyExtractor={({ id }) => id}
+        renderItem={drawFoursome}
+        initialNumToRender={2}
+        maxToRenderPerBatch={3}
+        windowSize={7}
+        contentContainerStyle={pageContent}
+        ListHeaderComponent={above}
+        ListHeaderComponentStyle={styles.section}
+        ListFooterComponent={below}
+        ListFooterComponentStyle={styles.section}
+      />
+      {explained && (
+        <HandicapWorking round={round} player={explained} onClose={() => setExplained(undefined)} />
+      )}
+      {edited && <IndexSheet data={data} player={edited} onClose={() => setEdited(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: pageContent.gap },
+  foursome: { paddingBottom: 6 },
+  heading: {
+    flexDirection: 'row',
+    justifyContent: 'space-between',
+    paddingHorizontal: 14,
+    paddingTop: space.md,
+    paddingBottom: 6,
+  },
+  against: { paddingVertical: 2, paddingLeft: 48 },
+});
