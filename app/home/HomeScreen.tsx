@@ -2,6 +2,7 @@ import { mdiAccountCircle } from '@mdi/js';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { IconButton, Page, Tabs } from '@/components/common';
+import { CourseList } from '@/components/course/CourseList';
 import { GroupList } from '@/components/group/GroupList';
 import { HomeRounds } from '@/components/home/HomeRounds';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -12,6 +13,7 @@ import { useNow } from '@/hooks/useNow';
 const tabs = [
   { value: 'rounds', label: 'Rounds' },
   { value: 'groups', label: 'Groups' },
+  { value: 'courses', label: 'Courses' },
 ] as const;
 
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
@@ -37,11 +39,12 @@ export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactEle
       tabs={
         <Tabs label="Home" options={tabs} value={tab} onChange={(tab) => navigation.setParams({ tab })} />
       }
-      scroll={tab === 'groups'}
+      scroll={tab !== 'rounds'}
       action={{ label: 'New tournament', onPress: () => navigation.navigate('NewRound') }}
     >
       {tab === 'rounds' && <HomeRounds now={now} />}
       {tab === 'groups' && <GroupList />}
+      {tab === 'courses' && <CourseList />}
     </Page>
   );
 }
