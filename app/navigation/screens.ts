@@ -16,6 +16,7 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   // Setting up a round
 
   // Playing a round
+  Score: () => require('../round/ScoreScreen').ScoreScreen,
   Round: () => require('../round/RoundScreen').RoundScreen,
 
   // Results

@@ -1,0 +1,87 @@
+import { mdiAccountMultiple, mdiChevronLeft, mdiChevronRight, mdiHistory } from '@mdi/js';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, IconButton, Tap, Text } from '@/components/common';
+import { space } from '@/theme';
+
+export type HoleSheetName = 'holes' | 'seat' | 'log';
+
+const LOG_LABEL = 'Who entered what';
+
+interface ToolProps {
+  seatLabel: string;
+  onOpen: (sheet: HoleSheetName) => void;
+}
+
+interface Props extends ToolProps {
+  hole: number;
+  par: number;
+  strokeIndex: number;
+  height: number;
+  /** Without the room for `HoleTools`, the heading carries them as icons. */
+  roomy: boolean;
+  onTurn: (step: 1 | -1) => void;
+}
+
+export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement {
+  const { hole, par, strokeIndex, height, roomy, seatLabel, onTurn, onOpen } = props;
+  const arrow = { size: 40, color: 'primary', style: { width: roomy ? 64 : 52, height } } as const;
+  return (
+    <View style={[styles.heading, { height }]}>
+      <IconButton {...arrow} icon={mdiChevronLeft} label="Previous hole" onPress={() => onTurn(-1)} />
+      {!roomy && (
+        <IconButton
+          icon={mdiAccountMultiple}
+          color="primary"
+          label={seatLabel}
+          onPress={() => onOpen('seat')}
+        />
+      )}
+      <Tap onPress={() => onOpen('holes')} style={styles.titles}>
+        <Text variant={roomy ? 'display' : 'headline'} aria-live="polite" maxFontSizeMultiplier={1}>
+          {`Hole ${hole}`}
+        </Text>
+        <Text
+          variant={roomy ? 'body' : 'detail'}
+          color="onSurface"
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.1}
+        >
+          {`Par ${par} · Stroke index ${strokeIndex}`}
+        </Text>
+      </Tap>
+      {!roomy && (
+        <IconButton icon={mdiHistory} color="primary" label={LOG_LABEL} onPress={() => onOpen('log')} />
+      )}
+      <IconButton {...arrow} icon={mdiChevronRight} label="Next hole" onPress={() => onTurn(1)} />
+    </View>
+  );
+});
+
+export const HoleTools = memo(function HoleTools({ seatLabel, onOpen }: ToolProps): ReactElement {
+  return (
+    <View style={styles.tools}>
+      <Button
+        variant="outlined"
+        icon={mdiAccountMultiple}
+        label={seatLabel}
+        onPress={() => onOpen('seat')}
+        style={styles.tool}
+      />
+      <Button
+        variant="outlined"
+        icon={mdiHistory}
+        label={LOG_LABEL}
+        onPress={() => onOpen('log')}
+        style={styles.tool}
+      />
+    </View>
+  );
+});
+
+const styles = StyleSheet.create({
+  heading: { flexDirection: 'row', alignItems: 'center', marginHorizontal: -space.md },
+  titles: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  tools: { flexDirection: 'row', gap: space.sm },
+  tool: { flex: 1, paddingHorizontal: space.xs },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tap, Text } from '@/components/common';
+import { radius, useAppTheme } from '@/theme';
+
+export interface Key {
+  number: number;
+  /** Its accessible name. */
+  label: string;
+  note?: string;
+  pending?: boolean;
+}
+
+interface Props {
+  keys: Key[];
+  columns: number;
+  current: number;
+  onPress: (number: number) => void;
+}
+
+/** Numbered keys, large enough for a glove. */
+export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={styles.grid}>
+      {keys.map(({ number, label, note, pending }) => {
+        const isCurrent = number === current;
+        const ground = isCurrent ? colors.primary : pending ? colors.pending : colors.surface;
+        const ink = isCurrent ? 'onPrimary' : pending ? 'onPending' : 'onSurface';
+        return (
+          <View key={number} style={[styles.place, { width: `${100 / columns}%` }]}>
+            <Tap
+              aria-label={label}
+              onPress={() => onPress(number)}
+              style={[styles.key, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
+            >
+              <Text variant="headline" color={ink} tabular style={styles.number}>
+                {number}
+              </Text>
+              <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+                {note ?? ' '}
+              </Text>
+            </Tap>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
+  place: { padding: 3 },
+  key: {
+    minHeight: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingTop: 6,
+    borderWidth: 1,
+    borderRadius: radius.field,
+  },
+  number: { fontSize: 26, lineHeight: 32 },
+});

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { cellKey } from '@/contract/cells';
+import { strokesReceived } from '@/golf/handicap';
+import type { Scoring } from '@/hooks/useScoring';
+import { holeAward, rowsOf, totalsLine } from '@/services/scorecard/standing';
+import { PlayerLine } from './PlayerLine';
+
+interface Props {
+  scoring: Scoring;
+  hole: number;
+  height: number;
+  onStep: (playerKey: string, step: 1 | -1) => void;
+  onOpen: (playerKey: string) => void;
+}
+
+export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
+  const { data, seat, scores, states, blocked } = scoring;
+  const { round, me } = data;
+  const { par, strokeIndex, holes } = round.card;
+  return (
+    <>
+      {rowsOf(data, seat).map((row) => {
+        const { playerKey, name } = row;
+        const state = states.get(cellKey({ playerKey, hole }));
+        return (
+          <PlayerLine
+            key={playerKey}
+            {...{ ...shared, playerKey, name }}
+            isViewer={playerKey === me?.playerKey}
+            totals={totalsLine(round, row)}
+            award={holeAward(round, row, hole)}
+            received={strokesReceived(row.playingHandicap, strokeIndex[hole - 1], holes)}
+            par={par[hole - 1]}
+            strokes={scores.strokes[playerKey]?.[hole - 1] ?? 0}
+            filled={row.filledHoles.includes(hole) ? row.holeStrokes[hole - 1] : null}
+            state={blocked && state === 'pending' ? 'kept' : state}
+            editable={seat.canScore && seat.players.some((player) => player.playerKey === playerKey)}
+          />
+        );
+      })}
+    </>
+  );
+}

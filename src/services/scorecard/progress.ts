@@ -1,0 +1,44 @@
+import { hasScored, valueIn } from '@/contract/cells';
+import type { PlayerRef, Round } from '@/contract/records';
+import { holeInPlay, missingPicks, playingOrder } from '@/golf/card';
+import type { Scores } from '@/golf/types';
+import type { Seat } from './seat';
+
+/** What a hole still lacks from this phone. */
+export interface Gap {
+  hole: number;
+  players: PlayerRef[];
+  lacksPick: boolean;
+}
+
+export function openingHole(round: Round, { foursome, players }: Seat, scores: Scores): number {
+  return holeInPlay(round.card, { ...foursome, playerRefs: players }, scores);
+}
+
+/** Goes round from the last hole to the first, since play can start on any. */
+export const holeAfter = (hole: number, step: 1 | -1, holes: number): number =>
+  ((hole - 1 + step + holes) % holes) + 1;
+
+/** In playing order. */
+export function gapsIn(round: Round, { foursome, players }: Seat, scores: Scores): Gap[] {
+  const unpicked = missingPicks(round, scores, foursome);
+  return playingOrder(round.card.holes, foursome.startHole)
+    .map((hole) => ({
+      hole,
+      players: players.filter(({ playerKey }) => !valueIn(scores, { playerKey, hole })),
+      lacksPick: unpicked.includes(hole),
+    }))
+    .filter((gap) => gap.players.length > 0 || gap.lacksPick);
+}
+
+/** Whether the card ends here: no other hole is unplayed, or it is the last for players who began on the first. */
+export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): boolean {
+  const order = playingOrder(round.card.holes, seat.foursome.startHole);
+  const unplayed = gaps.filter((gap) => gap.players.length === seat.players.length).map((gap) => gap.hole);
+  return hole === order.at(-1) ? !unplayed.includes(order[0]) : unplayed.every((other) => other === hole);
+}
+
+export function isMidCard(round: Round, seat: Seat, scores: Scores): boolean {
+  const begun = seat.players.some(({ playerKey }) => hasScored(scores, playerKey));
+  return round.state !== 'completed' && begun && gapsIn(round, seat, scores).length > 0;
+}
