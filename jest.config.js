@@ -33,7 +33,7 @@ const server = {
 const postgres = {
   ...server,
   displayName: 'postgres',
-  testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/integration/sync*.test.ts'],
+  testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/integration/{sync*,*.postgres}.test.ts'],
   testPathIgnorePatterns: [],
   globals: { ON_POSTGRES: true },
   globalSetup: '<rootDir>/server/testing/postgresSetup.js',

@@ -1,0 +1,139 @@
+import { randomUUID } from 'node:crypto';
+import { UserDisk } from '@/services/storage/UserDisk';
+import { byId, emptyRecords } from '@/services/store/records';
+import { card, guest, holes, MINUTE, serverForTests } from '../server/testing/fixtures';
+import { MemoryStorage } from './testing/memoryStorage';
+import { Phone, settle } from './testing/Phone';
+import { twoPhones } from './testing/scene';
+
+const server = serverForTests();
+
+test('a score that the storage refuses is flagged, still sent, and stored once there is room', async () => {
+  const { round, ben, bens, entries } = await twoPhones(server);
+  const state = () => bens.store.state.getState();
+  bens.storage.full = true;
+  bens.score(round, ben, 1, 5);
+  await settle();
+  expect([...state().unsavedIds]).toEqual([bens.queue[0].id]);
+
+  await bens.sync();
+  expect(await entries()).toHaveLength(1);
+  expect(state()).toMatchObject({ storageFailed: true, queue: [] });
+
+  bens.score(round, ben, 2, 6);
+  await settle();
+  bens.storage.full = false;
+  await bens.store.flush();
+  expect([state().storageFailed, state().unsavedIds.size]).toEqual([false, 0]);
+  await bens.restart();
+  expect([1, 2].map((hole) => bens.strokes(round, ben, hole))).toEqual([5, 6]);
+});
+
+test('a tap writes one key, and a poll with no news writes none', async () => {
+  const { round, ben, bens } = await twoPhones(server);
+  bens.storage.writtenKeys = [];
+  await bens.sync();
+  bens.score(round, ben, 1, 5);
+  await settle();
+  expect(bens.storage.writtenKeys).toEqual([`user/${ben.id}/queue/${bens.queue[0].id}`]);
+});
+
+test('past rounds lose only their entry logs, and reopen as the server has them', async () => {
+  const { ana, ben, cal, createRound, bens } = await twoPhones(server);
+  const rounds = [];
+  for (let week = 0; week < 5; week++) {
+    server.clock.now += MINUTE;
+    const zoe = guest('Zoë 🏌️', -1.2);
+    const round = await createRound([[ana, ben, cal, zoe]], { format: 'wolf' });
+    const pick = { foursomeId: round.body.foursomes[0].id, updatedAt: round.body.teeTime };
+    const wolfPicks = [
+      { ...pick, id: randomUUID(), hole: 1, partnerKey: zoe.playerKey },
+      { ...pick, id: randomUUID(), hole: 2, partnerKey: null },
+    ];
+    await round.enter(ana, [...card(ana, 15), ...card(ben, 3 + week, holes(7)), ...card(zoe, 10)], {
+      wolfPicks,
+    });
+    await ana.send(`${round.url}/end`);
+    await bens.sync();
+    rounds.push(round);
+  }
+  await bens.restart();
+  expect(rounds.map((round) => bens.round(round).entries.length > 0)).toEqual([
+    false,
+    false,
+    true,
+    true,
+    true,
+  ]);
+  for (const round of rounds) expect(bens.round(round).round).toEqual(await round.load());
+
+  const anas = await Phone.signedIn(server, ana);
+  anas.score(rounds[0], ben, 1, 9);
+  expect(anas.strokes(rounds[0], ben, 2)).toBe(3);
+  await anas.sync();
+  await bens.sync();
+  await bens.restart();
+  expect(bens.round(rounds[0]).round).toEqual(await rounds[0].load());
+  expect(bens.strokes(rounds[0], ben, 1)).toBe(9);
+});
+
+test('500 rounds of 144 players and a live one fit Android’s limits', async () => {
+  const { ana, createRound } = await twoPhones(server);
+  const field = Array.from({ length: 144 }, (_, seat) => guest(`Golfer number ${seat}`, seat / 4));
+  const lineups = holes(36).map((number) => field.slice(number * 4 - 4, number * 4));
+  const played = await createRound(lineups);
+  await played.enter(
+    ana,
+    field.flatMap((player) => card(player, 5)),
+  );
+  const template = await played.load();
+  const { entries } = await ana.read(`${played.url}/entries`);
+
+  let seed = 1;
+  const random = (below) => (seed = (seed * 48271) % 2147483647) % below;
+  const refs = template.foursomes.flatMap(({ playerRefs }) => playerRefs);
+  const shuffled = (list) =>
+    list
+      .map((item) => [random(1e6), item])
+      .sort(([a], [b]) => a - b)
+      .map(([, item]) => item);
+  const history = holes(500).map(() => {
+    const drawn = shuffled(refs).map((ref) => ({ ...ref, indexUsed: random(360) / 10 }));
+    const strokes = Object.fromEntries(
+      refs.map(({ playerKey }) => [playerKey, holes().map(() => 3 + random(6))]),
+    );
+    return {
+      ...template,
+      id: randomUUID(),
+      foursomes: holes(36).map((n) => ({
+        id: randomUUID(),
+        startHole: 1,
+        playerRefs: drawn.slice(n * 4 - 4, n * 4),
+      })),
+      result: {
+        ...template.result,
+        rows: shuffled(template.result.rows).map((row, i) => ({
+          ...row,
+          gross: 75 + random(40),
+          net: 65 + random(20),
+          rank: i + 1,
+        })),
+        scores: { strokes, picks: {} },
+      },
+    };
+  });
+  const live = { ...template, state: 'live', endedAt: null, result: null };
+  const records = {
+    ...emptyRecords(ana.profile),
+    rounds: byId([...history, live]),
+    entries: { [live.id]: entries },
+  };
+
+  const storage = new MemoryStorage();
+  await new UserDisk(storage.open(), ana.profile).writeSnapshot({ records, cursor: 'c' }, 'first');
+  expect(storage.bytes).toBeLessThan(4.5 * 1024 * 1024);
+  const { rounds, entries: logs } = (await new UserDisk(storage.open(), ana.profile).readSnapshot()).records;
+  expect(Object.keys(rounds)).toHaveLength(501);
+  expect(rounds[history[499].id]).toEqual(history[499]);
+  expect(logs[live.id]).toHaveLength(144 * 18);
+});
