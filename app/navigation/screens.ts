@@ -20,6 +20,9 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   Round: () => require('../round/RoundScreen').RoundScreen,
 
   // Results
+  Leaderboard: () => require('../round/LeaderboardScreen').LeaderboardScreen,
+  EndRound: () => require('../round/EndRoundScreen').EndRoundScreen,
+  Recap: () => require('../round/RecapScreen').RecapScreen,
 
   // Courses
 

@@ -11,3 +11,14 @@ export function listed(items: readonly (string | number)[], conjunction = 'and')
 /** A pattern for a month's name, short or in full. */
 export const MONTH =
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
+
+/** "hole 4", or "holes 2, 3 and 10–18". The holes are in rising order. */
+export function holesText(holes: readonly number[]): string {
+  const runs: number[][] = [];
+  for (const hole of holes) {
+    if (runs.at(-1)?.at(-1) === hole - 1) runs[runs.length - 1].push(hole);
+    else runs.push([hole]);
+  }
+  const parts = runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String)));
+  return `${holes.length === 1 ? 'hole' : 'holes'} ${listed(parts)}`;
+}

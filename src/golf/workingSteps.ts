@@ -2,7 +2,7 @@ import { handicapWorking, STANDARD_SLOPE, strokesReceived } from './handicap';
 import { formatHandicap, formatIndex } from './notation';
 import { oneTo } from './numbers';
 import type { Card } from './types';
-import { counted, listed } from './words';
+import { counted, holesText } from './words';
 
 export interface WorkingStep {
   title: string;
@@ -24,9 +24,7 @@ function strokesText(handicap: number, { strokeIndex, holes }: Card): string {
   const extra = oneTo(holes).filter((hole) => Math.abs(strokes[hole - 1]) > size);
   const parts = [
     ...(size > 0 ? [`${counted(size, 'stroke')} on every hole`] : []),
-    ...(extra.length > 0
-      ? [`${size > 0 ? 'one more' : 'a stroke'} on ${extra.length > 1 ? 'holes' : 'hole'} ${listed(extra)}`]
-      : []),
+    ...(extra.length > 0 ? [`${size > 0 ? 'one more' : 'a stroke'} on ${holesText(extra)}`] : []),
   ];
   if (parts.length === 0) return 'No strokes: net is the same as gross.';
   return `${handicap < 0 ? 'Gives back' : 'Gets'} ${parts.join(', and ')}.`;

@@ -10,15 +10,10 @@ interface Props {
   onClose: () => void;
 }
 
-/** A sheet that shows how one player's playing handicap comes about. */
-export function HandicapWorking({ round, player, onClose }: Props): ReactElement {
+export function WorkingSteps({ round, player }: Omit<Props, 'onClose'>): ReactElement {
   const { steps, strokes } = workingSteps(player.indexUsed, round.card, round.allowancePct);
   return (
-    <Sheet
-      title={`Playing handicap for ${player.name}`}
-      subtitle={`${round.courseName} · ${round.teeName}`}
-      onClose={onClose}
-    >
+    <>
       <Card flush>
         {steps.map(({ title, detail, value }) => (
           <Row
@@ -34,6 +29,19 @@ export function HandicapWorking({ round, player, onClose }: Props): ReactElement
         ))}
       </Card>
       <Notice message={strokes} />
+    </>
+  );
+}
+
+/** A sheet that shows how one player's playing handicap comes about. */
+export function HandicapWorking({ round, player, onClose }: Props): ReactElement {
+  return (
+    <Sheet
+      title={`Playing handicap for ${player.name}`}
+      subtitle={`${round.courseName} · ${round.teeName}`}
+      onClose={onClose}
+    >
+      <WorkingSteps round={round} player={player} />
     </Sheet>
   );
 }

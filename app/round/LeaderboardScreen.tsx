@@ -1,0 +1,78 @@
+import { mdiFlagCheckered } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { Button, Notice, Page, type Action } from '@/components/common';
+import { OfflineNotice } from '@/components/results/OfflineNotice';
+import { OrderChoice } from '@/components/results/OrderChoice';
+import { StandingList } from '@/components/results/StandingList';
+import { PlayTabs } from '@/components/round/PlayTabs';
+import { RoundGate } from '@/components/round/RoundGate';
+import { SyncBadge } from '@/components/sync/SyncBadge';
+import { foursomeOf } from '@/contract/players';
+import { holeInPlay, isFullyScored } from '@/golf/card';
+import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { useDataAge } from '@/hooks/useDataAge';
+import { useOrder } from '@/hooks/useOrder';
+import { skinsLeft } from '@/services/results/outcome';
+import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+
+function useNextStep({ round, scores, me }: RoundData): Action | undefined {
+  const navigation = useAppNavigation();
+  const { id } = round;
+  if (round.state === 'completed') {
+    return { label: 'See the recap', onPress: () => navigation.navigate('Recap', { id }, { pop: true }) };
+  }
+  const own = me && foursomeOf(round, me.playerKey);
+  if (!own || isFullyScored({ ...round, foursomes: [own] }, scores)) return undefined;
+  const label = `Score hole ${holeInPlay(round.card, own, scores)}`;
+  return { label, onPress: () => navigation.replace('Score', { id }) };
+}
+
+function Leaderboard({ data }: { data: RoundData }): ReactElement {
+  const { round, isAdmin } = data;
+  const navigation = useAppNavigation();
+  const [order, setOrder] = useOrder(round);
+  const { age } = useDataAge();
+  const hasKept = useView(({ keptEntries }) => round.id in keptEntries);
+  const skins = order === 'format' && skinsLeft(leaderboardOf(data));
+  return (
+    <Page
+      title={round.name}
+      subtitle={age ? `Updated ${age}` : undefined}
+      right={<SyncBadge />}
+      tabs={<PlayTabs roundId={round.id} current="Leaderboard" />}
+      action={useNextStep(data)}
+      scroll={false}
+    >
+      <StandingList
+        data={data}
+        order={order}
+        above={
+          <>
+            <OrderChoice round={round} order={order} onChange={setOrder} />
+            {round.groupId !== null && <OfflineNotice />}
+            {hasKept && (
+              <Notice message="Scores kept on this phone count once every handicap is confirmed." />
+            )}
+            {skins && <Notice message={skins} />}
+          </>
+        }
+        below={
+          isAdmin &&
+          round.state === 'live' && (
+            <Button
+              variant="outlined"
+              icon={mdiFlagCheckered}
+              label="End round"
+              onPress={() => navigation.navigate('EndRound', { id: round.id })}
+            />
+          )
+        }
+      />
+    </Page>
+  );
+}
+
+export function LeaderboardScreen({ route }: ScreenProps<'Leaderboard'>): ReactElement {
+  return <RoundGate id={route.params.id}>{(data) => <Leaderboard data={data} />}</RoundGate>;
+}

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import { Card, Row, Text, ToggleRow } from '@/components/common';
+import type { Gap } from '@/services/results/ending';
+
+interface Props {
+  gap: Gap;
+  removed: boolean;
+  onChange: (removed: boolean) => void;
+}
+
+/** Someone with holes missing. A no-show can be ticked for removal. */
+export function GapCard({ gap: { who, detail, noShows }, removed, onChange }: Props): ReactElement {
+  return (
+    <Card flush>
+      {noShows ? (
+        <ToggleRow
+          kind="checkbox"
+          aria-label={`Remove ${who} from the round`}
+          title={who}
+          subtitle={removed ? 'Left out of the result' : detail}
+          trailing={<Text variant="label">Remove</Text>}
+          value={removed}
+          onChange={onChange}
+        />
+      ) : (
+        <Row title={who} subtitle={detail} />
+      )}
+    </Card>
+  );
+}

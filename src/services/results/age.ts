@@ -1,0 +1,9 @@
+import { counted } from '@/golf/words';
+
+export function ageText(milliseconds: number): string {
+  const minutes = Math.floor(milliseconds / 60_000);
+  const hours = Math.floor(minutes / 60);
+  if (minutes < 1) return 'just now';
+  if (hours < 1) return `${minutes} min ago`;
+  return hours < 24 ? `${hours} h ${minutes % 60} min ago` : `${counted(Math.floor(hours / 24), 'day')} ago`;
+}

@@ -1,0 +1,106 @@
+import { formats } from '@/golf/formats';
+import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
+import { formatPoints } from '@/golf/notation';
+import { oneTo, sum } from '@/golf/numbers';
+import { wolfOnHole, wolfPick } from '@/golf/order';
+import type { Contest, Scores } from '@/golf/types';
+
+export interface HoleCell {
+  text: string;
+  /** Set for a score that was really made, which takes its birdie or bogey mark. */
+  strokes?: number;
+}
+
+export interface HoleRow {
+  label: string;
+  kind: 'quiet' | 'plain' | 'points';
+  /** One for each of the holes asked for. */
+  cells: HoleCell[];
+  total: string;
+}
+
+type Values = readonly (number | null)[];
+
+const MATCH_RESULTS = ['L', '½', 'W'];
+
+function lowestNets(rows: LeaderboardRow[], holes: number): Values {
+  return oneTo(holes).map((hole) => {
+    const nets = rows.map((row) => row.holeNets[hole - 1]).filter((net) => net !== null);
+    return nets.length > 0 ? Math.min(...nets) : null;
+  });
+}
+
+/** A player's or a pair's card over some holes, with the net scores that they played against and what they won. */
+export function holeByHole(
+  contest: Contest,
+  scores: Scores,
+  board: Leaderboard,
+  players: LeaderboardRow[],
+  holes: number[],
+): HoleRow[] {
+  const { pointsLabel, isMatch, usesPicks } = formats[contest.format];
+  const [first] = players;
+  const lineup = contest.foursomes.find(({ id }) => id === first.foursomeId)!;
+
+  function numbers(label: string, kind: HoleRow['kind'], all: Values, write = formatPoints): HoleRow {
+    const values = holes.map((hole) => all[hole - 1]);
+    const known = values.filter((value) => value !== null);
+    const cells = values.map((value) => ({ text: value === null ? '' : write(value) }));
+    return { label, kind, cells, total: known.length > 0 ? formatPoints(sum(known)) : '' };
+  }
+
+  function ownRows({ name, holeStrokes, holeNets, filledHoles }: LeaderboardRow): HoleRow[] {
+    const gross = numbers(players.length > 1 ? name : 'Score', 'plain', holeStrokes);
+    const cells = gross.cells.map(({ text }, nth) =>
+      filledHoles.includes(holes[nth])
+        ? { text: `${text}*` }
+        : { text, strokes: holeStrokes[holes[nth] - 1] ?? undefined },
+    );
+    return [{ ...gross, cells }, numbers('Net', 'plain', holeNets)];
+  }
+
+  function rivalRows(): HoleRow[] {
+    const others = board.rows.filter((row) => !players.includes(row));
+    const mates = lineup.playerRefs.flatMap(({ playerKey }) =>
+      others.filter((row) => row.playerKey === playerKey),
+    );
+    if (!board.skins || mates.length === others.length) {
+      return mates.map((row) => numbers(row.name, 'quiet', row.holeNets));
+    }
+    return [{ ...numbers('Field', 'quiet', lowestNets(others, contest.card.holes)), total: '' }];
+  }
+
+  function wolfSide(hole: number): string {
+    const partner = wolfPick(lineup, scores.picks[lineup.id], hole);
+    if (wolfOnHole(lineup, hole).playerKey === first.playerKey) return partner === null ? 'L' : 'W';
+    return partner?.playerKey === first.playerKey ? 'P' : '';
+  }
+
+  const card = [
+    numbers('Par', 'quiet', contest.card.par),
+    { ...numbers('Index', 'quiet', contest.card.strokeIndex), total: '' },
+    ...players.flatMap(ownRows),
+  ];
+  if (!pointsLabel) return card;
+  const wolf: HoleRow[] = usesPicks
+    ? [{ label: 'Wolf', kind: 'plain', cells: holes.map((hole) => ({ text: wolfSide(hole) })), total: '' }]
+    : [];
+  const points = isMatch
+    ? { ...numbers(pointsLabel, 'points', first.holePoints, (won) => MATCH_RESULTS[won + 1]), total: '' }
+    : numbers(pointsLabel, 'points', first.holePoints);
+  return [...card, ...wolf, points, ...rivalRows()];
+}
+
+/** What the rows of `holeByHole` mean, where that is not plain. */
+export function holeKey(contest: Contest, board: Leaderboard): string[] {
+  const { pointsLabel, isMatch, usesPicks } = formats[contest.format];
+  const rivals =
+    board.skins && contest.foursomes.length > 1
+      ? 'Field is the lowest net score of everyone else.'
+      : 'The last rows are the net scores of the others in the foursome.';
+  return [
+    isMatch && 'W won, L lost, ½ halved.',
+    usesPicks && 'W the Wolf, L a lone Wolf, P the Wolf’s partner.',
+    pointsLabel && board.rows.length > 1 && rivals,
+  ].filter((note) => typeof note === 'string');
+}
