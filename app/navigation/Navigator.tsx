@@ -1,9 +1,15 @@
-import { DarkTheme, DefaultTheme, NavigationContainer } from '@react-navigation/native';
+import {
+  DarkTheme,
+  DefaultTheme,
+  NavigationContainer,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '@/components/common';
 import type { Routes } from '@/hooks/routes';
+import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
 import { linking } from './linking';
 import { screens } from './screens';
@@ -26,11 +32,19 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
     const base = dark ? DarkTheme : DefaultTheme;
     return { ...base, colors: { ...base.colors, background: colors.background } };
   }, [dark, colors]);
+  const container = useNavigationContainerRef<Routes>();
+  const resume = useResume(container);
   const first = signedIn ? 'Home' : 'SignIn';
   const names = (Object.keys(screens) as Name[]).filter((name) => isOpen(name, signedIn));
 
   return (
-    <NavigationContainer linking={linking} theme={theme} documentTitle={{ enabled: false }}>
+    <NavigationContainer
+      ref={container}
+      {...resume}
+      linking={linking}
+      theme={theme}
+      documentTitle={{ enabled: false }}
+    >
       <Stack.Navigator
         initialRouteName={first}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"

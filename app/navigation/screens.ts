@@ -17,6 +17,8 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
 
   // Playing a round
   Score: () => require('../round/ScoreScreen').ScoreScreen,
+  Card: () => require('../round/CardScreen').CardScreen,
+  Sync: () => require('../account/SyncScreen').SyncScreen,
   Round: () => require('../round/RoundScreen').RoundScreen,
 
   // Results

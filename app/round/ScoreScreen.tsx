@@ -1,3 +1,4 @@
+import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import type { Action } from '@/components/common';
@@ -16,15 +17,18 @@ import { WolfPick } from '@/components/scorecard/WolfPick';
 import { cellKey } from '@/contract/cells';
 import { formats } from '@/golf/formats';
 import type { ScreenProps } from '@/hooks/routes';
+import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
 import { endsCard, gapsIn, holeAfter, openingHole } from '@/services/scorecard/progress';
+import { rememberCard } from '@/services/scorecard/resume';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
 type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
 
 function Hole({ data }: { data: RoundData }): ReactElement {
+  const { store } = useSession();
   const scoring = useScoring(data);
   const { seat, scores, states, acts } = scoring;
   const { round } = data;
@@ -37,6 +41,9 @@ function Hole({ data }: { data: RoundData }): ReactElement {
   const [chosenHole, setHole] = useState(() => openingHole(round, seat, scores));
   // An admin can move the round to a 9-hole course meanwhile.
   const hole = Math.min(chosenHole, holes);
+
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- each new hole shows that the card is still in play
+  useFocusEffect(useCallback(() => rememberCard(store, round.id), [store, round.id, hole]));
 
   const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);
   const onStep = useCallback(

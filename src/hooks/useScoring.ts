@@ -4,7 +4,7 @@ import { scoresOf } from '@/contract/cells';
 import type { Entry } from '@/contract/records';
 import type { Scores } from '@/golf/types';
 import { type CellState, cellStates } from '@/services/scorecard/cellStates';
-import { mayScore, type Seat, type SeatChoice, seatIn } from '@/services/scorecard/seat';
+import { mayScore, type Seat, SEAT_NOTE, type SeatChoice, seatIn } from '@/services/scorecard/seat';
 import { stepScore } from '@/services/scorecard/strokes';
 import { roundData, type RoundData } from '@/services/store/roundData';
 import { type CellValue, enter, fillPars } from '@/services/store/scoring';
@@ -39,7 +39,7 @@ export function useScoring(data: RoundData): Scoring {
   const { store } = useSession();
   const { round } = data;
   const roundId = round.id;
-  const [noted, setNoted] = useNote<SeatChoice>('seat');
+  const [noted, setNoted] = useNote<SeatChoice>(SEAT_NOTE);
   const choice = noted?.roundId === roundId ? noted : undefined;
   const entries = useView((view) => scorersEntries(view, roundId));
   const queue = useLocal((state) => state.queue);
@@ -71,7 +71,7 @@ export function useScoring(data: RoundData): Scoring {
     choose: useCallback((next) => setNoted({ ...choice, ...next, roundId }), [setNoted, choice, roundId]),
     entries,
     scores: scoresOf(round, entries),
-    states: useMemo(() => cellStates(queue, unsavedIds, roundId), [queue, unsavedIds, roundId]),
+    states: useMemo(() => cellStates(queue, unsavedIds, round), [queue, unsavedIds, round]),
     blocked: isScoringBlocked(round),
     keeping,
     turnedAway,

@@ -40,7 +40,7 @@ interface Props extends Omit<StepperProps, 'step'> {
   strokes: number;
   /** The net double bogey that stands for a hole missing from a completed round. */
   filled: number | null;
-  state: CellState | 'kept' | undefined;
+  state: CellState | undefined;
   editable: boolean;
   onOpen: (playerKey: string) => void;
 }

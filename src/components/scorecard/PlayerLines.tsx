@@ -14,14 +14,13 @@ interface Props {
 }
 
 export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
-  const { data, seat, scores, states, blocked } = scoring;
+  const { data, seat, scores, states } = scoring;
   const { round, me } = data;
   const { par, strokeIndex, holes } = round.card;
   return (
     <>
       {rowsOf(data, seat).map((row) => {
         const { playerKey, name } = row;
-        const state = states.get(cellKey({ playerKey, hole }));
         return (
           <PlayerLine
             key={playerKey}
@@ -33,7 +32,7 @@ export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
             par={par[hole - 1]}
             strokes={scores.strokes[playerKey]?.[hole - 1] ?? 0}
             filled={row.filledHoles.includes(hole) ? row.holeStrokes[hole - 1] : null}
-            state={blocked && state === 'pending' ? 'kept' : state}
+            state={states.get(cellKey({ playerKey, hole }))}
             editable={seat.canScore && seat.players.some((player) => player.playerKey === playerKey)}
           />
         );

@@ -5,8 +5,14 @@ import { newId } from '@/services/ids';
 import { describeHeld, heldEntries } from '@/services/scorecard/wording';
 import type { RoundData } from '@/services/store/roundData';
 
+interface Props {
+  data: RoundData;
+  /** Names the round, for a page that is not about it. */
+  named?: boolean;
+}
+
 /** Scores that came after the round ended. An admin settles each in one tap; others see their own waiting. */
-export function HeldScores({ data }: { data: RoundData }): ReactElement {
+export function HeldScores({ data, named }: Props): ReactElement {
   const submit = useSubmit();
   const { round, isAdmin, profileId } = data;
   const held = heldEntries(data).filter(({ enteredBy }) => isAdmin || enteredBy === profileId);
@@ -18,7 +24,7 @@ export function HeldScores({ data }: { data: RoundData }): ReactElement {
         <Notice
           key={entry.id}
           tone="warning"
-          title={isAdmin ? 'Held score' : 'Held for an admin'}
+          title={(isAdmin ? 'Held score' : 'Held for an admin') + (named ? ` · ${round.name}` : '')}
           message={describeHeld(data, entry)}
           actions={
             isAdmin

@@ -2,6 +2,8 @@ import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import type { RoundData } from '../store/roundData';
 
+export const SEAT_NOTE = 'seat';
+
 /** What the user chose on the scorecard of the round that they scored last. */
 export interface SeatChoice {
   roundId: string;

@@ -1,13 +1,23 @@
 import { cellKey } from '@/contract/cells';
 import { type Change, itemOf } from './changes';
 
-/** Counts changes as a golfer would: three taps on one score are one. */
-export function countChanges(changes: Change[]): number {
-  const subjects = changes.map((change) => {
+/** Changes as a golfer counts them: three taps on one score are one, and the last tap says what it is. */
+function latestChanges(changes: Change[]): Change[] {
+  const bySubject = changes.map((change): [string, Change] => {
     const item = itemOf(change);
-    return item ? `${change.command.targetId}:${cellKey(item)}` : change.id;
+    return [item ? `${change.command.targetId}:${cellKey(item)}` : change.id, change];
   });
-  return new Set(subjects).size;
+  return [...new Map(bySubject).values()];
+}
+
+export function countChanges(changes: Change[]): number {
+  return latestChanges(changes).length;
+}
+
+/** The first few by name, and how many more there are. */
+export function describeChanges(changes: Change[], limit: number): string[] {
+  const labels = latestChanges(changes).map(({ label }) => label);
+  return labels.length > limit ? [...labels.slice(0, limit), `and ${labels.length - limit} more`] : labels;
 }
 
 export function pendingChanges(queue: Change[]): Change[] {
@@ -16,4 +26,14 @@ export function pendingChanges(queue: Change[]): Change[] {
 
 export function refusedChanges(queue: Change[]): Change[] {
   return queue.filter(({ refusal }) => refusal);
+}
+
+/** Refused changes, together where they concern one record and were refused in the same words. */
+export function refusalsIn(queue: Change[]): Change[][] {
+  const byReason = new Map<string, Change[]>();
+  for (const change of refusedChanges(queue)) {
+    const reason = `${change.command.targetId}:${change.refusal?.message}`;
+    byReason.set(reason, [...(byReason.get(reason) ?? []), change]);
+  }
+  return [...byReason.values()];
 }

@@ -1,0 +1,76 @@
+import { mdiAccountMultiple } from '@mdi/js';
+import { type ReactElement, useState } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { Button, Card, scrolling, Text } from '@/components/common';
+import { RoundGate } from '@/components/round/RoundGate';
+import { CardFrame } from '@/components/scorecard/CardFrame';
+import { CardNames, CardTable } from '@/components/scorecard/CardTable';
+import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
+import { SeatSheet } from '@/components/scorecard/SeatSheet';
+import { type ScoreCell, StrokePad } from '@/components/scorecard/StrokePad';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { useCardFinish } from '@/hooks/useCardFinish';
+import { useScoring } from '@/hooks/useScoring';
+import { gapsIn, openingHole } from '@/services/scorecard/progress';
+import { canSwitchFoursome } from '@/services/scorecard/seat';
+import type { RoundData } from '@/services/store/roundData';
+import { space } from '@/theme';
+
+function WholeCard({ data }: { data: RoundData }): ReactElement {
+  const navigation = useAppNavigation();
+  const scoring = useScoring(data);
+  const { seat, scores } = scoring;
+  const { round } = data;
+  const finish = useCardFinish(round.id);
+  const [cell, setCell] = useState<ScoreCell | null>(null);
+  const [switching, setSwitching] = useState(false);
+  const action =
+    gapsIn(round, seat, scores).length === 0
+      ? { label: 'Finish card', onPress: finish }
+      : {
+          label: `Score hole ${openingHole(round, seat, scores)}`,
+          onPress: () => navigation.replace('Score', { id: round.id }),
+        };
+  return (
+    <CardFrame scoring={scoring} tab="Card" action={action}>
+      <View style={styles.body}>
+        <Card flush style={styles.table}>
+          <CardNames scoring={scoring} />
+          <ScrollView {...scrolling}>
+            <CardTable scoring={scoring} onOpen={setCell} />
+            <View style={styles.key}>
+              <Text variant="caption">
+                A dot is a stroke received. An amber score is not on the server yet.
+              </Text>
+              {canSwitchFoursome(data) && (
+                <Button
+                  variant="outlined"
+                  icon={mdiAccountMultiple}
+                  label="Switch foursome"
+                  onPress={() => setSwitching(true)}
+                />
+              )}
+            </View>
+          </ScrollView>
+        </Card>
+        <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
+          <ScoringNotices scoring={scoring} />
+        </ScrollView>
+      </View>
+      {cell && <StrokePad scoring={scoring} cell={cell} onClose={() => setCell(null)} />}
+      {switching && <SeatSheet scoring={scoring} onClose={() => setSwitching(false)} />}
+    </CardFrame>
+  );
+}
+
+export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
+  return <RoundGate id={route.params.id}>{(data) => <WholeCard data={data} />}</RoundGate>;
+}
+
+const styles = StyleSheet.create({
+  body: { flex: 1, gap: space.xs, paddingHorizontal: space.lg, paddingTop: 6 },
+  table: { flex: 1 },
+  key: { gap: space.sm, padding: space.md },
+  notices: { flexGrow: 0, maxHeight: '40%' },
+  stack: { gap: space.xs },
+});

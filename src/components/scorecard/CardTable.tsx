@@ -1,0 +1,157 @@
+import { Fragment, memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Tap, Text } from '@/components/common';
+import { cellKey } from '@/contract/cells';
+import { cardSums } from '@/golf/card';
+import { strokesReceived } from '@/golf/handicap';
+import type { LeaderboardRow } from '@/golf/leaderboard';
+import { oneTo } from '@/golf/numbers';
+import type { Scoring } from '@/hooks/useScoring';
+import type { CellState } from '@/services/scorecard/cellStates';
+import { rowsOf } from '@/services/scorecard/standing';
+import { space, touchSize, useAppTheme } from '@/theme';
+import { ScoreMark } from './ScoreMark';
+import type { ScoreCell } from './StrokePad';
+
+interface CellProps extends ScoreCell {
+  name: string;
+  par: number;
+  strokes: number;
+  filled: number | null;
+  received: number;
+  state: CellState | undefined;
+  onOpen: (cell: ScoreCell) => void;
+}
+
+const STATE_WORDS = { unsaved: 'not saved', kept: 'not counting yet', pending: 'pending' };
+
+const Cell = memo(function Cell(props: CellProps): ReactElement {
+  const { playerKey, hole, name, par, strokes, filled, received, state, onOpen } = props;
+  const { colors } = useAppTheme();
+  const value = strokes || (filled ? `${filled}, filled in` : 'no score');
+  return (
+    <Tap
+      aria-label={`${name}, hole ${hole}: ${value}${state ? `, ${STATE_WORDS[state]}` : ''}`}
+      onPress={() => onOpen({ playerKey, hole })}
+      style={[
+        styles.cell,
+        state && { backgroundColor: state === 'unsaved' ? colors.errorContainer : colors.pending },
+      ]}
+    >
+      <ScoreMark
+        strokes={strokes || filled}
+        par={par}
+        size={32}
+        provisional={strokes ? !!state && state !== 'pending' : !!filled}
+      />
+      {received > 0 && (
+        <View style={styles.dots}>
+          {oneTo(received).map((nth) => (
+            <View key={nth} style={[styles.dot, { backgroundColor: colors.fairway }]} />
+          ))}
+        </View>
+      )}
+    </Tap>
+  );
+});
+
+interface LineProps {
+  label: string;
+  par: number | string | null;
+  values: (number | string | null)[];
+}
+
+function TextLine({ label, par, values }: LineProps): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View
+      role="group"
+      aria-label={label}
+      style={[styles.line, styles.textLine, { backgroundColor: colors.surfaceVariant }]}
+    >
+      <Text variant="label" centred numberOfLines={1} style={styles.hole}>
+        {label}
+      </Text>
+      <Text variant="detail" centred tabular style={styles.par}>
+        {par}
+      </Text>
+      {values.map((value, position) => (
+        <Text key={position} variant="label" centred tabular numberOfLines={1} style={styles.value}>
+          {value ?? '–'}
+        </Text>
+      ))}
+    </View>
+  );
+}
+
+export function CardNames({ scoring: { data, seat } }: { scoring: Scoring }): ReactElement {
+  const names = seat.foursome.playerRefs.map((ref) =>
+    ref.playerKey === data.me?.playerKey ? 'You' : ref.name,
+  );
+  return <TextLine label="Hole" par="Par" values={names} />;
+}
+
+/** Holes run down the page, since nine cells across would be too small for a thumb. */
+export function CardTable({
+  scoring,
+  onOpen,
+}: Pick<CellProps, 'onOpen'> & { scoring: Scoring }): ReactElement {
+  const { colors } = useAppTheme();
+  const { data, seat, scores, states } = scoring;
+  const { holes, par, strokeIndex } = data.round.card;
+  const rows = rowsOf(data, seat);
+  const sumLine = (label: string, part: keyof ReturnType<typeof cardSums>): ReactElement => (
+    <TextLine
+      label={label}
+      par={cardSums(par)[part]}
+      values={rows.map((row) => cardSums(row.holeStrokes)[part] || null)}
+    />
+  );
+  const cell = (
+    { playerKey, name, playingHandicap, filledHoles, holeStrokes }: LeaderboardRow,
+    hole: number,
+  ): ReactElement => (
+    <Cell
+      key={playerKey}
+      {...{ playerKey, hole, name, onOpen }}
+      par={par[hole - 1]}
+      strokes={scores.strokes[playerKey]?.[hole - 1] ?? 0}
+      filled={filledHoles.includes(hole) ? holeStrokes[hole - 1] : null}
+      received={strokesReceived(playingHandicap, strokeIndex[hole - 1], holes)}
+      state={states.get(cellKey({ playerKey, hole }))}
+    />
+  );
+  return (
+    <>
+      {oneTo(holes).map((hole) => (
+        <Fragment key={hole}>
+          <View style={[styles.line, styles.ruled, { borderColor: colors.divider }]}>
+            <Text variant="strong" centred tabular style={styles.hole}>
+              {hole}
+            </Text>
+            <Text variant="detail" centred tabular style={styles.par}>
+              {par[hole - 1]}
+            </Text>
+            {rows.map((row) => cell(row, hole))}
+          </View>
+          {holes === 18 && hole === 9 && sumLine('Out', 'out')}
+          {hole === 18 && sumLine('In', 'in')}
+        </Fragment>
+      ))}
+      {sumLine('Total', 'total')}
+      <TextLine label="Net" par={null} values={rows.map((row) => row.net)} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center' },
+  ruled: { borderTopWidth: 1 },
+  textLine: { minHeight: 34 },
+  hole: { width: 52 },
+  par: { width: 32 },
+  value: { flex: 1 },
+  cell: { flex: 1, height: touchSize, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
+  dots: { position: 'absolute', top: 6, left: '50%', marginLeft: 20, gap: 2 },
+  dot: { width: space.xs, height: space.xs, borderRadius: 2 },
+});
