@@ -1,6 +1,6 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
 import { CardFrame } from '@/components/scorecard/CardFrame';
@@ -9,6 +9,7 @@ import { HoleHeading, type HoleSheetName, HoleTools } from '@/components/scoreca
 import { useHoleLayout } from '@/components/scorecard/holeLayout';
 import { HoleLogSheet } from '@/components/scorecard/HoleLogSheet';
 import { HolePicker } from '@/components/scorecard/HolePicker';
+import { HoleSwipe } from '@/components/scorecard/HoleSwipe';
 import { PlayerLines } from '@/components/scorecard/PlayerLines';
 import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
 import { seatLabel, SeatSheet } from '@/components/scorecard/SeatSheet';
@@ -73,7 +74,7 @@ function Hole({ data }: { data: RoundData }): ReactElement {
   return (
     <CardFrame scoring={scoring} tab="Score" action={nextStep()}>
       <ScrollView contentContainerStyle={[styles.content, gap]}>
-        <View style={gap}>
+        <HoleSwipe onTurn={turn} style={gap}>
           <HoleHeading
             {...tools}
             hole={hole}
@@ -95,7 +96,7 @@ function Hole({ data }: { data: RoundData }): ReactElement {
             />
           )}
           <PlayerLines scoring={scoring} hole={hole} height={layout.row} onStep={onStep} onOpen={openPad} />
-        </View>
+        </HoleSwipe>
         {layout.roomy && <HoleTools {...tools} />}
         <ScoringNotices scoring={scoring} />
       </ScrollView>

@@ -1,0 +1,50 @@
+import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
+import type { HandlerStateChangeEvent } from 'react-native-gesture-handler';
+import { PanGestureHandler } from './panHandler';
+
+/** Far enough that a gloved tap which slides is not taken for a swipe. */
+const SWIPE_FROM = 36;
+const sideways: [number, number] = [-SWIPE_FROM, SWIPE_FROM];
+
+interface Props {
+  onTurn: (step: 1 | -1) => void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** A browser ends a drag of the mouse with a click on the button where it began. */
+function swallowClick(): void {
+  const swallow = (event: Event): void => event.stopPropagation();
+  window.addEventListener('click', swallow, true);
+  setTimeout(() => window.removeEventListener('click', swallow, true));
+}
+
+/** Turns the hole when a sideways swipe ends. The buttons that it passes over are not pressed. */
+export function HoleSwipe({ onTurn, style, children }: Props): ReactElement {
+  // The handler's own translation starts from where it took over, so a short swipe has none.
+  const startX = useRef(0);
+  const onBegan = useCallback(({ nativeEvent }: HandlerStateChangeEvent) => {
+    startX.current = Number(nativeEvent.absoluteX);
+  }, []);
+  const onEnded = useCallback(
+    ({ nativeEvent }: HandlerStateChangeEvent) => {
+      if (Platform.OS === 'web') swallowClick();
+      onTurn(Number(nativeEvent.absoluteX) < startX.current ? 1 : -1);
+    },
+    [onTurn],
+  );
+  return (
+    <PanGestureHandler
+      activeOffsetX={sideways}
+      touchAction="pan-y"
+      maxPointers={1}
+      onBegan={onBegan}
+      onEnded={onEnded}
+    >
+      <View collapsable={false} style={style}>
+        {children}
+      </View>
+    </PanGestureHandler>
+  );
+}

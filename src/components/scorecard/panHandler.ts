@@ -1,0 +1,1 @@
+export { PanGestureHandler } from 'react-native-gesture-handler';
