@@ -1,0 +1,62 @@
+import { mdiAccountGroup } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { confirm, Notice, Row } from '@/components/common';
+import { GroupSheet } from '@/components/setup/GroupSheet';
+import { RoundForm } from '@/components/setup/RoundForm';
+import type { ScreenProps } from '@/hooks/routes';
+import { useNewRound } from '@/hooks/useNewRound';
+import { groupNameFrom } from '@/services/setup/suggestion';
+
+export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): ReactElement {
+  const round = useNewRound(route.params ?? {});
+  const { plan, group, groups, source } = round;
+  const [choosingGroup, setChoosingGroup] = useState(false);
+
+  function create() {
+    const id = navigation.isFocused() && round.create();
+    if (id) navigation.replace('Round', { id });
+  }
+
+  async function startAgain() {
+    const question = { title: 'Discard this draft?', confirmLabel: 'Discard', danger: true };
+    if (await confirm(question)) round.startAgain();
+  }
+
+  return (
+    <RoundForm
+      plan={plan}
+      history={round.history}
+      onChange={round.change}
+      subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
+      action={{ label: 'Create', onPress: create }}
+      asksName={!source}
+      notice={
+        round.resumed && (
+          <Notice
+            message="This is the draft that you left unfinished."
+            actions={[{ label: 'Start again', onPress: () => void startAgain() }]}
+          />
+        )
+      }
+      firstRow={
+        groups.length > (group ? 1 : 0) && (
+          <Row
+            icon={mdiAccountGroup}
+            title={group?.name ?? groupNameFrom(plan.draft.name)}
+            subtitle={group ? 'Group' : 'New group'}
+            onPress={() => setChoosingGroup(true)}
+          />
+        )
+      }
+    >
+      {choosingGroup && (
+        <GroupSheet
+          groups={groups}
+          chosen={group}
+          onChoose={round.chooseGroup}
+          onClose={() => setChoosingGroup(false)}
+        />
+      )}
+    </RoundForm>
+  );
+}

@@ -1,0 +1,51 @@
+import { mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Text, toast } from '@/components/common';
+import { personKey } from '@/contract/players';
+import type { Round } from '@/contract/records';
+import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
+import { formats } from '@/golf/formats';
+import type { Candidate } from '@/services/setup/roster';
+import { reseated } from '@/services/setup/seating';
+import { space } from '@/theme';
+import type { FormProps } from './form';
+import { drawHint } from './wording';
+
+export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Round[] }): ReactElement | null {
+  const {
+    draw,
+    live,
+    draft: { format, foursomes },
+  } = plan;
+  if (draw.flat().length < 2) return null;
+  const canMix = !live && (draw.length > 1 || formats[format].hasPairs);
+
+  function mix(next: Candidate[][], message: string) {
+    onChange({ foursomes: reseated(foursomes, next) });
+    toast(message);
+  }
+  const balance = () => mix(balanceFoursomes(format, draw), 'Handicaps are as even as they go.');
+  function shuffle() {
+    const draws = recent.map((round) => round.foursomes.map(({ playerRefs }) => playerRefs.map(personKey)));
+    mix(
+      shuffleFoursomes(format, draw, draws, Math.random),
+      draws.length > 0 ? 'Shuffled, avoiding recent pairings.' : 'Shuffled.',
+    );
+  }
+
+  return (
+    <View style={styles.tools}>
+      <Text variant="caption" style={styles.hint}>
+        {drawHint(format)}
+      </Text>
+      {canMix && <Button variant="outlined" icon={mdiScaleBalance} label="Balance" onPress={balance} />}
+      {canMix && <Button variant="outlined" icon={mdiShuffleVariant} label="Shuffle" onPress={shuffle} />}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  hint: { flex: 1 },
+});

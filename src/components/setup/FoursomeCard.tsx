@@ -1,0 +1,116 @@
+import { mdiChevronDown } from '@mdi/js';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Icon, Tap, Text } from '@/components/common';
+import type { Seat } from '@/services/setup/seating';
+import { board, cardHeight } from './boardLayout';
+import { FreeSeat } from './FreeSeat';
+import { SeatTile, tileStyles, type TileWording } from './SeatTile';
+import type { DragHandlers } from './useSeatDrag';
+
+export interface CardWording {
+  tiles: TileWording[];
+  teeTime: string;
+  startHole: number;
+  fixed: boolean;
+}
+
+interface Props extends CardWording {
+  nth: number;
+  /** Positions in this foursome. */
+  chosen?: number;
+  lifted?: number;
+  target?: number;
+  /** Shows the free seat. */
+  inviting: boolean;
+  drag: DragHandlers;
+  onPressSeat: (seat: Seat) => void;
+  onPressStart: (nth: number) => void;
+}
+
+const ROWS = [
+  [0, 1],
+  [2, 3],
+];
+
+function Foursome(props: Props): ReactElement {
+  const { nth, tiles, teeTime, startHole, fixed, chosen, lifted, target, drag, onPressSeat } = props;
+  const title = `Foursome ${nth + 1}`;
+  const start = `${teeTime} · hole ${startHole}`;
+
+  function lookOf(position: number) {
+    if (position === lifted) return 'lifted';
+    if (position === chosen) return 'chosen';
+    return position === target && !fixed ? 'target' : 'plain';
+  }
+
+  function seat(position: number) {
+    const place = { foursome: nth, position };
+    if (tiles[position]) {
+      const rest = { fixed, drag, look: lookOf(position), onPress: onPressSeat } as const;
+      return <SeatTile key={position} {...place} {...tiles[position]} {...rest} />;
+    }
+    return (
+      <View key={position} style={tileStyles.seat}>
+        {props.inviting && position === tiles.length && (
+          <FreeSeat
+            label="Move here"
+            aria-label={`Move here: ${title}`}
+            target={position === target}
+            onPress={() => onPressSeat(place)}
+          />
+        )}
+      </View>
+    );
+  }
+
+  return (
+    <Card aria-label={title} style={styles.card}>
+      <View style={styles.title}>
+        <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
+          {title}
+          {fixed && <Text variant="detail"> · line-up fixed</Text>}
+        </Text>
+        <Tap
+          aria-label={`${start}: change the starting hole`}
+          onPress={() => props.onPressStart(nth)}
+          style={styles.title}
+        >
+          <Text variant="detail" maxFontSizeMultiplier={1.2}>
+            {start}
+          </Text>
+          <Icon path={mdiChevronDown} size={18} color="faint" />
+        </Tap>
+      </View>
+      {ROWS.map((row) => (
+        <View key={row[0]} style={styles.row}>
+          {row.map(seat)}
+        </View>
+      ))}
+    </Card>
+  );
+}
+
+/** A card's props are worked out afresh on every change, so its tiles are compared by what they say. */
+function isSame({ tiles, ...before }: Props, { tiles: nextTiles, ...after }: Props): boolean {
+  const keys = Object.keys(after) as (keyof typeof after)[];
+  return (
+    keys.every((key) => before[key] === after[key]) && JSON.stringify(tiles) === JSON.stringify(nextTiles)
+  );
+}
+
+export const FoursomeCard = memo(Foursome, isSame);
+
+const styles = StyleSheet.create({
+  card: {
+    height: cardHeight,
+    gap: 0,
+    padding: board.padding,
+    paddingTop: 0,
+    marginHorizontal: board.margin,
+    marginBottom: board.between,
+  },
+  title: { height: board.title, flexDirection: 'row', alignItems: 'center', gap: 2 },
+  name: { flex: 1, paddingLeft: 2 },
+  row: { flexDirection: 'row', gap: board.gap, marginBottom: board.gap },
+});

@@ -1,0 +1,144 @@
+import { mdiAccountPlus, mdiLockOutline } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { IndexField } from '@/components/account/IndexField';
+import { Button, Icon, scrolling, Sheet, Text, TextField, ToggleRow } from '@/components/common';
+import type { Round } from '@/contract/records';
+import { matchesSearch } from '@/golf/names';
+import { readPlayerList } from '@/golf/paste';
+import { counted } from '@/golf/words';
+import { newId } from '@/services/ids';
+import { namesake, readTyped, withJoiners } from '@/services/setup/newcomers';
+import { seatedAs } from '@/services/setup/plan';
+import { usualFirst, type Candidate } from '@/services/setup/roster';
+import { keysIn } from '@/services/setup/seating';
+import { space } from '@/theme';
+import type { FormSheetProps } from './form';
+import { indexWording } from './wording';
+
+interface Props extends FormSheetProps {
+  recent: Round[];
+  /** Several names were typed or pasted at once, which needs a preview. */
+  onList: (text: string) => void;
+}
+
+export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props): ReactElement {
+  const { draft, roster, fixed } = plan;
+  // Every change is fitted to the draw as it was, so that a newcomer takes the place of someone away.
+  const [before] = useState(draft.foursomes);
+  const [{ name, index }, setTyped] = useState({ name: '', index: '' });
+  const [problem, setProblem] = useState<{ nameProblem?: string; indexProblem?: string }>({});
+  const playing = keysIn(draft.foursomes);
+  const isNewName = name.trim() !== '' && !namesake(plan, name);
+
+  const everyone = [...roster.values()];
+  const isAdded = ({ playerKey }: Candidate) => playerKey in draft.newGuests;
+  const listed = [
+    ...everyone.filter(isAdded).reverse(),
+    ...usualFirst(
+      everyone.filter((each) => !isAdded(each)),
+      recent,
+    ),
+  ];
+
+  function type(typed: { name: string; index: string }) {
+    setTyped(typed);
+    setProblem({});
+  }
+
+  function toggle(playerKey: string, plays: boolean) {
+    const keys = plays ? [...playing, playerKey] : playing.filter((key) => key !== playerKey);
+    onChange({ foursomes: seatedAs(plan, before, keys, draft.format) });
+    type({ name: '', index: '' });
+  }
+
+  function add(): boolean {
+    if (readPlayerList(name).players.length > 1) {
+      onList(name);
+      return false;
+    }
+    const joiner = readTyped(plan, name, index);
+    if (!('name' in joiner)) {
+      setProblem(joiner);
+      return false;
+    }
+    onChange(withJoiners(plan, before, playing, [joiner], newId));
+    type({ name: '', index: '' });
+    return true;
+  }
+
+  const entering = { onSubmitEditing: add, submitBehavior: 'submit', blurOnSubmit: false } as const;
+  return (
+    <Sheet
+      tall
+      scroll={false}
+      title="Players"
+      subtitle={`${counted(playing.length, 'player')} in`}
+      onClose={onClose}
+      action={
+        isNewName
+          ? { label: `Add ${name.trim()} and finish`, onPress: () => add() && onClose() }
+          : { label: 'Done', onPress: onClose }
+      }
+      pinned={
+        <>
+          <TextField
+            {...entering}
+            label="Search, or add a name"
+            value={name}
+            error={problem.nameProblem}
+            onChangeText={(text) => type({ name: text, index })}
+            autoFocus={roster.size === 1}
+            autoCapitalize="words"
+            autoCorrect={false}
+            autoComplete="off"
+          />
+          {isNewName && (
+            <View style={styles.newcomer}>
+              <IndexField
+                {...entering}
+                hideLabel
+                placeholder="Index (optional)"
+                value={index}
+                error={problem.indexProblem}
+                onChangeText={(text) => type({ name, index: text })}
+                style={styles.index}
+              />
+              <Button variant="tonal" icon={mdiAccountPlus} label="Add" onPress={add} />
+            </View>
+          )}
+        </>
+      }
+    >
+      <FlatList
+        {...scrolling}
+        data={name ? listed.filter((player) => matchesSearch(name, player.name)) : listed}
+        keyExtractor={({ playerKey }) => playerKey}
+        initialNumToRender={16}
+        windowSize={5}
+        renderItem={({ item }) => (
+          <ToggleRow
+            kind="checkbox"
+            title={item.name}
+            aria-label={item.name}
+            value={playing.includes(item.playerKey)}
+            disabled={fixed.playerKeys.has(item.playerKey)}
+            onChange={(plays) => toggle(item.playerKey, plays)}
+            trailing={
+              fixed.playerKeys.has(item.playerKey) ? (
+                <Icon path={mdiLockOutline} size={18} />
+              ) : (
+                <Text variant="detail">{indexWording(item)}</Text>
+              )
+            }
+          />
+        )}
+      />
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  newcomer: { flexDirection: 'row', alignItems: 'flex-start', gap: space.sm },
+  index: { flex: 1 },
+});

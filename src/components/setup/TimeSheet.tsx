@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Card, DateTimeField, Sheet, TextField, ToggleRow } from '@/components/common';
+import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
+import { isShotgun } from '@/services/setup/draft';
+import type { FormSheetProps } from './form';
+
+export function TimeSheet({
+  plan: { draft, problems, live },
+  onChange,
+  onClose,
+}: FormSheetProps): ReactElement {
+  const setShotgun = (on: boolean) =>
+    onChange({
+      interval: String(on ? 0 : DEFAULT_TEE_INTERVAL),
+      foursomes: draft.foursomes.map(({ startHole, ...foursome }) => foursome),
+    });
+  return (
+    <Sheet title="Date and time" onClose={onClose} action={{ label: 'Done', onPress: onClose }}>
+      <DateTimeField
+        label="First tee time"
+        value={new Date(draft.teeTime)}
+        error={problems.teeTime}
+        onChange={(moment) => onChange({ teeTime: moment.toISOString() })}
+      />
+      <TextField
+        label="Minutes between foursomes"
+        value={draft.interval}
+        error={problems.interval}
+        onChangeText={(interval) => onChange({ interval })}
+        inputMode="numeric"
+        selectTextOnFocus
+      />
+      {!live && (
+        <Card flush>
+          <ToggleRow
+            title="Shotgun start"
+            subtitle="Everyone starts at once, each foursome on its own hole."
+            value={isShotgun(draft)}
+            onChange={setShotgun}
+          />
+        </Card>
+      )}
+    </Sheet>
+  );
+}

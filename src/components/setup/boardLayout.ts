@@ -1,0 +1,50 @@
+import { FOURSOME_SIZE } from '@/golf/types';
+import type { Seat } from '@/services/setup/seating';
+import { space, touchSize } from '@/theme';
+
+/** Every foursome has one height, so that the seat under a finger is known without measuring a long list. */
+export const board = {
+  margin: space.lg,
+  padding: 12,
+  title: touchSize,
+  tile: touchSize,
+  gap: 6,
+  between: 10,
+};
+
+export const cardHeight = board.title + 2 * board.tile + board.gap + board.padding;
+export const rowHeight = cardHeight + board.between;
+
+const EDGE = 70;
+const TOP_SPEED = 1.4;
+
+/** `y` runs from the top of the first foursome. */
+export interface Point {
+  x: number;
+  y: number;
+}
+
+export const tileWidth = (width: number): number => (width - board.gap) / 2 - board.margin - board.padding;
+
+export const cornerOf = ({ foursome, position }: Seat, width: number): Point => ({
+  x: board.margin + board.padding + (position % 2) * (tileWidth(width) + board.gap),
+  y: foursome * rowHeight + board.title + Math.floor(position / 2) * (board.tile + board.gap),
+});
+
+/** Past the last foursome lies a new one. A foursome's title stands for its free seat, if it has one. */
+export function seatAt({ x, y }: Point, width: number, sizes: readonly number[]): Seat | undefined {
+  if (y < 0) return undefined;
+  const foursome = Math.floor(y / rowHeight);
+  if (foursome >= sizes.length) return foursome === sizes.length ? { foursome, position: 0 } : undefined;
+  const size = sizes[foursome];
+  const belowTitle = y - foursome * rowHeight - board.title;
+  if (belowTitle < 0 && size < FOURSOME_SIZE) return { foursome, position: size };
+  const position = (belowTitle > board.tile + board.gap / 2 ? 2 : 0) + (x > width / 2 ? 1 : 0);
+  return { foursome, position: Math.min(position, size) };
+}
+
+/** Pixels a millisecond, rising as the finger nears the top (negative) or the bottom of the list. */
+export function edgeSpeed(y: number, height: number): number {
+  const depth = y < EDGE ? y - EDGE : Math.max(0, y - (height - EDGE));
+  return Math.sign(depth) * Math.min(1, Math.abs(depth) / EDGE) ** 2 * TOP_SPEED;
+}

@@ -1,0 +1,12 @@
+import type { Draft } from '@/services/setup/draft';
+import type { Plan } from '@/services/setup/plan';
+
+export interface FormProps {
+  plan: Plan;
+  onChange: (changes: Partial<Draft>) => void;
+}
+
+/** A sheet changes the draft as it goes, so closing it loses nothing. */
+export interface FormSheetProps extends FormProps {
+  onClose: () => void;
+}

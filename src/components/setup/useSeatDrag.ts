@@ -1,0 +1,111 @@
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
+import type { FlatList } from 'react-native';
+import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import type { Seat } from '@/services/setup/seating';
+import { cornerOf, edgeSpeed, seatAt, type Point } from './boardLayout';
+import { holdStill } from './pointer';
+
+/** How far a finger must go before an edge scrolls, so that picking up a player near one does not. */
+const SCROLL_AFTER = 12;
+
+/** The list as last measured. */
+export interface Frame {
+  width: number;
+  height: number;
+  headerHeight: number;
+  contentHeight: number;
+  offset: number;
+}
+
+export interface DragHandlers {
+  /** `grab` is where on the tile the finger came down. */
+  start: (from: Seat, grab: Point) => void;
+  /** `travel` is the way that the finger has come since. */
+  move: (travel: Point) => void;
+  end: (dropped: boolean) => void;
+  /** Still true for the click that a browser sends after a drop. */
+  isDragging: () => boolean;
+}
+
+interface SeatDrag {
+  from: Seat | undefined;
+  over: Seat | undefined;
+  /** The corner of the lifted tile, from the corner of the list. */
+  corner: SharedValue<Point>;
+  frame: Frame;
+  handlers: DragHandlers;
+}
+
+const plus = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
+const ORIGIN = { x: 0, y: 0 };
+
+/** Follows a dragged player over the list, and scrolls it while they are held near an edge. */
+export function useSeatDrag<Item>(
+  list: RefObject<FlatList<Item> | null>,
+  sizes: number[],
+  onDrop: (from: Seat, to: Seat) => void,
+): SeatDrag {
+  const [from, setFrom] = useState<Seat>();
+  const [over, setOver] = useState<Seat>();
+  const corner = useSharedValue(ORIGIN);
+  const [frame] = useState<Frame>({ width: 0, height: 0, headerHeight: 0, contentHeight: 0, offset: 0 });
+  const latest = useRef({ sizes, onDrop });
+  useLayoutEffect(() => {
+    latest.current = { sizes, onDrop };
+  });
+
+  const handlers = useMemo((): DragHandlers => {
+    let drag: { from: Seat; start: Point; grab: Point; travel: Point; offset: number } | undefined;
+    let nextFrame = 0;
+
+    const fingerOf = ({ start, grab, travel }: NonNullable<typeof drag>) => plus(plus(start, grab), travel);
+    function seatUnder(held: NonNullable<typeof drag>): Seat | undefined {
+      const { x, y } = fingerOf(held);
+      if (y < 0 || y > frame.height) return undefined;
+      return seatAt({ x, y: y + held.offset - frame.headerHeight }, frame.width, latest.current.sizes);
+    }
+
+    function follow(time: number, lastTime = time) {
+      if (!drag) return;
+      const speed = Math.abs(drag.travel.y) > SCROLL_AFTER ? edgeSpeed(fingerOf(drag).y, frame.height) : 0;
+      if (speed !== 0) {
+        const wanted = drag.offset + speed * Math.min(time - lastTime, 50);
+        drag.offset = Math.max(0, Math.min(wanted, frame.contentHeight - frame.height));
+        list.current?.scrollToOffset({ offset: drag.offset, animated: false });
+      }
+      const seat = seatUnder(drag);
+      setOver((was) => (was?.foursome === seat?.foursome && was?.position === seat?.position ? was : seat));
+      nextFrame = requestAnimationFrame((now) => follow(now, time));
+    }
+
+    return {
+      start(seat, grab) {
+        const start = plus(cornerOf(seat, frame.width), { x: 0, y: frame.headerHeight - frame.offset });
+        drag = { from: seat, start, grab, travel: ORIGIN, offset: frame.offset };
+        corner.set(start);
+        setFrom(seat);
+        cancelAnimationFrame(nextFrame);
+        nextFrame = requestAnimationFrame((now) => follow(now));
+      },
+      move(travel) {
+        if (!drag) return;
+        drag.travel = travel;
+        corner.set(plus(drag.start, travel));
+      },
+      end(dropped) {
+        const ended = drag;
+        cancelAnimationFrame(nextFrame);
+        setTimeout(() => (drag = drag === ended ? undefined : drag));
+        setFrom(undefined);
+        setOver(undefined);
+        const to = ended && dropped && seatUnder(ended);
+        if (to) latest.current.onDrop(ended.from, to);
+      },
+      isDragging: () => drag !== undefined,
+    };
+  }, [corner, frame, list]);
+
+  useEffect(() => holdStill(list.current?.getScrollableNode(), handlers.isDragging), [list, handlers]);
+  useEffect(() => () => handlers.end(false), [handlers]);
+  return { from, over, corner, frame, handlers };
+}

@@ -1,0 +1,110 @@
+import { useMemo, useState } from 'react';
+import type { Group } from '@/contract/records';
+import { newId } from '@/services/ids';
+import type { Draft } from '@/services/setup/draft';
+import { detailsOf, planOf, type Plan } from '@/services/setup/plan';
+import {
+  groupNameFrom,
+  groupsRunBy,
+  roundsOfGroup,
+  suggestedDraft,
+  type Origin,
+} from '@/services/setup/suggestion';
+import type { Routes } from './routes';
+import { useNote, useView } from './session';
+import { useSubmit } from './useSubmit';
+
+/** Holds only what the organiser changed, so that the rest keeps up with the group. */
+interface KeptDraft {
+  /** Made with the draft, so that creating it twice gives one round. */
+  roundId: string;
+  groupId: string;
+  makesGroup: boolean;
+  copyOf?: string;
+  changes: Partial<Draft>;
+}
+
+interface NewRound extends Origin {
+  plan: Plan;
+  /** Those that the user runs. */
+  groups: Group[];
+  /** The draft was left unfinished earlier. */
+  resumed: boolean;
+  change: (changes: Partial<Draft>) => void;
+  /** Undefined makes a new group along with the tournament. */
+  chooseGroup: (group: Group | undefined) => void;
+  startAgain: () => void;
+  /** Gives the new round's id, or undefined if it was refused. */
+  create: () => string | undefined;
+}
+
+const freshDraft = (group: Group | undefined, copyOf?: string): KeptDraft => ({
+  roundId: newId(),
+  groupId: group?.id ?? newId(),
+  makesGroup: !group,
+  copyOf,
+  changes: {},
+});
+
+const isFor = (draft: KeptDraft, group: Group | undefined): boolean =>
+  group ? draft.groupId === group.id : draft.makesGroup;
+
+/** The tournament being created. The phone keeps one draft for each group, the latest first. */
+export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>): NewRound {
+  const view = useView((whole) => whole);
+  const submit = useSubmit();
+  const [stored = [], store] = useNote<KeptDraft[]>('drafts');
+  const groups = useMemo(() => groupsRunBy(view), [view]);
+  const groupWith = (id: string | null | undefined) => groups.find((group) => group.id === id);
+  const drafts = stored.filter(
+    (each) => !view.rounds[each.roundId] && (each.makesGroup || groupWith(each.groupId)),
+  );
+
+  const [now] = useState(() => new Date());
+  const [kept, setKept] = useState(() => {
+    const asked = groupWith(view.rounds[copyOf ?? '']?.groupId ?? groupId);
+    const earlier = drafts.find((each) => (copyOf ? each.copyOf === copyOf : !asked || isFor(each, asked)));
+    return earlier ?? freshDraft(asked ?? groups[0], copyOf);
+  });
+  const [resumedId] = useState(stored.includes(kept) && kept.roundId);
+
+  const { origin, plan } = useMemo(() => {
+    const group: Group | undefined = view.groups[kept.groupId];
+    // Leaves out the round itself, so that the form stands still while the next screen slides in.
+    const history = roundsOfGroup(view, kept.groupId).filter(({ id }) => id !== kept.roundId);
+    const origin = { group, history, source: view.rounds[kept.copyOf ?? ''] ?? history[0] };
+    const draft = suggestedDraft(view, origin, kept.changes, now);
+    return { origin, plan: planOf(draft, { profile: view.profile, courses: view.courses, group }) };
+  }, [view, kept, now]);
+
+  const ownGroup = kept.makesGroup ? undefined : origin.group;
+  const others = drafts.filter((each) => !isFor(each, ownGroup));
+  return {
+    ...origin,
+    plan,
+    groups,
+    resumed: resumedId === kept.roundId,
+    change(changes) {
+      const next = { ...kept, changes: { ...kept.changes, ...changes } };
+      setKept(next);
+      store([next, ...others]);
+    },
+    chooseGroup(group) {
+      if (isFor(kept, group)) return;
+      const { foursomes, newGuests, indexes, ...settings } = kept.changes;
+      setKept(drafts.find((each) => isFor(each, group)) ?? { ...freshDraft(group), changes: settings });
+    },
+    startAgain() {
+      setKept(freshDraft(ownGroup, copyOf));
+      store(others);
+    },
+    create() {
+      const { roundId: id, groupId, makesGroup } = kept;
+      const name = groupNameFrom(plan.draft.name);
+      if (makesGroup && !submit('createGroup', groupId, { id: groupId, name })) return undefined;
+      if (!submit('createRound', id, { id, groupId, ...detailsOf(plan, newId) })) return undefined;
+      store(others);
+      return id;
+    },
+  };
+}
