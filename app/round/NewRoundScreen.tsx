@@ -4,6 +4,7 @@ import { confirm, Notice, Row } from '@/components/common';
 import { GroupSheet } from '@/components/setup/GroupSheet';
 import { RoundForm } from '@/components/setup/RoundForm';
 import type { ScreenProps } from '@/hooks/routes';
+import { useJustOpened } from '@/hooks/useJustOpened';
 import { useNewRound } from '@/hooks/useNewRound';
 import { groupNameFrom } from '@/services/setup/suggestion';
 
@@ -11,6 +12,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
   const round = useNewRound(route.params ?? {});
   const { plan, group, groups, source } = round;
   const [choosingGroup, setChoosingGroup] = useState(false);
+  const justOpened = useJustOpened();
 
   function create() {
     const id = navigation.isFocused() && round.create();
@@ -28,7 +30,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       history={round.history}
       onChange={round.change}
       subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
-      action={{ label: 'Create', onPress: create }}
+      action={{ label: 'Create', disabled: justOpened, onPress: create }}
       asksName={!source}
       notice={
         round.resumed && (

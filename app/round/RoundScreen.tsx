@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { type Action, Heading, Page, Text } from '@/components/common';
 import { DeleteRound, HubActions } from '@/components/hub/HubActions';
 import { HubField } from '@/components/hub/HubField';
@@ -10,21 +10,17 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { unconfirmedPlayers } from '@/contract/players';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import { useJustOpened } from '@/hooks/useJustOpened';
 import type { RoundData } from '@/services/store/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
-const DOUBLE_TAP_MS = 350;
 
 function useNextStep(data: RoundData): Action {
   const { round, me, isAdmin } = data;
   const navigation = useAppNavigation();
   const confirmHandicaps = useConfirmHandicaps(data);
   // "Confirm all" appears where "Create" was, and the second half of a double tap must not press it.
-  const [justOpened, setJustOpened] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setJustOpened(false), DOUBLE_TAP_MS);
-    return () => clearTimeout(timer);
-  }, []);
+  const justOpened = useJustOpened();
 
   const opening = (screen: 'Recap' | 'Score' | 'Leaderboard'): Action => ({
     label: screen,

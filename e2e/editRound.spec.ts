@@ -1,0 +1,71 @@
+import { button, expect, guest, shown, test } from './testing';
+import { foursome, league, namesIn, onServer, tile } from './testing/setup';
+
+test('a live round takes a latecomer, a no-show and a move, and keeps every score', async ({
+  seed,
+  phone,
+}) => {
+  const { admin, players, last } = await league(seed);
+  await seed.scores(admin, last, [
+    [players[0], [4, 5]],
+    [players[1], [6]],
+  ]);
+  const page = await phone(admin, `/round/${last.id}/edit`);
+  await expect(shown(page, 'the course and the game are fixed')).toBeVisible();
+  await expect(button(page, /Alder Creek|Stroke play/)).toHaveCount(0);
+
+  await button(page, 'Players').tap();
+  await expect(page.getByRole('checkbox', { name: 'Ben' })).toBeDisabled();
+  await page.getByRole('checkbox', { name: 'Kit' }).tap();
+  await page.getByLabel('Search, or add a name').fill('Sam');
+  await page.getByLabel('Handicap index').fill('+1.5');
+  await button(page, 'Add Sam and finish').tap();
+  await tile(page, 'Ben').tap();
+  await tile(page, 'Fay').tap();
+  await seed.scores(players[4], last, [[players[5], [3]]]);
+  await button(page, 'Save').tap();
+  await expect(page).toHaveURL(`/round/${last.id}`);
+
+  const round = await onServer(admin, (each) => namesIn(each).flat().includes('Sam'));
+  expect(namesIn(round).slice(0, 3)).toEqual([
+    ['Ana', 'Fay', 'Cal', 'Dee'],
+    ['Eli', 'Ben', 'Gus', 'Hal'],
+    ['Ivy', 'Jo', 'Lou', 'Sam'],
+  ]);
+  expect(round.foursomes.map(({ id }) => id)).toEqual(last.foursomes.map(({ id }) => id));
+  const { rows } = await admin.get(`/rounds/${last.id}/leaderboard`);
+  const scored = rows.filter(({ gross }) => gross).map(({ name, gross }) => [name, gross]);
+  expect(Object.fromEntries(scored)).toEqual({ Ana: 9, Ben: 6, Fay: 3 });
+});
+
+test('a foursome that has started Wolf is shown as fixed', async ({ seed, phone }) => {
+  const { admin, last } = await league(seed, { format: 'wolf' });
+  await seed.scores(admin, last, [[admin, [4]]]);
+  const page = await phone(admin, `/round/${last.id}/edit`);
+  await expect(foursome(page, 1)).toContainText('line-up fixed');
+  await tile(page, 'Fay').tap();
+  await tile(page, 'Ben').tap();
+  await expect(shown(page, 'Foursome 1 has started')).toBeVisible();
+  await expect(tile(foursome(page, 1), 'Ben')).toBeVisible();
+});
+
+test('an upcoming round is edited, and leaving asks before changes are lost', async ({ seed, phone }) => {
+  const ana = await seed.user('Ana', 10);
+  const { id } = await seed.round(ana, [[ana, guest('Ben', 18)]]);
+  const page = await phone(ana, `/round/${id}`);
+  await button(page, /^Edit( round)?$/).tap();
+  await button(page, /Stroke play/).tap();
+  await page.getByRole('radio', { name: /Skins/ }).tap();
+  await button(page, 'Done').tap();
+  await tile(page, 'Ben').tap();
+  await button(page, 'Index').tap();
+  await page.getByLabel('Handicap index').fill('16,5');
+  await button(page, 'Done').tap();
+
+  await button(page, 'Back').tap();
+  await button(page, 'Keep editing').tap();
+  await button(page, 'Save').tap();
+  await expect(page).toHaveURL(`/round/${id}`);
+  const round = await onServer(ana, ({ foursomes }) => foursomes[0].playerRefs[1].indexUsed === 16.5);
+  expect(round.format).toBe('skins');
+});
