@@ -45,6 +45,10 @@ export const history = fc.record({
   ),
 });
 
+/** Any other refusal is a fault, and would leave a history with little in it to check. */
+const FAIR_REFUSAL =
+  /Wolf|not your foursome|not in your foursome|line-up is fixed|has not started|over\b|has scored/;
+
 let idsMade = 0;
 const newId = () =>
   createHash('md5')
@@ -124,7 +128,7 @@ export async function playOut(server, plan) {
     try {
       act();
     } catch (error) {
-      if (!(error instanceof Refusal)) throw error;
+      if (!(error instanceof Refusal) || !FAIR_REFUSAL.test(error.message)) throw error;
     }
     for (const item of phone.queue
       .filter(({ id }) => !before.has(id))
@@ -192,6 +196,7 @@ async function expectPhonesToMatch(fleet, round, entries) {
     // What is on its disk counts, not what is in its memory.
     await phone.restart();
     expect(phone.queue.filter(({ refusal }) => !refusal)).toEqual([]);
+    expect(phone.refusals.filter((message) => !FAIR_REFUSAL.test(message))).toEqual([]);
     expect(phone.round(round).round).toEqual(round);
     expect(inIdOrder(phone.round(round).entries)).toEqual(inIdOrder(entries));
   }

@@ -1,8 +1,10 @@
 import * as v from 'valibot';
 import { MAX_INDEX, MIN_INDEX } from '@/golf/handicap';
 
+/** Of any version: an id is only ever compared. */
+const ANY_UUID = /^[\dA-Fa-f]{8}(-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12}$/;
 const ID_MESSAGE = 'An id must be a UUID.';
-export const uuid = v.pipe(v.string(ID_MESSAGE), v.uuid(ID_MESSAGE), v.toLowerCase());
+export const uuid = v.pipe(v.string(ID_MESSAGE), v.regex(ANY_UUID, ID_MESSAGE), v.toLowerCase());
 
 const TIME_MESSAGE = 'A time must look like 2027-05-22T08:00:00Z.';
 const UTC_TIME_LENGTH = '2027-05-22T08:00:00.000Z'.length;
