@@ -11,6 +11,8 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   Settings: () => require('../account/SettingsScreen').SettingsScreen,
 
   // Groups
+  Invite: () => require('../group/InviteScreen').InviteScreen,
+  Join: () => require('../group/JoinScreen').JoinScreen,
   Group: () => require('../group/GroupScreen').GroupScreen,
   NewGroup: () => require('../group/NewGroupScreen').NewGroupScreen,
 
@@ -31,6 +33,9 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   Recap: () => require('../round/RecapScreen').RecapScreen,
 
   // Courses
+  Course: () => require('../course/CourseScreen').CourseScreen,
+  NewCourse: () => require('../course/NewCourseScreen').NewCourseScreen,
+  EditCourse: () => require('../course/EditCourseScreen').EditCourseScreen,
 
   // Player
   Stats: () => require('../player/StatsScreen').StatsScreen,

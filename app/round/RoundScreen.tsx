@@ -4,6 +4,7 @@ import { DeleteRound, HubActions } from '@/components/hub/HubActions';
 import { HubField } from '@/components/hub/HubField';
 import { HubSummary } from '@/components/hub/HubSummary';
 import { Outstanding } from '@/components/hub/Outstanding';
+import { FindMyName } from '@/components/invite/FindMyName';
 import { RoundGate } from '@/components/round/RoundGate';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -37,7 +38,9 @@ function useNextStep(data: RoundData): Action {
 }
 
 function Hub({ data }: { data: RoundData }): ReactElement {
-  const { round, group } = data;
+  const { round, group, me, isAdmin } = data;
+  const findMyName = group && <FindMyName group={group} />;
+  const isOnlooker = !me && !isAdmin;
   return (
     <Page
       title={round.name}
@@ -53,13 +56,19 @@ function Hub({ data }: { data: RoundData }): ReactElement {
             <HeldScores data={data} />
             <HubSummary round={round} />
             <HubActions data={data} />
+            {isOnlooker && findMyName}
             <Outstanding round={round} />
             <Heading title="Handicaps">
               <Text variant="detail">Index → course → playing</Text>
             </Heading>
           </>
         }
-        below={<DeleteRound data={data} />}
+        below={
+          <>
+            {!isOnlooker && findMyName}
+            <DeleteRound data={data} />
+          </>
+        }
       />
     </Page>
   );

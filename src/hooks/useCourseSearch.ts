@@ -27,6 +27,7 @@ export function useCourseSearch(query: string): CourseSearch {
     const abort = new AbortController();
     const { signal } = abort;
     async function search(): Promise<void> {
+      const known = store.snapshot.records.courses;
       try {
         const { courses } = await api.get<{ courses: Course[] }>('/courses', {
           params: { q: query },
@@ -34,7 +35,8 @@ export function useCourseSearch(query: string): CourseSearch {
         });
         setFromServer(courses);
         setOutcome({ query, problem: null });
-        const known = store.snapshot.records.courses;
+        // A sync that finished meanwhile has the newer copies.
+        if (store.snapshot.records.courses !== known) return;
         const corrected = courses.filter(
           (course) => known[course.id] && JSON.stringify(known[course.id]) !== JSON.stringify(course),
         );

@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { Message, Page } from '@/components/common';
+import { CourseForm } from '@/components/course/CourseForm';
+import { CourseGate } from '@/components/course/CourseGate';
+import type { Course } from '@/contract/records';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { useCourseDraft } from '@/hooks/useCourseDraft';
+import { useSubmit } from '@/hooks/useSubmit';
+import { detailsOf, draftOf } from '@/services/course/courseDraft';
+
+function Correction({ course }: { course: Course }): ReactElement {
+  const { id } = course;
+  const navigation = useAppNavigation();
+  const submit = useSubmit();
+  const kept = useCourseDraft(id, () => draftOf(course));
+  const isMine = useView((view) => view.profile.id === course.createdBy);
+  const showCourse = () => navigation.popTo('Course', { id });
+
+  function save(): void {
+    if (!submit('editCourse', id, detailsOf(kept.draft))) return;
+    kept.forget();
+    showCourse();
+  }
+
+  if (isMine) {
+    return (
+      <CourseForm
+        title="Edit course"
+        subtitle="Rounds already set up keep their card"
+        kept={kept}
+        savedTees={course.tees}
+        onSave={save}
+      />
+    );
+  }
+  return (
+    <Page title="Edit course">
+      <Message
+        title="Someone else added this course"
+        message="Only they can correct it. Anyone can add missing tees."
+        actions={[{ label: 'Open the course', onPress: showCourse }]}
+      />
+    </Page>
+  );
+}
+
+export function EditCourseScreen({ route }: ScreenProps<'EditCourse'>): ReactElement {
+  return <CourseGate id={route.params.id}>{(course) => <Correction course={course} />}</CourseGate>;
+}

@@ -1,0 +1,113 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Card, Text, TextField } from '@/components/common';
+import type { CardProblem } from '@/golf/courseRules';
+import { oneTo } from '@/golf/numbers';
+import type { Inputs } from '@/hooks/useInputs';
+import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/services/course/courseDraft';
+import { radius, space } from '@/theme';
+
+const HOLES_ACROSS = 6;
+const ROWS = [
+  { row: 'par', heading: 'Par', name: 'Par' },
+  { row: 'strokeIndex', heading: 'SI', name: 'Stroke index' },
+] as const;
+
+interface Props {
+  draft: CourseDraft;
+  problems: CardProblem[];
+  inputs: Inputs;
+  onChange: (draft: CourseDraft) => void;
+}
+
+/** Pars and stroke indexes, typed a row at a time as a printed card is read. */
+export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactElement {
+  const par = totalPar(draft);
+
+  function moveTo(row: CardRow, hole: number): void {
+    if (hole <= draft.holes) inputs.focus(`${row}.${hole}`);
+    else inputs.focus(row === 'par' ? 'strokeIndex.1' : 'tees.0.rating');
+  }
+
+  function type(row: CardRow, hole: number, text: string): void {
+    const typed = withTyped(draft, row, hole, text);
+    onChange(typed.draft);
+    if (typed.filled > 0) moveTo(row, hole + typed.filled);
+  }
+
+  const cell = ({ row, name }: (typeof ROWS)[number], hole: number) => (
+    <TextField
+      hideLabel
+      label={`${name}, hole ${hole}`}
+      ref={inputs.refOf(`${row}.${hole}`)}
+      value={draft[row][hole - 1]}
+      invalid={problems.some(({ field, holes }) => field === row && holes.includes(hole))}
+      onChangeText={(text) => type(row, hole, text)}
+      onSubmitEditing={() => moveTo(row, hole + 1)}
+      blurOnSubmit={false}
+      selectTextOnFocus
+      inputMode="numeric"
+      enterKeyHint="next"
+      autoComplete="off"
+      inputStyle={styles.input}
+    />
+  );
+
+  function block(first: number): ReactElement {
+    const holes = oneTo(HOLES_ACROSS).map((nth) => first + nth - 1);
+    const line = (heading: string, draw: (hole: number) => ReactElement) => (
+      <View key={heading} style={styles.line}>
+        <Text variant="caption" style={styles.heading}>
+          {heading}
+        </Text>
+        {holes.map((hole) => (
+          <View key={hole} style={styles.cell}>
+            {hole <= draft.holes && draw(hole)}
+          </View>
+        ))}
+      </View>
+    );
+    return (
+      <View key={first} style={styles.block}>
+        {line('Hole', (hole) => (
+          <Text variant="label" centred>
+            {hole}
+          </Text>
+        ))}
+        {ROWS.map((row) => line(row.heading, (hole) => cell(row, hole)))}
+        {problems
+          .filter((problem) => holes.includes(problem.holes[0]))
+          .map(({ message }) => (
+            <Text key={message} role="alert" variant="detail" color="error">
+              {message}
+            </Text>
+          ))}
+      </View>
+    );
+  }
+
+  return (
+    <Card style={styles.card}>
+      {oneTo(Math.ceil(draft.holes / HOLES_ACROSS)).map((nth) => block((nth - 1) * HOLES_ACROSS + 1))}
+      <Text variant="detail">
+        {par === null ? '' : `Par ${par}. `}Each cell moves on by itself. For stroke index (SI) 1, type 01 or
+        press Next.
+      </Text>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, paddingHorizontal: 10 },
+  block: { gap: space.xs },
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
+  heading: { width: 30 },
+  cell: { flex: 1 },
+  input: {
+    width: '100%',
+    minHeight: 44,
+    paddingHorizontal: 0,
+    textAlign: 'center',
+    borderRadius: radius.chip,
+  },
+});

@@ -1,0 +1,53 @@
+import { mdiAccountCheck } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { Button, Card, confirm, Heading, Notice, Row } from '@/components/common';
+import type { Group } from '@/contract/records';
+import { useClaimChange } from '@/hooks/useClaims';
+
+/** The name-only players whom members have taken over, for an admin to check. */
+export function Claims({ group }: { group: Group }): ReactElement | null {
+  const { busy, problem, change } = useClaimChange(group.id, 'claims/undo');
+  if (group.claims.length === 0) return null;
+  const names = new Map(group.players.map(({ playerKey, name }) => [playerKey, name]));
+
+  async function undo(
+    { name, playerKey }: { name: string; playerKey: string },
+    member: string,
+  ): Promise<void> {
+    const agreed = await confirm({
+      title: `Make ${name} a name-only player again?`,
+      message: `${name} gets those rounds back, with every score. ${member} stays in the group.`,
+      confirmLabel: 'Undo',
+    });
+    if (agreed) await change(playerKey);
+  }
+
+  return (
+    <>
+      <Heading title="Names taken over" />
+      {problem && <Notice tone="error" message={problem} />}
+      <Card flush>
+        {group.claims.map(({ guest, profileId }) => {
+          const member = names.get(profileId) ?? 'A past member';
+          return (
+            <Row
+              key={guest.playerKey}
+              icon={mdiAccountCheck}
+              title={member}
+              subtitle={`Said “I am ${guest.name}”`}
+              control={
+                <Button
+                  variant="text"
+                  label="Undo"
+                  aria-label={`Undo ${member} as ${guest.name}`}
+                  disabled={busy}
+                  onPress={() => void undo(guest, member)}
+                />
+              }
+            />
+          );
+        })}
+      </Card>
+    </>
+  );
+}

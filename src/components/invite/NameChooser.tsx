@@ -1,0 +1,66 @@
+import { mdiAccountCheck, mdiAccountOutline } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { Button, Card, confirm, Notice, Progress, Row, SearchField, Text, toast } from '@/components/common';
+import type { Group } from '@/contract/records';
+import { matchesSearch } from '@/golf/names';
+import { formatIndex } from '@/golf/notation';
+import { counted } from '@/golf/words';
+import { useClaimable, useClaimChange } from '@/hooks/useClaims';
+import type { Claimable } from '@/services/invite/joining';
+
+const SEARCH_FROM = 8;
+const PAGE = 30;
+
+function history({ guest, rounds }: Claimable): string {
+  const played = rounds > 0 ? `In ${counted(rounds, 'tournament')}` : 'No tournament yet';
+  return guest.handicapIndex === null ? played : `${played} · Index ${formatIndex(guest.handicapIndex)}`;
+}
+
+/** "I am Sam": lets a member take over one of the group's name-only players. */
+export function NameChooser({ group, onChosen }: { group: Group; onChosen: () => void }): ReactElement {
+  const claimable = useClaimable(group);
+  const { busy, problem, change } = useClaimChange(group.id, 'claims');
+  const [query, setQuery] = useState('');
+  const [shown, setShown] = useState(PAGE);
+  const found = claimable.filter(({ guest }) => matchesSearch(query, guest.name));
+
+  async function choose({ guest: { name, playerKey }, isLikely }: Claimable): Promise<void> {
+    const question = {
+      title: `Are you ${name}?`,
+      message: 'Their rounds become yours, and only an admin can undo that.',
+      confirmLabel: 'Yes, that is me',
+    };
+    if (!(isLikely || (await confirm(question))) || !(await change(playerKey))) return;
+    toast(`${name}’s rounds are now yours.`);
+    onChosen();
+  }
+
+  if (busy) return <Progress label="Fetching your rounds" />;
+  return (
+    <>
+      <Text color="onSurfaceVariant">
+        These players are in {group.name} by name alone. If one is you, take their place and keep their
+        rounds.
+      </Text>
+      {problem && <Notice tone="error" message={problem} />}
+      {claimable.length > SEARCH_FROM && (
+        <SearchField label="Search names" value={query} onChangeText={setQuery} />
+      )}
+      <Card flush>
+        {found.slice(0, shown).map((option) => (
+          <Row
+            key={option.guest.playerKey}
+            icon={option.isLikely ? mdiAccountCheck : mdiAccountOutline}
+            title={`I am ${option.guest.name}`}
+            subtitle={history(option)}
+            onPress={() => void choose(option)}
+          />
+        ))}
+        {found.length === 0 && <Row title="Nobody by that name" />}
+        {found.length > shown && (
+          <Button variant="text" label="Show more names" onPress={() => setShown(shown + PAGE)} />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,29 @@
+import { useMemo } from 'react';
+import type { Group } from '@/contract/records';
+import { type Claimable, claimableGuests } from '@/services/invite/joining';
+import { useSession, useView } from './session';
+import { useAttempt } from './useAttempt';
+
+export function useClaimable(group: Group): Claimable[] {
+  const rounds = useView((view) => view.rounds);
+  const profileId = useView((view) => view.profile.id);
+  return useMemo(() => claimableGuests(group, Object.values(rounds), profileId), [group, rounds, profileId]);
+}
+
+interface ClaimChange {
+  busy: boolean;
+  problem: string | null;
+  change: (playerKey: string) => Promise<boolean>;
+}
+
+/** Takes over a name-only player, or undoes that. Both rewrite past rounds, so they need the server. */
+export function useClaimChange(groupId: string, path: 'claims' | 'claims/undo'): ClaimChange {
+  const { api, sync } = useSession();
+  const { run, ...attempt } = useAttempt();
+  const change = (playerKey: string) =>
+    run(async () => {
+      await api.post(`/groups/${groupId}/${path}`, { playerKey });
+      await sync.syncNow();
+    });
+  return { ...attempt, change };
+}

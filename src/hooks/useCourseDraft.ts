@@ -1,0 +1,31 @@
+import { useState } from 'react';
+import type { CourseDraft } from '@/services/course/courseDraft';
+import { useNote } from './session';
+
+export interface KeptDraft {
+  draft: CourseDraft;
+  /** It was typed on an earlier visit. */
+  isRestored: boolean;
+  change: (draft: CourseDraft) => void;
+  reset: () => void;
+  /** Drops the kept copy and leaves the form as it is, on its way out. */
+  forget: () => void;
+}
+
+/** A course form's contents, kept on the phone from the first keystroke until it is saved or discarded. */
+export function useCourseDraft(courseId: string | null, fresh: () => CourseDraft): KeptDraft {
+  const [note, keep] = useNote<CourseDraft>(`courseDraft-${courseId ?? 'new'}`);
+  const [state, setState] = useState(() => ({ draft: note ?? fresh(), isRestored: note !== undefined }));
+  return {
+    ...state,
+    change(draft) {
+      setState({ ...state, draft });
+      keep(draft);
+    },
+    reset() {
+      setState({ draft: fresh(), isRestored: false });
+      keep(undefined);
+    },
+    forget: () => keep(undefined),
+  };
+}
