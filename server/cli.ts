@@ -1,6 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import { program } from 'commander';
 import { description, name, version } from '../package.json';
+import { addOperatorCommands } from './commands';
 import { readSettings } from './settings';
 
 const SETTINGS_HELP = `
@@ -28,6 +29,8 @@ program
       webDir: settings.webDir ?? fileURLToPath(new URL('../web', import.meta.url)),
     });
   });
+
+addOperatorCommands(program);
 
 program.parseAsync().catch((error: Error) => {
   console.error(error.message);
