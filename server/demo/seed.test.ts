@@ -1,0 +1,36 @@
+import { groupSeasonRace } from '@/contract/history';
+import { playersOf } from '@/contract/players';
+import { startTestServer } from '../testing/server';
+import { DEMO_PASSWORD } from './league';
+import { seedDemo } from './seed';
+
+test.each(['2027-01-04T12:00:00Z', '2027-08-21T03:00:00Z'])('the demo league is whole on %s', async (day) => {
+  const today = Date.parse(day);
+  const server = await startTestServer({ now: () => today });
+  const demo = await seedDemo(server.db, today);
+  const signIn = { email: demo.players[0].email, password: DEMO_PASSWORD };
+  const admin = server.client((await server.client().send('/auth/login', signIn)).token);
+  const { rounds } = await admin.read('/rounds');
+  const inState = (state) => rounds.filter((round) => round.state === state);
+
+  expect(inState('completed')).toHaveLength(14);
+  expect(new Set(rounds.map((round) => round.format)).size).toBeGreaterThan(4);
+  for (const round of inState('completed')) {
+    expect(Date.parse(round.endedAt)).toBeLessThan(today);
+    for (const { net } of round.result.rows) expect(Math.abs(net - 73)).toBeLessThan(15);
+  }
+  expect(groupSeasonRace(await admin.read(`/groups/${demo.groupId}`), rounds)).toHaveLength(12);
+
+  const live = await admin.read(`/rounds/${demo.liveRoundId}/leaderboard`);
+  expect(new Set(live.rows.map((row) => row.thru))).toEqual(new Set([10, 11, 12]));
+
+  const unconfirmed = playersOf(inState('upcoming')[0]).filter((ref) => !ref.confirmed);
+  expect(unconfirmed.map((ref) => ref.name)).toEqual(['Maya Okafor']);
+  expect(await admin.read(`/rounds/${demo.upcomingRoundId}/forecast`)).toEqual({
+    status: 'available',
+    tempC: 18,
+    precipProb: 0.3,
+    symbol: 'cloud',
+  });
+  await server.close();
+});
