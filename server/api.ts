@@ -51,6 +51,7 @@ export async function serveApi(
       async onRequest(request: FastifyRequest, reply: FastifyReply) {
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
         if (!route.open) request.session = await authenticate(context.db, request.headers.authorization);
+        if (route.path === '/health') return;
         const calls = await countCall(request);
         if (calls.isAllowed || !calls.isExceeded) return;
         reply.header('retry-after', calls.ttlInSeconds);

@@ -13,6 +13,8 @@ const UTC_TIME_LENGTH = '2027-05-22T08:00:00.000Z'.length;
 export const time = v.pipe(
   v.string(TIME_MESSAGE),
   v.isoTimestamp(TIME_MESSAGE),
+  // A date would take 30 February for 2 March.
+  v.check((given) => new Date(given.slice(0, 10)).getUTCDate() === Number(given.slice(8, 10)), TIME_MESSAGE),
   v.transform((given): string => new Date(given).toJSON() ?? ''),
   v.length(UTC_TIME_LENGTH, TIME_MESSAGE),
 );

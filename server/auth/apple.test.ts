@@ -1,0 +1,88 @@
+import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
+import { once } from 'node:events';
+import { createServer } from 'node:http';
+import { SignJWT } from 'jose';
+import { NOW } from '../testing/fixtures';
+import { startTestServer } from '../testing/server';
+
+const CLIENT_ID = 'com.example.golf';
+const nonce = 'a random nonce';
+const [apple, forger] = [1, 2].map(() => generateKeyPairSync('rsa', { modulusLength: 2048 }));
+
+const keyServer = createServer((request, response) => {
+  const keys = [{ ...apple.publicKey.export({ format: 'jwk' }), kid: 'one', alg: 'RS256' }];
+  response.writeHead(request.url === '/keys' ? 200 : 500).end(JSON.stringify({ keys }));
+});
+
+const serverWithKeysAt = (path) =>
+  startTestServer({
+    now: () => NOW,
+    log: () => {},
+    apple: { clientIds: [CLIENT_ID], keysUrl: `http://127.0.0.1:${keyServer.address().port}${path}` },
+  });
+
+let server;
+beforeAll(async () => {
+  await once(keyServer.listen(0, '127.0.0.1'), 'listening');
+  server = await serverWithKeysAt('/keys');
+});
+afterAll(() => Promise.all([server.close(), once(keyServer.close(), 'close')]));
+
+const tokenWith = (claims = {}, key = apple.privateKey, kid = 'one') =>
+  new SignJWT({
+    iss: 'https://appleid.apple.com',
+    aud: CLIENT_ID,
+    sub: randomUUID(),
+    exp: NOW / 1000 + 600,
+    nonce: createHash('sha256').update(nonce).digest('hex'),
+    ...claims,
+  })
+    .setProtectedHeader({ alg: 'RS256', kid })
+    .sign(key.export({ format: 'jwk' }));
+
+const signIn = async (token, rest = {}, at = server) =>
+  at.client().post('/auth/apple', { identityToken: await token, nonce, ...rest });
+
+test('the name comes the first time only, and the account keeps it', async () => {
+  const first = await signIn(tokenWith({ sub: 'ana' }), { displayName: 'Ana' });
+  const second = await signIn(tokenWith({ sub: 'ana' }));
+  expect(first.body.profile.displayName).toBe('Ana');
+  expect(await server.client(second.body.token).read('/me')).toEqual(first.body.profile);
+});
+
+test('a token may carry the nonce as it was sent', async () => {
+  expect((await signIn(tokenWith({ nonce }))).body.profile.displayName).toBe('Golfer');
+});
+
+test('an e-mail address in the token does not open the password account of that address', async () => {
+  const email = 'ben@example.com';
+  const ben = await server
+    .client()
+    .send('/auth/register', { email, password: 'fore left!', displayName: 'Ben' });
+  const { status, body } = await signIn(tokenWith({ email, email_verified: true }));
+  expect(status).toBe(200);
+  expect(body.profile.id).not.toBe(ben.profile.id);
+});
+
+test.each([
+  ['another’s signature', () => tokenWith({}, forger.privateKey)],
+  ['an unknown key', () => tokenWith({}, forger.privateKey, 'two')],
+  ['another issuer', () => tokenWith({ iss: 'https://example.com' })],
+  ['another audience', () => tokenWith({ aud: 'com.example.other' })],
+  ['a past expiry', () => tokenWith({ exp: NOW / 1000 - 1 })],
+  ['no expiry', () => tokenWith({ exp: undefined })],
+  ['another nonce', () => tokenWith({ nonce: 'other' })],
+  ['no nonce', () => tokenWith({ nonce: undefined })],
+  ['no subject', () => tokenWith({ sub: undefined })],
+  ['no signature', async () => `${btoa('{"alg":"none"}')}.${(await tokenWith()).split('.')[1]}.`],
+  ['no form at all', () => 'not a token'],
+])('a token with %s is refused', async (_fault, token) => {
+  expect((await signIn(token())).status).toBe(401);
+});
+
+test('without Apple’s keys the answer is 503, and without the setting it says so', async () => {
+  const [cutOff, unset] = [await serverWithKeysAt('/down'), await startTestServer()];
+  expect((await signIn(tokenWith(), {}, cutOff)).status).toBe(503);
+  expect((await signIn(tokenWith(), {}, unset)).body.message).toMatch(/not set up/);
+  await Promise.all([cutOff.close(), unset.close()]);
+});

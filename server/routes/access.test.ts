@@ -1,0 +1,95 @@
+import { scene } from '../testing/everyRoute';
+import { serverForTests } from '../testing/fixtures';
+import { routes } from '.';
+
+const server = serverForTests();
+
+const CALLERS = ['signedOut', 'outsider', 'removed', 'member', 'mate', 'admin'];
+const all = (status) => CALLERS.map(() => status);
+const SIGNED_IN = [401, 200, 200, 200, 200, 200];
+const MEMBERS = [401, 404, 404, 200, 200, 200];
+const ADMINS = [401, 404, 404, 403, 403, 200];
+
+const ACCESS = {
+  'GET /health': all(200),
+  'GET /openapi.json': all(200),
+  'GET /invites/:code': all(200),
+  // Open to all, and here sent no details.
+  'POST /auth/register': all(400),
+  'POST /auth/login': all(400),
+  'POST /auth/apple': all(400),
+  'POST /auth/logout': SIGNED_IN,
+  'GET /sync': SIGNED_IN,
+  'GET /me': SIGNED_IN,
+  'POST /me': SIGNED_IN,
+  'GET /me/stats': SIGNED_IN,
+  'POST /me/password': [401, 403, 403, 403, 403, 403],
+  'POST /me/delete': SIGNED_IN,
+  'GET /courses': SIGNED_IN,
+  'POST /courses': SIGNED_IN,
+  'GET /courses/:id': SIGNED_IN,
+  'POST /courses/:id': [401, 403, 403, 403, 403, 200],
+  'POST /courses/:id/tees': SIGNED_IN,
+  'GET /groups': SIGNED_IN,
+  'POST /groups': SIGNED_IN,
+  'GET /groups/:id': MEMBERS,
+  'POST /groups/:id': ADMINS,
+  'POST /groups/:id/guests': ADMINS,
+  'POST /groups/:id/admins': ADMINS,
+  'POST /groups/:id/removals': ADMINS,
+  'POST /groups/:id/invites': ADMINS,
+  'POST /groups/:id/invites/withdraw': ADMINS,
+  'POST /groups/:id/claims': MEMBERS,
+  'POST /groups/:id/claims/undo': ADMINS,
+  'POST /invites/:code/accept': SIGNED_IN,
+  'GET /rounds': SIGNED_IN,
+  'POST /rounds': ADMINS,
+  'GET /rounds/:id': MEMBERS,
+  'GET /rounds/:id/leaderboard': MEMBERS,
+  'GET /rounds/:id/forecast': MEMBERS,
+  'GET /rounds/:id/entries': MEMBERS,
+  'POST /rounds/:id': ADMINS,
+  'POST /rounds/:id/delete': ADMINS,
+  'POST /rounds/:id/confirmations': ADMINS,
+  'POST /rounds/:id/start': ADMINS,
+  'POST /rounds/:id/revert': ADMINS,
+  'POST /rounds/:id/end': ADMINS,
+  'POST /rounds/:id/scores': [401, 404, 404, 403, 200, 200],
+  'POST /rounds/:id/held': ADMINS,
+};
+
+test('the table has every route', () => {
+  expect(Object.keys(ACCESS).sort()).toEqual(routes.map(({ method, path }) => `${method} ${path}`).sort());
+});
+
+test.each(Object.entries(ACCESS))('%s answers %j', async (route, expected) => {
+  const statuses = [];
+  let current = await scene(server);
+  for (const name of CALLERS) {
+    const { method, url, body } = current.goodCall(route);
+    const reply = await current.callers[name].call(method, url, body);
+    statuses.push(reply.status);
+    const text = JSON.stringify(reply.body);
+    expect(text).not.toMatch(/[\da-f]@example\.com/);
+    if (reply.status !== 200) expect(Object.keys(reply.body)).toEqual(['code', 'message']);
+    if (['outsider', 'removed'].includes(name) && !route.includes('/invites/:code')) {
+      expect(text).not.toMatch(/Saturday|"Ben"/);
+    }
+    if (reply.status === 200 && method === 'POST') current = await scene(server);
+  }
+  expect(statuses).toEqual(expected);
+});
+
+test('who may act is checked before the body', async () => {
+  const { callers, goodCall } = await scene(server);
+  for (const [route, expected] of Object.entries(ACCESS)) {
+    const { method, url, body } = goodCall(route);
+    if (method === 'GET' || expected[1] !== 404) continue;
+    const broken = { groupId: body.groupId, name: 7, noShows: 7 };
+    const statusFor = async (name) => (await callers[name].post(url, broken)).status;
+    expect([route, await statusFor('signedOut'), await statusFor('outsider')]).toEqual([route, 401, 404]);
+    if (expected === ADMINS && !/removals|confirmations/.test(route)) {
+      expect([route, await statusFor('member')]).toEqual([route, 403]);
+    }
+  }
+});

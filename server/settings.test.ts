@@ -1,0 +1,37 @@
+import { resolve } from 'node:path';
+import { readSettings } from './settings';
+
+test('unset and empty settings give a server on loopback', () => {
+  expect(readSettings({ PORT: '', DATABASE_URL: ' ' })).toEqual({
+    port: 8080,
+    host: '127.0.0.1',
+    dataDir: resolve('data'),
+  });
+});
+
+test('settings are read as people write them', () => {
+  const given = {
+    PORT: '0',
+    PUBLIC_URL: 'https://Golf.example.com/',
+    TRUST_PROXY: '::1, 10.0.0.0/8',
+    APPLE_CLIENT_ID: 'a.b',
+  };
+  expect(readSettings(given)).toMatchObject({
+    port: 0,
+    publicUrl: 'https://golf.example.com',
+    trustProxy: ['::1', '10.0.0.0/8'],
+    apple: { clientIds: ['a.b'] },
+  });
+});
+
+test.each([
+  ['PORT', 'eighty'],
+  ['PORT', '65536'],
+  ['DATABASE_URL', 'mysql://golf:secret@localhost/golf'],
+  ['PUBLIC_URL', 'golf.example.com'],
+  ['PUBLIC_URL', 'https://example.com/golf'],
+  ['TRUST_PROXY', 'true'],
+  ['APPLE_KEYS_URL', 'keys'],
+])('%s=%s is refused by name', (name, value) => {
+  expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*secret)`));
+});

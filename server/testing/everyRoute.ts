@@ -1,0 +1,57 @@
+import { randomUUID } from 'node:crypto';
+import { courseBody, guest, league, roundBody, score } from './fixtures';
+import type { TestServer } from './server';
+
+/**
+ * A group with a live round, and a good call to each route that needs a session. Ana is the admin and added
+ * the course; Ben's card is the one scored; Cal plays with him; Dee is a member who is not playing.
+ */
+export async function scene(server: TestServer) {
+  const { ana, ben, cal, dee, group, course, createRound } = await league(server);
+  const [outsider, removed] = [await server.signUp('Eve'), await server.signUp('Rex')];
+  await removed.send(`/invites/${group.code}/accept`);
+  const sam = guest('Sam');
+  const [live, upcoming] = [await createRound([[ben, cal, removed]]), await createRound([[sam]])];
+  await ana.send(`${live.url}/start`);
+  await ana.send(`${group.url}/removals`, { playerKey: removed.id });
+
+  const bodies = {
+    'POST /me': { displayName: 'New name', handicapIndex: 12 },
+    'POST /me/password': { currentPassword: 'wrong', newPassword: 'long enough' },
+    'POST /courses': courseBody(),
+    'POST /courses/:id': { ...course, name: 'New name' },
+    'POST /courses/:id/tees': courseBody().tees[0],
+    'POST /groups': { id: randomUUID(), name: 'New', guests: [{ playerKey: randomUUID(), name: 'Tom' }] },
+    'POST /groups/:id': { name: 'New name', seasonYear: 2028 },
+    'POST /groups/:id/guests': { guests: [{ playerKey: randomUUID(), name: 'Tom', handicapIndex: 3 }] },
+    'POST /groups/:id/admins': { playerKey: ben.id },
+    'POST /groups/:id/removals': { playerKey: ben.id },
+    'POST /groups/:id/claims': { playerKey: sam.playerKey },
+    'POST /groups/:id/claims/undo': { playerKey: sam.playerKey },
+    'POST /rounds': roundBody(course, group.id, [[ben, guest('Tom', 5)]]),
+    'POST /rounds/:id': { ...live.body, name: 'New name' },
+    'POST /rounds/:id/confirmations': { entries: [{ playerKey: ben.id, indexUsed: 9 }] },
+    'POST /rounds/:id/end': { noShows: [removed.id] },
+    'POST /rounds/:id/scores': { scores: [score(ben, 1, 4)], wolfPicks: [], deviceId: 'phone' },
+    'POST /rounds/:id/held': { entryId: randomUUID(), acceptAs: randomUUID() },
+  };
+
+  /** `route` is such as "POST /rounds/:id/start". */
+  function goodCall(route: string) {
+    const [method, path] = route.split(' ');
+    const round = path.endsWith('/delete') ? upcoming : live;
+    const key = { courses: course.id, groups: group.id, rounds: round.id, invites: group.code }[
+      path.split('/')[1]
+    ];
+    return {
+      method,
+      url: path.replace(/:\w+/, key),
+      body: method === 'POST' ? (bodies[route] ?? {}) : undefined,
+    };
+  }
+
+  return {
+    callers: { signedOut: server.client(), outsider, removed, member: dee, mate: cal, admin: ana },
+    goodCall,
+  };
+}
