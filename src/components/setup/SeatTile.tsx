@@ -27,22 +27,15 @@ interface Props extends Seat, TileWording {
 
 /** The grip drags at once. The rest of the tile drags after a short hold, so that a swipe on it still scrolls. */
 function dragGesture(seat: Seat, drag: DragHandlers, enabled: boolean): ComposedGesture {
-  const pan = () => {
-    let down = { x: 0, y: 0, absoluteX: 0, absoluteY: 0 };
-    const move = ({ absoluteX, absoluteY }: typeof down) =>
-      drag.move({ x: absoluteX - down.absoluteX, y: absoluteY - down.absoluteY });
-    return Gesture.Pan()
+  const pan = () =>
+    Gesture.Pan()
       .runOnJS(true)
       .enabled(enabled)
       .maxPointers(1)
-      .onBegin((event) => void (down = event))
-      .onStart((event) => {
-        drag.start(seat, down);
-        move(event);
-      })
-      .onUpdate(move)
-      .onEnd((_event, dropped) => drag.end(dropped));
-  };
+      .onBegin((touch) => drag.press(touch))
+      .onStart((touch) => drag.start(seat, touch))
+      .onUpdate((touch) => drag.move(touch))
+      .onEnd((_touch, dropped) => drag.end(dropped));
   const atOnce = pan().minDistance(4);
   return Gesture.Race(
     hasMouse ? atOnce : atOnce.hitSlop({ left: 0, width: touchSize }),

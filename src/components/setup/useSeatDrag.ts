@@ -17,14 +17,29 @@ export interface Frame {
   offset: number;
 }
 
+/** Where a finger is: on the tile, and on the screen. */
+interface Touch extends Point {
+  absoluteX: number;
+  absoluteY: number;
+}
+
 export interface DragHandlers {
-  /** `grab` is where on the tile the finger came down. */
-  start: (from: Seat, grab: Point) => void;
-  /** `travel` is the way that the finger has come since. */
-  move: (travel: Point) => void;
+  press: (touch: Touch) => void;
+  start: (from: Seat, touch: Touch) => void;
+  move: (touch: Touch) => void;
   end: (dropped: boolean) => void;
   /** Still true for the click that a browser sends after a drop. */
   isDragging: () => boolean;
+}
+
+interface Drag {
+  from: Seat;
+  /** The corner of the tile when it was picked up, from the corner of the list. */
+  start: Point;
+  grab: Touch;
+  travel: Point;
+  /** Runs ahead of the list's own reports while an edge scrolls it. */
+  offset: number;
 }
 
 interface SeatDrag {
@@ -55,11 +70,12 @@ export function useSeatDrag<Item>(
   });
 
   const handlers = useMemo((): DragHandlers => {
-    let drag: { from: Seat; start: Point; grab: Point; travel: Point; offset: number } | undefined;
+    let pressed: Touch | undefined;
+    let drag: Drag | undefined;
     let nextFrame = 0;
 
-    const fingerOf = ({ start, grab, travel }: NonNullable<typeof drag>) => plus(plus(start, grab), travel);
-    function seatUnder(held: NonNullable<typeof drag>): Seat | undefined {
+    const fingerOf = ({ start, grab, travel }: Drag) => plus(plus(start, grab), travel);
+    function seatUnder(held: Drag): Seat | undefined {
       const { x, y } = fingerOf(held);
       if (y < 0 || y > frame.height) return undefined;
       return seatAt({ x, y: y + held.offset - frame.headerHeight }, frame.width, latest.current.sizes);
@@ -78,20 +94,25 @@ export function useSeatDrag<Item>(
       nextFrame = requestAnimationFrame((now) => follow(now, time));
     }
 
+    function move({ absoluteX, absoluteY }: Touch) {
+      if (!drag) return;
+      drag.travel = { x: absoluteX - drag.grab.absoluteX, y: absoluteY - drag.grab.absoluteY };
+      corner.set(plus(drag.start, drag.travel));
+    }
+
     return {
-      start(seat, grab) {
+      press(touch) {
+        pressed = touch;
+      },
+      start(seat, touch) {
         const start = plus(cornerOf(seat, frame.width), { x: 0, y: frame.headerHeight - frame.offset });
-        drag = { from: seat, start, grab, travel: ORIGIN, offset: frame.offset };
-        corner.set(start);
+        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, offset: frame.offset };
+        move(touch);
         setFrom(seat);
         cancelAnimationFrame(nextFrame);
         nextFrame = requestAnimationFrame((now) => follow(now));
       },
-      move(travel) {
-        if (!drag) return;
-        drag.travel = travel;
-        corner.set(plus(drag.start, travel));
-      },
+      move,
       end(dropped) {
         const ended = drag;
         cancelAnimationFrame(nextFrame);
