@@ -1,5 +1,4 @@
 import type { InferOutput } from 'valibot';
-import type { Scores } from '@/golf/types';
 import { isRoundAdmin, scorableKeys, visibleRound } from '../access';
 import {
   byStamp,
@@ -18,7 +17,7 @@ import { Refusal } from '../refusal';
 import type { batchSchema, EntryItem, EntryResult } from '../schemas/entries';
 import { lowered } from '../stamps';
 import { itemChecks } from './entryChecks';
-import { judgeLateEntries, sameAsStanding } from './lateEntries';
+import { judgeLateEntries } from './lateEntries';
 import { settled } from './result';
 import type { Effects, Situation } from './types';
 
@@ -70,15 +69,9 @@ function withStampsLowered(fresh: Entry[], { entries, now }: Situation): Entry[]
   });
 }
 
-function statusOf(
-  entry: Entry,
-  history: Entry[] | undefined,
-  round: Round,
-  scores: Scores,
-): EntryResult['status'] {
+function statusOf(entry: Entry, history: Entry[] | undefined, round: Round): EntryResult['status'] {
   if (round.heldIds.includes(entry.id)) return 'held';
-  const stands = entry.setAside ? sameAsStanding(entry, scores) : standingEntry(history) === entry;
-  return stands ? 'applied' : 'superseded';
+  return standingEntry(history) === entry ? 'applied' : 'superseded';
 }
 
 /** `mayComplete` is false while a phone keeps back the hole that finishes a card. */
@@ -118,7 +111,7 @@ export function enterScores(situation: Situation, batch: Batch, mayComplete = tr
   const results = admitted.map((each): EntryResult => {
     if (!('roundId' in each)) return each;
     const entry = saved.get(each.id) ?? each;
-    return { id: entry.id, status: statusOf(entry, histories.get(cellKey(entry)), round, scores) };
+    return { id: entry.id, status: statusOf(entry, histories.get(cellKey(entry)), round) };
   });
   return { newEntries, results, round: round === before ? undefined : round };
 }

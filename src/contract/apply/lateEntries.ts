@@ -9,7 +9,7 @@ import { sameAuthor, stampToCorrect } from '../stamps';
 import { completed } from './result';
 import type { Effects, Situation } from './types';
 
-export function sameAsStanding(entry: Entry, scores: Scores): boolean {
+function sameAsStanding(entry: Entry, scores: Scores): boolean {
   const standing = valueIn(scores, entry);
   return standing === undefined ? 'strokes' in entry && entry.strokes === null : standing === valueOf(entry);
 }
@@ -25,14 +25,18 @@ export function judgeLateEntries(
   const newEntries: Entry[] = [];
   for (const [key, history] of cellHistories(arrivals)) {
     const latest = history[history.length - 1];
-    const own = (cellHistories(stored).get(key) ?? []).filter((entry) => sameAuthor(entry, latest));
-    const outdated = own.some((entry) => byStamp(entry, latest) > 0);
     const empty = valueIn(scores, latest) === undefined;
-    const differs = !outdated && !sameAsStanding(latest, scores);
-    const counts = differs && empty && enteredAt(latest) <= (round.endedAt ?? '');
-    // An author's new word on a cell replaces their held one, and a filled-in par never challenges a number.
+    const before = cellHistories(stored).get(key) ?? [];
+    const own = before.filter((entry) => sameAuthor(entry, latest));
+    // A filled-in par gives way to anyone's number; a number, only to its author's next.
+    const rivals = latest.filledAt && !empty ? before : own;
+    const outdated = rivals.some((entry) => byStamp(entry, latest) > 0);
+    // One that agrees changes no result, and counts so that an older entry still on its way cannot undo it.
+    const harmless = sameAsStanding(latest, scores) || (empty && enteredAt(latest) <= (round.endedAt ?? ''));
+    const counts = !outdated && harmless;
+    // An author's new word on a cell replaces their held one.
     if (!outdated) for (const entry of own) held.delete(entry.id);
-    if (differs && !counts && (empty || !latest.filledAt)) held.add(latest.id);
+    if (!outdated && !counts) held.add(latest.id);
     newEntries.push(
       ...history.map((entry): Entry => (counts && entry === latest ? entry : { ...entry, setAside: true })),
     );
