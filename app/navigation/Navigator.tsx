@@ -18,7 +18,7 @@ type Name = keyof Routes;
 
 const Stack = createStackNavigator<Routes>();
 
-/** The tabs of a round replace one another, so they do not slide in. */
+/** The tabs of a round replace one another, so they do not slide in, and a swipe there turns the hole. */
 const roundTabs: Name[] = ['Score', 'Card', 'Leaderboard'];
 
 function isOpen(name: Name, signedIn: boolean): boolean {
@@ -58,7 +58,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
             key={name}
             name={name}
             getComponent={screens[name] as () => ComponentType}
-            options={roundTabs.includes(name) ? { animation: 'none' } : undefined}
+            options={roundTabs.includes(name) ? { animation: 'none', gestureEnabled: false } : undefined}
           />
         ))}
       </Stack.Navigator>

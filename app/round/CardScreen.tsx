@@ -1,5 +1,5 @@
 import { mdiAccountMultiple } from '@mdi/js';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, scrolling, Text } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -9,6 +9,7 @@ import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
 import { SeatSheet } from '@/components/scorecard/SeatSheet';
 import { type ScoreCell, StrokePad } from '@/components/scorecard/StrokePad';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
 import { gapsIn, openingHole } from '@/services/scorecard/progress';
@@ -18,12 +19,14 @@ import { space } from '@/theme';
 
 function WholeCard({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
+  const { sync } = useSession();
   const scoring = useScoring(data);
   const { seat, scores } = scoring;
   const { round } = data;
   const finish = useCardFinish(round.id);
   const [cell, setCell] = useState<ScoreCell | null>(null);
   const [switching, setSwitching] = useState(false);
+  useEffect(() => sync.postponeRelease(), [sync, cell]);
   const action =
     gapsIn(round, seat, scores).length === 0
       ? { label: 'Finish card', onPress: finish }

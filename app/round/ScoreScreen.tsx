@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -29,7 +29,7 @@ import { space } from '@/theme';
 type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
 
 function Hole({ data }: { data: RoundData }): ReactElement {
-  const { store } = useSession();
+  const { store, sync } = useSession();
   const scoring = useScoring(data);
   const { seat, scores, states, acts } = scoring;
   const { round } = data;
@@ -45,6 +45,7 @@ function Hole({ data }: { data: RoundData }): ReactElement {
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- each new hole shows that the card is still in play
   useFocusEffect(useCallback(() => rememberCard(store, round.id), [store, round.id, hole]));
+  useEffect(() => sync.postponeRelease(), [sync, hole, sheet]);
 
   const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);
   const onStep = useCallback(
@@ -101,7 +102,13 @@ function Hole({ data }: { data: RoundData }): ReactElement {
         <ScoringNotices scoring={scoring} />
       </ScrollView>
       {sheet === 'holes' && <HolePicker scoring={scoring} hole={hole} onPick={goTo} onClose={close} />}
-      {sheet === 'seat' && <SeatSheet scoring={scoring} onClose={close} />}
+      {sheet === 'seat' && (
+        <SeatSheet
+          scoring={scoring}
+          onSwitch={(next) => setHole(openingHole(round, next, scores))}
+          onClose={close}
+        />
+      )}
       {sheet === 'log' && <HoleLogSheet scoring={scoring} hole={hole} onClose={close} />}
       {sheet === 'gaps' && <GapsSheet gaps={gaps} onPick={goTo} onFinish={finish} onClose={close} />}
       {sheet && typeof sheet === 'object' && (

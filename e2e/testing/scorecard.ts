@@ -1,6 +1,6 @@
 import { expect } from '@playwright/test';
 import { button } from './phone';
-import { guest } from './seed';
+import { guest, PAR } from './seed';
 
 export const plus = (page, name) => button(page, `Add a stroke for ${name}`);
 export const minus = (page, name) => button(page, `Remove a stroke for ${name}`);
@@ -33,3 +33,11 @@ export async function oneFoursome(seed, options = {}) {
   const players = [ana, ben, cal, dee];
   return { ana, ben, cal, dee, players, round: await seed.round(ana, [players], options) };
 }
+
+/** Chooses a key of the pad behind a player's number. */
+export async function pressPad(page, name, key) {
+  await scoreOf(page, name).tap();
+  await button(page.getByRole('dialog'), String(key)).tap();
+}
+
+export const parsFor = (players, holes) => players.map((player) => [player, PAR.slice(0, holes)]);

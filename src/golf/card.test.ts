@@ -43,6 +43,12 @@ test.each([
     { a: [...times(9, 0), ...times(9, 4)], b: [...times(9, 0), ...times(9, 4)] },
     1,
   ],
+  [
+    'a part-scored 2nd after a start on the 17th',
+    1,
+    { a: [4, 4, ...times(14, 0), 4, 4], b: [4, ...times(15, 0), 4, 4] },
+    2,
+  ],
   ['back to a gap after the last', 1, { a: times(18, 4), b: [4, 0, ...times(16, 4)] }, 2],
   ['the last when all is scored', 1, { a: times(18, 4), b: times(18, 4) }, 18],
 ])('the hole in play is %s', (_, startHole, strokes, hole) => {

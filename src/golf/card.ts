@@ -59,11 +59,12 @@ export function holeInPlay(
 
   const furthest = begun[begun.length - 1];
   const expected = begun.length > 1 ? scoredOn(begun[begun.length - 2]) : keys;
-  if (expected.some((key) => !hasScore(scores, key, furthest))) return furthest;
-  return (
-    order[order.indexOf(furthest) + 1] ??
-    order.find((hole) => !begun.includes(hole)) ??
-    order.find((hole) => scoredOn(hole).length < keys.length) ??
-    furthest
-  );
+  const isOpen = (hole: number): boolean => expected.some((key) => !hasScore(scores, key, hole));
+  if (isOpen(furthest)) return furthest;
+  if (furthest !== order[order.length - 1]) return order[order.indexOf(furthest) + 1];
+
+  // Players who began part of the way round are at the first hole not begun, or still on the one before it.
+  const unbegun = order.findIndex((hole) => !begun.includes(hole));
+  if (unbegun >= 0) return order[unbegun > 0 && isOpen(order[unbegun - 1]) ? unbegun - 1 : unbegun];
+  return order.find((hole) => scoredOn(hole).length < keys.length) ?? furthest;
 }

@@ -28,6 +28,7 @@ export interface Scoring {
   scores: Scores;
   states: ReadonlyMap<string, CellState>;
   blocked: boolean;
+  /** Despite the block, scores are taken and kept on the phone. */
   keeping: boolean;
   /** An attempt to score has met the block. */
   turnedAway: boolean;
@@ -45,7 +46,7 @@ export function useScoring(data: RoundData): Scoring {
   const queue = useLocal((state) => state.queue);
   const unsavedIds = useLocal((state) => state.unsavedIds);
   const [turnedAway, setTurnedAway] = useState(false);
-  const keeping = !!choice?.keeping;
+  const keeping = !!choice?.keeping || entries.length > data.entries.length;
 
   const acts = useMemo((): Acts => {
     const attempt = (change: () => void): boolean => {

@@ -15,9 +15,12 @@ interface Props {
 
 /** A browser ends a drag of the mouse with a click on the button where it began. */
 function swallowClick(): void {
-  const swallow = (event: Event): void => event.stopPropagation();
-  window.addEventListener('click', swallow, true);
-  setTimeout(() => window.removeEventListener('click', swallow, true));
+  const over = new AbortController();
+  const options = { capture: true, signal: over.signal };
+  window.addEventListener('click', (event) => event.stopPropagation(), options);
+  // Timers wait behind touches, so the next tap can come first.
+  window.addEventListener('pointerdown', () => over.abort(), options);
+  setTimeout(() => over.abort());
 }
 
 /** Turns the hole when a sideways swipe ends. The buttons that it passes over are not pressed. */

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Heading, Sheet, ToggleRow } from '@/components/common';
 import { listNames } from '@/contract/players';
 import type { Scoring } from '@/hooks/useScoring';
-import { canSwitchFoursome } from '@/services/scorecard/seat';
+import { canSwitchFoursome, type Seat } from '@/services/scorecard/seat';
 
 export function seatLabel({ data, seat: { foursome, players, canScore } }: Scoring): string {
   const size = foursome.playerRefs.length;
@@ -11,8 +11,14 @@ export function seatLabel({ data, seat: { foursome, players, canScore } }: Scori
   return size === 1 ? 'Scoring for 1' : `Scoring for all ${size}`;
 }
 
+interface Props {
+  scoring: Scoring;
+  onSwitch?: (seat: Seat) => void;
+  onClose: () => void;
+}
+
 /** Whom this phone scores for, and for an admin or a spectator, in which foursome. */
-export function SeatSheet({ scoring, onClose }: { scoring: Scoring; onClose: () => void }): ReactElement {
+export function SeatSheet({ scoring, onSwitch, onClose }: Props): ReactElement {
   const { data, seat, choose } = scoring;
   const { foursome, players, canScore } = seat;
   const others = foursome.playerRefs.filter((player) => !players.includes(player));
@@ -56,7 +62,8 @@ export function SeatSheet({ scoring, onClose }: { scoring: Scoring; onClose: () 
               value={each === foursome}
               disabled={each !== foursome && !canSwitchFoursome(data)}
               onChange={() => {
-                choose({ foursomeId: each.id });
+                choose({ foursomeId: each.id, leftOut: [] });
+                onSwitch?.({ canScore, foursome: each, players: each.playerRefs });
                 onClose();
               }}
             />

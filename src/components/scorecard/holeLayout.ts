@@ -6,11 +6,11 @@ export const STEPPER_SIZE = 72;
 
 /** The page's header, tabs and footer. */
 const FRAME_HEIGHT = 196;
-const ROW = { least: STEPPER_SIZE + 4, comfortable: 88, most: 100 };
+const ROW = { least: STEPPER_SIZE + 4, comfortable: 84, most: 100 };
 
 const sizes = {
-  roomy: { roomy: true, gap: 8, heading: 72, wolf: 56, tools: 44, notice: 48 },
-  tight: { roomy: false, gap: 4, heading: 46, wolf: 52, tools: 0, notice: 44 },
+  roomy: { roomy: true, gap: 8, heading: 72, wolf: 60, tools: 44, notice: 58 },
+  tight: { roomy: false, gap: 4, heading: 46, wolf: 52, tools: 0, notice: 56 },
 };
 
 type Sizes = typeof sizes.roomy;

@@ -31,11 +31,12 @@ export function gapsIn(round: Round, { foursome, players }: Seat, scores: Scores
     .filter((gap) => gap.players.length > 0 || gap.lacksPick);
 }
 
-/** Whether the card ends here: no other hole is unplayed, or it is the last for players who began on the first. */
+/** Whether nothing is left to score after this hole. Players who began part of the way round go on to the first. */
 export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): boolean {
   const order = playingOrder(round.card.holes, seat.foursome.startHole);
-  const unplayed = gaps.filter((gap) => gap.players.length === seat.players.length).map((gap) => gap.hole);
-  return hole === order.at(-1) ? !unplayed.includes(order[0]) : unplayed.every((other) => other === hole);
+  const later = order.slice(order.indexOf(hole) + 1);
+  if (later.length > 0) return !gaps.some((gap) => later.includes(gap.hole));
+  return !gaps.some((gap) => gap.hole === order[0] && gap.players.length === seat.players.length);
 }
 
 export function isMidCard(round: Round, seat: Seat, scores: Scores): boolean {

@@ -15,21 +15,25 @@ export function gameLine(data: RoundData, { foursome }: Seat): string {
   return `${formats[round.format].name} · ${own ? '' : `${name}: `}${status}`;
 }
 
+function pointsText({ format }: Round, points: number): string {
+  if (format === 'skins') return counted(points, 'skin');
+  return `${formatPoints(points)} ${points > 0 && points <= 1 ? 'pt' : 'pts'}`;
+}
+
 /** "36 · +8", with the player's points where each has their own. */
 export function totalsLine(round: Round, row: LeaderboardRow): string {
   if (row.gross === null) return 'No score yet';
   const { pointsLabel, hasPairs } = formats[round.format];
   const totals = `${row.gross} · ${formatToPar(row.grossToPar ?? 0)}`;
-  return pointsLabel && !hasPairs ? `${totals} · ${formatPoints(row.points)} pt` : totals;
+  return pointsLabel && !hasPairs ? `${totals} · ${pointsText(round, row.points)}` : totals;
 }
 
-/** What the hole gave a player, such as "5 pt", "2 skins" or "Won". Null where there is nothing to say. */
+/** What the hole gave a player, such as "5 pts", "2 skins" or "Won". Null where there is nothing to say. */
 export function holeAward(round: Round, row: LeaderboardRow, hole: number): string | null {
   const points = row.holePoints[hole - 1];
   if (points === null) return null;
   if (row.matchPoints !== null) return ['Lost', 'Halved', 'Won'][points + 1];
-  if (round.format === 'skins') return points > 0 ? counted(points, 'skin') : null;
-  return `${formatPoints(points)} pt`;
+  return round.format === 'skins' && points === 0 ? null : pointsText(round, points);
 }
 
 export function strokesLine(received: number): string {

@@ -68,6 +68,13 @@ export class SyncLoop {
     return () => void this.watchers--;
   }
 
+  /** Starts the wait afresh for the hole that finishes a card, since its scorer is still busy with it. */
+  postponeRelease(): void {
+    clearTimeout(this.releaseTimer);
+    if (this.stopped || !this.store.state.getState().queue.some(({ keptBack }) => keptBack)) return;
+    this.releaseTimer = setTimeout(() => this.store.release(), DELAYS_MS.keptBack);
+  }
+
   setConnected(connected: boolean): void {
     const regained = connected && !this.connected;
     this.connected = connected;
@@ -99,10 +106,7 @@ export class SyncLoop {
     if (queue === before.queue) return;
     const known = new Map(before.queue.map((change) => [change.id, change]));
     const keptBack = queue.filter((change) => change.keptBack);
-    if (keptBack.length === 0 || keptBack.some(({ id }) => !known.has(id))) clearTimeout(this.releaseTimer);
-    if (keptBack.some(({ id }) => !known.has(id))) {
-      this.releaseTimer = setTimeout(() => this.store.release(), DELAYS_MS.keptBack);
-    }
+    if (keptBack.length === 0 || keptBack.some(({ id }) => !known.has(id))) this.postponeRelease();
     const sendable = queue.some((change) => {
       const was = known.get(change.id);
       return !change.keptBack && !change.refusal && (!was || was.keptBack || was.refusal);

@@ -1,0 +1,128 @@
+import { button, expect, guest, PAR, shown, tab, test } from './testing';
+import {
+  expectHole,
+  expectScore,
+  expectSynced,
+  grossOnServer,
+  oneFoursome,
+  parsFor,
+  plus,
+  scoreOf,
+  scorePath,
+} from './testing/scorecard';
+
+/** All is in but Ben's 18th, and Ben, who is no admin, has the scorecard open. */
+async function onLastScore(phone, seed) {
+  const { ana, ben, cal, dee, round } = await oneFoursome(seed);
+  await seed.scores(ana, round, [...parsFor([ana, cal, dee], 18), ...parsFor([ben], 17)]);
+  const page = await phone(ben, scorePath(round));
+  await expectHole(page, 18);
+  await page.evaluate(() => {
+    window.shares = 0;
+    navigator.share = async () => void window.shares++;
+  });
+  return { page, ana, ben, round, bensGross: async () => (await grossOnServer(ana, round)).Ben };
+}
+
+const nextPoll = (page) => page.waitForResponse(/\/sync/);
+
+test('both taps on the last score land, and finishing opens the recap and its share sheet', async ({
+  phone,
+  seed,
+}) => {
+  const { page, bensGross } = await onLastScore(phone, seed);
+  await plus(page, 'Ben').tap();
+  await nextPoll(page);
+  expect(await bensGross()).toBe(68);
+  await plus(page, 'Ben').tap();
+  await expectScore(page, 'Ben', 6);
+
+  await button(page, 'Finish card').tap();
+  await expect(page).toHaveURL(/\/recap$/);
+  await expect.poll(bensGross).toBe(74);
+  expect(await page.evaluate(() => window.shares)).toBe(1);
+});
+
+test('the last score goes by itself after ten seconds without a tap', async ({ phone, seed }) => {
+  const { page, bensGross } = await onLastScore(phone, seed);
+  await page.clock.install();
+  await page.clock.pauseAt(Date.now() + 5000);
+  await plus(page, 'Ben').tap();
+  await page.clock.runFor(8000);
+  await scoreOf(page, 'Ben').tap();
+  await page.clock.runFor(8000);
+  await button(page, '7').tap();
+  await expectScore(page, 'Ben', 7);
+
+  await page.clock.runFor(10_000);
+  await page.clock.resume();
+  await expect(page).toHaveURL(/\/recap$/);
+  await expect.poll(bensGross).toBe(75);
+});
+
+test('leaving the screen sends the last score', async ({ phone, seed }) => {
+  const { page, bensGross } = await onLastScore(phone, seed);
+  await plus(page, 'Ben').tap();
+  await tab(page, 'Card').tap();
+  await expect(button(page, 'See the recap')).toBeVisible();
+  await expect.poll(bensGross).toBe(73);
+});
+
+test('finishing points out skipped holes, and with the field still out leads to the leaderboard', async ({
+  phone,
+  seed,
+}) => {
+  const [ana, cal] = [await seed.user('Ana'), guest('Cal')];
+  const round = await seed.round(ana, [[ana, cal], [guest('Dee')]]);
+  await seed.scores(ana, round, [...parsFor([ana], 17), [cal, PAR.slice(0, 17).with(6, 0)]]);
+  const page = await phone(ana, scorePath(round));
+  await button(page, 'Par for the rest').tap();
+  await button(page, 'Finish card').tap();
+
+  await expect(shown(page, '1 hole skipped')).toBeVisible();
+  await button(page, 'Hole 7 No score for Cal').tap();
+  await plus(page, 'Cal').tap();
+  await button(page, 'Finish card').tap();
+  await expect(page).toHaveURL(/\/leaderboard$/);
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 72, Cal: 73, Dee: null });
+});
+
+test('a round completed elsewhere offers its recap, and only an admin can still correct it', async ({
+  phone,
+  seed,
+}) => {
+  const { page, ana, ben, round, bensGross } = await onLastScore(phone, seed);
+  await seed.scores(ana, round, [[ben, [...Array(17).fill(0), 4]]]);
+  await expect(shown(page, 'Only an admin can change a score')).toBeVisible();
+  await expect(button(page, /a stroke for/)).toHaveCount(0);
+  await button(page, 'See the recap').tap();
+  await expect(page).toHaveURL(/\/recap$/);
+  expect(await page.evaluate(() => window.shares)).toBe(0);
+
+  const admin = await phone(ana, scorePath(round));
+  await plus(admin, 'Ben').tap();
+  await expect.poll(bensGross).toBe(73);
+  await expectHole(admin, 18);
+});
+
+test('a score that arrives after the round ended is held, and reaches the admin', async ({ phone, seed }) => {
+  const { ana, ben, players, round } = await oneFoursome(seed);
+  await seed.scores(ana, round, parsFor(players, 3));
+  const page = await phone(ben, scorePath(round));
+  await page.context().setOffline(true);
+  await button(page, 'Previous hole').tap();
+  await plus(page, 'Ben').tap();
+  await ana.post(`/rounds/${round.id}/end`);
+  const { Ben: before } = await grossOnServer(ana, round);
+  await page.context().setOffline(false);
+  await expect(shown(page, 'Held for an admin')).toBeInViewport();
+  await expectScore(page, 'Ben', 3);
+
+  const admin = await phone(ana, '/account/sync');
+  await expect(shown(admin, "Ben sent 4 for Ben's 3rd after the round ended. The card has 3.")).toBeVisible();
+  await button(admin, 'Accept').tap();
+  await expectScore(page, 'Ben', 4);
+  await expect(shown(page, 'Held for an admin')).toBeHidden();
+  await expectSynced(page);
+  expect((await grossOnServer(ana, round)).Ben).toBe(before + 1);
+});

@@ -1,0 +1,25 @@
+import { seatIn } from './seat';
+import { gameLine, holeAward, rowsOf, totalsLine } from './standing';
+import { dataOf, entriesOf } from './testing/rounds';
+
+test.each([
+  ['stroke', 'abc', [null, null, null], '3 · −1'],
+  ['niners', 'abc', ['5 pts', '2 pts', '2 pts'], '3 · −1 · 5 pts'],
+  ['skins', 'abc', ['1 skin', null, null], '3 · −1 · 1 skin'],
+  ['bestBall', 'abcd', ['Won', 'Won', 'Lost', 'Lost'], '3 · −1'],
+])('%s shows what a hole gave each player, and their totals', (format, keys, awards, totals) => {
+  const data = dataOf('b', entriesOf({ a: [3], b: [5], c: [5], d: [5] }), { format, foursomes: [keys] });
+  const rows = rowsOf(data, seatIn(data, undefined));
+  expect(rows.map((row) => holeAward(data.round, row, 1))).toEqual(awards);
+  expect(holeAward(data.round, rows[0], 2)).toBeNull();
+  expect(totalsLine(data.round, rows[0])).toBe(totals);
+});
+
+test.each([
+  ['b', 'Best Ball · 1 UP'],
+  ['c', 'Best Ball · 1 DN'],
+  ['e', 'Best Ball · Ana: 1 UP'],
+])('to %s the match is “%s”', (viewer, line) => {
+  const data = dataOf(viewer, entriesOf({ a: [3], b: [5], c: [5], d: [5] }), { format: 'bestBall' });
+  expect(gameLine(data, seatIn(data, undefined))).toBe(line);
+});
