@@ -2,6 +2,7 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { description, version } from './package.json';
+import { withNativeFeatures } from './plugins/nativeFeatures';
 import { lightPalette } from './src/theme/palette';
 
 const appId = 'org.golftracker.app';
@@ -41,4 +42,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+export default withNativeFeatures(config);

@@ -4,6 +4,7 @@ import { LeaveAccount } from '@/components/account/LeaveAccount';
 import { NameAndIndexSheet } from '@/components/account/NameAndIndexSheet';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
 import { Card, Page, Row } from '@/components/common';
+import { PhoneSettings } from '@/components/phone/PhoneSettings';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { asUsualPlayer } from '@/contract/players';
 import { displayName } from '@/contract/schemas/account';
@@ -40,6 +41,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           onPress={() => navigation.navigate('Sync')}
         />
       </Card>
+      <PhoneSettings />
       <LeaveAccount />
       {sheet === 'profile' && (
         <NameAndIndexSheet

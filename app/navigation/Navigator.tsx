@@ -8,6 +8,7 @@ import { createStackNavigator } from '@react-navigation/stack';
 import { useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '@/components/common';
+import { ReminderWatch } from '@/components/phone/ReminderWatch';
 import type { Routes } from '@/hooks/routes';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
@@ -62,6 +63,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
           />
         ))}
       </Stack.Navigator>
+      {signedIn && <ReminderWatch />}
     </NavigationContainer>
   );
 }

@@ -1,12 +1,14 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark, Button, Notice, Page, Text, TextField } from '@/components/common';
+import { AppleButton } from '@/components/phone/AppleButton';
 import { LIMITS } from '@/contract/limits';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { parseIndex } from '@/golf/notation';
 import { useSessionState } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
+import { useFields } from '@/hooks/useFields';
 import { sessions } from '@/services/session';
 import { space } from '@/theme';
 import { IndexField } from './IndexField';
@@ -20,8 +22,8 @@ interface Props {
 export function SignInForm({ invitation }: Props): ReactElement {
   const state = useSessionState();
   const [isNew, setIsNew] = useState(invitation !== undefined);
-  const [typed, setTyped] = useState({ displayName: '', email: '', password: '', handicapIndex: '' });
-  const [problems, setProblems] = useState<Record<string, string | undefined>>({});
+  const form = useFields({ displayName: '', email: '', password: '', handicapIndex: '' });
+  const { typed, passes } = form;
   const attempt = useAttempt();
 
   if (state.phase === 'signedIn') return <FirstPull session={state.session} />;
@@ -31,20 +33,10 @@ export function SignInForm({ invitation }: Props): ReactElement {
     const body = { ...typed, handicapIndex: 'index' in index ? index.index : null };
     const found = fieldProblems(isNew ? registrationSchema : signInSchema, body);
     if ('problem' in index) found.handicapIndex = index.problem;
-    setProblems(found);
-    if (Object.keys(found).length === 0)
-      void attempt.run(() => sessions.signIn(isNew ? 'register' : 'login', body));
+    if (passes(found)) void attempt.run(() => sessions.signIn(isNew ? 'register' : 'login', body));
   }
 
-  const field = (name: keyof typeof typed) => ({
-    value: typed[name],
-    error: problems[name],
-    onSubmitEditing: submit,
-    onChangeText(text: string): void {
-      setTyped((before) => ({ ...before, [name]: text }));
-      setProblems((before) => ({ ...before, [name]: undefined }));
-    },
-  });
+  const field = (name: keyof typeof typed) => ({ ...form.field(name), onSubmitEditing: submit });
 
   return (
     <Page
@@ -67,6 +59,7 @@ export function SignInForm({ invitation }: Props): ReactElement {
         />
       )}
       {attempt.problem && <Notice tone="error" message={attempt.problem} />}
+      <AppleButton run={attempt.run} />
       {isNew && (
         <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
       )}
@@ -92,7 +85,7 @@ export function SignInForm({ invitation }: Props): ReactElement {
         label={isNew ? 'I already have an account' : 'New here? Create an account'}
         onPress={() => {
           setIsNew(!isNew);
-          setProblems({});
+          passes({});
         }}
       />
     </Page>

@@ -9,19 +9,21 @@ import { formatIndex } from '@/golf/notation';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
+import { ownTeeTime } from '@/services/agenda/agenda';
 import { space } from '@/theme';
 
 export function NextRoundCard({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();
   const submit = useSubmit();
-  const me = useView(({ profile }) => ownRef(round, profile.id));
+  const profileId = useView(({ profile }) => profile.id);
+  const me = ownRef(round, profileId);
   const open = (): void => navigation.navigate('Round', { id: round.id });
 
   return (
     <Card feature aria-label="Next round" style={styles.card}>
       <Tap onPress={open} style={styles.summary}>
         <Text variant="label" color="onFeatureVariant" style={styles.when}>
-          Next round · {teeTimeText(round.teeTime)}
+          Next round · {teeTimeText(ownTeeTime(round, profileId))}
         </Text>
         <Text variant="headline" color="onFeature" numberOfLines={2}>
           {round.name}

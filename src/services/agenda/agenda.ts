@@ -1,9 +1,10 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { ownRef } from '@/contract/players';
 import type { Round } from '@/contract/records';
+import { foursomeTeeTime } from '@/golf/draw/edit';
 
-/** A round that nobody has started this long after its tee time is no longer the next one. */
-const LATE_START = 12 * millisecondsInHour;
+/** When a round's day is over. If it is still unfinished then, it is no longer the next or the current one. */
+export const lapsesAt = ({ teeTime }: Round): number => Date.parse(teeTime) + 12 * millisecondsInHour;
 
 export interface Agenda {
   /** Latest first. */
@@ -30,6 +31,14 @@ export function agendaOf(rounds: readonly Round[]): Agenda {
 
 /** The soonest round that the user plays in or, failing that, the soonest of their groups. */
 export function nextRound({ upcoming }: Agenda, profileId: string, now: number): Round | undefined {
-  const ahead = upcoming.filter(({ teeTime }) => Date.parse(teeTime) + LATE_START > now);
+  const ahead = upcoming.filter((round) => lapsesAt(round) > now);
   return ahead.find((round) => ownRef(round, profileId)) ?? ahead[0];
+}
+
+/** When the user's own foursome goes off, or the first if they are not playing. */
+export function ownTeeTime(round: Round, profileId: string): Date {
+  const place = round.foursomes.findIndex(({ playerRefs }) =>
+    playerRefs.some((ref) => ref.profileId === profileId),
+  );
+  return foursomeTeeTime(round.teeTime, Math.max(0, place), round.teeIntervalMinutes);
 }

@@ -1,0 +1,2 @@
+/** A browser has no widgets, and cannot schedule a reminder. */
+export function startPhoneFeatures(): void {}

@@ -1,0 +1,87 @@
+import type { ExpoConfig } from 'expo/config';
+import { WIDGET_NAME } from '../src/services/device/widgetName';
+import { lightPalette } from '../src/theme/palette';
+
+const widget = {
+  name: WIDGET_NAME,
+  title: 'Next round',
+  description: 'Your next round and the top three of the season.',
+};
+
+const alternateIcons = { Midnight: 'midnight', Fairway: 'fairway', SundayGold: 'sunday-gold' };
+
+/** Adds Apple sign-in, contacts, reminders, the other icons, the widgets and the live activity. */
+export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
+  const { ios = {}, android = {}, plugins = [] } = config;
+  const { monochromeImage, backgroundColor } = android.adaptiveIcon ?? {};
+  return {
+    ...config,
+    ios: {
+      ...ios,
+      usesAppleSignIn: true,
+      infoPlist: {
+        ...ios.infoPlist,
+        NSLocalNetworkUsageDescription: 'Lets the app reach a scoring server on your own network.',
+      },
+    },
+    android: {
+      ...android,
+      blockedPermissions: ['android.permission.WRITE_CONTACTS'],
+      // Another icon switches the main activity off, and its stand-in gets only the links listed here.
+      intentFilters: [
+        { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: String(config.scheme) }] },
+      ],
+    },
+    plugins: [
+      ...plugins,
+      'expo-apple-authentication',
+      ['expo-contacts', { contactsPermission: 'Lets you pick a contact to send an invite link to.' }],
+      ['expo-notifications', { icon: monochromeImage, color: lightPalette.fairway }],
+      [
+        'expo-alternate-app-icons',
+        Object.entries(alternateIcons).map(([name, file]) => ({
+          name,
+          ios: `./assets/icons/${file}.png`,
+          android: {
+            foregroundImage: `./assets/icons/${file}-adaptive.png`,
+            monochromeImage,
+            backgroundColor,
+          },
+        })),
+      ],
+      [
+        'expo-widgets',
+        {
+          bundleIdentifier: `${ios.bundleIdentifier}.widgets`,
+          groupIdentifier: `group.${ios.bundleIdentifier}`,
+          widgets: [
+            {
+              name: widget.name,
+              displayName: widget.title,
+              description: widget.description,
+              ios: { supportedFamilies: ['systemMedium'] },
+            },
+          ],
+        },
+      ],
+      [
+        'react-native-android-widget',
+        {
+          widgets: [
+            {
+              name: widget.name,
+              label: widget.title,
+              description: widget.description,
+              minWidth: '250dp',
+              minHeight: '110dp',
+              targetCellWidth: 4,
+              targetCellHeight: 2,
+              resizeMode: 'horizontal|vertical',
+              updatePeriodMillis: 60 * 60 * 1000,
+            },
+          ],
+        },
+      ],
+    ],
+  };
+}

@@ -1,0 +1,9 @@
+import type { FunctionComponent } from 'react';
+
+export interface AppleButtonProps {
+  /** Runs the sign-in, and shows why if it fails. */
+  run: (work: () => Promise<void>) => unknown;
+}
+
+/** Apple sign-in is offered on iOS alone. */
+export const AppleButton: FunctionComponent<AppleButtonProps> = () => null;

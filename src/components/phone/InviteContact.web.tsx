@@ -1,0 +1,1 @@
+export const InviteContact = (): null => null;

@@ -1,0 +1,26 @@
+import { AppleAuthenticationScope, signInAsync } from 'expo-apple-authentication';
+import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
+import { LIMITS } from '@/contract/limits';
+import { newId } from '../ids';
+import type { Sessions } from '../session/Sessions';
+
+/** Apple gives the name once only, so it is kept for the next try if the server cannot be reached. */
+const names = new Map<string, string>();
+
+/** Does nothing if the user cancels. */
+export async function signInWithApple(sessions: Pick<Sessions, 'signIn'>): Promise<void> {
+  const nonce = newId();
+  const credential = await signInAsync({
+    requestedScopes: [AppleAuthenticationScope.FULL_NAME],
+    nonce: await digestStringAsync(CryptoDigestAlgorithm.SHA256, nonce),
+  }).catch((cause: { code?: string }) => {
+    if (cause.code === 'ERR_REQUEST_CANCELED') return null;
+    throw new Error('Apple could not sign you in. Try again, or use your e-mail address.', { cause });
+  });
+  if (!credential) return;
+
+  const { user, fullName, identityToken } = credential;
+  const name = [fullName?.givenName, fullName?.familyName].join(' ').trim();
+  if (name) names.set(user, [...name].slice(0, LIMITS.displayName).join(''));
+  await sessions.signIn('apple', { identityToken, nonce, displayName: names.get(user) });
+}
