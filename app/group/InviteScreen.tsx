@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, confirm, Message, Notice, Page, Progress, Text, toast } from '@/components/common';
 import { Claims } from '@/components/invite/Claims';
 import { QrCode } from '@/components/invite/QrCode';
+import { InviteContact } from '@/components/phone/InviteContact';
 import { teeTimeText } from '@/components/round/wording';
 import type { Group, Round } from '@/contract/records';
 import type { ScreenProps } from '@/hooks/routes';
@@ -24,12 +25,11 @@ function Invitation({ group, round }: { group: Group; round: Round | undefined }
   const [withdrawn, setWithdrawn] = useState(false);
   const problem = sharing.problem ?? withdrawal.problem;
 
+  const occasion = round ? `${round.name} at ${round.courseName}, ${teeTimeText(round.teeTime)}` : group.name;
+  const message = `Join ${occasion}: ${url}`;
+
   async function share(): Promise<void> {
-    const occasion = round
-      ? `${round.name} at ${round.courseName}, ${teeTimeText(round.teeTime)}`
-      : group.name;
-    if ((await shareText(`Join ${occasion}: ${url}`)) === 'copied')
-      toast('Link copied. Paste it into your chat.');
+    if ((await shareText(message)) === 'copied') toast('Link copied. Paste it into your chat.');
   }
 
   async function withdraw(): Promise<void> {
@@ -87,6 +87,7 @@ function Invitation({ group, round }: { group: Group; round: Round | undefined }
           One link serves everyone, and anyone who has it can join. They need a connection, and land on{' '}
           {round?.name ?? 'the next tournament'}.
         </Text>
+        <InviteContact subject={`Join ${group.name}`} message={message} />
         {problem && <Notice tone="error" message={problem} />}
         <Button
           variant="text"
