@@ -1,5 +1,5 @@
 import { renderScreen } from '../testing/renderScreen';
-import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Contact, getPermissionsAsync, requestPermissionsAsync } from 'expo-contacts';
 import { Linking, Platform } from 'react-native';
 import { InviteContact } from './InviteContact';
@@ -10,7 +10,10 @@ jest.mock('expo-contacts', () => ({
   requestPermissionsAsync: jest.fn(),
 }));
 
+jest.useFakeTimers();
+
 const openURL = jest.spyOn(Linking, 'openURL').mockResolvedValue(true);
+const press = (control) => act(async () => fireEvent.press(control));
 const offer = () => screen.queryByRole('button', { name: 'Invite from contacts' });
 
 async function open({ granted = true, canAskAgain = true, phones = [], emails = [] }) {
@@ -31,30 +34,28 @@ const BODY = 'body=Join%20A%26B%3A%20https%3A%2F%2Fx.test%2Fj%3Fr%3D1';
 
 test('a contact with one number goes straight to a text message', async () => {
   await open({ phones: ['+44 (7700) 900-123'] });
-  fireEvent.press(offer());
+  await press(offer());
   const joiner = Platform.OS === 'ios' ? '&' : '?';
-  await waitFor(() => expect(openURL).toHaveBeenCalledWith(`sms:+447700900123${joiner}${BODY}`));
+  expect(openURL).toHaveBeenCalledWith(`sms:+447700900123${joiner}${BODY}`);
 });
 
 test('a contact with several addresses offers the choice', async () => {
   await open({ phones: ['07700 900123'], emails: ['ben+golf@example.com'] });
-  fireEvent.press(offer());
-  fireEvent.press(await screen.findByText('ben+golf@example.com'));
-  await waitFor(() =>
-    expect(openURL).toHaveBeenCalledWith(`mailto:ben%2Bgolf@example.com?subject=Join%20A%26B&${BODY}`),
-  );
+  await press(offer());
+  await press(screen.getByText('ben+golf@example.com'));
+  expect(openURL).toHaveBeenCalledWith(`mailto:ben%2Bgolf@example.com?subject=Join%20A%26B&${BODY}`);
 });
 
 test('a contact with no address says so', async () => {
   await open({});
-  fireEvent.press(offer());
-  expect(await screen.findByText('That contact has no phone number or e-mail address.')).toBeTruthy();
+  await press(offer());
+  expect(screen.getByText('That contact has no phone number or e-mail address.')).toBeTruthy();
 });
 
 test('a refusal leaves only the link', async () => {
   await open({ granted: false });
-  fireEvent.press(offer());
-  await waitFor(() => expect(offer()).toBeNull());
+  await press(offer());
+  expect(offer()).toBeNull();
   expect(Contact.presentPicker).not.toHaveBeenCalled();
 });
 
