@@ -1,4 +1,4 @@
-import { mdiGolfTee, mdiPencilOutline } from '@mdi/js';
+import { mdiFlagTriangle, mdiPencilOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { Button, Card, Heading, Page, Row, Text } from '@/components/common';
 import { AddTees } from '@/components/course/AddTees';
@@ -38,7 +38,7 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
             {course.tees.map(({ id: teeId, name, rating, slope }) => (
               <Row
                 key={teeId}
-                icon={mdiGolfTee}
+                icon={mdiFlagTriangle}
                 title={name}
                 subtitle={`Rating ${rating.toFixed(1)} · Slope ${slope}`}
               />

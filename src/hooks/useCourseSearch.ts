@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Course } from '@/contract/records';
 import { type CourseListing, lastTees, listCourses } from '@/services/course/listing';
-import { useSession, useView } from './session';
+import { useSession, useSyncStatus, useView } from './session';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -22,6 +22,8 @@ export function useCourseSearch(query: string): CourseSearch {
   const [fromServer, setFromServer] = useState<Course[]>([]);
   const [outcome, setOutcome] = useState<{ query: string; problem: string | null }>();
   const [tries, setTries] = useState(0);
+  // The search is made again when the connection returns.
+  const offline = useSyncStatus(({ problem }) => problem !== null);
 
   useEffect(() => {
     const abort = new AbortController();
@@ -50,7 +52,7 @@ export function useCourseSearch(query: string): CourseSearch {
       clearTimeout(timer);
       abort.abort();
     };
-  }, [api, store, query, tries]);
+  }, [api, store, query, tries, offline]);
 
   const played = useMemo(() => lastTees(Object.values(rounds)), [rounds]);
   const listing = useMemo(

@@ -45,7 +45,8 @@ export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactEle
       onChangeText={(text) => type(row, hole, text)}
       onSubmitEditing={() => moveTo(row, hole + 1)}
       blurOnSubmit={false}
-      selectTextOnFocus
+      // The web selects a moment late, which would swallow a first digit typed at speed.
+      selectTextOnFocus={draft[row][hole - 1] !== ''}
       inputMode="numeric"
       enterKeyHint="next"
       autoComplete="off"
