@@ -17,6 +17,7 @@ Settings, read from the environment:
   WEB_DIR          folder of the built web app`;
 
 program.name(name).description(description).version(version).addHelpText('after', SETTINGS_HELP);
+program.showHelpAfterError(`Run “${name} --help” for the commands.`);
 
 program
   .command('serve', { isDefault: true })

@@ -23,9 +23,7 @@ function addressLines({ address, family, port }: AddressInfo): string[] {
 export async function serve(settings: Settings): Promise<void> {
   const { host, port } = settings;
   const webDir = settings.webDir && existsSync(settings.webDir) ? settings.webDir : undefined;
-  const db = await openDatabase(settings).catch((cause) => {
-    throw new Error(`Cannot open the database: ${cause.message || cause.code}`, { cause });
-  });
+  const db = await openDatabase(settings);
   const app = await buildApp({ ...settings, webDir, db });
 
   let stopping: Promise<void> | undefined;

@@ -19,6 +19,30 @@ function timeZone(name: string): string {
 
 export function addOperatorCommands(program: Command): void {
   program
+    .command('backup <file>')
+    .description('copy the database to a new file, while the server runs')
+    .action(async (file: string) => {
+      const { backUp } = await import('./backup/backup');
+      console.log(await backUp(readSettings(process.env), file));
+    });
+
+  program
+    .command('restore <file>')
+    .description('replace the database with a backup, keeping a copy of it')
+    .action(async (file: string) => {
+      const { restore } = await import('./backup/restore');
+      console.log(await restore(readSettings(process.env), file));
+    });
+
+  program
+    .command('reset-password <email>')
+    .description('sign an account out everywhere and print a new password')
+    .action(async (email: string) => {
+      const { resetPassword } = await import('./resetPassword');
+      await report((db) => resetPassword(db, email));
+    });
+
+  program
     .command('forecasts <file.csv>')
     .description('load forecasts: course, time, temperature, rain chance, symbol')
     .option('--zone <zone>', 'time zone of times that name none, such as Europe/London', timeZone)

@@ -27,8 +27,16 @@ export async function connect(dialect: Dialect): Promise<Db> {
 }
 
 /** Loads only the driver that is needed. */
-export async function openDatabase({ dataDir, databaseUrl }: DatabaseLocation): Promise<Db> {
-  if (databaseUrl) return connect((await import('./postgres')).postgresDialect(databaseUrl));
+async function dialectFor({ dataDir, databaseUrl }: DatabaseLocation): Promise<Dialect> {
+  if (databaseUrl) return (await import('./postgres')).postgresDialect(databaseUrl);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return connect((await import('./sqlite')).sqliteDialect(sqliteFile(dataDir)));
+  return (await import('./sqlite')).sqliteDialect(sqliteFile(dataDir));
+}
+
+export function openDatabase(location: DatabaseLocation): Promise<Db> {
+  return dialectFor(location)
+    .then(connect)
+    .catch((cause) => {
+      throw new Error(`Cannot open the database: ${cause.message || cause.code}`, { cause });
+    });
 }

@@ -9,6 +9,27 @@ export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type Client = ReturnType<TestServer['client']>;
 export type User = Awaited<ReturnType<TestServer['signUp']>>;
 
+export function clientOf(app, token?: string) {
+  async function call(method: 'GET' | 'POST', url: string, payload?: unknown, headers = {}) {
+    const authorization = token ? { authorization: `Bearer ${token}` } : {};
+    const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
+    return { status: reply.statusCode, body: reply.json(), headers: reply.headers };
+  }
+  /** Gives the body of a call that must succeed. */
+  async function must(method: 'GET' | 'POST', url: string, payload?: unknown) {
+    const { status, body } = await call(method, url, payload);
+    if (status !== 200) throw new Error(`${method} ${url} gave ${status}: ${body.message}`);
+    return body;
+  }
+  return {
+    call,
+    get: (url: string) => call('GET', url),
+    post: (url: string, payload: unknown = {}, headers = {}) => call('POST', url, payload, headers),
+    read: (url: string) => must('GET', url),
+    send: (url: string, payload: unknown = {}) => must('POST', url, payload),
+  };
+}
+
 /**
  * The real app on a fresh database, reached without a socket (`app.listen` gives it one).
  * A `db` that is passed in stays open at `close`.
@@ -18,26 +39,7 @@ export async function startTestServer(options: Partial<AppOptions> = {}) {
   const now = options.now ?? Date.now;
   const app = await buildApp({ ...options, db, now });
 
-  function client(token?: string) {
-    async function call(method: 'GET' | 'POST', url: string, payload?: unknown, headers = {}) {
-      const authorization = token ? { authorization: `Bearer ${token}` } : {};
-      const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
-      return { status: reply.statusCode, body: reply.json(), headers: reply.headers };
-    }
-    /** Gives the body of a call that must succeed. */
-    async function must(method: 'GET' | 'POST', url: string, payload?: unknown) {
-      const { status, body } = await call(method, url, payload);
-      if (status !== 200) throw new Error(`${method} ${url} gave ${status}: ${body.message}`);
-      return body;
-    }
-    return {
-      call,
-      get: (url: string) => call('GET', url),
-      post: (url: string, payload: unknown = {}, headers = {}) => call('POST', url, payload, headers),
-      read: (url: string) => must('GET', url),
-      send: (url: string, payload: unknown = {}) => must('POST', url, payload),
-    };
-  }
+  const client = (token?: string) => clientOf(app, token);
 
   /** An account without a password, which spares the cost of hashing one. */
   async function signUp(displayName: string, handicapIndex: number | null = null) {

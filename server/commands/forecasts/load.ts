@@ -1,4 +1,4 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import type { Course } from '@/contract/records';
 import { recordsOf } from '../../db/prepared';
 import type { Db } from '../../db/tables';
@@ -27,6 +27,7 @@ export async function saveForecasts(db: Db, forecasts: ForecastRow[]): Promise<v
 }
 
 function readText(file: string): string {
+  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
   const bytes = readFileSync(file);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

@@ -1,0 +1,19 @@
+import { existsSync } from 'node:fs';
+import { dirname } from 'node:path';
+import type { DatabaseLocation } from '../../db/open';
+import { reading } from '../../store/scopes';
+import { existingSqliteFile, withDatabase } from '../database';
+import { copyPostgres, copySqlite } from './files';
+
+export async function backUp(location: DatabaseLocation, file: string): Promise<string> {
+  if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
+  if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
+  if (location.databaseUrl) {
+    await withDatabase(location, (db) =>
+      reading({ db, now: Date.now }, (snapshot) => copyPostgres(snapshot, file)),
+    );
+  } else {
+    await copySqlite(existingSqliteFile(location.dataDir), file);
+  }
+  return `Backed up to ${file}.`;
+}

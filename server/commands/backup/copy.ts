@@ -1,0 +1,50 @@
+import { PostgresAdapter, sql } from 'kysely';
+import type { Db, Tables } from '../../db/tables';
+
+/** A table follows those that it refers to. The type makes a new table a compile error until it is listed. */
+const COPIED: Record<Exclude<keyof Tables, 'meta'>, true> = {
+  scopes: true,
+  commits: true,
+  users: true,
+  sessions: true,
+  sign_in_attempts: true,
+  memberships: true,
+  applied_changes: true,
+  groups: true,
+  invites: true,
+  courses: true,
+  course_names: true,
+  rounds: true,
+  entries: true,
+  forecasts: true,
+};
+
+export const DATA_TABLES = Object.keys(COPIED) as (keyof typeof COPIED)[];
+
+const ROWS_AT_A_TIME = 500;
+
+async function* postgresBatches(trx: Db, table: keyof Tables): AsyncGenerator<object[]> {
+  await sql`declare batches cursor for select * from ${sql.table(table)}`.execute(trx);
+  for (;;) {
+    const { rows } = await sql<object>`fetch ${sql.lit(ROWS_AT_A_TIME)} from batches`.execute(trx);
+    if (rows.length === 0) break;
+    yield rows;
+  }
+  await sql`close batches`.execute(trx);
+}
+
+async function* sqliteBatches(db: Db, table: keyof Tables): AsyncGenerator<object[]> {
+  const rows: object[] = [];
+  for await (const row of db.selectFrom(table).selectAll().stream()) {
+    if (rows.push(row) === ROWS_AT_A_TIME) yield rows.splice(0);
+  }
+  if (rows.length > 0) yield rows;
+}
+
+/** Copies every row into empty tables, a batch at a time. A PostgreSQL source must be a transaction. */
+export async function copyRows(source: Db, target: Db): Promise<void> {
+  const batches = source.getExecutor().adapter instanceof PostgresAdapter ? postgresBatches : sqliteBatches;
+  for (const table of DATA_TABLES) {
+    for await (const rows of batches(source, table)) await target.insertInto(table).values(rows).execute();
+  }
+}

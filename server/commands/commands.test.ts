@@ -1,0 +1,70 @@
+import { existsSync, writeFileSync } from 'node:fs';
+import { join } from 'node:path';
+import { installations, PASSWORD } from '../../integration/testing/installation';
+import { version } from '../../package.json';
+import { HOUR, iso, league } from '../testing/fixtures';
+
+const install = installations();
+
+test('--help names every subcommand, and --version the release', async () => {
+  const site = await install();
+  expect((await site.run('--help')).output).toMatch(/serve.*backup.*restore.*reset-password.*forecasts/s);
+  expect(await site.run('--version')).toEqual({ code: 0, output: version, errors: '' });
+});
+
+test.each([
+  [['backup', 'out.sqlite'], 'There is no database in'],
+  [['reset-password', 'ana@example.com'], 'There is no database in'],
+  [['restore', 'missing.sqlite'], 'There is no file missing.sqlite.'],
+  [['forecasts', 'a.csv', '--zone', 'Atlantis'], 'Name a zone such as Europe/London'],
+  [['bakcup', 'out.sqlite'], '--help” for the commands'],
+])('%j fails without a stack trace, and makes no database', async (args, message) => {
+  const site = await install({ cluster: null });
+  const { code, errors } = await site.run(...args);
+  expect([code, errors]).toEqual([1, expect.stringContaining(message)]);
+  expect(errors).not.toMatch(/^\s+at /m);
+  expect(existsSync(site.location.dataDir)).toBe(false);
+});
+
+test('reset-password signs the account out, lifts its lock and prints a password that works', async () => {
+  const server = await (await install()).start();
+  const [ana, ben] = [await server.signUp('Ana', 'ana@example.com'), await server.signUp('Ben')];
+  const signIn = async (password) =>
+    (await server.client().post('/auth/login', { email: 'ana@example.com', password })).status;
+  await Promise.all(Array.from({ length: 20 }, () => signIn('forgotten')));
+  expect(await signIn(PASSWORD)).toBe(429);
+
+  const { output } = await server.run('reset-password', ' ANA@example.com');
+  expect([(await ana.get('/me')).status, (await ben.get('/me')).status]).toEqual([401, 200]);
+  expect([await signIn(PASSWORD), await signIn(output.split('\n').at(-1))]).toEqual([401, 200]);
+  expect(await server.run('reset-password', 'cal@example.com')).toMatchObject({
+    code: 1,
+    errors: 'No account has the e-mail address cal@example.com.',
+  });
+});
+
+test('forecasts loads a file all or nothing, and a later file replaces its values', async () => {
+  const server = await (await install()).start();
+  const { ana, createRound } = await league(server);
+  const teeTime = iso(Date.now() + 48 * HOUR);
+  const round = await createRound([[ana]], { teeTime });
+  const forecast = () => ana.read(`${round.url}/forecast`);
+  function load(rows, encoding = 'utf8') {
+    const text = ['Course;Time;Temperature °C;Rain chance;Symbol', ...rows].join('\r\n');
+    writeFileSync(join(server.folder, 'week.csv'), encoding === 'utf8' ? `\ufeff${text}` : text, encoding);
+    return server.run('forecasts', 'week.csv');
+  }
+  const good = `Heron Marsh;${teeTime};18,5;30%;cloud`;
+
+  expect(await load([good, `Heron Marsh;${teeTime};warm;30%;sun`])).toMatchObject({
+    code: 1,
+    errors: expect.stringContaining('Line 3: “warm” is not a temperature'),
+  });
+  expect((await load([good], 'latin1')).errors).toContain('CSV UTF-8');
+  expect(await forecast()).toEqual({ status: 'no_data' });
+
+  expect((await load([good])).output).toBe('Loaded 1 forecast for 1 course.');
+  expect(await forecast()).toEqual({ status: 'available', tempC: 18.5, precipProb: 0.3, symbol: 'cloud' });
+  await load([`Heron Marsh;${teeTime};9;;wind`]);
+  expect(await forecast()).toEqual({ status: 'available', tempC: 9, precipProb: null, symbol: 'wind' });
+});
