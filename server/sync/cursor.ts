@@ -55,14 +55,15 @@ export async function tagAt(db: Db, scopeId: string, version: number): Promise<s
 }
 
 /**
- * Whether this database made every commit that the cursor has seen. One that was put back from a copy did
- * not, even after new writes have taken its counters past the cursor.
+ * The scopes in which the cursor has seen a commit that this database lacks. One that was put back from a
+ * copy lacks them even after new writes have taken its counters past the cursor.
  */
-export async function isOwnHistory(db: Db, cursor: Cursor, latest: Cursor): Promise<boolean> {
-  if (cursor.epoch !== latest.epoch) return false;
+export async function lostScopes(db: Db, cursor: Cursor, latest: Cursor): Promise<string[]> {
+  const lost: string[] = [];
   for (const { scopeId, version, tag } of cursor.positions) {
     const head = latest.positions.find((position) => position.scopeId === scopeId);
-    if (tag !== (head?.version === version ? head.tag : await tagAt(db, scopeId, version))) return false;
+    if (tag !== (head?.version === version ? head.tag : await tagAt(db, scopeId, version)))
+      lost.push(scopeId);
   }
-  return true;
+  return lost;
 }

@@ -3,7 +3,7 @@ import { loadSession, type Session } from '../auth/sessions';
 import { type Context, isoTime } from '../context';
 import { loadCourses } from '../store/courses';
 import { reading, userScope } from '../store/scopes';
-import { decodeCursor, encodeCursor, isOwnHistory, type Position, tagAt } from './cursor';
+import { decodeCursor, encodeCursor, lostScopes, type Position, tagAt } from './cursor';
 import { noChanges, PageFiller } from './scopeChanges';
 
 /** The next page of changes, read from one snapshot so that its counters and rows agree. */
@@ -12,7 +12,8 @@ export function pull(context: Context, { tokenHash, userId }: Session, since: st
   const serverTime = isoTime(context.now());
   return reading(context, async (db) => {
     const { latest } = await loadSession(db, tokenHash);
-    const reset = !!cursor && !(await isOwnHistory(db, cursor, latest));
+    const lost = cursor ? await lostScopes(db, cursor, latest) : [];
+    const reset = !!cursor && (cursor.epoch !== latest.epoch || lost.length > 0);
     const known = new Map(reset ? [] : cursor?.positions.map((position) => [position.scopeId, position]));
     const own = userScope(userId);
     const groupHeads = latest.positions.filter(({ scopeId }) => scopeId !== own);
@@ -43,7 +44,7 @@ export function pull(context: Context, { tokenHash, userId }: Session, since: st
       serverTime,
       changes,
       ...(reached !== since && { groupIds: groupHeads.map(({ scopeId }) => scopeId).sort() }),
-      ...(reset && { reset }),
+      ...(reset && { reset, lostIds: lost.map((scopeId) => (scopeId === own ? userId : scopeId)) }),
     };
   });
 }

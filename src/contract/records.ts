@@ -174,4 +174,6 @@ export interface SyncPage {
   groupIds?: string[];
   /** The database was restored: this is the first page of a fresh pull. */
   reset?: true;
+  /** With `reset`: the groups, and the user's own id, in which the cursor saw changes that are now lost. */
+  lostIds?: string[];
 }

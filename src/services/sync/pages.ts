@@ -6,6 +6,7 @@ import type { Change } from '../store/changes';
 import type { LocalStore } from '../store/LocalStore';
 import { emptyRecords, type Records, withOldEntriesDropped, withPage } from '../store/records';
 import { salvage } from './salvage';
+import { deletedRounds, rememberDeletions } from './salvage/deletions';
 
 export interface Link {
   store: LocalStore;
@@ -55,11 +56,11 @@ function worthRetrying(queue: Change[], before: Records, after: Records): Change
 }
 
 /** Replaces the records in one step, so that a pull cut short leaves the old ones whole. */
-async function pullAfresh(link: Link): Promise<void> {
+async function pullAfresh(link: Link, lostIds: string[] = []): Promise<void> {
   const { store } = link;
   const startedAt = store.snapshot.cursor;
   let fresh = emptyRecords(store.snapshot.records.profile);
-  const deletedIds = new Set<string>();
+  const deletedIds = new Set(deletedRounds(store));
   let page: SyncPage | undefined;
   do {
     page = await fetchPage(link, page?.cursor ?? null);
@@ -72,7 +73,7 @@ async function pullAfresh(link: Link): Promise<void> {
   const { cursor } = page;
   await store.update(({ records: old, cursor: current }, queue) => {
     if (current !== startedAt) return undefined;
-    const commands = current === null ? [] : salvage(old, fresh, deletedIds, store.device.newId);
+    const commands = salvage({ old, fresh, lostIds, deletedIds, newId: store.device.newId });
     const first = (queue[0]?.sequence ?? store.device.now()) - commands.length;
     const salvaged = commands.map((command, position): Change => ({
       ...store.changeFor(command),
@@ -96,9 +97,10 @@ export async function takeIn(
   since: string | null,
   answer = NO_ANSWER,
 ): Promise<void> {
-  if (page.reset) return pullAfresh(link);
+  if (page.reset) return pullAfresh(link, page.lostIds);
   const { answeredIds, refused } = page.hasMore ? NO_ANSWER : answer;
   if (page.cursor === since && answer === NO_ANSWER) return;
+  rememberDeletions(link.store, page.changes.deletedRoundIds);
   const stored = await link.store.update(({ records: before, cursor }, queue) => {
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;

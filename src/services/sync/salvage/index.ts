@@ -1,0 +1,43 @@
+import { type Command, parseCommand } from '@/contract/commands';
+import type { Course, Round } from '@/contract/records';
+import { salvageGroup } from './groups';
+import type { Loss } from './loss';
+import { deleteAgain, salvageRound } from './rounds';
+
+const cardOf = ({ par, strokeIndex, tees }: Course): string => JSON.stringify([par, strokeIndex, tees]);
+
+function salvageCourse(course: Course, kept: Course | undefined, me: string): Command[] {
+  const { id, createdBy, tees } = course;
+  if (!kept) return createdBy === me ? [parseCommand('createCourse', id, course)] : [];
+  if (kept.createdBy === me)
+    return cardOf(kept) === cardOf(course) ? [] : [parseCommand('editCourse', id, course)];
+  const lostTees = tees.filter((tee) => !kept.tees.some((each) => each.id === tee.id));
+  return lostTees.map((tee) => parseCommand('addTee', id, tee));
+}
+
+function salvageOwn({ old: { profile, courses }, fresh }: Loss): Command[] {
+  const { displayName, handicapIndex } = fresh.profile;
+  const edited = profile.displayName !== displayName || profile.handicapIndex !== handicapIndex;
+  return [
+    ...(edited ? [parseCommand('editProfile', profile.id, profile)] : []),
+    ...Object.values(courses).flatMap((course) =>
+      salvageCourse(course, fresh.courses[course.id], profile.id),
+    ),
+  ];
+}
+
+/** The changes that give a restored server what this phone holds and it lacks. */
+export function salvage(loss: Loss): Command[] {
+  const { old, fresh, lostIds, deletedIds } = loss;
+  const isAffected = ({ groupId, ownerId }: Round): boolean => lostIds.includes(groupId ?? ownerId);
+  const isDeleted = ({ id }: Round): boolean => deletedIds.has(id);
+  const groups = Object.values(old.groups).filter(({ id }) => lostIds.includes(id));
+  const rounds = Object.values(old.rounds).filter((round) => isAffected(round) && !isDeleted(round));
+  const revived = Object.values(fresh.rounds).filter((round) => isAffected(round) && isDeleted(round));
+  return [
+    ...(lostIds.includes(old.profile.id) ? salvageOwn(loss) : []),
+    ...groups.flatMap((group) => salvageGroup(loss, group)),
+    ...rounds.flatMap((round) => salvageRound(loss, round)),
+    ...revived.flatMap((round) => deleteAgain(loss, round)),
+  ];
+}
