@@ -1,7 +1,6 @@
 /* eslint-disable @typescript-eslint/no-require-imports -- a screen's code runs only when it is first opened */
 import type { ComponentType } from 'react';
 import type { Routes, ScreenProps } from '@/hooks/routes';
-import { onDemand } from './onDemand';
 
 export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps<Name>> } = {
   Home: () => require('../home/HomeScreen').HomeScreen,
@@ -17,8 +16,8 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   NewGroup: () => require('../group/NewGroupScreen').NewGroupScreen,
 
   // Setting up a round
-  NewRound: onDemand(async () => (await import('../round/setupScreens')).NewRoundScreen),
-  EditRound: onDemand(async () => (await import('../round/setupScreens')).EditRoundScreen),
+  NewRound: () => require('../round/NewRoundScreen').NewRoundScreen,
+  EditRound: () => require('../round/EditRoundScreen').EditRoundScreen,
   TrackRound: () => require('../round/TrackRoundScreen').TrackRoundScreen,
 
   // Playing a round

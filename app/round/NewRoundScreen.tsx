@@ -14,6 +14,8 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
   const [choosingGroup, setChoosingGroup] = useState(false);
   const justOpened = useJustOpened();
 
+  const nameNote = group ? 'Name' : `Also starts the group “${groupNameFrom(plan.draft.name)}”`;
+
   function create() {
     const id = navigation.isFocused() && round.create();
     if (id) navigation.replace('Round', { id });
@@ -31,7 +33,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       onChange={round.change}
       subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
       action={{ label: 'Create', disabled: justOpened, onPress: create }}
-      asksName={!source}
+      nameNote={source ? undefined : nameNote}
       notice={
         round.resumed && (
           <Notice

@@ -1,7 +1,7 @@
 import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
 import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
 import type { HandlerStateChangeEvent } from 'react-native-gesture-handler';
-import { PanGestureHandler } from './panHandler';
+import { PanGestureHandler } from '@/components/common/panHandler';
 
 /** Far enough that a gloved tap which slides is not taken for a swipe. */
 const SWIPE_FROM = 36;

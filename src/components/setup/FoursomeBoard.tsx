@@ -9,22 +9,20 @@ import {
   type RefObject,
 } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { scrolling, toast } from '@/components/common';
-import { LIMITS } from '@/contract/limits';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { useView } from '@/hooks/session';
 import { seatedAs } from '@/services/setup/plan';
 import type { Candidate } from '@/services/setup/roster';
 import { keysIn, placed, type Seat } from '@/services/setup/seating';
 import { space, useAppTheme } from '@/theme';
-import { board, tileWidth, type Point } from './boardLayout';
+import { board, tileWidth } from './boardLayout';
 import { ChosenBar } from './ChosenBar';
+import { Floating } from './Floating';
 import type { FormProps } from './form';
 import { FoursomeCard, type CardWording } from './FoursomeCard';
 import { FreeSeat } from './FreeSeat';
-import { TileFace, tileStyles, type TileWording } from './SeatTile';
+import { TileFace, tileStyles } from './SeatTile';
 import { useSeatDrag } from './useSeatDrag';
 import { cardsOf } from './wording';
 
@@ -38,23 +36,6 @@ interface Props extends FormProps {
   onPressIndex: (player: Candidate) => void;
 }
 
-function LiftedTile({ corner, width, ...tile }: TileWording & { corner: SharedValue<Point>; width: number }) {
-  const { colors } = useAppTheme();
-  const following = useAnimatedStyle(() => ({
-    transform: [{ translateX: corner.get().x }, { translateY: corner.get().y }, { scale: 1.05 }],
-  }));
-  const look = {
-    backgroundColor: colors.surface,
-    borderColor: colors.fairway,
-    boxShadow: `0 6px 16px ${colors.backdrop}`,
-  };
-  return (
-    <Animated.View aria-hidden style={[tileStyles.tile, styles.lifted, look, { width }, following]}>
-      <TileFace {...tile} />
-    </Animated.View>
-  );
-}
-
 /** The foursomes, where a player is moved by dragging, or by a tap on them and a tap on their new place. */
 export function FoursomeBoard({
   plan,
@@ -65,6 +46,7 @@ export function FoursomeBoard({
   onPressIndex,
 }: Props): ReactElement {
   const { draft, draw, fixed } = plan;
+  const { colors } = useAppTheme();
   const profileId = useView(({ profile }) => profile.id);
   const cards = useMemo(() => cardsOf(plan, profileId), [plan, profileId]);
   const [chosenKey, setChosenKey] = useState<string>();
@@ -98,7 +80,7 @@ export function FoursomeBoard({
   const onPressSeat = useCallback((seat: Seat) => press.current?.(seat), []);
 
   const sizes = draw.map((players) => players.length);
-  const { from, over, corner, frame, handlers } = useSeatDrag(listRef, sizes, (seat, to) =>
+  const { from, over, corner, screensScrolled, frame, handlers } = useSeatDrag(listRef, sizes, (seat, to) =>
     move(playerIn(seat), to),
   );
   const moving = from !== undefined || chosen !== undefined;
@@ -106,15 +88,15 @@ export function FoursomeBoard({
   const positionIn = (nth: number, seat?: Seat) => (seat?.foursome === nth ? seat.position : undefined);
 
   return (
-    <GestureHandlerRootView style={styles.board}>
+    <View style={styles.board}>
       <FlatList
         {...scrolling}
         ref={listRef}
         data={cards}
-        initialNumToRender={4}
+        initialNumToRender={3}
         maxToRenderPerBatch={2}
-        // Foursomes are drawn a few at a time and then kept, since a drag would end with its tile.
-        windowSize={LIMITS.playersPerRound}
+        // The foursome that a drag began in stays drawn, since the drag would end with its tile.
+        windowSize={3 + 2 * screensScrolled}
         removeClippedSubviews={false}
         scrollEventThrottle={16}
         onScroll={({ nativeEvent }) => (frame.offset = nativeEvent.contentOffset.y)}
@@ -166,8 +148,24 @@ export function FoursomeBoard({
           onClose={() => setChosenKey(undefined)}
         />
       )}
-      {lifted && <LiftedTile {...lifted} corner={corner} width={tileWidth(frame.width)} />}
-    </GestureHandlerRootView>
+      {lifted && (
+        <Floating
+          corner={corner}
+          style={[
+            tileStyles.tile,
+            styles.lifted,
+            {
+              width: tileWidth(frame.width),
+              backgroundColor: colors.surface,
+              borderColor: colors.fairway,
+              boxShadow: `0 6px 16px ${colors.backdrop}`,
+            },
+          ]}
+        >
+          <TileFace {...lifted} />
+        </Floating>
+      )}
+    </View>
   );
 }
 

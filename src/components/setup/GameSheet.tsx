@@ -1,6 +1,7 @@
+import { mdiAlertOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Chips, Sheet, TextField, ToggleRow } from '@/components/common';
+import { Card, Chips, Icon, Sheet, TextField, ToggleRow } from '@/components/common';
 import { fieldProblem, FORMAT_IDS, formats, type FormatId } from '@/golf/formats';
 import { seatedAs } from '@/services/setup/plan';
 import { keysIn } from '@/services/setup/seating';
@@ -12,18 +13,24 @@ const usualAllowances = ['100', '95', '90', '85', '75'].map((value) => ({ value,
 export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactElement {
   const { draft, problems } = plan;
   // Each format is fitted to the draw as it was, so that trying one and going back moves nobody.
-  const [before] = useState(draft.foursomes);
+  const [before] = useState(draft);
   const playing = keysIn(draft.foursomes);
   const choose = (format: FormatId) =>
-    onChange({ format, foursomes: seatedAs(plan, before, playing, format) });
+    onChange({ format, foursomes: seatedAs(plan, before.foursomes, playing, format) });
+
+  // With only the organiser in, the field is still to come.
+  const misfitOf = (format: FormatId) => (playing.length > 1 ? fieldProblem(format, playing.length) : null);
 
   const numberField = (field: 'allowance' | 'holeWinPts' | 'birdiePts', label: string) => (
     <TextField
+      style={field !== 'allowance' && styles.half}
       label={label}
       value={draft[field]}
       error={problems[field]}
       onChangeText={(text) => onChange({ [field]: text })}
       inputMode="numeric"
+      // The points appear below the fold, and this brings them into view.
+      autoFocus={field === 'holeWinPts' && before.format !== 'house'}
       selectTextOnFocus
     />
   );
@@ -43,9 +50,8 @@ export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactEle
             key={id}
             kind="radio"
             title={formats[id].name}
-            subtitle={[formats[id].summary, playing.length > 1 && fieldProblem(id, playing.length)]
-              .filter(Boolean)
-              .join('\n')}
+            subtitle={[formats[id].summary, misfitOf(id)].filter(Boolean).join('\n')}
+            trailing={misfitOf(id) && <Icon path={mdiAlertOutline} size={20} color="error" />}
             value={id === draft.format}
             onChange={() => choose(id)}
           />
@@ -53,7 +59,7 @@ export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactEle
       </Card>
       {draft.format === 'house' && (
         <View style={styles.house}>
-          {numberField('holeWinPts', 'Points for winning a hole')}
+          {numberField('holeWinPts', 'Points for a hole won')}
           {numberField('birdiePts', 'Points for a net birdie')}
         </View>
       )}
@@ -61,4 +67,4 @@ export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ house: { gap: space.sm } });
+const styles = StyleSheet.create({ house: { flexDirection: 'row', gap: space.sm }, half: { flex: 1 } });

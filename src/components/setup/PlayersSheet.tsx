@@ -1,10 +1,10 @@
 import { mdiAccountPlus, mdiLockOutline } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { IndexField } from '@/components/account/IndexField';
 import { Button, Icon, scrolling, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import type { Round } from '@/contract/records';
-import { matchesSearch } from '@/golf/names';
+import { foldText, matchesSearch } from '@/golf/names';
 import { readPlayerList } from '@/golf/paste';
 import { counted } from '@/golf/words';
 import { newId } from '@/services/ids';
@@ -31,15 +31,19 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
   const playing = keysIn(draft.foursomes);
   const isNewName = name.trim() !== '' && !namesake(plan, name);
 
-  const everyone = [...roster.values()];
-  const isAdded = ({ playerKey }: Candidate) => playerKey in draft.newGuests;
-  const listed = [
-    ...everyone.filter(isAdded).reverse(),
-    ...usualFirst(
-      everyone.filter((each) => !isAdded(each)),
-      recent,
-    ),
-  ];
+  const listed = useMemo(() => {
+    const isAdded = ({ playerKey }: Candidate) => playerKey in draft.newGuests;
+    const everyone = [...roster.values()];
+    return [
+      ...everyone.filter(isAdded).reverse(),
+      ...usualFirst(
+        everyone.filter((each) => !isAdded(each)),
+        recent,
+      ),
+    ];
+  }, [roster, draft.newGuests, recent]);
+  // The start of a known name is likelier a search than someone new.
+  const isSearch = () => listed.some((player) => ` ${foldText(player.name)}`.includes(` ${foldText(name)}`));
 
   function type(typed: { name: string; index: string }) {
     setTyped(typed);
@@ -76,7 +80,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
       subtitle={`${counted(playing.length, 'player')} in`}
       onClose={onClose}
       action={
-        isNewName
+        isNewName && (!isSearch() || index !== '')
           ? { label: `Add ${name.trim()} and finish`, onPress: () => add() && onClose() }
           : { label: 'Done', onPress: onClose }
       }
@@ -115,7 +119,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
         data={name ? listed.filter((player) => matchesSearch(name, player.name)) : listed}
         keyExtractor={({ playerKey }) => playerKey}
         initialNumToRender={16}
-        windowSize={5}
+        windowSize={3}
         renderItem={({ item }) => (
           <ToggleRow
             kind="checkbox"

@@ -8,7 +8,7 @@ import {
   mdiPencilOutline,
   mdiTrophyOutline,
 } from '@mdi/js';
-import { useCallback, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import {
   Button,
   Card,
@@ -58,8 +58,8 @@ interface Props extends FormProps {
   action: Action;
   /** The group's other rounds, latest first. */
   history: Round[];
-  /** Gives the name a row, for a tournament whose name is only a guess. */
-  asksName?: boolean;
+  /** Gives the name a row with this beneath it, for a tournament whose name is only a guess. */
+  nameNote?: string;
   notice?: ReactNode;
   firstRow?: ReactNode;
   children?: ReactNode;
@@ -73,7 +73,7 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
   const [pasted, setPasted] = useState('');
   const onPressStart = useCallback((nth: number) => setOpen({ nth }), []);
   const sheet = { plan, onChange, onClose: () => setOpen(undefined) };
-  const recent = recentOf(history);
+  const recent = useMemo(() => recentOf(history), [history]);
 
   function finish() {
     const [field, problem] = Object.entries(problems).find(([, message]) => message) ?? [];
@@ -107,11 +107,11 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
         {extras.notice}
         <Card flush>
           {extras.firstRow}
-          {extras.asksName && (
+          {extras.nameNote && (
             <Row
               icon={mdiFormatTitle}
               title={draft.name.trim() || 'No name yet'}
-              subtitle={problems.name ?? 'Name'}
+              subtitle={problems.name ?? extras.nameNote}
               danger={!!problems.name}
               onPress={() => setOpen('name')}
             />

@@ -1,15 +1,17 @@
 import { mdiDragVertical, mdiLockOutline } from '@mdi/js';
-import { memo, useMemo, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Gesture, GestureDetector, type ComposedGesture } from 'react-native-gesture-handler';
+import type { PanGestureHandlerProps } from 'react-native-gesture-handler';
 import { Icon, Tap, Text } from '@/components/common';
+import { PanGestureHandler, State } from '@/components/common/panHandler';
 import type { Seat } from '@/services/setup/seating';
 import { radius, space, touchSize, useAppTheme } from '@/theme';
 import { board } from './boardLayout';
 import { gripStyle, hasMouse } from './pointer';
-import type { DragHandlers } from './useSeatDrag';
+import type { DragHandlers, Touch } from './useSeatDrag';
 
 const HOLD_MS = 220;
+const GRIP = { left: 0, width: touchSize };
 
 export interface TileWording {
   name: string;
@@ -25,22 +27,18 @@ interface Props extends Seat, TileWording {
   onPress: (seat: Seat) => void;
 }
 
-/** The grip drags at once. The rest of the tile drags after a short hold, so that a swipe on it still scrolls. */
-function dragGesture(seat: Seat, drag: DragHandlers, enabled: boolean): ComposedGesture {
-  const pan = () =>
-    Gesture.Pan()
-      .runOnJS(true)
-      .enabled(enabled)
-      .maxPointers(1)
-      .onBegin((touch) => drag.press(touch))
-      .onStart((touch) => drag.start(seat, touch))
-      .onUpdate((touch) => drag.move(touch))
-      .onEnd((_touch, dropped) => drag.end(dropped));
-  const atOnce = pan().minDistance(4);
-  return Gesture.Race(
-    hasMouse ? atOnce : atOnce.hitSlop({ left: 0, width: touchSize }),
-    pan().activateAfterLongPress(HOLD_MS),
-  );
+function panProps(seat: Seat, drag: DragHandlers, enabled: boolean): PanGestureHandlerProps {
+  const touchOf = ({ nativeEvent }: { nativeEvent: object }) => ({ ...nativeEvent }) as Touch;
+  return {
+    enabled,
+    maxPointers: 1,
+    touchAction: 'manipulation',
+    onBegan: (event) => drag.press(touchOf(event)),
+    onActivated: (event) => drag.start(seat, touchOf(event)),
+    onGestureEvent: (event) => drag.move(touchOf(event)),
+    onHandlerStateChange: ({ nativeEvent: { oldState, state } }) =>
+      oldState === State.ACTIVE && drag.end(state === State.END),
+  };
 }
 
 export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: boolean }): ReactElement {
@@ -53,7 +51,7 @@ export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: b
         </Text>
       )}
       <Text
-        variant={name.length > 10 ? 'label' : 'strong'}
+        variant={name.length > (mark ? 7 : 9) ? 'label' : 'strong'}
         numberOfLines={2}
         maxFontSizeMultiplier={1.2}
         style={tileStyles.name}
@@ -67,35 +65,37 @@ export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: b
   );
 }
 
+/** Its grip drags at once. The rest drags after a short hold, so that a swipe on it still scrolls. */
 export const SeatTile = memo(function SeatTile(props: Props) {
   const { foursome, position, look, fixed, drag, onPress, ...wording } = props;
   const { colors } = useAppTheme();
-  const gesture = useMemo(
-    () => dragGesture({ foursome, position }, drag, !fixed),
-    [foursome, position, drag, fixed],
-  );
+  const pan = panProps({ foursome, position }, drag, !fixed);
   const marked = look === 'chosen' || look === 'target';
   return (
-    <GestureDetector gesture={gesture} touchAction="manipulation">
+    <PanGestureHandler {...pan} activateAfterLongPress={HOLD_MS}>
       <View collapsable={false} style={[tileStyles.seat, look === 'lifted' && tileStyles.lifted]}>
-        <Tap
-          aria-label={[wording.name, wording.index, wording.mark?.spoken, fixed && 'fixed']
-            .filter(Boolean)
-            .join(', ')}
-          aria-pressed={look === 'chosen'}
-          onPress={() => drag.isDragging() || onPress({ foursome, position })}
-          style={[
-            tileStyles.tile,
-            marked
-              ? { backgroundColor: colors.chip, borderColor: colors.fairway }
-              : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },
-          ]}
-        >
-          <TileFace {...wording} fixed={fixed} />
-          {!fixed && <View style={[tileStyles.grip, gripStyle]} />}
-        </Tap>
+        <PanGestureHandler {...pan} minDist={4} hitSlop={hasMouse ? undefined : GRIP}>
+          <View collapsable={false}>
+            <Tap
+              aria-label={[wording.name, wording.index, wording.mark?.spoken, fixed && 'fixed']
+                .filter(Boolean)
+                .join(', ')}
+              aria-pressed={look === 'chosen'}
+              onPress={() => drag.isDragging() || onPress({ foursome, position })}
+              style={[
+                tileStyles.tile,
+                marked
+                  ? { backgroundColor: colors.chip, borderColor: colors.fairway }
+                  : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },
+              ]}
+            >
+              <TileFace {...wording} fixed={fixed} />
+              {!fixed && <View style={[tileStyles.grip, gripStyle]} />}
+            </Tap>
+          </View>
+        </PanGestureHandler>
       </View>
-    </GestureDetector>
+    </PanGestureHandler>
   );
 });
 
@@ -111,6 +111,6 @@ export const tileStyles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   lifted: { opacity: 0.3 },
-  name: { flex: 1 },
+  name: { flex: 1, lineHeight: 18 },
   grip: { position: 'absolute', top: -2, bottom: -2, left: -2, width: touchSize },
 });

@@ -1,6 +1,6 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
 import type { FlatList } from 'react-native';
-import { useSharedValue, type SharedValue } from 'react-native-reanimated';
+import { createStore, type StoreApi } from 'zustand';
 import type { Seat } from '@/services/setup/seating';
 import { cornerOf, edgeSpeed, seatAt, type Point } from './boardLayout';
 import { holdStill } from './pointer';
@@ -18,7 +18,7 @@ export interface Frame {
 }
 
 /** Where a finger is: on the tile, and on the screen. */
-interface Touch extends Point {
+export interface Touch extends Point {
   absoluteX: number;
   absoluteY: number;
 }
@@ -38,6 +38,7 @@ interface Drag {
   start: Point;
   grab: Touch;
   travel: Point;
+  firstOffset: number;
   /** Runs ahead of the list's own reports while an edge scrolls it. */
   offset: number;
 }
@@ -46,7 +47,9 @@ interface SeatDrag {
   from: Seat | undefined;
   over: Seat | undefined;
   /** The corner of the lifted tile, from the corner of the list. */
-  corner: SharedValue<Point>;
+  corner: StoreApi<Point>;
+  /** How many heights of the list the drag has scrolled through. */
+  screensScrolled: number;
   frame: Frame;
   handlers: DragHandlers;
 }
@@ -62,7 +65,8 @@ export function useSeatDrag<Item>(
 ): SeatDrag {
   const [from, setFrom] = useState<Seat>();
   const [over, setOver] = useState<Seat>();
-  const corner = useSharedValue(ORIGIN);
+  const [screensScrolled, setScreensScrolled] = useState(0);
+  const [corner] = useState(() => createStore(() => ORIGIN));
   const [frame] = useState<Frame>({ width: 0, height: 0, headerHeight: 0, contentHeight: 0, offset: 0 });
   const latest = useRef({ sizes, onDrop });
   useLayoutEffect(() => {
@@ -88,6 +92,7 @@ export function useSeatDrag<Item>(
         const wanted = drag.offset + speed * Math.min(time - lastTime, 50);
         drag.offset = Math.max(0, Math.min(wanted, frame.contentHeight - frame.height));
         list.current?.scrollToOffset({ offset: drag.offset, animated: false });
+        setScreensScrolled(Math.ceil(Math.abs(drag.offset - drag.firstOffset) / frame.height));
       }
       const seat = seatUnder(drag);
       setOver((was) => (was?.foursome === seat?.foursome && was?.position === seat?.position ? was : seat));
@@ -97,7 +102,7 @@ export function useSeatDrag<Item>(
     function move({ absoluteX, absoluteY }: Touch) {
       if (!drag) return;
       drag.travel = { x: absoluteX - drag.grab.absoluteX, y: absoluteY - drag.grab.absoluteY };
-      corner.set(plus(drag.start, drag.travel));
+      corner.setState(plus(drag.start, drag.travel));
     }
 
     return {
@@ -105,8 +110,9 @@ export function useSeatDrag<Item>(
         pressed = touch;
       },
       start(seat, touch) {
-        const start = plus(cornerOf(seat, frame.width), { x: 0, y: frame.headerHeight - frame.offset });
-        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, offset: frame.offset };
+        const { width, headerHeight, offset } = frame;
+        const start = plus(cornerOf(seat, width), { x: 0, y: headerHeight - offset });
+        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, firstOffset: offset, offset };
         move(touch);
         setFrom(seat);
         cancelAnimationFrame(nextFrame);
@@ -119,6 +125,7 @@ export function useSeatDrag<Item>(
         setTimeout(() => (drag = drag === ended ? undefined : drag));
         setFrom(undefined);
         setOver(undefined);
+        setScreensScrolled(0);
         const to = ended && dropped && seatUnder(ended);
         if (to) latest.current.onDrop(ended.from, to);
       },
@@ -128,5 +135,5 @@ export function useSeatDrag<Item>(
 
   useEffect(() => holdStill(list.current?.getScrollableNode(), handlers.isDragging), [list, handlers]);
   useEffect(() => () => handlers.end(false), [handlers]);
-  return { from, over, corner, frame, handlers };
+  return { from, over, corner, screensScrolled, frame, handlers };
 }

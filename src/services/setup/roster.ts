@@ -67,6 +67,6 @@ export function usualFirst(players: Iterable<Candidate>, recent: readonly Round[
   for (const key of recent.flatMap(playersOf).map(personKey)) played.set(key, (played.get(key) ?? 0) + 1);
   const isRegular = (player: Candidate): number =>
     Number((played.get(personKey(player)) ?? 0) * 2 >= recent.length);
-  const { compare } = new Intl.Collator();
+  const { compare } = new Intl.Collator(undefined, { numeric: true });
   return [...players].sort((a, b) => isRegular(b) - isRegular(a) || compare(a.name, b.name));
 }

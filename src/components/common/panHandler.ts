@@ -1,0 +1,1 @@
+export { PanGestureHandler, State } from 'react-native-gesture-handler';

@@ -1,1 +1,0 @@
-export { PanGestureHandler } from 'react-native-gesture-handler';
