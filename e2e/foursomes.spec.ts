@@ -69,6 +69,14 @@ test('a drag scrolls a list of 144 from its first foursome to its last', async (
   expect([names[0][1], names[35][1], new Set(names.flat()).size]).toEqual(['Player 142', 'Player 2', 144]);
 });
 
+test('a mouse drags a player by their name, and the drop is not also a click', async ({ seed, phone }) => {
+  const { admin } = await league(seed);
+  const page = await phone(admin, '/round/new', { hasTouch: false });
+  await tile(page, 'Ben').dragTo(tile(page, 'Gus'), { steps: 10 });
+  await expect(tile(foursome(page, 2), 'Ben')).toBeVisible();
+  await expect(button(page, 'Take out')).toHaveCount(0);
+});
+
 test('a swipe over a name scrolls the list and moves nobody', async ({ seed, phone }) => {
   const { admin, last } = await league(seed);
   const page = await phone(admin, '/round/new');

@@ -53,7 +53,11 @@ export async function finger(page) {
         await send('touchMove', at);
       }
     },
-    up: () => send('touchEnd'),
+    async up() {
+      // Lifted while still moving, a finger starts a fling, and Chromium spends the next tap on stopping it.
+      await page.waitForTimeout(150);
+      await send('touchEnd');
+    },
   };
 }
 
