@@ -33,7 +33,7 @@ function useNextStep(data: RoundData): Action {
     return { label: 'Confirm all', disabled: justOpened, onPress: () => confirmHandicaps(...waiting) };
   }
   if (me && !me.confirmed && !me.awaitsAdmin)
-    return { label: 'Confirm my index', onPress: () => confirmHandicaps(me) };
+    return { label: 'Confirm my index', disabled: justOpened, onPress: () => confirmHandicaps(me) };
   return opening(me || isAdmin ? 'Score' : 'Leaderboard');
 }
 

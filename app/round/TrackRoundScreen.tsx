@@ -18,12 +18,14 @@ import { LIMITS } from '@/contract/limits';
 import { formats, type FormatId } from '@/golf/formats';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSession, useView } from '@/hooks/session';
+import { useJustOpened } from '@/hooks/useJustOpened';
 import { useSubmit } from '@/hooks/useSubmit';
 import { newId } from '@/services/ids';
 import { guestProblem, soloGames, soloRound } from '@/services/setup/solo';
 import { lastVenue } from '@/services/setup/suggestion';
 
 export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): ReactElement {
+  const justOpened = useJustOpened();
   const { store } = useSession();
   const submit = useSubmit();
   const profile = useView((view) => view.profile);
@@ -63,7 +65,7 @@ export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): Rea
   }
 
   return (
-    <Page title="Track a round" action={{ label: 'Start', onPress: start }}>
+    <Page title="Track a round" action={{ label: 'Start', disabled: justOpened, onPress: start }}>
       <Card flush>
         <CourseChoice
           courseId={courseId}

@@ -1,7 +1,7 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Course } from '@/contract/records';
 import { type CourseListing, lastTees, listCourses } from '@/services/course/listing';
-import { useSession, useSyncStatus, useView } from './session';
+import { useSession, useView } from './session';
 
 const TYPING_PAUSE_MS = 200;
 
@@ -16,14 +16,13 @@ export interface CourseSearch extends CourseListing {
 
 /** Searches this phone's courses at once, and adds the server's as they come. */
 export function useCourseSearch(query: string): CourseSearch {
-  const { api, store } = useSession();
+  const { api, store, sync } = useSession();
   const cached = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
   const [fromServer, setFromServer] = useState<Course[]>([]);
   const [outcome, setOutcome] = useState<{ query: string; problem: string | null }>();
   const [tries, setTries] = useState(0);
-  // The search is made again when the connection returns.
-  const offline = useSyncStatus(({ problem }) => problem !== null);
+  const problem = outcome?.problem ?? null;
 
   useEffect(() => {
     const abort = new AbortController();
@@ -52,7 +51,15 @@ export function useCourseSearch(query: string): CourseSearch {
       clearTimeout(timer);
       abort.abort();
     };
-  }, [api, store, query, tries, offline]);
+  }, [api, store, query, tries]);
+
+  // A failed search is made again once a sync shows that the server is back.
+  useEffect(() => {
+    if (!problem) return;
+    return sync.status.subscribe(({ syncedAt }, before) => {
+      if (syncedAt !== before.syncedAt) setTries((count) => count + 1);
+    });
+  }, [sync, problem]);
 
   const played = useMemo(() => lastTees(Object.values(rounds)), [rounds]);
   const listing = useMemo(
@@ -63,7 +70,7 @@ export function useCourseSearch(query: string): CourseSearch {
     ...listing,
     played,
     searching: outcome?.query !== query,
-    problem: outcome?.problem ?? null,
+    problem,
     retry() {
       setOutcome(undefined);
       setTries(tries + 1);
