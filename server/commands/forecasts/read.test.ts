@@ -42,6 +42,7 @@ test.each([
     `courseId,time,tempC,precipProb,symbol\n${alder.id},2027-05-22 15:00+01,18.5,.3,partly-cloudy`,
   ],
   ['Fahrenheit', file({ temp: '65.3°F' })],
+  ['a row of units', `${HEADINGS}\n,UTC,°F,%,\nAlder Creek,2027-05-22 14:00,65.3,30,partly-cloudy`],
   ['a row given twice', file({}, {})],
 ])('reads a file with %s', (_kind, text) => {
   expect(read(text)).toEqual([clean]);
@@ -53,6 +54,9 @@ test.each([
   '22/05/2027 15.00',
   '05/22/2027 3:00:00 pm',
   '22-May-27 3pm',
+  '46529,625',
+  '46529 15:00',
+  '46529 0.625',
   'Saturday, 22nd May 2027 at 15:00',
   'May 22, 2027, 3:00 PM',
   '2027-05-22T08:00:00.000-0600',
@@ -92,7 +96,7 @@ test.each([
   [file({ time: '2027-05-22' }), 'is not a date and time'],
   [file({ time: '22/05/27 8:00Z' }, { time: '05/23/27 8:00Z' }), 'in another order than other lines'],
   [file({ course: 'Alder\nCreek' }, { course: 'Nowhere' }), 'Line 4: there is no course “Nowhere”'],
-  [file({ temp: '' }), 'Line 2: “” is not a temperature'],
+  [file({ temp: '' }), 'Line 2: the temperature is missing'],
   [file({ temp: 72 }), 'Mark Fahrenheit with °F'],
   [file({ rain: '130%' }), 'Line 2: “130%” is not a rain chance'],
   [file({ symbol: 'frogs' }), 'Line 2: “frogs” is not a symbol'],

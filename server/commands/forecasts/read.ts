@@ -43,7 +43,8 @@ export function readForecasts(text: string, courses: NamedCourse[], options: Rea
   const timeIn = ({ date, time }: Row): string => `${date} ${time}`.trim();
   const orders = options.dates ? [options.dates] : possibleOrders(rows.map(timeIn));
   const zone = /utc/i.test(headings.time) ? 'UTC' : options.zone;
-  const rainCells = rows.map(({ rain }) => rain);
+  // A row of totals has no time, and says nothing of the scale.
+  const rainCells = rows.filter(timeIn).map(({ rain }) => rain);
   const scale = options.rain ?? rainScaleOf(headings.rain, rainCells);
 
   const read = new Map<string, { line: number; forecast: ForecastRow }>();

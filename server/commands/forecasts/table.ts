@@ -54,6 +54,8 @@ function placeColumns(headings: string[], line: number): (cells: string[]) => Ce
     Object.fromEntries(COLUMNS.map((column) => [column, cells[found.indexOf(column)] ?? ''])) as Cells;
 }
 
+const isUnitsRow = ({ course, time, temperature }: Row): boolean => !course && !/\d/.test(time + temperature);
+
 export function readTable(file: string): { headings: Cells; rows: Row[] } {
   const text = file.replace(/\r\n?/g, '\n');
   const { delimiter, index } = findHeadings(text);
@@ -77,6 +79,11 @@ export function readTable(file: string): { headings: Cells; rows: Row[] } {
       }
       return { line, ...pick(cells) };
     });
+  const headings = pick(header.cells);
+  if (rows[0] && isUnitsRow(rows[0])) {
+    for (const column of COLUMNS) headings[column] += ` ${rows[0][column]}`;
+    rows.shift();
+  }
   if (rows.length === 0) throw onLine(header.line, 'there are no forecasts below the headings.');
-  return { headings: pick(header.cells), rows };
+  return { headings, rows };
 }

@@ -1,5 +1,5 @@
 import { tzOffset } from '@date-fns/tz/tzOffset';
-import { millisecondsInDay, millisecondsInMinute } from 'date-fns/constants';
+import { millisecondsInDay, millisecondsInMinute, minutesInDay } from 'date-fns/constants';
 import { isValid } from 'date-fns/isValid';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parse } from 'date-fns/parse';
@@ -15,6 +15,18 @@ const NAMED_MONTHS = ['d MMMM yy', 'd MMMM yyyy', 'MMMM d yy', 'MMMM d yyyy', 'y
 const IN_FIGURES = { dmy: ['d M yy', 'd M yyyy'], mdy: ['M d yy', 'M d yyyy'] };
 /** Settles the century of a two-digit year. */
 const REFERENCE = new Date(2050, 0);
+
+const SERIAL = /^(\d{5}(?:[.,]\d+)?)(?: (0(?:[.,]\d+)?)| (.+))?$/;
+const SERIAL_EPOCH = Date.parse('1899-12-30');
+
+/** A cell that is formatted as a number is saved as a count of days, such as 46509.25. */
+function spelledOut(text: string): string {
+  const [, days, dayPart = '0', clock] = SERIAL.exec(text) ?? [];
+  if (!days) return text;
+  const [count, part] = [days, dayPart].map((figure) => Number(figure.replace(',', '.')));
+  const time = new Date(SERIAL_EPOCH + Math.round((count + part) * minutesInDay) * millisecondsInMinute);
+  return clock ? `${time.toISOString().slice(0, 10)} ${clock}` : time.toISOString().replace('Z', '');
+}
 
 /** The day as 2027-05-22, if the text is one when read in that order. */
 function dayIn(order: DateOrder, date: string): string | undefined {
@@ -49,7 +61,7 @@ function inZone(wallClock: number, zone: string, text: string): number {
 /** Milliseconds. `zone` is for a time that names none. */
 export function readTime(text: string, orders: DateOrder[], zone?: string): number {
   const unreadable = new Error(`“${text}” is not a date and time. Write it like 2027-05-22 08:00.`);
-  const parts = SPELLING.exec(text)?.groups;
+  const parts = SPELLING.exec(spelledOut(text))?.groups;
   if (!parts) throw unreadable;
   const { date, minute = '00', second = '00', half, utc, offset } = parts;
   const [day, otherDay] = [orders[0], orders[orders.length - 1]].map((order) => dayIn(order, date));

@@ -12,6 +12,7 @@ function numberIn(text: string): number {
 
 /** In °C. The unit is the cell's, or else the heading's. */
 export function readTemperature(text: string, heading: string): number {
+  if (!text) throw new Error('the temperature is missing.');
   const [, figure, unit] = /^(.*?) ?[°o]? ?([cf])?$/i.exec(text) ?? [];
   const fahrenheit = /(f|fahrenheit)$/.test(foldText(unit ?? heading));
   const celsius = fahrenheit ? ((numberIn(figure) - 32) * 5) / 9 : numberIn(figure);
