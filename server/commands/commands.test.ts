@@ -16,6 +16,7 @@ test.each([
   [['backup', 'out.sqlite'], 'There is no database in'],
   [['reset-password', 'ana@example.com'], 'There is no database in'],
   [['restore', 'missing.sqlite'], 'There is no file missing.sqlite.'],
+  [['restore', '..'], 'There is no file ..'],
   [['forecasts', 'a.csv', '--zone', 'Atlantis'], 'Name a zone such as Europe/London'],
   [['bakcup', 'out.sqlite'], '--help” for the commands'],
 ])('%j fails without a stack trace, and makes no database', async (args, message) => {

@@ -5,7 +5,7 @@ import type { ReadingOptions } from './forecasts/read';
 
 // Each command loads its code when it runs, so that the server starts without it.
 async function report(work: (db: Db) => Promise<string>): Promise<void> {
-  const { withExistingDatabase } = await import('./database');
+  const { withExistingDatabase } = await import('./opening');
   console.log(await withExistingDatabase(readSettings(process.env), work));
 }
 

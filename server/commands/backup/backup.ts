@@ -2,7 +2,7 @@ import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { DatabaseLocation } from '../../db/open';
 import { reading } from '../../store/scopes';
-import { existingSqliteFile, withDatabase } from '../database';
+import { existingSqliteFile, withDatabase } from '../opening';
 import { copyPostgres, copySqlite } from './files';
 
 export async function backUp(location: DatabaseLocation, file: string): Promise<string> {

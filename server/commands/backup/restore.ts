@@ -4,7 +4,7 @@ import { sql } from 'kysely';
 import { newEpoch } from '../../db/migrations';
 import { type DatabaseLocation, sqliteFile } from '../../db/open';
 import type { Db } from '../../db/tables';
-import { withDatabase } from '../database';
+import { ensureFile, withDatabase } from '../opening';
 import { copyRows, DATA_TABLES } from './copy';
 import { copyPostgres, copySqlite, withDraft, withMigrated, withSqlite } from './files';
 
@@ -62,7 +62,7 @@ function replacePostgres(db: Db, backup: Db, keptFile: string): Promise<void> {
 }
 
 export async function restore(location: DatabaseLocation, file: string): Promise<string> {
-  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  ensureFile(file);
   if (!isWholeBackup(file)) throw new Error(`${file} is not a backup, or is damaged. Nothing was changed.`);
   const { dataDir, databaseUrl } = location;
   const keptFile = join(dataDir, `before-restore-${new Date().toISOString().replaceAll(':', '')}.sqlite`);

@@ -1,8 +1,9 @@
-import { existsSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import type { Course } from '@/contract/records';
 import { recordsOf } from '../../db/prepared';
 import type { Db } from '../../db/tables';
 import { counted } from '@/golf/words';
+import { ensureFile } from '../opening';
 import { type ForecastRow, readForecasts, type ReadingOptions } from './read';
 
 const ROWS_PER_STATEMENT = 1000;
@@ -27,7 +28,7 @@ export async function saveForecasts(db: Db, forecasts: ForecastRow[]): Promise<v
 }
 
 function readText(file: string): string {
-  if (!existsSync(file)) throw new Error(`There is no file ${file}.`);
+  ensureFile(file);
   const bytes = readFileSync(file);
   try {
     return new TextDecoder('utf-8', { fatal: true }).decode(bytes);

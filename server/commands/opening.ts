@@ -1,6 +1,10 @@
-import { existsSync } from 'node:fs';
+import { existsSync, statSync } from 'node:fs';
 import { type DatabaseLocation, openDatabase, sqliteFile } from '../db/open';
 import type { Db } from '../db/tables';
+
+export function ensureFile(file: string): void {
+  if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file ${file}.`);
+}
 
 export async function withDatabase<T>(location: DatabaseLocation, work: (db: Db) => Promise<T>): Promise<T> {
   const db = await openDatabase(location);
