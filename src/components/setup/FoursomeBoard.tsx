@@ -93,7 +93,7 @@ export function FoursomeBoard({
         {...scrolling}
         ref={listRef}
         data={cards}
-        initialNumToRender={3}
+        initialNumToRender={2}
         maxToRenderPerBatch={2}
         // The foursome that a drag began in stays drawn, since the drag would end with its tile.
         windowSize={3 + 2 * screensScrolled}

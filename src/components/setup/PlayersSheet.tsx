@@ -118,7 +118,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
         {...scrolling}
         data={name ? listed.filter((player) => matchesSearch(name, player.name)) : listed}
         keyExtractor={({ playerKey }) => playerKey}
-        initialNumToRender={16}
+        initialNumToRender={12}
         windowSize={3}
         renderItem={({ item }) => (
           <ToggleRow

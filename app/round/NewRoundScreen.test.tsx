@@ -1,0 +1,51 @@
+import { renderScreen } from '@/components/testing/renderScreen';
+import { act, fireEvent, screen, within } from '@testing-library/react-native';
+import { FlatList } from 'react-native';
+import { State } from 'react-native-gesture-handler';
+import { Text } from '@/components/common';
+import { PanGestureHandler } from '@/components/common/panHandler';
+import { rowHeight } from '@/components/setup/boardLayout';
+import { SessionContext } from '@/hooks/session';
+import { club } from '@/services/glance/testing/club';
+import { NewRoundScreen } from './NewRoundScreen';
+
+jest.useFakeTimers();
+jest.mock('@/services/session', () => ({}));
+jest.mock('@/services/ids', () => ({ newId: jest.requireActual('node:crypto').randomUUID }));
+jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
+
+// The browser tests run the web twins of the drag, so this runs the phone's.
+test('a player is lifted, dropped on another and created there', async () => {
+  const { store, round, ana, ben } = await club();
+  round([[ana], [ben]]);
+  renderScreen({
+    NewRound: (props) => (
+      <SessionContext value={{ store }}>
+        <NewRoundScreen {...props} />
+      </SessionContext>
+    ),
+    Round: ({ route }) => (
+      <Text>
+        {store.view.rounds[route.params.id].foursomes.map(({ playerRefs }) => playerRefs[0].name).join()}
+      </Text>
+    ),
+  });
+  fireEvent(screen.UNSAFE_getByType(FlatList), 'layout', {
+    nativeEvent: { layout: { width: 390, height: 700 } },
+  });
+
+  const pan = () =>
+    within(screen.getByLabelText('Foursome 1')).UNSAFE_getAllByType(PanGestureHandler)[0].props;
+  const touch = (absoluteY) => ({ nativeEvent: { x: 10, y: 20, absoluteX: 40, absoluteY } });
+  act(() => {
+    pan().onBegan(touch(300));
+    pan().onActivated(touch(305));
+  });
+  act(() => pan().onGestureEvent(touch(300 + rowHeight)));
+  expect(screen.getAllByText('You', { includeHiddenElements: true })).toHaveLength(2);
+  act(() => pan().onHandlerStateChange({ nativeEvent: { oldState: State.ACTIVE, state: State.END } }));
+
+  await act(() => jest.advanceTimersByTimeAsync(1000));
+  await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Create' })));
+  expect(screen.getByText('Ben,Ana')).toBeTruthy();
+});
