@@ -105,3 +105,16 @@ test('an admin is told of a held score, and a player is not', async ({ phone, se
   await button(admin, 'Review Saturday League 12').click();
   await expect(button(admin, /^Accept/).first()).toBeVisible();
 });
+
+test('Home catches up with what changed while another screen was on top', async ({ phone, seed }) => {
+  const ana = await seed.user('Ana');
+  const round = await seed.round(ana, [[ana]]);
+  await seed.scores(ana, round, [[ana, [4]]]);
+  const page = await phone(ana);
+  await expect(shown(page, 'Live now')).toBeVisible();
+  await button(page, 'Stats').click();
+  await seed.scores(ana, round, [[ana, PAR]]);
+  await expect(shown(page, '1 completed round')).toBeVisible();
+  await button(page, 'Back').click();
+  await expect(page.getByRole('main')).toContainText(/Played.*Saturday League 12.*You 72/);
+});

@@ -10,6 +10,7 @@ import type { Group } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { useViewInFront } from '@/hooks/useViewInFront';
 import { agendaOf } from '@/services/agenda/agenda';
 
 const tabs = [
@@ -21,7 +22,7 @@ const tabs = [
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { id } = group;
   const navigation = useAppNavigation();
-  const rounds = useView((view) => view.rounds);
+  const rounds = useViewInFront((view) => view.rounds);
   const isAdmin = useView(({ profile }) => group.adminIds.includes(profile.id));
   const { live, upcoming, played } = useMemo(
     () => agendaOf(Object.values(rounds).filter(({ groupId }) => groupId === id)),

@@ -10,9 +10,10 @@ import { playerStats, ROUNDS_FOR_INDEX } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { useViewInFront } from '@/hooks/useViewInFront';
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement {
-  const rounds = useView((view) => view.rounds);
+  const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView(({ profile }) => profile.id);
   const stats = useMemo(
     () => playerStats(playedRounds(Object.values(rounds), profileId)),

@@ -8,6 +8,7 @@ import { isRoundAdmin } from '@/contract/access';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { useViewInFront } from '@/hooks/useViewInFront';
 import { useGroups } from '@/hooks/useGroups';
 import { agendaOf, nextRound } from '@/services/agenda/agenda';
 import { space } from '@/theme';
@@ -18,7 +19,7 @@ const LIVE_ON_TOP = 2;
 
 export function HomeRounds({ now }: { now: number }): ReactElement {
   const navigation = useAppNavigation();
-  const rounds = useView((view) => view.rounds);
+  const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView(({ profile }) => profile.id);
   const groups = useGroups();
   const agenda = useMemo(() => agendaOf(Object.values(rounds)), [rounds]);

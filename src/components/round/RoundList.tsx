@@ -34,8 +34,7 @@ export function RoundList({ sections, header, empty }: Props): ReactElement {
       data={lines}
       renderItem={drawLine}
       initialNumToRender={7}
-      maxToRenderPerBatch={4}
-      windowSize={3}
+      windowSize={5}
       ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
       ListEmptyComponent={empty}
       contentContainerStyle={pageContent}

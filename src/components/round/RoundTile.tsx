@@ -4,7 +4,7 @@ import { Card, Pill, RankedChips, Text } from '@/components/common';
 import { playersOf } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
+import { useViewInFront } from '@/hooks/useViewInFront';
 import { leadersOf } from '@/services/results/leaders';
 import { roundData, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
@@ -21,7 +21,7 @@ function screenFor({ round, me }: RoundData): 'Round' | 'Score' | 'Leaderboard' 
 /** A round in a list. It opens the screen that suits the round's state. */
 export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string }) {
   const navigation = useAppNavigation();
-  const data = useView((view) => roundData(view, roundId));
+  const data = useViewInFront((view) => roundData(view, roundId));
   if (!data) return null;
   const { round, isAdmin } = data;
   const leaders = round.state === 'upcoming' ? [] : leadersOf(data);
