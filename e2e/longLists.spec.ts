@@ -9,7 +9,10 @@ async function scrollTo(page, text) {
   }).toPass({ intervals: [50], timeout: 30_000 });
 }
 
-test('long lists draw only their start, and scroll to their end after being covered', async ({ phone, seed }) => {
+test('long lists draw only their start, and scroll to their end after being covered', async ({
+  phone,
+  seed,
+}) => {
   const ana = await seed.user('Ana');
   const shared = { group: await seed.group(ana), course: await seed.course(ana) };
   const guests = [];

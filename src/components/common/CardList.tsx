@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { radius, useAppTheme } from '@/theme';
-import { pageContent, scrolling } from './Page';
+import { StyleSheet, View } from 'react-native';
+import { useAppTheme } from '@/theme';
+import { Card } from './Card';
+import { PagedList } from './PagedList';
 
 interface Props<Item> {
   items: readonly Item[];
@@ -12,41 +13,31 @@ interface Props<Item> {
   empty?: ReactElement;
 }
 
-/** Looks like one flush card of rows, but draws only those near the screen. It scrolls itself. */
+/** One flush card of rows, drawn a page at a time. It scrolls itself. */
 export function CardList<Item>({ items, keyOf, children, header, footer, empty }: Props<Item>): ReactElement {
   const { colors } = useAppTheme();
-  const ground = { backgroundColor: colors.surface, borderColor: colors.divider };
+  const ruled = [styles.ruled, { borderColor: colors.divider }];
   return (
-    <FlatList
-      {...scrolling}
-      data={items}
-      keyExtractor={keyOf}
-      renderItem={({ item, index }) => (
-        <View
-          style={[
-            ground,
-            index === 0 ? styles.first : styles.later,
-            index === items.length - 1 && styles.last,
-          ]}
-        >
-          {children(item)}
-        </View>
+    <PagedList items={items} pageSize={14}>
+      {(shown) => (
+        <>
+          {header}
+          {shown.length === 0 ? (
+            empty
+          ) : (
+            <Card flush>
+              {shown.map((item, place) => (
+                <View key={keyOf(item)} style={place > 0 && ruled}>
+                  {children(item)}
+                </View>
+              ))}
+            </Card>
+          )}
+          {footer}
+        </>
       )}
-      initialNumToRender={14}
-      windowSize={5}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListFooterComponent={footer && <View style={styles.footer}>{footer}</View>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={[pageContent, styles.content]}
-    />
+    </PagedList>
   );
 }
 
-const styles = StyleSheet.create({
-  content: { gap: 0 },
-  header: { gap: pageContent.gap, marginBottom: pageContent.gap },
-  footer: { marginTop: pageContent.gap },
-  first: { overflow: 'hidden', borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  later: { borderTopWidth: 1 },
-  last: { overflow: 'hidden', borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
-});
+const styles = StyleSheet.create({ ruled: { borderTopWidth: 1 } });

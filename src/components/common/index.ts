@@ -15,6 +15,7 @@ export { IconButton } from './IconButton';
 export { Message } from './Message';
 export { Notice } from './Notice';
 export { Page, pageContent, scrolling } from './Page';
+export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { Progress } from './Progress';
 export { RankedChips } from './RankedChips';

@@ -1,6 +1,5 @@
 import { useMemo, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Heading, pageContent, scrolling } from '@/components/common';
+import { Heading, PagedList } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { RoundTile } from './RoundTile';
 
@@ -13,10 +12,10 @@ interface Props {
 
 type Line = { key: string; isHeading: boolean };
 
-const drawLine = ({ item: { key, isHeading } }: { item: Line }): ReactElement =>
-  isHeading ? <Heading title={key} /> : <RoundTile roundId={key} />;
+const drawLine = ({ key, isHeading }: Line): ReactElement =>
+  isHeading ? <Heading key={key} title={key} /> : <RoundTile key={key} roundId={key} />;
 
-/** Draws only the rounds that are near the screen, however many there are. */
+/** Opens as fast with 500 rounds as with five. */
 export function RoundList({ sections, header, empty }: Props): ReactElement {
   const lines = useMemo(
     () =>
@@ -29,17 +28,13 @@ export function RoundList({ sections, header, empty }: Props): ReactElement {
     [sections],
   );
   return (
-    <FlatList
-      {...scrolling}
-      data={lines}
-      renderItem={drawLine}
-      initialNumToRender={7}
-      windowSize={5}
-      ListHeaderComponent={header && <View style={styles.header}>{header}</View>}
-      ListEmptyComponent={empty}
-      contentContainerStyle={pageContent}
-    />
+    <PagedList items={lines} pageSize={7}>
+      {(shown) => (
+        <>
+          {header}
+          {shown.length > 0 ? shown.map(drawLine) : empty}
+        </>
+      )}
+    </PagedList>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: pageContent.gap } });

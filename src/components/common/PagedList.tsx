@@ -1,0 +1,38 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { ScrollView, useWindowDimensions } from 'react-native';
+import { pageContent, scrolling } from './Page';
+
+interface Props<Item> {
+  items: readonly Item[];
+  pageSize: number;
+  /** Draws the items that are shown so far, with whatever goes around them. */
+  children: (shown: Item[]) => ReactNode;
+}
+
+/**
+ * Scrolls itself, and draws another page of items as its end comes near. It measures no row, so unlike a
+ * FlatList on the web it keeps its rows and its place while another screen covers it.
+ */
+export function PagedList<Item>({ items, pageSize, children }: Props<Item>): ReactElement {
+  const [count, setCount] = useState(pageSize);
+  const { height } = useWindowDimensions();
+
+  /** `heightLeft` runs from the top of the screen to the end of what is drawn, and is 0 while covered. */
+  function drawMore(heightLeft: number): void {
+    if (count < items.length && heightLeft > 0 && heightLeft < 2 * height) setCount(count + pageSize);
+  }
+
+  return (
+    <ScrollView
+      {...scrolling}
+      scrollEventThrottle={50}
+      onScroll={({ nativeEvent: { contentSize, contentOffset } }) =>
+        drawMore(contentSize.height - contentOffset.y)
+      }
+      onContentSizeChange={(_width, contentHeight) => drawMore(contentHeight)}
+      contentContainerStyle={pageContent}
+    >
+      {children(items.slice(0, count))}
+    </ScrollView>
+  );
+}
