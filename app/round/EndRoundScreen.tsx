@@ -1,20 +1,20 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Heading, Message, Notice, Page, pageContent, scrolling, Text } from '@/components/common';
-import { GapCard } from '@/components/results/GapCard';
+import { UnfinishedCard } from '@/components/results/UnfinishedCard';
 import { OfflineNotice } from '@/components/results/OfflineNotice';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { gapsIn, hasOtherPhones } from '@/services/results/ending';
+import { unfinishedIn, hasOtherPhones } from '@/services/results/ending';
 import type { RoundData } from '@/services/store/roundData';
 
 function Ending({ data: { round, scores, profileId } }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
   const submit = useSubmit();
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
-  const gaps = useMemo(() => gapsIn(round, scores), [round, scores]);
+  const gaps = useMemo(() => unfinishedIn(round, scores), [round, scores]);
 
   function end(): void {
     // A player whose scores have arrived since the tick is no longer a no-show.
@@ -55,7 +55,7 @@ function Ending({ data: { round, scores, profileId } }: { data: RoundData }): Re
           </>
         }
         renderItem={({ item }) => (
-          <GapCard
+          <UnfinishedCard
             gap={item}
             removed={!!ticked[item.key]}
             onChange={(removed) => setTicked({ ...ticked, [item.key]: removed })}

@@ -7,24 +7,25 @@ import { StandingList } from '@/components/results/StandingList';
 import { PlayTabs } from '@/components/round/PlayTabs';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
-import { foursomeOf } from '@/contract/players';
-import { holeInPlay, isFullyScored } from '@/golf/card';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useOrder } from '@/hooks/useOrder';
+import { useScoring } from '@/hooks/useScoring';
 import { skinsLeft } from '@/services/results/outcome';
+import { gapsIn, openingHole } from '@/services/scorecard/progress';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 
-function useNextStep({ round, scores, me }: RoundData): Action | undefined {
+function useNextStep(data: RoundData): Action | undefined {
+  const { round } = data;
+  const { seat, scores } = useScoring(data);
   const navigation = useAppNavigation();
   const { id } = round;
   if (round.state === 'completed') {
     return { label: 'See the recap', onPress: () => navigation.navigate('Recap', { id }, { pop: true }) };
   }
-  const own = me && foursomeOf(round, me.playerKey);
-  if (!own || isFullyScored({ ...round, foursomes: [own] }, scores)) return undefined;
-  const label = `Score hole ${holeInPlay(round.card, own, scores)}`;
+  if (!seat.canScore || gapsIn(round, seat, scores).length === 0) return undefined;
+  const label = `Score hole ${openingHole(round, seat, scores)}`;
   return { label, onPress: () => navigation.replace('Score', { id }) };
 }
 

@@ -42,7 +42,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
               {row.cells.map(({ text, strokes }, nth) => (
                 <View key={nth} role={role} style={styles.cell}>
                   {strokes ? (
-                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={26} />
+                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} />
                   ) : (
                     <Text {...look}>{text}</Text>
                   )}

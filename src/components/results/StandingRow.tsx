@@ -40,7 +40,7 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
   return (
     <>
       {!isMatch && (
-        <Text variant="strong" tabular style={styles.rank}>
+        <Text variant="strong" style={styles.rank}>
           {line.rank}
         </Text>
       )}
@@ -48,11 +48,10 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
         {line.players.map((player) => (
           <View key={player.playerKey} style={styles.player}>
             <View style={styles.who}>
-              <Text variant="strong" numberOfLines={2} style={styles.name}>
+              <Text variant="strong" style={styles.name}>
                 {nameOf(player, viewerKey)}
-                {player.filled > 0 && '*'}
+                {player.filled > 0 && '*'} <Text variant="detail">{player.handicap}</Text>
               </Text>
-              <Text variant="detail">{player.handicap}</Text>
               {line.winner && (
                 <View style={[styles.crown, { backgroundColor: colors.winner }]}>
                   <Icon path={mdiCrown} size={14} color="onWinner" />
@@ -60,7 +59,7 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
               )}
             </View>
             {player.figures.map((figure, nth) => (
-              <Text key={nth} tabular maxFontSizeMultiplier={1.3} style={styles.figure}>
+              <Text key={nth} maxFontSizeMultiplier={1.3} style={styles.figure}>
                 {figure}
               </Text>
             ))}
@@ -68,7 +67,7 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
         ))}
       </View>
       <View style={isMatch ? styles.matchResult : styles.result}>
-        <Text variant="strong" tabular color={line.underPar ? 'underPar' : 'onSurface'} style={styles.right}>
+        <Text variant="strong" color={line.underPar ? 'underPar' : 'onSurface'} style={styles.right}>
           {line.result}
         </Text>
         {line.aside && (
@@ -151,14 +150,14 @@ const styles = StyleSheet.create({
   first: { borderTopWidth: 0, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
   last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   match: { paddingHorizontal: 14, paddingVertical: 6 },
-  rank: { minWidth: 34, paddingRight: 6 },
+  rank: { minWidth: 38, paddingRight: 6 },
   players: { flex: 1, gap: space.xs },
   player: { flexDirection: 'row', alignItems: 'center' },
   who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: radius.chip },
-  figure: { width: 48, textAlign: 'right' },
-  result: { width: 60 },
+  figure: { width: 46, textAlign: 'right' },
+  result: { width: 64 },
   matchResult: { width: 96 },
   right: { textAlign: 'right' },
 });

@@ -8,7 +8,7 @@ import type { Scores } from '@/golf/types';
 import { holesText } from '@/golf/words';
 
 /** Something that is not in yet, and what ending the round makes of it. */
-export interface Gap {
+export interface Unfinished {
   key: string;
   who: string;
   detail: string;
@@ -17,21 +17,23 @@ export interface Gap {
 }
 
 /** In tee order. Where a format fixes the line-up, only a whole foursome that never started can be removed. */
-export function gapsIn(round: Round, scores: Scores): Gap[] {
+export function unfinishedIn(round: Round, scores: Scores): Unfinished[] {
   const { fixedLineup, name: game } = formats[round.format];
-  return round.foursomes.flatMap((foursome): Gap[] => {
+  return round.foursomes.flatMap((foursome): Unfinished[] => {
     const { id, playerRefs } = foursome;
     if (fixedLineup && !isLineupFixed(round, scores, foursome)) {
       const noShows = playerRefs.map(({ playerKey }) => playerKey);
       return [{ key: id, who: listNames(playerRefs), detail: 'No scores', noShows }];
     }
-    const gaps = missingHoles({ ...round, foursomes: [foursome] }, scores).map(({ player, holes }): Gap => {
-      const about = { key: player.playerKey, who: player.name };
-      if (hasScored(scores, player.playerKey)) return { ...about, detail: `Missing ${holesText(holes)}` };
-      if (fixedLineup)
-        return { ...about, detail: `No scores, but stays in: the foursome has started ${game}` };
-      return { ...about, detail: 'No scores', noShows: [player.playerKey] };
-    });
+    const gaps = missingHoles({ ...round, foursomes: [foursome] }, scores).map(
+      ({ player, holes }): Unfinished => {
+        const about = { key: player.playerKey, who: player.name };
+        if (hasScored(scores, player.playerKey)) return { ...about, detail: `Missing ${holesText(holes)}` };
+        if (fixedLineup)
+          return { ...about, detail: `No scores, but stays in: the foursome has started ${game}` };
+        return { ...about, detail: 'No scores', noShows: [player.playerKey] };
+      },
+    );
     const picks = missingPicks(round, scores, foursome);
     if (picks.length === 0) return gaps;
     const detail = `No Wolf pick, and so no points, on ${holesText(picks)}`;

@@ -1,15 +1,15 @@
 import type { ReactElement } from 'react';
 import { Card, Row, Text, ToggleRow } from '@/components/common';
-import type { Gap } from '@/services/results/ending';
+import type { Unfinished } from '@/services/results/ending';
 
 interface Props {
-  gap: Gap;
+  gap: Unfinished;
   removed: boolean;
   onChange: (removed: boolean) => void;
 }
 
 /** Someone with holes missing. A no-show can be ticked for removal. */
-export function GapCard({ gap: { who, detail, noShows }, removed, onChange }: Props): ReactElement {
+export function UnfinishedCard({ gap: { who, detail, noShows }, removed, onChange }: Props): ReactElement {
   return (
     <Card flush>
       {noShows ? (

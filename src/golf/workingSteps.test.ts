@@ -1,0 +1,31 @@
+import { flatCard } from './testing/contests';
+import { workingSteps } from './workingSteps';
+
+const values = (...given) => workingSteps(...given).steps.map(({ value }) => value);
+
+test('both roundings are shown with the player’s own numbers', () => {
+  const { steps, strokes } = workingSteps(11.8, flatCard(18, { slope: 122, rating: 68.3 }), 85);
+  expect(steps.map(({ value }) => value)).toEqual(['11.8', '9', '8']);
+  expect(steps[1].detail).toContain('11.8 × 122 ÷ 113 + (68.3 − 72) = 9.03…');
+  expect(steps[2].detail).toContain('9 × 85% = 7.65');
+  expect(strokes).toBe('Gets a stroke on holes 1–8.');
+});
+
+test('a figure just under a half is not shown as one', () => {
+  const { steps } = workingSteps(9.8, flatCard(18, { slope: 121 }), 100);
+  expect(steps[1]).toMatchObject({ detail: expect.stringContaining('= 10.49…'), value: '10' });
+});
+
+test('nine holes halve the index', () => {
+  expect(values(8.7, flatCard(9, { slope: 121, rating: 35.3 }), 100)).toEqual(['8.7', '4.4', '4', '4']);
+});
+
+test.each([
+  [-2.2, ['+2.2', '+2', '+2'], 'Gives back a stroke on holes 17 and 18.'],
+  [18, ['18.0', '18', '18'], 'Gets 1 stroke on every hole.'],
+  [37, ['37.0', '37', '37'], 'Gets 2 strokes on every hole, and one more on hole 1.'],
+  [null, ['0'], 'No strokes: net is the same as gross.'],
+])('index %s says where its strokes fall', (index, shown, strokes) => {
+  expect(values(index, flatCard(), 100)).toEqual(shown);
+  expect(workingSteps(index, flatCard(), 100).strokes).toBe(strokes);
+});
