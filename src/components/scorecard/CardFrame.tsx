@@ -20,7 +20,7 @@ export function CardFrame({ scoring: { data, seat }, tab, action, children }: Pr
   const navigation = useAppNavigation();
   const { id, name, state } = data.round;
   const tabs = useMemo(() => <PlayTabs roundId={id} current={tab} />, [id, tab]);
-  const recap = { label: 'See the recap', onPress: () => navigation.replace('Recap', { id }) };
+  const recap = { label: 'See the recap', onPress: () => navigation.popTo('Recap', { id }) };
   const board = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
   return (
     <Page
