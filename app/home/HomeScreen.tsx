@@ -7,8 +7,8 @@ import { GroupList } from '@/components/group/GroupList';
 import { HomeRounds } from '@/components/home/HomeRounds';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import type { ScreenProps } from '@/hooks/routes';
-import { useLocal } from '@/hooks/session';
 import { useNow } from '@/hooks/useNow';
+import { useLocalInFront } from '@/hooks/useViewInFront';
 
 const tabs = [
   { value: 'rounds', label: 'Rounds' },
@@ -19,7 +19,7 @@ const tabs = [
 export function HomeScreen({ navigation, route }: ScreenProps<'Home'>): ReactElement {
   const { value: tab } = tabs.find(({ value }) => value === route.params?.tab) ?? tabs[0];
   const now = useNow();
-  const hasBadge = useLocal(({ queue }) => queue.length > 0);
+  const hasBadge = useLocalInFront(({ queue }) => queue.length > 0);
   return (
     <Page
       title={format(now, hasBadge ? 'EEE d MMM' : 'EEEE, d MMMM')}

@@ -77,6 +77,25 @@ export function scoresOf(round: Round, entries: Entry[]): Scores {
   return scores;
 }
 
+/** A new list with `added` at its end. What is known of the old list carries over, so a large field slows no tap. */
+export function appended(entries: Entry[], added: Entry[]): Entry[] {
+  const all = entries.concat(added);
+  const known = historyCache.get(entries);
+  if (!known) return all;
+  const histories = new Map(known);
+  const standing: Entry[] = [];
+  for (const [key, arrivals] of cellHistories(added)) {
+    const history = (known.get(key) ?? []).concat(arrivals).sort(byStamp);
+    histories.set(key, history);
+    const entry = standingEntry(history);
+    if (entry) standing.push(entry);
+  }
+  historyCache.set(all, histories);
+  const cached = scoresCache.get(entries);
+  if (cached) scoresCache.set(all, { ...cached, scores: withValues(cached.scores, standing, cached.holes) });
+  return all;
+}
+
 /** Undefined when the cell is empty. */
 export function valueIn(scores: Scores, cell: Cell): number | string | null | undefined {
   if ('playerKey' in cell) return scores.strokes[cell.playerKey]?.[cell.hole - 1] || undefined;

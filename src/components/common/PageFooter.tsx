@@ -58,7 +58,12 @@ const Shortcuts = memo(function Shortcuts() {
   );
 });
 
-export function PageFooter({ action, shortcuts }: { action?: PageAction; shortcuts: boolean }): ReactElement {
+interface Props {
+  action?: PageAction;
+  shortcuts: boolean;
+}
+
+export const PageFooter = memo(function PageFooter({ action, shortcuts }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   return (
@@ -71,7 +76,7 @@ export function PageFooter({ action, shortcuts }: { action?: PageAction; shortcu
       <View style={{ height: bottom, backgroundColor: colors.nearHill }} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   footer: { alignItems: 'center', paddingTop: space.xs },

@@ -1,5 +1,5 @@
 import { mdiArrowLeft } from '@mdi/js';
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/hooks/routes';
 import { space } from '@/theme';
@@ -14,7 +14,12 @@ export interface HeaderProps {
   right?: ReactNode;
 }
 
-export function PageHeader({ title, subtitle, back = true, right }: HeaderProps): ReactElement {
+export const PageHeader = memo(function PageHeader({
+  title,
+  subtitle,
+  back = true,
+  right,
+}: HeaderProps): ReactElement {
   const navigation = useAppNavigation();
   // A page opened by a link has nothing behind it.
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
@@ -34,7 +39,7 @@ export function PageHeader({ title, subtitle, back = true, right }: HeaderProps)
       {right}
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   header: {

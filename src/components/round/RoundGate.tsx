@@ -2,7 +2,8 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
 import { Message, Page } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
-import { useSession, useView } from '@/hooks/session';
+import { useSession } from '@/hooks/session';
+import { useViewInFront } from '@/hooks/useViewInFront';
 import { roundData, type RoundData } from '@/services/store/roundData';
 
 interface Props {
@@ -15,7 +16,7 @@ interface Props {
 export function RoundGate({ id, children }: Props): ReactElement {
   const { sync } = useSession();
   const navigation = useAppNavigation();
-  const data = useView((view) => roundData(view, id));
+  const data = useViewInFront((view) => roundData(view, id));
   useFocusEffect(useCallback(() => sync.watchRound(), [sync]));
   if (data) return children(data);
   return (

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
 import { Page } from '@/components/common';
 import type { PageAction } from '@/components/common/PageFooter';
 import { PlayTabs } from '@/components/round/PlayTabs';
@@ -15,6 +15,15 @@ interface Props {
   children: ReactNode;
 }
 
+const badge = <SyncBadge />;
+
+/** Keeps its identity while its label does, so that a tap on a stepper does not redraw the footer. */
+function useSteadyAction({ label, onPress }: PageAction): PageAction {
+  const latest = useRef(onPress);
+  useLayoutEffect(() => void (latest.current = onPress));
+  return useMemo(() => ({ label, onPress: () => latest.current() }), [label]);
+}
+
 /** The page around the Hole and Card tabs. */
 export function CardFrame({ scoring: { data, seat }, tab, action, children }: Props): ReactElement {
   const navigation = useAppNavigation();
@@ -22,15 +31,9 @@ export function CardFrame({ scoring: { data, seat }, tab, action, children }: Pr
   const tabs = useMemo(() => <PlayTabs roundId={id} current={tab} />, [id, tab]);
   const recap = { label: 'See the recap', onPress: () => navigation.popTo('Recap', { id }) };
   const board = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
+  const next = useSteadyAction(state === 'completed' ? recap : seat.canScore ? action : board);
   return (
-    <Page
-      title={name}
-      subtitle={gameLine(data, seat)}
-      right={<SyncBadge />}
-      tabs={tabs}
-      scroll={false}
-      action={state === 'completed' ? recap : seat.canScore ? action : board}
-    >
+    <Page title={name} subtitle={gameLine(data, seat)} right={badge} tabs={tabs} scroll={false} action={next}>
       {children}
     </Page>
   );

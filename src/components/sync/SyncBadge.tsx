@@ -7,15 +7,16 @@ import {
 import { memo, type ReactElement } from 'react';
 import { Pill } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
-import { useLocal, useSyncStatus } from '@/hooks/session';
+import { useSyncStatus } from '@/hooks/session';
+import { useLocalInFront } from '@/hooks/useViewInFront';
 import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
 
 /** "Synced" means that the server has everything from this phone. `quiet` leaves that case out. */
 export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean }): ReactElement | null {
   const navigation = useAppNavigation();
-  const unsaved = useLocal(({ unsavedIds }) => unsavedIds.size > 0);
-  const refused = useLocal(({ queue }) => countChanges(refusedChanges(queue)));
-  const pending = useLocal(({ queue }) => countChanges(pendingChanges(queue)));
+  const unsaved = useLocalInFront(({ unsavedIds }) => unsavedIds.size > 0);
+  const refused = useLocalInFront(({ queue }) => countChanges(refusedChanges(queue)));
+  const pending = useLocalInFront(({ queue }) => countChanges(pendingChanges(queue)));
   const offline = useSyncStatus(({ problem }) => problem !== null);
   const onPress = (): void => navigation.navigate('Sync');
 

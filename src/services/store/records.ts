@@ -1,3 +1,4 @@
+import { appended } from '@/contract/cells';
 import type { Course, Entry, Group, Profile, Round, SyncPage } from '@/contract/records';
 
 /** All that a phone knows for one user. A record keeps its identity until it changes. */
@@ -50,7 +51,7 @@ function withEntries(table: Records['entries'], arrivals: Entry[]): Records['ent
     const held = table[roundId] ?? NO_ENTRIES;
     const known = new Set(held.map(({ id }) => id));
     const fresh = arrivals.filter((entry) => entry.roundId === roundId && !known.has(entry.id));
-    if (fresh.length > 0) merged[roundId] = [...held, ...fresh];
+    if (fresh.length > 0) merged[roundId] = appended(held, fresh);
   }
   return merged;
 }

@@ -20,7 +20,13 @@ export interface RoundData {
   isAdmin: boolean;
 }
 
-const dataByRound = new WeakMap<Round, RoundData>();
+// A covered screen asks of an older view than the one in front, so neither answer may push out the other.
+const known = new WeakMap<Round, WeakMap<Entry[], WeakMap<Group | Round, RoundData>>>();
+
+function within<Key extends object, Value>(cache: WeakMap<Key, Value>, key: Key, make: () => Value): Value {
+  if (!cache.has(key)) cache.set(key, make());
+  return cache.get(key)!;
+}
 
 /** Gives the same object until the round, its group or its entries change. */
 export function roundData(view: View, roundId: string): RoundData | undefined {
@@ -28,10 +34,10 @@ export function roundData(view: View, roundId: string): RoundData | undefined {
   if (!round) return undefined;
   const group: Group | undefined = view.groups[round.groupId ?? ''];
   const entries = view.entries[roundId] ?? NO_ENTRIES;
-  const known = dataByRound.get(round);
-  if (known && known.group === group && known.entries === entries) return known;
   const profileId = view.profile.id;
-  const data = {
+  const byEntries = within(known, round, () => new WeakMap());
+  const byGroup = within(byEntries, entries, () => new WeakMap());
+  return within(byGroup, group ?? round, () => ({
     round,
     group,
     entries,
@@ -39,15 +45,11 @@ export function roundData(view: View, roundId: string): RoundData | undefined {
     profileId,
     me: ownRef(round, profileId),
     isAdmin: isRoundAdmin(round, group, profileId),
-  };
-  dataByRound.set(round, data);
-  return data;
+  }));
 }
 
 const boardByData = new WeakMap<RoundData, Leaderboard>();
 
 export function leaderboardOf(data: RoundData): Leaderboard {
-  const board = boardByData.get(data) ?? buildLeaderboard(data.round, data.scores);
-  boardByData.set(data, board);
-  return board;
+  return within(boardByData, data, () => buildLeaderboard(data.round, data.scores));
 }

@@ -1,6 +1,7 @@
 import { enterScores } from '@/contract/apply/entries';
 import { withProfileChange } from '@/contract/apply/profile';
 import type { Effects, Situation } from '@/contract/apply/types';
+import { appended } from '@/contract/cells';
 import { applyCommand, type Command, isCreate, recordsNamed } from '@/contract/commands';
 import { confirmationBlock } from '@/contract/players';
 import type { Entry, Round } from '@/contract/records';
@@ -47,7 +48,10 @@ function withEffects(view: View, effects: Effects, targetId: string): View {
   if (group) next.groups = including(view.groups, [group]);
   if (round) next.rounds = including(view.rounds, [round]);
   if (newEntries?.length) {
-    next.entries = { ...view.entries, [targetId]: [...(view.entries[targetId] ?? []), ...newEntries] };
+    next.entries = {
+      ...view.entries,
+      [targetId]: appended(view.entries[targetId] ?? NO_ENTRIES, newEntries),
+    };
   }
   if (deletedRoundId) return withoutRounds(next, [deletedRoundId]);
   return group && !group.memberIds.includes(view.profile.id) ? withoutGroups(next, [group.id]) : next;
