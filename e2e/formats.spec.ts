@@ -28,7 +28,7 @@ async function create(page, game, size) {
   await button(page, /^Stroke play/).click();
   await page.getByRole('radio', { name: new RegExp(`^${game}`) }).click();
   if (game === 'House rules') {
-    await page.getByLabel('Points for winning a hole').fill('2');
+    await page.getByLabel('Points for a hole won').fill('2');
     await page.getByLabel('Points for a net birdie').fill('3');
   }
   await button(page, 'Done').click();
