@@ -104,6 +104,6 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { marginHorizontal: -space.lg },
+  strip: { flexGrow: 0, marginHorizontal: -space.lg },
   shortcuts: { gap: space.sm, paddingHorizontal: space.lg },
 });
