@@ -3,7 +3,7 @@ import rateLimit from '@fastify/rate-limit';
 import { millisecondsInMinute } from 'date-fns/constants';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@/contract/refusal';
-import { authenticate, type Session } from './auth/sessions';
+import { authenticator, type Session } from './auth/sessions';
 import type { Context } from './context';
 import { routes } from './routes';
 
@@ -37,6 +37,7 @@ export async function serveApi(
   readBodiesAsJson(api);
   api.decorateRequest('session', null);
 
+  const authenticate = authenticator(context.db);
   const countCall = api.createRateLimit({
     max: callsPerMinute,
     timeWindow: millisecondsInMinute,
@@ -50,7 +51,7 @@ export async function serveApi(
       // Runs before the body is read, so that a stranger's body never is.
       async onRequest(request: FastifyRequest, reply: FastifyReply) {
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
-        if (!route.open) request.session = await authenticate(context.db, request.headers.authorization);
+        if (!route.open) request.session = await authenticate(request.headers.authorization);
         if (route.path === '/health') return;
         const calls = await countCall(request);
         if (calls.isAllowed || !calls.isExceeded) return;

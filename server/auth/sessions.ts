@@ -1,4 +1,5 @@
 import { hash, randomBytes } from 'node:crypto';
+import { setImmediate } from 'node:timers/promises';
 import type { Profile } from '@/contract/records';
 import { type Context, isoTime } from '../context';
 import { prepared } from '../db/prepared';
@@ -29,28 +30,69 @@ export async function startSession({ db, now }: Context, profile: Profile): Prom
   return { token, profile };
 }
 
-const selectScopes = prepared((db, tokenHash: string) =>
-  db
-    .selectFrom('sessions')
-    .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
-    .innerJoin('scopes', 'scopes.id', 'scope_id')
-    .select(['sessions.user_id as userId', 'scope_id as scopeId', 'version', 'tag'])
-    .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
-    .where('token_hash', '=', tokenHash)
-    .where('active', '=', 1),
+const TOKENS_PER_QUERY = 50;
+
+/** One query for each number of tokens, from one up. */
+const selectScopes = Array.from({ length: TOKENS_PER_QUERY }, () =>
+  prepared((db, ...tokenHashes: string[]) =>
+    db
+      .selectFrom('sessions')
+      .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
+      .innerJoin('scopes', 'scopes.id', 'scope_id')
+      .select([
+        'token_hash as tokenHash',
+        'sessions.user_id as userId',
+        'scope_id as scopeId',
+        'version',
+        'tag',
+      ])
+      .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
+      .where('token_hash', 'in', tokenHashes)
+      .where('active', '=', 1),
+  ),
 );
 
-export async function loadSession(db: Db, tokenHash: string): Promise<Session> {
-  const positions = await selectScopes(db, tokenHash);
-  if (positions.length === 0) throw signedOut();
-  const [{ userId, epoch }] = positions;
-  return { tokenHash, userId, latest: { epoch, positions } };
+type Sessions = Map<string, Session>;
+
+async function loadSessions(db: Db, tokenHashes: string[]): Promise<Sessions> {
+  const sessions: Sessions = new Map();
+  for (const row of await selectScopes[tokenHashes.length - 1](db, ...tokenHashes)) {
+    const { tokenHash, userId, epoch } = row;
+    if (!sessions.get(tokenHash)?.latest.positions.push(row)) {
+      sessions.set(tokenHash, { tokenHash, userId, latest: { epoch, positions: [row] } });
+    }
+  }
+  return sessions;
 }
 
-export function authenticate(db: Db, authorization = ''): Promise<Session> {
-  const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
-  if (!token) throw signedOut();
-  return loadSession(db, sha256(token));
+function sessionIn(sessions: Sessions, tokenHash: string): Session {
+  const session = sessions.get(tokenHash);
+  if (!session) throw signedOut();
+  return session;
+}
+
+export async function loadSession(db: Db, tokenHash: string): Promise<Session> {
+  return sessionIn(await loadSessions(db, [tokenHash]), tokenHash);
+}
+
+/** Checks Authorization headers. Calls that arrive together share a query, which starts after the last of them. */
+export function authenticator(db: Db): (authorization?: string) => Promise<Session> {
+  let waiting: { tokenHashes: string[]; sessions: Promise<Sessions> } | undefined;
+  return async (authorization = '') => {
+    const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
+    if (!token) throw signedOut();
+    if (!waiting || waiting.tokenHashes.length === TOKENS_PER_QUERY) {
+      const tokenHashes: string[] = [];
+      const sessions = setImmediate().then(() => {
+        waiting = undefined;
+        return loadSessions(db, tokenHashes);
+      });
+      waiting = { tokenHashes, sessions };
+    }
+    const tokenHash = sha256(token);
+    waiting.tokenHashes.push(tokenHash);
+    return sessionIn(await waiting.sessions, tokenHash);
+  };
 }
 
 export async function endSession(db: Db, { tokenHash }: Session): Promise<void> {
