@@ -156,7 +156,8 @@ describe('after completion', () => {
     await review(late[1], null);
     expect((await review(late[1], randomUUID())).heldIds).toEqual([late[2].id]);
     expect([await gross(ben), await gross(cal)]).toEqual([71, 72]);
-    expect(await round.enter(ben, late)).toEqual(['applied', 'superseded', 'held']);
+    // An accepted value stands as a new entry, which supersedes the held one.
+    expect(await round.enter(ben, late)).toEqual(['superseded', 'superseded', 'held']);
   });
 
   test('a player’s newer word replaces their held one', async () => {
