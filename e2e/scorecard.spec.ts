@@ -131,7 +131,10 @@ test('the pad enters any score, clears one, and records a pick-up as net double 
   await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 15, Ben: null, Cal: 8, Dee: 1 });
 });
 
-test('swiping turns the hole and records nothing, even from a stepper', async ({ phone, seed }) => {
+test('swiping turns the hole and records nothing, even from a stepper, and the next tap lands', async ({
+  phone,
+  seed,
+}) => {
   const { ana, round } = await oneFoursome(seed);
   const page = await phone(ana, scorePath(round));
   await swipe(page, plus(page, 'Ben'), -200);
@@ -139,6 +142,7 @@ test('swiping turns the hole and records nothing, even from a stepper', async ({
   await swipe(page, scoreOf(page, 'Cal'), -45);
   await expectHole(page, 3);
   await swipe(page, minus(page, 'Ana'), 120);
+  await plus(page, 'Ben').tap();
   await expectHole(page, 2);
 
   const { x, y } = await centreOf(plus(page, 'Dee'));
@@ -149,7 +153,7 @@ test('swiping turns the hole and records nothing, even from a stepper', async ({
   await expectHole(page, 3);
 
   await plus(page, 'Ana').tap();
-  await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ana: 4 });
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ana: 4, Ben: 5 });
 });
 
 test('a player scores for some of the foursome, and the choice outlasts a reload', async ({

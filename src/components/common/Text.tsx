@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
 import { typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
 
@@ -11,7 +11,8 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-export function Text({ variant = 'body', color, centred, tabular, style, ...rest }: Props): ReactElement {
+export const Text = memo(function Text(props: Props): ReactElement {
+  const { variant = 'body', color, centred, tabular, style, ...rest } = props;
   const { colors } = useAppTheme();
   const quiet = variant === 'detail' || variant === 'caption';
   const ink = colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')];
@@ -22,7 +23,7 @@ export function Text({ variant = 'body', color, centred, tabular, style, ...rest
       style={[styles[variant], centred && styles.centred, tabular && styles.tabular, { color: ink }, style]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   ...typeScale,

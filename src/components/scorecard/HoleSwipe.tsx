@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useCallback, useRef } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useRef } from 'react';
 import { Platform, type StyleProp, View, type ViewStyle } from 'react-native';
 import type { HandlerStateChangeEvent } from 'react-native-gesture-handler';
 import { PanGestureHandler } from '@/components/common/panHandler';
@@ -23,8 +23,31 @@ function swallowClick(): void {
   setTimeout(() => over.abort());
 }
 
+/** Left to itself, Chrome takes a swipe for an unseen fling, and spends the next tap on stopping it. */
+function preventFlings(element: HTMLElement): () => void {
+  const over = new AbortController();
+  const options = { passive: false, signal: over.signal };
+  let start: Touch;
+  element.addEventListener('touchstart', ({ touches }) => (start = touches[0]), {
+    ...options,
+    passive: true,
+  });
+  const onMove = (event: TouchEvent): void => {
+    const { clientX, clientY } = event.touches[0];
+    const isSideways = Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY);
+    if (isSideways && event.cancelable && event.touches.length === 1) event.preventDefault();
+  };
+  element.addEventListener('touchmove', onMove, options);
+  return () => over.abort();
+}
+
 /** Turns the hole when a sideways swipe ends. The buttons that it passes over are not pressed. */
 export function HoleSwipe({ onTurn, style, children }: Props): ReactElement {
+  const area = useRef<View>(null);
+  useEffect(
+    () => (Platform.OS === 'web' ? preventFlings(area.current as unknown as HTMLElement) : undefined),
+    [],
+  );
   // The handler's own translation starts from where it took over, so a short swipe has none.
   const startX = useRef(0);
   const onBegan = useCallback(({ nativeEvent }: HandlerStateChangeEvent) => {
@@ -45,7 +68,7 @@ export function HoleSwipe({ onTurn, style, children }: Props): ReactElement {
       onBegan={onBegan}
       onEnded={onEnded}
     >
-      <View collapsable={false} style={style}>
+      <View ref={area} collapsable={false} style={style}>
         {children}
       </View>
     </PanGestureHandler>

@@ -29,6 +29,16 @@ const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: Stepper
   );
 });
 
+/** Hidden rather than removed, since it comes and goes with every tap. */
+const PendingMark = memo(function PendingMark({ shown }: { shown: boolean }): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View style={[styles.pending, { backgroundColor: colors.pending, opacity: shown ? 1 : 0 }]}>
+      <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
+    </View>
+  );
+});
+
 interface Props extends Omit<StepperProps, 'step'> {
   isViewer: boolean;
   height: number;
@@ -108,11 +118,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
         >
           {caption}
         </Text>
-        {state === 'pending' && (
-          <View style={[styles.pending, { backgroundColor: colors.pending }]}>
-            <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
-          </View>
-        )}
+        <PendingMark shown={state === 'pending'} />
       </Tap>
       {stepper(1)}
     </Card>
