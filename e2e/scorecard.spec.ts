@@ -156,6 +156,16 @@ test('swiping turns the hole and records nothing, even from a stepper, and the n
   await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ana: 4, Ben: 5 });
 });
 
+test('a tap that slides a little counts once, as do a click and a key', async ({ phone, seed }) => {
+  const { ana, round } = await oneFoursome(seed);
+  const page = await phone(ana, scorePath(round));
+  await swipe(page, plus(page, 'Ana'), 24);
+  await plus(page, 'Ben').click();
+  await minus(page, 'Cal').press('Enter');
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 5, Ben: 5, Cal: 3, Dee: null });
+  await expectHole(page, 1);
+});
+
 test('a player scores for some of the foursome, and the choice outlasts a reload', async ({
   phone,
   seed,

@@ -8,6 +8,7 @@ import { strokesLine } from '@/services/scorecard/standing';
 import { radius, space, useAppTheme } from '@/theme';
 import { STEPPER_SIZE } from './holeLayout';
 import { ScoreMark } from './ScoreMark';
+import { useTouchRelease } from './useTouchRelease';
 
 interface StepperProps {
   playerKey: string;
@@ -18,10 +19,12 @@ interface StepperProps {
 
 const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: StepperProps): ReactElement {
   const { colors } = useAppTheme();
+  const onPress = (): void => onStep(playerKey, step);
   return (
     <Tap
+      {...useTouchRelease(onPress)}
       aria-label={`${step > 0 ? 'Add' : 'Remove'} a stroke for ${name}`}
-      onPress={() => onStep(playerKey, step)}
+      onPress={onPress}
       style={[styles.stepper, { backgroundColor: colors.primary }]}
     >
       <Icon path={step > 0 ? mdiPlus : mdiMinus} size={36} color="onPrimary" />

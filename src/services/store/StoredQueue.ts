@@ -7,6 +7,8 @@ export class StoredQueue {
   /** Ids of changes that exist only in memory, because writing them failed. */
   unsavedIds: ReadonlySet<string> = new Set();
   private readonly unwritten = new Set<Change>();
+  /** A run of taps must not write again what is still on its way to the disk. */
+  private readonly underWay = new Map<Change, Promise<void>>();
   /** Answered or discarded, but still on disk. */
   private readonly finishedIds = new Set<string>();
 
@@ -32,7 +34,7 @@ export class StoredQueue {
   /** Resolves to whether there was anything to write. */
   async write(): Promise<boolean> {
     const writing = [...this.unwritten];
-    const outcomes = await Promise.allSettled(writing.map((change) => this.disk.writeChange(change)));
+    const outcomes = await Promise.allSettled(writing.map((change) => this.writeOnce(change)));
     writing.forEach(
       (change, position) => outcomes[position].status === 'fulfilled' && this.unwritten.delete(change),
     );
@@ -63,6 +65,13 @@ export class StoredQueue {
     const replaced = [...written].filter((change) => !current.has(change));
     const ignored = new Set([...[...newer, ...replaced].map(({ id }) => id), ...this.finishedIds]);
     this.changes = inQueueOrder([...stored.filter(({ id }) => !ignored.has(id)), ...newer]);
+  }
+
+  private writeOnce(change: Change): Promise<void> {
+    const write =
+      this.underWay.get(change) ?? this.disk.writeChange(change).finally(() => this.underWay.delete(change));
+    this.underWay.set(change, write);
+    return write;
   }
 
   private noteUnsaved(ids: string[]): void {
