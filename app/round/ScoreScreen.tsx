@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -20,7 +20,7 @@ import { formats } from '@/golf/formats';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
-import { useScoring } from '@/hooks/useScoring';
+import { type Scoring, useScoring } from '@/hooks/useScoring';
 import { endsCard, gapsIn, holeAfter, openingHole } from '@/services/scorecard/progress';
 import { rememberCard } from '@/services/scorecard/resume';
 import type { RoundData } from '@/services/store/roundData';
@@ -28,10 +28,9 @@ import { space } from '@/theme';
 
 type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
 
-function Hole({ data }: { data: RoundData }): ReactElement {
+const Hole = memo(function Hole({ scoring }: { scoring: Scoring }): ReactElement {
   const { store, sync } = useSession();
-  const scoring = useScoring(data);
-  const { seat, scores, states, acts } = scoring;
+  const { data, seat, scores, states, acts } = scoring;
   const { round } = data;
   const { holes, par, strokeIndex } = round.card;
   const { foursome } = seat;
@@ -116,10 +115,17 @@ function Hole({ data }: { data: RoundData }): ReactElement {
       )}
     </CardFrame>
   );
+});
+
+/** A tap draws its own number first; the totals and the rest follow in the next frame. */
+function DeferredHole({ data }: { data: RoundData }): ReactElement {
+  return <Hole scoring={useDeferredValue(useScoring(data))} />;
 }
 
 export function ScoreScreen({ route }: ScreenProps<'Score'>): ReactElement {
-  return <RoundGate id={route.params.id}>{(data) => <Hole key={data.round.id} data={data} />}</RoundGate>;
+  return (
+    <RoundGate id={route.params.id}>{(data) => <DeferredHole key={data.round.id} data={data} />}</RoundGate>
+  );
 }
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: space.lg } });

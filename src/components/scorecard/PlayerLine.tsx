@@ -1,13 +1,11 @@
-import { mdiCloudUploadOutline, mdiMinus, mdiPlus } from '@mdi/js';
+import { mdiMinus, mdiPlus } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/common';
-import { scoreName } from '@/golf/notation';
-import type { CellState } from '@/services/scorecard/cellStates';
 import { strokesLine } from '@/services/scorecard/standing';
 import { radius, space, useAppTheme } from '@/theme';
 import { STEPPER_SIZE } from './holeLayout';
-import { ScoreMark } from './ScoreMark';
+import { ScoreButton, type ScoreButtonProps } from './ScoreButton';
 import { useTouchRelease } from './useTouchRelease';
 
 interface StepperProps {
@@ -32,50 +30,20 @@ const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: Stepper
   );
 });
 
-/** Hidden rather than removed, since it comes and goes with every tap. */
-const PendingMark = memo(function PendingMark({ shown }: { shown: boolean }): ReactElement {
-  const { colors } = useAppTheme();
-  return (
-    <View style={[styles.pending, { backgroundColor: colors.pending, opacity: shown ? 1 : 0 }]}>
-      <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
-    </View>
-  );
-});
-
-interface Props extends Omit<StepperProps, 'step'> {
+interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
   isViewer: boolean;
-  height: number;
   totals: string;
   award: string | null;
   received: number;
-  par: number;
-  /** 0 where there is no score. */
-  strokes: number;
-  /** The net double bogey that stands for a hole missing from a completed round. */
-  filled: number | null;
-  state: CellState | undefined;
-  editable: boolean;
-  onOpen: (playerKey: string) => void;
-}
-
-function captionOf({ strokes, par, filled, state }: Props): string {
-  if (state === 'unsaved') return 'not saved';
-  if (!strokes) return filled ? 'filled in' : 'no score';
-  return state === 'kept' ? 'not counting' : scoreName(strokes, par);
 }
 
 /** One player on one hole. Its props are plain values, so a tap redraws only the line that changed. */
 export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
-  const { playerKey, name, isViewer, height, totals, award, received, par, strokes, state, editable } = props;
+  const { isViewer, totals, award, received, onStep, ...score } = props;
+  const { playerKey, name, height, editable } = score;
   const { colors } = useAppTheme();
-  const caption = captionOf(props);
   const stepper = (step: 1 | -1): ReactElement =>
-    editable ? (
-      <Stepper {...{ playerKey, name, step }} onStep={props.onStep} />
-    ) : (
-      <View style={styles.stepper} />
-    );
-  const spoken = [strokes || null, caption, state === 'pending' && 'pending'].filter(Boolean).join(', ');
+    editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <View style={styles.stepper} />;
   return (
     <Card flush aria-label={name} style={[styles.line, { height }]}>
       <View style={styles.player}>
@@ -102,27 +70,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
         </Text>
       </View>
       {stepper(-1)}
-      <Tap
-        aria-label={`Score for ${name}: ${spoken}`}
-        onPress={() => props.onOpen(playerKey)}
-        style={styles.score}
-      >
-        <ScoreMark
-          strokes={strokes || props.filled || (editable ? par : null)}
-          par={par}
-          size={Math.min(56, height - 24)}
-          provisional={!strokes || state === 'unsaved' || state === 'kept'}
-        />
-        <Text
-          variant="caption"
-          color={state === 'unsaved' ? 'error' : undefined}
-          {...oneLine}
-          style={styles.caption}
-        >
-          {caption}
-        </Text>
-        <PendingMark shown={state === 'pending'} />
-      </Tap>
+      <ScoreButton {...score} />
       {stepper(1)}
     </Card>
   );
@@ -144,13 +92,4 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radius.card + 2,
   },
-  score: {
-    width: 76,
-    alignSelf: 'stretch',
-    alignItems: 'center',
-    justifyContent: 'center',
-    outlineOffset: -2,
-  },
-  caption: { letterSpacing: -0.3 },
-  pending: { position: 'absolute', top: 3, right: 1, padding: 2, borderRadius: radius.pill },
 });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { cellKey } from '@/contract/cells';
 import { strokesReceived } from '@/golf/handicap';
 import type { Scoring } from '@/hooks/useScoring';
 import { holeAward, rowsOf, totalsLine } from '@/services/scorecard/standing';
@@ -14,9 +13,9 @@ interface Props {
 }
 
 export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
-  const { data, seat, scores, states } = scoring;
+  const { data, seat } = scoring;
   const { round, me } = data;
-  const { par, strokeIndex, holes } = round.card;
+  const { strokeIndex, holes } = round.card;
   return (
     <>
       {rowsOf(data, seat).map((row) => {
@@ -24,15 +23,12 @@ export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
         return (
           <PlayerLine
             key={playerKey}
-            {...{ ...shared, playerKey, name }}
+            {...{ ...shared, round, hole, playerKey, name }}
             isViewer={playerKey === me?.playerKey}
             totals={totalsLine(round, row)}
             award={holeAward(round, row, hole)}
             received={strokesReceived(row.playingHandicap, strokeIndex[hole - 1], holes)}
-            par={par[hole - 1]}
-            strokes={scores.strokes[playerKey]?.[hole - 1] ?? 0}
             filled={row.filledHoles.includes(hole) ? row.holeStrokes[hole - 1] : null}
-            state={states.get(cellKey({ playerKey, hole }))}
             editable={seat.canScore && seat.players.some((player) => player.playerKey === playerKey)}
           />
         );

@@ -1,0 +1,84 @@
+import { mdiCloudUploadOutline } from '@mdi/js';
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Tap, Text } from '@/components/common';
+import { cellKey, scoresOf } from '@/contract/cells';
+import type { Round } from '@/contract/records';
+import { scoreName } from '@/golf/notation';
+import { useLocal, useView } from '@/hooks/session';
+import { cellStates } from '@/services/scorecard/cellStates';
+import { scorersEntries } from '@/services/store/view';
+import { radius, useAppTheme } from '@/theme';
+import { ScoreMark } from './ScoreMark';
+
+export interface ScoreButtonProps {
+  round: Round;
+  playerKey: string;
+  name: string;
+  hole: number;
+  /** That of its line. */
+  height: number;
+  /** The net double bogey that stands for a hole missing from a completed round. */
+  filled: number | null;
+  editable: boolean;
+  onOpen: (playerKey: string) => void;
+}
+
+/** The number between the steppers. It reads the store itself, so that it is drawn ahead of the rest of the screen. */
+export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): ReactElement {
+  const { round, playerKey, name, hole, height, filled, editable, onOpen } = props;
+  const { colors } = useAppTheme();
+  const par = round.card.par[hole - 1];
+  const strokes = useView(
+    (view) => scoresOf(round, scorersEntries(view, round.id)).strokes[playerKey]?.[hole - 1] ?? 0,
+  );
+  const state = useLocal(({ queue, unsavedIds }) =>
+    cellStates(queue, unsavedIds, round).get(cellKey({ playerKey, hole })),
+  );
+
+  const describe = (): string => {
+    if (state === 'unsaved') return 'not saved';
+    if (!strokes) return filled ? 'filled in' : 'no score';
+    return state === 'kept' ? 'not counting' : scoreName(strokes, par);
+  };
+  const caption = describe();
+  const spoken = [strokes || filled, caption, state === 'pending' && 'pending'].filter(Boolean).join(', ');
+  return (
+    <Tap aria-label={`Score for ${name}: ${spoken}`} onPress={() => onOpen(playerKey)} style={styles.score}>
+      <ScoreMark
+        strokes={strokes || filled || (editable ? par : null)}
+        par={par}
+        size={Math.min(56, height - 24)}
+        provisional={!strokes || state === 'unsaved' || state === 'kept'}
+      />
+      <Text
+        variant="caption"
+        color={state === 'unsaved' ? 'error' : undefined}
+        numberOfLines={1}
+        maxFontSizeMultiplier={1.15}
+        style={styles.caption}
+      >
+        {caption}
+      </Text>
+      {/* Hidden rather than removed, since it comes and goes with every tap. */}
+      <View
+        style={[styles.pending, { backgroundColor: colors.pending }, state !== 'pending' && styles.hidden]}
+      >
+        <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
+      </View>
+    </Tap>
+  );
+});
+
+const styles = StyleSheet.create({
+  score: {
+    width: 76,
+    alignSelf: 'stretch',
+    alignItems: 'center',
+    justifyContent: 'center',
+    outlineOffset: -2,
+  },
+  caption: { letterSpacing: -0.3 },
+  pending: { position: 'absolute', top: 3, right: 1, padding: 2, borderRadius: radius.pill },
+  hidden: { opacity: 0 },
+});
