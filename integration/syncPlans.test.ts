@@ -176,3 +176,14 @@ describe('made with no signal', () => {
     expect((await ana.read(`/rounds/${round.id}`)).state).toBe('completed');
   });
 });
+
+test('of two late edits in one millisecond, the second is the one held', async () => {
+  const { round, ana, ben, bens } = await twoPhones(server);
+  await ana.send(`${round.url}/start`);
+  await ana.send(`${round.url}/end`);
+  server.clock.now += MINUTE;
+  for (const strokes of [11, 10, 9, 8, 7, 6, 5, 4]) bens.score(round, ben, 1, strokes);
+  await bens.sync();
+  const { entries, round: ended } = bens.round(round);
+  expect(entries.filter(({ id }) => ended.heldIds.includes(id))).toMatchObject([{ strokes: 4 }]);
+});

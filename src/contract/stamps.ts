@@ -35,8 +35,9 @@ export function lowered<E extends Entry>(entry: E, history: Entry[], now: number
     const cleared = history.findLast((other) => valueOf(other) === null && claimOf(other) < claimedAt);
     return { ...entry, updatedAt: iso(cleared ? Date.parse(cleared.updatedAt) + 1 : 1) };
   }
-  const standing = standingEntry(history);
-  const latestFair = Math.max(now, standing ? Date.parse(standing.updatedAt) + 1 : 0);
+  // Held entries are included: a correction of one must come after it too.
+  const latest = history.at(-1);
+  const latestFair = Math.max(now, latest ? Date.parse(latest.updatedAt) + 1 : 0);
   if (Date.parse(claimedAt) <= latestFair) return entry;
   const next = history.find((other) => sameAuthor(other, entry) && (other.claimedAt ?? '') > claimedAt);
   return { ...entry, claimedAt, updatedAt: iso(next ? Date.parse(next.updatedAt) - 1 : latestFair) };
