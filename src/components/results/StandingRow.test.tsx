@@ -5,6 +5,8 @@ import { contestOf, scoresOf } from '@/golf/testing/contests';
 import { standingsOf } from '@/services/results/standings';
 import { StandingRow } from './StandingRow';
 
+jest.mock('@react-native-community/datetimepicker', () => ({}));
+
 const mockDrawn = jest.fn();
 jest.mock('@/components/common/Tap', () => ({ Tap: (props) => void mockDrawn(props['aria-label']) }));
 
