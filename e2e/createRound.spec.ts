@@ -1,6 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { button, expect, installed, shown, test } from './testing';
-import { centreOf, countTaps, foursome, league, namesIn, onServer, stored, tile } from './testing/setup';
+import { centreOf, countTaps, foursome, league, namesIn, onServer, tile } from './testing/setup';
 
 const isNext = ({ name }) => name === 'Saturday League 13';
 const isReady = (round) =>
@@ -109,7 +109,6 @@ test('the draft is still there after the app is closed, and can be discarded', a
   await page.keyboard.press('Enter');
   await button(page, 'Done').tap();
   await expect(shown(page, '17 players')).toBeVisible();
-  await stored(page, 'newGuests');
 
   await page.goto('/');
   await button(page, 'New tournament').tap();
@@ -134,7 +133,6 @@ test('a double tap on Create with no signal gives one group and one round', asyn
   const { x, y } = await centreOf(button(page, 'Create'));
   await page.mouse.dblclick(x, y);
   await expect(button(page, 'Confirm all')).toBeVisible();
-  await stored(page, 'createRound');
   await page.reload();
   await button(page, 'Confirm all').tap();
 

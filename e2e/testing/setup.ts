@@ -29,12 +29,6 @@ export async function onServer(user, wanted) {
   return find();
 }
 
-/** Waits for `text` to reach the phone's storage, which a test can outrun and a person cannot. */
-export async function stored(page, text) {
-  const everything = async () => JSON.stringify(await page.context().storageState({ indexedDB: true }));
-  await expect.poll(everything).toContain(text);
-}
-
 /** Every touch on the page from now on is counted, whatever it lands on. */
 export async function countTaps(page) {
   await page.evaluate(() => {

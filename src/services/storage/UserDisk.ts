@@ -19,6 +19,9 @@ interface Head {
 const sameItems = (a: unknown[], b: unknown[] | undefined): boolean =>
   a.length === b?.length && a.every((item, position) => item === b[position]);
 
+/** Changes and notes, which the server cannot give back. */
+export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)\//.test(key);
+
 /** One user's corner of the device's storage. */
 export class UserDisk {
   private layout: Layout = new Map();

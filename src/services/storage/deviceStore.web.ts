@@ -1,11 +1,13 @@
 import localforage from 'localforage';
+import { journalled } from './journal';
 import type { KeyValueStore } from './types';
+import { isUsersWork } from './UserDisk';
 
 const NAME = 'golf-tournament-tracker';
 const database = localforage.createInstance({ name: NAME, driver: localforage.INDEXEDDB });
 const channel = new BroadcastChannel(NAME);
 
-export const deviceStore: KeyValueStore = {
+const indexed: KeyValueStore = {
   get: (key) => database.getItem<string>(key),
   set: async (key, value) => void (await database.setItem(key, value)),
   remove: (key) => database.removeItem(key),
@@ -20,3 +22,5 @@ export const deviceStore: KeyValueStore = {
     },
   },
 };
+
+export const deviceStore = journalled(indexed, isUsersWork);
