@@ -199,3 +199,96 @@ test('a phone that is older than the backup undoes nothing', async () => {
   expect(playersOf(before).map(({ playerKey }) => playerKey)).toEqual([ana.id, ben.id, cal.id]);
   expect(anas.store.view.profile.displayName).toBe('Anabel');
 });
+
+test('a second device that syncs long afterwards undoes no edit made since the restore', async () => {
+  const { server, round, group, course, ana, ben, cal, dee, four, anas, createRound, backUpNow } =
+    await scene();
+  const upcoming = await createRound([four]);
+  const setIndex = (player, indexUsed) =>
+    ana.send(`${round.url}/confirmations`, { entries: [{ playerKey: player.id, indexUsed }] });
+  const setCard = (par) => ana.send(`/courses/${course.id}`, { ...course, par: course.par.with(0, par) });
+  const goBack = await backUpNow();
+  await ana.send('/me', { displayName: 'Anabel', handicapIndex: 20 });
+  await setCard(5);
+  await setIndex(ben, 18);
+  await setIndex(cal, 11);
+  await round.enter(ana, cards(four, [1]));
+  await ana.send(`${upcoming.url}/confirmations`, { entries: [{ playerKey: cal.id, indexUsed: 11 }] });
+  const lost = await createRound([[ana, ben]]);
+  await ana.send(`${group.url}/removals`, { playerKey: dee.id });
+  const tablet = await Phone.signedIn(server, ana);
+
+  await goBack();
+  await ana.send('/me', { handicapIndex: 7.5 });
+  await setCard(3);
+  await setIndex(ben, 9);
+  const [foursome] = upcoming.body.foursomes;
+  const three = [{ ...foursome, playerRefs: foursome.playerRefs.slice(0, 3) }];
+  await ana.send(upcoming.url, { ...upcoming.body, name: 'Moved', foursomes: three });
+  await dee.send(`${group.url}/removals`, { playerKey: dee.id });
+  await dee.send(`/invites/${group.code}/accept`);
+  await expectSettled(tablet, anas);
+
+  const indexes = async (each) => playersOf(await each.load()).map((ref) => ref.indexUsed);
+  expect(await ana.read('/me')).toMatchObject({ displayName: 'Anabel', handicapIndex: 7.5 });
+  expect((await ana.read(`/courses/${course.id}`)).par[0]).toBe(3);
+  expect(await indexes(round)).toEqual([null, 9, 11, null]);
+  expect(await indexes(lost)).toEqual([20, 18]);
+  expect(await upcoming.load()).toMatchObject({ name: 'Moved', foursomes: [{ playerRefs: { length: 3 } }] });
+  const { players, memberIds } = await ana.read(group.url);
+  expect(players.map(({ handicapIndex }) => handicapIndex)).toEqual([7.5, 9, 11, null]);
+  expect(memberIds).toContain(dee.id);
+});
+
+test.each([
+  ['older', [0, 1]],
+  ['newer', [1, 0]],
+])('the newer of two devices’ copies stands when the %s is sent first', async (_, order) => {
+  const { server, course, ana, backUpNow } = await scene();
+  const goBack = await backUpNow();
+  const devices = [];
+  for (const par of [3, 5]) {
+    await ana.send('/me', { handicapIndex: par });
+    await ana.send(`/courses/${course.id}`, { ...course, par: course.par.with(0, par) });
+    devices.push(await Phone.signedIn(server, ana));
+  }
+
+  await goBack();
+  await expectSettled(...order.map((nth) => devices[nth]));
+  expect((await ana.read('/me')).handicapIndex).toBe(5);
+  expect((await ana.read(`/courses/${course.id}`)).par[0]).toBe(5);
+});
+
+test('a copy that waited in the queue undoes no edit made meanwhile', async () => {
+  const { ana, anas, backUpNow } = await scene();
+  const goBack = await backUpNow();
+  await ana.send('/me', { handicapIndex: 20 });
+  await anas.sync();
+
+  await goBack();
+  anas.line.intercept = ({ method }) => method === 'POST' && { status: 503, body: {} };
+  await anas.trySync();
+  expect(anas.queue).toHaveLength(1);
+  await ana.send('/me', { handicapIndex: 7.5 });
+  anas.line.intercept = null;
+  await (await anas.restart()).sync();
+  expect(anas.queue).toEqual([]);
+  expect(anas.store.view.profile.handicapIndex).toBe(7.5);
+});
+
+test('a played round gets its line-up back, and keeps the name that it was given since', async () => {
+  const { round, ana, ben, four, anas, backUpNow } = await scene();
+  const goBack = await backUpNow();
+  const visitor = guest('Vic');
+  const foursomes = [...round.body.foursomes, { id: randomUUID(), playerRefs: [visitor] }];
+  await ana.send(round.url, { ...round.body, foursomes });
+  await round.enter(ana, cards([...four, visitor], [1]));
+  await anas.sync();
+  const before = await round.board();
+
+  await goBack();
+  await ana.send(round.url, { ...round.body, name: 'Renamed' });
+  await expectSettled(anas);
+  expect(await round.board()).toEqual(before);
+  expect((await ben.read(round.url)).name).toBe('Renamed');
+});

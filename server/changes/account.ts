@@ -2,23 +2,35 @@ import { asGuest } from '@/contract/apply/claims';
 import { withoutMember } from '@/contract/apply/groups';
 import { withProfileChange } from '@/contract/apply/profile';
 import { ownRef, withRefs } from '@/contract/players';
-import type { Group, Profile } from '@/contract/records';
+import type { EditTimes, Group, Profile } from '@/contract/records';
 import type { Context } from '../context';
 import { lockGroupsOf, saveGroup } from '../store/groups';
 import { buryRound, roundsIn, saveRound, unfinishedRoundsIn } from '../store/rounds';
 import { userScope, type Write, writing } from '../store/scopes';
 import { saveProfile } from '../store/users';
+import { timedGroup } from './editTimes';
 
 const FORMER_PLAYER = 'Former player';
 
 /** Saves a profile, and carries the change to the user's groups and unfinished rounds. */
-export async function spreadProfile(write: Write, before: Profile, after: Profile): Promise<void> {
+export async function spreadProfile(
+  write: Write,
+  before: Profile,
+  after: Profile,
+  restores?: EditTimes,
+): Promise<void> {
   const { id, displayName: name } = after;
   const renamed = name !== before.displayName;
   if (!renamed && after.handicapIndex === before.handicapIndex) return;
   await saveProfile(write, after);
   const groups = (await lockGroupsOf(write, id)).filter((group) => group.memberIds.includes(id));
-  for (const group of groups) await saveGroup(write, withProfileChange(group, before, after), group);
+  for (const group of groups) {
+    await saveGroup(
+      write,
+      timedGroup(group, withProfileChange(group, before, after), write.now, restores),
+      group,
+    );
+  }
   if (!renamed) return;
   for (const scopeId of [userScope(id), ...groups.map((group) => group.id)]) {
     for (const round of await unfinishedRoundsIn(write.db, scopeId)) {
@@ -39,6 +51,9 @@ function withoutTrace(group: Group, userId: string): Group {
     adminIds: rest.adminIds.length > 0 ? rest.adminIds : rest.memberIds.slice(0, 1),
     players: group.players.filter(({ playerKey }) => playerKey !== userId),
     claims: group.claims.filter(({ profileId }) => profileId !== userId),
+    editedAt: Object.fromEntries(
+      Object.entries(group.editedAt ?? {}).filter(([part]) => !part.endsWith(userId)),
+    ),
   };
 }
 

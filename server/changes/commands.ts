@@ -7,6 +7,7 @@ import {
   type CommandType,
   recordsNamed,
 } from '@/contract/commands';
+import type { EditTimes } from '@/contract/records';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -24,6 +25,7 @@ import {
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
 import { loadProfile } from '../store/users';
 import { spreadProfile } from './account';
+import { timedEffects } from './editTimes';
 import { loadRecords } from './situation';
 
 const READS_ENTRIES: CommandType[] = ['editRound', 'revertRound', 'endRound', 'enterScores', 'reviewHeld'];
@@ -57,8 +59,8 @@ const rememberChange = prepared((db, user_id: string, key: string) =>
     .returning('key'),
 );
 
-async function store(write: Write, before: Situation, effects: Effects): Promise<void> {
-  if (effects.profile) await spreadProfile(write, before.actor, effects.profile);
+async function store(write: Write, before: Situation, effects: Effects, restores?: EditTimes): Promise<void> {
+  if (effects.profile) await spreadProfile(write, before.actor, effects.profile, restores);
   if (effects.course) {
     await saveCourse(write.db, effects.course);
     // Moves the author's cursor, so that their phone notices if a restore loses the course.
@@ -85,7 +87,7 @@ export async function runCommand(
   command: Command,
   changeKey?: string,
 ): Promise<Effects> {
-  const { type, targetId } = command;
+  const { type, targetId, restores } = command;
   return writing(context, await scopesToLock(context.db, userId, command), async (write) => {
     const { db, now } = write;
     const actor = await loadProfile(db, userId);
@@ -104,8 +106,13 @@ export async function runCommand(
       ...records,
       entries: readsEntries ? await loadEntries(db, targetId) : [],
     };
-    const effects = applyCommand(situation, command);
-    await store(write, situation, effects);
+    const effects = timedEffects(
+      situation,
+      commandRules[type].target,
+      applyCommand(situation, command),
+      restores,
+    );
+    await store(write, situation, effects, restores);
     return {
       profile: effects.profile ?? actor,
       course: effects.course ?? records.course,

@@ -1,10 +1,11 @@
 import type { FastifyRequest } from 'fastify';
-import { is } from 'valibot';
+import { is, object, optional, record, string } from 'valibot';
 import { administeredGroup, canSeeRound } from '@/contract/access';
 import type { Effects } from '@/contract/apply/types';
 import { type Command, commandRules, type CommandType, parseCommand } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
-import { uuid } from '@/contract/schemas/fields';
+import { time, uuid } from '@/contract/schemas/fields';
+import { parseOrRefuse } from '@/contract/schemas/parse';
 import type { Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
 import { checkAccess } from '../changes/situation';
@@ -35,10 +36,13 @@ const SUMMARIES: Record<CommandType, string> = {
   reviewHeld: 'Accept or dismiss a held score',
 };
 
+const restoringSchema = object({ restores: optional(record(string(), time)) });
+
 async function commandIn({ db }: Context, request: FastifyRequest, userId: string, type: CommandType) {
   const body = request.body ?? {};
   try {
-    return parseCommand(type, commandRules[type].target === 'profile' ? userId : pathKey(request), body);
+    const targetId = commandRules[type].target === 'profile' ? userId : pathKey(request);
+    return { ...parseCommand(type, targetId, body), ...parseOrRefuse(restoringSchema, body) };
   } catch (invalid) {
     const { groupId } = Object(body);
     if (type === 'createRound' && is(uuid, groupId)) {

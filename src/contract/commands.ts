@@ -8,6 +8,7 @@ import { editProfile } from './apply/profile';
 import { createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, revertRound, startRound } from './apply/roundState';
 import type { Effects, Situation } from './apply/types';
+import type { EditTimes } from './records';
 import { profileSchema } from './schemas/account';
 import { courseDetailsSchema, newCourseSchema, teeSchema } from './schemas/course';
 import { batchSchema, reviewSchema } from './schemas/entries';
@@ -65,7 +66,10 @@ export type CommandBody<Type extends CommandType> = InferInput<(typeof commandRu
 
 export type Command = {
   [Type in CommandType]: { type: Type; targetId: string; body: CommandBody<Type> };
-}[CommandType];
+}[CommandType] & {
+  /** It gives a restored server a phone's copy back, and these are that copy's times. */
+  restores?: EditTimes;
+};
 
 export function isCreate(type: CommandType): boolean {
   return commandRules[type].target !== 'profile' && !commandRules[type].path.includes(':id');

@@ -1,6 +1,14 @@
 import type { Card, Contest, Golfer, Lineup, Scores } from '@/golf/types';
 
-export interface Profile {
+/** By the name of a record's part, such as `card` or a player's key. */
+export type EditTimes = Record<string, string>;
+
+export interface Edited {
+  /** When the server last saw each part change. */
+  editedAt?: EditTimes;
+}
+
+export interface Profile extends Edited {
   id: string;
   displayName: string;
   handicapIndex: number | null;
@@ -22,7 +30,7 @@ export interface Claim {
   profileId: string;
 }
 
-export interface Group {
+export interface Group extends Edited {
   id: string;
   name: string;
   adminIds: string[];
@@ -41,7 +49,7 @@ export interface Tee {
   slope: number;
 }
 
-export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'> {
+export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'>, Edited {
   id: string;
   name: string;
   town: string;
@@ -80,7 +88,7 @@ export interface Result {
   scores: Scores;
 }
 
-export interface Round extends Contest {
+export interface Round extends Contest, Edited {
   id: string;
   groupId: string | null;
   ownerId: string;

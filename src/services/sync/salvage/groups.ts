@@ -1,6 +1,7 @@
-import { type Command, parseCommand } from '@/contract/commands';
+import type { Command } from '@/contract/commands';
+import { isEditedSince } from '@/contract/editTimes';
 import type { Group } from '@/contract/records';
-import { groupAfterwards, type Loss } from './loss';
+import { groupAfterwards, type Loss, putBack } from './loss';
 
 export function salvageGroup(loss: Loss, group: Group): Command[] {
   const { id, seasonYear } = group;
@@ -8,9 +9,12 @@ export function salvageGroup(loss: Loss, group: Group): Command[] {
   const kept = groupAfterwards(loss, id);
   if (!kept?.adminIds.includes(me) || !group.adminIds.includes(me)) return [];
   const keptKeys = new Set(kept.players.map(({ playerKey }) => playerKey));
-  const guests = group.players.filter(({ kind, playerKey }) => kind === 'guest' && !keptKeys.has(playerKey));
-  const season = parseCommand('editGroup', id, { seasonYear });
-  if (!loss.fresh.groups[id]) return [parseCommand('createGroup', id, { ...group, guests }), season];
+  const guests = group.players.filter(
+    ({ kind, playerKey }) =>
+      kind === 'guest' && !keptKeys.has(playerKey) && !isEditedSince(kept, group.editedAt, playerKey),
+  );
+  const season = putBack('editGroup', group, { seasonYear });
+  if (!loss.fresh.groups[id]) return [putBack('createGroup', group, { ...group, guests }), season];
 
   // A past member stays among a group's players, which tells them from someone who joined since the restore.
   const removed = group.players
@@ -20,9 +24,9 @@ export function salvageGroup(loss: Loss, group: Group): Command[] {
     (key) => kept.memberIds.includes(key) && !kept.adminIds.includes(key),
   );
   return [
-    ...(guests.length > 0 ? [parseCommand('saveGuests', id, { guests })] : []),
+    ...(guests.length > 0 ? [putBack('saveGuests', group, { guests })] : []),
     ...(seasonYear > kept.seasonYear ? [season] : []),
-    ...promoted.map((playerKey) => parseCommand('addAdmin', id, { playerKey })),
-    ...removed.map((playerKey) => parseCommand('removePlayer', id, { playerKey })),
+    ...promoted.map((playerKey) => putBack('addAdmin', group, { playerKey })),
+    ...removed.map((playerKey) => putBack('removePlayer', group, { playerKey })),
   ];
 }

@@ -1,25 +1,27 @@
-import { type Command, parseCommand } from '@/contract/commands';
+import type { Command } from '@/contract/commands';
 import type { Course, Round } from '@/contract/records';
 import { salvageGroup } from './groups';
-import type { Loss } from './loss';
+import { type Loss, putBack } from './loss';
 import { deleteAgain, salvageRound } from './rounds';
 
 const cardOf = ({ par, strokeIndex, tees }: Course): string => JSON.stringify([par, strokeIndex, tees]);
 
 function salvageCourse(course: Course, kept: Course | undefined, me: string): Command[] {
-  const { id, createdBy, tees } = course;
-  if (!kept) return createdBy === me ? [parseCommand('createCourse', id, course)] : [];
-  if (kept.createdBy === me)
-    return cardOf(kept) === cardOf(course) ? [] : [parseCommand('editCourse', id, course)];
-  const lostTees = tees.filter((tee) => !kept.tees.some((each) => each.id === tee.id));
-  return lostTees.map((tee) => parseCommand('addTee', id, tee));
+  if (!kept) return course.createdBy === me ? [putBack('createCourse', course)] : [];
+  const lostTees = course.tees.filter((tee) => !kept.tees.some((each) => each.id === tee.id));
+  const corrected = kept.createdBy === me && cardOf(kept) !== cardOf(course);
+  return [
+    ...lostTees.map((tee) => putBack('addTee', course, tee)),
+    ...(corrected ? [putBack('editCourse', course)] : []),
+  ];
 }
 
 function salvageOwn({ old: { profile, courses }, fresh }: Loss): Command[] {
-  const { displayName, handicapIndex } = fresh.profile;
-  const edited = profile.displayName !== displayName || profile.handicapIndex !== handicapIndex;
+  const fields = (['displayName', 'handicapIndex'] as const).filter(
+    (field) => profile[field] !== fresh.profile[field],
+  );
   return [
-    ...(edited ? [parseCommand('editProfile', profile.id, profile)] : []),
+    ...fields.map((field) => putBack('editProfile', profile, { [field]: profile[field] })),
     ...Object.values(courses).flatMap((course) =>
       salvageCourse(course, fresh.courses[course.id], profile.id),
     ),

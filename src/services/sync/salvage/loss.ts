@@ -1,4 +1,5 @@
-import type { Group } from '@/contract/records';
+import { type Command, type CommandType, parseCommand } from '@/contract/commands';
+import type { Edited, Group } from '@/contract/records';
 import type { Records } from '../../store/records';
 
 /** A phone's records beside those of a server that was restored from a backup. */
@@ -12,6 +13,11 @@ export interface Loss {
   lostIds: string[];
   deletedIds: ReadonlySet<string>;
   newId: () => string;
+}
+
+/** A command that puts some of this copy back, unless the server finds that it has been edited since. */
+export function putBack(type: CommandType, copy: Edited & { id: string }, body: object = copy): Command {
+  return { ...parseCommand(type, copy.id, body), restores: copy.editedAt ?? {} };
 }
 
 /** The group as the server will have it. One that is put back holds only the admin who does it. */

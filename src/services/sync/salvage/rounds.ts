@@ -1,11 +1,12 @@
 import { isRoundAdmin } from '@/contract/access';
 import { type Command, parseCommand } from '@/contract/commands';
+import { gameText, isEditedSince } from '@/contract/editTimes';
 import { LIMITS } from '@/contract/limits';
 import { playersOf, withRefs } from '@/contract/players';
 import type { Group, PlayerRef, Round } from '@/contract/records';
 import { entryCommand } from '../../store/changes';
 import { lostItems } from './entries';
-import { groupAfterwards, type Loss } from './loss';
+import { groupAfterwards, type Loss, putBack } from './loss';
 
 const PROGRESS = { upcoming: 0, live: 1, completed: 2 };
 
@@ -21,31 +22,44 @@ function withKnownMembers(round: Round, group: Group | undefined): Round {
   );
 }
 
-/** All of a round's setup that its scores depend on. */
-function gameOf({ teeId, format, allowancePct, houseRules, foursomes }: Round): string {
-  const lineups = foursomes.map(({ id, startHole, playerRefs }) => [
-    id,
-    startHole,
-    playerRefs.map((ref) => ref.playerKey),
-  ]);
-  return JSON.stringify([teeId, format, allowancePct, houseRules, lineups]);
-}
-
 /** The server may lack a round's course and tees. Where it has them, these change nothing. */
 function venueCommands({ old, fresh }: Loss, { courseId, teeId }: Round): Command[] {
   const course = old.courses[courseId];
   if (!course || fresh.courses[courseId]?.tees.some(({ id }) => id === teeId)) return [];
   const tees = course.tees.filter(({ id }) => id === teeId);
+  return [putBack('createCourse', course), ...tees.map((tee) => putBack('addTee', course, tee))];
+}
+
+/** Whether this phone's copy was begun, and played at least as far as the server's. */
+const leads = (round: Round, kept: Round | undefined): boolean =>
+  round.state !== 'upcoming' && PROGRESS[round.state] >= PROGRESS[kept?.state ?? 'upcoming'];
+
+/** A later setup stands, unless only this copy was played: its scores need the game that they were made in. */
+function setupCommands(
+  loss: Loss,
+  round: Round,
+  kept: Round | undefined,
+  group: Group | undefined,
+): Command[] {
+  const details = withKnownMembers(round, group);
+  if (!kept) return [...venueCommands(loss, round), putBack('createRound', details)];
+  const keptKeys = new Set(playersOf(kept).map((ref) => ref.playerKey));
+  const lacksPlayers = playersOf(round).some(({ playerKey }) => !keptKeys.has(playerKey));
+  const differs = lacksPlayers || (leads(round, kept) && gameText(round) !== gameText(kept));
+  if (!differs || kept.state === 'completed') return [];
+  if (!isEditedSince(kept, round.editedAt, 'setup')) {
+    return [...venueCommands(loss, round), putBack('editRound', details)];
+  }
+  if (round.state === 'upcoming' || kept.state !== 'upcoming') return [];
+  const { name, teeTime, teeIntervalMinutes } = kept;
+  const editedAt = { ...round.editedAt, ...kept.editedAt };
   return [
-    parseCommand('createCourse', courseId, course),
-    ...tees.map((tee) => parseCommand('addTee', courseId, tee)),
+    ...venueCommands(loss, round),
+    putBack('editRound', { ...details, editedAt }, { ...details, name, teeTime, teeIntervalMinutes }),
   ];
 }
 
-/**
- * What the server lacks is added. What it has is replaced only from a round that was played at least as far,
- * since an admin may have set an upcoming one up again after the restore.
- */
+/** What the server lacks is added. What it has is replaced only where it has not been edited since. */
 export function salvageRound(loss: Loss, round: Round): Command[] {
   const { id } = round;
   const me = loss.old.profile.id;
@@ -54,29 +68,20 @@ export function salvageRound(loss: Loss, round: Round): Command[] {
   const kept: Round | undefined = loss.fresh.rounds[id];
   const keptState = kept?.state ?? 'upcoming';
   const keptRefs = new Map(kept && playersOf(kept).map((ref) => [ref.playerKey, ref]));
-  const leads = round.state !== 'upcoming' && PROGRESS[round.state] >= PROGRESS[keptState];
-  const lacksPlayers = playersOf(round).some(({ playerKey }) => !keptRefs.has(playerKey));
-  const setsUp =
-    admin && keptState !== 'completed' && (lacksPlayers || (leads && gameOf(round) !== gameOf(kept)));
+  const commands = admin ? setupCommands(loss, round, kept, group) : [];
 
   function isUnconfirmed(ref: PlayerRef): boolean {
     const keptRef = keptRefs.get(ref.playerKey);
-    if (!keptRef) return setsUp;
-    if (keptRef.indexUsed !== ref.indexUsed) return admin && (leads || !keptRef.confirmed);
-    return !keptRef.confirmed && (admin || ref.profileId === me);
+    if (!keptRef) return commands.length > 0;
+    if (keptRef.indexUsed === ref.indexUsed) return !keptRef.confirmed && (admin || ref.profileId === me);
+    const replaces = leads(round, kept) || !keptRef.confirmed;
+    return admin && replaces && !isEditedSince(kept, round.editedAt, ref.playerKey);
   }
   const entries = playersOf(round).filter((ref) => ref.confirmed && isUnconfirmed(ref));
 
-  const commands: Command[] = [];
-  if (setsUp) {
-    const details = withKnownMembers(round, group);
-    commands.push(
-      ...venueCommands(loss, round),
-      parseCommand(kept ? 'editRound' : 'createRound', id, details),
-    );
-  }
-  if (entries.length > 0) commands.push(parseCommand('confirmHandicaps', id, { entries }));
-  if (admin && leads && keptState === 'upcoming') commands.push(parseCommand('startRound', id, {}));
+  if (entries.length > 0) commands.push(putBack('confirmHandicaps', round, { entries }));
+  if (admin && leads(round, kept) && keptState === 'upcoming')
+    commands.push(parseCommand('startRound', id, {}));
   const scores = lostItems(loss, round, admin).map((item) => entryCommand(id, [item]));
   const ends = admin && round.state === 'completed' && keptState !== 'completed';
   return commands.concat(scores, ends ? parseCommand('endRound', id, {}) : []);
