@@ -5,7 +5,7 @@ import { ownRef, withRefs } from '@/contract/players';
 import type { EditTimes, Group, Profile } from '@/contract/records';
 import type { Context } from '../context';
 import { lockGroupsOf, saveGroup } from '../store/groups';
-import { buryRound, roundsIn, saveRound, unfinishedRoundsIn } from '../store/rounds';
+import { buryRound, roundsNaming, saveRound, unfinishedRoundsIn } from '../store/rounds';
 import { userScope, type Write, writing } from '../store/scopes';
 import { saveProfile } from '../store/users';
 import { timedGroup } from './editTimes';
@@ -63,12 +63,12 @@ export function deleteAccount(context: Context, userId: string): Promise<void> {
     const { db } = write;
     for (const group of await lockGroupsOf(write, userId)) {
       await saveGroup(write, withoutTrace(group, userId), group);
-      for (const round of await roundsIn(db, group.id)) {
+      for (const round of await roundsNaming(db, group.id, userId)) {
         const ref = ownRef(round, userId);
         if (ref) await saveRound(write, asGuest(round, ref.playerKey, FORMER_PLAYER));
       }
     }
-    for (const round of await roundsIn(db, userScope(userId))) await buryRound(write, round);
+    for (const round of await roundsNaming(db, userScope(userId), userId)) await buryRound(write, round);
     await db.deleteFrom('users').where('id', '=', userId).execute();
   });
 }

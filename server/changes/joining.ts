@@ -8,7 +8,7 @@ import type { Context } from '../context';
 import { recordOf } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { loadGroup, saveGroup, withdrawInvite } from '../store/groups';
-import { roundsIn, saveRound } from '../store/rounds';
+import { roundsNaming, saveRound } from '../store/rounds';
 import { userScope, writing } from '../store/scopes';
 import { loadProfile } from '../store/users';
 import { timedGroup } from './editTimes';
@@ -72,7 +72,12 @@ export function changeClaim(
 ): Promise<Group> {
   return writing(context, [groupId], async (write) => {
     const before = await loadGroup(write.db, groupId);
-    const { group, rounds } = change(before, await roundsIn(write.db, groupId), userId, playerKey);
+    const { group, rounds } = change(
+      before,
+      await roundsNaming(write.db, groupId, playerKey),
+      userId,
+      playerKey,
+    );
     await saveGroup(write, group, before);
     for (const round of rounds) await saveRound(write, round);
     return group;

@@ -1,4 +1,5 @@
 import { millisecondsInWeek } from 'date-fns/constants';
+import { sql } from 'kysely';
 import type { Entry, Round } from '@/contract/records';
 import { isoTime } from '../context';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
@@ -35,8 +36,10 @@ export async function hasTombstone(db: Db, id: string): Promise<boolean> {
   return (await selectRound(db, id))[0]?.record === null;
 }
 
-export async function roundsIn(db: Db, scopeId: string): Promise<Round[]> {
-  return recordsOf(await db.selectFrom('rounds').select('record').where('scope_id', '=', scopeId).execute());
+/** Those that name a player's key or a user's id. The database passes over the rest, which saves parsing them. */
+export async function roundsNaming(db: Db, scopeId: string, id: string): Promise<Round[]> {
+  const rounds = db.selectFrom('rounds').select('record').where('scope_id', '=', scopeId);
+  return recordsOf(await rounds.where('record', 'like', `%${id}%`).execute());
 }
 
 export async function unfinishedRoundsIn(db: Db, scopeId: string): Promise<Round[]> {
@@ -90,12 +93,23 @@ export async function buryRound({ db, nextVersion }: Write, round: Round): Promi
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
 }
 
+// As one text, since a large round has thousands and a row costs more than its parsing.
 const selectEntries = prepared((db, roundId: string) =>
-  db.selectFrom('entries').select('record').where('round_id', '=', roundId).orderBy('version'),
+  db
+    .selectFrom(
+      db
+        .selectFrom('entries')
+        .select('record')
+        .where('round_id', '=', roundId)
+        .orderBy('version')
+        .as('ordered'),
+    )
+    .select(sql<string | null>`string_agg(record, ',')`.as('records')),
 );
 
 export async function loadEntries(db: Db, roundId: string): Promise<Entry[]> {
-  return recordsOf(await selectEntries(db, roundId));
+  const [{ records }] = await selectEntries(db, roundId);
+  return JSON.parse(`[${records ?? ''}]`);
 }
 
 export async function addEntries(write: Write, round: Round, entries: Entry[]): Promise<void> {
