@@ -35,6 +35,8 @@ export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
     plugins: [
       ...plugins,
       'expo-apple-authentication',
+      // Keeps the token out of Android's backups: another phone could not decrypt it.
+      ['expo-secure-store', { faceIDPermission: false }],
       ['expo-contacts', { contactsPermission: 'Lets you pick a contact to send an invite link to.' }],
       ['expo-notifications', { icon: monochromeImage, color: lightPalette.fairway }],
       [

@@ -35,6 +35,7 @@ const generated: Record<string, RegExp[]> = {
     /WRITE_CONTACTS" tools:node="remove"/,
     /<receiver android:name="\.widget\.NextRound"/,
     /default_notification_icon/,
+    /dataExtractionRules="@xml\/secure_store/,
     ...Object.keys(ICONS).map(
       (name) => new RegExp(`"\\.MainActivity${name}"((?!</activity-alias>)[^])*android:scheme=`),
     ),
