@@ -1,7 +1,7 @@
 const ANDROID_TOTAL_BYTES = 6 * 1024 * 1024;
 const ANDROID_VALUE_BYTES = 2 * 1024 * 1024;
 
-export class Killed extends Error {}
+class Killed extends Error {}
 
 /** A phone's storage, with Android's limits. It outlives the app, which reaches it through `open`. */
 export class MemoryStorage {

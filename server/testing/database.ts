@@ -7,7 +7,7 @@ import { sqliteDialect } from '../db/sqlite';
 /** The throw-away cluster, in the jest project that runs on PostgreSQL. */
 export const clusterUrl: string | undefined = globalThis.ON_POSTGRES && process.env.TEST_POSTGRES_URL;
 
-export async function onCluster(statement: string, url = clusterUrl) {
+async function onCluster(statement: string, url = clusterUrl) {
   const client = new pg.Client(url);
   await client.connect();
   await client.query(statement).finally(() => client.end());

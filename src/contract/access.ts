@@ -2,6 +2,8 @@ import { ownRef, playersOf } from './players';
 import type { Group, Round } from './records';
 import { Refusal } from './refusal';
 
+const adminsOnly = (): Refusal => new Refusal('not_allowed', 'Only an admin of the group can do that.');
+
 export function isRoundAdmin(round: Round, group: Group | undefined, profileId: string): boolean {
   return round.groupId === null ? round.ownerId === profileId : !!group?.adminIds.includes(profileId);
 }
@@ -15,7 +17,7 @@ export function visibleGroup(group: Group | undefined, profileId: string): Group
 export function administeredGroup(group: Group | undefined, profileId: string): Group {
   const visible = visibleGroup(group, profileId);
   if (visible.adminIds.includes(profileId)) return visible;
-  throw new Refusal('not_allowed', 'Only an admin of the group can do that.');
+  throw adminsOnly();
 }
 
 export function canSeeRound(round: Round, group: Group | undefined, profileId: string): boolean {
@@ -38,7 +40,7 @@ export function administeredRound(
 ): Round {
   const visible = visibleRound(round, group, profileId);
   if (isRoundAdmin(visible, group, profileId)) return visible;
-  throw new Refusal('not_allowed', 'Only an admin of the group can do that.');
+  throw adminsOnly();
 }
 
 /** Former foursome mates count: a phone with no signal cannot know that someone was moved. */

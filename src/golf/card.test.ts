@@ -1,4 +1,5 @@
-import { cardSums, holeInPlay, isFullyScored, missingHoles, playingOrder } from './card';
+import { cardSums, holeInPlay, isFullyScored, missingHoles } from './card';
+import { playingOrder } from './order';
 import { oneTo } from './numbers';
 import { contestOf, scoresOf, times } from './testing/contests';
 

@@ -3,8 +3,6 @@ import { oneTo, sum } from './numbers';
 import { playingOrder, wolfPick } from './order';
 import type { Card, Contest, Golfer, Lineup, Scores } from './types';
 
-export { playingOrder };
-
 export const coursePar = (card: Pick<Card, 'par'>): number => sum(card.par);
 
 /** Out, in and total of any row of the card. An unscored hole adds nothing. */

@@ -3,8 +3,8 @@ import { counted, listed } from './words';
 
 export const MIN_PAR = 3;
 export const MAX_PAR = 6;
-export const MIN_SLOPE = 55;
-export const MAX_SLOPE = 155;
+const MIN_SLOPE = 55;
+const MAX_SLOPE = 155;
 const RATING_TOLERANCE = 0.25;
 
 export interface CardProblem {

@@ -5,8 +5,6 @@ import { POINT_PARTS } from './notation';
 import { compareRanks, places } from './ranking';
 import type { Contest, Golfer, Scores } from './types';
 
-export { wolfOnHole } from './order';
-
 /** Totals and ranks are null for a player with no score. Arrays run from hole 1. */
 export interface LeaderboardRow extends Entrant {
   name: string;

@@ -18,7 +18,7 @@ const password = v.pipe(
   v.maxLength(LIMITS.maxPassword, `A password has at most ${LIMITS.maxPassword} characters.`),
 );
 
-export const newPassword = v.pipe(
+const newPassword = v.pipe(
   password,
   v.minLength(LIMITS.minPassword, `Choose a password of at least ${LIMITS.minPassword} characters.`),
 );

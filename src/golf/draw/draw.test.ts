@@ -2,13 +2,13 @@ import fc from 'fast-check';
 import {
   balanceFoursomes,
   drawFoursomes,
-  foursomeSizes,
   foursomeTeeTime,
   movePlayer,
   refitFoursomes,
   shuffleFoursomes,
   swapPlayers,
 } from '.';
+import { foursomeSizes } from './sizes';
 import { fieldProblem, FORMAT_IDS, lineupProblem } from '../formats';
 import { oneTo, sum } from '../numbers';
 import { seededRandom } from '../testing/contests';

@@ -1,5 +1,6 @@
 import { fieldProblem, lineupProblem } from '.';
-import { buildLeaderboard, gameStatus, wolfOnHole } from '../leaderboard';
+import { buildLeaderboard, gameStatus } from '../leaderboard';
+import { wolfOnHole } from '../order';
 import { byPlayer, contestOf, scoresOf, times } from '../testing/contests';
 
 function play(format, foursomes, strokes, { picks, ...changes } = {}) {

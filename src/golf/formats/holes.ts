@@ -2,7 +2,7 @@ import { formatPoints } from '../notation';
 import type { Entrant, Field, Standing } from './format';
 
 /** The players' net scores on a hole, or null until they all have one. */
-export function netsOn(players: readonly Entrant[], hole: number): number[] | null {
+function netsOn(players: readonly Entrant[], hole: number): number[] | null {
   const nets: number[] = [];
   for (const player of players) {
     const net = player.holeNets[hole - 1];

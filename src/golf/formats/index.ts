@@ -9,7 +9,6 @@ import { skins } from './skins';
 import { stroke } from './stroke';
 import { wolf } from './wolf';
 
-export type { Format };
 export { sidesOf } from './match';
 
 /** A new format is a module beside this one, listed here. */

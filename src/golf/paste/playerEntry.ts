@@ -40,7 +40,7 @@ export const isIndexLike = (cell: string): boolean => new RegExp(`^['(]?${INDEX_
 export const isBlankIndex = (cell: string): boolean => NO_INDEX.test(cell);
 
 /** "Smith, John" as "John Smith", and "Love, Jr." as it stands. */
-export function firstNameFirst(name: string): string {
+function firstNameFirst(name: string): string {
   const [last, first, ...rest] = name.split(/ ?, ?/);
   if (!first || rest.length > 0 || /^\d/.test(first)) return name;
   return /^(jn?r|sn?r|i{2,3})\.?$/i.test(first) ? `${last} ${first}` : `${first} ${last}`;

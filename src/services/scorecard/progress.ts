@@ -1,6 +1,7 @@
 import { hasScored, valueIn } from '@/contract/cells';
 import type { PlayerRef, Round } from '@/contract/records';
-import { holeInPlay, missingPicks, playingOrder } from '@/golf/card';
+import { holeInPlay, missingPicks } from '@/golf/card';
+import { playingOrder } from '@/golf/order';
 import type { Scores } from '@/golf/types';
 import type { Seat } from './seat';
 
