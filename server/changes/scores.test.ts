@@ -118,6 +118,14 @@ describe('two values for one hole', () => {
     expect(await round.enter(ben, [score(cal, 1, 5, NOW + DAY + 1)])).toEqual(['superseded']);
     expect([await gross(ben), await gross(cal)]).toEqual([6, 6]);
   });
+
+  test('a correction lowered on to the stamp that it corrects still wins', async () => {
+    const { ben, round, gross } = await medal();
+    const first = { ...score(ben, 1, 5, NOW), id: `ffffffff${randomUUID().slice(8)}` };
+    await round.enter(ben, [score(ben, 1, 6, NOW + 1)]);
+    expect(await round.enter(ben, [first])).toEqual(['superseded']);
+    expect(await gross(ben)).toBe(6);
+  });
 });
 
 describe('after completion', () => {
@@ -165,6 +173,19 @@ describe('after completion', () => {
     await round.enter(ben, [score(ben, 1, 6, NOW + 1)]);
     await round.enter(ben, [score(ben, 1, 4, NOW + 2)]);
     expect((await round.load()).heldIds).toEqual([]);
+  });
+
+  test('a late score that agrees is not undone by an older one still on its way', async () => {
+    const { ana, ben, cal, round, gross } = await ended();
+    await round.enter(ben, [score(cal, 1, 4, NOW + 2)]);
+    expect(await round.enter(ana, [score(cal, 1, 9, NOW + 1)])).toEqual(['superseded']);
+    expect(await gross(cal)).toBe(72);
+  });
+
+  test('a par filled in after clearing a score is held', async () => {
+    const { ben, round } = await ended();
+    const par = { ...score(ben, 1, 5, NOW + 2), filledAt: iso(NOW + MINUTE) };
+    expect(await round.enter(ben, [score(ben, 1, null, NOW + 1), par])).toEqual(['superseded', 'held']);
   });
 
   test('an admin corrects and clears scores, and the round stays completed', async () => {

@@ -38,7 +38,8 @@ export function lowered<E extends Entry>(entry: E, history: Entry[], now: number
   // Held entries are included: a correction of one must come after it too.
   const latest = history.at(-1);
   const latestFair = Math.max(now, latest ? Date.parse(latest.updatedAt) + 1 : 0);
-  if (Date.parse(claimedAt) <= latestFair) return entry;
   const next = history.find((other) => sameAuthor(other, entry) && (other.claimedAt ?? '') > claimedAt);
+  // Its author's next entry may have come down on to this very stamp.
+  if (Date.parse(claimedAt) <= latestFair && next?.updatedAt !== claimedAt) return entry;
   return { ...entry, claimedAt, updatedAt: iso(next ? Date.parse(next.updatedAt) - 1 : latestFair) };
 }
