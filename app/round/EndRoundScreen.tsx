@@ -1,7 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet } from 'react-native';
-import { Heading, Message, Notice, Page, pageContent, scrolling, Text } from '@/components/common';
-import { UnfinishedCard } from '@/components/results/UnfinishedCard';
+import { CardList, Heading, Message, Notice, Page, Text } from '@/components/common';
+import { UnfinishedRow } from '@/components/results/UnfinishedRow';
 import { OfflineNotice } from '@/components/results/OfflineNotice';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -22,6 +21,25 @@ function Ending({ data: { round, scores, profileId } }: { data: RoundData }): Re
     if (submit('endRound', round.id, { noShows })) navigation.replace('Recap', { id: round.id, share: true });
   }
 
+  const header = (
+    <>
+      {hasOtherPhones(round, profileId) && (
+        <>
+          <OfflineNotice />
+          <Notice
+            tone="warning"
+            title="Other phones may still be out"
+            message="Scores entered with no signal still fill empty holes when they arrive, and may change the result. They no longer count for a player whom you remove."
+          />
+        </>
+      )}
+      <Heading title={gaps.length > 0 ? 'Still missing' : 'Every score is in'} />
+      <Text variant="detail">
+        A hole with no score counts as net double bogey: par, plus two, plus any strokes received. Once the
+        round has ended, only admins can change a score.
+      </Text>
+    </>
+  );
   return (
     <Page
       title="End round"
@@ -30,38 +48,15 @@ function Ending({ data: { round, scores, profileId } }: { data: RoundData }): Re
       action={{ label: 'End round', onPress: end }}
       scroll={false}
     >
-      <FlatList
-        {...scrolling}
-        data={gaps}
-        contentContainerStyle={pageContent}
-        ListHeaderComponentStyle={styles.header}
-        ListHeaderComponent={
-          <>
-            {hasOtherPhones(round, profileId) && (
-              <>
-                <OfflineNotice />
-                <Notice
-                  tone="warning"
-                  title="Other phones may still be out"
-                  message="Scores entered with no signal still fill empty holes when they arrive, and may change the result. They no longer count for a player whom you remove."
-                />
-              </>
-            )}
-            <Heading title={gaps.length > 0 ? 'Still missing' : 'Every score is in'} />
-            <Text color="onSurfaceVariant">
-              A hole with no score counts as net double bogey: par, plus two, plus any strokes received. Once
-              the round has ended, only admins can change a score.
-            </Text>
-          </>
-        }
-        renderItem={({ item }) => (
-          <UnfinishedCard
-            gap={item}
-            removed={!!ticked[item.key]}
-            onChange={(removed) => setTicked({ ...ticked, [item.key]: removed })}
+      <CardList items={gaps} keyOf={({ key }) => key} header={header}>
+        {(gap) => (
+          <UnfinishedRow
+            gap={gap}
+            removed={!!ticked[gap.key]}
+            onChange={(removed) => setTicked({ ...ticked, [gap.key]: removed })}
           />
         )}
-      />
+      </CardList>
     </Page>
   );
 }
@@ -94,5 +89,3 @@ export function EndRoundScreen({ route }: ScreenProps<'EndRound'>): ReactElement
     </RoundGate>
   );
 }
-
-const styles = StyleSheet.create({ header: { gap: pageContent.gap } });

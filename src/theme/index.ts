@@ -2,6 +2,6 @@ import type { Palette } from './palette';
 
 export { columnWidth, radius, space, touchSize } from './metrics';
 export { darkTheme, lightTheme, useAppTheme } from './themes';
-export { typeScale, type TypeVariant } from './typeScale';
+export { confined, typeScale, type TypeVariant } from './typeScale';
 
 export type ColorName = keyof Palette;

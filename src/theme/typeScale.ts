@@ -17,3 +17,6 @@ export const typeScale = {
 };
 
 export type TypeVariant = keyof typeof typeScale;
+
+/** Props for text in a bar, tile or table, whose room is fixed: it grows less with the phone's text size. */
+export const confined = { maxFontSizeMultiplier: 1.15 };

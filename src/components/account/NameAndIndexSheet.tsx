@@ -5,7 +5,7 @@ import type { UsualPlayer } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { formatIndex, parseIndex } from '@/golf/notation';
 import { useFields } from '@/hooks/useFields';
-import { IndexField } from './IndexField';
+import { IndexField, OPTIONAL_INDEX } from './IndexField';
 
 type Details = Pick<UsualPlayer, 'name' | 'handicapIndex'>;
 
@@ -48,7 +48,7 @@ export function NameAndIndexSheet({
         onSubmitEditing={save}
         {...field('name')}
       />
-      <IndexField hint="Optional. Write a plus index as +2.2." onSubmitEditing={save} {...field('index')} />
+      <IndexField hint={OPTIONAL_INDEX} onSubmitEditing={save} {...field('index')} />
       {children}
     </Sheet>
   );

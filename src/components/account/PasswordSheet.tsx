@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Notice, Sheet, TextField, toast } from '@/components/common';
+import { Form, Notice, Sheet, TextField, toast } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
 import { passwordChangeSchema } from '@/contract/schemas/account';
 import { fieldProblems } from '@/contract/schemas/parse';
@@ -23,19 +23,21 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
   return (
     <Sheet title="Change password" onClose={onClose} action={{ label: 'Save', onPress: save, busy }}>
       {problem && <Notice tone="error" message={problem} />}
-      <TextField
-        label="Current password"
-        autoComplete="current-password"
-        {...secret}
-        {...field('currentPassword')}
-      />
-      <TextField
-        label="New password"
-        autoComplete="new-password"
-        hint={`At least ${LIMITS.minPassword} characters.`}
-        {...secret}
-        {...field('newPassword')}
-      />
+      <Form>
+        <TextField
+          label="Current password"
+          autoComplete="current-password"
+          {...secret}
+          {...field('currentPassword')}
+        />
+        <TextField
+          label="New password"
+          autoComplete="new-password"
+          hint={`At least ${LIMITS.minPassword} characters.`}
+          {...secret}
+          {...field('newPassword')}
+        />
+      </Form>
     </Sheet>
   );
 }

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { AppMark, Button, Notice, Page, Text, TextField } from '@/components/common';
+import { AppMark, Button, Form, Notice, Page, Text, TextField } from '@/components/common';
 import { AppleButton } from '@/components/phone/AppleButton';
 import { LIMITS } from '@/contract/limits';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
@@ -11,7 +11,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import { useFields } from '@/hooks/useFields';
 import { sessions } from '@/services/session';
 import { space } from '@/theme';
-import { IndexField } from './IndexField';
+import { IndexField, OPTIONAL_INDEX } from './IndexField';
 import { FirstPull } from './FirstPull';
 
 interface Props {
@@ -47,7 +47,11 @@ export function SignInForm({ invitation }: Props): ReactElement {
     >
       <View style={isNew ? styles.banner : styles.hero}>
         <AppMark size={isNew ? 48 : 84} />
-        {!isNew && <Text variant="headline">Golf Tournament Tracker</Text>}
+        {!isNew && (
+          <Text variant="headline" centred>
+            Golf Tournament Tracker
+          </Text>
+        )}
         <Text color="onSurfaceVariant" centred={!isNew} style={styles.pitch}>
           {invitation ?? 'Set up in seconds, score with no signal, and follow the leaderboard live. Free.'}
         </Text>
@@ -60,26 +64,28 @@ export function SignInForm({ invitation }: Props): ReactElement {
       )}
       {attempt.problem && <Notice tone="error" message={attempt.problem} />}
       <AppleButton run={attempt.run} />
-      {isNew && (
-        <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
-      )}
-      <TextField
-        label="E-mail"
-        inputMode="email"
-        autoComplete="email"
-        autoCapitalize="none"
-        autoCorrect={false}
-        {...field('email')}
-      />
-      <TextField
-        label="Password"
-        secureTextEntry
-        autoCapitalize="none"
-        autoComplete={isNew ? 'new-password' : 'current-password'}
-        hint={isNew ? `At least ${LIMITS.minPassword} characters.` : undefined}
-        {...field('password')}
-      />
-      {isNew && <IndexField hint="Optional. Write a plus index as +2.2." {...field('handicapIndex')} />}
+      <Form>
+        {isNew && (
+          <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
+        )}
+        <TextField
+          label="E-mail"
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          {...field('email')}
+        />
+        <TextField
+          label="Password"
+          secureTextEntry
+          autoCapitalize="none"
+          autoComplete={isNew ? 'new-password' : 'current-password'}
+          hint={isNew ? `At least ${LIMITS.minPassword} characters.` : undefined}
+          {...field('password')}
+        />
+        {isNew && <IndexField hint={OPTIONAL_INDEX} {...field('handicapIndex')} />}
+      </Form>
       <Button
         variant="text"
         label={isNew ? 'I already have an account' : 'New here? Create an account'}

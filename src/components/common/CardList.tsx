@@ -2,39 +2,27 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppTheme } from '@/theme';
 import { Card } from './Card';
-import { PagedList } from './PagedList';
+import { PagedList, type PagedListProps } from './PagedList';
 
-interface Props<Item> {
-  items: readonly Item[];
+interface Props<Item> extends Omit<PagedListProps<Item>, 'pageSize' | 'children'> {
   keyOf: (item: Item) => string;
   children: (item: Item) => ReactElement;
-  header?: ReactElement;
-  footer?: ReactElement;
-  empty?: ReactElement;
 }
 
 /** One flush card of rows, drawn a page at a time. It scrolls itself. */
-export function CardList<Item>({ items, keyOf, children, header, footer, empty }: Props<Item>): ReactElement {
+export function CardList<Item>({ keyOf, children, ...list }: Props<Item>): ReactElement {
   const { colors } = useAppTheme();
   const ruled = [styles.ruled, { borderColor: colors.divider }];
   return (
-    <PagedList items={items} pageSize={14}>
+    <PagedList {...list} pageSize={11}>
       {(shown) => (
-        <>
-          {header}
-          {shown.length === 0 ? (
-            empty
-          ) : (
-            <Card flush>
-              {shown.map((item, place) => (
-                <View key={keyOf(item)} style={place > 0 && ruled}>
-                  {children(item)}
-                </View>
-              ))}
-            </Card>
-          )}
-          {footer}
-        </>
+        <Card flush>
+          {shown.map((item, place) => (
+            <View key={keyOf(item)} style={place > 0 && ruled}>
+              {children(item)}
+            </View>
+          ))}
+        </Card>
       )}
     </PagedList>
   );

@@ -25,7 +25,6 @@ export function Chips<Value extends string | number>({
             key={option.value}
             role="radio"
             aria-checked={checked}
-            disabled={option.disabled}
             onPress={() => onChange(option.value)}
             style={[styles.chip, checked ? on : off]}
           >

@@ -1,11 +1,11 @@
 import { mdiAlertCircleOutline, mdiGolf } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useAppTheme } from '@/theme';
+import { radius, space } from '@/theme';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { tones } from './tones';
+import { useTone } from './tones';
 
 const icons = { info: mdiGolf, error: mdiAlertCircleOutline };
 
@@ -19,19 +19,12 @@ interface Props {
 }
 
 /** Fills the place of content that is empty or failed, and says what to do next. */
-export function Message({
-  title,
-  message,
-  tone = 'info',
-  icon = icons[tone],
-  actions = [],
-}: Props): ReactElement {
-  const { colors } = useAppTheme();
-  const { ground, ink } = tones[tone];
+export function Message({ title, message, tone = 'info', icon, actions }: Props): ReactElement {
+  const { ground, ink } = useTone(tone);
   return (
     <View style={styles.message}>
-      <View style={[styles.disc, { backgroundColor: colors[ground] }]}>
-        <Icon path={icon} size={40} color={ink} />
+      <View style={[styles.disc, ground]}>
+        <Icon path={icon ?? icons[tone]} size={40} color={ink} />
       </View>
       <Text variant="headline" role="heading" aria-level={2} centred style={styles.line}>
         {title}
@@ -42,13 +35,8 @@ export function Message({
         </Text>
       ) : null}
       <View style={[styles.line, styles.actions]}>
-        {actions.map((action, place) => (
-          <Button
-            key={action.label}
-            variant={place === 0 ? 'filled' : 'tonal'}
-
-            {...action}
-          />
+        {actions?.map((action, place) => (
+          <Button key={action.label} variant={place === 0 ? 'filled' : 'tonal'} {...action} />
         ))}
       </View>
     </View>

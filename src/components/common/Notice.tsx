@@ -1,12 +1,12 @@
 import { mdiAlertCircleOutline, mdiAlertOutline, mdiInformationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useAppTheme } from '@/theme';
+import { radius, space } from '@/theme';
 import { Button, type Action } from './Button';
 import { Cluster } from './Cluster';
 import { Icon } from './Icon';
 import { Text } from './Text';
-import { tones } from './tones';
+import { useTone } from './tones';
 
 const icons = { info: mdiInformationOutline, warning: mdiAlertOutline, error: mdiAlertCircleOutline };
 
@@ -19,18 +19,11 @@ interface Props {
 }
 
 /** Something to know or mend, shown in the flow of a page. */
-export function Notice({
-  message,
-  title,
-  tone = 'info',
-  icon = icons[tone],
-  actions = [],
-}: Props): ReactElement {
-  const { colors } = useAppTheme();
-  const { ground, ink } = tones[tone];
+export function Notice({ message, title, tone = 'info', icon, actions = [] }: Props): ReactElement {
+  const { ground, ink } = useTone(tone);
   return (
-    <View style={[styles.notice, { backgroundColor: colors[ground] }]}>
-      <Icon path={icon} size={20} color={ink} />
+    <View style={[styles.notice, ground]}>
+      <Icon path={icon ?? icons[tone]} size={20} color={ink} />
       <View style={styles.body}>
         <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
           {title ? (

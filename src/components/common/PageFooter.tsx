@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/routes';
-import { radius, space, useAppTheme } from '@/theme';
+import { confined, radius, space, useAppTheme } from '@/theme';
 import type { Action } from './Button';
 import { Hills, hillsHeight } from './Hills';
 import { IconButton } from './IconButton';
@@ -27,14 +27,7 @@ function NextStep({ label, busy, disabled, ...rest }: PageAction): ReactElement 
     >
       <Tap {...rest} disabled={disabled || busy} aria-busy={busy} style={styles.next}>
         {busy && <Spinner size="small" color="primary" />}
-        <Text
-          variant="title"
-          color="primary"
-          centred
-          numberOfLines={2}
-          maxFontSizeMultiplier={1.25}
-          style={styles.label}
-        >
+        <Text {...confined} variant="title" color="primary" centred numberOfLines={2} style={styles.label}>
           {label}
         </Text>
       </Tap>

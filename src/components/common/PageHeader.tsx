@@ -2,7 +2,7 @@ import { mdiArrowLeft } from '@mdi/js';
 import { memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useAppNavigation } from '@/hooks/routes';
-import { space } from '@/theme';
+import { confined, space } from '@/theme';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -27,11 +27,18 @@ export const PageHeader = memo(function PageHeader({
     <View style={[styles.header, back !== false && styles.withArrow]}>
       {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={back === true ? goBack : back} />}
       <View style={styles.titles}>
-        <Text variant={back ? 'title' : 'headline'} role="heading" aria-level={1} numberOfLines={1}>
+        <Text
+          {...confined}
+          variant={back ? 'title' : 'headline'}
+          role="heading"
+          aria-level={1}
+          numberOfLines={1}
+          adjustsFontSizeToFit={!back}
+        >
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="detail" numberOfLines={1}>
+          <Text {...confined} variant="detail" numberOfLines={1}>
             {subtitle}
           </Text>
         ) : null}

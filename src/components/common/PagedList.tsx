@@ -2,18 +2,24 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { pageContent, scrolling } from './Page';
 
-interface Props<Item> {
+export interface PagedListProps<Item> {
   items: readonly Item[];
   pageSize: number;
-  /** Draws the items that are shown so far, with whatever goes around them. */
+  /** Draws the items that are shown so far. */
   children: (shown: Item[]) => ReactNode;
+  header?: ReactNode;
+  /** Comes with the last page. */
+  footer?: ReactNode;
+  /** Takes the place of the items when there are none. */
+  empty?: ReactNode;
 }
 
 /**
  * Scrolls itself, and draws another page of items as its end comes near. It measures no row, so unlike a
  * FlatList on the web it keeps its rows and its place while another screen covers it.
  */
-export function PagedList<Item>({ items, pageSize, children }: Props<Item>): ReactElement {
+export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
+  const { items, pageSize, children, header, footer, empty } = props;
   const [count, setCount] = useState(pageSize);
   const { height } = useWindowDimensions();
 
@@ -32,7 +38,9 @@ export function PagedList<Item>({ items, pageSize, children }: Props<Item>): Rea
       onContentSizeChange={(_width, contentHeight) => drawMore(contentHeight)}
       contentContainerStyle={pageContent}
     >
-      {children(items.slice(0, count))}
+      {header}
+      {items.length > 0 ? children(items.slice(0, count)) : empty}
+      {count >= items.length && footer}
     </ScrollView>
   );
 }

@@ -1,28 +1,35 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, useAppTheme } from '@/theme';
+import { confined, radius } from '@/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
-import { tones, type Tone } from './tones';
+import { useTone, type Tone } from './tones';
 
 interface Props {
   label: string;
+  /** Follows the label, and stays whole when a long label is cut short. */
+  figure?: string;
   tone?: Tone;
   icon?: string;
   onPress?: () => void;
 }
 
 /** A short status, such as "Synced" or "3 pending". */
-export function Pill({ label, tone = 'info', icon, onPress }: Props): ReactElement {
-  const { colors } = useAppTheme();
-  const { ground, ink } = tones[tone];
+export function Pill({ label, figure, tone = 'info', icon, onPress }: Props): ReactElement {
+  const { ground, ink } = useTone(tone);
+  const words = { ...confined, variant: 'label', color: ink } as const;
   const pill = (
-    <View style={[styles.pill, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.pill, ground]}>
       {icon && <Icon path={icon} size={16} color={ink} />}
-      <Text variant="label" color={ink} numberOfLines={1} style={styles.label}>
+      <Text
+        {...words}
+        numberOfLines={1}
+        style={[styles.label, !!icon && styles.afterIcon, !!figure && styles.short]}
+      >
         {label}
       </Text>
+      {figure && <Text {...words} style={styles.figure}>{` ${figure}`}</Text>}
     </View>
   );
   if (!onPress) return pill;
@@ -37,12 +44,14 @@ const styles = StyleSheet.create({
   pill: {
     flexDirection: 'row',
     alignItems: 'center',
-    gap: 5,
     minHeight: 30,
     maxWidth: '100%',
     paddingHorizontal: 10,
     borderRadius: radius.chip,
   },
   label: { flexShrink: 1, fontSize: 13 },
+  afterIcon: { marginLeft: 5 },
+  short: { maxWidth: 112 },
+  figure: { fontSize: 13 },
   target: { justifyContent: 'center', borderRadius: radius.chip },
 });

@@ -1,13 +1,15 @@
 import { mdiCrown } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { confined } from '@/theme';
 import { Cluster } from './Cluster';
 import { Pill } from './Pill';
+import { Text } from './Text';
 
 interface Props {
   /** In rank order. */
-  entries: readonly { name: string; score: string | number; winner?: boolean }[];
-  /** The rest are counted in a last chip. */
+  entries: readonly { name: string; score: string; winner?: boolean }[];
+  /** The rest are only counted. */
   limit?: number;
 }
 
@@ -17,22 +19,20 @@ export function RankedChips({ entries, limit = 3 }: Props): ReactElement {
     <Cluster style={styles.chips}>
       {entries.slice(0, limit).map(({ name, score, winner }, place) =>
         winner ? (
-          <View
-            key={place}
-            accessible
-            role="img"
-            aria-label={`Winner: ${name} ${score}`}
-            style={styles.winner}
-          >
-            <Pill label={`${name} ${score}`} tone="winner" icon={mdiCrown} />
+          <View key={place} accessible role="img" aria-label={`Winner: ${name} ${score}`}>
+            <Pill label={name} figure={score} tone="winner" icon={mdiCrown} />
           </View>
         ) : (
-          <Pill key={place} label={`${name} ${score}`} />
+          <Pill key={place} label={name} figure={score} />
         ),
       )}
-      {more > 0 && <Pill label={`+${more}`} />}
+      {more > 0 && (
+        <Text {...confined} variant="detail">
+          {more} more
+        </Text>
+      )}
     </Cluster>
   );
 }
 
-const styles = StyleSheet.create({ chips: { gap: 6, marginTop: 4 }, winner: { maxWidth: '100%' } });
+const styles = StyleSheet.create({ chips: { gap: 6, marginTop: 4 } });

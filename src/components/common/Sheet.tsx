@@ -3,7 +3,7 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { radius, space, useAppTheme } from '@/theme';
+import { confined, radius, space, useAppTheme } from '@/theme';
 import { Button, type Action } from './Button';
 import { useIsAsking } from './confirm';
 import { IconButton } from './IconButton';
@@ -43,14 +43,20 @@ export function Sheet(props: Props): ReactElement | null {
           styles.sheet,
           tall && styles.tall,
           { backgroundColor: colors.background, paddingBottom: bottom },
+          // In the dark, nothing else parts it from the dimmed page.
+          { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
         ]}
       >
         <View style={styles.header}>
           <View style={styles.tall}>
-            <Text variant="title" role="heading" aria-level={2}>
+            <Text {...confined} variant="title" role="heading" aria-level={2}>
               {title}
             </Text>
-            {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
+            {subtitle ? (
+              <Text {...confined} variant="detail">
+                {subtitle}
+              </Text>
+            ) : null}
           </View>
           <IconButton icon={mdiClose} label="Close" onPress={onClose} />
         </View>

@@ -1,38 +1,36 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { radius, space, useAppTheme } from '@/theme';
+import { confined, radius, space, useAppTheme } from '@/theme';
 import type { ChoiceProps } from './choice';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-export function Tabs<Value extends string>({
-  label,
-  options,
-  value,
-  onChange,
-}: ChoiceProps<Value>): ReactElement {
+export function Tabs<Value extends string>(props: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View role="tablist" aria-label={label} style={[styles.tabs, { borderColor: colors.outlineVariant }]}>
-      {options.map((option) => {
-        const selected = option.value === value;
+    <View
+      role="tablist"
+      aria-label={props.label}
+      style={[styles.tabs, { borderColor: colors.outlineVariant }]}
+    >
+      {props.options.map(({ value, label }) => {
+        const selected = value === props.value;
         return (
           <Tap
-            key={option.value}
+            key={value}
             role="tab"
             aria-selected={selected}
-            disabled={option.disabled}
-            onPress={() => selected || onChange(option.value)}
+            onPress={() => selected || props.onChange(value)}
             style={[styles.tab, selected && { backgroundColor: colors.fairway }]}
           >
             <Text
+              {...confined}
               variant="strong"
               color={selected ? 'onFairway' : 'onSurface'}
               numberOfLines={1}
-              adjustsFontSizeToFit
               style={styles.label}
             >
-              {option.label}
+              {label}
             </Text>
           </Tap>
         );
@@ -43,8 +41,10 @@ export function Tabs<Value extends string>({
 
 const styles = StyleSheet.create({
   tabs: { flexDirection: 'row', borderWidth: 1, borderRadius: radius.pill, overflow: 'hidden' },
+  // Three tabs are about equal, and a long label takes the room that it needs.
   tab: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: '28%',
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: space.xs,

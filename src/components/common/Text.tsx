@@ -20,13 +20,22 @@ export const Text = memo(function Text(props: Props): ReactElement {
     <NativeText
       maxFontSizeMultiplier={1.6}
       {...rest}
-      style={[styles[variant], centred && styles.centred, tabular && styles.tabular, { color: ink }, style]}
+      style={[
+        styles.box,
+        styles[variant],
+        centred && styles.centred,
+        tabular && styles.tabular,
+        { color: ink },
+        style,
+      ]}
     />
   );
 });
 
 const styles = StyleSheet.create({
   ...typeScale,
+  // As on phones. The web would let a long word push its neighbours out of a row.
+  box: { minWidth: 0, flexShrink: 0 },
   centred: { textAlign: 'center' },
   tabular: { fontVariant: ['tabular-nums'] },
 });

@@ -1,7 +1,7 @@
 export interface ChoiceProps<Value> {
   /** The accessible name of the whole set. */
   label: string;
-  options: readonly { value: Value; label: string; disabled?: boolean }[];
+  options: readonly { value: Value; label: string }[];
   value: Value | null | undefined;
   onChange: (value: Value) => void;
 }

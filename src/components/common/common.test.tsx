@@ -74,12 +74,12 @@ test('a field is named by its label, and its error replaces its hint', () => {
 test('ranked chips crown every winner and count the rest', () => {
   const entries = ['Ana', 'Ben', 'Cal', 'Dee', 'Eli'].map((name, place) => ({
     name,
-    score: 70,
+    score: '70',
     winner: place < 2,
   }));
   show(<RankedChips entries={entries} />);
   expect(screen.getAllByLabelText(/^Winner/)).toHaveLength(2);
-  expect(screen.getByText('+2')).toBeVisible();
+  expect(screen.getByText('2 more')).toBeVisible();
 });
 
 test('a screen that failed can be tried again', () => {

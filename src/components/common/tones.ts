@@ -1,6 +1,7 @@
-import type { ColorName } from '@/theme';
+import type { ViewStyle } from 'react-native';
+import { useAppTheme, type ColorName } from '@/theme';
 
-export const tones = {
+const tones = {
   info: { ground: 'chip', ink: 'onChip' },
   warning: { ground: 'pending', ink: 'onPending' },
   error: { ground: 'errorContainer', ink: 'onErrorContainer' },
@@ -9,3 +10,8 @@ export const tones = {
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
 
 export type Tone = keyof typeof tones;
+
+export function useTone(tone: Tone): { ground: ViewStyle; ink: ColorName } {
+  const { ground, ink } = tones[tone];
+  return { ground: { backgroundColor: useAppTheme().colors[ground] }, ink };
+}

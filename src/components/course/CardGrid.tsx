@@ -5,7 +5,7 @@ import type { CardProblem } from '@/golf/courseRules';
 import { oneTo } from '@/golf/numbers';
 import type { Inputs } from '@/hooks/useInputs';
 import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/services/course/courseDraft';
-import { radius, space } from '@/theme';
+import { confined, radius, space } from '@/theme';
 
 const HOLES_ACROSS = 6;
 const ROWS = [
@@ -58,7 +58,7 @@ export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactEle
     const holes = oneTo(HOLES_ACROSS).map((nth) => first + nth - 1);
     const line = (heading: string, draw: (hole: number) => ReactElement) => (
       <View key={heading} style={styles.line}>
-        <Text variant="caption" style={styles.heading}>
+        <Text {...confined} variant="caption" style={styles.heading}>
           {heading}
         </Text>
         {holes.map((hole) => (

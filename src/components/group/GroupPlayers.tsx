@@ -6,6 +6,7 @@ import type { Group, UsualPlayer } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import { useView } from '@/hooks/session';
 import { newId } from '@/services/ids';
+import { confined } from '@/theme';
 import { GuestSheet } from './GuestSheet';
 import { MemberSheet } from './MemberSheet';
 
@@ -38,7 +39,7 @@ export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolea
             title={player.playerKey === profileId ? `${player.name} (you)` : player.name}
             subtitle={roleOf(player, group)}
             trailing={
-              <Text tabular color="onSurfaceVariant">
+              <Text {...confined} tabular color="onSurfaceVariant">
                 {formatIndex(player.handicapIndex) || 'No index'}
               </Text>
             }

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { ScoreMark } from '@/components/scorecard/ScoreMark';
 import type { HoleRow } from '@/services/results/holeByHole';
-import { space, useAppTheme } from '@/theme';
+import { confined, space, useAppTheme } from '@/theme';
 
 interface Props {
   /** "Out" or "In". */
@@ -32,7 +32,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
           const look = {
             variant: row.kind === 'points' ? 'label' : 'detail',
             color: row.kind === 'quiet' ? 'onSurfaceVariant' : 'onSurface',
-            maxFontSizeMultiplier: 1.15,
+            ...confined,
           } as const;
           return (
             <View key={place} role="row" style={[styles.row, { backgroundColor: ground }]}>

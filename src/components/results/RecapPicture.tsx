@@ -6,8 +6,9 @@ import { counted } from '@/golf/words';
 import { FILLED_NOTE, hasFilledHoles } from '@/services/results/outcome';
 import { ordersOf, shortened, standingsOf } from '@/services/results/standings';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
-import { space, useAppTheme } from '@/theme';
-import { StandingHeadings, StandingRow } from './StandingRow';
+import { radius, space, useAppTheme } from '@/theme';
+import { StandingHeadings } from './StandingHeadings';
+import { StandingRow } from './StandingRow';
 import { Winners } from './Winners';
 
 /** Chat apps shrink a taller picture until it cannot be read. */
@@ -28,10 +29,10 @@ export function RecapPicture({ data, ref }: { data: RoundData; ref: Ref<View> })
         <Text variant="detail">{summaryText(round)}</Text>
       </View>
       <Winners data={data} />
-      <View>
+      <View style={[styles.table, { backgroundColor: colors.surface }]}>
         <StandingHeadings {...table} />
-        {shown.map((line, nth) => (
-          <StandingRow key={line.key} {...table} line={line} isLast={nth === shown.length - 1} />
+        {shown.map((line) => (
+          <StandingRow key={line.key} {...table} line={line} />
         ))}
       </View>
       {more > 0 && <Text variant="detail">And {counted(more, 'more player')}.</Text>}
@@ -40,4 +41,7 @@ export function RecapPicture({ data, ref }: { data: RoundData; ref: Ref<View> })
   );
 }
 
-const styles = StyleSheet.create({ picture: { gap: 10, padding: space.lg } });
+const styles = StyleSheet.create({
+  picture: { gap: 10, padding: space.lg },
+  table: { borderRadius: radius.card, overflow: 'hidden' },
+});

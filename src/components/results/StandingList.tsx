@@ -1,11 +1,11 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Card, pageContent, scrolling, Text } from '@/components/common';
+import { Card, PagedList, Text } from '@/components/common';
 import { FILLED_NOTE, hasFilledHoles } from '@/services/results/outcome';
 import { holds, standingsOf, type Order } from '@/services/results/standings';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { PlayerSheet } from './PlayerSheet';
-import { StandingHeadings, StandingRow } from './StandingRow';
+import { StandingHeadings } from './StandingHeadings';
+import { StandingRow } from './StandingRow';
 
 interface Props {
   data: RoundData;
@@ -28,40 +28,36 @@ export function StandingList({ data, order, above, below }: Props): ReactElement
   const ownFarDown = lines.slice(LINES_IN_VIEW).find((line) => holds(line, viewerKey));
   return (
     <>
-      <FlatList
-        {...scrolling}
-        data={lines}
-        initialNumToRender={LINES_IN_VIEW}
-        windowSize={7}
-        contentContainerStyle={[pageContent, styles.list]}
-        renderItem={({ item, index }) => (
-          <StandingRow {...shared} line={item} isLast={index === lines.length - 1} />
-        )}
-        ListHeaderComponent={
-          <View style={styles.around}>
+      <PagedList
+        items={lines}
+        pageSize={LINES_IN_VIEW}
+        header={
+          <>
             {above}
             {ownFarDown && (
               <Card flush>
                 <StandingRow {...shared} line={ownFarDown} />
               </Card>
             )}
-            <StandingHeadings {...table} />
-          </View>
+          </>
         }
-        ListFooterComponent={
-          <View style={[styles.around, styles.below]}>
+        footer={
+          <>
             {hasFilledHoles(lines) && <Text variant="detail">{FILLED_NOTE}</Text>}
             {below}
-          </View>
+          </>
         }
-      />
+      >
+        {(shown) => (
+          <Card flush>
+            <StandingHeadings {...table} />
+            {shown.map((line) => (
+              <StandingRow key={line.key} {...shared} line={line} />
+            ))}
+          </Card>
+        )}
+      </PagedList>
       {opened && <PlayerSheet data={data} playerKeys={opened} onClose={() => setOpened(undefined)} />}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  list: { gap: 0 },
-  around: { gap: pageContent.gap },
-  below: { marginTop: pageContent.gap },
-});

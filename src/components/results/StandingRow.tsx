@@ -4,7 +4,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/common';
 import { counted } from '@/golf/words';
 import { BLANK, holds, type Line, type LinePlayer } from '@/services/results/standings';
-import { radius, space, useAppTheme } from '@/theme';
+import { confined, radius, useAppTheme } from '@/theme';
+import { columns } from './standingColumns';
 
 interface Props {
   line: Line;
@@ -12,7 +13,6 @@ interface Props {
   isMatch: boolean;
   /** Marks this player's line, and calls them "You". */
   viewerKey?: string;
-  isLast?: boolean;
   /** Without it the line is plain and closer set, as in a picture. */
   onOpen?: (playerKeys: string[]) => void;
 }
@@ -40,17 +40,20 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
   return (
     <>
       {!isMatch && (
-        <Text variant="strong" style={styles.rank}>
+        <Text {...confined} variant="strong" style={styles.rank}>
           {line.rank}
         </Text>
       )}
-      <View style={styles.players}>
+      <View style={columns.players}>
         {line.players.map((player) => (
           <View key={player.playerKey} style={styles.player}>
             <View style={styles.who}>
-              <Text variant="strong" style={styles.name}>
+              <Text {...confined} variant="strong" style={styles.name}>
                 {nameOf(player, viewerKey)}
-                {player.filled > 0 && '*'} <Text variant="detail">{player.handicap}</Text>
+                {player.filled > 0 && '*'}{' '}
+                <Text {...confined} variant="detail">
+                  {player.handicap}
+                </Text>
               </Text>
               {line.winner && (
                 <View style={[styles.crown, { backgroundColor: colors.winner }]}>
@@ -59,19 +62,24 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
               )}
             </View>
             {player.figures.map((figure, nth) => (
-              <Text key={nth} maxFontSizeMultiplier={1.3} style={styles.figure}>
+              <Text key={nth} {...confined} style={columns.figure}>
                 {figure}
               </Text>
             ))}
           </View>
         ))}
       </View>
-      <View style={isMatch ? styles.matchResult : styles.result}>
-        <Text variant="strong" color={line.underPar ? 'underPar' : 'onSurface'} style={styles.right}>
+      <View style={isMatch ? columns.matchResult : columns.result}>
+        <Text
+          {...confined}
+          variant="strong"
+          color={line.underPar ? 'underPar' : 'onSurface'}
+          style={columns.right}
+        >
           {line.result}
         </Text>
         {line.aside && (
-          <Text variant="caption" style={styles.right}>
+          <Text {...confined} variant="caption" style={columns.right}>
             {line.aside}
           </Text>
         )}
@@ -81,11 +89,11 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
 }
 
 function Standing(props: Props): ReactElement {
-  const { line, viewerKey, isLast, onOpen } = props;
+  const { line, viewerKey, onOpen } = props;
   const { colors } = useAppTheme();
   const look = [
-    styles.row,
-    isLast && styles.last,
+    columns.row,
+    styles.ruled,
     {
       backgroundColor: holds(line, viewerKey) ? colors.highlight : colors.surface,
       borderColor: colors.divider,
@@ -121,43 +129,13 @@ export const StandingRow = memo(
   (before, after) => before.onOpen === after.onOpen && JSON.stringify(before) === JSON.stringify(after),
 );
 
-export function StandingHeadings({ headings, isMatch }: Pick<Props, 'headings' | 'isMatch'>): ReactElement {
-  const { colors } = useAppTheme();
-  const widths = [styles.figure, styles.figure, isMatch ? styles.matchResult : styles.result];
-  return (
-    <View aria-hidden style={[styles.row, styles.first, { backgroundColor: colors.surface }]}>
-      <Text variant="detail" style={styles.players}>
-        Player
-      </Text>
-      {headings.map((heading, nth) => (
-        <Text key={heading} variant="detail" maxFontSizeMultiplier={1.15} style={[widths[nth], styles.right]}>
-          {heading}
-        </Text>
-      ))}
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    paddingHorizontal: 14,
-    paddingVertical: space.sm,
-    borderTopWidth: 1,
-  },
+  ruled: { borderTopWidth: 1 },
   tappable: { minHeight: 47, outlineOffset: -2 },
-  first: { borderTopWidth: 0, borderTopLeftRadius: radius.card, borderTopRightRadius: radius.card },
-  last: { borderBottomLeftRadius: radius.card, borderBottomRightRadius: radius.card },
   match: { paddingHorizontal: 14, paddingVertical: 6 },
-  rank: { minWidth: 38, paddingRight: 6 },
-  players: { flex: 1, gap: space.xs },
+  rank: { minWidth: 34, paddingRight: 6 },
   player: { flexDirection: 'row', alignItems: 'center' },
   who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: radius.chip },
-  figure: { width: 46, textAlign: 'right' },
-  result: { width: 64 },
-  matchResult: { width: 96 },
-  right: { textAlign: 'right' },
 });

@@ -28,13 +28,8 @@ export function RoundList({ sections, header, empty }: Props): ReactElement {
     [sections],
   );
   return (
-    <PagedList items={lines} pageSize={7}>
-      {(shown) => (
-        <>
-          {header}
-          {shown.length > 0 ? shown.map(drawLine) : empty}
-        </>
-      )}
+    <PagedList items={lines} pageSize={7} header={header} empty={empty}>
+      {(shown) => shown.map(drawLine)}
     </PagedList>
   );
 }

@@ -9,7 +9,7 @@ import { oneTo } from '@/golf/numbers';
 import type { Scoring } from '@/hooks/useScoring';
 import type { CellState } from '@/services/scorecard/cellStates';
 import { rowsOf } from '@/services/scorecard/standing';
-import { space, touchSize, useAppTheme } from '@/theme';
+import { confined, space, touchSize, useAppTheme } from '@/theme';
 import { ScoreMark } from './ScoreMark';
 import type { ScoreCell } from './StrokePad';
 
@@ -69,14 +69,22 @@ function TextLine({ label, par, values }: LineProps): ReactElement {
       aria-label={label}
       style={[styles.line, styles.textLine, { backgroundColor: colors.surfaceVariant }]}
     >
-      <Text variant="label" centred numberOfLines={1} style={styles.hole}>
+      <Text {...confined} variant="label" centred numberOfLines={1} style={styles.hole}>
         {label}
       </Text>
-      <Text variant="detail" centred tabular style={styles.par}>
+      <Text {...confined} variant="detail" centred tabular style={styles.par}>
         {par}
       </Text>
       {values.map((value, position) => (
-        <Text key={position} variant="label" centred tabular numberOfLines={1} style={styles.value}>
+        <Text
+          key={position}
+          {...confined}
+          variant="label"
+          centred
+          tabular
+          numberOfLines={1}
+          style={styles.value}
+        >
           {value ?? '–'}
         </Text>
       ))}
@@ -129,7 +137,7 @@ export function CardTable({
             <Text variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>
-            <Text variant="detail" centred tabular style={styles.par}>
+            <Text {...confined} variant="detail" centred tabular style={styles.par}>
               {par[hole - 1]}
             </Text>
             {rows.map((row) => cell(row, hole))}
@@ -150,7 +158,7 @@ const styles = StyleSheet.create({
   textLine: { minHeight: 34 },
   hole: { width: 52 },
   par: { width: 32 },
-  value: { flex: 1 },
+  value: { flex: 1, paddingHorizontal: 3 },
   cell: { flex: 1, height: touchSize, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
   dots: { position: 'absolute', top: 6, left: '50%', marginLeft: 20, gap: 2 },
   dot: { width: space.xs, height: space.xs, borderRadius: 2 },

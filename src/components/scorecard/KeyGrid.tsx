@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap, Text } from '@/components/common';
-import { radius, useAppTheme } from '@/theme';
+import { confined, radius, useAppTheme } from '@/theme';
 
 export interface Key {
   number: number;
@@ -34,10 +34,10 @@ export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElemen
               onPress={() => onPress(number)}
               style={[styles.key, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
             >
-              <Text variant="headline" color={ink} tabular style={styles.number}>
+              <Text {...confined} variant="headline" color={ink} tabular style={styles.number}>
                 {number}
               </Text>
-              <Text variant="caption" color={ink} numberOfLines={1} maxFontSizeMultiplier={1.15}>
+              <Text variant="caption" color={ink} numberOfLines={1} {...confined}>
                 {note ?? ' '}
               </Text>
             </Tap>

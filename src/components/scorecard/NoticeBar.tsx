@@ -2,8 +2,8 @@ import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { type Action, Button, IconButton, Text } from '@/components/common';
-import { tones } from '@/components/common/tones';
-import { radius, space, touchSize, useAppTheme } from '@/theme';
+import { useTone } from '@/components/common/tones';
+import { radius, space, touchSize } from '@/theme';
 
 interface Props {
   message: string;
@@ -14,10 +14,9 @@ interface Props {
 
 /** A notice with its button beside its words, which fits beneath four players on a small phone. */
 export function NoticeBar({ message, tone, action, onDismiss }: Props): ReactElement {
-  const { colors } = useAppTheme();
-  const { ground, ink } = tones[tone];
+  const { ground, ink } = useTone(tone);
   return (
-    <View style={[styles.bar, { backgroundColor: colors[ground] }]}>
+    <View style={[styles.bar, ground]}>
       <Text
         role={tone === 'error' ? 'alert' : 'status'}
         aria-live="polite"

@@ -1,11 +1,11 @@
 import { mdiPaw } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/common';
+import { Icon, StackedName, Tap, Text } from '@/components/common';
 import type { Foursome } from '@/contract/records';
 import { wolfOnHole } from '@/golf/order';
 import type { CellValue } from '@/services/store/scoring';
-import { radius, space, useAppTheme } from '@/theme';
+import { confined, radius, space, useAppTheme } from '@/theme';
 
 interface Props {
   foursome: Foursome;
@@ -34,12 +34,12 @@ export const WolfPick = memo(function WolfPick(props: Props): ReactElement {
   return (
     <View role="radiogroup" aria-label={`${wolf.name} is the Wolf`} style={[styles.strip, { height }]}>
       <View style={styles.turn}>
-        <Text variant="label" numberOfLines={1} maxFontSizeMultiplier={1.15}>
+        <Text variant="label" numberOfLines={1} {...confined}>
           {wolf.name}
         </Text>
         <View style={styles.role}>
           <Icon path={mdiPaw} size={14} color="fairway" />
-          <Text variant="caption" maxFontSizeMultiplier={1.15}>
+          <Text variant="caption" {...confined}>
             is Wolf
           </Text>
         </View>
@@ -56,15 +56,11 @@ export const WolfPick = memo(function WolfPick(props: Props): ReactElement {
             onPress={() => onPick({ foursomeId: foursome.id, hole, partnerKey: playerKey })}
             style={[styles.option, checked ? on : off]}
           >
-            <Text
-              variant="label"
+            <StackedName
+              name={name}
               color={checked ? (unsaved ? 'onError' : 'onPrimary') : 'primary'}
               centred
-              numberOfLines={2}
-              maxFontSizeMultiplier={1.15}
-            >
-              {name}
-            </Text>
+            />
           </Tap>
         );
       })}

@@ -2,10 +2,10 @@ import { mdiDragVertical, mdiLockOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PanGestureHandlerProps } from 'react-native-gesture-handler';
-import { Icon, Tap, Text } from '@/components/common';
+import { Icon, StackedName, Tap, Text } from '@/components/common';
 import { PanGestureHandler, State } from '@/components/common/panHandler';
 import type { Seat } from '@/services/setup/seating';
-import { radius, space, touchSize, useAppTheme } from '@/theme';
+import { confined, radius, space, touchSize, useAppTheme } from '@/theme';
 import { board } from './boardLayout';
 import { gripStyle, hasMouse } from './pointer';
 import type { DragHandlers, Touch } from './useSeatDrag';
@@ -46,19 +46,20 @@ export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: b
     <>
       <Icon path={fixed ? mdiLockOutline : mdiDragVertical} size={18} color="faint" />
       {mark && (
-        <Text variant="label" color="primary">
+        <Text {...confined} variant="label" color="primary">
           {mark.short}
         </Text>
       )}
-      <Text
-        variant={name.length > (mark ? 7 : 9) ? 'label' : 'strong'}
-        numberOfLines={2}
-        maxFontSizeMultiplier={1.2}
-        style={tileStyles.name}
-      >
-        {name}
-      </Text>
-      <Text variant="detail" maxFontSizeMultiplier={1.2}>
+      {name.length > (mark ? 7 : 9) ? (
+        <View style={tileStyles.name}>
+          <StackedName name={name} />
+        </View>
+      ) : (
+        <Text {...confined} variant="strong" numberOfLines={1} style={tileStyles.name}>
+          {name}
+        </Text>
+      )}
+      <Text variant="detail" {...confined}>
         {index}
       </Text>
     </>
@@ -111,6 +112,6 @@ export const tileStyles = StyleSheet.create({
     borderRadius: radius.chip,
   },
   lifted: { opacity: 0.3 },
-  name: { flex: 1, lineHeight: 18 },
+  name: { flex: 1 },
   grip: { position: 'absolute', top: -2, bottom: -2, left: -2, width: touchSize },
 });

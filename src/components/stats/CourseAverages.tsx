@@ -4,7 +4,7 @@ import Svg, { Rect } from 'react-native-svg';
 import { Button, Card, Heading, Text } from '@/components/common';
 import type { PlayerStats } from '@/golf/stats';
 import { counted } from '@/golf/words';
-import { space, useAppTheme, type ColorName } from '@/theme';
+import { confined, space, useAppTheme, type ColorName } from '@/theme';
 
 const COURSES_A_PAGE = 8;
 const BAR_HEIGHT = 10;
@@ -15,7 +15,7 @@ function Bar(props: { label: string; value: number; scale: number; color: ColorN
   const width = `${(100 * Math.max(0, value)) / scale}%`;
   return (
     <View style={styles.bar}>
-      <Text variant="detail" style={styles.label}>
+      <Text {...confined} variant="detail" style={styles.label}>
         {label}
       </Text>
       <View style={styles.track}>
@@ -56,7 +56,7 @@ export function CourseAverages({ courses }: Pick<PlayerStats, 'courses'>): React
 
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { width: 100 },
+  label: { width: 110 },
   track: { flex: 1 },
   value: { minWidth: 44, textAlign: 'right' },
 });

@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Text } from '@/components/common';
+import type { Standings } from '@/services/results/standings';
+import { confined } from '@/theme';
+import { columns } from './standingColumns';
+
+/** Hidden from screen readers, since each line says its own headings. */
+export function StandingHeadings({ headings, isMatch }: Omit<Standings, 'lines'>): ReactElement {
+  const widths = [columns.figure, columns.figure, isMatch ? columns.matchResult : columns.result];
+  return (
+    <View aria-hidden style={columns.row}>
+      <Text {...confined} variant="detail" style={columns.players}>
+        Player
+      </Text>
+      {headings.map((heading, nth) => (
+        <Text key={heading} {...confined} variant="detail" style={[widths[nth], columns.right]}>
+          {heading}
+        </Text>
+      ))}
+    </View>
+  );
+}
