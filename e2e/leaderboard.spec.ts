@@ -84,7 +84,10 @@ test('offline, the board holds this phone’s scores and says how old the rest i
   ]);
 });
 
-test('a field of 144 scrolls to its end, with the viewer’s line kept in sight', async ({ seed, phone }) => {
+test('a field of 144 scrolls to its end after being covered, with the viewer’s line kept in sight', async ({
+  seed,
+  phone,
+}) => {
   const ana = await seed.user('Ana', 18);
   const field = [ana, ...Array.from({ length: 143 }, (_, nth) => guest(`Player ${nth + 1}`))];
   const foursomes = Array.from({ length: 36 }, (_, nth) => field.slice(nth * 4, nth * 4 + 4));
@@ -99,6 +102,9 @@ test('a field of 144 scrolls to its end, with the viewer’s line kept in sight'
   await expect(button(page, '144, You, handicap 18, Thru 1, Net 8, Gross +5')).toBeInViewport();
   await expect(button(page, /Player 143,/)).toHaveCount(0);
 
+  await button(page, 'Stats').click();
+  await button(page, 'Back').click();
+  await expect(button(page, /^T1, Player/).first()).toBeInViewport();
   await page.mouse.move(200, 500);
   await expect(async () => {
     await page.mouse.wheel(0, 3000);
