@@ -1,4 +1,4 @@
-import { mkdirSync } from 'node:fs';
+import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Dialect, Kysely } from 'kysely';
 import { migrate } from './migrations';
@@ -30,7 +30,10 @@ export async function connect(dialect: Dialect): Promise<Db> {
 async function dialectFor({ dataDir, databaseUrl }: DatabaseLocation): Promise<Dialect> {
   if (databaseUrl) return (await import('./postgres')).postgresDialect(databaseUrl);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
-  return (await import('./sqlite')).sqliteDialect(sqliteFile(dataDir));
+  const file = sqliteFile(dataDir);
+  // It holds password hashes, and a folder that was already there may be open to all. Its log takes the same mode.
+  if (!existsSync(file)) writeFileSync(file, '', { flag: 'a', mode: 0o600 });
+  return (await import('./sqlite')).sqliteDialect(file);
 }
 
 export function openDatabase(location: DatabaseLocation): Promise<Db> {
