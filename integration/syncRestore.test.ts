@@ -162,6 +162,19 @@ test('a deleted round stays deleted, whether it went before the backup or after'
   expect(await ana.read('/rounds')).toEqual({ rounds: [] });
 });
 
+test('a deleted round that came back and was played since is not deleted again', async () => {
+  const { course, ana, anas, backUpNow } = await scene();
+  const { id } = await ana.send('/rounds', roundBody(course, null, [[ana]]));
+  const goBack = await backUpNow();
+  await ana.send(`/rounds/${id}/delete`);
+  await anas.sync();
+
+  await goBack();
+  await ana.send(`/rounds/${id}/scores`, { scores: cards([ana], [1]) });
+  await expectSettled(anas);
+  expect(anas.strokes({ id }, ana, 1)).toBe(4);
+});
+
 test('a profile, a season, a new admin and a removal are sent again', async () => {
   const { group, ana, ben, dee, anas, backUpNow } = await scene();
   const goBack = await backUpNow();
@@ -240,23 +253,21 @@ test('a second device that syncs long afterwards undoes no edit made since the r
   expect(memberIds).toContain(dee.id);
 });
 
-test.each([
-  ['older', [0, 1]],
-  ['newer', [1, 0]],
-])('the newer of two devices’ copies stands when the %s is sent first', async (_, order) => {
-  const { server, course, ana, backUpNow } = await scene();
+test('the newer of two devices’ copies stands, whichever is sent first', async () => {
+  const { server, course, ana, ben, backUpNow } = await scene();
   const goBack = await backUpNow();
-  const devices = [];
-  for (const par of [3, 5]) {
-    await ana.send('/me', { handicapIndex: par });
-    await ana.send(`/courses/${course.id}`, { ...course, par: course.par.with(0, par) });
-    devices.push(await Phone.signedIn(server, ana));
+  const [anasDevices, bensDevices] = [[], []];
+  for (const value of [3, 5]) {
+    await ana.send(`/courses/${course.id}`, { ...course, par: course.par.with(0, value) });
+    await ben.send('/me', { handicapIndex: value });
+    anasDevices.push(await Phone.signedIn(server, ana));
+    bensDevices.unshift(await Phone.signedIn(server, ben));
   }
 
   await goBack();
-  await expectSettled(...order.map((nth) => devices[nth]));
-  expect((await ana.read('/me')).handicapIndex).toBe(5);
+  await expectSettled(...anasDevices, ...bensDevices);
   expect((await ana.read(`/courses/${course.id}`)).par[0]).toBe(5);
+  expect((await ben.read('/me')).handicapIndex).toBe(5);
 });
 
 test('a copy that waited in the queue undoes no edit made meanwhile', async () => {

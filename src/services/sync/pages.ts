@@ -6,7 +6,7 @@ import type { Change } from '../store/changes';
 import type { LocalStore } from '../store/LocalStore';
 import { emptyRecords, type Records, withOldEntriesDropped, withPage } from '../store/records';
 import { salvage } from './salvage';
-import { deletedRounds, rememberDeletions } from './salvage/deletions';
+import { deletedRounds, lastDeletionTime, rememberDeletions } from './salvage/deletions';
 
 export interface Link {
   store: LocalStore;
@@ -73,7 +73,8 @@ async function pullAfresh(link: Link, lostIds: string[] = []): Promise<void> {
   const { cursor } = page;
   await store.update(({ records: old, cursor: current }, queue) => {
     if (current !== startedAt) return undefined;
-    const commands = salvage({ old, fresh, lostIds, deletedIds, newId: store.device.newId });
+    const deletedAt = lastDeletionTime(store);
+    const commands = salvage({ old, fresh, lostIds, deletedIds, deletedAt, newId: store.device.newId });
     const first = (queue[0]?.sequence ?? store.device.now()) - commands.length;
     const salvaged = commands.map((command, position): Change => ({
       ...store.changeFor(command),

@@ -7,7 +7,13 @@ export function deletedRounds(store: LocalStore): string[] {
   return (store.state.getState().notes.deletedRounds as string[] | undefined) ?? [];
 }
 
+/** When this phone last heard of a deletion. Whatever a deleted round holds from later came after a restore. */
+export function lastDeletionTime(store: LocalStore): number {
+  return (store.state.getState().notes.deletedAt as number | undefined) ?? Infinity;
+}
+
 export function rememberDeletions(store: LocalStore, ids: string[]): void {
   if (ids.length === 0) return;
+  store.setNote('deletedAt', store.now());
   store.setNote('deletedRounds', [...new Set([...deletedRounds(store), ...ids])].slice(-DELETIONS_KEPT));
 }

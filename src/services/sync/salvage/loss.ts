@@ -12,6 +12,8 @@ export interface Loss {
    */
   lostIds: string[];
   deletedIds: ReadonlySet<string>;
+  /** Milliseconds: each of those rounds had been deleted by then. */
+  deletedAt: number;
   newId: () => string;
 }
 

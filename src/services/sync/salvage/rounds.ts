@@ -1,4 +1,5 @@
 import { isRoundAdmin } from '@/contract/access';
+import { enteredAt } from '@/contract/cells';
 import { type Command, parseCommand } from '@/contract/commands';
 import { gameText, isEditedSince } from '@/contract/editTimes';
 import { LIMITS } from '@/contract/limits';
@@ -87,9 +88,15 @@ export function salvageRound(loss: Loss, round: Round): Command[] {
   return commands.concat(scores, ends ? parseCommand('endRound', id, {}) : []);
 }
 
-/** Deletes a round that came back with the backup, unless it has been played since. */
-export function deleteAgain({ old, fresh }: Loss, round: Round): Command[] {
+/** Deletes a round that came back with the backup, unless it has been edited or played since. */
+export function deleteAgain({ old, fresh, deletedAt }: Loss, round: Round): Command[] {
   const admin = isRoundAdmin(round, fresh.groups[round.groupId ?? ''], old.profile.id);
   const deletable = round.groupId === null || round.state === 'upcoming';
-  return admin && deletable ? [parseCommand('deleteRound', round.id, {})] : [];
+  const times = [
+    ...Object.values(round.editedAt ?? {}),
+    round.endedAt,
+    ...(fresh.entries[round.id] ?? []).map(enteredAt),
+  ];
+  const usedSince = times.some((time) => time && Date.parse(time) > deletedAt);
+  return admin && deletable && !usedSince ? [parseCommand('deleteRound', round.id, {})] : [];
 }
