@@ -1,6 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { button, expect, installed, shown, test } from './testing';
-import { centreOf, countTaps, foursome, league, namesIn, onServer, tile } from './testing/setup';
+import { countTaps, doubleTap, foursome, league, namesIn, onServer, tile } from './testing/setup';
 
 const isNext = ({ name }) => name === 'Saturday League 13';
 const isReady = (round) =>
@@ -129,9 +129,7 @@ test('a double tap on Create with no signal gives one group and one round', asyn
   await page.context().setOffline(true);
 
   await button(page, 'New tournament').tap();
-  await expect(button(page, 'Create')).toBeEnabled();
-  const { x, y } = await centreOf(button(page, 'Create'));
-  await page.mouse.dblclick(x, y);
+  await doubleTap(page, button(page, 'Create'));
   await expect(button(page, 'Confirm all')).toBeVisible();
   await page.reload();
   await button(page, 'Confirm all').tap();
@@ -171,6 +169,46 @@ test('someone who runs several groups chooses one', async ({ seed, phone }) => {
   await page.getByRole('radio', { name: /Office/ }).tap();
   await button(page, 'Create').tap();
   expect(await onServer(admin, ({ groupId }) => groupId === office.id)).toMatchObject({ name: 'Office 1' });
+});
+
+test('the admin of one group starts another for an outing', async ({ seed, phone }) => {
+  const { admin, last } = await league(seed);
+  const page = await phone(admin, '/round/new');
+  await button(page, /^Saturday League Group/).tap();
+  await page.getByRole('radio', { name: /A new group/ }).tap();
+  await button(page, 'Create').tap();
+  expect(namesIn(await onServer(admin, ({ groupId }) => groupId !== last.groupId))).toEqual([['Ana']]);
+});
+
+test('Create with no course opens the picker, and a list or index is not dropped unasked', async ({
+  seed,
+  phone,
+}) => {
+  const page = await phone(await seed.user('Ana'), '/round/new');
+  await button(page, 'Create').tap();
+  await expect(page.getByRole('dialog', { name: 'Course' })).toBeVisible();
+  await button(page, 'Close').tap();
+
+  for (const [open, label, text] of [
+    [() => button(page, 'Paste list').tap(), 'List of players', 'Ben 18'],
+    [
+      () =>
+        tile(page, 'You')
+          .tap()
+          .then(() => button(page, 'Index').tap()),
+      'Handicap index',
+      '12.',
+    ],
+  ] as const) {
+    await open();
+    await page.getByLabel(label).fill(text);
+    await button(page, 'Close').tap();
+    await button(page, 'Keep editing').tap();
+    await expect(page.getByLabel(label)).toHaveValue(text);
+    await button(page, 'Close').tap();
+    await button(page, 'Discard').tap();
+    await expect(page.getByRole('dialog')).toHaveCount(0);
+  }
 });
 
 test('a format that does not fit says why, and a wrong percentage is shown at its field', async ({

@@ -60,10 +60,15 @@ test('an upcoming round is edited, and leaving asks before changes are lost', as
   await tile(page, 'Ben').tap();
   await button(page, 'Index').tap();
   await page.getByLabel('Handicap index').fill('16,5');
-  await button(page, 'Done').tap();
+  await button(page, 'Save index').tap();
 
   await button(page, 'Back').tap();
   await button(page, 'Keep editing').tap();
+  await page.goBack();
+  await button(page, 'Keep editing').tap();
+  const asked = page.waitForEvent('dialog').then((dialog) => dialog.dismiss().then(() => dialog.type()));
+  await page.evaluate(() => location.reload());
+  expect(await asked).toBe('beforeunload');
   await button(page, 'Save').tap();
   await expect(page).toHaveURL(`/round/${id}`);
   const round = await onServer(ana, ({ foursomes }) => foursomes[0].playerRefs[1].indexUsed === 16.5);

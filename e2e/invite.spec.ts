@@ -49,7 +49,10 @@ test('a newcomer registers from a link, says "I am Sam", and an admin undoes it'
   expect(await samThen()).toMatchObject({ name: 'Sam', gross: 72 });
 });
 
-test('someone who signs in and says "I’m new" can still find their name later', async ({ phone, seed }) => {
+test('someone who signs in and says "I’m not listed" can still find their name later', async ({
+  phone,
+  seed,
+}) => {
   const [ana, bob] = [await seed.user('Ana'), await seed.user('Robert')];
   const round = await seed.round(ana, [[ana, guest('Bob')]]);
   const page = await phone(null, `/join/${await codeFor(ana, round.groupId)}`);
@@ -57,7 +60,7 @@ test('someone who signs in and says "I’m new" can still find their name later'
   await page.getByLabel('E-mail').fill(bob.email);
   await page.getByLabel('Password').fill(PASSWORD);
   await button(page, 'Sign in').click();
-  await button(page, 'I’m new').click();
+  await button(page, 'I’m not listed').click();
   await expect(page).toHaveURL(new RegExp(`/round/${round.id}$`));
 
   await button(page, 'I am listed by name').click();

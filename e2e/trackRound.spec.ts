@@ -1,5 +1,5 @@
 import { button, expect, installed, test } from './testing';
-import { namesIn, onServer } from './testing/setup';
+import { doubleTap, namesIn, onServer } from './testing/setup';
 
 async function addGuest(page, name) {
   await page.getByLabel('Guest’s first name').fill(name);
@@ -39,4 +39,21 @@ test('a past round of Niners starts with no signal, on the last course', async (
   const round = await onServer(ana, ({ format }) => format === 'niners');
   expect(round).toMatchObject({ groupId: null, teeId, teeTime: expect.stringMatching(/^2025-05-10/) });
   expect(namesIn(round)).toEqual([['Ana', 'Ben', 'Cal']]);
+});
+
+test('leaving asks before guests are lost, and a double tap on Start scores nothing', async ({
+  seed,
+  phone,
+}) => {
+  const ana = await seed.user('Ana', 10);
+  await seed.round(ana, [[ana]], { group: null });
+  const page = await phone(ana);
+  await button(page, 'Track a round').tap();
+  await page.getByLabel('Guest’s first name').fill('Ben');
+  await button(page, 'Home').tap();
+  await button(page, 'Keep editing').tap();
+
+  await doubleTap(page, button(page, 'Start'));
+  await expect(button(page, 'Score for Ben: no score')).toBeVisible();
+  await expect(button(page, /^Hole 1 /)).toBeVisible();
 });

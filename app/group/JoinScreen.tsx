@@ -84,11 +84,11 @@ function Welcome({
   if (!asks) return null;
   return (
     <Page
-      title="Have you played before?"
+      title="Are you on the list?"
       subtitle={`You have joined ${group.name}`}
       back={false}
       shortcuts={false}
-      action={{ label: 'I’m new', onPress: land }}
+      action={{ label: 'I’m not listed', onPress: land }}
     >
       <NameChooser group={group} onChosen={land} />
     </Page>

@@ -4,7 +4,6 @@ import { confirm, Notice, Row } from '@/components/common';
 import { GroupSheet } from '@/components/setup/GroupSheet';
 import { RoundForm } from '@/components/setup/RoundForm';
 import type { ScreenProps } from '@/hooks/routes';
-import { useJustOpened } from '@/hooks/useJustOpened';
 import { useNewRound } from '@/hooks/useNewRound';
 import { groupNameFrom } from '@/services/setup/suggestion';
 
@@ -12,7 +11,6 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
   const round = useNewRound(route.params ?? {});
   const { plan, group, groups, source } = round;
   const [choosingGroup, setChoosingGroup] = useState(false);
-  const justOpened = useJustOpened();
 
   const nameNote = group ? 'Name' : `Also starts the group “${groupNameFrom(plan.draft.name)}”`;
 
@@ -32,7 +30,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       history={round.history}
       onChange={round.change}
       subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
-      action={{ label: 'Create', disabled: justOpened, onPress: create }}
+      action={{ label: 'Create', guarded: true, onPress: create }}
       nameNote={source ? undefined : nameNote}
       notice={
         round.resumed && (
@@ -43,7 +41,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
         )
       }
       firstRow={
-        groups.length > (group ? 1 : 0) && (
+        groups.length > 0 && (
           <Row
             icon={mdiAccountGroup}
             title={group?.name ?? groupNameFrom(plan.draft.name)}

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { type Action, Heading, Page, Text } from '@/components/common';
+import { Heading, Page, type PageAction, Text } from '@/components/common';
 import { DeleteRound, HubActions } from '@/components/hub/HubActions';
 import { HubField } from '@/components/hub/HubField';
 import { HubSummary } from '@/components/hub/HubSummary';
@@ -11,29 +11,26 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { unconfirmedPlayers } from '@/contract/players';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
-import { useJustOpened } from '@/hooks/useJustOpened';
 import type { RoundData } from '@/services/store/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
 
-function useNextStep(data: RoundData): Action {
+function useNextStep(data: RoundData): PageAction {
   const { round, me, isAdmin } = data;
   const navigation = useAppNavigation();
   const confirmHandicaps = useConfirmHandicaps(data);
-  // "Confirm all" appears where "Create" was, and the second half of a double tap must not press it.
-  const justOpened = useJustOpened();
 
-  const opening = (screen: 'Recap' | 'Score' | 'Leaderboard'): Action => ({
+  const opening = (screen: 'Recap' | 'Score' | 'Leaderboard'): PageAction => ({
     label: screen,
     onPress: () => navigation.navigate(screen, { id: round.id }, { pop: true }),
   });
   const waiting = unconfirmedPlayers(round);
   if (round.state === 'completed') return opening('Recap');
   if (isAdmin && waiting.length > 0) {
-    return { label: 'Confirm all', disabled: justOpened, onPress: () => confirmHandicaps(...waiting) };
+    return { label: 'Confirm all', guarded: true, onPress: () => confirmHandicaps(...waiting) };
   }
   if (me && !me.confirmed && !me.awaitsAdmin)
-    return { label: 'Confirm my index', disabled: justOpened, onPress: () => confirmHandicaps(me) };
+    return { label: 'Confirm my index', guarded: true, onPress: () => confirmHandicaps(me) };
   return opening(me || isAdmin ? 'Score' : 'Leaderboard');
 }
 

@@ -61,6 +61,15 @@ export async function finger(page) {
   };
 }
 
+/** Two taps on one spot with the page's clock stopped, so that a busy machine cannot make them two single taps. */
+export async function doubleTap(page, locator) {
+  await locator.tap({ trial: true });
+  const { x, y } = await centreOf(locator);
+  await page.clock.pauseAt(Date.now() + 5000);
+  await page.mouse.dblclick(x, y);
+  await page.clock.resume();
+}
+
 export async function centreOf(locator) {
   const { x, y, width, height } = await locator.boundingBox();
   return { x: x + width / 2, y: y + height / 2 };

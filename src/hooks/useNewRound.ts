@@ -51,31 +51,38 @@ const isFor = (draft: KeptDraft, group: Group | undefined): boolean =>
 
 /** The tournament being created. The phone keeps one draft for each group, the latest first. */
 export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>): NewRound {
-  const view = useView((whole) => whole);
+  const profile = useView((view) => view.profile);
+  const courses = useView((view) => view.courses);
+  const rounds = useView((view) => view.rounds);
+  const allGroups = useView((view) => view.groups);
   const submit = useSubmit();
   const [stored = [], store] = useNote<KeptDraft[]>('drafts');
-  const groups = useMemo(() => groupsRunBy(view), [view]);
+  const groups = useMemo(
+    () => groupsRunBy({ groups: allGroups, rounds, profile }),
+    [allGroups, rounds, profile],
+  );
   const groupWith = (id: string | null | undefined) => groups.find((group) => group.id === id);
   const drafts = stored.filter(
-    (each) => !view.rounds[each.roundId] && (each.makesGroup || groupWith(each.groupId)),
+    (each) => !rounds[each.roundId] && (each.makesGroup || groupWith(each.groupId)),
   );
 
   const [now] = useState(() => new Date());
   const [kept, setKept] = useState(() => {
-    const asked = groupWith(view.rounds[copyOf ?? '']?.groupId ?? groupId);
+    const asked = groupWith(rounds[copyOf ?? '']?.groupId ?? groupId);
     const earlier = drafts.find((each) => (copyOf ? each.copyOf === copyOf : !asked || isFor(each, asked)));
     return earlier ?? freshDraft(asked ?? groups[0], copyOf);
   });
   const [resumedId] = useState(stored.includes(kept) && kept.roundId);
 
-  const { origin, plan } = useMemo(() => {
-    const group: Group | undefined = view.groups[kept.groupId];
+  const origin = useMemo((): Origin => {
     // Leaves out the round itself, so that the form stands still while the next screen slides in.
-    const history = roundsOfGroup(view, kept.groupId).filter(({ id }) => id !== kept.roundId);
-    const origin = { group, history, source: view.rounds[kept.copyOf ?? ''] ?? history[0] };
-    const draft = suggestedDraft(view, origin, kept.changes, now);
-    return { origin, plan: planOf(draft, { profile: view.profile, courses: view.courses, group }) };
-  }, [view, kept, now]);
+    const history = roundsOfGroup(rounds, kept.groupId, kept.roundId);
+    return { group: allGroups[kept.groupId], history, source: rounds[kept.copyOf ?? ''] ?? history[0] };
+  }, [allGroups, rounds, kept.groupId, kept.roundId, kept.copyOf]);
+  const plan = useMemo(() => {
+    const draft = suggestedDraft({ rounds, profile }, origin, kept.changes, now);
+    return planOf(draft, { profile, courses, group: origin.group });
+  }, [rounds, profile, courses, origin, kept.changes, now]);
 
   const ownGroup = kept.makesGroup ? undefined : origin.group;
   const others = drafts.filter((each) => !isFor(each, ownGroup));

@@ -16,6 +16,7 @@ export { IconButton } from './IconButton';
 export { Message } from './Message';
 export { Notice } from './Notice';
 export { Page, pageContent, scrolling } from './Page';
+export type { PageAction } from './PageFooter';
 export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { Progress } from './Progress';

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
-import { confirm, Sheet } from '@/components/common';
+import { Sheet } from '@/components/common';
 import type { Course } from '@/contract/records';
 import { coursePar } from '@/golf/card';
 import { useSubmit } from '@/hooks/useSubmit';
+import { useUnsaved } from '@/hooks/useUnsaved';
 import { type TeeDraft, teeDraftProblems, teeOf } from '@/services/course/teeDraft';
 import { newId } from '@/services/ids';
 import { TeeFields } from './TeeFields';
@@ -17,6 +18,7 @@ export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
   const submit = useSubmit();
   const [tee, setTee] = useState<TeeDraft>(() => ({ id: newId(), name: '', rating: '', slope: '' }));
   const [tried, setTried] = useState(false);
+  const { askThen } = useUnsaved(Boolean(tee.name || tee.rating || tee.slope), 'Discard these tees?');
   const problems = teeDraftProblems(tee, coursePar(course), course.tees);
 
   function save(): void {
@@ -24,16 +26,11 @@ export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
     else if (submit('addTee', course.id, teeOf(tee))) onAdded(tee.id);
   }
 
-  async function close(): Promise<void> {
-    const question = { title: 'Discard these tees?', confirmLabel: 'Discard', cancelLabel: 'Keep typing' };
-    if (!(tee.name || tee.rating || tee.slope) || (await confirm({ ...question, danger: true }))) onClose();
-  }
-
   return (
     <Sheet
       title="Add tees"
       subtitle={course.name}
-      onClose={() => void close()}
+      onClose={() => askThen(onClose)}
       action={{ label: 'Save tees', onPress: save }}
     >
       <TeeFields

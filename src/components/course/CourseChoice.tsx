@@ -1,24 +1,26 @@
 import { mdiGolf } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
 import { coursePar } from '@/golf/card';
 import { useView } from '@/hooks/session';
 import { teeFigures } from '@/services/course/listing';
+import type { Venue } from '@/services/setup/draft';
 import { CoursePicker } from './CoursePicker';
 import { useHandedCourse } from './handover';
 
 interface Props {
-  courseId: string | null | undefined;
-  teeId: string | null | undefined;
-  onChange: (courseId: string, teeId: string) => void;
+  venue: Venue;
+  onChange: (venue: Venue) => void;
+  /** The picker is open. A form opens it too, when it is sent with no course. */
+  picking: boolean;
+  onPicking: (picking: boolean) => void;
 }
 
 /** The "Alder Creek · White" row of a flush card, with its picker. */
-export function CourseChoice({ courseId, teeId, onChange }: Props): ReactElement {
-  const [open, setOpen] = useState(false);
-  const course = useView((view) => (courseId ? view.courses[courseId] : undefined));
-  const tee = course?.tees.find(({ id }) => id === teeId);
-  useHandedCourse(({ id, tees }) => onChange(id, tees[0].id));
+export function CourseChoice({ venue, onChange, picking, onPicking }: Props): ReactElement {
+  const course = useView((view) => (venue.courseId ? view.courses[venue.courseId] : undefined));
+  const tee = course?.tees.find(({ id }) => id === venue.teeId);
+  useHandedCourse(({ id, tees }) => onChange({ courseId: id, teeId: tees[0].id }));
 
   return (
     <>
@@ -26,16 +28,16 @@ export function CourseChoice({ courseId, teeId, onChange }: Props): ReactElement
         icon={mdiGolf}
         title={course && tee ? `${course.name} · ${tee.name}` : 'Choose a course'}
         subtitle={course && tee ? `Par ${coursePar(course)} · ${teeFigures(tee)}` : 'Search, or add your own'}
-        onPress={() => setOpen(true)}
+        onPress={() => onPicking(true)}
       />
-      {open && (
+      {picking && (
         <CoursePicker
           chosen={course}
           teeId={tee?.id}
-          onClose={() => setOpen(false)}
-          onChoose={(...choice) => {
-            setOpen(false);
-            onChange(...choice);
+          onClose={() => onPicking(false)}
+          onChoose={(courseId, teeId) => {
+            onPicking(false);
+            onChange({ courseId, teeId });
           }}
         />
       )}

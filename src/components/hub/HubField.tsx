@@ -3,14 +3,15 @@ import { FlatList, StyleSheet, View } from 'react-native';
 import { Card, pageContent, scrolling, Text } from '@/components/common';
 import { HandicapWorking } from '@/components/round/HandicapWorking';
 import { clockText } from '@/components/round/wording';
+import { IndexSheet } from '@/components/setup/IndexSheet';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
 import { formats } from '@/golf/formats';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import { useSubmit } from '@/hooks/useSubmit';
 import type { RoundData } from '@/services/store/roundData';
 import { space, useAppTheme } from '@/theme';
 import { HandicapRow } from './HandicapRow';
-import { IndexSheet } from './IndexSheet';
 
 interface Props {
   data: RoundData;
@@ -18,16 +19,26 @@ interface Props {
   below: ReactElement;
 }
 
+function consequence({ round, isAdmin }: RoundData): string {
+  if (!isAdmin) return 'A changed index waits for an admin to confirm it.';
+  return round.state === 'upcoming' ? 'Saving confirms it.' : 'Net scores and places are worked out again.';
+}
+
 /** The foursomes with every handicap, as the page's scrolling list. */
 export function HubField({ data, above, below }: Props): ReactElement {
   const { round, me, isAdmin } = data;
   const { colors } = useAppTheme();
+  const submit = useSubmit();
   const confirmHandicaps = useConfirmHandicaps(data);
   const [explained, setExplained] = useState<PlayerRef>();
   const [edited, setEdited] = useState<PlayerRef>();
   const mayEdit = (player: PlayerRef) => isAdmin || (player === me && round.state === 'upcoming');
   const mayConfirm = (player: PlayerRef) =>
     !player.confirmed && (isAdmin || (player === me && !player.awaitsAdmin));
+
+  function saveIndex({ playerKey }: PlayerRef, indexUsed: number | null): void {
+    if (submit('confirmHandicaps', round.id, { entries: [{ playerKey, indexUsed }] })) setEdited(undefined);
+  }
 
   function drawFoursome({ item, index }: { item: Foursome; index: number }): ReactElement {
     const title = `Foursome ${index + 1}`;
@@ -81,7 +92,15 @@ export function HubField({ data, above, below }: Props): ReactElement {
       {explained && (
         <HandicapWorking round={round} player={explained} onClose={() => setExplained(undefined)} />
       )}
-      {edited && <IndexSheet data={data} player={edited} onClose={() => setEdited(undefined)} />}
+      {edited && (
+        <IndexSheet
+          player={edited}
+          round={round}
+          subtitle={consequence(data)}
+          onSave={(indexUsed) => saveIndex(edited, indexUsed)}
+          onClose={() => setEdited(undefined)}
+        />
+      )}
     </>
   );
 }

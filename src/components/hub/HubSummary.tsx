@@ -4,10 +4,10 @@ import { StyleSheet, View } from 'react-native';
 import { Card, Row } from '@/components/common';
 import { WeatherLine } from '@/components/round/WeatherLine';
 import { teeTimeText } from '@/components/round/wording';
+import { gameWording } from '@/components/setup/wording';
 import { playersOf } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { coursePar } from '@/golf/card';
-import { formats } from '@/golf/formats';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { teeFigures } from '@/services/course/listing';
@@ -15,8 +15,7 @@ import { teeFigures } from '@/services/course/listing';
 /** When, where and what is played. */
 export function HubSummary({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();
-  const { card, houseRules } = round;
-  const format = formats[round.format];
+  const { card } = round;
   const players = counted(playersOf(round).length, 'player');
   return (
     <Card flush>
@@ -36,15 +35,7 @@ export function HubSummary({ round }: { round: Round }): ReactElement {
         subtitle={`Par ${coursePar(card)} · ${teeFigures(card)}`}
         onPress={() => navigation.navigate('Course', { id: round.courseId })}
       />
-      <Row
-        icon={mdiTrophyOutline}
-        title={`${format.name} · ${round.allowancePct}% handicap`}
-        subtitle={
-          round.format === 'house' && houseRules
-            ? `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`
-            : format.summary
-        }
-      />
+      <Row icon={mdiTrophyOutline} {...gameWording(round)} />
     </Card>
   );
 }

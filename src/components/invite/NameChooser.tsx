@@ -31,7 +31,7 @@ export function NameChooser({ group, onChosen }: { group: Group; onChosen: () =>
       confirmLabel: 'Yes, that is me',
     };
     if (!(isLikely || (await confirm(question))) || !(await change(playerKey))) return;
-    toast(`${name}’s rounds are now yours.`);
+    toast(`You have taken ${name}’s place.`);
     onChosen();
   }
 
@@ -39,8 +39,8 @@ export function NameChooser({ group, onChosen }: { group: Group; onChosen: () =>
   return (
     <>
       <Text color="onSurfaceVariant">
-        These players are in {group.name} by name alone. If one is you, take their place and keep their
-        rounds.
+        These players were added to {group.name} by name. If one is you, tap it to take their place and keep
+        any scores.
       </Text>
       {problem && <Notice tone="error" message={problem} />}
       {claimable.length > SEARCH_FROM && (

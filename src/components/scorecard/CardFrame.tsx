@@ -1,10 +1,10 @@
-import { type ReactElement, type ReactNode, useLayoutEffect, useMemo, useRef } from 'react';
-import { Page } from '@/components/common';
-import type { PageAction } from '@/components/common/PageFooter';
+import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { Page, type PageAction } from '@/components/common';
 import { PlayTabs } from '@/components/round/PlayTabs';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation } from '@/hooks/routes';
 import type { Scoring } from '@/hooks/useScoring';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { gameLine } from '@/services/scorecard/standing';
 
 interface Props {
@@ -19,9 +19,8 @@ const badge = <SyncBadge />;
 
 /** Keeps its identity while its label does, so that a tap on a stepper does not redraw the footer. */
 function useSteadyAction({ label, onPress }: PageAction): PageAction {
-  const latest = useRef(onPress);
-  useLayoutEffect(() => void (latest.current = onPress));
-  return useMemo(() => ({ label, onPress: () => latest.current() }), [label]);
+  const press = useSteadyCallback(onPress);
+  return useMemo(() => ({ label, onPress: press, guarded: true }), [label, press]);
 }
 
 /** The page around the Hole and Card tabs. */

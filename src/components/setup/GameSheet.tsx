@@ -1,12 +1,12 @@
-import { mdiAlertOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Chips, Icon, Sheet, TextField, ToggleRow } from '@/components/common';
-import { fieldProblem, FORMAT_IDS, formats, type FormatId } from '@/golf/formats';
+import { Chips, Sheet, TextField } from '@/components/common';
+import { fieldProblem, FORMAT_IDS, type FormatId } from '@/golf/formats';
 import { seatedAs } from '@/services/setup/plan';
 import { keysIn } from '@/services/setup/seating';
 import { space } from '@/theme';
 import type { FormSheetProps } from './form';
+import { FormatList } from './FormatList';
 
 const usualAllowances = ['100', '95', '90', '85', '75'].map((value) => ({ value, label: `${value}%` }));
 
@@ -44,19 +44,11 @@ export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactEle
         value={draft.allowance}
         onChange={(allowance) => onChange({ allowance })}
       />
-      <Card flush aria-label="Format">
-        {FORMAT_IDS.map((id) => (
-          <ToggleRow
-            key={id}
-            kind="radio"
-            title={formats[id].name}
-            subtitle={[formats[id].summary, misfitOf(id)].filter(Boolean).join('\n')}
-            trailing={misfitOf(id) && <Icon path={mdiAlertOutline} size={20} color="error" />}
-            value={id === draft.format}
-            onChange={() => choose(id)}
-          />
-        ))}
-      </Card>
+      <FormatList
+        options={FORMAT_IDS.map((id) => ({ id, misfit: misfitOf(id) }))}
+        value={draft.format}
+        onChange={choose}
+      />
       {draft.format === 'house' && (
         <View style={styles.house}>
           {numberField('holeWinPts', 'Points for a hole won')}

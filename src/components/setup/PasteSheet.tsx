@@ -14,6 +14,7 @@ import {
 import { LIMITS } from '@/contract/limits';
 import { formatIndex } from '@/golf/notation';
 import { counted, listed } from '@/golf/words';
+import { useUnsaved } from '@/hooks/useUnsaved';
 import { newId } from '@/services/ids';
 import { isTooLong, readPasted, withJoiners, type Joiner } from '@/services/setup/newcomers';
 import { space } from '@/theme';
@@ -23,9 +24,8 @@ const SHOWN_PROBLEMS = 5;
 const SHOWN_NAMES = 4;
 
 interface Props extends FormSheetProps {
-  /** Held by the form, so that closing the sheet does not lose it. */
-  text: string;
-  onChangeText: (text: string) => void;
+  /** Names that were typed in the Players sheet. */
+  firstText?: string;
 }
 
 const firstFew = (items: string[], count: number): string[] =>
@@ -43,7 +43,9 @@ function PreviewRow({ known, name, index }: Joiner): ReactElement {
   );
 }
 
-export function PasteSheet({ plan, text, onChangeText, onChange, onClose }: Props): ReactElement {
+export function PasteSheet({ plan, firstText = '', onChange, onClose }: Props): ReactElement {
+  const [text, setText] = useState(firstText);
+  const { askThen } = useUnsaved(text.trim() !== '', 'Discard this list?');
   const [shorten, setShorten] = useState(false);
   const [onlyThese, setOnlyThese] = useState(false);
   const { players, problems, skipped } = useMemo(
@@ -61,7 +63,6 @@ export function PasteSheet({ plan, text, onChangeText, onChange, onClose }: Prop
     const staying = field.filter((player) => !onlyThese || !unnamed.includes(player));
     const keys = staying.map(({ playerKey }) => playerKey);
     onChange(withJoiners(plan, plan.draft.foursomes, keys, joiners, newId));
-    onChangeText('');
     onClose();
   }
 
@@ -72,7 +73,7 @@ export function PasteSheet({ plan, text, onChangeText, onChange, onClose }: Prop
       tall
       scroll={false}
       title="Paste a list"
-      onClose={onClose}
+      onClose={() => askThen(onClose)}
       action={{
         label: joiners.length > 0 ? label : 'Add players',
         onPress: add,
@@ -92,7 +93,7 @@ export function PasteSheet({ plan, text, onChangeText, onChange, onClose }: Prop
               hint="From a chat or a spreadsheet. An index may follow each name."
               placeholder={'Ana 4.1\nBen 18\nCal'}
               value={text}
-              onChangeText={onChangeText}
+              onChangeText={setText}
               autoCorrect={false}
               inputStyle={styles.input}
               multiline

@@ -7,6 +7,7 @@ import type { Round } from '@/contract/records';
 import { foldText, matchesSearch } from '@/golf/names';
 import { readPlayerList } from '@/golf/paste';
 import { counted } from '@/golf/words';
+import { useUnsaved } from '@/hooks/useUnsaved';
 import { newId } from '@/services/ids';
 import { namesake, readTyped, withJoiners } from '@/services/setup/newcomers';
 import { seatedAs } from '@/services/setup/plan';
@@ -45,6 +46,9 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
   // The start of a known name is likelier a search than someone new.
   const isSearch = () => listed.some((player) => ` ${foldText(player.name)}`.includes(` ${foldText(name)}`));
 
+  const isNewcomer = isNewName && (!isSearch() || index !== '');
+  const { askThen } = useUnsaved(isNewcomer, 'Discard this name?');
+
   function type(typed: { name: string; index: string }) {
     setTyped(typed);
     setProblem({});
@@ -78,9 +82,9 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
       scroll={false}
       title="Players"
       subtitle={`${counted(playing.length, 'player')} in`}
-      onClose={onClose}
+      onClose={() => askThen(onClose)}
       action={
-        isNewName && (!isSearch() || index !== '')
+        isNewcomer
           ? { label: `Add ${name.trim()} and finish`, onPress: () => add() && onClose() }
           : { label: 'Done', onPress: onClose }
       }

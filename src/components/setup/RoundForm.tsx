@@ -1,52 +1,33 @@
-import {
-  mdiAccountPlus,
-  mdiCalendarClock,
-  mdiContentPaste,
-  mdiFormatTitle,
-  mdiGolf,
-  mdiLockOutline,
-  mdiPencilOutline,
-  mdiTrophyOutline,
-} from '@mdi/js';
+import { mdiAccountPlus, mdiContentPaste, mdiPencilOutline } from '@mdi/js';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import {
-  Button,
-  Card,
-  Heading,
-  Icon,
-  IconButton,
-  Notice,
-  Page,
-  Row,
-  toast,
-  type Action,
-} from '@/components/common';
-import { CourseChoice } from '@/components/course/CourseChoice';
-import { teeTimeText } from '@/components/round/wording';
+import { Button, Heading, IconButton, Notice, Page, toast, type PageAction } from '@/components/common';
 import type { Round } from '@/contract/records';
-import { formats } from '@/golf/formats';
 import { counted } from '@/golf/words';
-import { isShotgun, typedNumber, type Draft } from '@/services/setup/draft';
+import type { Draft } from '@/services/setup/draft';
 import type { Candidate } from '@/services/setup/roster';
 import { recentOf } from '@/services/setup/suggestion';
 import { DrawTools } from './DrawTools';
-import type { FormProps } from './form';
+import type { FormProps, SheetName } from './form';
 import { FoursomeBoard, type BoardList } from './FoursomeBoard';
 import { GameSheet } from './GameSheet';
 import { IndexSheet } from './IndexSheet';
 import { NameSheet } from './NameSheet';
 import { PasteSheet } from './PasteSheet';
 import { PlayersSheet } from './PlayersSheet';
+import { SettingsCard } from './SettingsCard';
 import { StartHoleSheet } from './StartHoleSheet';
 import { TimeSheet } from './TimeSheet';
+import { titleOf } from './wording';
 
-type SheetName = 'name' | 'time' | 'game' | 'players' | 'paste';
+/** A sheet by its name, or by what it is opened on. */
+type Open = SheetName | { nth: number } | { player: Candidate } | { list: string };
 
 /** Where each problem is mended, unless that is on the page itself. */
 const sheetFor: Partial<Record<keyof Draft, SheetName>> = {
   name: 'name',
   teeTime: 'time',
   interval: 'time',
+  courseId: 'course',
   allowance: 'game',
   holeWinPts: 'game',
   birdiePts: 'game',
@@ -55,7 +36,7 @@ const sheetFor: Partial<Record<keyof Draft, SheetName>> = {
 interface Props extends FormProps {
   subtitle: string;
   /** Runs only once the plan has no problem. */
-  action: Action;
+  action: PageAction;
   /** The group's other rounds, latest first. */
   history: Round[];
   /** Gives the name a row with this beneath it, for a tournament whose name is only a guess. */
@@ -67,10 +48,9 @@ interface Props extends FormProps {
 
 /** The one screen that sets a round up, new or not. */
 export function RoundForm({ plan, onChange, subtitle, action, history, ...extras }: Props): ReactElement {
-  const { draft, problems, fixed } = plan;
+  const { draft, problems } = plan;
   const listRef = useRef<BoardList>(null);
-  const [open, setOpen] = useState<SheetName | { nth: number } | { player: Candidate }>();
-  const [pasted, setPasted] = useState('');
+  const [open, setOpen] = useState<Open>();
   const onPressStart = useCallback((nth: number) => setOpen({ nth }), []);
   const sheet = { plan, onChange, onClose: () => setOpen(undefined) };
   const recent = useMemo(() => recentOf(history), [history]);
@@ -84,18 +64,15 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
     else toast(problem);
   }
 
-  const spacing = isShotgun(draft)
-    ? 'Shotgun start'
-    : `${counted(typedNumber(draft.interval), 'minute')} between foursomes`;
-  const gameProblem = problems.allowance ?? problems.holeWinPts ?? problems.birdiePts;
-  const { name: game, summary } = formats[draft.format];
-  const houseSummary = `${draft.holeWinPts} for winning a hole, ${draft.birdiePts} for a net birdie`;
-  const lock = <Icon path={mdiLockOutline} size={20} color="faint" />;
+  function saveIndex({ playerKey }: Candidate, index: number | null) {
+    onChange({ indexes: { ...draft.indexes, [playerKey]: index } });
+    setOpen(undefined);
+  }
 
   return (
     <Page
       scroll={false}
-      title={draft.name.trim() || 'No name yet'}
+      title={titleOf(draft)}
       subtitle={subtitle}
       right={<IconButton icon={mdiPencilOutline} label="Rename" onPress={() => setOpen('name')} />}
       action={{ ...action, onPress: finish }}
@@ -105,41 +82,14 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
         onPressIndex={(player) => setOpen({ player })}
       >
         {extras.notice}
-        <Card flush>
+        <SettingsCard
+          {...{ plan, onChange }}
+          nameNote={extras.nameNote}
+          picking={open === 'course'}
+          onOpen={setOpen}
+        >
           {extras.firstRow}
-          {extras.nameNote && (
-            <Row
-              icon={mdiFormatTitle}
-              title={draft.name.trim() || 'No name yet'}
-              subtitle={problems.name ?? extras.nameNote}
-              danger={!!problems.name}
-              onPress={() => setOpen('name')}
-            />
-          )}
-          <Row
-            icon={mdiCalendarClock}
-            title={teeTimeText(draft.teeTime)}
-            subtitle={problems.interval ?? spacing}
-            danger={!!problems.interval}
-            onPress={() => setOpen('time')}
-          />
-          {fixed.venue ? (
-            <Row icon={mdiGolf} title={fixed.venue} trailing={lock} />
-          ) : (
-            <CourseChoice
-              courseId={draft.courseId}
-              teeId={draft.teeId}
-              onChange={(courseId, teeId) => onChange({ courseId, teeId })}
-            />
-          )}
-          <Row
-            icon={mdiTrophyOutline}
-            title={problems.allowance ? game : `${game} · ${typedNumber(draft.allowance)}% handicap`}
-            subtitle={gameProblem ?? (draft.format === 'house' ? houseSummary : summary)}
-            danger={!!gameProblem}
-            {...(fixed.game ? { trailing: lock } : { onPress: () => setOpen('game') })}
-          />
-        </Card>
+        </SettingsCard>
         <Heading title={counted(plan.draw.flat().length, 'player')}>
           <Button
             variant="outlined"
@@ -161,19 +111,21 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
       {open === 'name' && <NameSheet {...sheet} />}
       {open === 'time' && <TimeSheet {...sheet} />}
       {open === 'game' && <GameSheet {...sheet} />}
-      {open === 'players' && (
-        <PlayersSheet
-          {...sheet}
-          recent={recent}
-          onList={(text) => {
-            setPasted(text);
-            setOpen('paste');
-          }}
-        />
+      {open === 'players' && <PlayersSheet {...sheet} recent={recent} onList={(list) => setOpen({ list })} />}
+      {open === 'paste' && <PasteSheet {...sheet} />}
+      {typeof open === 'object' && (
+        <>
+          {'list' in open && <PasteSheet {...sheet} firstText={open.list} />}
+          {'nth' in open && <StartHoleSheet {...sheet} nth={open.nth} />}
+          {'player' in open && (
+            <IndexSheet
+              player={open.player}
+              onSave={(index) => saveIndex(open.player, index)}
+              onClose={sheet.onClose}
+            />
+          )}
+        </>
       )}
-      {open === 'paste' && <PasteSheet {...sheet} text={pasted} onChangeText={setPasted} />}
-      {typeof open === 'object' &&
-        ('nth' in open ? <StartHoleSheet {...sheet} {...open} /> : <IndexSheet {...sheet} {...open} />)}
       {extras.children}
     </Page>
   );

@@ -1,6 +1,8 @@
 import type { Draft } from '@/services/setup/draft';
 import type { Plan } from '@/services/setup/plan';
 
+export type SheetName = 'name' | 'time' | 'course' | 'game' | 'players' | 'paste';
+
 export interface FormProps {
   plan: Plan;
   onChange: (changes: Partial<Draft>) => void;

@@ -1,12 +1,32 @@
 import { clockText } from '@/components/round/wording';
+import type { Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
 import { formats, type FormatId } from '@/golf/formats';
 import { formatIndex, ordinal } from '@/golf/notation';
-import { typedNumber } from '@/services/setup/draft';
+import { counted } from '@/golf/words';
+import { typedNumber, type Draft } from '@/services/setup/draft';
 import type { Plan } from '@/services/setup/plan';
 import type { Candidate } from '@/services/setup/roster';
 import type { CardWording } from './FoursomeCard';
 import type { TileWording } from './SeatTile';
+
+export const titleOf = ({ name }: Draft): string => name.trim() || 'No name yet';
+
+/** The title and subtitle of the row that says what is played. */
+export function gameWording({
+  format,
+  allowancePct,
+  houseRules,
+}: Pick<Round, 'format' | 'allowancePct' | 'houseRules'>): { title: string; subtitle: string } {
+  const { name, summary } = formats[format];
+  return {
+    title: `${name} · ${allowancePct}% handicap`,
+    subtitle:
+      format === 'house' && houseRules
+        ? `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`
+        : summary,
+  };
+}
 
 export function indexWording({ indexUsed, hasAccount }: Candidate): string {
   if (indexUsed !== null) return formatIndex(indexUsed);

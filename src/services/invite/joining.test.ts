@@ -1,6 +1,6 @@
 import { claimableGuests, landingRound } from './joining';
 
-const guests = ['Zoe', 'Samantha', 'Abe', 'sam lee', 'Met'].map((name) => ({
+const guests = ['Zoe', 'Samantha', 'Abe', 'sam lee', 'Sam Jones', 'Sam L', 'Met'].map((name) => ({
   playerKey: name,
   kind: 'guest',
   name,
@@ -19,8 +19,10 @@ test('like names come first, and nobody can be a player that they have played wi
   const found = claimableGuests(group(), [roundOf('me', 'Met'), roundOf('Abe', 'Met')], 'me');
   expect(found.map(({ guest, rounds, isLikely }) => [guest.name, rounds, isLikely])).toEqual([
     ['sam lee', 0, true],
+    ['Sam L', 0, true],
     ['Samantha', 0, true],
     ['Abe', 1, false],
+    ['Sam Jones', 0, false],
     ['Zoe', 0, false],
   ]);
 });

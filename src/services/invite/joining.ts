@@ -10,14 +10,17 @@ export interface Claimable {
   isLikely: boolean;
 }
 
-/** 2 for the same name, 1 where one first name starts the other, as "Sam" does "Samuel". */
+/** One starts the other, and the shorter is all of it or has at least `least` letters. */
+function agree(a: string, b: string, least: number): boolean {
+  const [shorter, longer] = a.length < b.length ? [a, b] : [b, a];
+  return a === b || (shorter.length >= least && longer.startsWith(shorter));
+}
+
+/** 2 for the same name. 1 for "Sam" or "Sam L" and "Samuel Lee", but not for someone with another surname. */
 function likeness(a: string, b: string): number {
-  const [one, other] = [foldText(a), foldText(b)];
-  if (one === other) return 2;
-  const [shorter, longer] = [one, other]
-    .map((name) => name.split(' ')[0])
-    .sort((x, y) => x.length - y.length);
-  return shorter === longer || (shorter.length >= 3 && longer.startsWith(shorter)) ? 1 : 0;
+  const [[first, ...rest], [otherFirst, ...otherRest]] = [a, b].map((name) => foldText(name).split(' '));
+  if (first === otherFirst && rest.join() === otherRest.join()) return 2;
+  return Number(agree(first, otherFirst, 3) && agree(rest.at(-1) ?? '', otherRest.at(-1) ?? '', 0));
 }
 
 /** Likeliest first. Nobody can be two players, nor someone they have shared a round with. */

@@ -10,13 +10,17 @@ export interface DraftFoursome {
   playerKeys: string[];
 }
 
+/** Null until a course is chosen. */
+export interface Venue {
+  courseId: string | null;
+  teeId: string | null;
+}
+
 /** A round being set up. Numbers are kept as typed, so that a wrong one can be shown and mended. */
-export interface Draft {
+export interface Draft extends Venue {
   name: string;
   teeTime: string;
   interval: string;
-  courseId: string | null;
-  teeId: string | null;
   format: FormatId;
   allowance: string;
   holeWinPts: string;
@@ -63,6 +67,16 @@ export function draftToRepeat(round: Round): Draft {
 
 /** NaN unless the text is a number, which may end in a percent sign. */
 export const typedNumber = (text: string): number => Number(text.replace(/%\s*$/, '').trim() || NaN);
+
+export function gameIn(draft: Draft): Pick<Round, 'format' | 'allowancePct' | 'houseRules'> {
+  const { format } = draft;
+  const houseRules = { holeWinPts: typedNumber(draft.holeWinPts), birdiePts: typedNumber(draft.birdiePts) };
+  return {
+    format,
+    allowancePct: typedNumber(draft.allowance),
+    houseRules: format === 'house' ? houseRules : null,
+  };
+}
 
 /** Every foursome tees off at once, each on its own hole. */
 export const isShotgun = (draft: Draft): boolean => typedNumber(draft.interval) === 0;

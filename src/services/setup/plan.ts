@@ -2,12 +2,12 @@ import { isLineupFixed } from '@/contract/apply/field';
 import { hasAnyScore, hasScored } from '@/contract/cells';
 import { LIMITS } from '@/contract/limits';
 import { playersOf } from '@/contract/players';
-import type { Course } from '@/contract/records';
+import type { Course, PlayerRef, Round } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { roundDetailsSchema, TOO_MANY_PLAYERS, type RoundDetailsInput } from '@/contract/schemas/round';
 import { fieldProblem, lineupProblem } from '@/golf/formats';
 import type { FormatId, Scores } from '@/golf/types';
-import { isShotgun, typedNumber, type Draft, type DraftFoursome } from './draft';
+import { gameIn, isShotgun, typedNumber, type Draft, type DraftFoursome } from './draft';
 import { asRefInput, rosterOf, type Candidate, type Setting } from './roster';
 import { keysIn, patched, refitted, startHoles } from './seating';
 
@@ -70,17 +70,13 @@ export function seatedAs(
 }
 
 function settingsOf(draft: Draft): Omit<RoundDetailsInput, 'foursomes'> {
-  const { name, teeTime, format } = draft;
-  const houseRules = { holeWinPts: typedNumber(draft.holeWinPts), birdiePts: typedNumber(draft.birdiePts) };
   return {
-    name,
-    teeTime,
-    format,
+    ...gameIn(draft),
+    name: draft.name,
+    teeTime: draft.teeTime,
     courseId: draft.courseId ?? '',
     teeId: draft.teeId ?? '',
     teeIntervalMinutes: typedNumber(draft.interval),
-    allowancePct: typedNumber(draft.allowance),
-    houseRules: format === 'house' ? houseRules : null,
   };
 }
 
@@ -130,6 +126,15 @@ export function planOf(given: Draft, setting: PlanSetting): Plan {
     startHoles: startHoles(foursomes, holes, isShotgun(draft)),
     problems: problemsOf(draft, !!playedCard || !!course?.tees.some(({ id }) => id === draft.teeId)),
   };
+}
+
+/** Those already in the round whose index the plan changes. */
+export function changedIndexes({ draw }: Plan, round: Round): Pick<PlayerRef, 'playerKey' | 'indexUsed'>[] {
+  const before = new Map(playersOf(round).map((ref) => [ref.playerKey, ref.indexUsed]));
+  return draw
+    .flat()
+    .filter(({ playerKey, indexUsed }) => before.has(playerKey) && before.get(playerKey) !== indexUsed)
+    .map(({ playerKey, indexUsed }) => ({ playerKey, indexUsed }));
 }
 
 export function detailsOf({ draft, draw, startHoles }: Plan, newId: () => string): RoundDetailsInput {

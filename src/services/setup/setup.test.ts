@@ -174,7 +174,7 @@ describe('adding players', () => {
 
 describe('a solo round', () => {
   test('offers the games that its players can play', () => {
-    expect([2, 3, 4].map(soloGames)).toEqual([
+    expect([['Ben'], ['Ben', 'Cal'], ['Ben', 'Cal', 'Dee']].map(soloGames)).toEqual([
       ['stroke'],
       ['stroke', 'niners', 'sixes'],
       ['stroke', 'bestBall'],

@@ -5,12 +5,26 @@ import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { lineupProblem, type FormatId } from '@/golf/formats';
 import { foldText } from '@/golf/names';
+import type { Venue } from './draft';
 import { asRefInput } from './roster';
 
 const SOLO_GAMES: FormatId[] = ['stroke', 'niners', 'sixes', 'bestBall'];
 
-export const soloGames = (playerCount: number): FormatId[] =>
-  SOLO_GAMES.filter((game) => lineupProblem(game, [playerCount]) === null);
+export interface SoloDraft extends Venue {
+  id: string;
+  teeTime: Date;
+  format: FormatId;
+  guests: readonly string[];
+  /** A guest's name that is not added yet. */
+  typedName: string;
+}
+
+export const soloGames = (guests: readonly string[]): FormatId[] =>
+  SOLO_GAMES.filter((game) => lineupProblem(game, [guests.length + 1]) === null);
+
+/** The chosen game while it fits the players, else stroke play. */
+export const gameOf = ({ format, guests }: SoloDraft): FormatId =>
+  soloGames(guests).includes(format) ? format : 'stroke';
 
 /** Why this name cannot join these guests, if it cannot. */
 export function guestProblem(name: string, guests: readonly string[]): string | undefined {
@@ -18,26 +32,21 @@ export function guestProblem(name: string, guests: readonly string[]): string | 
   return fieldProblems(guestName, name)[''] ?? (twin && `${twin} is already playing. Add an initial.`);
 }
 
-interface SoloRound {
-  id: string;
-  courseId: string;
-  teeId: string;
-  teeTime: Date;
-  format: FormatId;
-  guests: readonly string[];
-}
-
 export function soloRound(
-  { guests, teeTime, ...rest }: SoloRound,
+  draft: SoloDraft,
   { id: profileId, displayName, handicapIndex }: Profile,
   newId: () => string,
 ): CommandBody<'createRound'> {
+  const { id, courseId, teeId, guests, teeTime } = draft;
   const players = [
     { playerKey: profileId, profileId, name: displayName, indexUsed: handicapIndex },
     ...guests.map((name) => ({ playerKey: newId(), profileId: null, name, indexUsed: null })),
   ];
   return {
-    ...rest,
+    id,
+    courseId: courseId ?? '',
+    teeId: teeId ?? '',
+    format: gameOf(draft),
     groupId: null,
     name: `${formatDate(teeTime, 'EEEE')} round`,
     teeTime: teeTime.toISOString(),

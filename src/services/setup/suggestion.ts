@@ -6,41 +6,62 @@ import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
 import { nextName, nextTeeTime } from '@/golf/series';
-import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '../store/records';
-import { DEFAULT_HOUSE_RULES, draftToRepeat, type Draft } from './draft';
+import { DEFAULT_HOUSE_RULES, draftToRepeat, type Draft, type Venue } from './draft';
 import { refitted } from './seating';
 
 const DAYLIGHT = { from: 6, to: 19 };
 const MORNING = { hours: 8, minutes: 0, seconds: 0, milliseconds: 0 };
 const RECENT_ROUNDS = 6;
 
-/** Latest first. */
-const roundsWhere = ({ rounds }: Records, wanted: (round: Round) => boolean): Round[] =>
-  oldestFirst(Object.values(rounds).filter(wanted)).reverse();
+/** Tee times are stored in UTC and at one length, so they sort as text. */
+const latestFirst = (a: { teeTime: string }, b: { teeTime: string }): number =>
+  Number(a.teeTime < b.teeTime) - Number(a.teeTime > b.teeTime);
 
-export const roundsOfGroup = (records: Records, groupId: string | null): Round[] =>
-  roundsWhere(records, (round) => groupId !== null && round.groupId === groupId);
+/** Of two at one time, the one made later. */
+const latestOf = (rounds: Round[]): Round | undefined =>
+  rounds.reduce<Round | undefined>(
+    (best, round) => (best && latestFirst(best, round) < 0 ? best : round),
+    undefined,
+  );
 
-export const recentOf = (latestFirst: readonly Round[]): Round[] => latestFirst.slice(0, RECENT_ROUNDS);
+/** Latest first, without the round that is being set up. */
+export const roundsOfGroup = (
+  rounds: Records['rounds'],
+  groupId: string | null,
+  exceptId?: string,
+): Round[] =>
+  Object.values(rounds)
+    .filter((round) => groupId !== null && round.groupId === groupId && round.id !== exceptId)
+    .reverse()
+    .sort(latestFirst);
+
+export const recentOf = (history: readonly Round[]): Round[] => history.slice(0, RECENT_ROUNDS);
 
 /** The groups that the user may create a tournament in, the one that played last first. */
-export function groupsRunBy(records: Records): Group[] {
-  const latest = (group: Group): string => roundsOfGroup(records, group.id)[0]?.teeTime ?? '';
-  return Object.values(records.groups)
-    .filter(({ adminIds }) => adminIds.includes(records.profile.id))
-    .map((group) => ({ group, teeTime: latest(group) }))
-    .sort((a, b) => b.teeTime.localeCompare(a.teeTime))
+export function groupsRunBy({
+  groups,
+  rounds,
+  profile,
+}: Pick<Records, 'groups' | 'rounds' | 'profile'>): Group[] {
+  const all = Object.values(rounds);
+  return Object.values(groups)
+    .filter(({ adminIds }) => adminIds.includes(profile.id))
+    .map((group) => ({
+      group,
+      teeTime: latestOf(all.filter(({ groupId }) => groupId === group.id))?.teeTime ?? '',
+    }))
+    .sort(latestFirst)
     .map(({ group }) => group);
 }
 
 /** Where the user last played, by the rounds that `preferred` picks if there are any. */
 export function lastVenue(
-  records: Records,
+  { rounds }: Pick<Records, 'rounds'>,
   preferred: (round: Round) => boolean = () => true,
-): Pick<Draft, 'courseId' | 'teeId'> {
-  const rounds = roundsWhere(records, () => true);
-  const last: Round | undefined = rounds.find(preferred) ?? rounds[0];
+): Venue {
+  const all = Object.values(rounds);
+  const last = latestOf(all.filter(preferred)) ?? latestOf(all);
   return { courseId: last?.courseId ?? null, teeId: last?.teeId ?? null };
 }
 
@@ -51,7 +72,11 @@ function firstTeeTime(now: Date): Date {
   return soon.getHours() > DAYLIGHT.to ? set(addDays(soon, 1), MORNING) : soon;
 }
 
-function firstDraft(records: Records, group: Group | undefined, teeTime: string): Draft {
+function firstDraft(
+  records: Pick<Records, 'rounds' | 'profile'>,
+  group: Group | undefined,
+  teeTime: string,
+): Draft {
   const usual = group ? usualPlayers(group) : [asUsualPlayer(records.profile)];
   const players = usual.map(({ playerKey, kind }) => ({
     playerKey,
@@ -95,12 +120,12 @@ export interface Origin {
 
 /** The next tournament as the group usually plays it, with the organiser's own changes on top. */
 export function suggestedDraft(
-  records: Records,
+  records: Pick<Records, 'rounds' | 'profile'>,
   { group, history, source }: Origin,
   changes: Partial<Draft>,
   now: Date,
 ): Draft {
-  const teeTimes = history.map((round) => round.teeTime);
+  const teeTimes = recentOf(history).map((round) => round.teeTime);
   const teeTime = changes.teeTime ?? (nextTeeTime(teeTimes, now) ?? firstTeeTime(now)).toISOString();
   if (!source) return { ...firstDraft(records, group, teeTime), ...changes };
   return { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime, ...changes };

@@ -1,0 +1,46 @@
+import { useMemo, useState } from 'react';
+import type { Round } from '@/contract/records';
+import { newId } from '@/services/ids';
+import { draftToEdit, type Draft } from '@/services/setup/draft';
+import { changedIndexes, detailsOf, planOf, type Plan } from '@/services/setup/plan';
+import { roundsOfGroup } from '@/services/setup/suggestion';
+import type { RoundData } from '@/services/store/roundData';
+import { useView } from './session';
+import { useSubmit } from './useSubmit';
+
+interface RoundEdit {
+  plan: Plan;
+  /** The group's other rounds, latest first. */
+  history: Round[];
+  isChanged: boolean;
+  change: (changes: Partial<Draft>) => void;
+  /** Says whether it was saved. */
+  save: () => boolean;
+}
+
+/** Holds only what the organiser changed, so that the rest keeps up with the round. */
+export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
+  const submit = useSubmit();
+  const profile = useView((view) => view.profile);
+  const courses = useView((view) => view.courses);
+  const rounds = useView((view) => view.rounds);
+  const [changes, setChanges] = useState<Partial<Draft>>({});
+  const { id, groupId } = round;
+  const history = useMemo(() => roundsOfGroup(rounds, groupId, id), [rounds, groupId, id]);
+  const plan = useMemo(
+    () => planOf({ ...draftToEdit(round), ...changes }, { profile, courses, group, round, scores }),
+    [changes, profile, courses, group, round, scores],
+  );
+  return {
+    plan,
+    history,
+    isChanged: Object.keys(changes).length > 0,
+    change: (more) => setChanges({ ...changes, ...more }),
+    save() {
+      if (!submit('editRound', id, detailsOf(plan, newId))) return false;
+      // The index of someone already in the round changes only by confirming it.
+      const entries = changedIndexes(plan, round);
+      return entries.length === 0 || submit('confirmHandicaps', id, { entries });
+    },
+  };
+}
