@@ -26,7 +26,7 @@ const DOUBT =
   /[❌❎✗✘✖🚫👎❓]|~.+~|\p{L} ?\?|[-–—( ](out|maybe|reserve|sub|away|cancell?ed|withdrawn|injured)\)?$/iu;
 /** Only in lower case, since several are also names. */
 const SENTENCE_WORDS =
-  /(^| )([Ii]['’]m|is|are|in|on|at|to|the|for|not|you|we|me|it|there|all|please|can['’]?t)( |$)/;
+  /(^| )([Ii]['’]m|is|are|in|on|at|to|the|for|not|you|we|me|it|there|all|or|with|plus|x|please|can['’]?t)( |$)/;
 /** The number in "Guest 2" is part of the name. */
 const STAND_IN = /^(player|guest|golfer) ?\d+(?![.,]?\d)/i;
 const MAX_NAME_WORDS = 5;

@@ -1,5 +1,6 @@
 import { foldText } from '../names';
 import { isBlankIndex, isIndexLike, readEntry, type Reading, splitEntry, undecorated } from './playerEntry';
+import { atFullStops, hasFullStop } from './fullStops';
 import { isHeading, listsAbsentees } from './playerHeadings';
 
 interface Line {
@@ -18,6 +19,18 @@ const BULLET =
 const LEADING_NUMBER = /^(\+?\d{1,3}(?:[.,]\d)?)(?:\s*[-–—:,;\t]\s*|\s+)(?![\d\s]|[ap]m\b)/i;
 const TEE_TIME = /^\d\d?[:.]\d\d ?(?:[ap]m)?[\s\-–—:,]+/i;
 const SEPARATOR = /\s*[\t|;&]\s*|\s*,\s*(?:and )?|\s(?:and|vs?\.?|\+(?= \p{L}))\s|\s?\/\s?(?=\p{L}{2})/u;
+/** Bullets, ticks and trailing dots part the players of a list that has lost its line breaks. */
+const MARK_BETWEEN = /(?: [•·]| ?[✅✔☑✓]\ufe0f?|\.{3}) (?=\p{Lu})|。/gu;
+
+/** Parts "1. Ana 2. Ben" with semicolons, so that the 2 is not taken for Ana's index. */
+function withoutRunOnNumbers(message: string): string {
+  let last = Number(/^(\d{1,3})[.)] ?\p{L}/u.exec(message)?.[1]);
+  return message.replace(/,? (\d{1,3})[.)] ?(?=\p{L})/gu, (whole, number: string) => {
+    if (Number(number) !== last + 1) return whole;
+    last++;
+    return '; ';
+  });
+}
 
 function toLine(raw: string, line: number): Line {
   const sender = CHAT_STAMP.exec(raw)?.[1];
@@ -27,7 +40,7 @@ function toLine(raw: string, line: number): Line {
     .trim();
   if (sender && SAYS_YES.test(foldText(message)) && !/[👎❌]/u.test(message))
     return { line, text: sender, isItem: true };
-  const text = message.replace(BULLET, '');
+  const text = withoutRunOnNumbers(message).replace(BULLET, '');
   if (text !== message) return { line, text, isItem: true };
   const leading = isHeading(undecorated(text)) ? undefined : LEADING_NUMBER.exec(text)?.[1];
   return { line, text: leading ? text.replace(LEADING_NUMBER, '') : text, isItem: Boolean(leading), leading };
@@ -36,6 +49,7 @@ function toLine(raw: string, line: number): Line {
 /** A line's players, each with the index that follows them. */
 function pieces(text: string): string[] {
   const parts = text
+    .replace(MARK_BETWEEN, ';')
     .replace(/(^|[^,\d.])(\d+),(\d)(?!\d)/g, '$1$2.$3')
     .replace(/, ?([js]n?r\b)/gi, ' $1')
     // Quotation marks keep "Smith, John" together.
@@ -43,6 +57,7 @@ function pieces(text: string): string[] {
     .replace(/(^|[,;\t] ?)"([^"]*)"(?=$|[,;\t])/g, '$1$2')
     .replace(/\([^)]*\)/g, (aside) => aside.replace(/[,;]/g, ''))
     .split(SEPARATOR)
+    .flatMap(atFullStops)
     .map((part) => part.trim())
     .filter((part) => !isBlankIndex(part) && foldText(part) !== '');
   return parts.reduce<string[]>((players, part) => {
@@ -98,6 +113,7 @@ function readPlayers({ line, text, leading }: Line, list: ReturnType<typeof habi
       return refuse(`Is “${text}” one player or two? Give each player a line, first name first.`);
     }
   }
+  if (parts.some(hasFullStop)) return refuse(`Is “${text}” one player or two? Put a comma between players.`);
   if (list.isOneLine && parts.length === 1 && splitEntry(text).name.split(' ').length > 3) {
     return refuse(`Is “${text}” one player or several? Put commas between players.`);
   }
