@@ -64,6 +64,9 @@ test('a drag scrolls a list of 144 from its first foursome to its last', async (
   await touch.moveTo(await centreOf(tile(page, 'Player 142')));
   await touch.up();
   await expect(tile(foursome(page, 36), 'Player 2')).toBeVisible();
+  await button(page, 'Stats').tap();
+  await button(page, 'Back').tap();
+  await expect(tile(foursome(page, 36), 'Player 2')).toBeInViewport();
 
   const names = await created(page, ana);
   expect([names[0][1], names[35][1], new Set(names.flat()).size]).toEqual(['Player 142', 'Player 2', 144]);

@@ -101,14 +101,21 @@ test('an upcoming round is deleted after a question, and a past one is played ag
   await expect(page).toHaveURL(new RegExp(`copyOf=${past.id}`));
 });
 
-test('a field of 144 draws only what is near the screen, and scrolls to its end', async ({ phone, seed }) => {
+test('a field of 144 draws only what is near the screen, own foursome first, and scrolls on after being covered', async ({
+  phone,
+  seed,
+}) => {
   const ana = await seed.user('Ana', 4);
-  const players = [ana, ...Array.from({ length: 143 }, (_, nth) => guest(`Player ${nth + 2}`, 12))];
+  const guests = Array.from({ length: 144 }, (_, nth) => guest(`Player ${nth + 1}`, 12));
+  const players = guests.with(80, ana);
   const foursomes = Array.from({ length: 36 }, (_, nth) => players.slice(nth * 4, nth * 4 + 4));
   const round = await seed.round(ana, foursomes);
   const page = await phone(ana, `/round/${round.id}`);
   await expect(shown(page, '144 players in 36 foursomes')).toBeVisible();
   await expect(handicapOf(page, 'Player 144')).toHaveCount(0);
+  await expect(shown(page, 'Foursome 21 · yours')).toBeInViewport();
+  await button(page, 'Stats').click();
+  await button(page, 'Back').click();
 
   await page.mouse.move(195, 500);
   await expect(async () => {

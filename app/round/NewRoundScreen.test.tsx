@@ -1,9 +1,8 @@
 import { renderScreen } from '@/components/testing/renderScreen';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { FlatList } from 'react-native';
-import { State } from 'react-native-gesture-handler';
+import { ScrollView } from 'react-native';
+import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { Text } from '@/components/common';
-import { PanGestureHandler } from '@/components/common/panHandler';
 import { rowHeight } from '@/components/setup/boardLayout';
 import { SessionContext } from '@/hooks/session';
 import { club } from '@/services/glance/testing/club';
@@ -30,7 +29,7 @@ test('a player is lifted, dropped on another and created there', async () => {
       </Text>
     ),
   });
-  fireEvent(screen.UNSAFE_getByType(FlatList), 'layout', {
+  fireEvent(screen.UNSAFE_getByType(ScrollView), 'layout', {
     nativeEvent: { layout: { width: 390, height: 700 } },
   });
 

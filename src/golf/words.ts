@@ -22,3 +22,7 @@ export function holesText(holes: readonly number[]): string {
   const parts = runs.flatMap((run) => (run.length > 2 ? `${run[0]}–${run.at(-1)}` : run.map(String)));
   return `${holes.length === 1 ? 'hole' : 'holes'} ${listed(parts)}`;
 }
+
+/** The first `count`, then "3 more". It never ends in "1 more", which would take the same room. */
+export const firstFew = (items: readonly string[], count: number): readonly string[] =>
+  items.length > count + 1 ? [...items.slice(0, count), `${items.length - count} more`] : items;

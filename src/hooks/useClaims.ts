@@ -3,9 +3,10 @@ import type { Group } from '@/contract/records';
 import { type Claimable, claimableGuests } from '@/services/invite/joining';
 import { useSession, useView } from './session';
 import { useAttempt } from './useAttempt';
+import { useViewInFront } from './useViewInFront';
 
 export function useClaimable(group: Group): Claimable[] {
-  const rounds = useView((view) => view.rounds);
+  const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView((view) => view.profile.id);
   return useMemo(() => claimableGuests(group, Object.values(rounds), profileId), [group, rounds, profileId]);
 }

@@ -1,10 +1,10 @@
 import { useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import { Card, pageContent, scrolling, Text } from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { Card, PagedList, Text } from '@/components/common';
 import { HandicapWorking } from '@/components/round/HandicapWorking';
 import { clockText } from '@/components/round/wording';
 import { IndexSheet } from '@/components/setup/IndexSheet';
-import type { Foursome, PlayerRef } from '@/contract/records';
+import type { PlayerRef } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
 import { formats } from '@/golf/formats';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
@@ -24,7 +24,7 @@ function consequence({ round, isAdmin }: RoundData): string {
   return round.state === 'upcoming' ? 'Saving confirms it.' : 'Net scores and places are worked out again.';
 }
 
-/** The foursomes with every handicap, as the page's scrolling list. */
+/** The foursomes with every handicap, the user's own first, as the page's scrolling list. */
 export function HubField({ data, above, below }: Props): ReactElement {
   const { round, me, isAdmin } = data;
   const { colors } = useAppTheme();
@@ -36,17 +36,21 @@ export function HubField({ data, above, below }: Props): ReactElement {
   const mayConfirm = (player: PlayerRef) =>
     !player.confirmed && (isAdmin || (player === me && !player.awaitsAdmin));
 
+  const own = round.foursomes.findIndex(({ playerRefs }) => me && playerRefs.includes(me));
+  const order = [...round.foursomes.keys()].sort((a, b) => Number(b === own) - Number(a === own));
+
   function saveIndex({ playerKey }: PlayerRef, indexUsed: number | null): void {
     if (submit('confirmHandicaps', round.id, { entries: [{ playerKey, indexUsed }] })) setEdited(undefined);
   }
 
-  function drawFoursome({ item, index }: { item: Foursome; index: number }): ReactElement {
+  function drawFoursome(index: number): ReactElement {
+    const item = round.foursomes[index];
     const title = `Foursome ${index + 1}`;
     const start = clockText(foursomeTeeTime(round.teeTime, index, round.teeIntervalMinutes));
     return (
-      <Card flush aria-label={title} style={styles.foursome}>
+      <Card key={item.id} flush aria-label={title} style={styles.foursome}>
         <View style={styles.heading}>
-          <Text variant="label">{title}</Text>
+          <Text variant="label">{index === own && order.length > 1 ? `${title} · yours` : title}</Text>
           <Text variant="detail">
             {item.startHole === 1 ? start : `${start} · from hole ${item.startHole}`}
           </Text>
@@ -75,20 +79,9 @@ export function HubField({ data, above, below }: Props): ReactElement {
 
   return (
     <>
-      <FlatList
-        {...scrolling}
-        data={round.foursomes}
-        keyExtractor={({ id }) => id}
-        renderItem={drawFoursome}
-        initialNumToRender={2}
-        maxToRenderPerBatch={3}
-        windowSize={7}
-        contentContainerStyle={pageContent}
-        ListHeaderComponent={above}
-        ListHeaderComponentStyle={styles.section}
-        ListFooterComponent={below}
-        ListFooterComponentStyle={styles.section}
-      />
+      <PagedList items={order} pageSize={2} header={above} footer={below}>
+        {(shown) => shown.map(drawFoursome)}
+      </PagedList>
       {explained && (
         <HandicapWorking round={round} player={explained} onClose={() => setExplained(undefined)} />
       )}
@@ -106,7 +99,6 @@ export function HubField({ data, above, below }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  section: { gap: pageContent.gap },
   foursome: { paddingBottom: 6 },
   heading: {
     flexDirection: 'row',

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { unconfirmedPlayers } from '@/contract/players';
 import type { Round } from '@/contract/records';
-import { counted, listed } from '@/golf/words';
+import { counted, firstFew, listed } from '@/golf/words';
 
 const NAMES_SHOWN = 8;
 
@@ -16,15 +16,16 @@ export function Outstanding({ round }: { round: Round }): ReactElement | null {
       <Notice icon={mdiCheckCircle} message="Every handicap is confirmed." />
     ) : null;
   }
-  const isCut = !showsAll && names.length > NAMES_SHOWN + 1;
-  const shown = isCut ? [...names.slice(0, NAMES_SHOWN), `${names.length - NAMES_SHOWN} more`] : names;
+  const shown = showsAll ? names : firstFew(names, NAMES_SHOWN);
   return (
     <Notice
       tone="warning"
       icon={mdiClockOutline}
       title={`${counted(names.length, 'handicap')} to confirm before scoring`}
       message={`Waiting for ${listed(shown)}.`}
-      actions={isCut ? [{ label: 'Show every name', onPress: () => setShowsAll(true) }] : []}
+      actions={
+        shown.length < names.length ? [{ label: 'Show every name', onPress: () => setShowsAll(true) }] : []
+      }
     />
   );
 }

@@ -1,40 +1,40 @@
 import {
-  useCallback,
-  useLayoutEffect,
+  useDeferredValue,
   useMemo,
-  useRef,
   useState,
   type ReactElement,
   type ReactNode,
   type RefObject,
 } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { scrolling, toast } from '@/components/common';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { useView } from '@/hooks/session';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { seatedAs } from '@/services/setup/plan';
 import type { Candidate } from '@/services/setup/roster';
 import { keysIn, placed, type Seat } from '@/services/setup/seating';
 import { space, useAppTheme } from '@/theme';
-import { board, tileWidth } from './boardLayout';
+import { board, rowHeight, tileWidth, type Span } from './boardLayout';
 import { ChosenBar } from './ChosenBar';
 import { Floating } from './Floating';
 import type { FormProps } from './form';
-import { FoursomeCard, type CardWording } from './FoursomeCard';
+import { FoursomeCard } from './FoursomeCard';
 import { FreeSeat } from './FreeSeat';
 import { TileFace, tileStyles } from './SeatTile';
+import { useNearbyFoursomes } from './useNearbyFoursomes';
 import { useSeatDrag } from './useSeatDrag';
 import { cardsOf } from './wording';
-
-export type BoardList = FlatList<CardWording>;
 
 interface Props extends FormProps {
   /** Scrolls with the foursomes, above them. */
   children: ReactNode;
-  listRef: RefObject<BoardList | null>;
+  listRef: RefObject<ScrollView | null>;
   onPressStart: (nth: number) => void;
   onPressIndex: (player: Candidate) => void;
 }
+
+const holds = ({ first, last }: Span, nth: number): boolean => nth >= first && nth <= last;
 
 /** The foursomes, where a player is moved by dragging, or by a tap on them and a tap on their new place. */
 export function FoursomeBoard({
@@ -71,72 +71,69 @@ export function FoursomeBoard({
     onChange({ foursomes: seatedAs(plan, draft.foursomes, staying, draft.format) });
   }
 
-  // One function for good, so that a change redraws only the foursomes that it touches.
-  const press = useRef<(seat: Seat) => void>(undefined);
-  useLayoutEffect(() => {
-    press.current = (seat) =>
-      chosen ? move(chosen, seat) : isOpen(seat) && setChosenKey(playerIn(seat)?.playerKey);
-  });
-  const onPressSeat = useCallback((seat: Seat) => press.current?.(seat), []);
+  const onPressSeat = useSteadyCallback((seat: Seat) =>
+    chosen ? move(chosen, seat) : isOpen(seat) && setChosenKey(playerIn(seat)?.playerKey),
+  );
 
   const sizes = draw.map((players) => players.length);
-  const { from, over, corner, screensScrolled, frame, handlers } = useSeatDrag(listRef, sizes, (seat, to) =>
+  const { from, over, corner, frame, handlers } = useSeatDrag(listRef, sizes, (seat, to) =>
     move(playerIn(seat), to),
   );
   const moving = from !== undefined || chosen !== undefined;
   const lifted = from && cards[from.foursome]?.tiles[from.position];
   const positionIn = (nth: number, seat?: Seat) => (seat?.foursome === nth ? seat.position : undefined);
 
+  const { inSight, near, measure } = useNearbyFoursomes(frame);
+  // A change is painted on the foursomes in sight first.
+  const laggingCards = useDeferredValue(cards);
+
+  function drawFoursome(nth: number): ReactElement | null {
+    // The foursome that a drag began in stays drawn, since the drag would end with its tile.
+    if (!holds(near, nth) && nth !== from?.foursome) return null;
+    const card = (!holds(inSight, nth) && laggingCards[nth]) || cards[nth];
+    return (
+      <FoursomeCard
+        key={nth}
+        {...card}
+        nth={nth}
+        chosen={chosen && draw[nth].includes(chosen) ? draw[nth].indexOf(chosen) : undefined}
+        lifted={positionIn(nth, from)}
+        target={positionIn(nth, over)}
+        inviting={moving && !card.fixed && sizes[nth] < FOURSOME_SIZE}
+        drag={handlers}
+        onPressSeat={onPressSeat}
+        onPressStart={onPressStart}
+      />
+    );
+  }
+
   return (
     <View style={styles.board}>
-      <FlatList
+      <ScrollView
         {...scrolling}
         ref={listRef}
-        data={cards}
-        initialNumToRender={2}
-        maxToRenderPerBatch={2}
-        // The foursome that a drag began in stays drawn, since the drag would end with its tile.
-        windowSize={3 + 2 * screensScrolled}
-        removeClippedSubviews={false}
         scrollEventThrottle={16}
-        onScroll={({ nativeEvent }) => (frame.offset = nativeEvent.contentOffset.y)}
-        onLayout={({ nativeEvent: { layout } }) =>
-          Object.assign(frame, { width: layout.width, height: layout.height })
-        }
-        onContentSizeChange={(_width, height) => (frame.contentHeight = height)}
-        ListHeaderComponent={
-          <View
-            style={styles.header}
-            onLayout={({ nativeEvent }) => (frame.headerHeight = nativeEvent.layout.height)}
-          >
-            {children}
-          </View>
-        }
-        renderItem={({ item, index: nth }) => (
-          <FoursomeCard
-            {...item}
-            nth={nth}
-            chosen={chosen && draw[nth].includes(chosen) ? draw[nth].indexOf(chosen) : undefined}
-            lifted={positionIn(nth, from)}
-            target={positionIn(nth, over)}
-            inviting={moving && !item.fixed && sizes[nth] < FOURSOME_SIZE}
-            drag={handlers}
-            onPressSeat={onPressSeat}
-            onPressStart={onPressStart}
-          />
-        )}
-        ListFooterComponent={
-          <View style={styles.footer}>
-            {moving && (
-              <FreeSeat
-                label="Start a new foursome"
-                target={over?.foursome === cards.length}
-                onPress={() => onPressSeat({ foursome: cards.length, position: 0 })}
-              />
-            )}
-          </View>
-        }
-      />
+        onScroll={({ nativeEvent }) => measure({ offset: nativeEvent.contentOffset.y })}
+        onLayout={({ nativeEvent: { layout } }) => measure({ width: layout.width, height: layout.height })}
+        onContentSizeChange={(_width, contentHeight) => measure({ contentHeight })}
+      >
+        <View
+          style={styles.header}
+          onLayout={({ nativeEvent }) => measure({ headerHeight: nativeEvent.layout.height })}
+        >
+          {children}
+        </View>
+        <View style={{ height: cards.length * rowHeight }}>{[...cards.keys()].map(drawFoursome)}</View>
+        <View style={styles.footer}>
+          {moving && (
+            <FreeSeat
+              label="Start a new foursome"
+              target={over?.foursome === cards.length}
+              onPress={() => onPressSeat({ foursome: cards.length, position: 0 })}
+            />
+          )}
+        </View>
+      </ScrollView>
       {chosen && (
         <ChosenBar
           name={chosen.name}

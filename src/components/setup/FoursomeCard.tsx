@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/common';
 import type { Seat } from '@/services/setup/seating';
-import { board, cardHeight } from './boardLayout';
+import { board, cardHeight, rowHeight } from './boardLayout';
 import { FreeSeat } from './FreeSeat';
 import { SeatTile, tileStyles, type TileWording } from './SeatTile';
 import type { DragHandlers } from './useSeatDrag';
@@ -65,7 +65,7 @@ function Foursome(props: Props): ReactElement {
   }
 
   return (
-    <Card aria-label={title} style={styles.card}>
+    <Card aria-label={title} style={[styles.card, { top: nth * rowHeight }]}>
       <View style={styles.title}>
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {title}
@@ -103,12 +103,13 @@ export const FoursomeCard = memo(Foursome, isSame);
 
 const styles = StyleSheet.create({
   card: {
+    position: 'absolute',
+    left: board.margin,
+    right: board.margin,
     height: cardHeight,
     gap: 0,
     padding: board.padding,
     paddingTop: 0,
-    marginHorizontal: board.margin,
-    marginBottom: board.between,
   },
   title: { height: board.title, flexDirection: 'row', alignItems: 'center', gap: 2 },
   name: { flex: 1, paddingLeft: 2 },

@@ -1,19 +1,9 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
-import {
-  Card,
-  Notice,
-  pageContent,
-  Pill,
-  scrolling,
-  Sheet,
-  Text,
-  TextField,
-  ToggleRow,
-} from '@/components/common';
+import { StyleSheet, View } from 'react-native';
+import { Card, Notice, PagedList, Pill, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
 import { formatIndex } from '@/golf/notation';
-import { counted, listed } from '@/golf/words';
+import { counted, firstFew, listed } from '@/golf/words';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { newId } from '@/services/ids';
 import { isTooLong, readPasted, withJoiners, type Joiner } from '@/services/setup/newcomers';
@@ -27,9 +17,6 @@ interface Props extends FormSheetProps {
   /** Names that were typed in the Players sheet. */
   firstText?: string;
 }
-
-const firstFew = (items: string[], count: number): string[] =>
-  items.length > count ? [...items.slice(0, count), `${items.length - count} more`] : items;
 
 function PreviewRow({ known, name, index }: Joiner): ReactElement {
   return (
@@ -80,14 +67,11 @@ export function PasteSheet({ plan, firstText = '', onChange, onClose }: Props): 
         disabled: joiners.length === 0,
       }}
     >
-      <FlatList
-        {...scrolling}
-        contentContainerStyle={pageContent}
-        data={joiners}
-        renderItem={({ item }) => <PreviewRow {...item} />}
-        initialNumToRender={16}
-        ListHeaderComponent={
-          <View style={styles.top}>
+      <PagedList
+        items={joiners}
+        pageSize={16}
+        header={
+          <>
             <TextField
               label="List of players"
               hint="From a chat or a spreadsheet. An index may follow each name."
@@ -130,15 +114,16 @@ export function PasteSheet({ plan, firstText = '', onChange, onClose }: Props): 
                 />
               </Card>
             )}
-          </View>
+          </>
         }
-      />
+      >
+        {(shown) => shown.map((joiner) => <PreviewRow key={joiner.name} {...joiner} />)}
+      </PagedList>
     </Sheet>
   );
 }
 
 const styles = StyleSheet.create({
-  top: { gap: 10 },
   input: { height: 140 },
   row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
   name: { flex: 1 },

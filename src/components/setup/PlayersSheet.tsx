@@ -1,12 +1,13 @@
 import { mdiAccountPlus, mdiLockOutline } from '@mdi/js';
-import { useMemo, useState, type ReactElement } from 'react';
-import { FlatList, StyleSheet, View } from 'react-native';
+import { memo, useMemo, useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { IndexField } from '@/components/account/IndexField';
-import { Button, Icon, scrolling, Sheet, Text, TextField, ToggleRow } from '@/components/common';
+import { Button, CardList, Icon, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { foldText, matchesSearch } from '@/golf/names';
 import { readPlayerList } from '@/golf/paste';
 import { counted } from '@/golf/words';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { newId } from '@/services/ids';
 import { namesake, readTyped, withJoiners } from '@/services/setup/newcomers';
@@ -22,6 +23,29 @@ interface Props extends FormSheetProps {
   /** Several names were typed or pasted at once, which needs a preview. */
   onList: (text: string) => void;
 }
+
+interface RowProps {
+  playerKey: string;
+  name: string;
+  index: string;
+  plays: boolean;
+  fixed: boolean;
+  onToggle: (playerKey: string, plays: boolean) => void;
+}
+
+const PlayerRow = memo(function PlayerRow({ playerKey, name, index, plays, fixed, onToggle }: RowProps) {
+  return (
+    <ToggleRow
+      kind="checkbox"
+      title={name}
+      aria-label={name}
+      value={plays}
+      disabled={fixed}
+      onChange={(value) => onToggle(playerKey, value)}
+      trailing={fixed ? <Icon path={mdiLockOutline} size={18} /> : <Text variant="detail">{index}</Text>}
+    />
+  );
+});
 
 export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props): ReactElement {
   const { draft, roster, fixed } = plan;
@@ -54,11 +78,11 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
     setProblem({});
   }
 
-  function toggle(playerKey: string, plays: boolean) {
+  const toggle = useSteadyCallback((playerKey: string, plays: boolean) => {
     const keys = plays ? [...playing, playerKey] : playing.filter((key) => key !== playerKey);
     onChange({ foursomes: seatedAs(plan, before, keys, draft.format) });
     type({ name: '', index: '' });
-  }
+  });
 
   function add(): boolean {
     if (readPlayerList(name).players.length > 1) {
@@ -118,30 +142,21 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
         </>
       }
     >
-      <FlatList
-        {...scrolling}
-        data={name ? listed.filter((player) => matchesSearch(name, player.name)) : listed}
-        keyExtractor={({ playerKey }) => playerKey}
-        initialNumToRender={12}
-        windowSize={3}
-        renderItem={({ item }) => (
-          <ToggleRow
-            kind="checkbox"
-            title={item.name}
-            aria-label={item.name}
-            value={playing.includes(item.playerKey)}
-            disabled={fixed.playerKeys.has(item.playerKey)}
-            onChange={(plays) => toggle(item.playerKey, plays)}
-            trailing={
-              fixed.playerKeys.has(item.playerKey) ? (
-                <Icon path={mdiLockOutline} size={18} />
-              ) : (
-                <Text variant="detail">{indexWording(item)}</Text>
-              )
-            }
+      <CardList
+        items={name ? listed.filter((player) => matchesSearch(name, player.name)) : listed}
+        keyOf={({ playerKey }) => playerKey}
+      >
+        {(player) => (
+          <PlayerRow
+            playerKey={player.playerKey}
+            name={player.name}
+            index={indexWording(player)}
+            plays={playing.includes(player.playerKey)}
+            fixed={fixed.playerKeys.has(player.playerKey)}
+            onToggle={toggle}
           />
         )}
-      />
+      </CardList>
     </Sheet>
   );
 }

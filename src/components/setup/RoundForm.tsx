@@ -1,5 +1,6 @@
 import { mdiAccountPlus, mdiContentPaste, mdiPencilOutline } from '@mdi/js';
 import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
 import { Button, Heading, IconButton, Notice, Page, toast, type PageAction } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { counted } from '@/golf/words';
@@ -8,7 +9,7 @@ import type { Candidate } from '@/services/setup/roster';
 import { recentOf } from '@/services/setup/suggestion';
 import { DrawTools } from './DrawTools';
 import type { FormProps, SheetName } from './form';
-import { FoursomeBoard, type BoardList } from './FoursomeBoard';
+import { FoursomeBoard } from './FoursomeBoard';
 import { GameSheet } from './GameSheet';
 import { IndexSheet } from './IndexSheet';
 import { NameSheet } from './NameSheet';
@@ -49,7 +50,7 @@ interface Props extends FormProps {
 /** The one screen that sets a round up, new or not. */
 export function RoundForm({ plan, onChange, subtitle, action, history, ...extras }: Props): ReactElement {
   const { draft, problems } = plan;
-  const listRef = useRef<BoardList>(null);
+  const listRef = useRef<ScrollView>(null);
   const [open, setOpen] = useState<Open>();
   const onPressStart = useCallback((nth: number) => setOpen({ nth }), []);
   const sheet = { plan, onChange, onClose: () => setOpen(undefined) };
@@ -58,7 +59,7 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
   function finish() {
     const [field, problem] = Object.entries(problems).find(([, message]) => message) ?? [];
     if (!problem) return action.onPress();
-    listRef.current?.scrollToOffset({ offset: 0 });
+    listRef.current?.scrollTo({ y: 0 });
     const mendedIn = sheetFor[field as keyof Draft];
     if (mendedIn) setOpen(mendedIn);
     else toast(problem);

@@ -15,6 +15,9 @@ export const board = {
 export const cardHeight = board.title + 2 * board.tile + board.gap + board.padding;
 export const rowHeight = cardHeight + board.between;
 
+/** A player is picked up by pulling their grip this far, or by holding the rest of their tile. */
+export const lifting = { gripWidth: touchSize, pull: 4, holdMs: 220 };
+
 const EDGE = 70;
 const TOP_SPEED = 1.4;
 
@@ -22,6 +25,30 @@ const TOP_SPEED = 1.4;
 export interface Point {
   x: number;
   y: number;
+}
+
+/** The list as last measured. */
+export interface Frame {
+  width: number;
+  height: number;
+  headerHeight: number;
+  contentHeight: number;
+  offset: number;
+}
+
+/** A run of foursomes, counted from 0. It may reach past either end of the draw. */
+export interface Span {
+  first: number;
+  last: number;
+}
+
+/** The foursomes that are in sight, or within `margin` of it. */
+export function foursomesIn({ offset, height, headerHeight }: Frame, margin: number): Span {
+  const top = offset - headerHeight;
+  return {
+    first: Math.floor((top - margin) / rowHeight),
+    last: Math.floor((top + height + margin) / rowHeight),
+  };
 }
 
 export const tileWidth = (width: number): number => (width - board.gap) / 2 - board.margin - board.padding;

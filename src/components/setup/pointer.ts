@@ -1,8 +1,5 @@
 import type { ViewStyle } from 'react-native';
 
-/** A mouse cannot scroll by dragging, so it may pick a player up anywhere without waiting. */
-export const hasMouse = false;
-
 /** Keeps a touch on the grip from scrolling the list. A phone's gesture system sees to that itself. */
 export const gripStyle: ViewStyle = {};
 

@@ -1,5 +1,3 @@
-export const hasMouse = !matchMedia('(any-pointer: coarse)').matches;
-
 export const gripStyle = { touchAction: 'none', cursor: 'grab' };
 
 export function holdStill(list: HTMLElement, isDragging: () => boolean): () => void {

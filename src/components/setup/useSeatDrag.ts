@@ -1,21 +1,12 @@
-import { useEffect, useLayoutEffect, useMemo, useRef, useState, type RefObject } from 'react';
-import type { FlatList } from 'react-native';
+import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
+import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
 import type { Seat } from '@/services/setup/seating';
-import { cornerOf, edgeSpeed, seatAt, type Point } from './boardLayout';
+import { cornerOf, edgeSpeed, seatAt, type Frame, type Point } from './boardLayout';
 import { holdStill } from './pointer';
 
 /** How far a finger must go before an edge scrolls, so that picking up a player near one does not. */
 const SCROLL_AFTER = 12;
-
-/** The list as last measured. */
-export interface Frame {
-  width: number;
-  height: number;
-  headerHeight: number;
-  contentHeight: number;
-  offset: number;
-}
 
 /** Where a finger is: on the tile, and on the screen. */
 export interface Touch extends Point {
@@ -32,13 +23,20 @@ export interface DragHandlers {
   isDragging: () => boolean;
 }
 
+export interface LiftableProps {
+  seat: Seat;
+  drag: DragHandlers;
+  enabled: boolean;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
 interface Drag {
   from: Seat;
   /** The corner of the tile when it was picked up, from the corner of the list. */
   start: Point;
   grab: Touch;
   travel: Point;
-  firstOffset: number;
   /** Runs ahead of the list's own reports while an edge scrolls it. */
   offset: number;
 }
@@ -48,8 +46,6 @@ interface SeatDrag {
   over: Seat | undefined;
   /** The corner of the lifted tile, from the corner of the list. */
   corner: StoreApi<Point>;
-  /** How many heights of the list the drag has scrolled through. */
-  screensScrolled: number;
   frame: Frame;
   handlers: DragHandlers;
 }
@@ -58,14 +54,13 @@ const plus = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
 const ORIGIN = { x: 0, y: 0 };
 
 /** Follows a dragged player over the list, and scrolls it while they are held near an edge. */
-export function useSeatDrag<Item>(
-  list: RefObject<FlatList<Item> | null>,
+export function useSeatDrag(
+  list: RefObject<ScrollView | null>,
   sizes: number[],
   onDrop: (from: Seat, to: Seat) => void,
 ): SeatDrag {
   const [from, setFrom] = useState<Seat>();
   const [over, setOver] = useState<Seat>();
-  const [screensScrolled, setScreensScrolled] = useState(0);
   const [corner] = useState(() => createStore(() => ORIGIN));
   const [frame] = useState<Frame>({ width: 0, height: 0, headerHeight: 0, contentHeight: 0, offset: 0 });
   const latest = useRef({ sizes, onDrop });
@@ -91,8 +86,7 @@ export function useSeatDrag<Item>(
       if (speed !== 0) {
         const wanted = drag.offset + speed * Math.min(time - lastTime, 50);
         drag.offset = Math.max(0, Math.min(wanted, frame.contentHeight - frame.height));
-        list.current?.scrollToOffset({ offset: drag.offset, animated: false });
-        setScreensScrolled(Math.ceil(Math.abs(drag.offset - drag.firstOffset) / frame.height));
+        list.current?.scrollTo({ y: drag.offset, animated: false });
       }
       const seat = seatUnder(drag);
       setOver((was) => (was?.foursome === seat?.foursome && was?.position === seat?.position ? was : seat));
@@ -112,7 +106,7 @@ export function useSeatDrag<Item>(
       start(seat, touch) {
         const { width, headerHeight, offset } = frame;
         const start = plus(cornerOf(seat, width), { x: 0, y: headerHeight - offset });
-        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, firstOffset: offset, offset };
+        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, offset };
         move(touch);
         setFrom(seat);
         cancelAnimationFrame(nextFrame);
@@ -125,7 +119,6 @@ export function useSeatDrag<Item>(
         setTimeout(() => (drag = drag === ended ? undefined : drag));
         setFrom(undefined);
         setOver(undefined);
-        setScreensScrolled(0);
         const to = ended && dropped && seatUnder(ended);
         if (to) latest.current.onDrop(ended.from, to);
       },
@@ -135,5 +128,5 @@ export function useSeatDrag<Item>(
 
   useEffect(() => holdStill(list.current?.getScrollableNode(), handlers.isDragging), [list, handlers]);
   useEffect(() => () => handlers.end(false), [handlers]);
-  return { from, over, corner, screensScrolled, frame, handlers };
+  return { from, over, corner, frame, handlers };
 }

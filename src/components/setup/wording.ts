@@ -28,9 +28,9 @@ export function gameWording({
   };
 }
 
-export function indexWording({ indexUsed, hasAccount }: Candidate): string {
+export function indexWording({ indexUsed, hasAccount }: Candidate, none = '–'): string {
   if (indexUsed !== null) return formatIndex(indexUsed);
-  return hasAccount ? '–' : 'guest';
+  return hasAccount ? none : 'guest';
 }
 
 function markOf(format: FormatId, position: number): TileWording['mark'] {
@@ -58,6 +58,7 @@ export function cardsOf(
     tiles: players.map((player, position) => ({
       name: player.profileId === profileId ? 'You' : player.name,
       index: indexWording(player),
+      spokenIndex: indexWording(player, 'no index'),
       mark: markOf(draft.format, position),
     })),
   }));
