@@ -8,7 +8,6 @@ export { Cluster } from './Cluster';
 export { confirm } from './confirm';
 export { CrashGuard } from './CrashGuard';
 export { DateTimeField } from './DateTimeField';
-export { Field } from './Field';
 export { Form } from './Form';
 export { Heading } from './Heading';
 export { Icon } from './Icon';

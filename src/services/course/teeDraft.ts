@@ -15,7 +15,7 @@ export interface TeeDraft {
 export type TeeField = Exclude<keyof TeeDraft, 'id'>;
 
 /** "71,2" reads as 71.2, and anything that is not a number as NaN. */
-export const decimalOf = (text: string): number =>
+const decimalOf = (text: string): number =>
   /^\d+([.,]\d*)?$/.test(text.trim()) ? Number(text.replace(',', '.')) : NaN;
 
 export function teeOf(draft: TeeDraft): CommandBody<'addTee'> {
