@@ -41,7 +41,9 @@ function improve<Player extends DrawPlayer>(
       for (let second = first + 1; second < seats.length; second++) {
         const a = seats[first];
         const b = seats[second];
-        if (costs[a.nth] + costs[b.nth] <= LEAST_GAIN) continue;
+        // No swap gives a scorer to two foursomes that have none between them.
+        const least = Math.min(costs[a.nth], costs[b.nth]) >= NO_SCORER_COST ? 2 * NO_SCORER_COST : 0;
+        if (costs[a.nth] + costs[b.nth] - least <= LEAST_GAIN) continue;
         if (swapIfBetter(a.nth, a.position, b.nth, b.position)) improved = true;
       }
     }
