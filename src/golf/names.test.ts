@@ -1,4 +1,4 @@
-import { foldText, matchesSearch } from './names';
+import { foldText, inNameOrder, matchesSearch } from './names';
 
 test.each([
   ["St. Andrew's", 'st andrews'],
@@ -13,4 +13,9 @@ test('a search needs each of its words in some field', () => {
   const finds = (query) => matchesSearch(query, 'St Andrews Old Course', 'Fife');
   expect(["st. andrew's", 'standrews', 'fife old', ''].map(finds)).toEqual([true, true, true, true]);
   expect(['new course', 'coursefife'].map(finds)).toEqual([false, false]);
+});
+
+test('names are ordered whatever their case, accents and numbers', () => {
+  const names = ['Ana', 'Ana Lee', 'ben', 'Émile', 'Eve', 'Guest 2', 'Guest 10', 'Øyvind', 'Zoe'];
+  expect(inNameOrder([...names].reverse().map((name) => ({ name }))).map(({ name }) => name)).toEqual(names);
 });

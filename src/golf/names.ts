@@ -33,3 +33,11 @@ export function matchesSearch(query: string, ...fields: string[]): boolean {
     .split(' ')
     .every((word) => texts.some((text) => text.includes(word)));
 }
+
+/** From A to Z, with "Guest 2" before "Guest 10". Loading a collator instead would delay a screen. */
+export function inNameOrder<Named extends { name: string }>(items: readonly Named[]): Named[] {
+  return items
+    .map((item) => ({ item, key: foldText(item.name).replace(/\d+/g, (digits) => digits.padStart(6, '0')) }))
+    .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
+    .map(({ item }) => item);
+}

@@ -4,7 +4,7 @@ import type { Course } from '@/contract/records';
 import { coursePar } from '@/golf/card';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { type TeeDraft, teeDraftProblems, teeOf } from '@/services/course/teeDraft';
+import { blankTee, teeDraftProblems, teeOf } from '@/services/course/teeDraft';
 import { newId } from '@/services/ids';
 import { TeeFields } from './TeeFields';
 
@@ -16,7 +16,7 @@ interface Props {
 
 export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
   const submit = useSubmit();
-  const [tee, setTee] = useState<TeeDraft>(() => ({ id: newId(), name: '', rating: '', slope: '' }));
+  const [tee, setTee] = useState(() => blankTee(newId()));
   const [tried, setTried] = useState(false);
   const { askThen } = useUnsaved(Boolean(tee.name || tee.rating || tee.slope), 'Discard these tees?');
   const problems = teeDraftProblems(tee, coursePar(course), course.tees);

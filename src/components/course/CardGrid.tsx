@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, TextField } from '@/components/common';
 import type { CardProblem } from '@/golf/courseRules';
 import { oneTo } from '@/golf/numbers';
 import type { Inputs } from '@/hooks/useInputs';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/services/course/courseDraft';
 import { confined, radius, space } from '@/theme';
 
@@ -20,37 +21,58 @@ interface Props {
   onChange: (draft: CourseDraft) => void;
 }
 
-/** Pars and stroke indexes, typed a row at a time as a printed card is read. */
-export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactElement {
-  const par = totalPar(draft);
+interface CellProps {
+  row: CardRow;
+  hole: number;
+  label: string;
+  value: string;
+  invalid: boolean;
+  inputs: Inputs;
+  onType: (row: CardRow, hole: number, text: string) => void;
+  onMove: (row: CardRow, hole: number) => void;
+}
 
-  function moveTo(row: CardRow, hole: number): void {
-    if (hole <= draft.holes) inputs.focus(`${row}.${hole}`);
-    else inputs.focus(row === 'par' ? 'strokeIndex.1' : 'tees.0.rating');
-  }
-
-  function type(row: CardRow, hole: number, text: string): void {
-    const typed = withTyped(draft, row, hole, text);
-    onChange(typed.draft);
-    if (typed.filled > 0) moveTo(row, hole + typed.filled);
-  }
-
-  const cell = ({ row, name }: (typeof ROWS)[number], hole: number) => (
+/** A keystroke redraws its own cell, not all 36. */
+const Cell = memo(function Cell({ row, hole, inputs, onType, onMove, ...field }: CellProps) {
+  return (
     <TextField
+      {...field}
       hideLabel
-      label={`${name}, hole ${hole}`}
       ref={inputs.refOf(`${row}.${hole}`)}
-      value={draft[row][hole - 1]}
-      invalid={problems.some(({ field, holes }) => field === row && holes.includes(hole))}
-      onChangeText={(text) => type(row, hole, text)}
-      onSubmitEditing={() => moveTo(row, hole + 1)}
+      onChangeText={(text) => onType(row, hole, text)}
+      onSubmitEditing={() => onMove(row, hole + 1)}
       blurOnSubmit={false}
       // The web selects a moment late, which would swallow a first digit typed at speed.
-      selectTextOnFocus={draft[row][hole - 1] !== ''}
+      selectTextOnFocus={field.value !== ''}
       inputMode="numeric"
       enterKeyHint="next"
       autoComplete="off"
       inputStyle={styles.input}
+    />
+  );
+});
+
+/** Pars and stroke indexes, typed a row at a time as a printed card is read. */
+export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactElement {
+  const par = totalPar(draft);
+
+  const onMove = useSteadyCallback((row: CardRow, hole: number) => {
+    if (hole <= draft.holes) inputs.focus(`${row}.${hole}`);
+    else inputs.focus(row === 'par' ? 'strokeIndex.1' : 'tees.0.rating');
+  });
+
+  const onType = useSteadyCallback((row: CardRow, hole: number, text: string) => {
+    const typed = withTyped(draft, row, hole, text);
+    onChange(typed.draft);
+    if (typed.filled > 0) onMove(row, hole + typed.filled);
+  });
+
+  const cell = ({ row, name }: (typeof ROWS)[number], hole: number) => (
+    <Cell
+      {...{ row, hole, inputs, onType, onMove }}
+      label={`${name}, hole ${hole}`}
+      value={draft[row][hole - 1]}
+      invalid={problems.some(({ field, holes }) => field === row && holes.includes(hole))}
     />
   );
 

@@ -1,16 +1,12 @@
-import { mdiDeleteOutline, mdiPlus } from '@mdi/js';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
-import { Button, Card, confirm, Heading, Notice, Page, TextField } from '@/components/common';
+import { confirm, Notice, Page, TextField } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
 import type { KeptDraft } from '@/hooks/useCourseDraft';
 import { useInputs } from '@/hooks/useInputs';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import { draftProblems } from '@/services/course/courseDraft';
-import type { TeeDraft } from '@/services/course/teeDraft';
-import { newId } from '@/services/ids';
-import { space } from '@/theme';
 import { CardEntry } from './CardEntry';
-import { TeeFields } from './TeeFields';
+import { TeeList } from './TeeList';
 
 interface Props {
   title: string;
@@ -28,6 +24,7 @@ export function CourseForm({ title, subtitle, kept, savedTees = [], onSave, chil
   const { draft, change } = kept;
   const inputs = useInputs();
   const [tried, setTried] = useState(false);
+  const isPainted = useIsPainted();
   const problems = draftProblems(draft);
 
   const named = (name: string) => ({
@@ -40,7 +37,6 @@ export function CourseForm({ title, subtitle, kept, savedTees = [], onSave, chil
     autoComplete: 'off' as const,
     onChangeText: (typed: string) => change({ ...draft, [name]: typed }),
   });
-  const setTees = (tees: TeeDraft[]) => change({ ...draft, tees });
 
   function save(): void {
     if (!problems.first) return onSave();
@@ -71,40 +67,22 @@ export function CourseForm({ title, subtitle, kept, savedTees = [], onSave, chil
       <TextField label="Town" autoCapitalize="words" {...text('town')} />
       {children}
       <CardEntry draft={draft} problems={problems} tried={tried} inputs={inputs} onChange={change} />
-      <Heading title="Tees" />
-      {draft.tees.map((tee, place) => (
-        <Card key={tee.id} aria-label={`Tees ${place + 1}`} style={styles.tee}>
-          <TeeFields
-            tee={tee}
-            onChange={(next) => setTees(draft.tees.map((each) => (each === tee ? next : each)))}
-            propsOf={(field) => named(`tees.${place}.${field}`)}
+      {isPainted && (
+        <>
+          <TeeList
+            tees={draft.tees}
+            savedTees={savedTees}
+            onChange={(tees) => change({ ...draft, tees })}
+            propsOf={named}
           />
-          {draft.tees.length > 1 && !savedTees.some(({ id }) => id === tee.id) && (
-            <Button
-              variant="text"
-              icon={mdiDeleteOutline}
-              label="Remove these tees"
-              onPress={() => setTees(draft.tees.filter((each) => each !== tee))}
-            />
-          )}
-        </Card>
-      ))}
-      {draft.tees.length < LIMITS.teesPerCourse && (
-        <Button
-          variant="outlined"
-          icon={mdiPlus}
-          label="Add more tees"
-          onPress={() => setTees([...draft.tees, { id: newId(), name: '', rating: '', slope: '' }])}
-        />
+          <TextField
+            label="Location"
+            hint="Optional. Latitude and longitude from a map, such as 56.343, -2.803."
+            maxLength={LIMITS.name}
+            {...text('location')}
+          />
+        </>
       )}
-      <TextField
-        label="Location"
-        hint="Optional. Latitude and longitude from a map, such as 56.343, -2.803."
-        maxLength={LIMITS.name}
-        {...text('location')}
-      />
     </Page>
   );
 }
-
-const styles = StyleSheet.create({ tee: { gap: space.sm } });

@@ -8,6 +8,7 @@ import type { PlayerRef } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
 import { formats } from '@/golf/formats';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { RoundData } from '@/services/store/roundData';
 import { space, useAppTheme } from '@/theme';
@@ -28,6 +29,7 @@ function consequence({ round, isAdmin }: RoundData): string {
 export function HubField({ data, above, below }: Props): ReactElement {
   const { round, me, isAdmin } = data;
   const { colors } = useAppTheme();
+  const isPainted = useIsPainted();
   const submit = useSubmit();
   const confirmHandicaps = useConfirmHandicaps(data);
   const [explained, setExplained] = useState<PlayerRef>();
@@ -79,8 +81,8 @@ export function HubField({ data, above, below }: Props): ReactElement {
 
   return (
     <>
-      <PagedList items={order} pageSize={2} header={above} footer={below}>
-        {(shown) => shown.map(drawFoursome)}
+      <PagedList items={order} pageSize={3} header={above} footer={isPainted && below}>
+        {(shown) => shown.slice(0, isPainted ? undefined : 1).map(drawFoursome)}
       </PagedList>
       {explained && (
         <HandicapWorking round={round} player={explained} onClose={() => setExplained(undefined)} />

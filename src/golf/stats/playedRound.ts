@@ -17,4 +17,7 @@ export interface PlayedRound {
 }
 
 export const oldestFirst = <Round extends { teeTime: string }>(rounds: readonly Round[]): Round[] =>
-  [...rounds].sort((a, b) => Date.parse(a.teeTime) - Date.parse(b.teeTime));
+  rounds
+    .map((round) => ({ round, time: Date.parse(round.teeTime) }))
+    .sort((a, b) => a.time - b.time)
+    .map(({ round }) => round);

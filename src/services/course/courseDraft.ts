@@ -6,7 +6,7 @@ import { type CardProblem, cardProblems, MAX_PAR, MIN_PAR, renumbered } from '@/
 import { sum } from '@/golf/numbers';
 import { type PastedCardProblem, readScorecard } from '@/golf/paste';
 import { locationText, readLocation } from './location';
-import { type TeeDraft, teeDraftProblems, teeOf } from './teeDraft';
+import { blankTee, type TeeDraft, teeDraftProblems, teeOf } from './teeDraft';
 
 export type CardRow = CardProblem['field'];
 
@@ -34,7 +34,7 @@ const rowOf = (draft: CourseDraft, row: CardRow): (number | null)[] =>
   draft[row].slice(0, draft.holes).map((cell) => (cell === '' ? null : Number(cell)));
 
 export function blankDraft(name: string, newId: () => string): CourseDraft {
-  const tees = [{ id: newId(), name: 'White', rating: '', slope: '' }];
+  const tees = [{ ...blankTee(newId()), name: 'White' }];
   const card = { holes: 18 as const, par: cellsOf([]), strokeIndex: cellsOf([]) };
   return { id: newId(), name, town: '', location: '', ...card, ...NOTHING_PASTED, tees };
 }

@@ -1,10 +1,11 @@
 import type { Course, Round, Tee } from '@/contract/records';
 import { coursePar } from '@/golf/card';
-import { matchesSearch } from '@/golf/names';
+import { inNameOrder, matchesSearch } from '@/golf/names';
+import { oldestFirst } from '@/golf/stats/playedRound';
 
 /** The tees of the latest round on each course, by course id, with the latest course first. */
 export function lastTees(rounds: readonly Round[]): Map<string, string> {
-  const latestFirst = [...rounds].sort((a, b) => (a.teeTime < b.teeTime ? 1 : -1));
+  const latestFirst = oldestFirst(rounds).reverse();
   const tees = new Map<string, string>();
   for (const { courseId, teeId } of latestFirst) if (!tees.has(courseId)) tees.set(courseId, teeId);
   return tees;
@@ -27,9 +28,7 @@ export function listCourses(
   played: ReadonlyMap<string, string>,
 ): CourseListing {
   const matches = ({ name, town }: Course): boolean => matchesSearch(query, name, town);
-  const unplayed = Object.values(cached)
-    .filter(({ id }) => !played.has(id))
-    .sort((a, b) => a.name.localeCompare(b.name));
+  const unplayed = inNameOrder(Object.values(cached).filter(({ id }) => !played.has(id)));
   return {
     recent: [...played.keys()].flatMap((id) => cached[id] ?? []).filter(matches),
     others: [...unplayed, ...fromServer.filter(({ id }) => !cached[id])].filter(matches),

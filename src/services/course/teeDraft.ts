@@ -35,3 +35,5 @@ export function teeDraftProblems(
   for (const { field, message } of teeProblems(tee, totalPar ?? tee.rating)) problems[field] ??= message;
   return problems;
 }
+
+export const blankTee = (id: string): TeeDraft => ({ id, name: '', rating: '', slope: '' });

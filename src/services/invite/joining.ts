@@ -1,6 +1,7 @@
 import { ownRef, playersOf } from '@/contract/players';
 import type { Group, Round, UsualPlayer } from '@/contract/records';
-import { foldText } from '@/golf/names';
+import { foldText, inNameOrder } from '@/golf/names';
+import { oldestFirst } from '@/golf/stats/playedRound';
 
 /** A name-only player whom a member could be. */
 export interface Claimable {
@@ -26,7 +27,9 @@ function likeness(a: string, b: string): number {
 /** Likeliest first. Nobody can be two players, nor someone they have shared a round with. */
 export function claimableGuests(group: Group, rounds: readonly Round[], profileId: string): Claimable[] {
   const member = group.players.find(({ playerKey }) => playerKey === profileId);
-  if (!member || group.claims.some((claim) => claim.profileId === profileId)) return [];
+  const guests = group.players.filter(({ kind }) => kind === 'guest');
+  if (!member || guests.length === 0 || group.claims.some((claim) => claim.profileId === profileId))
+    return [];
   const counts = new Map<string, number>();
   const met = new Set<string>();
   for (const round of rounds.filter(({ groupId }) => groupId === group.id)) {
@@ -36,10 +39,9 @@ export function claimableGuests(group: Group, rounds: readonly Round[], profileI
       if (isShared) met.add(playerKey);
     }
   }
-  return group.players
-    .filter(({ kind, playerKey }) => kind === 'guest' && !met.has(playerKey))
+  return inNameOrder(guests.filter(({ playerKey }) => !met.has(playerKey)))
     .map((guest) => ({ guest, like: likeness(guest.name, member.name) }))
-    .sort((a, b) => b.like - a.like || a.guest.name.localeCompare(b.guest.name))
+    .sort((a, b) => b.like - a.like)
     .map(({ guest, like }) => ({ guest, rounds: counts.get(guest.playerKey) ?? 0, isLikely: like > 0 }));
 }
 
@@ -53,8 +55,8 @@ export function landingRound(
   now: number,
 ): Round | undefined {
   const own = rounds.filter((round) => round.groupId === groupId);
-  const open = own
-    .filter(({ state, teeTime }) => state !== 'completed' && Date.parse(teeTime) > now - DAY_MS)
-    .sort((a, b) => (a.teeTime < b.teeTime ? -1 : 1));
+  const open = oldestFirst(
+    own.filter(({ state, teeTime }) => state !== 'completed' && Date.parse(teeTime) > now - DAY_MS),
+  );
   return own.find(({ id }) => id === linkedId) ?? open[0];
 }

@@ -2,6 +2,7 @@ import { asUsualPlayer, personKey, playersOf, usualPlayers } from '@/contract/pl
 import type { Group, Profile, Round } from '@/contract/records';
 import type { PlayerRefInput } from '@/contract/schemas/round';
 import type { DrawPlayer } from '@/golf/draw';
+import { inNameOrder } from '@/golf/names';
 import type { Draft } from './draft';
 
 /** Someone who can be put in the round. */
@@ -67,6 +68,5 @@ export function usualFirst(players: Iterable<Candidate>, recent: readonly Round[
   for (const key of recent.flatMap(playersOf).map(personKey)) played.set(key, (played.get(key) ?? 0) + 1);
   const isRegular = (player: Candidate): number =>
     Number((played.get(personKey(player)) ?? 0) * 2 >= recent.length);
-  const { compare } = new Intl.Collator(undefined, { numeric: true });
-  return [...players].sort((a, b) => isRegular(b) - isRegular(a) || compare(a.name, b.name));
+  return inNameOrder([...players]).sort((a, b) => isRegular(b) - isRegular(a));
 }

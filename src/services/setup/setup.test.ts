@@ -7,7 +7,7 @@ import { planOf } from './plan';
 import { usualFirst } from './roster';
 import { keysIn, patched, placed, refitted, startHoles } from './seating';
 import { guestProblem, soloGames } from './solo';
-import { groupNameFrom, suggestedDraft } from './suggestion';
+import { groupNameFrom, groupsRunBy, suggestedDraft } from './suggestion';
 
 const profile = { id: 'ana', displayName: 'Ana Lee', handicapIndex: 12.4, createdAt: '' };
 const guests = ['Ben', 'Cal', 'Dee'].map((name) => ({ playerKey: name, name, handicapIndex: 18 }));
@@ -170,6 +170,18 @@ describe('adding players', () => {
       'Ben',
     ]);
   });
+});
+
+test('the group that played last is offered first, and one that the user does not run is not', () => {
+  const groups = Object.fromEntries(
+    ['idle', 'league', 'office', 'other'].map((id) => [id, { id, adminIds: id === 'other' ? [] : ['me'] }]),
+  );
+  const rounds = ['office', 'league', 'office', 'other', null].map((groupId, day) => ({
+    groupId,
+    teeTime: `2027-05-1${day}T08:00:00.000Z`,
+  }));
+  const found = groupsRunBy({ groups, rounds: { ...rounds }, profile: { id: 'me' } } as never);
+  expect(found.map(({ id }) => id)).toEqual(['office', 'league', 'idle']);
 });
 
 describe('a solo round', () => {

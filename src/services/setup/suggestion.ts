@@ -6,6 +6,7 @@ import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
 import { nextName, nextTeeTime } from '@/golf/series';
+import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '../store/records';
 import { DEFAULT_HOUSE_RULES, draftToRepeat, type Draft, type Venue } from './draft';
 import { refitted } from './seating';
@@ -14,29 +15,17 @@ const DAYLIGHT = { from: 6, to: 19 };
 const MORNING = { hours: 8, minutes: 0, seconds: 0, milliseconds: 0 };
 const RECENT_ROUNDS = 6;
 
-/** Tee times are stored in UTC and at one length, so they sort as text. */
-const latestFirst = (a: { teeTime: string }, b: { teeTime: string }): number =>
-  Number(a.teeTime < b.teeTime) - Number(a.teeTime > b.teeTime);
+type Rounds = Records['rounds'];
 
-/** Of two at one time, the one made later. */
-const latestOf = (rounds: Round[]): Round | undefined =>
-  rounds.reduce<Round | undefined>(
-    (best, round) => (best && latestFirst(best, round) < 0 ? best : round),
-    undefined,
-  );
+/** Latest first. */
+const roundsWhere = (rounds: Rounds, wanted: (round: Round) => boolean): Round[] =>
+  oldestFirst(Object.values(rounds).filter(wanted)).reverse();
 
 /** Latest first, without the round that is being set up. */
-export const roundsOfGroup = (
-  rounds: Records['rounds'],
-  groupId: string | null,
-  exceptId?: string,
-): Round[] =>
-  Object.values(rounds)
-    .filter((round) => groupId !== null && round.groupId === groupId && round.id !== exceptId)
-    .reverse()
-    .sort(latestFirst);
+export const roundsOfGroup = (rounds: Rounds, groupId: string | null, exceptId?: string): Round[] =>
+  roundsWhere(rounds, (round) => groupId !== null && round.groupId === groupId && round.id !== exceptId);
 
-export const recentOf = (history: readonly Round[]): Round[] => history.slice(0, RECENT_ROUNDS);
+export const recentOf = (latestFirst: readonly Round[]): Round[] => latestFirst.slice(0, RECENT_ROUNDS);
 
 /** The groups that the user may create a tournament in, the one that played last first. */
 export function groupsRunBy({
@@ -44,15 +33,10 @@ export function groupsRunBy({
   rounds,
   profile,
 }: Pick<Records, 'groups' | 'rounds' | 'profile'>): Group[] {
-  const all = Object.values(rounds);
-  return Object.values(groups)
-    .filter(({ adminIds }) => adminIds.includes(profile.id))
-    .map((group) => ({
-      group,
-      teeTime: latestOf(all.filter(({ groupId }) => groupId === group.id))?.teeTime ?? '',
-    }))
-    .sort(latestFirst)
-    .map(({ group }) => group);
+  const own = Object.values(groups).filter(({ adminIds }) => adminIds.includes(profile.id));
+  if (own.length < 2) return own;
+  const played = roundsWhere(rounds, () => true).flatMap(({ groupId }) => groups[groupId ?? ''] ?? []);
+  return [...new Set([...played, ...own])].filter((group) => own.includes(group));
 }
 
 /** Where the user last played, by the rounds that `preferred` picks if there are any. */
@@ -60,8 +44,8 @@ export function lastVenue(
   { rounds }: Pick<Records, 'rounds'>,
   preferred: (round: Round) => boolean = () => true,
 ): Venue {
-  const all = Object.values(rounds);
-  const last = latestOf(all.filter(preferred)) ?? latestOf(all);
+  const all = roundsWhere(rounds, () => true);
+  const last: Round | undefined = all.find(preferred) ?? all[0];
   return { courseId: last?.courseId ?? null, teeId: last?.teeId ?? null };
 }
 
