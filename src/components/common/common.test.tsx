@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../testing/renderScreen';
+import { useState } from 'react';
 import { confirm, CrashGuard, Page, RankedChips, Sheet, Text, TextField, toast } from '.';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
@@ -98,4 +99,24 @@ test('a screen that failed can be tried again', () => {
   press('Try again');
   expect(screen.getByText('Mended')).toBeVisible();
   quiet.mockRestore();
+});
+
+test('a toast goes on time even if a sheet opens meanwhile', () => {
+  function Opener() {
+    const [open, setOpen] = useState(false);
+    return (
+      <Page title="Form" action={{ label: 'Open', onPress: () => setOpen(true) }}>
+        <Sheet visible={open} title="Players" onClose={() => setOpen(false)}>
+          <Text>Ana</Text>
+        </Sheet>
+      </Page>
+    );
+  }
+  renderScreen({ Home: Opener });
+  act(() => toast('Shuffled.'));
+  act(() => jest.advanceTimersByTime(3000));
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+  expect(screen.getByText('Shuffled.')).toBeTruthy();
+  act(() => jest.advanceTimersByTime(1500));
+  expect(screen.queryByText('Shuffled.')).toBeNull();
 });

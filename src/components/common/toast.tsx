@@ -1,4 +1,4 @@
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AccessibilityInfo, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { create } from 'zustand';
@@ -14,11 +14,15 @@ interface Toast {
 }
 
 const useToast = create<{ shown?: Toast }>(() => ({}));
+let timer: ReturnType<typeof setTimeout> | undefined;
 const hide = () => useToast.setState({ shown: undefined });
 
 /** Says something briefly above the footer, in place of the last toast. Taps pass through all but its action. */
 export function toast(message: string, action?: Toast['action']): void {
   useToast.setState({ shown: { message, action } });
+  // Timed here, since the toast is drawn afresh whenever a sheet opens or closes.
+  clearTimeout(timer);
+  timer = setTimeout(hide, action ? 8000 : 4000);
   AccessibilityInfo.announceForAccessibility(message);
 }
 
@@ -27,12 +31,6 @@ export function ShownToast(): ReactElement {
   const { bottom } = useSafeAreaInsets();
   const { shown } = useToast();
   const action = shown?.action;
-
-  useEffect(() => {
-    if (!shown) return;
-    const timer = setTimeout(hide, shown.action ? 8000 : 4000);
-    return () => clearTimeout(timer);
-  }, [shown]);
 
   return (
     <View role="status" style={[styles.place, { bottom: bottom + footerHeight + space.xs }]}>
