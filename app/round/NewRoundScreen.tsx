@@ -12,7 +12,8 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
   const { plan, group, groups, source } = round;
   const [choosingGroup, setChoosingGroup] = useState(false);
 
-  const nameNote = group ? 'Name' : `Also starts the group “${groupNameFrom(plan.draft.name)}”`;
+  const groupName = group?.name ?? groupNameFrom(plan.draft.name);
+  const nameNote = groups.length > 0 ? 'Name' : `Also starts the group “${groupName}”`;
 
   function create() {
     const id = navigation.isFocused() && round.create();
@@ -44,7 +45,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
         groups.length > 0 && (
           <Row
             icon={mdiAccountGroup}
-            title={group?.name ?? groupNameFrom(plan.draft.name)}
+            title={groupName}
             subtitle={group ? 'Group' : 'New group'}
             onPress={() => setChoosingGroup(true)}
           />
