@@ -25,19 +25,27 @@
         font-display: swap;
         src: url('/fonts/Inter-Bold.woff2') format('woff2');
       }
-      html,
-      body,
-      #root {
-        height: 100%;
-      }
       body {
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
         -webkit-font-smoothing: antialiased;
       }
+      /* A body as tall as the navigator makes it rewrite a style sheet, and so restyle the page, for every screen. */
       #root {
+        position: fixed;
+        inset: 0;
         display: flex;
+      }
+      [data-tap] {
+        touch-action: manipulation;
+      }
+      [data-tap]:active:not([aria-disabled]) {
+        opacity: 0.65;
+      }
+      .glyph {
+        flex-shrink: 0;
+        pointer-events: none;
       }
     </style>
   </head>

@@ -5,7 +5,7 @@ import {
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '@/components/common';
 import { ReminderWatch } from '@/components/phone/ReminderWatch';
@@ -13,7 +13,7 @@ import type { Routes } from '@/hooks/routes';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
 import { linking } from './linking';
-import { screens } from './screens';
+import { loadScreensAhead, screens } from './screens';
 
 type Name = keyof Routes;
 
@@ -34,7 +34,8 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
     return { ...base, colors: { ...base.colors, background: colors.background } };
   }, [dark, colors]);
   const container = useNavigationContainerRef<Routes>();
-  const resume = useResume(container);
+  const { homeWaits, ...resume } = useResume(container);
+  useEffect(loadScreensAhead, []);
   const first = signedIn ? 'Home' : 'SignIn';
   const names = (Object.keys(screens) as Name[]).filter((name) => isOpen(name, signedIn));
 
@@ -50,8 +51,10 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         initialRouteName={first}
         UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
-        screenLayout={({ children, navigation }) => (
-          <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>{children}</CrashGuard>
+        screenLayout={({ children, navigation, route }) => (
+          <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
+            {homeWaits && route.name === 'Home' ? null : children}
+          </CrashGuard>
         )}
       >
         {names.map((name) => (

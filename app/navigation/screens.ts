@@ -39,3 +39,17 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
   // Player
   Stats: () => require('../player/StatsScreen').StatsScreen,
 };
+
+/** Long enough for the first screen to be drawn and its first sync to finish. */
+const START_UP_MS = 500;
+const BETWEEN_SCREENS_MS = 30;
+
+/** Runs each screen's code ahead of its first opening, one at a time so that no tap waits. Returns how to stop. */
+export function loadScreensAhead(): () => void {
+  const waiting = Object.values(screens);
+  let timer = setTimeout(function loadNext() {
+    waiting.shift()!();
+    if (waiting.length > 0) timer = setTimeout(loadNext, BETWEEN_SCREENS_MS);
+  }, START_UP_MS);
+  return () => clearTimeout(timer);
+}

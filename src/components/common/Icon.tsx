@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useAppTheme, type ColorName } from '@/theme';
+import { Glyph } from './Glyph';
 
 interface Props {
   /** Any name imported from `@mdi/js`. */
@@ -14,13 +13,3 @@ interface Props {
 export const Icon = memo(function Icon({ path, size = 24, color = 'onSurface' }: Props) {
   return <Glyph path={path} size={size} fill={useAppTheme().colors[color]} />;
 });
-
-export const Glyph = memo(function Glyph(props: { path: string; size: number; fill?: string }) {
-  return (
-    <Svg aria-hidden width={props.size} height={props.size} viewBox="0 0 24 24" style={styles.icon}>
-      <Path d={props.path} fill={props.fill} />
-    </Svg>
-  );
-});
-
-const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

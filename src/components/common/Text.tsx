@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
 import { typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
 
 interface Props extends TextProps {
@@ -10,6 +10,11 @@ interface Props extends TextProps {
   /** Gives every digit one width, so that scores line up. */
   tabular?: boolean;
 }
+
+const inks: Record<string, TextStyle> = {};
+
+/** On the web a registered style is a class, worked out once; any other is worked out on every drawing. */
+const inkStyle = (color: string): TextStyle => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
 
 export const Text = memo(function Text(props: Props): ReactElement {
   const { variant = 'body', color, centred, tabular, style, ...rest } = props;
@@ -25,7 +30,7 @@ export const Text = memo(function Text(props: Props): ReactElement {
         styles[variant],
         centred && styles.centred,
         tabular && styles.tabular,
-        { color: ink },
+        inkStyle(ink),
         style,
       ]}
     />

@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement } from 'react';
+import { Fragment, memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Tap, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
@@ -22,6 +22,9 @@ interface CellProps extends ScoreCell {
   state: CellState | undefined;
   onOpen: (cell: ScoreCell) => void;
 }
+
+/** As many as a phone shows. The rest are drawn a moment later. */
+const FIRST_HOLES = 12;
 
 const STATE_WORDS = { unsaved: 'not saved', kept: 'not counting yet', pending: 'pending' };
 
@@ -108,6 +111,7 @@ export function CardTable({
   const { data, seat, scores, states } = scoring;
   const { holes, par, strokeIndex } = data.round.card;
   const rows = rowsOf(data, seat);
+  const drawn = Math.min(holes, useDeferredValue(Infinity, FIRST_HOLES));
   const sumLine = (label: string, part: keyof ReturnType<typeof cardSums>): ReactElement => (
     <TextLine
       label={label}
@@ -131,7 +135,7 @@ export function CardTable({
   );
   return (
     <>
-      {oneTo(holes).map((hole) => (
+      {oneTo(drawn).map((hole) => (
         <Fragment key={hole}>
           <View style={[styles.line, styles.ruled, { borderColor: colors.divider }]}>
             <Text variant="strong" centred tabular style={styles.hole}>

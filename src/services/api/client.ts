@@ -34,15 +34,18 @@ function encoded(body: object): AxiosRequestConfig {
 }
 
 export function createApi(defaults: AxiosRequestConfig, token?: string): Api {
-  const http = axios.create({
-    timeout: 15_000,
-    validateStatus: null,
-    ...defaults,
-    headers: token ? { Authorization: `Bearer ${token}` } : {},
-  });
+  const auth = token && { Authorization: `Bearer ${token}` };
 
   async function call<Reply>(request: AxiosRequestConfig): Promise<Reply> {
-    const reply = await http.request(request).catch(() => undefined);
+    const reply = await axios
+      .request({
+        timeout: 15_000,
+        validateStatus: null,
+        ...defaults,
+        ...request,
+        headers: { ...auth, ...request.headers },
+      })
+      .catch(() => undefined);
     // A wifi login page or a proxy answers with any status it likes, but not in JSON.
     if (!reply || typeof reply.data !== 'object' || reply.data === null) throw new Unreachable();
     if (reply.status < 300) return reply.data;

@@ -1,1 +1,0 @@
-export { PanGestureHandler, State } from 'react-native-gesture-handler';
