@@ -1,13 +1,11 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
+import { keepsBack } from '@/services/store/changes';
 import type { LocalState } from '@/services/store/LocalStore';
 import { useAppNavigation } from './routes';
 import { useSession } from './session';
 
 const isCompleted = ({ view }: LocalState, id: string): boolean => view.rounds[id]?.state === 'completed';
-
-const keepsBack = ({ queue }: LocalState, id: string): boolean =>
-  queue.some(({ keptBack, command }) => keptBack && command.targetId === id);
 
 /**
  * Lets the hole that finishes a card go when the screen is left, and opens the recap if letting it go while the
@@ -21,7 +19,7 @@ export function useCardFinish(id: string): () => void {
     useCallback(() => {
       // This runs within the tap, where a browser still allows its share sheet.
       const unsubscribe = store.state.subscribe((state, before) => {
-        const released = keepsBack(before, id) && !keepsBack(state, id);
+        const released = keepsBack(before.queue, id) && !keepsBack(state.queue, id);
         if (released && isCompleted(state, id) && !isCompleted(before, id)) {
           navigation.replace('Recap', { id, share: true });
         }

@@ -24,6 +24,10 @@ export function inQueueOrder(changes: Change[]): Change[] {
   return [...changes].sort((a, b) => a.sequence - b.sequence || (a.id < b.id ? -1 : 1));
 }
 
+export function keepsBack(queue: Change[], roundId: string): boolean {
+  return queue.some(({ keptBack, command }) => keptBack && command.targetId === roundId);
+}
+
 export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {
   if (command.type !== 'enterScores') return undefined;
   return (command.body.scores ?? command.body.wolfPicks)?.[0] as EntryItem;

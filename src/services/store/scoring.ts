@@ -3,7 +3,7 @@ import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { EntryItem } from '@/contract/schemas/entries';
 import { stampToCorrect, stampToFill } from '@/contract/stamps';
-import { entryCommand } from './changes';
+import { entryCommand, keepsBack } from './changes';
 import type { LocalStore } from './LocalStore';
 import { scorersEntries } from './view';
 
@@ -34,11 +34,11 @@ function finishesCard(store: LocalStore, round: Round, items: EntryItem[]): bool
 
 function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
   if (items.length === 0) return;
-  // Were it sent at once, the first of two taps on + could complete the round and lock it.
+  // Were it sent at once, the first of two taps on + could complete the round and lock it. What follows waits
+  // behind it, or a correction would overtake the score that it corrects.
   const keptBack =
-    round.state !== 'completed' &&
-    (store.state.getState().queue.some((change) => change.keptBack && change.command.targetId === round.id) ||
-      finishesCard(store, round, items));
+    keepsBack(store.state.getState().queue, round.id) ||
+    (round.state !== 'completed' && finishesCard(store, round, items));
   store.submitEntries(
     items.map((item) => entryCommand(round.id, [item])),
     keptBack,
