@@ -48,6 +48,7 @@ function Leaderboard({ data }: { data: RoundData }): ReactElement {
       <StandingList
         data={data}
         order={order}
+        linesInView={12}
         above={
           <>
             <OrderChoice round={round} order={order} onChange={setOrder} />

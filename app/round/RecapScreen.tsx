@@ -43,6 +43,7 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
       <StandingList
         data={data}
         order={order}
+        linesInView={8}
         above={
           <>
             <Winners data={data} />

@@ -39,15 +39,17 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
               <Text {...look} role={isHeading ? role : 'rowheader'} numberOfLines={1} style={styles.label}>
                 {row.label}
               </Text>
-              {row.cells.map(({ text, strokes }, nth) => (
-                <View key={nth} role={role} style={styles.cell}>
-                  {strokes ? (
+              {row.cells.map(({ text, strokes }, nth) =>
+                strokes ? (
+                  <View key={nth} role={role} style={styles.cell}>
                     <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} />
-                  ) : (
-                    <Text {...look}>{text}</Text>
-                  )}
-                </View>
-              ))}
+                  </View>
+                ) : (
+                  <Text key={nth} {...look} role={role} centred style={styles.cell}>
+                    {text}
+                  </Text>
+                ),
+              )}
               <Text {...look} role={role} style={styles.total}>
                 {row.total}
               </Text>

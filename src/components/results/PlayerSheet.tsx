@@ -6,7 +6,8 @@ import { playersOf } from '@/contract/players';
 import { gameStatus } from '@/golf/leaderboard';
 import { formatHandicap } from '@/golf/notation';
 import { oneTo } from '@/golf/numbers';
-import { holeByHole, holeKey } from '@/services/results/holeByHole';
+import { useIsPainted } from '@/hooks/useIsPainted';
+import { holeByHole, holeKey, type HoleRow } from '@/services/results/holeByHole';
 import { FILLED_NOTE } from '@/services/results/outcome';
 import { namesOn } from '@/services/results/standings';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
@@ -19,9 +20,13 @@ interface Props {
   onClose: () => void;
 }
 
+/** The sheet opens at its full height, and its hundred or more figures follow a frame later. */
+const withoutCells = (row: HoleRow): HoleRow => ({ ...row, cells: [], total: '' });
+
 /** A card with the points hole by hole, and the working behind each playing handicap. */
 export function PlayerSheet({ data, playerKeys, onClose }: Props): ReactElement | null {
   const [workingKey, setWorkingKey] = useState<string>();
+  const isPainted = useIsPainted();
   const { round, scores } = data;
   const board = leaderboardOf(data);
   const players = playerKeys.flatMap((key) => board.rows.filter((row) => row.playerKey === key));
@@ -53,7 +58,15 @@ export function PlayerSheet({ data, playerKeys, onClose }: Props): ReactElement 
       {nines.map((title, nth) => {
         const holes = oneTo(9).map((hole) => hole + 9 * nth);
         const rows = holeByHole(round, scores, board, players, holes);
-        return <HoleTable key={title} title={title} holes={holes} par={round.card.par} rows={rows} />;
+        return (
+          <HoleTable
+            key={title}
+            title={title}
+            holes={holes}
+            par={round.card.par}
+            rows={isPainted ? rows : rows.map(withoutCells)}
+          />
+        );
       })}
       {key.length > 0 && <Text variant="detail">{key.join('\n')}</Text>}
     </Sheet>

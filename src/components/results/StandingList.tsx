@@ -12,12 +12,12 @@ interface Props {
   order: Order;
   above: ReactNode;
   below?: ReactNode;
+  /** How many lines fit under `above` on a tall phone. */
+  linesInView: number;
 }
 
-const LINES_IN_VIEW = 12;
-
 /** The body of a page that ranks the field. A line opens that player's card. */
-export function StandingList({ data, order, above, below }: Props): ReactElement {
+export function StandingList({ data, order, above, below, linesInView }: Props): ReactElement {
   const [opened, setOpened] = useState<string[]>();
   const { lines, ...table } = useMemo(
     () => standingsOf(data.round, leaderboardOf(data), order),
@@ -25,12 +25,12 @@ export function StandingList({ data, order, above, below }: Props): ReactElement
   );
   const viewerKey = data.me?.playerKey;
   const shared = { ...table, viewerKey, onOpen: setOpened };
-  const ownFarDown = lines.slice(LINES_IN_VIEW).find((line) => holds(line, viewerKey));
+  const ownFarDown = lines.slice(linesInView).find((line) => holds(line, viewerKey));
   return (
     <>
       <PagedList
         items={lines}
-        pageSize={LINES_IN_VIEW}
+        pageSize={linesInView}
         header={
           <>
             {above}

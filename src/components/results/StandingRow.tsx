@@ -35,8 +35,41 @@ function spoken({ line, headings, viewerKey }: Props): string {
   return parts.filter(Boolean).join(', ');
 }
 
-function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
+function PlayerCells({ player, line, viewerKey }: Props & { player: LinePlayer }): ReactElement {
   const { colors } = useAppTheme();
+  const name = (
+    <Text {...confined} variant="strong" style={line.winner ? styles.crowned : styles.name}>
+      {nameOf(player, viewerKey)}
+      {player.filled > 0 && '*'}{' '}
+      <Text {...confined} variant="detail">
+        {player.handicap}
+      </Text>
+    </Text>
+  );
+  return (
+    <>
+      {line.winner ? (
+        <View style={styles.winner}>
+          {name}
+          <View style={[styles.crown, { backgroundColor: colors.winner }]}>
+            <Icon path={mdiCrown} size={14} color="onWinner" />
+          </View>
+        </View>
+      ) : (
+        name
+      )}
+      {player.figures.map((figure, nth) => (
+        <Text key={nth} {...confined} style={columns.figure}>
+          {figure}
+        </Text>
+      ))}
+    </>
+  );
+}
+
+/** A lone player's cells sit straight in the line: every box saved is saved a dozen times as the screen opens. */
+function Cells(props: Props): ReactElement {
+  const { line, isMatch } = props;
   return (
     <>
       {!isMatch && (
@@ -44,46 +77,26 @@ function Cells({ line, isMatch, viewerKey }: Props): ReactElement {
           {line.rank}
         </Text>
       )}
-      <View style={columns.players}>
-        {line.players.map((player) => (
-          <View key={player.playerKey} style={styles.player}>
-            <View style={styles.who}>
-              <Text {...confined} variant="strong" style={styles.name}>
-                {nameOf(player, viewerKey)}
-                {player.filled > 0 && '*'}{' '}
-                <Text {...confined} variant="detail">
-                  {player.handicap}
-                </Text>
-              </Text>
-              {line.winner && (
-                <View style={[styles.crown, { backgroundColor: colors.winner }]}>
-                  <Icon path={mdiCrown} size={14} color="onWinner" />
-                </View>
-              )}
+      {line.players.length === 1 ? (
+        <PlayerCells {...props} player={line.players[0]} />
+      ) : (
+        <View style={columns.players}>
+          {line.players.map((player) => (
+            <View key={player.playerKey} style={styles.player}>
+              <PlayerCells {...props} player={player} />
             </View>
-            {player.figures.map((figure, nth) => (
-              <Text key={nth} {...confined} style={columns.figure}>
-                {figure}
-              </Text>
-            ))}
-          </View>
-        ))}
-      </View>
-      <View style={isMatch ? columns.matchResult : columns.result}>
-        <Text
-          {...confined}
-          variant="strong"
-          color={line.underPar ? 'underPar' : 'onSurface'}
-          style={columns.right}
-        >
-          {line.result}
-        </Text>
-        {line.aside && (
-          <Text {...confined} variant="caption" style={columns.right}>
-            {line.aside}
-          </Text>
-        )}
-      </View>
+          ))}
+        </View>
+      )}
+      <Text
+        {...confined}
+        variant="strong"
+        color={line.underPar ? 'underPar' : 'onSurface'}
+        style={[isMatch ? columns.matchResult : columns.result, columns.right]}
+      >
+        {line.result}
+        {line.aside && <Text {...confined} variant="caption">{`\n${line.aside}`}</Text>}
+      </Text>
     </>
   );
 }
@@ -133,9 +146,10 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1 },
   tappable: { minHeight: 47, outlineOffset: -2 },
   match: { paddingHorizontal: 14, paddingVertical: 6 },
-  rank: { minWidth: 34, paddingRight: 6 },
+  rank: { minWidth: 36, paddingRight: 6 },
   player: { flexDirection: 'row', alignItems: 'center' },
-  who: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
-  name: { flexShrink: 1 },
+  winner: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  name: { flex: 1 },
+  crowned: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: radius.chip },
 });
