@@ -1,29 +1,23 @@
 import { mdiCloudCheckOutline, mdiCloudOffOutline, mdiCloudUploadOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { Card, Heading, Notice, Page, Row, Text } from '@/components/common';
+import { Card, Notice, Page, Row } from '@/components/common';
 import { teeTimeText } from '@/components/round/wording';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { RefusedChanges } from '@/components/sync/RefusedChanges';
+import { WaitingChanges } from '@/components/sync/WaitingChanges';
 import { useLocal, useSession, useSyncStatus } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
-import { countChanges, describeChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
+import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
 import { roundData } from '@/services/store/roundData';
-import { isScoringBlocked } from '@/services/store/view';
-
-const PENDING_SHOWN = 80;
 
 export function SyncScreen(): ReactElement {
   const { sync } = useSession();
   const { view, queue, unsavedIds, storageFailed } = useLocal((state) => state);
   const { syncedAt, problem } = useSyncStatus((status) => status);
   const { busy, run } = useAttempt();
-  const pending = pendingChanges(queue);
-  const count = countChanges(pending);
+  const count = countChanges(pendingChanges(queue));
   const refused = countChanges(refusedChanges(queue));
   const holding = Object.values(view.rounds).filter(({ heldIds }) => heldIds.length > 0);
-  const blocked = pending.some(
-    ({ command }) => command.type === 'enterScores' && isScoringBlocked(view.rounds[command.targetId]),
-  );
   const unsaved = unsavedIds.size > 0;
   const settled = refused > 0 ? `${refused} refused` : 'The server has everything from this phone';
   const icon = problem ? mdiCloudOffOutline : queue.length > 0 ? mdiCloudUploadOutline : mdiCloudCheckOutline;
@@ -60,21 +54,7 @@ export function SyncScreen(): ReactElement {
       {holding.map(({ id }) => (
         <HeldScores key={id} data={roundData(view, id)!} named />
       ))}
-      {count > 0 && (
-        <>
-          <Heading title="Waiting to be sent" />
-          {blocked && (
-            <Notice message="Scores for a round are sent once every handicap in it is confirmed." />
-          )}
-          <Card>
-            {describeChanges(pending, PENDING_SHOWN).map((label, position) => (
-              <Text key={position} variant="detail" color="onSurface">
-                {label}
-              </Text>
-            ))}
-          </Card>
-        </>
-      )}
+      {count > 0 && <WaitingChanges />}
     </Page>
   );
 }

@@ -1,6 +1,6 @@
 import { Platform, type TextStyle } from 'react-native';
 
-export const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' });
+const fontFamily = Platform.select({ web: 'Inter, system-ui, sans-serif', default: 'Inter' });
 
 const type = (fontSize: number, lineHeight: number, fontWeight: '400' | '700') =>
   ({ fontFamily, fontSize, lineHeight, fontWeight }) satisfies TextStyle;

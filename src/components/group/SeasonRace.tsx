@@ -9,6 +9,7 @@ import type { SeasonRow } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
+import { seasonsOf } from '@/services/agenda/agenda';
 import { space, useAppTheme } from '@/theme';
 
 function RaceRow({ row }: { row: SeasonRow }): ReactElement {
@@ -49,8 +50,7 @@ export function SeasonRace({ group, played, isAdmin }: Props): ReactElement {
   const submit = useSubmit();
   const [year, setYear] = useState(group.seasonYear);
   const rows = useMemo(() => groupSeasonRace({ ...group, seasonYear: year }, played), [group, year, played]);
-  const years = new Set([group.seasonYear, ...played.map(({ teeTime }) => new Date(teeTime).getFullYear())]);
-  const options = [...years].sort((a, b) => b - a).map((value) => ({ value, label: String(value) }));
+  const options = seasonsOf(group, played).map((value) => ({ value, label: String(value) }));
   const thisYear = new Date().getFullYear();
 
   const header = (

@@ -1,17 +1,14 @@
-import { mdiAccountGroup, mdiGolfTee } from '@mdi/js';
 import { useMemo, type ReactElement } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
-import { Button, Heading, Message, Notice } from '@/components/common';
+import { Heading, Message, Notice } from '@/components/common';
 import { RoundList } from '@/components/round/RoundList';
 import { RoundTile } from '@/components/round/RoundTile';
-import { isRoundAdmin } from '@/contract/access';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { useGroups } from '@/hooks/useGroups';
-import { agendaOf, nextRound } from '@/services/agenda/agenda';
-import { space } from '@/theme';
+import { agendaOf, awaitingReview, nextRound } from '@/services/agenda/agenda';
+import { HomeShortcuts } from './HomeShortcuts';
 import { NextRoundCard } from './NextRoundCard';
 
 /** Live rounds past this many go under the next round, so that they cannot bury it. */
@@ -46,18 +43,9 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
     return <RoundList sections={sections} empty={welcome} />;
   }
 
-  const toReview = agenda.played.filter(
-    (round) =>
-      round.heldIds.length > 0 &&
-      isRoundAdmin(
-        round,
-        groups.find(({ id }) => id === round.groupId),
-        profileId,
-      ),
-  );
   const header = (
     <>
-      {toReview.map(({ id, name, heldIds }) => (
+      {awaitingReview(agenda, groups, profileId).map(({ id, name, heldIds }) => (
         <Notice
           key={id}
           tone="warning"
@@ -77,24 +65,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
         <RoundTile key={id} roundId={id} />
       ))}
       {next && <NextRoundCard round={next} />}
-      <ScrollView
-        horizontal
-        showsHorizontalScrollIndicator={false}
-        style={styles.strip}
-        contentContainerStyle={styles.shortcuts}
-      >
-        <Button variant="outlined" icon={mdiGolfTee} {...track} />
-        {groups.map(({ id, name }) => (
-          <Button
-            key={id}
-            variant="outlined"
-            icon={mdiAccountGroup}
-            label={name}
-            aria-label={`Group: ${name}`}
-            onPress={() => navigation.navigate('Group', { id })}
-          />
-        ))}
-      </ScrollView>
+      <HomeShortcuts track={track} groups={groups} />
     </>
   );
   const none = (
@@ -102,8 +73,3 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
   );
   return <RoundList sections={sections} header={header} empty={hasRounds ? undefined : none} />;
 }
-
-const styles = StyleSheet.create({
-  strip: { flexGrow: 0, marginHorizontal: -space.lg },
-  shortcuts: { gap: space.sm, paddingHorizontal: space.lg },
-});

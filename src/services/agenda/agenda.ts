@@ -1,6 +1,7 @@
 import { millisecondsInHour } from 'date-fns/constants';
+import { isRoundAdmin } from '@/contract/access';
 import { ownRef } from '@/contract/players';
-import type { Round } from '@/contract/records';
+import type { Group, Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw/edit';
 
 /** When a round's day is over. If it is still unfinished then, it is no longer the next or the current one. */
@@ -33,6 +34,18 @@ export function agendaOf(rounds: readonly Round[]): Agenda {
 export function nextRound({ upcoming }: Agenda, profileId: string, now: number): Round | undefined {
   const ahead = upcoming.filter((round) => lapsesAt(round) > now);
   return ahead.find((round) => ownRef(round, profileId)) ?? ahead[0];
+}
+
+/** The played rounds whose late scores wait for this user's decision. */
+export function awaitingReview({ played }: Agenda, groups: Group[], profileId: string): Round[] {
+  const groupOf = ({ groupId }: Round): Group | undefined => groups.find(({ id }) => id === groupId);
+  return played.filter((round) => round.heldIds.length > 0 && isRoundAdmin(round, groupOf(round), profileId));
+}
+
+/** The group's season and every year that it has played in, latest first. */
+export function seasonsOf({ seasonYear }: Group, played: Round[]): number[] {
+  const years = new Set([seasonYear, ...played.map(({ teeTime }) => new Date(teeTime).getFullYear())]);
+  return [...years].sort((a, b) => b - a);
 }
 
 /** When the user's own foursome goes off, or the first if they are not playing. */
