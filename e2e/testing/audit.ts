@@ -1,7 +1,7 @@
 import AxeBuilder from '@axe-core/playwright';
 
 /** Runs in the page. A screen beneath the front one, or behind a sheet, is left to its own visit. */
-function layoutFaults() {
+function pageFaults() {
   const front = [...document.querySelectorAll('[role=dialog]')].at(-1) ?? document.body;
   const inSight = (selector) =>
     [...front.querySelectorAll<HTMLElement>(selector)].filter(
@@ -24,7 +24,13 @@ function layoutFaults() {
   }
   const spilling = inSight('[dir=auto], button, input, textarea').filter(sticksOut);
   const wide = document.documentElement.scrollWidth > innerWidth ? ['The page scrolls sideways'] : [];
-  return [...small, ...spilling.map((element) => `Wider than its box: ${nameOf(element)}`), ...wide];
+  const loose = inSight('[type=password]:not(form *)').map((field) => `In no form: ${nameOf(field)}`);
+  return [
+    ...small,
+    ...loose,
+    ...spilling.map((element) => `Wider than its box: ${nameOf(element)}`),
+    ...wide,
+  ];
 }
 
 /** What is wrong with the view in front. Among axe's rules are contrast, and a name for every control. */
@@ -36,6 +42,6 @@ export async function faultsOf(page) {
   const serious = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical');
   return [
     ...serious.flatMap(({ help, nodes }) => nodes.map(({ html }) => `${help}: ${html}`)),
-    ...(await page.evaluate(layoutFaults)),
+    ...(await page.evaluate(pageFaults)),
   ];
 }

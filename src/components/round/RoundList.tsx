@@ -28,7 +28,7 @@ export function RoundList({ sections, header, empty }: Props): ReactElement {
     [sections],
   );
   return (
-    <PagedList items={lines} pageSize={7} header={header} empty={empty}>
+    <PagedList items={lines} pageSize={header ? 4 : 7} header={header} empty={empty}>
       {(shown) => shown.map(drawLine)}
     </PagedList>
   );
