@@ -43,6 +43,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     justifyContent: 'center',
     paddingHorizontal: space.md,
+    paddingVertical: space.xs,
     borderWidth: 1,
     borderRadius: radius.chip,
   },

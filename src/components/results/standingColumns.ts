@@ -5,8 +5,8 @@ import { space } from '@/theme';
 export const columns = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: 14, paddingVertical: space.sm },
   players: { flex: 1, gap: space.xs },
-  figure: { width: 49, textAlign: 'right' },
-  result: { width: 54 },
+  figure: { width: 48, textAlign: 'right' },
+  result: { width: 58 },
   matchResult: { width: 86 },
   right: { textAlign: 'right' },
 });
