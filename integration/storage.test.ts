@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { UserDisk } from '@/services/storage/UserDisk';
 import { byId, emptyRecords } from '@/services/store/records';
-import { card, guest, holes, MINUTE, serverForTests } from '../server/testing/fixtures';
+import { card, DAY, guest, holes, MINUTE, serverForTests } from '../server/testing/fixtures';
 import { MemoryStorage } from './testing/memoryStorage';
 import { Phone, settle } from './testing/Phone';
 import { twoPhones } from './testing/scene';
@@ -136,4 +136,20 @@ test('500 rounds of 144 players and a live one fit Android’s limits', async ()
   expect(Object.keys(rounds)).toHaveLength(501);
   expect(rounds[history[499].id]).toEqual(history[499]);
   expect(logs[live.id]).toHaveLength(144 * 18);
+});
+
+test('the round in play opens ahead of past ones, and a sync in that moment loses none of them', async () => {
+  const { ana, ben, createRound, round } = await twoPhones(server);
+  const past = await createRound([[ana, ben]]);
+  await past.enter(ana, [...card(ana, 4), ...card(ben, 5)]);
+  server.clock.now += 30 * DAY;
+  const phone = await Phone.signedIn(server, ben);
+
+  await phone.restartHurriedly();
+  expect(Object.keys(phone.store.view.rounds)).toEqual([round.id]);
+  phone.score(round, ben, 1, 6);
+  await phone.sync();
+  expect(phone.store.state.getState().lacksHistory).toBe(false);
+  await phone.restart();
+  expect([phone.strokes(round, ben, 1), phone.strokes(past, ben, 18)]).toEqual([6, 5]);
 });

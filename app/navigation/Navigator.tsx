@@ -12,6 +12,7 @@ import { ReminderWatch } from '@/components/phone/ReminderWatch';
 import type { Routes } from '@/hooks/routes';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
+import { AwaitHistory } from './AwaitHistory';
 import { linking } from './linking';
 import { loadScreensAhead, screens } from './screens';
 
@@ -53,7 +54,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation, route }) => (
           <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
-            {homeWaits && route.name === 'Home' ? null : children}
+            <AwaitHistory route={route}>{homeWaits && route.name === 'Home' ? null : children}</AwaitHistory>
           </CrashGuard>
         )}
       >

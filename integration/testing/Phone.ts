@@ -37,6 +37,13 @@ export class Phone {
 
   /** Kills the app and opens it again from what is stored. */
   async restart() {
+    await this.restartHurriedly();
+    await this.store.refresh();
+    return this;
+  }
+
+  /** As `restart`, but it stops at the first screen, before past rounds are read. */
+  async restartHurriedly() {
     this.life.writesLeft = 0;
     this.life = { writesLeft: Infinity };
     const device = {
@@ -46,7 +53,6 @@ export class Phone {
       now: () => (this.server.clock?.now ?? Date.now()) + this.skew,
     };
     this.store = await LocalStore.open(device, this.user.profile);
-    return this;
   }
 
   newTab() {

@@ -108,6 +108,7 @@ export class Sessions {
     const session = { store, api, sync, hasPassword };
     this.current = { session, token, unfollow: followDevice(sync) };
     this.state.setState({ phase: 'signedIn', session }, true);
+    if (store.state.getState().lacksHistory) await store.refresh();
   }
 
   private async close(expired: boolean): Promise<Session | undefined> {

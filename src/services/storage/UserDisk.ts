@@ -1,7 +1,15 @@
 import type { Profile } from '@/contract/records';
 import type { Change } from '../store/changes';
 import type { Records } from '../store/records';
-import { decodeList, encodeList, gather, isRecordKey, type Layout, layOut } from './recordKeys';
+import {
+  decodeList,
+  encodeList,
+  gather,
+  isRecordKey,
+  keysThatCanWait,
+  type Layout,
+  layOut,
+} from './recordKeys';
 import type { KeyValueStore } from './types';
 
 /** The server's state as far as `cursor`, which is null before the first pull. */
@@ -24,6 +32,8 @@ export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)
 
 /** One user's corner of the device's storage. */
 export class UserDisk {
+  /** True while past rounds are still unread. No snapshot may be written until they are read. */
+  lacksHistory = false;
   private layout: Layout = new Map();
   private revision: string | undefined;
   private readonly prefix: string;
@@ -35,17 +45,26 @@ export class UserDisk {
     this.prefix = `user/${profile.id}/`;
   }
 
-  async readSnapshot(): Promise<Snapshot> {
+  /** `hurried` leaves past rounds for the next read. */
+  async readSnapshot(hurried = false): Promise<Snapshot> {
     // The head is read first and written last, so the records are never older than its cursor.
     const head = await this.readHead();
-    const stored = await this.readAll(isRecordKey);
-    this.layout = new Map(stored.map(([key, value]) => [key, decodeList(key, value)]));
+    const keys = (await this.ownKeys()).filter(isRecordKey);
+    const skipped = hurried ? keysThatCanWait(keys) : [];
+    const known = head?.revision === this.revision ? this.layout : undefined;
+    const lists = await Promise.all(
+      keys
+        .filter((key) => !skipped.includes(key))
+        .map(async (key) => [key, known?.get(key) ?? (await this.readList(key))] as const),
+    );
+    this.layout = new Map(lists);
+    this.lacksHistory = skipped.length > 0;
     this.revision = head?.revision;
     return { records: gather(this.layout, this.profile), cursor: head?.cursor ?? null };
   }
 
   async isSnapshotStale(): Promise<boolean> {
-    return (await this.readHead())?.revision !== this.revision;
+    return this.lacksHistory || (await this.readHead())?.revision !== this.revision;
   }
 
   /** Writes only the keys whose records changed. Cut short, it leaves the old cursor, so the pull is repeated. */
@@ -94,6 +113,11 @@ export class UserDisk {
 
   private async readHead(): Promise<Head | null> {
     return JSON.parse((await this.store.get(`${this.prefix}head`)) ?? 'null');
+  }
+
+  private async readList(key: string): Promise<unknown[]> {
+    const stored = await this.store.get(this.prefix + key);
+    return stored === null ? [] : decodeList(key, stored);
   }
 
   private async ownKeys(): Promise<string[]> {

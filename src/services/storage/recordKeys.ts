@@ -39,6 +39,12 @@ export function isRecordKey(key: string): boolean {
   return ['profile', 'courses', 'group', 'round', 'entries', 'history'].includes(kindOf(key));
 }
 
+/** The keys that a start can do without at first: past rounds, unless they are all that there is to show. */
+export function keysThatCanWait(keys: string[]): string[] {
+  const hasCurrentRound = keys.some((key) => kindOf(key) === 'round');
+  return hasCurrentRound ? keys.filter((key) => kindOf(key) === 'history') : [];
+}
+
 export function encodeList(key: string, list: unknown[]): string {
   return kindOf(key) === 'history' ? packHistory(list as CompletedRound[]) : JSON.stringify(list);
 }

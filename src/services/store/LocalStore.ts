@@ -27,6 +27,8 @@ export interface LocalState {
   view: View;
   /** False until the first pull has finished. */
   pulled: boolean;
+  /** True from opening until the first `refresh`, which brings in past rounds. */
+  lacksHistory: boolean;
   queue: Change[];
   /** Changes that the device's storage refused: they are lost if the app closes before they are sent. */
   unsavedIds: ReadonlySet<string>;
@@ -67,6 +69,7 @@ export class LocalStore {
     this.state = createStore<LocalState>(() => ({
       view,
       pulled: false,
+      lacksHistory: false,
       queue: changes,
       unsavedIds,
       storageFailed: false,
@@ -74,9 +77,10 @@ export class LocalStore {
     }));
   }
 
+  /** Reads only what the first screen needs. Call `refresh` next. */
   static async open(device: Device, profile: Profile): Promise<LocalStore> {
     const store = new LocalStore(device, profile);
-    const [notes] = await Promise.all([store.disk.readNotes(), store.refresh()]);
+    const [notes] = await Promise.all([store.disk.readNotes(), store.inTurn(() => store.readDisk(true))]);
     store.state.setState({ notes });
     store.clockOffset = (notes.clockOffset as number | undefined) ?? 0;
     store.release();
@@ -149,7 +153,8 @@ export class LocalStore {
   /** Runs `decide` on the newest state that any tab has stored. Resolves to false if it declines. */
   update(decide: (snapshot: Snapshot, queue: Change[]) => Update | undefined): Promise<boolean> {
     return this.inTurn(async () => {
-      if (this.device.storage.tabs && (await this.disk.isSnapshotStale())) await this.readDisk();
+      const mayBeStale = this.device.storage.tabs || this.disk.lacksHistory;
+      if (mayBeStale && (await this.disk.isSnapshotStale())) await this.readDisk();
       const update = decide(this.snapshot, this.queue.changes);
       if (!update) return false;
       this.snapshot = update.snapshot;
@@ -161,7 +166,7 @@ export class LocalStore {
     });
   }
 
-  /** Takes in what another tab has stored. */
+  /** Takes in past rounds, and what another tab has stored. */
   refresh(): Promise<void> {
     return this.inTurn(() => this.readDisk());
   }
@@ -202,14 +207,15 @@ export class LocalStore {
 
   private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
     const { changes: queue, unsavedIds } = this.queue;
-    this.state.setState({ view, queue, unsavedIds, pulled: this.snapshot.cursor !== null });
+    const { lacksHistory } = this.disk;
+    this.state.setState({ view, queue, unsavedIds, lacksHistory, pulled: this.snapshot.cursor !== null });
   }
 
-  private async readDisk(): Promise<void> {
+  private async readDisk(hurried = false): Promise<void> {
     // The queue is read first: a change that has left it is by then in the snapshot.
     await this.queue.read();
     if (await this.disk.isSnapshotStale())
-      this.writtenSnapshot = this.snapshot = await this.disk.readSnapshot();
+      this.writtenSnapshot = this.snapshot = await this.disk.readSnapshot(hurried);
     this.publish();
   }
 
