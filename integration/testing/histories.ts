@@ -223,7 +223,8 @@ function expectEveryEntryAccountedFor(made, reviewed, round, entries) {
     const lost = Object.values(fate).includes(true) ? null : { entry, cell };
     expect(lost).toBeNull();
 
-    const beaten = cell.find(({ id }) => id === corrected?.id);
+    // Between two entries of one value, it does not matter which stands.
+    const beaten = cell.find((other) => other.id === corrected?.id && valueOf(other) !== valueOf(entry));
     const failedCorrection = beaten && byStamp(entry, beaten) < 0 ? { entry, cell } : null;
     expect(failedCorrection).toBeNull();
   }
