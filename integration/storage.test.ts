@@ -153,3 +153,13 @@ test('the round in play opens ahead of past ones, and a sync in that moment lose
   await phone.restart();
   expect([phone.strokes(round, ben, 1), phone.strokes(past, ben, 18)]).toEqual([6, 5]);
 });
+
+test('an app killed as Home first appears reopens with everything', async () => {
+  const { ben, round } = await twoPhones(server);
+  const phone = await new Phone(server, ben, {}).restart();
+  phone.store.state.subscribe(({ pulled }) => pulled && (phone.life.writesLeft = 0));
+  await phone.sync();
+  await phone.restart();
+  expect(phone.store.state.getState().pulled).toBe(true);
+  expect(phone.round(round).round).toEqual(await round.load());
+});

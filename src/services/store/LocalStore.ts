@@ -157,11 +157,14 @@ export class LocalStore {
       if (mayBeStale && (await this.disk.isSnapshotStale())) await this.readDisk();
       const update = decide(this.snapshot, this.queue.changes);
       if (!update) return false;
+      // Whoever has seen Home can count on it with no signal, so the first pull is stored before it is shown.
+      const isFirstPull = this.snapshot.cursor === null;
       this.snapshot = update.snapshot;
       this.queue.put(update.changes);
       this.queue.finish(update.answeredIds);
-      this.publish();
+      if (!isFirstPull) this.publish();
       await this.writeAll();
+      if (isFirstPull) this.publish();
       return true;
     });
   }
