@@ -22,7 +22,9 @@ function refusalFor(status: number): Refusal {
 export function describeError(error: unknown): ErrorReply {
   if (error instanceof Refusal) return error;
   if (error instanceof Outage) return { status: 503, code: 'unavailable', message: error.message };
-  const { statusCode } = Object(error);
+  const { statusCode, code } = Object(error);
+  // A phone that loses its signal in mid-reply is no fault of the server's.
+  if (code === 'ERR_STREAM_PREMATURE_CLOSE') return refusalFor(400);
   if (statusCode >= 400 && statusCode < 500) return refusalFor(statusCode);
   if (isDiskFull(error)) {
     return { status: 507, code: 'disk_full', message: 'The server’s disk is full. Tell whoever runs it.' };
