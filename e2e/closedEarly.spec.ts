@@ -16,7 +16,7 @@ async function stallStorage(page) {
   })`);
 }
 
-test('a score outlasts a tab closed before its write finishes', async ({ phone, seed }) => {
+test('a score outlasts the app being killed just after the tap', async ({ phone, seed }) => {
   const { ben, round } = await oneFoursome(seed);
   const page = await phone(ben, scorePath(round));
   const profile = page.context();

@@ -62,7 +62,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
             </Text>
           )}
         </View>
-        <Text variant="detail" {...oneLine} style={styles.small}>
+        <Text variant="detail" {...oneLine} adjustsFontSizeToFit style={styles.small}>
           {totals}
         </Text>
         <Text variant="label" color="primary" {...oneLine} style={styles.small}>
