@@ -4,7 +4,6 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { createStackNavigator } from '@react-navigation/stack';
 import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '@/components/common';
@@ -13,12 +12,13 @@ import type { Routes } from '@/hooks/routes';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
 import { AwaitHistory } from './AwaitHistory';
+import { createStack } from './createStack';
 import { linking } from './linking';
 import { loadScreensAhead, screens } from './screens';
 
 type Name = keyof Routes;
 
-const Stack = createStackNavigator<Routes>();
+const Stack = createStack<Routes>();
 
 /** The tabs of a round replace one another, so they do not slide in, and a swipe there turns the hole. */
 const roundTabs: Name[] = ['Score', 'Card', 'Leaderboard'];

@@ -1,0 +1,29 @@
+import { createNavigatorFactory, StackRouter, useNavigationBuilder } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+
+/** A browser shows no slides or back swipes, so it is spared the phone's animated cards, which are slow to start. */
+function PlainStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactElement {
+  const { state, descriptors, render } = useNavigationBuilder(StackRouter, props);
+  return render(
+    state.routes.map(({ key }, position) => {
+      const isCovered = position !== state.index;
+      return (
+        <View
+          key={key}
+          aria-hidden={isCovered}
+          style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
+        >
+          {descriptors[key].render()}
+        </View>
+      );
+    }),
+  );
+}
+
+export const createStack = createNavigatorFactory(PlainStack);
+
+// Unlike `display: none`, this keeps the screen's layout and scroll position for the return.
+const styles = StyleSheet.create({
+  covered: { contentVisibility: 'hidden', pointerEvents: 'none' } as ViewStyle,
+});
