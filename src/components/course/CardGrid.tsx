@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text, TextField } from '@/components/common';
 import type { CardProblem } from '@/golf/courseRules';
@@ -9,6 +9,8 @@ import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/services/
 import { confined, radius, space } from '@/theme';
 
 const HOLES_ACROSS = 6;
+/** As many as a phone shows. The rest are drawn a moment later. */
+const FIRST_HOLES = 12;
 const ROWS = [
   { row: 'par', heading: 'Par', name: 'Par' },
   { row: 'strokeIndex', heading: 'SI', name: 'Stroke index' },
@@ -55,6 +57,7 @@ const Cell = memo(function Cell({ row, hole, inputs, onType, onMove, ...field }:
 /** Pars and stroke indexes, typed a row at a time as a printed card is read. */
 export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactElement {
   const par = totalPar(draft);
+  const drawn = Math.min(draft.holes, useDeferredValue(Infinity, FIRST_HOLES));
 
   const onMove = useSteadyCallback((row: CardRow, hole: number) => {
     if (hole <= draft.holes) inputs.focus(`${row}.${hole}`);
@@ -111,7 +114,7 @@ export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactEle
 
   return (
     <Card style={styles.card}>
-      {oneTo(Math.ceil(draft.holes / HOLES_ACROSS)).map((nth) => block((nth - 1) * HOLES_ACROSS + 1))}
+      {oneTo(Math.ceil(drawn / HOLES_ACROSS)).map((nth) => block((nth - 1) * HOLES_ACROSS + 1))}
       <Text variant="detail">
         {par === null ? '' : `Par ${par}. `}Each cell moves on by itself. For stroke index (SI) 1, type 01 or
         press Next.

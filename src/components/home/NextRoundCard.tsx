@@ -17,6 +17,7 @@ export function NextRoundCard({ round }: { round: Round }): ReactElement {
   const submit = useSubmit();
   const profileId = useView(({ profile }) => profile.id);
   const me = ownRef(round, profileId);
+  const toConfirm = !!me && !me.confirmed && !me.awaitsAdmin;
   const open = (): void => navigation.navigate('Round', { id: round.id });
 
   return (
@@ -36,7 +37,12 @@ export function NextRoundCard({ round }: { round: Round }): ReactElement {
           Your new index is waiting for an admin.
         </Text>
       )}
-      {me && !me.confirmed && !me.awaitsAdmin ? (
+      {toConfirm && me.indexUsed === null && (
+        <Text variant="detail" color="onFeatureVariant">
+          With no index you play off 0. To give one, open the round.
+        </Text>
+      )}
+      {toConfirm ? (
         <Button
           variant="onFeature"
           label={`Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`}

@@ -47,13 +47,9 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
         size={32}
         provisional={strokes ? !!state && state !== 'pending' : !!filled}
       />
-      {received > 0 && (
-        <View style={styles.dots}>
-          {oneTo(received).map((nth) => (
-            <View key={nth} style={[styles.dot, { backgroundColor: colors.fairway }]} />
-          ))}
-        </View>
-      )}
+      {oneTo(Math.max(0, received)).map((nth) => (
+        <View key={nth} style={[styles.dot, { top: nth * 6, backgroundColor: colors.fairway }]} />
+      ))}
     </Tap>
   );
 });
@@ -164,6 +160,12 @@ const styles = StyleSheet.create({
   par: { width: 32 },
   value: { flex: 1, paddingHorizontal: 3 },
   cell: { flex: 1, height: touchSize, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
-  dots: { position: 'absolute', top: 6, left: '50%', marginLeft: 20, gap: 2 },
-  dot: { width: space.xs, height: space.xs, borderRadius: 2 },
+  dot: {
+    position: 'absolute',
+    left: '50%',
+    marginLeft: 20,
+    width: space.xs,
+    height: space.xs,
+    borderRadius: 2,
+  },
 });

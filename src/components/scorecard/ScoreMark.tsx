@@ -20,21 +20,23 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
   const ink = provisional ? 'faint' : toPar < 0 ? 'underPar' : 'onSurface';
   const line = size < 40 ? 1 : 2;
   const frame = provisional
-    ? ({ borderColor: colors.outline, borderRadius: size / 4, borderStyle: 'dashed' } as const)
-    : { borderColor: colors[ink], borderRadius: toPar < 0 ? radius.pill : line * 2 };
+    ? ({
+        borderColor: colors.outline,
+        borderRadius: size / 4,
+        borderWidth: line,
+        borderStyle: 'dashed',
+      } as const)
+    : { borderColor: colors[ink], borderWidth: line, borderRadius: toPar < 0 ? radius.pill : line * 2 };
   const fontSize = Math.max(13, Math.round(size * (strokes && strokes > 9 ? 0.48 : 0.56)));
   return (
-    <View style={[styles.mark, { width: size, height: size }]}>
-      {(provisional || toPar !== 0) && (
-        <View style={[styles.frame, frame, { inset: 0, borderWidth: line }]} />
-      )}
-      {Math.abs(toPar) > 1 && <View style={[styles.frame, frame, { inset: line + 2, borderWidth: line }]} />}
+    <View style={[styles.mark, { width: size, height: size }, (provisional || toPar !== 0) && frame]}>
+      {Math.abs(toPar) > 1 && <View style={[styles.inner, frame]} />}
       <Text
         variant={provisional ? 'body' : 'strong'}
         color={ink}
         tabular
         allowFontScaling={false}
-        style={{ fontSize, lineHeight: size }}
+        style={{ fontSize, lineHeight: size - 2 * line }}
       >
         {strokes || ''}
       </Text>
@@ -44,5 +46,5 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
 
 const styles = StyleSheet.create({
   mark: { alignItems: 'center', justifyContent: 'center' },
-  frame: { position: 'absolute' },
+  inner: { position: 'absolute', inset: 2 },
 });
