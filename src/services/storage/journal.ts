@@ -2,6 +2,8 @@ import type { KeyValueStore } from './types';
 
 const PREFIX = 'journal/';
 const REMOVED = '';
+/** With the write safe in the journal, IndexedDB's slower work can wait until the tap is on screen. */
+const AFTER_PAINT_MS = 50;
 
 /**
  * A browser abandons the IndexedDB writes of a page that closes. So a write to a key that `covers` accepts is first
@@ -18,6 +20,7 @@ export function journalled(store: KeyValueStore, covers: (key: string) => boolea
       // A full journal must neither stop the write nor hide it behind an older one.
       localStorage.removeItem(PREFIX + key);
     }
+    await new Promise((resolve) => setTimeout(resolve, AFTER_PAINT_MS));
     await toStore();
     if (noted(key) === value) localStorage.removeItem(PREFIX + key);
   }
