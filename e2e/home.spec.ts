@@ -118,3 +118,12 @@ test('Home catches up with what changed while another screen was on top', async 
   await button(page, 'Back').click();
   await expect(page.getByRole('main')).toContainText(/Played.*Saturday League 12.*You 72/);
 });
+
+test('a keyboard presses tabs and buttons', async ({ phone, seed }) => {
+  const page = await phone(await seed.user('Ana'));
+  await tab(page, 'Groups').press('Space');
+  await expect(tab(page, 'Groups')).toHaveAttribute('aria-selected', 'true');
+  await tab(page, 'Courses').press('Enter');
+  await button(page, 'Add course').press('Enter');
+  await expect(button(page, 'Save course')).toBeVisible();
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { button, expect, shown, tab, test } from './testing';
+import { button, expect, PAR, shown, tab, test } from './testing';
 
 async function scrollTo(page, text) {
   await page.mouse.move(200, 400);
@@ -39,4 +39,23 @@ test('long lists draw only their start, and scroll to their end after being cove
   await scrollTo(page, 'League 179');
   await coverAndReturn();
   await expect(shown(page, 'League 179')).toBeInViewport();
+});
+
+test('a past round opens by its link, though it is read after the round in play', async ({ phone, seed }) => {
+  const ana = await seed.user('Ana');
+  const rounds = [];
+  for (const week of [1, 2, 3, 4, 5]) {
+    rounds.push(await seed.round(ana, [[ana]], { group: null, name: `Week ${week}` }));
+    await seed.scores(ana, rounds.at(-1), [[ana, PAR]]);
+  }
+  const page = await phone(ana);
+  await page.addInitScript(() => {
+    const note = () => (window.sawMissing ||= document.body?.textContent.includes('not here'));
+    new MutationObserver(note).observe(document, { subtree: true, childList: true });
+  });
+  for (const { id, name } of rounds) {
+    await page.goto(`/round/${id}/recap`);
+    await expect(page.getByRole('heading', { name })).toBeVisible();
+    expect(await page.evaluate('sawMissing')).toBe(false);
+  }
 });

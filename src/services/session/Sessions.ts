@@ -25,6 +25,8 @@ export type SessionState =
 export interface Platform extends Omit<Device, 'id'> {
   secrets: Pick<KeyValueStore, 'get' | 'set' | 'remove'>;
   http: AxiosRequestConfig;
+  /** Lets the first screen be drawn before past rounds are unpacked. */
+  nextFrame?: () => Promise<unknown>;
   /** Returns the function that stops following. */
   followDevice: (loop: SyncLoop) => () => void;
 }
@@ -108,7 +110,9 @@ export class Sessions {
     const session = { store, api, sync, hasPassword };
     this.current = { session, token, unfollow: followDevice(sync) };
     this.state.setState({ phase: 'signedIn', session }, true);
-    if (store.state.getState().lacksHistory) await store.refresh();
+    if (!store.state.getState().lacksHistory) return;
+    await this.platform.nextFrame?.();
+    await store.refresh();
   }
 
   private async close(expired: boolean): Promise<Session | undefined> {

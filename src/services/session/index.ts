@@ -11,5 +11,6 @@ export const sessions = new Sessions({
   newId,
   now: () => Date.now(),
   http: { baseURL: serverAddress },
+  nextFrame: () => new Promise((resolve) => requestAnimationFrame(resolve)),
   followDevice,
 });
