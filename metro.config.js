@@ -1,10 +1,19 @@
+const { readdirSync } = require('node:fs');
+const { join } = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so start-up pays only for the first screen.
-config.transformer.getTransformOptions = async () => ({
-  transform: { experimentalImportSupport: true, inlineRequires: true },
+// A module runs when it is first used, so start-up pays only for the first screen. On the web these run all their
+// imports at once instead, so that loading a screen ahead loads its parts too.
+const loadedWhole = ['app', 'src/components', 'src/hooks']
+  .map((folder) => join(__dirname, folder))
+  .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
+  .filter((file) => !/(App|HomeScreen)\.tsx$|components.common/.test(file));
+const exceptThose = { blockList: Object.fromEntries(loadedWhole.map((file) => [file, true])) };
+
+config.transformer.getTransformOptions = async (_entries, { platform }) => ({
+  transform: { experimentalImportSupport: true, inlineRequires: platform === 'web' ? exceptThose : true },
 });
 
 // These are written into the transformed files, so a cached file made with other values is wrong.

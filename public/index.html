@@ -29,6 +29,8 @@
         margin: 0;
         overflow: hidden;
         overscroll-behavior: none;
+        overflow-wrap: break-word;
+        white-space: pre-wrap;
         -webkit-font-smoothing: antialiased;
       }
       /* A body as tall as the navigator makes it rewrite a style sheet, and so restyle the page, for every screen. */
@@ -37,15 +39,27 @@
         inset: 0;
         display: flex;
       }
-      [data-tap] {
+      /* What React Native gives its Text and its View. `:where` lets any style of the app's win. */
+      :where(span, h1, h2, h3) {
+        box-sizing: border-box;
+        margin: 0;
+        border: 0 solid;
+      }
+      :where([data-tap]) {
+        position: relative;
+        display: flex;
+        flex-direction: column;
+        flex-shrink: 0;
+        align-items: stretch;
+        box-sizing: border-box;
+        padding: 0;
+        border: 0 solid;
+        background: none;
+        text-align: start;
         touch-action: manipulation;
       }
       [data-tap]:active:not([aria-disabled]) {
         opacity: 0.65;
-      }
-      .glyph {
-        flex-shrink: 0;
-        pointer-events: none;
       }
     </style>
   </head>

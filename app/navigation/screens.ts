@@ -44,9 +44,9 @@ export const screens: { [Name in keyof Routes]?: () => ComponentType<ScreenProps
 const START_UP_MS = 500;
 const BETWEEN_SCREENS_MS = 30;
 
-/** Runs each screen's code ahead of its first opening, one at a time so that no tap waits. Returns how to stop. */
+/** Runs the validation's and each screen's code ahead of use, one at a time so that no tap waits. Returns how to stop. */
 export function loadScreensAhead(): () => void {
-  const waiting = Object.values(screens);
+  const waiting = [() => require('@/contract/commands'), ...Object.values(screens)];
   let timer = setTimeout(function loadNext() {
     waiting.shift()!();
     if (waiting.length > 0) timer = setTimeout(loadNext, BETWEEN_SCREENS_MS);

@@ -9,6 +9,7 @@ import {
   withForecast,
 } from '@/services/weather/forecasts';
 import { useLocal, useNote, useSession, useSyncStatus } from './session';
+import { useIsPainted } from './useIsPainted';
 import { useNow } from './useNow';
 
 /** The weather at a round's tee time. With no connection it is the last that was fetched, if any. */
@@ -17,6 +18,7 @@ export function useForecast(round: Round): Forecast | undefined {
   const { api, store } = useSession();
   const [cache] = useNote<CachedForecast[]>(FORECASTS_NOTE);
   const tooFarOff = isTooFarOff(teeTime, useNow());
+  const isPainted = useIsPainted();
   const connected = useSyncStatus(({ problem }) => problem === null);
   // Until a new or moved round has been sent, the server would answer for another time.
   const sent = useLocal(() => {
@@ -26,7 +28,7 @@ export function useForecast(round: Round): Forecast | undefined {
 
   useFocusEffect(
     useCallback(() => {
-      if (tooFarOff || !connected || !sent) return;
+      if (!isPainted || tooFarOff || !connected || !sent) return;
       const request = new AbortController();
       api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
         (forecast) => {
@@ -40,7 +42,7 @@ export function useForecast(round: Round): Forecast | undefined {
         () => undefined,
       );
       return () => request.abort();
-    }, [api, store, id, courseId, teeTime, tooFarOff, connected, sent]),
+    }, [api, store, id, courseId, teeTime, isPainted, tooFarOff, connected, sent]),
   );
 
   if (tooFarOff) return { status: 'not_available_yet' };

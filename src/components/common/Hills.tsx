@@ -1,7 +1,7 @@
 import { memo } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Path } from 'react-native-svg';
 import { useAppTheme } from '@/theme';
+import { Path, Svg } from './shapes';
 
 const farHill = 'M0 14C40 2 84-3 130 3S230 30 286 19 356 2 390 7V74H0Z';
 const nearHill = 'M0 29C44 17 92 17 150 23S262 25 310 19 366 17 390 21V74H0Z';

@@ -1,8 +1,8 @@
 import type { KeyboardEvent, ReactElement, SyntheticEvent } from 'react';
-import { View } from 'react-native';
+import { unstable_createElement } from 'react-native-web';
 import { type TapProps, tapStyles } from './tapLook';
 
-/** Pressable redraws on every hover, focus and press. Here the browser sends the click, and index.html dims it. */
+/** Pressable redraws on every hover, focus and press. Here the browser sends the click, and index.html lays it out and dims it. */
 export function Tap({ role = 'button', style, onPress, disabled, ...rest }: TapProps): ReactElement {
   function onClick(event: SyntheticEvent): void {
     event.stopPropagation();
@@ -16,16 +16,14 @@ export function Tap({ role = 'button', style, onPress, disabled, ...rest }: TapP
     onClick(event);
   }
 
-  return (
-    <View
-      {...rest}
-      {...{ onClick, onKeyDown, dataSet: MARK }}
-      role={role}
-      aria-disabled={disabled}
-      tabIndex={disabled ? -1 : 0}
-      style={[tapStyles.target, style, disabled && tapStyles.disabled]}
-    />
-  );
+  return unstable_createElement('div', {
+    ...rest,
+    role,
+    onClick,
+    onKeyDown,
+    'data-tap': '',
+    'aria-disabled': disabled,
+    tabIndex: disabled ? -1 : 0,
+    style: [tapStyles.target, style, disabled && tapStyles.disabled],
+  });
 }
-
-const MARK = { tap: '' };

@@ -1,6 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, Text as NativeText, type TextProps, type TextStyle } from 'react-native';
-import { typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
+import { StyleSheet, type TextProps } from 'react-native';
+import { sharedStyle, typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
+import { BareText } from './BareText';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -11,18 +12,13 @@ interface Props extends TextProps {
   tabular?: boolean;
 }
 
-const inks: Record<string, TextStyle> = {};
-
-/** On the web a registered style is a class, worked out once; any other is worked out on every drawing. */
-const inkStyle = (color: string): TextStyle => (inks[color] ??= StyleSheet.create({ ink: { color } }).ink);
-
 export const Text = memo(function Text(props: Props): ReactElement {
   const { variant = 'body', color, centred, tabular, style, ...rest } = props;
   const { colors } = useAppTheme();
   const quiet = variant === 'detail' || variant === 'caption';
   const ink = colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')];
   return (
-    <NativeText
+    <BareText
       maxFontSizeMultiplier={1.6}
       {...rest}
       style={[
@@ -30,7 +26,7 @@ export const Text = memo(function Text(props: Props): ReactElement {
         styles[variant],
         centred && styles.centred,
         tabular && styles.tabular,
-        inkStyle(ink),
+        sharedStyle({ color: ink }),
         style,
       ]}
     />

@@ -9,7 +9,7 @@ import { oneTo } from '@/golf/numbers';
 import type { Scoring } from '@/hooks/useScoring';
 import type { CellState } from '@/services/scorecard/cellStates';
 import { rowsOf } from '@/services/scorecard/standing';
-import { confined, space, touchSize, useAppTheme } from '@/theme';
+import { confined, sharedStyle, space, touchSize, useAppTheme } from '@/theme';
 import { ScoreMark } from './ScoreMark';
 import type { ScoreCell } from './StrokePad';
 
@@ -48,7 +48,10 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
         provisional={strokes ? !!state && state !== 'pending' : !!filled}
       />
       {oneTo(Math.max(0, received)).map((nth) => (
-        <View key={nth} style={[styles.dot, { top: nth * 6, backgroundColor: colors.fairway }]} />
+        <View
+          key={nth}
+          style={[styles.dot, sharedStyle({ top: nth * 6, backgroundColor: colors.fairway })]}
+        />
       ))}
     </Tap>
   );
@@ -133,7 +136,7 @@ export function CardTable({
     <>
       {oneTo(drawn).map((hole) => (
         <Fragment key={hole}>
-          <View style={[styles.line, styles.ruled, { borderColor: colors.divider }]}>
+          <View style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
             <Text variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>

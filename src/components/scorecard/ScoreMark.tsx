@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '@/components/common';
-import { radius, useAppTheme } from '@/theme';
+import { radius, sharedStyle, useAppTheme } from '@/theme';
 
 interface Props {
   /** Null or 0 leaves the place blank. */
@@ -28,23 +28,24 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
       } as const)
     : { borderColor: colors[ink], borderWidth: line, borderRadius: toPar < 0 ? radius.pill : line * 2 };
   const fontSize = Math.max(13, Math.round(size * (strokes && strokes > 9 ? 0.48 : 0.56)));
+  const border = provisional || toPar !== 0 ? frame : { ...frame, borderColor: 'transparent' };
+  const number = (
+    <Text
+      variant={provisional ? 'body' : 'strong'}
+      color={ink}
+      centred
+      tabular
+      allowFontScaling={false}
+      style={sharedStyle({ ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line })}
+    >
+      {strokes || ''}
+    </Text>
+  );
+  if (Math.abs(toPar) < 2) return number;
   return (
-    <View style={[styles.mark, { width: size, height: size }, (provisional || toPar !== 0) && frame]}>
-      {Math.abs(toPar) > 1 && <View style={[styles.inner, frame]} />}
-      <Text
-        variant={provisional ? 'body' : 'strong'}
-        color={ink}
-        tabular
-        allowFontScaling={false}
-        style={{ fontSize, lineHeight: size - 2 * line }}
-      >
-        {strokes || ''}
-      </Text>
+    <View>
+      {number}
+      <View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
     </View>
   );
-});
-
-const styles = StyleSheet.create({
-  mark: { alignItems: 'center', justifyContent: 'center' },
-  inner: { position: 'absolute', inset: 2 },
 });

@@ -1,0 +1,1 @@
+export { Text as BareText } from 'react-native';
