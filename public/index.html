@@ -65,6 +65,7 @@
   </head>
   <body>
     <noscript>Turn on JavaScript to use this app.</noscript>
-    <div id="root"></div>
+    <!-- The shared picture of a result is taken from a sheet, which lies outside this. -->
+    <div id="root" data-html2canvas-ignore></div>
   </body>
 </html>
