@@ -53,6 +53,17 @@ test('an entry’s id in one round takes nothing from another', async () => {
   expect([(await bens.row(ben)).gross, (await cals.row(cal)).gross]).toEqual([4, 9]);
 });
 
+test('an entry sent again with its id in capitals is the same entry', async () => {
+  const { ben, createRound } = await league(server);
+  const round = await createRound([[ben]]);
+  const entry = score(ben, 1, 4);
+  await round.enter(ben, [entry]);
+  const again = { ...entry, id: entry.id.toUpperCase() };
+  const { results } = await ben.send(`${round.url}/scores`, { scores: [{ ...again, strokes: 9 }, again] });
+  expect(results.map(({ status }) => status)).toEqual(['rejected', 'applied']);
+  expect((await ben.read('/sync')).changes.entries).toMatchObject([{ id: entry.id, strokes: 4 }]);
+});
+
 test('a deleted round is not revived by creating it again', async () => {
   const { ana, ben, createRound } = await league(server);
   const round = await createRound([[ben]]);

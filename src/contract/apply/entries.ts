@@ -23,15 +23,27 @@ import type { Effects, Situation } from './types';
 
 type Batch = InferOutput<typeof batchSchema>;
 
+function idOf(given: unknown): string {
+  const { id } = Object(given) as { id?: unknown };
+  return typeof id === 'string' ? id : '';
+}
+
+/** The stored entries whose ids a batch uses again. */
+function resentIn({ scores = [], wolfPicks = [] }: Batch, entries: Entry[]): Map<string, Entry> {
+  const ids = new Set([...scores, ...wolfPicks].map((given) => idOf(given).toLowerCase()));
+  return new Map(entries.filter(({ id }) => ids.has(id)).map((entry) => [entry.id, entry]));
+}
+
 /** Gives each item as an entry, new or already known, or its rejection. */
 function admit(
   batch: Batch,
   round: Round,
   scorable: Set<string>,
-  { actor, entries }: Situation,
+  resent: Map<string, Entry>,
+  { actor }: Situation,
 ): (Entry | EntryResult)[] {
   const checks = itemChecks(round, scorable);
-  const known = new Map(entries.map((entry) => [entry.id, entry]));
+  const known = new Map(resent);
   const author = { enteredBy: actor.id, ...(batch.deviceId && { deviceId: batch.deviceId }) };
 
   const admitBy =
@@ -47,8 +59,7 @@ function admit(
         return entry;
       } catch (error) {
         if (!(error instanceof Refusal)) throw error;
-        const { id } = Object(given) as { id?: unknown };
-        return { id: typeof id === 'string' ? id : '', status: 'rejected', message: error.message };
+        return { id: idOf(given), status: 'rejected', message: error.message };
       }
     };
   return [
@@ -87,9 +98,9 @@ export function enterScores(situation: Situation, batch: Batch, mayComplete = tr
   const block = before.state !== 'completed' && confirmationBlock(before);
   if (block) throw new Refusal('unconfirmed', block);
 
-  const admitted = admit(batch, before, scorable, situation);
-  const stored = new Set(entries);
-  const fresh = new Set(admitted.filter((each): each is Entry => 'roundId' in each && !stored.has(each)));
+  const resent = resentIn(batch, entries);
+  const admitted = admit(batch, before, scorable, resent, situation);
+  const fresh = new Set(admitted.filter((each): each is Entry => 'roundId' in each && !resent.has(each.id)));
   if (entries.length + fresh.size > LIMITS.entriesPerRound) {
     throw new Refusal('too_large', `A round holds at most ${LIMITS.entriesPerRound} scores and corrections.`);
   }
