@@ -22,10 +22,14 @@ async function centreOf(locator) {
   return { x: x + width / 2, y: y + height / 2 };
 }
 
+async function touchscreen(page) {
+  const browser = await page.context().newCDPSession(page);
+  return (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+}
+
 async function swipe(page, from, distance) {
   const { x, y } = await centreOf(from);
-  const browser = await page.context().newCDPSession(page);
-  const touch = (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  const touch = await touchscreen(page);
   await touch('touchStart', [{ x, y }]);
   for (let nth = 1; nth <= 6; nth++) await touch('touchMove', [{ x: x + (distance * nth) / 6, y }]);
   await touch('touchEnd', []);
@@ -164,6 +168,27 @@ test('a tap that slides a little counts once, as do a click and a key', async ({
   await minus(page, 'Cal').press('Enter');
   await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 5, Ben: 5, Cal: 3, Dee: null });
   await expectHole(page, 1);
+});
+
+test('a cancelled touch records nothing, and two thumbs down at once count one each', async ({
+  phone,
+  seed,
+}) => {
+  const { ana, round } = await oneFoursome(seed);
+  const page = await phone(ana, scorePath(round));
+  const touch = await touchscreen(page);
+  await touch('touchStart', [await centreOf(plus(page, 'Ana'))]);
+  await touch('touchCancel', []);
+
+  const left = { id: 0, ...(await centreOf(minus(page, 'Ben'))) };
+  const right = { id: 1, ...(await centreOf(plus(page, 'Cal'))) };
+  await touch('touchStart', [left]);
+  await touch('touchStart', [left, right]);
+  await touch('touchEnd', []);
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ben: 3, Cal: 5 });
+
+  await plus(page, 'Ana').tap();
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 5, Ben: 3, Cal: 5, Dee: null });
 });
 
 test('a player scores for some of the foursome, and the choice outlasts a reload', async ({
