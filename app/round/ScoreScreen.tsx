@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { memo, type ReactElement, useCallback, useDeferredValue, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -17,10 +17,11 @@ import { StrokePad } from '@/components/scorecard/StrokePad';
 import { WolfPick } from '@/components/scorecard/WolfPick';
 import { cellKey } from '@/contract/cells';
 import { formats } from '@/golf/formats';
+import { redrawingAfterPaint } from '@/hooks/redraws';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
-import { type Scoring, useScoring } from '@/hooks/useScoring';
+import { useScoring } from '@/hooks/useScoring';
 import { endsCard, gapsIn, holeAfter, openingHole } from '@/services/scorecard/progress';
 import { rememberCard } from '@/services/scorecard/resume';
 import type { RoundData } from '@/services/store/roundData';
@@ -28,9 +29,10 @@ import { space } from '@/theme';
 
 type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
 
-const Hole = memo(function Hole({ scoring }: { scoring: Scoring }): ReactElement {
+function Hole({ data }: { data: RoundData }): ReactElement {
   const { store, sync } = useSession();
-  const { data, seat, scores, states, acts } = scoring;
+  const scoring = useScoring(data);
+  const { seat, scores, states, acts } = scoring;
   const { round } = data;
   const { holes, par, strokeIndex } = round.card;
   const { foursome } = seat;
@@ -48,7 +50,7 @@ const Hole = memo(function Hole({ scoring }: { scoring: Scoring }): ReactElement
 
   const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);
   const onStep = useCallback(
-    (playerKey: string, step: 1 | -1) => acts.step(playerKey, hole, step),
+    (playerKey: string, step: 1 | -1) => redrawingAfterPaint(() => acts.step(playerKey, hole, step)),
     [acts, hole],
   );
   const openPad = useCallback((playerKey: string) => setSheet({ playerKey }), []);
@@ -115,17 +117,10 @@ const Hole = memo(function Hole({ scoring }: { scoring: Scoring }): ReactElement
       )}
     </CardFrame>
   );
-});
-
-/** A tap draws its own number first; the totals and the rest follow in the next frame. */
-function DeferredHole({ data }: { data: RoundData }): ReactElement {
-  return <Hole scoring={useDeferredValue(useScoring(data))} />;
 }
 
 export function ScoreScreen({ route }: ScreenProps<'Score'>): ReactElement {
-  return (
-    <RoundGate id={route.params.id}>{(data) => <DeferredHole key={data.round.id} data={data} />}</RoundGate>
-  );
+  return <RoundGate id={route.params.id}>{(data) => <Hole key={data.round.id} data={data} />}</RoundGate>;
 }
 
 const styles = StyleSheet.create({ content: { paddingHorizontal: space.lg } });

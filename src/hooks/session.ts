@@ -5,6 +5,7 @@ import type { Session, SessionState } from '@/services/session/Sessions';
 import type { LocalState } from '@/services/store/LocalStore';
 import type { View } from '@/services/store/view';
 import type { SyncStatus } from '@/services/sync/SyncLoop';
+import { redrawOnChange } from './redraws';
 
 /** Outlives a sign-out, so that screens on their way out can still draw. */
 export const SessionContext = createContext<Session | undefined>(undefined);
@@ -32,7 +33,9 @@ export function useSession(): Session {
 
 /** Redraws only when what `select` picks has changed, so it must not build a new object or list. */
 export function useLocal<T>(select: (state: LocalState) => T): T {
-  return useStore(useSession().store.state, select);
+  const { store } = useSession();
+  const subscribe = useCallback((redraw: () => void) => redrawOnChange(store, redraw), [store]);
+  return useSyncExternalStore(subscribe, () => select(store.state.getState()));
 }
 
 export function useView<T>(select: (view: View) => T): T {

@@ -1,31 +1,34 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { confined, radius } from '@/theme';
+import { confined, radius, sharedStyle } from '@/theme';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
 import { useTone, type Tone } from './tones';
 
 interface Props {
-  label: string;
+  label: ReactNode;
   /** Follows the label, and stays whole when a long label is cut short. */
   figure?: string;
+  /** Keeps the pill one size while its label changes. */
+  minLabelWidth?: number;
   tone?: Tone;
   icon?: string;
   onPress?: () => void;
 }
 
 /** A short status, such as "Synced" or "3 pending". */
-export function Pill({ label, figure, tone = 'info', icon, onPress }: Props): ReactElement {
+export function Pill({ label, figure, minLabelWidth, tone = 'info', icon, onPress }: Props): ReactElement {
   const { ground, ink } = useTone(tone);
   const words = { ...confined, variant: 'label', color: ink } as const;
+  const steady = !!minLabelWidth && sharedStyle({ minWidth: minLabelWidth, textAlign: 'center' });
   const pill = (
     <View style={[styles.pill, ground]}>
       {icon && <Icon path={icon} size={16} color={ink} />}
       <Text
         {...words}
         numberOfLines={1}
-        style={[styles.label, !!icon && styles.afterIcon, !!figure && styles.short]}
+        style={[styles.label, !!icon && styles.afterIcon, !!figure && styles.short, steady]}
       >
         {label}
       </Text>

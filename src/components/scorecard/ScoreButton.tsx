@@ -2,11 +2,13 @@ import { mdiCloudUploadOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/common';
+import { LiveWords } from '@/components/sync/LiveWords';
 import { cellKey, scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
 import { scoreName } from '@/golf/notation';
-import { useLocal, useView } from '@/hooks/session';
+import { useLocal } from '@/hooks/session';
 import { cellStates } from '@/services/scorecard/cellStates';
+import type { LocalState } from '@/services/store/LocalStore';
 import { scorersEntries } from '@/services/store/view';
 import { radius, useAppTheme } from '@/theme';
 import { ScoreMark } from './ScoreMark';
@@ -24,14 +26,15 @@ export interface ScoreButtonProps {
   onOpen: (playerKey: string) => void;
 }
 
-/** The number between the steppers. It reads the store itself, so that it is drawn ahead of the rest of the screen. */
+/** The number between the steppers. A tap shows the number first; its mark and name follow with the rest of the screen. */
 export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): ReactElement {
   const { round, playerKey, name, hole, height, filled, editable, onOpen } = props;
   const { colors } = useAppTheme();
   const par = round.card.par[hole - 1];
-  const strokes = useView(
-    (view) => scoresOf(round, scorersEntries(view, round.id)).strokes[playerKey]?.[hole - 1] ?? 0,
-  );
+  const standIn = filled || (editable ? par : null);
+  const strokesIn = ({ view }: LocalState): number =>
+    scoresOf(round, scorersEntries(view, round.id)).strokes[playerKey]?.[hole - 1] ?? 0;
+  const strokes = useLocal(strokesIn);
   const state = useLocal(({ queue, unsavedIds }) =>
     cellStates(queue, unsavedIds, round).get(cellKey({ playerKey, hole })),
   );
@@ -46,11 +49,13 @@ export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): R
   return (
     <Tap aria-label={`Score for ${name}: ${spoken}`} onPress={() => onOpen(playerKey)} style={styles.score}>
       <ScoreMark
-        strokes={strokes || filled || (editable ? par : null)}
+        strokes={strokes || standIn}
         par={par}
         size={Math.min(56, height - 24)}
         provisional={!strokes || state === 'unsaved' || state === 'kept'}
-      />
+      >
+        <LiveWords read={(local) => String(strokesIn(local) || standIn || '')} />
+      </ScoreMark>
       <Text
         variant="caption"
         color={state === 'unsaved' ? 'error' : undefined}

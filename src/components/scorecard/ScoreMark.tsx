@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
 import { radius, sharedStyle, useAppTheme } from '@/theme';
@@ -10,11 +10,13 @@ interface Props {
   size?: number;
   /** Faint and dashed: a number that nobody entered, or one that does not count. */
   provisional?: boolean;
+  /** Draws the number in place of `strokes`. */
+  children?: ReactNode;
 }
 
 /** A score as it is marked on paper: ringed under par, boxed over par, and doubly so from two strokes. */
 export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
-  const { strokes, par, size = 30, provisional } = props;
+  const { strokes, par, size = 30, provisional, children = strokes || '' } = props;
   const { colors } = useAppTheme();
   const toPar = strokes && !provisional ? strokes - par : 0;
   const ink = provisional ? 'faint' : toPar < 0 ? 'underPar' : 'onSurface';
@@ -38,7 +40,7 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
       allowFontScaling={false}
       style={sharedStyle({ ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line })}
     >
-      {strokes || ''}
+      {children}
     </Text>
   );
   if (Math.abs(toPar) < 2) return number;

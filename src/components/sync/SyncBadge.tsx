@@ -10,23 +10,43 @@ import { useAppNavigation } from '@/hooks/routes';
 import { useSyncStatus } from '@/hooks/session';
 import { useLocalInFront } from '@/hooks/useViewInFront';
 import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
+import type { LocalState } from '@/services/store/LocalStore';
+import { LiveWords } from './LiveWords';
+
+function standingOf({ unsavedIds, queue }: LocalState): {
+  words: string;
+  tone: 'error' | 'warning' | 'info';
+} {
+  if (unsavedIds.size > 0) return { words: 'Not saved', tone: 'error' };
+  const refused = countChanges(refusedChanges(queue));
+  if (refused > 0) return { words: `${refused} refused`, tone: 'error' };
+  const pending = countChanges(pendingChanges(queue));
+  return pending > 0 ? { words: `${pending} pending`, tone: 'warning' } : { words: 'Synced', tone: 'info' };
+}
+
+// Live, so that no frame shows a new score beside "Synced".
+const label = <LiveWords read={(state) => standingOf(state).words} />;
+/** Fits "9 pending", so that a tap moves nothing else in the header. */
+const LABEL_WIDTH = 66;
 
 /** "Synced" means that the server has everything from this phone. `quiet` leaves that case out. */
 export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean }): ReactElement | null {
   const navigation = useAppNavigation();
-  const unsaved = useLocalInFront(({ unsavedIds }) => unsavedIds.size > 0);
-  const refused = useLocalInFront(({ queue }) => countChanges(refusedChanges(queue)));
-  const pending = useLocalInFront(({ queue }) => countChanges(pendingChanges(queue)));
+  const tone = useLocalInFront((state) => standingOf(state).tone);
   const offline = useSyncStatus(({ problem }) => problem !== null);
-  const onPress = (): void => navigation.navigate('Sync');
-
-  if (unsaved || refused > 0) {
-    const label = unsaved ? 'Not saved' : `${refused} refused`;
-    return <Pill tone="error" icon={mdiAlertCircleOutline} label={label} onPress={onPress} />;
-  }
-  if (pending > 0) {
-    const icon = offline ? mdiCloudOffOutline : mdiCloudUploadOutline;
-    return <Pill tone="warning" icon={icon} label={`${pending} pending`} onPress={onPress} />;
-  }
-  return quiet ? null : <Pill icon={mdiCloudCheckOutline} label="Synced" onPress={onPress} />;
+  if (quiet && tone === 'info') return null;
+  const icons = {
+    error: mdiAlertCircleOutline,
+    warning: offline ? mdiCloudOffOutline : mdiCloudUploadOutline,
+    info: mdiCloudCheckOutline,
+  };
+  return (
+    <Pill
+      tone={tone}
+      icon={icons[tone]}
+      label={label}
+      minLabelWidth={LABEL_WIDTH}
+      onPress={() => navigation.navigate('Sync')}
+    />
+  );
 });
