@@ -64,6 +64,20 @@ test('scores in a live round come back, with corrections, a changed index and wh
   expect(await round.board()).toEqual(before);
 });
 
+test('a player added to a completed round comes back with their card', async () => {
+  const { round, ana, four, anas, backUpNow } = await scene();
+  await round.enter(ana, cards(four));
+  const goBack = await backUpNow();
+  const zed = guest('Zed');
+  await ana.send(`${round.url}/players`, { foursomes: [{ id: randomUUID(), playerRefs: [zed] }] });
+  await round.enter(ana, cards([zed]));
+  await anas.sync();
+
+  await goBack();
+  await expectSettled(anas);
+  expect((await round.row(zed)).gross).toBe(72);
+});
+
 test('a lost round comes back with its course, though a member’s phone syncs before the admin’s', async () => {
   const { ana, ben, cal, four, anas, bens, createRound, backUpNow } = await scene();
   const goBack = await backUpNow();

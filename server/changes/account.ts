@@ -1,7 +1,7 @@
 import { asGuest } from '@/contract/apply/claims';
 import { withoutMember } from '@/contract/apply/groups';
 import { withProfileChange } from '@/contract/apply/profile';
-import { ownRef, withRefs } from '@/contract/players';
+import { FORMER_PLAYER, ownRef, withRefs } from '@/contract/players';
 import type { EditTimes, Group, Profile } from '@/contract/records';
 import type { Context } from '../context';
 import { lockGroupsOf, saveGroup } from '../store/groups';
@@ -9,8 +9,6 @@ import { buryRound, roundsNaming, saveRound, unfinishedRoundsIn } from '../store
 import { userScope, type Write, writing } from '../store/scopes';
 import { saveProfile } from '../store/users';
 import { timedGroup } from './editTimes';
-
-const FORMER_PLAYER = 'Former player';
 
 /** Saves a profile, and carries the change to the user's groups and unfinished rounds. */
 export async function spreadProfile(
@@ -51,6 +49,7 @@ function withoutTrace(group: Group, userId: string): Group {
     adminIds: rest.adminIds.length > 0 ? rest.adminIds : rest.memberIds.slice(0, 1),
     players: group.players.filter(({ playerKey }) => playerKey !== userId),
     claims: group.claims.filter(({ profileId }) => profileId !== userId),
+    deletedIds: [...(group.deletedIds ?? []), userId],
     editedAt: Object.fromEntries(
       Object.entries(group.editedAt ?? {}).filter(([part]) => !part.endsWith(userId)),
     ),

@@ -28,7 +28,14 @@ import { spreadProfile } from './account';
 import { timedEffects } from './editTimes';
 import { loadRecords } from './situation';
 
-const READS_ENTRIES: CommandType[] = ['editRound', 'revertRound', 'endRound', 'enterScores', 'reviewHeld'];
+const READS_ENTRIES: CommandType[] = [
+  'editRound',
+  'addPlayers',
+  'revertRound',
+  'endRound',
+  'enterScores',
+  'reviewHeld',
+];
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {
   const own = userScope(userId);

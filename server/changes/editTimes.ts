@@ -1,6 +1,6 @@
 import type { Effects, Situation } from '@/contract/apply/types';
 import type { TargetKind } from '@/contract/commands';
-import { gameText, isEditedSince } from '@/contract/editTimes';
+import { isEditedSince, setupText } from '@/contract/editTimes';
 import { playersOf } from '@/contract/players';
 import type { Course, Edited, EditTimes, Group, Profile, Round } from '@/contract/records';
 import { isoTime } from '../context';
@@ -33,7 +33,7 @@ const PARTS = {
   }),
   group: groupParts,
   round: (round: Round): Parts => ({
-    setup: JSON.stringify([round.name, round.teeTime, round.teeIntervalMinutes, gameText(round)]),
+    setup: setupText(round),
     ...Object.fromEntries(playersOf(round).map((ref) => [ref.playerKey, ref.indexUsed])),
   }),
 } as Record<TargetKind, (record: Edited) => Parts>;

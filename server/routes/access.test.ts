@@ -49,6 +49,7 @@ const ACCESS = {
   'GET /rounds/:id/forecast': MEMBERS,
   'GET /rounds/:id/entries': MEMBERS,
   'POST /rounds/:id': ADMINS,
+  'POST /rounds/:id/players': ADMINS,
   'POST /rounds/:id/delete': ADMINS,
   'POST /rounds/:id/confirmations': ADMINS,
   'POST /rounds/:id/start': ADMINS,

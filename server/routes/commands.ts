@@ -27,6 +27,7 @@ const SUMMARIES: Record<CommandType, string> = {
   removePlayer: 'Remove a player from a group, or leave it',
   createRound: 'Create a tournament or a solo round',
   editRound: 'Change a round’s details and foursomes',
+  addPlayers: 'Add players to a round, even a completed one',
   deleteRound: 'Delete an upcoming tournament or a solo round',
   confirmHandicaps: 'Confirm or change handicaps',
   startRound: 'Start a round',

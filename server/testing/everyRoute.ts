@@ -30,6 +30,7 @@ export async function scene(server: TestServer) {
     'POST /groups/:id/claims/undo': { playerKey: sam.playerKey },
     'POST /rounds': roundBody(course, group.id, [[ben, guest('Tom', 5)]]),
     'POST /rounds/:id': { ...live.body, name: 'New name' },
+    'POST /rounds/:id/players': { foursomes: [{ id: randomUUID(), playerRefs: [guest('Tom')] }] },
     'POST /rounds/:id/confirmations': { entries: [{ playerKey: ben.id, indexUsed: 9 }] },
     'POST /rounds/:id/end': { noShows: [removed.id] },
     'POST /rounds/:id/scores': { scores: [score(ben, 1, 4)], wolfPicks: [], deviceId: 'phone' },

@@ -5,7 +5,7 @@ import { enterScores } from './apply/entries';
 import { addAdmin, createGroup, editGroup, removePlayer, saveGuests } from './apply/groups';
 import { reviewHeld } from './apply/lateEntries';
 import { editProfile } from './apply/profile';
-import { createRound, deleteRound, editRound } from './apply/roundSetup';
+import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, revertRound, startRound } from './apply/roundState';
 import type { Effects, Situation } from './apply/types';
 import type { EditTimes } from './records';
@@ -15,11 +15,12 @@ import { batchSchema, reviewSchema } from './schemas/entries';
 import { groupDetailsSchema, guestListSchema, newGroupSchema, playerChoiceSchema } from './schemas/group';
 import { parseOrRefuse } from './schemas/parse';
 import {
+  arrivalsSchema,
   confirmationsSchema,
   endingSchema,
   newRoundSchema,
   nothingSchema,
-  roundDetailsSchema,
+  roundEditSchema,
 } from './schemas/round';
 
 export type TargetKind = 'profile' | 'course' | 'group' | 'round';
@@ -51,7 +52,8 @@ export const commandRules = {
   addAdmin: rule('group', '/groups/:id/admins', playerChoiceSchema, addAdmin),
   removePlayer: rule('group', '/groups/:id/removals', playerChoiceSchema, removePlayer),
   createRound: rule('round', '/rounds', newRoundSchema, createRound),
-  editRound: rule('round', '/rounds/:id', roundDetailsSchema, editRound),
+  editRound: rule('round', '/rounds/:id', roundEditSchema, editRound),
+  addPlayers: rule('round', '/rounds/:id/players', arrivalsSchema, addPlayers),
   deleteRound: rule('round', '/rounds/:id/delete', nothingSchema, deleteRound),
   confirmHandicaps: rule('round', '/rounds/:id/confirmations', confirmationsSchema, confirmHandicaps),
   startRound: rule('round', '/rounds/:id/start', nothingSchema, startRound),

@@ -1,6 +1,8 @@
 import { listed } from '@/golf/words';
 import type { Foursome, Group, PlayerRef, Profile, Round, UsualPlayer } from './records';
 
+export const FORMER_PLAYER = 'Former player';
+
 export function playersOf(round: Pick<Round, 'foursomes'>): PlayerRef[] {
   return round.foursomes.flatMap((foursome) => foursome.playerRefs);
 }
@@ -25,6 +27,10 @@ export function unconfirmedPlayers(round: Round): PlayerRef[] {
 export function withRefs(round: Round, change: (ref: PlayerRef) => PlayerRef): Round {
   const foursomes = round.foursomes.map((each) => ({ ...each, playerRefs: each.playerRefs.map(change) }));
   return { ...round, foursomes };
+}
+
+export function guestRef(playerKey: string, name: string, indexUsed: number | null): PlayerRef {
+  return { playerKey, kind: 'guest', profileId: null, guestName: name, name, indexUsed, confirmed: true };
 }
 
 export function asUsualPlayer({ id, displayName, handicapIndex }: Profile): UsualPlayer {

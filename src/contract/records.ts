@@ -39,6 +39,8 @@ export interface Group extends Edited {
   /** Past members stay listed, since a round made offline may name them; `memberIds` says who is in. */
   players: UsualPlayer[];
   claims: Claim[];
+  /** Of members who deleted their accounts, and whom a round made offline may still name. */
+  deletedIds?: string[];
 }
 
 export interface Tee {

@@ -2,11 +2,12 @@ import { useMemo, useState } from 'react';
 import type { Round } from '@/contract/records';
 import { newId } from '@/services/ids';
 import { draftToEdit, type Draft } from '@/services/setup/draft';
+import { submitEdit } from '@/services/setup/edit';
 import { changedIndexes, detailsOf, planOf, type Plan } from '@/services/setup/plan';
 import { roundsOfGroup } from '@/services/setup/suggestion';
 import type { RoundData } from '@/services/store/roundData';
-import { useView } from './session';
-import { useSubmit } from './useSubmit';
+import { useSession, useView } from './session';
+import { tryChange, useSubmit } from './useSubmit';
 
 interface RoundEdit {
   plan: Plan;
@@ -20,6 +21,7 @@ interface RoundEdit {
 
 /** Holds only what the organiser changed, so that the rest keeps up with the round. */
 export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
+  const { store } = useSession();
   const submit = useSubmit();
   const profile = useView((view) => view.profile);
   const courses = useView((view) => view.courses);
@@ -37,7 +39,7 @@ export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
     isChanged: Object.keys(changes).length > 0,
     change: (more) => setChanges({ ...changes, ...more }),
     save() {
-      if (!submit('editRound', id, detailsOf(plan, newId))) return false;
+      if (!tryChange(() => submitEdit(store, round, detailsOf(plan, newId)))) return false;
       // The index of someone already in the round changes only by confirming it.
       const entries = changedIndexes(plan, round);
       return entries.length === 0 || submit('confirmHandicaps', id, { entries });

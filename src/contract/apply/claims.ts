@@ -1,5 +1,5 @@
 import { administeredGroup, visibleGroup } from '../access';
-import { ownRef, playersOf, withRefs } from '../players';
+import { guestRef, ownRef, playersOf, withRefs } from '../players';
 import type { Group, Round } from '../records';
 import { Refusal } from '../refusal';
 import { withPlayers } from './groups';
@@ -73,16 +73,6 @@ export function undoClaim(
 /** Cuts a player's tie to an account and leaves their scores as they are. */
 export function asGuest(round: Round, playerKey: string, name: string): Round {
   return withRefs(round, (ref) =>
-    ref.playerKey === playerKey
-      ? {
-          playerKey,
-          kind: 'guest',
-          profileId: null,
-          guestName: name,
-          name,
-          indexUsed: ref.indexUsed,
-          confirmed: true,
-        }
-      : ref,
+    ref.playerKey === playerKey ? guestRef(playerKey, name, ref.indexUsed) : ref,
   );
 }

@@ -2,7 +2,7 @@ import { formats, lineupProblem } from '@/golf/formats';
 import type { Scores } from '@/golf/types';
 import { hasScored } from '../cells';
 import { LIMITS } from '../limits';
-import { asUsualPlayer, listNames, personKey, playersOf } from '../players';
+import { asUsualPlayer, FORMER_PLAYER, guestRef, listNames, personKey, playersOf } from '../players';
 import type { Foursome, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { type PlayerRefInput, type RoundDetails, TOO_MANY_PLAYERS } from '../schemas/round';
@@ -22,9 +22,9 @@ function newRef(input: PlayerRefInput, { actor, group, round }: Situation): Play
 
   if (input.kind === 'guest' && profileId === null) {
     if (usual?.kind === 'member') throw new Refusal('invalid', 'A guest cannot have a member’s key.');
-    const name = input.guestName;
-    return { playerKey, kind: 'guest', profileId, guestName: name, name, indexUsed, confirmed: true };
+    return guestRef(playerKey, input.guestName, indexUsed);
   }
+  if (group?.deletedIds?.includes(playerKey)) return guestRef(playerKey, FORMER_PLAYER, indexUsed);
   if (usual?.kind !== 'member') {
     const message = group
       ? 'Every member in a round must belong to its group.'
@@ -34,16 +34,16 @@ function newRef(input: PlayerRefInput, { actor, group, round }: Situation): Play
   if (input.kind === 'member' && playerKey !== profileId) {
     throw new Refusal('invalid', 'A member’s key is their profile id.');
   }
-  const confirmed = !group || round?.state === 'live';
+  const confirmed = !group || (round?.state ?? 'upcoming') !== 'upcoming';
   return { playerKey, kind: 'member', profileId, guestName: null, name: usual.name, indexUsed, confirmed };
 }
 
 /** Players already in the round keep their index and confirmation, which only confirming changes. */
-export function foursomesFrom(details: RoundDetails, situation: Situation): Foursome[] {
-  const inputs = details.foursomes.flatMap((foursome) => foursome.playerRefs);
+export function foursomesFrom(draw: RoundDetails['foursomes'], situation: Situation): Foursome[] {
+  const inputs = draw.flatMap((foursome) => foursome.playerRefs);
   if (inputs.length > LIMITS.playersPerRound) throw new Refusal('too_large', TOO_MANY_PLAYERS);
   const known = new Map(playersOf(situation.round ?? { foursomes: [] }).map((ref) => [ref.playerKey, ref]));
-  return details.foursomes.map((foursome) => ({
+  return draw.map((foursome) => ({
     ...foursome,
     playerRefs: foursome.playerRefs.map((input) => known.get(input.playerKey) ?? newRef(input, situation)),
   }));

@@ -4,10 +4,11 @@ import { hasAnyScore, scoresOf } from '../cells';
 import { personKey, playersOf } from '../players';
 import type { Group, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
-import type { newRoundSchema, RoundDetails } from '../schemas/round';
+import type { arrivalsSchema, newRoundSchema, RoundDetails, roundEditSchema } from '../schemas/round';
 import { knownCourse } from './courses';
 import { checkField, foursomesFrom, regrouped } from './field';
 import { withPlayers } from './groups';
+import { detailsIn, rebased, withArrivals } from './rebase';
 import { settled } from './result';
 import type { Effects, Situation } from './types';
 
@@ -44,7 +45,8 @@ function venueOf(situation: Situation, teeId: string): Venue {
 export function remembering(group: Group | undefined, refs: PlayerRef[]): Group | undefined {
   if (!group) return undefined;
   const usual = new Map(group.players.map((player) => [player.playerKey, player]));
-  const players = refs.map((ref) => ({
+  const present = refs.filter(({ playerKey }) => !group.deletedIds?.includes(playerKey));
+  const players = present.map((ref) => ({
     ...(usual.get(personKey(ref)) ?? { playerKey: ref.playerKey, kind: ref.kind, name: ref.name }),
     handicapIndex: ref.indexUsed,
   }));
@@ -69,7 +71,7 @@ export function createRound(situation: Situation, body: InferOutput<typeof newRo
     ...scheduleOf(body),
     ...gameOf(body),
     ...venueOf(situation, body.teeId),
-    foursomes: foursomesFrom(body, situation),
+    foursomes: foursomesFrom(body.foursomes, situation),
     pastLineups: [],
     heldIds: [],
     endedAt: null,
@@ -79,30 +81,54 @@ export function createRound(situation: Situation, body: InferOutput<typeof newRo
   return { round, group: remembering(group, playersOf(round)) };
 }
 
-export function editRound(situation: Situation, details: RoundDetails): Effects {
-  const { actor, group, entries, now } = situation;
+/** `before` with these foursomes and settings. */
+function redrawn(
+  situation: Situation,
+  before: Round,
+  draw: RoundDetails['foursomes'],
+  settings?: Partial<Round>,
+): Effects {
+  const scores = scoresOf(before, situation.entries);
+  const round: Round = { ...regrouped(before, scores, foursomesFrom(draw, situation)), ...settings };
+  checkField(round);
+  const stayers = new Set(playersOf(before));
+  const newcomers = playersOf(round).filter((ref) => !stayers.has(ref));
+  return { round: settled(round, scores, situation.now), group: remembering(situation.group, newcomers) };
+}
+
+export function editRound(
+  situation: Situation,
+  { base, ...edit }: InferOutput<typeof roundEditSchema>,
+): Effects {
+  const { actor, group, entries } = situation;
   const before = administeredRound(situation.round, group, actor.id);
   if (before.state === 'completed') {
     throw new Refusal('wrong_state', 'This round is over. Only its scores and handicaps can be corrected.');
   }
-  const scores = scoresOf(before, entries);
+  const details = base ? rebased(edit, base, detailsIn(before)) : edit;
   const game = gameOf(details);
-  const underWay = hasAnyScore(scores);
+  const underWay = hasAnyScore(scoresOf(before, entries));
   if (underWay && JSON.stringify(game) !== JSON.stringify(gameOf(before))) {
     throw new Refusal(
       'wrong_state',
       'Scores are in, so the course, tees, format and handicap percentage are fixed.',
     );
   }
-  const round: Round = {
-    ...regrouped(before, scores, foursomesFrom(details, situation)),
+  // The course at hand is the one that the edit names, which someone else may have changed since.
+  const keepsCard = underWay || details.courseId !== edit.courseId;
+  return redrawn(situation, before, details.foursomes, {
     ...scheduleOf(details),
-    ...(!underWay && { ...game, ...venueOf(situation, details.teeId) }),
-  };
-  checkField(round);
-  const stayers = new Set(playersOf(before));
-  const newcomers = playersOf(round).filter((ref) => !stayers.has(ref));
-  return { round: settled(round, scores, now), group: remembering(group, newcomers) };
+    ...game,
+    ...(!keepsCard && venueOf(situation, details.teeId)),
+  });
+}
+
+/** A completed round takes them too: it can complete while the admin who added them has no signal. */
+export function addPlayers(situation: Situation, arrivals: InferOutput<typeof arrivalsSchema>): Effects {
+  const before = administeredRound(situation.round, situation.group, situation.actor.id);
+  const { foursomes } = detailsIn(before);
+  const draw = withArrivals(foursomes, arrivals.foursomes);
+  return draw === foursomes ? {} : redrawn(situation, before, draw);
 }
 
 export function deleteRound({ round: found, group, actor }: Situation): Effects {

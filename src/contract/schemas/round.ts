@@ -56,6 +56,14 @@ export const newRoundSchema = v.object({
   ...roundDetailsSchema.entries,
 });
 
+/** `base` is the round as its editor saw it. Without one, the details replace the round's whole. */
+export const roundEditSchema = v.object({
+  ...roundDetailsSchema.entries,
+  base: v.optional(roundDetailsSchema),
+});
+
+export const arrivalsSchema = v.pick(roundDetailsSchema, ['foursomes']);
+
 export const confirmationsSchema = v.object({
   entries: v.pipe(v.array(v.object(refBasics)), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS)),
 });

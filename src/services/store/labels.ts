@@ -15,6 +15,7 @@ const ACTIONS: Record<Exclude<CommandType, 'enterScores'>, string> = {
   removePlayer: 'Remove a player',
   createRound: 'Create the round',
   editRound: 'Change the round',
+  addPlayers: 'Add players',
   deleteRound: 'Delete the round',
   confirmHandicaps: 'Confirm handicaps',
   startRound: 'Start the round',

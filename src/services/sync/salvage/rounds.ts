@@ -47,10 +47,10 @@ function setupCommands(
   const keptKeys = new Set(playersOf(kept).map((ref) => ref.playerKey));
   const lacksPlayers = playersOf(round).some(({ playerKey }) => !keptKeys.has(playerKey));
   const differs = lacksPlayers || (leads(round, kept) && gameText(round) !== gameText(kept));
-  if (!differs || kept.state === 'completed') return [];
-  if (!isEditedSince(kept, round.editedAt, 'setup')) {
-    return [...venueCommands(loss, round), putBack('editRound', details)];
-  }
+  if (!differs) return [];
+  const isLatest = !isEditedSince(kept, round.editedAt, 'setup');
+  if (kept.state === 'completed') return isLatest && lacksPlayers ? [putBack('addPlayers', details)] : [];
+  if (isLatest) return [...venueCommands(loss, round), putBack('editRound', details)];
   if (round.state === 'upcoming' || kept.state !== 'upcoming') return [];
   const { name, teeTime, teeIntervalMinutes } = kept;
   const editedAt = { ...round.editedAt, ...kept.editedAt };

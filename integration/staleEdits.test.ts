@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { submitEdit } from '@/services/setup/edit';
+import {
+  card,
+  courseBody,
+  guest,
+  holes,
+  keyOf,
+  roundBody,
+  score,
+  serverForTests,
+  league,
+} from '../server/testing/fixtures';
+import { Phone } from './testing/Phone';
+
+const server = serverForTests();
+
+/** Ana and Ben are admins, and have pulled a round of Ana, Ben and Cal, followed by Dee. */
+async function twoAdmins() {
+  const club = await league(server);
+  const { ana, ben, cal, dee, group } = club;
+  await ana.send(`${group.url}/admins`, { playerKey: ben.id });
+  const round = await club.createRound([[ana, ben, cal], [dee]]);
+  const [anas, bens] = [await Phone.signedIn(server, ana), await Phone.signedIn(server, ben)];
+  /** `change` alters a copy of the round as that phone has it. */
+  function edit(phone, change) {
+    const seen = phone.round(round).round;
+    const details = structuredClone(seen);
+    change(details, ...details.foursomes.map(({ playerRefs }) => playerRefs));
+    submitEdit(phone.store, seen, details);
+  }
+  const draw = async () =>
+    (await round.load()).foursomes.map(({ playerRefs }) => playerRefs.map(({ name }) => name).join(' '));
+  return { ...club, round, anas, bens, edit, draw };
+}
+
+describe('an edit made with no signal', () => {
+  test('changes only what its editor changed', async () => {
+    const { round, ben, anas, bens, edit, draw } = await twoAdmins();
+    const [zed, other] = [guest('Zed'), courseBody({ name: 'Otter Bay' }, 9)];
+    edit(anas, (details) => (details.name = 'May Medal'));
+    bens.store.submit('createCourse', other.id, other);
+    edit(bens, (details, first) => {
+      Object.assign(details, { allowancePct: 90, courseId: other.id, teeId: other.tees[0].id });
+      first.push(zed);
+    });
+    await bens.sync();
+    bens.score(round, zed, 1, 6);
+    await anas.sync();
+    await bens.sync();
+
+    expect([...anas.queue, ...bens.queue]).toEqual([]);
+    expect(await ben.read(round.url)).toMatchObject({
+      name: 'May Medal',
+      allowancePct: 90,
+      courseName: 'Otter Bay',
+      card: { holes: 9 },
+    });
+    expect(await draw()).toEqual(['Ana Ben Cal Zed', 'Dee']);
+    expect((await round.row(zed)).gross).toBe(6);
+  });
+
+  const deeds = {
+    'adds Yan': (_, first) => first.push(guest('Yan')),
+    'adds Zed': (_, first) => first.push(guest('Zed')),
+    'adds a foursome': ({ foursomes }) => foursomes.push({ id: randomUUID(), playerRefs: [guest('Zed')] }),
+    'moves Cal': (_, first, second) => second.push(first.pop()),
+    'moves Dee': ({ foursomes }, first) => first.push(...foursomes.pop().playerRefs),
+    'joins Zed to Dee': (_, __, second) => second.push(guest('Zed')),
+    'puts Cal first': (_, first) => first.unshift(first.pop()),
+    'removes Cal': (_, first) => first.pop(),
+  };
+
+  test.each([
+    ['adds Zed', 'adds Yan', ['Ana Ben Cal Zed', 'Dee', 'Yan']],
+    ['adds Zed', 'moves Cal', ['Ana Ben Zed', 'Dee Cal']],
+    ['adds Zed', 'removes Cal', ['Ana Ben Zed', 'Dee']],
+    ['adds Zed', 'moves Dee', ['Ana Ben Cal Dee', 'Zed']],
+    ['joins Zed to Dee', 'moves Dee', ['Ana Ben Cal Dee', 'Zed']],
+    ['adds a foursome', 'puts Cal first', ['Cal Ana Ben', 'Dee', 'Zed']],
+    ['removes Cal', 'moves Cal', ['Ana Ben', 'Dee']],
+    ['moves Cal', 'removes Cal', ['Ana Ben', 'Dee']],
+    ['moves Cal', 'puts Cal first', ['Cal Ana Ben', 'Dee']],
+    ['moves Dee', 'puts Cal first', ['Cal Ana Ben Dee']],
+  ])('merges: one admin %s, and one who has not heard %s', async (earlier, later, expected) => {
+    const { anas, bens, edit, draw } = await twoAdmins();
+    edit(bens, deeds[earlier]);
+    edit(anas, deeds[later]);
+    await bens.sync();
+    await anas.sync();
+    expect(anas.queue).toEqual([]);
+    expect(await draw()).toEqual(expected);
+  });
+});
+
+describe('the card of a latecomer added with no signal lands', () => {
+  test('in a round that has completed meanwhile', async () => {
+    const { round, ana, ben, cal, dee, anas, edit } = await twoAdmins();
+    const zed = guest('Zed');
+    edit(anas, (_, first) => first.push(zed));
+    for (const hole of holes()) anas.score(round, zed, hole, 3);
+    await round.enter(
+      ben,
+      [ana, ben, cal, dee].flatMap((player) => card(player, 4)),
+    );
+    await anas.restart();
+    await anas.sync();
+    expect(anas.queue).toEqual([]);
+    expect(await round.board()).toMatchObject({
+      state: 'completed',
+      winners: [zed.playerKey],
+      rows: { 0: { gross: 54 } },
+    });
+  });
+
+  test('though the rest of the edit is refused', async () => {
+    const { round, dee, anas, edit } = await twoAdmins();
+    const zed = guest('Zed');
+    edit(anas, (details, first) => {
+      details.allowancePct = 90;
+      first.push(zed);
+    });
+    anas.score(round, zed, 1, 6);
+    await round.enter(dee, [score(dee, 1, 4)]);
+    await anas.sync();
+    expect(anas.refusals).toEqual([expect.stringContaining('handicap percentage are fixed')]);
+    expect((await round.row(zed)).gross).toBe(6);
+  });
+});
+
+test('a round made with no signal lands, though one of its players has deleted their account', async () => {
+  const { ana, ben, group, course } = await league(server);
+  const anas = await Phone.signedIn(server, ana);
+  await anas.store.rememberCourses([course]);
+  const round = roundBody(course, group.id, [[ana, ben]]);
+  anas.store.submit('createRound', round.id, round);
+  anas.store.submit('confirmHandicaps', round.id, {
+    entries: [ana, ben].map((each) => ({ playerKey: keyOf(each), indexUsed: 9 })),
+  });
+  anas.score(round, ana, 1, 4);
+  anas.score(round, ben, 1, 5);
+  await ben.send('/me/delete');
+  await anas.sync();
+
+  expect(anas.queue).toEqual([]);
+  expect((await ana.read(`/rounds/${round.id}/leaderboard`)).rows).toMatchObject([
+    { name: 'Ana', gross: 4 },
+    { name: 'Former player', gross: 5 },
+  ]);
+  expect((await ana.read(group.url)).players.map(({ name }) => name)).toEqual(['Ana', 'Cal', 'Dee']);
+});
