@@ -57,7 +57,7 @@ test('scores queued when the session expires are kept from the next user, and se
   score();
   const signedOut = phone.reaches('signedOut');
   await session.sync.syncNow();
-  expect(await signedOut).toEqual({ phase: 'signedOut', expired: true });
+  expect(await signedOut).toEqual({ phase: 'signedOut', expired: true, holdsUnsaved: false });
   expect(phone.keychain.data.size).toBe(0);
 
   phone.line.requests = [];
@@ -68,6 +68,24 @@ test('scores queued when the session expires are kept from the next user, and se
   await phone.sessions.signOut();
   expect(await entries()).toEqual([]);
 
+  await phone.signIn(ana);
+  expect(await entries()).toMatchObject([{ strokes: 5, enteredBy: ana.id }]);
+});
+
+test('scores that full storage refused outlast an expired session', async () => {
+  const { ana, phone, session, score, entries } = await anaOnTheCourse();
+  await session.api.post('/auth/logout');
+  phone.storage.full = true;
+  score();
+  const signedOut = phone.reaches('signedOut');
+  await session.sync.syncNow();
+  expect(await signedOut).toMatchObject({ holdsUnsaved: true });
+
+  const bens = await phone.signIn(await account('Ben'));
+  expect(bens.store.state.getState().queue).toEqual([]);
+  await phone.sessions.signOut();
+
+  phone.keychain.full = true;
   await phone.signIn(ana);
   expect(await entries()).toMatchObject([{ strokes: 5, enteredBy: ana.id }]);
 });

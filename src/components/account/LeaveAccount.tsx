@@ -20,7 +20,7 @@ export function LeaveAccount(): ReactElement {
         title: `Sign out with ${counted(countChanges(queue), 'change')} not sent?`,
         message:
           unsavedIds.size > 0
-            ? 'This phone could not store your changes, so signing out now loses them.'
+            ? 'This phone could not store your changes, so they are lost if the app closes before you sign in again.'
             : 'Your changes stay on this phone, and are sent when you next sign in here. Until then nobody else sees them.',
         confirmLabel: 'Sign out anyway',
         cancelLabel: 'Stay signed in',

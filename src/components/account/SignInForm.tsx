@@ -56,7 +56,13 @@ export function SignInForm({ invitation }: Props): ReactElement {
           {invitation ?? 'Set up in seconds, score with no signal, and follow the leaderboard live. Free.'}
         </Text>
       </View>
-      {state.phase === 'signedOut' && state.expired && (
+      {state.phase === 'signedOut' && state.holdsUnsaved && (
+        <Notice
+          tone="error"
+          message="This phone could not store the latest scores. Keep the app open, and sign in again to send them."
+        />
+      )}
+      {state.phase === 'signedOut' && state.expired && !state.holdsUnsaved && (
         <Notice
           tone="warning"
           message="You were signed out. Your scores are safe, and are sent once you are back in."

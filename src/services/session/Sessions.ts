@@ -19,7 +19,7 @@ export interface Session {
 export type SessionState =
   | { phase: 'starting' }
   | { phase: 'failed'; message: string }
-  | { phase: 'signedOut'; expired: boolean }
+  | { phase: 'signedOut'; expired: boolean; holdsUnsaved: boolean }
   | { phase: 'signedIn'; session: Session };
 
 export interface Platform extends Omit<Device, 'id'> {
@@ -44,7 +44,9 @@ export class Sessions {
   readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({ phase: 'starting' }));
   /** For the calls that need no account. */
   readonly publicApi: Api;
-  private current?: { session: Session; token: string; unfollow: () => void };
+  private current?: { session: Session; token: string; stops: ((() => void) | undefined)[] };
+  /** By profile id: the stores of signed-out users who have changes that the device's storage refused. */
+  private readonly unsaved = new Map<string, LocalStore>();
 
   constructor(private readonly platform: Platform) {
     this.publicApi = createApi(platform.http);
@@ -58,7 +60,7 @@ export class Sessions {
         upgradeStore(this.platform.storage),
       ]);
       if (credentials) await this.open(credentials);
-      else this.state.setState({ phase: 'signedOut', expired: false }, true);
+      else this.showSignedOut(false);
     } catch (error) {
       this.state.setState({ phase: 'failed', message: (error as Error).message }, true);
     }
@@ -68,7 +70,10 @@ export class Sessions {
     const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
     if (!token) throw new Unreachable();
     const credentials = { token, profile, hasPassword: route !== 'apple' };
-    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials));
+    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials)).catch((error: unknown) => {
+      // Storage that is still full must not keep unsaved scores from the server too.
+      if (!this.unsaved.has(profile.id)) throw error;
+    });
     await this.open(credentials);
   }
 
@@ -85,6 +90,8 @@ export class Sessions {
   async deleteAccount(): Promise<void> {
     const session = this.current?.session;
     await session?.api.post('/me/delete');
+    // Or they would be kept for a return that cannot come.
+    await session?.store.discard([...session.store.state.getState().unsavedIds]);
     await this.close(false);
     await session?.store.erase();
   }
@@ -104,27 +111,46 @@ export class Sessions {
 
   private async open({ token, profile, hasPassword }: Credentials): Promise<void> {
     const { storage, newId, now, http, followDevice } = this.platform;
-    const store = await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile);
+    const kept = this.unsaved.get(profile.id);
+    this.unsaved.delete(profile.id);
+    const store =
+      kept ?? (await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile));
     const api = createApi(http, token);
     const sync = new SyncLoop(store, api, () => void this.close(true));
     const session = { store, api, sync, hasPassword };
-    this.current = { session, token, unfollow: followDevice(sync) };
+    const stops = [followDevice(sync), storage.tabs?.onWrite(() => void this.followOtherTab(token))];
+    this.current = { session, token, stops };
     this.state.setState({ phase: 'signedIn', session }, true);
-    if (!store.state.getState().lacksHistory) return;
+    if (!kept && !store.state.getState().lacksHistory) return;
     await this.platform.nextFrame?.();
     await store.refresh();
+  }
+
+  /** Signing out, or in as someone else, holds for every tab. */
+  private async followOtherTab(token: string): Promise<void> {
+    const isOutdated = (await this.storedCredentials())?.token !== token && this.current?.token === token;
+    if (isOutdated && (await this.close(false))) await this.resume();
+  }
+
+  private showSignedOut(expired: boolean): void {
+    this.state.setState({ phase: 'signedOut', expired, holdsUnsaved: this.unsaved.size > 0 }, true);
   }
 
   private async close(expired: boolean): Promise<Session | undefined> {
     const closing = this.current;
     if (!closing) return undefined;
     this.current = undefined;
-    closing.unfollow();
-    await closing.session.sync.stop();
+    const { store, sync } = closing.session;
+    for (const stop of closing.stops) stop?.();
+    await sync.stop();
+    await store.flush();
+    if (store.state.getState().unsavedIds.size > 0) this.unsaved.set(store.view.profile.id, store);
     // Another tab may have signed in since.
-    if ((await this.storedCredentials())?.token === closing.token)
+    if ((await this.storedCredentials())?.token === closing.token) {
       await this.platform.secrets.remove(CREDENTIALS_KEY);
-    this.state.setState({ phase: 'signedOut', expired }, true);
+      this.platform.storage.tabs?.announceWrite();
+    }
+    this.showSignedOut(expired);
     return closing.session;
   }
 }
