@@ -119,10 +119,42 @@ test('a score that arrives after the round ended is held, and reaches the admin'
   await expectScore(page, 'Ben', 3);
 
   const admin = await phone(ana, '/account/sync');
-  await expect(shown(admin, "Ben sent 4 for Ben's 3rd after the round ended. The card has 3.")).toBeVisible();
+  await expect(
+    shown(admin, "Ben entered 4 for Ben's 3rd during the round, and it arrived late. The card has 3."),
+  ).toBeVisible();
   await button(admin, 'Accept').tap();
   await expectScore(page, 'Ben', 4);
   await expect(shown(page, 'Held for an admin')).toBeHidden();
   await expectSynced(page);
   expect((await grossOnServer(ana, round)).Ben).toBe(before + 1);
+});
+
+test('the recap tells of a score changed since, and putting it back asks the admin', async ({
+  phone,
+  seed,
+}) => {
+  const { page, ana, ben, round, bensGross } = await onLastScore(phone, seed);
+  await plus(page, 'Ben').tap();
+  await button(page, 'Finish card').tap();
+  await expect.poll(bensGross).toBe(73);
+  await seed.scores(ana, round, [[ben, [...Array(17).fill(0), 6]]]);
+
+  await expect(shown(page, "Ana changed Ben's 18th from 5 to 6")).toBeVisible();
+  await button(page, 'Put it back').tap();
+  await expect(shown(page, "You entered 5 for Ben's 18th after the round ended.")).toBeVisible();
+  await expect(button(page, 'Put it back')).toBeHidden();
+});
+
+test('an admin accepts all of a foursome’s late holes in one tap', async ({ phone, seed }) => {
+  const { ana, ben, players, round } = await oneFoursome(seed);
+  await seed.scores(ben, round, parsFor(players, 12));
+  await ana.post(`/rounds/${round.id}/end`);
+  const page = await phone(ana, `/round/${round.id}/recap`);
+  await seed.scores(ben, round, parsFor(players, 18));
+
+  await expect(shown(page, 'Ben sent holes 13–18 after the round ended.')).toBeVisible();
+  await button(page, 'Show each').tap();
+  await expect(button(page, 'Accept')).toHaveCount(24);
+  await button(page, 'Accept all').tap();
+  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 72, Ben: 72, Cal: 72, Dee: 72 });
 });

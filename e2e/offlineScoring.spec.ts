@@ -100,6 +100,25 @@ test('two tabs share one card, and nothing is lost or doubled', async ({ phone, 
   ]);
 });
 
+test('signing out with no signal signs out the other tab too, and keeps the scores', async ({
+  phone,
+  seed,
+}) => {
+  const { page, profile, ben, expectOnServer } = await onFirstTee(phone, seed);
+  const other = await profile.newPage();
+  await other.goto('/account');
+  await profile.setOffline(true);
+  await plus(page, 'Ana').tap();
+  await other.reload();
+  await button(other, 'Sign out').tap();
+  await button(other, 'Sign out anyway').tap();
+  await expect(button(page, 'Sign in')).toBeVisible();
+
+  await profile.setOffline(false);
+  await signIn(page, ben);
+  await expectOnServer({ Ana: 5 });
+});
+
 test('the phone that loses a conflict is told, and puts its score back in one tap', async ({
   phone,
   seed,
@@ -182,14 +201,17 @@ test('scores for a round deleted meanwhile stay in sight until they are discarde
   const { page, profile, ana, round } = await onFirstTee(phone, seed);
   await profile.setOffline(true);
   await button(page, 'Par for the rest').tap();
+  await plus(page, 'Cal').tap();
   await ana.post(`/rounds/${round.id}/delete`);
   await profile.setOffline(false);
   await button(page, 'Open Sync').tap();
-  await expect(page.getByRole('alert')).toContainText(/That round was deleted.*Dee, hole 1: 4/s);
+  await expect(page.getByRole('alert')).toContainText(/That round was deleted.*Dee, hole 1: 4.*and 1 more/s);
+  await button(page, 'Show all').tap();
+  await expect(page.getByRole('alert')).toContainText('Cal, hole 2: 5');
 
   await button(page, 'Discard').tap();
   await button(page, 'Cancel').tap();
-  await expect(shown(page, '4 refused')).toBeVisible();
+  await expect(shown(page, '5 refused')).toBeVisible();
   await button(page, 'Discard').tap();
   await button(page, 'Discard for good').tap();
   await expect(shown(page, 'The server has everything from this phone')).toBeVisible();

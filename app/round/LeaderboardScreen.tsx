@@ -6,6 +6,7 @@ import { OrderChoice } from '@/components/results/OrderChoice';
 import { StandingList } from '@/components/results/StandingList';
 import { PlayTabs } from '@/components/round/PlayTabs';
 import { RoundGate } from '@/components/round/RoundGate';
+import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
@@ -53,6 +54,7 @@ function Leaderboard({ data }: { data: RoundData }): ReactElement {
           <>
             <OrderChoice round={round} order={order} onChange={setOrder} />
             {round.groupId !== null && <OfflineNotice />}
+            <OverrideNotice data={data} />
             {hasKept && (
               <Notice message="Scores kept on this phone count once every handicap is confirmed." />
             )}

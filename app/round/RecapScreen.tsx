@@ -8,6 +8,7 @@ import { Winners } from '@/components/results/Winners';
 import { RoundGate } from '@/components/round/RoundGate';
 import { summaryText } from '@/components/round/wording';
 import { HeldScores } from '@/components/sync/HeldScores';
+import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import type { ScreenProps } from '@/hooks/routes';
 import { useOrder } from '@/hooks/useOrder';
@@ -48,6 +49,7 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
           <>
             <Winners data={data} />
             <HeldScores data={data} />
+            <OverrideNotice data={data} />
             <RecapActions data={data} />
             <OrderChoice round={round} order={order} onChange={setOrder} />
           </>

@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/common';
+import type { Entry } from '@/contract/records';
 import { useSubmit } from '@/hooks/useSubmit';
 import { newId } from '@/services/ids';
-import { describeHeld, heldEntries } from '@/services/scorecard/wording';
+import { describeAllHeld, describeHeld, heldEntries } from '@/services/scorecard/held';
 import type { RoundData } from '@/services/store/roundData';
+
+/** More would push the result off the screen. */
+const MOST_LISTED = 2;
 
 interface Props {
   data: RoundData;
@@ -11,31 +15,48 @@ interface Props {
   named?: boolean;
 }
 
-/** Scores that came after the round ended. An admin settles each in one tap; others see their own waiting. */
+/** Scores that came after the round ended. An admin settles each, or all, in one tap; others see their own waiting. */
 export function HeldScores({ data, named }: Props): ReactElement {
   const submit = useSubmit();
+  const [showsEach, setShowsEach] = useState(false);
   const { round, isAdmin, profileId } = data;
   const held = heldEntries(data).filter(({ enteredBy }) => isAdmin || enteredBy === profileId);
-  const review = (entryId: string, acceptAs: string | null): boolean =>
-    submit('reviewHeld', round.id, { entryId, acceptAs });
+  const accept = ({ id }: Entry): boolean =>
+    submit('reviewHeld', round.id, { entryId: id, acceptAs: newId() });
+  const dismiss = ({ id }: Entry): boolean => submit('reviewHeld', round.id, { entryId: id, acceptAs: null });
+  const title = (what: string): string =>
+    (isAdmin ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');
+  const areMany = held.length > MOST_LISTED;
   return (
     <>
-      {held.map((entry) => (
+      {areMany && (
         <Notice
-          key={entry.id}
           tone="warning"
-          title={(isAdmin ? 'Held score' : 'Held for an admin') + (named ? ` · ${round.name}` : '')}
-          message={describeHeld(data, entry)}
-          actions={
-            isAdmin
-              ? [
-                  { label: 'Accept', onPress: () => review(entry.id, newId()) },
-                  { label: 'Dismiss', onPress: () => review(entry.id, null) },
-                ]
-              : []
-          }
+          title={title(`${held.length} held scores`)}
+          message={describeAllHeld(data, held)}
+          actions={[
+            ...(isAdmin ? [{ label: 'Accept all', onPress: () => held.forEach(accept) }] : []),
+            ...(showsEach ? [] : [{ label: 'Show each', onPress: () => setShowsEach(true) }]),
+          ]}
         />
-      ))}
+      )}
+      {(showsEach || !areMany) &&
+        held.map((entry) => (
+          <Notice
+            key={entry.id}
+            tone="warning"
+            title={title('Held score')}
+            message={describeHeld(data, entry)}
+            actions={
+              isAdmin
+                ? [
+                    { label: 'Accept', onPress: () => accept(entry) },
+                    { label: 'Dismiss', onPress: () => dismiss(entry) },
+                  ]
+                : []
+            }
+          />
+        ))}
     </>
   );
 }

@@ -135,6 +135,7 @@ describe('ending a round', () => {
 });
 
 test.each([
+  [-1200, null],
   [-1, 'just now'],
   [0.9, 'just now'],
   [59, '59 min ago'],

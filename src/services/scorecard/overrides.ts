@@ -17,8 +17,10 @@ export function overridesOf(entries: Entry[], enteredBy: string, deviceId: strin
   for (const history of cellHistories(entries).values()) {
     if (history.length < 2) continue;
     const standing = standingEntry(history);
-    const lost = history.findLast((entry) => !entry.setAside && sameAuthor(entry, { enteredBy, deviceId }));
-    if (standing && lost && valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
+    const lost = history.findLast((entry) => sameAuthor(entry, { enteredBy, deviceId }));
+    // One that came after the round ended is for an admin to settle.
+    if (!standing || !lost || lost.setAside) continue;
+    if (valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
   }
   return overrides.sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));
 }

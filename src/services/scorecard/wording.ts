@@ -1,4 +1,4 @@
-import { type Cell, valueIn, valueOf } from '@/contract/cells';
+import type { Cell, valueIn } from '@/contract/cells';
 import { playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
 import { ordinal } from '@/golf/notation';
@@ -31,14 +31,4 @@ export function valueName(people: People, cell: Cell, value: ReturnType<typeof v
   if ('playerKey' in cell) return String(value ?? 'no score');
   if (value === undefined) return 'no pick';
   return value === null ? 'Lone Wolf' : playerName(people, String(value));
-}
-
-export function heldEntries({ round, entries }: RoundData): Entry[] {
-  return round.heldIds.length === 0 ? [] : entries.filter(({ id }) => round.heldIds.includes(id));
-}
-
-export function describeHeld(data: RoundData, entry: Entry): string {
-  const sent = valueName(data, entry, valueOf(entry));
-  const standing = valueName(data, entry, valueIn(data.scores, entry));
-  return `${authorName(data, entry)} sent ${sent} for ${cellName(data, entry)} after the round ended. The card has ${standing}.`;
 }
