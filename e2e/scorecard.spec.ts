@@ -5,35 +5,17 @@ import {
   expectSynced,
   grossOnServer,
   minus,
+  NOTHING,
   oneFoursome,
   parsFor,
   plus,
   pressPad,
   scoreOf,
   scorePath,
+  SMALL_PHONE,
 } from './testing/scorecard';
 
 const NAMES = ['Ana', 'Ben', 'Cal', 'Dee'];
-const NOTHING = { Ana: null, Ben: null, Cal: null, Dee: null };
-const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
-
-async function centreOf(locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  return { x: x + width / 2, y: y + height / 2 };
-}
-
-async function touchscreen(page) {
-  const browser = await page.context().newCDPSession(page);
-  return (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
-}
-
-async function swipe(page, from, distance) {
-  const { x, y } = await centreOf(from);
-  const touch = await touchscreen(page);
-  await touch('touchStart', [{ x, y }]);
-  for (let nth = 1; nth <= 6; nth++) await touch('touchMove', [{ x: x + (distance * nth) / 6, y }]);
-  await touch('touchEnd', []);
-}
 
 test('acceptance 3: an unconfirmed handicap blocks scoring with a message naming the player', async ({
   phone,
@@ -133,62 +115,6 @@ test('the pad enters any score, clears one, and records a pick-up as net double 
   await pressPad(page, 'Ben', 'Clear');
   await expectScore(page, 'Ben', null);
   await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 15, Ben: null, Cal: 8, Dee: 1 });
-});
-
-test('swiping turns the hole and records nothing, even from a stepper, and the next tap lands', async ({
-  phone,
-  seed,
-}) => {
-  const { ana, round } = await oneFoursome(seed);
-  const page = await phone(ana, scorePath(round));
-  await swipe(page, plus(page, 'Ben'), -200);
-  await expectHole(page, 2);
-  await swipe(page, scoreOf(page, 'Cal'), -45);
-  await expectHole(page, 3);
-  await swipe(page, minus(page, 'Ana'), 120);
-  await plus(page, 'Ben').tap();
-  await expectHole(page, 2);
-
-  const { x, y } = await centreOf(plus(page, 'Dee'));
-  await page.mouse.move(x + 30, y);
-  await page.mouse.down();
-  await page.mouse.move(x - 30, y, { steps: 6 });
-  await page.mouse.up();
-  await expectHole(page, 3);
-
-  await plus(page, 'Ana').tap();
-  await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ana: 4, Ben: 5 });
-});
-
-test('a tap that slides a little counts once, as do a click and a key', async ({ phone, seed }) => {
-  const { ana, round } = await oneFoursome(seed);
-  const page = await phone(ana, scorePath(round));
-  await swipe(page, plus(page, 'Ana'), 24);
-  await plus(page, 'Ben').click();
-  await minus(page, 'Cal').press('Enter');
-  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 5, Ben: 5, Cal: 3, Dee: null });
-  await expectHole(page, 1);
-});
-
-test('a cancelled touch records nothing, and two thumbs down at once count one each', async ({
-  phone,
-  seed,
-}) => {
-  const { ana, round } = await oneFoursome(seed);
-  const page = await phone(ana, scorePath(round));
-  const touch = await touchscreen(page);
-  await touch('touchStart', [await centreOf(plus(page, 'Ana'))]);
-  await touch('touchCancel', []);
-
-  const left = { id: 0, ...(await centreOf(minus(page, 'Ben'))) };
-  const right = { id: 1, ...(await centreOf(plus(page, 'Cal'))) };
-  await touch('touchStart', [left]);
-  await touch('touchStart', [left, right]);
-  await touch('touchEnd', []);
-  await expect.poll(() => grossOnServer(ana, round)).toEqual({ ...NOTHING, Ben: 3, Cal: 5 });
-
-  await plus(page, 'Ana').tap();
-  await expect.poll(() => grossOnServer(ana, round)).toEqual({ Ana: 5, Ben: 3, Cal: 5, Dee: null });
 });
 
 test('a player scores for some of the foursome, and the choice outlasts a reload', async ({

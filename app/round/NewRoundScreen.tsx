@@ -31,7 +31,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       history={round.history}
       onChange={round.change}
       subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
-      action={{ label: 'Create', guarded: true, onPress: create }}
+      action={{ label: 'Create', onPress: create }}
       nameNote={source ? undefined : nameNote}
       notice={
         round.resumed && (

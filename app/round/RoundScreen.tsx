@@ -27,10 +27,10 @@ function useNextStep(data: RoundData): PageAction {
   const waiting = unconfirmedPlayers(round);
   if (round.state === 'completed') return opening('Recap');
   if (isAdmin && waiting.length > 0) {
-    return { label: 'Confirm all', guarded: true, onPress: () => confirmHandicaps(...waiting) };
+    return { label: 'Confirm all', onPress: () => confirmHandicaps(...waiting) };
   }
   if (me && !me.confirmed && !me.awaitsAdmin)
-    return { label: 'Confirm my index', guarded: true, onPress: () => confirmHandicaps(me) };
+    return { label: 'Confirm my index', onPress: () => confirmHandicaps(me) };
   return opening(me || isAdmin ? 'Score' : 'Leaderboard');
 }
 

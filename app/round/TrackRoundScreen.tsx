@@ -28,7 +28,7 @@ export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): Rea
   }
 
   return (
-    <Page title="Track a round" action={{ label: 'Start', guarded: true, onPress: start }}>
+    <Page title="Track a round" action={{ label: 'Start', onPress: start }}>
       <Card flush>
         <CourseChoice venue={draft} onChange={change} picking={picking} onPicking={setPicking} />
       </Card>

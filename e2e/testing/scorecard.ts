@@ -2,6 +2,9 @@ import { expect } from '@playwright/test';
 import { button } from './phone';
 import { guest, PAR } from './seed';
 
+export const NOTHING = { Ana: null, Ben: null, Cal: null, Dee: null };
+export const SMALL_PHONE = { viewport: { width: 375, height: 667 } };
+
 export const plus = (page, name) => button(page, `Add a stroke for ${name}`);
 export const minus = (page, name) => button(page, `Remove a stroke for ${name}`);
 

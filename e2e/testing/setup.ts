@@ -65,8 +65,9 @@ export async function finger(page) {
 export async function doubleTap(page, locator) {
   await locator.tap({ trial: true });
   const { x, y } = await centreOf(locator);
-  await page.clock.pauseAt(Date.now() + 5000);
-  await page.mouse.dblclick(x, y);
+  await page.clock.pauseAt((await page.evaluate(() => Date.now())) + 5000);
+  await page.touchscreen.tap(x, y);
+  await page.touchscreen.tap(x, y);
   await page.clock.resume();
 }
 

@@ -3,6 +3,7 @@ import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { columnWidth, darkTheme, lightTheme } from '@/theme';
 import { CrashGuard } from './CrashGuard';
+import { DoubleTapShield } from './DoubleTapShield';
 import { Overlays } from './Overlays';
 
 /** Gives the app its theme, its phone-width column, and a place for dialogs and toasts. */
@@ -15,6 +16,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           <CrashGuard>{children}</CrashGuard>
           <Overlays />
         </View>
+        <DoubleTapShield />
       </View>
     </PaperProvider>
   );

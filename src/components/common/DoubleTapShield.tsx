@@ -1,21 +1,45 @@
-import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { create } from 'zustand';
 
-const DOUBLE_TAP_MS = 300;
+/** From the end of a double tap's first half to the end of its second. */
+const DOUBLE_TAP_MS = 400;
+const SIZE = 64;
 
-/** Lies unseen over a button while the second half of a double tap on the last screen could still land on it. */
-export function DoubleTapShield(): ReactElement | null {
-  const [isUp, setUp] = useState(true);
-  // Coming back counts too: "Save course" leads back to "Create".
-  useFocusEffect(
-    useCallback(() => {
-      const timer = setTimeout(() => setUp(false), DOUBLE_TAP_MS);
-      return () => {
-        clearTimeout(timer);
-        setUp(true);
-      };
-    }, []),
-  );
-  return isUp ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
+interface Spot {
+  pageX: number;
+  pageY: number;
 }
+
+const useLastTap = create<{ spot?: Spot }>(() => ({}));
+
+export function shieldSpot({ pageX, pageY }: Spot): void {
+  useLastTap.setState({ spot: { pageX, pageY } });
+}
+
+/**
+ * Lies unseen where a control was just pressed, so that the second half of a double tap misses whatever is there by
+ * now. Its parent must fill the window.
+ */
+export function DoubleTapShield(): ReactElement | null {
+  const { spot } = useLastTap();
+  useEffect(() => {
+    if (!spot) return undefined;
+    const timer = setTimeout(() => useLastTap.setState({ spot: undefined }), DOUBLE_TAP_MS);
+    return () => clearTimeout(timer);
+  }, [spot]);
+  if (!spot) return null;
+  return <View collapsable={false} style={[styles.shield, { left: spot.pageX, top: spot.pageY }]} />;
+}
+
+const styles = StyleSheet.create({
+  shield: {
+    position: 'absolute',
+    zIndex: 2,
+    width: SIZE,
+    height: SIZE,
+    margin: -SIZE / 2,
+    userSelect: 'none',
+    touchAction: 'manipulation',
+  } as ViewStyle,
+});

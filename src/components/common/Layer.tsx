@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { columnWidth, space, useAppTheme } from '@/theme';
+import { DoubleTapShield, shieldSpot } from './DoubleTapShield';
 
 interface Props {
   label: string;
@@ -35,9 +36,14 @@ export function Layer({ label, align, onClose, covered, children }: Props): Reac
       <Pressable
         aria-hidden
         tabIndex={-1}
-        onPress={onClose}
+        onPress={({ nativeEvent }) => {
+          // In a browser, a press by key has none.
+          if (nativeEvent) shieldSpot(nativeEvent);
+          onClose();
+        }}
         style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
       />
+      <DoubleTapShield />
     </Modal>
   );
 }

@@ -5,21 +5,17 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/routes';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import type { Action } from './Button';
-import { DoubleTapShield } from './DoubleTapShield';
 import { Hills, hillsHeight } from './Hills';
 import { IconButton } from './IconButton';
 import { Spinner } from './Spinner';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
-export interface PageAction extends Omit<Action, 'icon'> {
-  /** It changes something, so a double tap on the last screen's button must not press it too. */
-  guarded?: boolean;
-}
+export type PageAction = Omit<Action, 'icon'>;
 
 export const footerHeight = 84;
 
-function NextStep({ label, busy, disabled, guarded, ...rest }: PageAction): ReactElement {
+function NextStep({ label, busy, disabled, ...rest }: PageAction): ReactElement {
   const { colors } = useAppTheme();
   const ring = disabled ? colors.outlineVariant : colors.fairway;
   return (
@@ -35,7 +31,6 @@ function NextStep({ label, busy, disabled, guarded, ...rest }: PageAction): Reac
           {label}
         </Text>
       </Tap>
-      {guarded && <DoubleTapShield />}
     </View>
   );
 }

@@ -1,14 +1,16 @@
 import type { ReactElement } from 'react';
 import { Pressable, StyleSheet } from 'react-native';
+import { shieldSpot } from './DoubleTapShield';
 import { type TapProps, tapStyles } from './tapLook';
 
 /** The base of every control: at least 44×44, and dimmed while pressed. */
-export function Tap({ role = 'button', style, onPress, ...rest }: TapProps): ReactElement {
+export function Tap({ role = 'button', style, onPress, repeats, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
       {...rest}
       role={role}
       onPress={() => onPress()}
+      onTouchEnd={({ nativeEvent }) => repeats || shieldSpot(nativeEvent)}
       style={({ pressed }) => [
         tapStyles.target,
         style,

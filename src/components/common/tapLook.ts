@@ -4,6 +4,8 @@ import { touchSize } from '@/theme';
 export interface TapProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
+  /** Quick taps each count. On any other control, a double tap is one press. */
+  repeats?: boolean;
 }
 
 export const tapStyles = StyleSheet.create({

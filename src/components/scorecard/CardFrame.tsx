@@ -6,6 +6,7 @@ import { useAppNavigation } from '@/hooks/routes';
 import type { Scoring } from '@/hooks/useScoring';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { gameLine } from '@/services/scorecard/standing';
+import { GloveZone } from './GloveZone';
 
 interface Props {
   scoring: Scoring;
@@ -20,7 +21,7 @@ const badge = <SyncBadge />;
 /** Keeps its identity while its label does, so that a tap on a stepper does not redraw the footer. */
 function useSteadyAction({ label, onPress }: PageAction): PageAction {
   const press = useSteadyCallback(onPress);
-  return useMemo(() => ({ label, onPress: press, guarded: true }), [label, press]);
+  return useMemo(() => ({ label, onPress: press }), [label, press]);
 }
 
 /** The page around the Hole and Card tabs. */
@@ -32,8 +33,17 @@ export function CardFrame({ scoring: { data, seat }, tab, action, children }: Pr
   const board = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
   const next = useSteadyAction(state === 'completed' ? recap : seat.canScore ? action : board);
   return (
-    <Page title={name} subtitle={gameLine(data, seat)} right={badge} tabs={tabs} scroll={false} action={next}>
-      {children}
-    </Page>
+    <GloveZone>
+      <Page
+        title={name}
+        subtitle={gameLine(data, seat)}
+        right={badge}
+        tabs={tabs}
+        scroll={false}
+        action={next}
+      >
+        {children}
+      </Page>
+    </GloveZone>
   );
 }

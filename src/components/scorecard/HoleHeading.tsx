@@ -25,7 +25,12 @@ interface Props extends ToolProps {
 
 export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement {
   const { hole, par, strokeIndex, height, roomy, seatLabel, onTurn, onOpen } = props;
-  const arrow = { size: 40, color: 'primary', style: { width: roomy ? 64 : 52, height } } as const;
+  const arrow = {
+    repeats: true,
+    size: 40,
+    color: 'primary',
+    style: { width: roomy ? 64 : 52, height },
+  } as const;
   return (
     <View style={[styles.heading, { height }]}>
       <IconButton {...arrow} icon={mdiChevronLeft} label="Previous hole" onPress={() => onTurn(-1)} />

@@ -30,18 +30,6 @@ function preventFlings(element: HTMLElement): () => void {
   return () => over.abort();
 }
 
-/** These come just before a tap is scored. Nothing in the area wants them, but React would search it for each. */
-function mutePointerEnds(element: HTMLElement): () => void {
-  const over = new AbortController();
-  const mute = (event: Event): void => {
-    if (element.contains(event.target as Node)) event.stopPropagation();
-  };
-  for (const type of ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout']) {
-    addEventListener(type, mute, { capture: true, signal: over.signal });
-  }
-  return () => over.abort();
-}
-
 function follow(down: PointerEvent, onTurn: SwipeProps['onTurn']): void {
   const over = new AbortController();
   function end({ type, clientX }: PointerEvent): void {
@@ -61,7 +49,6 @@ function follow(down: PointerEvent, onTurn: SwipeProps['onTurn']): void {
 export function HoleSwipe({ onTurn, style, children }: SwipeProps): ReactElement {
   const area = useRef<View>(null);
   useEffect(() => preventFlings(area.current as unknown as HTMLElement), []);
-  useEffect(() => mutePointerEnds(area.current as unknown as HTMLElement), []);
   return (
     <View
       ref={area}

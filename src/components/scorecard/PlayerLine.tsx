@@ -6,7 +6,6 @@ import { strokesLine } from '@/services/scorecard/standing';
 import { radius, space, useAppTheme } from '@/theme';
 import { STEPPER_SIZE } from './holeLayout';
 import { ScoreButton, type ScoreButtonProps } from './ScoreButton';
-import { useTouchRelease } from './useTouchRelease';
 
 interface StepperProps {
   playerKey: string;
@@ -17,12 +16,11 @@ interface StepperProps {
 
 const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: StepperProps): ReactElement {
   const { colors } = useAppTheme();
-  const onPress = (): void => onStep(playerKey, step);
   return (
     <Tap
-      {...useTouchRelease(onPress)}
+      repeats
       aria-label={`${step > 0 ? 'Add' : 'Remove'} a stroke for ${name}`}
-      onPress={onPress}
+      onPress={() => onStep(playerKey, step)}
       style={[styles.stepper, { backgroundColor: colors.primary }]}
     >
       <Icon path={step > 0 ? mdiPlus : mdiMinus} size={36} color="onPrimary" />

@@ -1,0 +1,72 @@
+import type { ReactElement, ReactNode } from 'react';
+import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { SWIPE_FROM } from './swipe';
+
+/** These come as a finger lifts. No control wants them, but React would search the app for each. */
+const UNWANTED = ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout', 'touchend'] as const;
+
+function clickOnRelease(control: Element, down: TouchEvent): void {
+  const from = [...down.targetTouches].at(-1)!;
+  const over = new AbortController();
+  const options = { capture: true, signal: over.signal };
+  const isOwn = ({ identifier }: Touch): boolean => identifier === from.identifier;
+  let isTap = true;
+  let isStill = down.touches.length === 1;
+
+  function onMove({ touches }: TouchEvent): void {
+    const to = [...touches].find(isOwn) ?? from;
+    isStill = false;
+    isTap &&= Math.hypot(to.clientX - from.clientX, to.clientY - from.clientY) < SWIPE_FROM;
+  }
+
+  function onEnd(event: TouchEvent): void {
+    if (![...event.changedTouches].some(isOwn) || event.target !== from.target) return;
+    over.abort();
+    const stopsFling = isStill && !event.cancelable;
+    if (!isTap || stopsFling || event.type === 'touchcancel') return;
+    if (event.cancelable) event.preventDefault();
+    const { clientX, clientY } = from;
+    control.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1, clientX, clientY }));
+  }
+
+  for (const type of UNWANTED) {
+    addEventListener(type, (event) => event.target === from.target && event.stopPropagation(), options);
+  }
+  addEventListener('touchmove', onMove, options);
+  // The window hears first, and a part that has been redrawn away meanwhile hears alone.
+  for (const hearer of [window, from.target as HTMLElement] as GlobalEventHandlers[]) {
+    hearer.addEventListener('touchend', onEnd, options);
+    hearer.addEventListener('touchcancel', onEnd, options);
+  }
+  addEventListener('scroll', () => (isTap = false), options);
+  visualViewport?.addEventListener('resize', () => (isTap = false), options);
+}
+
+const controlOf = ({ target }: GestureResponderEvent): Element | null =>
+  (target as unknown as Element).closest('[data-tap]');
+
+/** React Native's responders do not hear such a touch end, so they must not hear the rest of it. */
+function keepFromResponders(event: GestureResponderEvent): void {
+  if (controlOf(event)) event.stopPropagation();
+}
+
+function onTouchStart(event: GestureResponderEvent): void {
+  const control = controlOf(event);
+  if (control) clickOnRelease(control, event.nativeEvent as unknown as TouchEvent);
+  keepFromResponders(event);
+}
+
+/**
+ * Makes the controls inside, and in their sheets, answer as a phone's do: when the finger lifts, unless it swiped,
+ * scrolled or zoomed. The browser's own click comes a frame later, and not at all if a glove slides or another finger
+ * is down.
+ */
+export function GloveZone({ children }: { children: ReactNode }): ReactElement {
+  return (
+    <View style={styles.zone} onTouchStart={onTouchStart} onTouchMove={keepFromResponders}>
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ zone: { flex: 1 } });
