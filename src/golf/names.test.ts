@@ -1,4 +1,4 @@
-import { foldText, inNameOrder, matchesSearch } from './names';
+import { distinctName, foldText, inNameOrder, matchesSearch } from './names';
 
 test.each([
   ["St. Andrew's", 'st andrews'],
@@ -18,4 +18,13 @@ test('a search needs each of its words in some field', () => {
 test('names are ordered whatever their case, accents and numbers', () => {
   const names = ['Ana', 'Ana Lee', 'ben', 'Émile', 'Eve', 'Guest 2', 'Guest 10', 'Øyvind', 'Zoe'];
   expect(inNameOrder([...names].reverse().map((name) => ({ name }))).map(({ name }) => name)).toEqual(names);
+});
+
+test.each([
+  ['Christopher Anderson', 'christopher Baker', 'C. Anderson'],
+  ['Christopher Anderson', 'Wolfgang Baker', 'Christopher Anderson'],
+  ['Christopher', 'Christopher Baker', 'Christopher'],
+  ['Ben Anderson', 'Ben Baker', 'Ben Anderson'],
+])('%s, playing with %s, is shown as %s', (name, other, shown) => {
+  expect(distinctName(name, [other])).toBe(shown);
 });

@@ -41,3 +41,13 @@ export function inNameOrder<Named extends { name: string }>(items: readonly Name
     .sort((a, b) => Number(a.key > b.key) - Number(a.key < b.key))
     .map(({ item }) => item);
 }
+
+/** Longer than this, a first name leaves a narrow line no room for the surname. */
+const SHORT_FIRST_NAME = 6;
+
+/** "C. Anderson" where a long first name is shared, so that a line cut short still tells the two apart. */
+export function distinctName(name: string, others: readonly string[]): string {
+  const [first, rest] = name.split(/ (.+)/, 2);
+  const isShared = others.some((other) => foldText(other.split(' ')[0]) === foldText(first));
+  return rest && isShared && first.length > SHORT_FIRST_NAME ? `${[...first][0]}. ${rest}` : name;
+}

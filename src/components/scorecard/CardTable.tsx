@@ -1,6 +1,6 @@
-import { Fragment, memo, type ReactElement, useDeferredValue } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Tap, Text } from '@/components/common';
+import { StackedName, Tap, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { cardSums } from '@/golf/card';
 import { strokesReceived } from '@/golf/handicap';
@@ -60,10 +60,10 @@ const Cell = memo(function Cell(props: CellProps): ReactElement {
 interface LineProps {
   label: string;
   par: number | string | null;
-  values: (number | string | null)[];
+  children: ReactNode;
 }
 
-function TextLine({ label, par, values }: LineProps): ReactElement {
+function TextLine({ label, par, children }: LineProps): ReactElement {
   const { colors } = useAppTheme();
   return (
     <View
@@ -77,28 +77,27 @@ function TextLine({ label, par, values }: LineProps): ReactElement {
       <Text {...confined} variant="detail" centred tabular style={styles.par}>
         {par}
       </Text>
-      {values.map((value, position) => (
-        <Text
-          key={position}
-          {...confined}
-          variant="label"
-          centred
-          tabular
-          numberOfLines={1}
-          style={styles.value}
-        >
-          {value ?? '–'}
-        </Text>
-      ))}
+      {children}
     </View>
   );
 }
 
+const figure = (value: number | null, position: number): ReactElement => (
+  <Text key={position} {...confined} variant="label" centred tabular style={styles.value}>
+    {value ?? '–'}
+  </Text>
+);
+
 export function CardNames({ scoring: { data, seat } }: { scoring: Scoring }): ReactElement {
-  const names = seat.foursome.playerRefs.map((ref) =>
-    ref.playerKey === data.me?.playerKey ? 'You' : ref.name,
+  return (
+    <TextLine label="Hole" par="Par">
+      {seat.foursome.playerRefs.map(({ playerKey, name }) => (
+        <View key={playerKey} style={styles.value}>
+          <StackedName name={playerKey === data.me?.playerKey ? 'You' : name} centred />
+        </View>
+      ))}
+    </TextLine>
   );
-  return <TextLine label="Hole" par="Par" values={names} />;
 }
 
 /** Holes run down the page, since nine cells across would be too small for a thumb. */
@@ -112,11 +111,9 @@ export function CardTable({
   const rows = rowsOf(data, seat);
   const drawn = Math.min(holes, useDeferredValue(Infinity, FIRST_HOLES));
   const sumLine = (label: string, part: keyof ReturnType<typeof cardSums>): ReactElement => (
-    <TextLine
-      label={label}
-      par={cardSums(par)[part]}
-      values={rows.map((row) => cardSums(row.holeStrokes)[part] || null)}
-    />
+    <TextLine label={label} par={cardSums(par)[part]}>
+      {rows.map((row) => cardSums(row.holeStrokes)[part] || null).map(figure)}
+    </TextLine>
   );
   const cell = (
     { playerKey, name, playingHandicap, filledHoles, holeStrokes }: LeaderboardRow,
@@ -150,7 +147,9 @@ export function CardTable({
         </Fragment>
       ))}
       {sumLine('Total', 'total')}
-      <TextLine label="Net" par={null} values={rows.map((row) => row.net)} />
+      <TextLine label="Net" par={null}>
+        {rows.map((row) => row.net).map(figure)}
+      </TextLine>
     </>
   );
 }

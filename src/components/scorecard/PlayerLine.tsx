@@ -29,7 +29,7 @@ const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: Stepper
 });
 
 interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
-  isViewer: boolean;
+  shownName: string;
   totals: string;
   award: string | null;
   received: number;
@@ -37,7 +37,7 @@ interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
 
 /** One player on one hole. Its props are plain values, so a tap redraws only the line that changed. */
 export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
-  const { isViewer, totals, award, received, onStep, ...score } = props;
+  const { shownName, totals, award, received, onStep, ...score } = props;
   const { playerKey, name, height, editable } = score;
   const { colors } = useAppTheme();
   const stepper = (step: 1 | -1): ReactElement =>
@@ -47,7 +47,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
       <View style={styles.player}>
         <View style={styles.naming}>
           <Text variant="title" {...oneLine} style={styles.name}>
-            {isViewer ? 'You' : name}
+            {shownName}
           </Text>
           {award && (
             <Text

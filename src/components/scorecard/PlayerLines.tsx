@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { strokesReceived } from '@/golf/handicap';
+import { distinctName } from '@/golf/names';
 import type { Scoring } from '@/hooks/useScoring';
 import { holeAward, rowsOf, totalsLine } from '@/services/scorecard/standing';
 import { PlayerLine } from './PlayerLine';
@@ -18,13 +19,14 @@ export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
   const { strokeIndex, holes } = round.card;
   return (
     <>
-      {rowsOf(data, seat).map((row) => {
+      {rowsOf(data, seat).map((row, _, rows) => {
         const { playerKey, name } = row;
+        const others = rows.filter((other) => other !== row).map((other) => other.name);
         return (
           <PlayerLine
             key={playerKey}
             {...{ ...shared, round, hole, playerKey, name }}
-            isViewer={playerKey === me?.playerKey}
+            shownName={playerKey === me?.playerKey ? 'You' : distinctName(name, others)}
             totals={totalsLine(round, row)}
             award={holeAward(round, row, hole)}
             received={strokesReceived(row.playingHandicap, strokeIndex[hole - 1], holes)}
