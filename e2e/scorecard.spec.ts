@@ -152,6 +152,18 @@ test('an admin switches foursome, while a spectator only watches', async ({ phon
   await expect(button(watcher, /a stroke for|Par for the rest/)).toHaveCount(0);
 });
 
+test('an admin’s choice of players outlasts a visit to another foursome', async ({ phone, seed }) => {
+  const ana = await seed.user('Ana');
+  const round = await seed.round(ana, [[ana, guest('Ben')], [guest('Cal')]]);
+  const page = await phone(ana, scorePath(round));
+  await button(page, 'Scoring for all 2').tap();
+  await page.getByRole('checkbox', { name: 'Ben' }).tap();
+  await page.getByRole('radio', { name: /Foursome 2/ }).tap();
+  await button(page, 'Scoring for 1').tap();
+  await page.getByRole('radio', { name: /Foursome 1/ }).tap();
+  await expect(button(page, 'Scoring for 1 of 2')).toBeVisible();
+});
+
 test('the Card tab adds up out, in and total, and a cell can be corrected', async ({ phone, seed }) => {
   const { ana, players, round } = await oneFoursome(seed);
   await seed.scores(ana, round, parsFor(players, 11));

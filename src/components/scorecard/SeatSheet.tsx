@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Heading, Sheet, ToggleRow } from '@/components/common';
 import { listNames } from '@/contract/players';
 import type { Scoring } from '@/hooks/useScoring';
-import { canSwitchFoursome, type Seat } from '@/services/scorecard/seat';
+import { canSwitchFoursome, type Seat, seatIn } from '@/services/scorecard/seat';
 
 export function seatLabel({ data, seat: { foursome, players, canScore } }: Scoring): string {
   const size = foursome.playerRefs.length;
@@ -20,9 +20,7 @@ interface Props {
 /** Whom this phone scores for, and for an admin or a spectator, in which foursome. */
 export function SeatSheet({ scoring, onSwitch, onClose }: Props): ReactElement {
   const { data, seat, choose } = scoring;
-  const { foursome, players, canScore } = seat;
-  const others = foursome.playerRefs.filter((player) => !players.includes(player));
-  const leftOut = others.map(({ playerKey }) => playerKey);
+  const { foursome, players, leftOut, canScore } = seat;
   return (
     <Sheet
       title={canScore ? 'Whom are you scoring for?' : 'Who is playing'}
@@ -62,8 +60,8 @@ export function SeatSheet({ scoring, onSwitch, onClose }: Props): ReactElement {
               value={each === foursome}
               disabled={each !== foursome && !canSwitchFoursome(data)}
               onChange={() => {
-                choose({ foursomeId: each.id, leftOut: [] });
-                onSwitch?.({ canScore, foursome: each, players: each.playerRefs });
+                choose({ foursomeId: each.id, leftOut });
+                onSwitch?.(seatIn(data, { roundId: data.round.id, foursomeId: each.id, leftOut }));
                 onClose();
               }}
             />

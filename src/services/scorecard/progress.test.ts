@@ -1,7 +1,9 @@
+import { oneTo } from '@/golf/numbers';
+import { playingOrder } from '@/golf/order';
 import { times } from '@/golf/testing/contests';
-import { endsCard, gapsIn } from './progress';
+import { endsCard, gapsIn, openingHole } from './progress';
 import { seatIn } from './seat';
-import { dataOf, entriesOf } from './testing/rounds';
+import { dataOf, entriesOf, entryBy } from './testing/rounds';
 
 const both = (card) => ({ a: card, b: card });
 
@@ -19,6 +21,37 @@ test.each([
   const data = dataOf('a', entriesOf(cards), { foursomes: ['ab'], startHole });
   const seat = seatIn(data, undefined);
   expect(endsCard(data.round, seat, gapsIn(data.round, seat, data.scores), hole)).toBe(ends);
+});
+
+describe('after an unplanned start on the 10th', () => {
+  function played(count, skipped) {
+    const cells = playingOrder(18, 10)
+      .slice(0, count)
+      .flatMap((hole) => [...'ab'].map((playerKey) => ({ playerKey, hole })));
+    const entries = cells
+      .filter((cell) => !skipped(cell))
+      .map((cell) => entryBy('a', { ...cell, strokes: 4 }));
+    const data = dataOf('a', entries, { foursomes: ['ab'] });
+    return [data.round, seatIn(data, undefined), data.scores];
+  }
+
+  test('a skipped hole does not pull the card back', () => {
+    expect(openingHole(...played(14, ({ hole }) => hole === 2))).toBe(6);
+  });
+
+  test('the card ends on the 9th, though a score is missing on the 16th', () => {
+    const [round, seat, scores] = played(18, ({ playerKey, hole }) => playerKey === 'b' && hole === 16);
+    expect(endsCard(round, seat, gapsIn(round, seat, scores), 9)).toBe(true);
+  });
+});
+
+test('a card of Wolf that lacks only a pick opens on that hole', () => {
+  const picks = oneTo(18)
+    .filter((hole) => hole !== 4)
+    .map((hole) => entryBy('a', { foursomeId: 'f1', hole, partnerKey: null }));
+  const entries = entriesOf({ ...both(times(18, 4)), c: times(18, 4) });
+  const data = dataOf('a', [...entries, ...picks], { format: 'wolf', foursomes: ['abc'] });
+  expect(openingHole(data.round, seatIn(data, undefined), data.scores)).toBe(4);
 });
 
 test('gaps are those of the players whom this phone scores, and the Wolf’s missing picks', () => {

@@ -12,8 +12,11 @@ export interface Gap {
   lacksPick: boolean;
 }
 
-export function openingHole(round: Round, { foursome, players }: Seat, scores: Scores): number {
-  return holeInPlay(round.card, { ...foursome, playerRefs: players }, scores);
+export function openingHole(round: Round, seat: Seat, scores: Scores): number {
+  const gaps = gapsIn(round, seat, scores);
+  const lacksOnlyPicks = gaps.length > 0 && gaps.every(({ players }) => players.length === 0);
+  if (lacksOnlyPicks) return gaps[0].hole;
+  return holeInPlay(round.card, { startHole: seat.startHole, playerRefs: seat.players }, scores);
 }
 
 /** Goes round from the last hole to the first, since play can start on any. */
@@ -21,9 +24,9 @@ export const holeAfter = (hole: number, step: 1 | -1, holes: number): number =>
   ((hole - 1 + step + holes) % holes) + 1;
 
 /** In playing order. */
-export function gapsIn(round: Round, { foursome, players }: Seat, scores: Scores): Gap[] {
+export function gapsIn(round: Round, { foursome, players, startHole }: Seat, scores: Scores): Gap[] {
   const unpicked = missingPicks(round, scores, foursome);
-  return playingOrder(round.card.holes, foursome.startHole)
+  return playingOrder(round.card.holes, startHole)
     .map((hole) => ({
       hole,
       players: players.filter(({ playerKey }) => !valueIn(scores, { playerKey, hole })),
@@ -32,11 +35,12 @@ export function gapsIn(round: Round, { foursome, players }: Seat, scores: Scores
     .filter((gap) => gap.players.length > 0 || gap.lacksPick);
 }
 
-/** Whether nothing is left to score after this hole. Players who began part of the way round go on to the first. */
+/** Whether nothing is left to score after this hole. */
 export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): boolean {
-  const order = playingOrder(round.card.holes, seat.foursome.startHole);
+  const order = playingOrder(round.card.holes, seat.startHole);
   const later = order.slice(order.indexOf(hole) + 1);
   if (later.length > 0) return !gaps.some((gap) => later.includes(gap.hole));
+  // Scores kept on the phone do not count, so they do not show that play began part of the way round.
   return !gaps.some((gap) => gap.hole === order[0] && gap.players.length === seat.players.length);
 }
 

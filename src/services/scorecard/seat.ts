@@ -1,5 +1,7 @@
+import { cellHistories, cellKey, enteredAt, valueIn } from '@/contract/cells';
 import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
+import { playingOrder } from '@/golf/order';
 import type { RoundData } from '../store/roundData';
 
 export const SEAT_NOTE = 'seat';
@@ -20,6 +22,10 @@ export interface Seat {
   canScore: boolean;
   /** The players whom this phone scores. */
   players: PlayerRef[];
+  /** Those left to another phone, in this foursome or any other. */
+  leftOut: string[];
+  /** Where play really began, which need not be where it was planned to. */
+  startHole: number;
 }
 
 /** A player stays with their own foursome; an admin or a spectator can go to any. */
@@ -29,10 +35,25 @@ export const canSwitchFoursome = ({ round, isAdmin, me }: RoundData): boolean =>
 export const mayScore = ({ round, isAdmin, me }: RoundData): boolean =>
   isAdmin || (!!me && round.state !== 'completed');
 
+function holeScoredFirst({ round, entries, scores }: RoundData, { playerRefs, startHole }: Foursome): number {
+  const histories = cellHistories(entries);
+  const firsts = playingOrder(round.card.holes, startHole)
+    .flatMap((hole) => playerRefs.map(({ playerKey }) => ({ playerKey, hole })))
+    .flatMap((cell) => (valueIn(scores, cell) && histories.get(cellKey(cell))?.[0]) || []);
+  if (firsts.length === 0) return startHole;
+  return firsts.reduce((first, entry) => (enteredAt(entry) < enteredAt(first) ? entry : first)).hole;
+}
+
 export function seatIn(data: RoundData, choice: SeatChoice | undefined): Seat {
   const { round, me } = data;
   const chosen = canSwitchFoursome(data) && round.foursomes.find(({ id }) => id === choice?.foursomeId);
   const foursome = chosen || (me && foursomeOf(round, me.playerKey)) || round.foursomes[0];
-  const players = foursome.playerRefs.filter(({ playerKey }) => !choice?.leftOut?.includes(playerKey));
-  return { foursome, canScore: mayScore(data), players: players.length > 0 ? players : foursome.playerRefs };
+  const { leftOut = [] } = choice ?? {};
+  const players = foursome.playerRefs.filter(({ playerKey }) => !leftOut.includes(playerKey));
+  return {
+    foursome,
+    canScore: mayScore(data),
+    ...(players.length > 0 ? { players, leftOut } : { players: foursome.playerRefs, leftOut: [] }),
+    startHole: holeScoredFirst(data, foursome),
+  };
 }
