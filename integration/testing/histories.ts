@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { byStamp, cellHistories, cellKey, scoresOf, standingEntry, valueIn, valueOf } from '@/contract/cells';
 import { Refusal } from '@/contract/refusal';
+import { submitEdit } from '@/services/setup/edit';
 import { itemOf } from '@/services/store/changes';
 import { enter } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
@@ -102,7 +103,7 @@ function adminDeeds({ fleet: [phone], body, everyone }, dismissed) {
         ...each,
         playerRefs: refs.slice(i * 3, i * 3 + 3),
       }));
-      submit('editRound', { ...round, foursomes });
+      submitEdit(phone.store, round, { ...round, foursomes });
     },
   };
 }
