@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { byStamp } from '@/contract/cells';
+import { heldEntries } from '@/services/scorecard/held';
 import { leaderboardOf } from '@/services/store/roundData';
 import { scorersEntries } from '@/services/store/view';
 import {
@@ -8,6 +10,7 @@ import {
   keyOf,
   MINUTE,
   roundBody,
+  score,
   serverForTests,
 } from '../server/testing/fixtures';
 import { Phone } from './testing/Phone';
@@ -175,6 +178,21 @@ describe('made with no signal', () => {
     await phone.sync();
     expect((await ana.read(`/rounds/${round.id}`)).state).toBe('completed');
   });
+});
+
+test('of two held scores for one hole that are accepted together, the later stands', async () => {
+  const { round, ana, ben, cal, anas, entries } = await twoPhones(server);
+  await ana.send(`${round.url}/start`);
+  await ana.send(`${round.url}/end`);
+  server.clock.now += MINUTE;
+  await round.enter(cal, [score(ben, 1, 7, server.clock.now)]);
+  await round.enter(ben, [score(ben, 1, 6, server.clock.now - 1000)]);
+  await anas.sync();
+  const reviews = heldEntries(anas.round(round)).map(({ id }) => ({ entryId: id, acceptAs: randomUUID() }));
+  anas.store.submit('reviewManyHeld', round.id, { reviews });
+  await anas.sync();
+  expect([anas.strokes(round, ben, 1), anas.round(round).round.heldIds]).toEqual([7, []]);
+  expect((await entries()).sort(byStamp).map(({ strokes }) => strokes)).toEqual([6, 7, 6, 7]);
 });
 
 test('of two late edits in one millisecond, the second is the one held', async () => {

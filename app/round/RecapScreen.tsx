@@ -47,9 +47,9 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
         linesInView={8}
         above={
           <>
-            <Winners data={data} />
             <HeldScores data={data} />
             <OverrideNotice data={data} />
+            <Winners data={data} />
             <RecapActions data={data} />
             <OrderChoice round={round} order={order} onChange={setOrder} />
           </>

@@ -35,6 +35,7 @@ const READS_ENTRIES: CommandType[] = [
   'endRound',
   'enterScores',
   'reviewHeld',
+  'reviewManyHeld',
 ];
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {

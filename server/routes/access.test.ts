@@ -57,6 +57,7 @@ const ACCESS = {
   'POST /rounds/:id/end': ADMINS,
   'POST /rounds/:id/scores': [401, 404, 404, 403, 200, 200],
   'POST /rounds/:id/held': ADMINS,
+  'POST /rounds/:id/reviews': ADMINS,
 };
 
 test('the table has every route', () => {

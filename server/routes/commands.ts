@@ -35,6 +35,7 @@ const SUMMARIES: Record<CommandType, string> = {
   endRound: 'End a round',
   enterScores: 'Send a batch of scores and Wolf picks',
   reviewHeld: 'Accept or dismiss a held score',
+  reviewManyHeld: 'Accept or dismiss several held scores',
 };
 
 const restoringSchema = object({ restores: optional(record(string(), time)) });

@@ -35,6 +35,7 @@ export async function scene(server: TestServer) {
     'POST /rounds/:id/end': { noShows: [removed.id] },
     'POST /rounds/:id/scores': { scores: [score(ben, 1, 4)], wolfPicks: [], deviceId: 'phone' },
     'POST /rounds/:id/held': { entryId: randomUUID(), acceptAs: randomUUID() },
+    'POST /rounds/:id/reviews': { reviews: [{ entryId: randomUUID(), acceptAs: null }] },
   };
 
   /** `route` is such as "POST /rounds/:id/start". */

@@ -3,7 +3,7 @@ import { confirmHandicaps } from './apply/confirmations';
 import { addTee, createCourse, editCourse } from './apply/courses';
 import { enterScores } from './apply/entries';
 import { addAdmin, createGroup, editGroup, removePlayer, saveGuests } from './apply/groups';
-import { reviewHeld } from './apply/lateEntries';
+import { reviewHeld, reviewManyHeld } from './apply/lateEntries';
 import { editProfile } from './apply/profile';
 import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, revertRound, startRound } from './apply/roundState';
@@ -11,7 +11,7 @@ import type { Effects, Situation } from './apply/types';
 import type { EditTimes } from './records';
 import { profileSchema } from './schemas/account';
 import { courseDetailsSchema, newCourseSchema, teeSchema } from './schemas/course';
-import { batchSchema, reviewSchema } from './schemas/entries';
+import { batchSchema, reviewSchema, reviewsSchema } from './schemas/entries';
 import { groupDetailsSchema, guestListSchema, newGroupSchema, playerChoiceSchema } from './schemas/group';
 import { parseOrRefuse } from './schemas/parse';
 import {
@@ -61,6 +61,7 @@ export const commandRules = {
   endRound: rule('round', '/rounds/:id/end', endingSchema, endRound),
   enterScores: rule('round', '/rounds/:id/scores', batchSchema, enterScores),
   reviewHeld: rule('round', '/rounds/:id/held', reviewSchema, reviewHeld),
+  reviewManyHeld: rule('round', '/rounds/:id/reviews', reviewsSchema, reviewManyHeld),
 };
 
 export type CommandType = keyof typeof commandRules;

@@ -21,8 +21,10 @@ export function HeldScores({ data, named }: Props): ReactElement {
   const [showsEach, setShowsEach] = useState(false);
   const { round, isAdmin, profileId } = data;
   const held = heldEntries(data).filter(({ enteredBy }) => isAdmin || enteredBy === profileId);
-  const accept = ({ id }: Entry): boolean =>
-    submit('reviewHeld', round.id, { entryId: id, acceptAs: newId() });
+  const accept = (entries: Entry[]): boolean =>
+    submit('reviewManyHeld', round.id, {
+      reviews: entries.map(({ id }) => ({ entryId: id, acceptAs: newId() })),
+    });
   const dismiss = ({ id }: Entry): boolean => submit('reviewHeld', round.id, { entryId: id, acceptAs: null });
   const title = (what: string): string =>
     (isAdmin ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');
@@ -35,7 +37,7 @@ export function HeldScores({ data, named }: Props): ReactElement {
           title={title(`${held.length} held scores`)}
           message={describeAllHeld(data, held)}
           actions={[
-            ...(isAdmin ? [{ label: 'Accept all', onPress: () => held.forEach(accept) }] : []),
+            ...(isAdmin ? [{ label: 'Accept all', onPress: () => accept(held) }] : []),
             ...(showsEach ? [] : [{ label: 'Show each', onPress: () => setShowsEach(true) }]),
           ]}
         />
@@ -50,7 +52,7 @@ export function HeldScores({ data, named }: Props): ReactElement {
             actions={
               isAdmin
                 ? [
-                    { label: 'Accept', onPress: () => accept(entry) },
+                    { label: 'Accept', onPress: () => accept([entry]) },
                     { label: 'Dismiss', onPress: () => dismiss(entry) },
                   ]
                 : []

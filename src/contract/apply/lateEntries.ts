@@ -4,7 +4,7 @@ import { administeredRound } from '../access';
 import { byStamp, cellHistories, cellKey, enteredAt, scoresOf, valueIn, valueOf, withValues } from '../cells';
 import type { Entry, Round } from '../records';
 import { Refusal } from '../refusal';
-import type { reviewSchema } from '../schemas/entries';
+import type { reviewSchema, reviewsSchema } from '../schemas/entries';
 import { sameAuthor, stampToCorrect } from '../stamps';
 import { completed } from './result';
 import type { Effects, Situation } from './types';
@@ -45,26 +45,40 @@ export function judgeLateEntries(
   return { newEntries, heldIds: unchanged ? round.heldIds : [...held] };
 }
 
-export function reviewHeld(
+/** In order, so that of two accepted for one cell the second stands. */
+export function reviewManyHeld(
   situation: Situation,
-  { entryId, acceptAs }: InferOutput<typeof reviewSchema>,
+  { reviews }: InferOutput<typeof reviewsSchema>,
 ): Effects {
   const { actor, group, entries, now } = situation;
   const before = administeredRound(situation.round, group, actor.id);
-  const held = before.heldIds.includes(entryId) && entries.find(({ id }) => id === entryId);
-  if (!held) return {};
-  const round = { ...before, heldIds: before.heldIds.filter((id) => id !== entryId) };
-  if (acceptAs === null) return { round };
-  if (entries.some(({ id }) => id === acceptAs))
-    throw new Refusal('taken', 'Another entry already has that id.');
+  const known = new Map(entries.map((entry) => [entry.id, entry]));
+  const histories = new Map(cellHistories(entries));
+  const heldIds = new Set(before.heldIds);
+  const newEntries: Entry[] = [];
+  for (const { entryId, acceptAs } of reviews) {
+    const held = known.get(entryId);
+    if (!held || !heldIds.delete(entryId) || acceptAs === null) continue;
+    if (known.has(acceptAs)) throw new Refusal('taken', 'Another entry already has that id.');
+    const { setAside, claimedAt, filledAt, ...value } = held;
+    const key = cellKey(held);
+    const history = histories.get(key)!;
+    const accepted = {
+      ...value,
+      id: acceptAs,
+      updatedAt: stampToCorrect(history, { enteredBy: actor.id }, now),
+    };
+    known.set(acceptAs, accepted);
+    histories.set(key, [...history, accepted]);
+    newEntries.push(accepted);
+  }
+  if (heldIds.size === before.heldIds.length) return {};
+  const round = { ...before, heldIds: [...heldIds] };
+  if (newEntries.length === 0) return { round };
+  const scores = withValues(scoresOf(round, entries), newEntries, round.card.holes);
+  return { round: completed(round, scores, now), newEntries };
+}
 
-  const { setAside, claimedAt, filledAt, ...value } = held;
-  const history = cellHistories(entries).get(cellKey(held)) ?? [];
-  const accepted = {
-    ...value,
-    id: acceptAs,
-    updatedAt: stampToCorrect(history, { enteredBy: actor.id }, now),
-  };
-  const scores = withValues(scoresOf(round, entries), [accepted], round.card.holes);
-  return { round: completed(round, scores, now), newEntries: [accepted] };
+export function reviewHeld(situation: Situation, review: InferOutput<typeof reviewSchema>): Effects {
+  return reviewManyHeld(situation, { reviews: [review] });
 }

@@ -1,5 +1,6 @@
 import * as v from 'valibot';
 import { MAX_STROKES } from '@/golf/types';
+import { LIMITS } from '../limits';
 import { time, uuid, wholeNumber } from './fields';
 
 const stamped = { id: uuid, hole: wholeNumber('The hole', 1, 18), updatedAt: time };
@@ -27,6 +28,13 @@ export const reviewSchema = v.object({
   entryId: uuid,
   /** Accepts the held value as a new entry with this id. Null dismisses it. */
   acceptAs: v.nullable(uuid),
+});
+
+export const reviewsSchema = v.object({
+  reviews: v.pipe(
+    v.array(reviewSchema),
+    v.maxLength(LIMITS.batchItems, `Settle at most ${LIMITS.batchItems} scores at a time.`),
+  ),
 });
 
 export type ScoreItem = v.InferOutput<typeof scoreItemSchema>;

@@ -22,6 +22,7 @@ const ACTIONS: Record<Exclude<CommandType, 'enterScores'>, string> = {
   revertRound: 'Return to Upcoming',
   endRound: 'End the round',
   reviewHeld: 'Settle a held score',
+  reviewManyHeld: 'Settle held scores',
 };
 
 function actionOf(command: Command, records: Records): string {
