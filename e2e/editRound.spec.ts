@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button, expect, guest, shown, test } from './testing';
 import { foursome, league, namesIn, onServer, tile } from './testing/setup';
 
@@ -36,6 +37,27 @@ test('a live round takes a latecomer, a no-show and a move, and keeps every scor
   const { rows } = await admin.get(`/rounds/${last.id}/leaderboard`);
   const scored = rows.filter(({ gross }) => gross).map(({ name, gross }) => [name, gross]);
   expect(Object.fromEntries(scored)).toEqual({ Ana: 9, Ben: 6, Fay: 3 });
+});
+
+test('a swap keeps a player whom someone added while the form was open', async ({ seed, phone }) => {
+  const { admin, last } = await league(seed);
+  const page = await phone(admin, `/round/${last.id}/edit`);
+  await tile(page, 'Ben').tap();
+  await tile(page, 'Fay').tap();
+  const zeds = {
+    id: randomUUID(),
+    playerRefs: [{ playerKey: randomUUID(), kind: 'guest', guestName: 'Zed' }],
+  };
+  await admin.post(`/rounds/${last.id}`, {
+    ...last,
+    name: 'May Medal',
+    foursomes: [...last.foursomes, zeds],
+  });
+  await expect(shown(page, 'May Medal')).toBeVisible();
+  await button(page, 'Save').tap();
+
+  const round = await onServer(admin, (each) => namesIn(each)[0].includes('Fay'));
+  expect(namesIn(round).at(-1)).toEqual(['Zed']);
 });
 
 test('a foursome that has started Wolf is shown as fixed', async ({ seed, phone }) => {

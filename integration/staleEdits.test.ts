@@ -60,6 +60,16 @@ describe('an edit made with no signal', () => {
     expect((await round.row(zed)).gross).toBe(6);
   });
 
+  test('sets starting holes without undoing another admin’s swap', async () => {
+    const { round, anas, bens, edit, draw } = await twoAdmins();
+    edit(anas, ({ foursomes }) => (foursomes[1].startHole = 10));
+    edit(bens, (_, first, second) => ([first[2], second[0]] = [second[0], first[2]]));
+    await bens.sync();
+    await anas.sync();
+    expect(await draw()).toEqual(['Ana Ben Dee', 'Cal']);
+    expect((await round.load()).foursomes).toMatchObject([{ startHole: 1 }, { startHole: 10 }]);
+  });
+
   const deeds = {
     'adds Yan': (_, first) => first.push(guest('Yan')),
     'adds Zed': (_, first) => first.push(guest('Zed')),
@@ -113,17 +123,18 @@ describe('the card of a latecomer added with no signal lands', () => {
     });
   });
 
-  test('though the rest of the edit is refused', async () => {
-    const { round, dee, anas, edit } = await twoAdmins();
+  test('in the seat of the player whom they replace, though the change of game is refused', async () => {
+    const { round, dee, anas, edit, draw } = await twoAdmins();
     const zed = guest('Zed');
     edit(anas, (details, first) => {
       details.allowancePct = 90;
-      first.push(zed);
+      first[1] = zed;
     });
     anas.score(round, zed, 1, 6);
     await round.enter(dee, [score(dee, 1, 4)]);
     await anas.sync();
     expect(anas.refusals).toEqual([expect.stringContaining('handicap percentage are fixed')]);
+    expect(await draw()).toEqual(['Ana Zed Cal', 'Dee']);
     expect((await round.row(zed)).gross).toBe(6);
   });
 });

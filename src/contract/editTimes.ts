@@ -12,13 +12,14 @@ export function isEditedSince(
 
 type Setup = Round | RoundDetails;
 
-export function lineupText({ id, startHole, playerRefs }: Setup['foursomes'][number]): string {
-  return [id, startHole, ...playerRefs.map((ref) => ref.playerKey)].join();
-}
-
 /** All of a round's setup that its scores depend on, as text to compare. */
 export function gameText({ teeId, format, allowancePct, houseRules, foursomes }: Setup): string {
-  return JSON.stringify([teeId, format, allowancePct, houseRules, foursomes.map(lineupText)]);
+  const lineups = foursomes.map(({ id, startHole, playerRefs }) => [
+    id,
+    startHole,
+    playerRefs.map((ref) => ref.playerKey),
+  ]);
+  return JSON.stringify([teeId, format, allowancePct, houseRules, lineups]);
 }
 
 export function setupText(setup: Setup): string {

@@ -27,6 +27,9 @@ export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
   const [changes, setChanges] = useState<Partial<Draft>>({});
+  // A draw stops keeping up once it is changed, so it is compared with the one that it was changed from.
+  const [changedFrom, setChangedFrom] = useState<Round['foursomes']>();
+  const seen = { ...round, foursomes: changedFrom ?? round.foursomes };
   const { id, groupId } = round;
   const history = useMemo(() => roundsOfGroup(rounds, groupId, id), [rounds, groupId, id]);
   const plan = useMemo(
@@ -37,9 +40,12 @@ export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
     plan,
     history,
     isChanged: Object.keys(changes).length > 0,
-    change: (more) => setChanges({ ...changes, ...more }),
+    change(more) {
+      if (more.foursomes) setChangedFrom(seen.foursomes);
+      setChanges({ ...changes, ...more });
+    },
     save() {
-      if (!tryChange(() => submitEdit(store, round, detailsOf(plan, newId)))) return false;
+      if (!tryChange(() => submitEdit(store, seen, detailsOf(plan, newId)))) return false;
       // The index of someone already in the round changes only by confirming it.
       const entries = changedIndexes(plan, round);
       return entries.length === 0 || submit('confirmHandicaps', id, { entries });

@@ -1,5 +1,4 @@
 import { FOURSOME_SIZE } from '@/golf/types';
-import { lineupText } from '../editTimes';
 import type { Round } from '../records';
 import { parseOrRefuse } from '../schemas/parse';
 import { type RoundDetails, roundDetailsSchema } from '../schemas/round';
@@ -39,7 +38,10 @@ export function withArrivals(draw: Draw, arrivals: Draw): Draw {
   }, draw);
 }
 
-function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
+const lineupText = ({ id, playerRefs }: Draw[number]): string =>
+  [id, ...playerRefs.map((ref) => ref.playerKey)].join();
+
+function rebasedLineups(edit: Draw, base: Draw, current: Draw): Draw {
   const seen = base.map(lineupText);
   if (edit.map(lineupText).join() === seen.join()) return current;
   const redrawn = edit.filter((each) => !seen.includes(lineupText(each)));
@@ -51,6 +53,15 @@ function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
   ];
   const removed = [...without(base, edit), ...without(base, current)];
   return withArrivals(without(merged, removed), without(current, removed));
+}
+
+function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
+  return rebasedLineups(edit, base, current).map((each) => {
+    const [edited, seen, standing] = [edit, base, current].map(
+      (draw) => draw.find(({ id }) => id === each.id)?.startHole,
+    );
+    return { ...each, startHole: (edited === seen ? standing : edited) ?? each.startHole };
+  });
 }
 
 /** What an edit of `base` means for a round that is by now `current`: only what the editor changed. */

@@ -22,7 +22,7 @@ const scheduleOf = ({ name, teeTime, teeIntervalMinutes }: Schedule): Schedule =
   teeIntervalMinutes,
 });
 
-function gameOf({ courseId, teeId, format, allowancePct, houseRules }: Game): Game {
+export function gameOf({ courseId, teeId, format, allowancePct, houseRules }: Game): Game {
   if (format === 'house' && !houseRules) {
     throw new Refusal('invalid', 'House rules need points for winning a hole and for a birdie.');
   }
