@@ -40,7 +40,7 @@ export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): b
   const order = playingOrder(round.card.holes, seat.startHole);
   const later = order.slice(order.indexOf(hole) + 1);
   if (later.length > 0) return !gaps.some((gap) => later.includes(gap.hole));
-  // Scores kept on the phone do not count, so they do not show that play began part of the way round.
+  // A start on the 2nd, or one whose scores are only kept on the phone, goes round to the first hole.
   return !gaps.some((gap) => gap.hole === order[0] && gap.players.length === seat.players.length);
 }
 

@@ -1,7 +1,7 @@
 import { cellHistories, cellKey, enteredAt, valueIn } from '@/contract/cells';
 import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
-import { playingOrder } from '@/golf/order';
+import { likelyStart, playingOrder } from '@/golf/order';
 import type { RoundData } from '../store/roundData';
 
 export const SEAT_NOTE = 'seat';
@@ -35,13 +35,13 @@ export const canSwitchFoursome = ({ round, isAdmin, me }: RoundData): boolean =>
 export const mayScore = ({ round, isAdmin, me }: RoundData): boolean =>
   isAdmin || (!!me && round.state !== 'completed');
 
-function holeScoredFirst({ round, entries, scores }: RoundData, { playerRefs, startHole }: Foursome): number {
+function startOf({ round, entries, scores }: RoundData, { playerRefs, startHole }: Foursome): number {
   const histories = cellHistories(entries);
   const firsts = playingOrder(round.card.holes, startHole)
     .flatMap((hole) => playerRefs.map(({ playerKey }) => ({ playerKey, hole })))
-    .flatMap((cell) => (valueIn(scores, cell) && histories.get(cellKey(cell))?.[0]) || []);
-  if (firsts.length === 0) return startHole;
-  return firsts.reduce((first, entry) => (enteredAt(entry) < enteredAt(first) ? entry : first)).hole;
+    .flatMap((cell) => (valueIn(scores, cell) && histories.get(cellKey(cell))?.[0]) || [])
+    .sort((a, b) => Date.parse(enteredAt(a)) - Date.parse(enteredAt(b)));
+  return likelyStart(round.card.holes, startHole, [...new Set(firsts.map(({ hole }) => hole))]);
 }
 
 export function seatIn(data: RoundData, choice: SeatChoice | undefined): Seat {
@@ -54,6 +54,6 @@ export function seatIn(data: RoundData, choice: SeatChoice | undefined): Seat {
     foursome,
     canScore: mayScore(data),
     ...(players.length > 0 ? { players, leftOut } : { players: foursome.playerRefs, leftOut: [] }),
-    startHole: holeScoredFirst(data, foursome),
+    startHole: startOf(data, foursome),
   };
 }
