@@ -101,7 +101,8 @@ test('a pasted name that is too long is named by its line and shortened in a tap
 test('the draft is still there after the app is closed, and can be discarded', async ({ seed, phone }) => {
   const { admin } = await league(seed);
   const page = await phone(admin, '/round/new');
-  await button(page, 'Rename').tap();
+  await doubleTap(page, button(page, 'Rename'));
+  await expect(page.getByLabel('Tournament name')).toBeFocused();
   await page.getByLabel('Tournament name').fill('Captain’s Day');
   await button(page, 'Done').tap();
   await button(page, 'Players').tap();

@@ -14,9 +14,12 @@ import {
 } from './testing/scorecard';
 import { centreOf, doubleTap } from './testing/setup';
 
+/** It keeps time of its own, so that a busy machine cannot turn a tap into a rest. */
 async function touchscreen(page) {
   const browser = await page.context().newCDPSession(page);
-  return (type, touchPoints) => browser.send('Input.dispatchTouchEvent', { type, touchPoints });
+  let timestamp = Date.now() / 1000;
+  return (type, touchPoints, secondsLater = 0.016) =>
+    browser.send('Input.dispatchTouchEvent', { type, touchPoints, timestamp: (timestamp += secondsLater) });
 }
 
 async function swipe(page, from, across, down = 0) {
@@ -63,7 +66,7 @@ test('a tap that slides a little counts once, as do a click and a key', async ({
   await expectHole(page, 1);
 });
 
-test('a cancelled touch records nothing, and two thumbs down at once count one each', async ({
+test('a cancelled or resting touch records nothing, and two thumbs down at once count one each', async ({
   phone,
   seed,
 }) => {
@@ -72,6 +75,8 @@ test('a cancelled touch records nothing, and two thumbs down at once count one e
   const touch = await touchscreen(page);
   await touch('touchStart', [await centreOf(plus(page, 'Ana'))]);
   await touch('touchCancel', []);
+  await touch('touchStart', [await centreOf(plus(page, 'Dee'))]);
+  await touch('touchEnd', [], 3);
 
   const left = { id: 0, ...(await centreOf(minus(page, 'Ben'))) };
   const right = { id: 1, ...(await centreOf(plus(page, 'Cal'))) };

@@ -29,7 +29,14 @@ export function DoubleTapShield(): ReactElement | null {
     return () => clearTimeout(timer);
   }, [spot]);
   if (!spot) return null;
-  return <View collapsable={false} style={[styles.shield, { left: spot.pageX, top: spot.pageY }]} />;
+  return (
+    <View
+      collapsable={false}
+      // A browser would take the focus from a field that the first tap opened.
+      onPointerDown={(event) => event.preventDefault()}
+      style={[styles.shield, { left: spot.pageX, top: spot.pageY }]}
+    />
+  );
 }
 
 const styles = StyleSheet.create({

@@ -5,6 +5,9 @@ import { SWIPE_FROM } from './swipe';
 /** These come as a finger lifts. No control wants them, but React would search the app for each. */
 const UNWANTED = ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout', 'touchend'] as const;
 
+/** A finger that stays down longer is resting on the glass. */
+const LONGEST_TAP_MS = 2000;
+
 function clickOnRelease(control: Element, down: TouchEvent): void {
   const from = [...down.targetTouches].at(-1)!;
   const over = new AbortController();
@@ -23,7 +26,8 @@ function clickOnRelease(control: Element, down: TouchEvent): void {
     if (![...event.changedTouches].some(isOwn) || event.target !== from.target) return;
     over.abort();
     const stopsFling = isStill && !event.cancelable;
-    if (!isTap || stopsFling || event.type === 'touchcancel') return;
+    const rested = event.timeStamp - down.timeStamp > LONGEST_TAP_MS;
+    if (!isTap || stopsFling || rested || event.type === 'touchcancel') return;
     if (event.cancelable) event.preventDefault();
     const { clientX, clientY } = from;
     control.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1, clientX, clientY }));
@@ -57,9 +61,9 @@ function onTouchStart(event: GestureResponderEvent): void {
 }
 
 /**
- * Makes the controls inside, and in their sheets, answer as a phone's do: when the finger lifts, unless it swiped,
- * scrolled or zoomed. The browser's own click comes a frame later, and not at all if a glove slides or another finger
- * is down.
+ * Makes the controls inside, and in their sheets, answer as a phone's do: when the finger lifts, unless it rested,
+ * swiped, scrolled or zoomed. The browser's own click comes a frame later, and not at all if a glove slides or another
+ * finger is down.
  */
 export function GloveZone({ children }: { children: ReactNode }): ReactElement {
   return (
