@@ -49,6 +49,17 @@ test('acceptance 10: the last hole opens the recap and, on that phone alone, the
   expect(sharedByWatcher).toEqual([]);
 });
 
+test('a no-show can still be removed once the round is over', async ({ seed, phone }) => {
+  const { ana, round } = await played(seed, 9, [guest('Gus')]);
+  await ana.post(`/rounds/${round.id}/end`);
+  const page = await phone(ana, `/round/${round.id}`);
+  await button(page, 'Remove no-shows').click();
+  await page.getByRole('checkbox', { name: 'Remove Gus from the round' }).click();
+  await button(page, 'Remove no-shows').click();
+  await expect(page).toHaveURL(/\/recap$/);
+  await expect.poll(async () => (await ana.get(`/rounds/${round.id}`)).result.rows).toHaveLength(2);
+});
+
 test('ending early leaves a no-show out and fills missing holes with net double bogey', async ({
   seed,
   phone,

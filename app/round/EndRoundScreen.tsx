@@ -6,7 +6,7 @@ import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { unfinishedIn, hasOtherPhones } from '@/services/results/ending';
+import { hasNoShows, hasOtherPhones, unfinishedIn } from '@/services/results/ending';
 import type { RoundData } from '@/services/store/roundData';
 
 function Ending({ data: { round, scores, profileId } }: { data: RoundData }): ReactElement {
@@ -14,11 +14,14 @@ function Ending({ data: { round, scores, profileId } }: { data: RoundData }): Re
   const submit = useSubmit();
   const [ticked, setTicked] = useState<Record<string, boolean>>({});
   const gaps = useMemo(() => unfinishedIn(round, scores), [round, scores]);
+  const isOver = round.state === 'completed';
+  const title = isOver ? 'Remove no-shows' : 'End round';
 
   function end(): void {
     // A player whose scores have arrived since the tick is no longer a no-show.
     const noShows = gaps.flatMap(({ key, noShows = [] }) => (ticked[key] ? noShows : []));
-    if (submit('endRound', round.id, { noShows })) navigation.replace('Recap', { id: round.id, share: true });
+    if (submit('endRound', round.id, { noShows }))
+      navigation.replace('Recap', { id: round.id, ...(!isOver && { share: true }) });
   }
 
   const header = (
@@ -42,10 +45,10 @@ function Ending({ data: { round, scores, profileId } }: { data: RoundData }): Re
   );
   return (
     <Page
-      title="End round"
+      title={title}
       subtitle={round.name}
       right={<SyncBadge quiet />}
-      action={{ label: 'End round', onPress: end }}
+      action={{ label: title, onPress: end }}
       scroll={false}
     >
       <CardList items={gaps} keyOf={({ key }) => key} header={header}>
@@ -84,7 +87,11 @@ export function EndRoundScreen({ route }: ScreenProps<'EndRound'>): ReactElement
   return (
     <RoundGate id={route.params.id}>
       {(data) =>
-        data.isAdmin && data.round.state === 'live' ? <Ending data={data} /> : <CannotEnd data={data} />
+        data.isAdmin && (data.round.state === 'live' || hasNoShows(data.round, data.scores)) ? (
+          <Ending data={data} />
+        ) : (
+          <CannotEnd data={data} />
+        )
       }
     </RoundGate>
   );

@@ -1,5 +1,6 @@
 import {
   mdiAccountPlus,
+  mdiAccountRemove,
   mdiDeleteOutline,
   mdiFlagCheckered,
   mdiPencilOutline,
@@ -14,6 +15,7 @@ import { type Action, Button, Cluster, confirm } from '@/components/common';
 import { hasAnyScore } from '@/contract/cells';
 import { useAppNavigation } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
+import { hasNoShows } from '@/services/results/ending';
 import type { RoundData } from '@/services/store/roundData';
 
 /** What this user can do with the round in its present state. */
@@ -33,6 +35,9 @@ export function HubActions({ data: { round, scores, isAdmin } }: { data: RoundDa
   if (isAdmin && state === 'live') {
     offer('End round', mdiFlagCheckered, () => navigation.navigate('EndRound', { id }));
     if (!hasAnyScore(scores)) offer('Return to Upcoming', mdiUndo, () => submit('revertRound', id, {}));
+  }
+  if (isAdmin && hasNoShows(round, scores)) {
+    offer('Remove no-shows', mdiAccountRemove, () => navigation.navigate('EndRound', { id }));
   }
   if (isAdmin && groupId && state === 'completed') {
     offer('Play again', mdiRepeat, () => navigation.navigate('NewRound', { groupId, copyOf: id }));

@@ -1,6 +1,8 @@
 import type { InferOutput } from 'valibot';
 import { administeredRound } from '../access';
-import { hasAnyScore, scoresOf } from '../cells';
+import { hasAnyScore, hasScored, scoresOf } from '../cells';
+import { playersOf } from '../players';
+import type { PlayerRef } from '../records';
 import { Refusal } from '../refusal';
 import type { endingSchema } from '../schemas/round';
 import { checkField, regrouped } from './field';
@@ -22,11 +24,14 @@ export function revertRound({ round: found, group, actor, entries }: Situation):
   return round.state === 'upcoming' ? {} : { round: { ...round, state: 'upcoming' } };
 }
 
+/** A round that is already over can still lose its no-shows, such as a latecomer who never came. */
 export function endRound(situation: Situation, { noShows }: InferOutput<typeof endingSchema>): Effects {
   const before = administeredRound(situation.round, situation.group, situation.actor.id);
-  if (before.state === 'completed') return {};
   if (before.state === 'upcoming') throw new Refusal('wrong_state', 'This round has not started.');
   const scores = scoresOf(before, situation.entries);
+  const isAbsent = ({ playerKey }: PlayerRef): boolean =>
+    noShows.includes(playerKey) && !hasScored(scores, playerKey);
+  if (before.state === 'completed' && !playersOf(before).some(isAbsent)) return {};
   const foursomes = before.foursomes
     .map((each) => ({
       ...each,

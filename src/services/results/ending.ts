@@ -41,6 +41,9 @@ export function unfinishedIn(round: Round, scores: Scores): Unfinished[] {
   });
 }
 
+export const hasNoShows = (round: Round, scores: Scores): boolean =>
+  round.state === 'completed' && unfinishedIn(round, scores).some(({ noShows }) => noShows);
+
 /** Whether someone else could be holding scores that have not arrived. */
 export const hasOtherPhones = (round: Round, profileId: string): boolean =>
   playersOf(round).some((ref) => ref.profileId !== null && ref.profileId !== profileId);
