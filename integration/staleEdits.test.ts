@@ -104,10 +104,16 @@ describe('an edit made with no signal', () => {
 });
 
 describe('the card of a latecomer added with no signal lands', () => {
-  test('in a round that has completed meanwhile', async () => {
+  test.each([
+    ['alone', {}, []],
+    ['with a new name', { name: 'May Medal' }, [expect.stringContaining('is over')]],
+  ])('in a round that has completed meanwhile, when added %s', async (_, more, refusals) => {
     const { round, ana, ben, cal, dee, anas, edit } = await twoAdmins();
     const zed = guest('Zed');
-    edit(anas, (_, first) => first.push(zed));
+    edit(anas, (details, first) => {
+      Object.assign(details, more);
+      first.push(zed);
+    });
     for (const hole of holes()) anas.score(round, zed, hole, 3);
     await round.enter(
       ben,
@@ -115,7 +121,7 @@ describe('the card of a latecomer added with no signal lands', () => {
     );
     await anas.restart();
     await anas.sync();
-    expect(anas.queue).toEqual([]);
+    expect(anas.refusals).toEqual(refusals);
     expect(await round.board()).toMatchObject({
       state: 'completed',
       winners: [zed.playerKey],

@@ -26,9 +26,9 @@ function clickOnRelease(control: Element, down: TouchEvent): void {
     if (![...event.changedTouches].some(isOwn) || event.target !== from.target) return;
     over.abort();
     const stopsFling = isStill && !event.cancelable;
-    const rested = event.timeStamp - down.timeStamp > LONGEST_TAP_MS;
-    if (!isTap || stopsFling || rested || event.type === 'touchcancel') return;
+    if (!isTap || stopsFling || event.type === 'touchcancel') return;
     if (event.cancelable) event.preventDefault();
+    if (event.timeStamp - down.timeStamp > LONGEST_TAP_MS) return;
     const { clientX, clientY } = from;
     control.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1, clientX, clientY }));
   }
