@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { byStamp } from '@/contract/cells';
 import { heldEntries } from '@/services/scorecard/held';
 import { leaderboardOf } from '@/services/store/roundData';
+import { acceptHeld } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
 import {
   courseBody,
@@ -188,11 +189,27 @@ test('of two held scores for one hole that are accepted together, the later stan
   await round.enter(cal, [score(ben, 1, 7, server.clock.now)]);
   await round.enter(ben, [score(ben, 1, 6, server.clock.now - 1000)]);
   await anas.sync();
-  const reviews = heldEntries(anas.round(round)).map(({ id }) => ({ entryId: id, acceptAs: randomUUID() }));
-  anas.store.submit('reviewManyHeld', round.id, { reviews });
+  acceptHeld(anas.store, round.id, heldEntries(anas.round(round)));
   await anas.sync();
   expect([anas.strokes(round, ben, 1), anas.round(round).round.heldIds]).toEqual([7, []]);
   expect((await entries()).sort(byStamp).map(({ strokes }) => strokes)).toEqual([6, 7, 6, 7]);
+});
+
+test('held scores accepted with no signal give way to corrections made since, there or elsewhere', async () => {
+  const { round, ana, ben, anas } = await twoPhones(server);
+  await round.enter(ana, [score(ben, 1, 4), score(ben, 2, 4)]);
+  await ana.send(`${round.url}/end`);
+  await round.enter(ben, [score(ben, 1, 7), score(ben, 2, 7)]);
+  await anas.sync();
+  acceptHeld(anas.store, round.id, heldEntries(anas.round(round)));
+  expect([1, 2].map((hole) => anas.strokes(round, ben, hole))).toEqual([7, 7]);
+
+  server.clock.now += MINUTE;
+  anas.score(round, ben, 1, 5);
+  await round.enter(ana, [score(ben, 2, 6, server.clock.now)]);
+  server.clock.now += MINUTE;
+  await anas.sync();
+  expect([1, 2].map((hole) => anas.strokes(round, ben, hole))).toEqual([5, 6]);
 });
 
 test('of two late edits in one millisecond, the second is the one held', async () => {

@@ -2,9 +2,10 @@ import { createHash } from 'node:crypto';
 import fc from 'fast-check';
 import { byStamp, cellHistories, cellKey, scoresOf, standingEntry, valueIn, valueOf } from '@/contract/cells';
 import { Refusal } from '@/contract/refusal';
+import { heldEntries } from '@/services/scorecard/held';
 import { submitEdit } from '@/services/setup/edit';
 import { itemOf } from '@/services/store/changes';
-import { enter } from '@/services/store/scoring';
+import { acceptHeld, enter } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
 import { card, courseBody, createGroup, DAY, HOUR, keyOf, roundBody } from '../../server/testing/fixtures';
 import { Phone, settle } from './Phone';
@@ -83,18 +84,18 @@ async function setUp(server, { phones, format, confirmed, prefilled }) {
 
 function adminDeeds({ fleet: [phone], body, everyone }, dismissed) {
   const submit = (type, details = {}) => phone.store.submit(type, body.id, details);
-  const review = (acceptAs) => {
-    const [entryId] = phone.round(body).round.heldIds;
-    if (entryId) dismissed.add(entryId);
-    if (entryId) submit('reviewHeld', { entryId, acceptAs });
+  const review = (count, settleThem) => {
+    const held = heldEntries(phone.round(body)).slice(0, count);
+    for (const { id } of held) dismissed.add(id);
+    if (held.length > 0) settleThem(held);
   };
   return {
     start: () => submit('startRound'),
     revert: () => submit('revertRound'),
     end: () => submit('endRound'),
     confirm: () => submit('confirmHandicaps', everyone),
-    accept: () => review(newId()),
-    dismiss: () => review(null),
+    accept: () => review(2, (held) => acceptHeld(phone.store, body.id, held)),
+    dismiss: () => review(1, ([{ id }]) => submit('reviewHeld', { entryId: id, acceptAs: null })),
     move() {
       const { round } = phone.round(body);
       const refs = round.foursomes.flatMap(({ playerRefs }) => playerRefs);

@@ -1,10 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/common';
 import type { Entry } from '@/contract/records';
-import { useSubmit } from '@/hooks/useSubmit';
-import { newId } from '@/services/ids';
+import { useSession } from '@/hooks/session';
+import { tryChange, useSubmit } from '@/hooks/useSubmit';
 import { describeAllHeld, describeHeld, heldEntries } from '@/services/scorecard/held';
 import type { RoundData } from '@/services/store/roundData';
+import { acceptHeld } from '@/services/store/scoring';
 
 /** More would push the result off the screen. */
 const MOST_LISTED = 2;
@@ -17,14 +18,12 @@ interface Props {
 
 /** Scores that came after the round ended. An admin settles each, or all, in one tap; others see their own waiting. */
 export function HeldScores({ data, named }: Props): ReactElement {
+  const { store } = useSession();
   const submit = useSubmit();
   const [showsEach, setShowsEach] = useState(false);
   const { round, isAdmin, profileId } = data;
   const held = heldEntries(data).filter(({ enteredBy }) => isAdmin || enteredBy === profileId);
-  const accept = (entries: Entry[]): boolean =>
-    submit('reviewManyHeld', round.id, {
-      reviews: entries.map(({ id }) => ({ entryId: id, acceptAs: newId() })),
-    });
+  const accept = (entries: Entry[]): boolean => tryChange(() => acceptHeld(store, round.id, entries));
   const dismiss = ({ id }: Entry): boolean => submit('reviewHeld', round.id, { entryId: id, acceptAs: null });
   const title = (what: string): string =>
     (isAdmin ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');

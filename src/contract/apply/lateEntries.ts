@@ -1,7 +1,17 @@
 import type { InferOutput } from 'valibot';
 import type { Scores } from '@/golf/types';
 import { administeredRound } from '../access';
-import { byStamp, cellHistories, cellKey, enteredAt, scoresOf, valueIn, valueOf, withValues } from '../cells';
+import {
+  byStamp,
+  cellHistories,
+  cellKey,
+  enteredAt,
+  scoresOf,
+  standingEntry,
+  valueIn,
+  valueOf,
+  withValues,
+} from '../cells';
 import type { Entry, Round } from '../records';
 import { Refusal } from '../refusal';
 import type { reviewSchema, reviewsSchema } from '../schemas/entries';
@@ -56,26 +66,28 @@ export function reviewManyHeld(
   const histories = new Map(cellHistories(entries));
   const heldIds = new Set(before.heldIds);
   const newEntries: Entry[] = [];
-  for (const { entryId, acceptAs } of reviews) {
+  for (const { entryId, acceptAs, updatedAt } of reviews) {
     const held = known.get(entryId);
     if (!held || !heldIds.delete(entryId) || acceptAs === null) continue;
     if (known.has(acceptAs)) throw new Refusal('taken', 'Another entry already has that id.');
     const { setAside, claimedAt, filledAt, ...value } = held;
     const key = cellKey(held);
     const history = histories.get(key)!;
+    const latest = stampToCorrect(history, { enteredBy: actor.id }, now);
     const accepted = {
       ...value,
       id: acceptAs,
-      updatedAt: stampToCorrect(history, { enteredBy: actor.id }, now),
+      updatedAt: updatedAt && updatedAt < latest ? updatedAt : latest,
     };
     known.set(acceptAs, accepted);
-    histories.set(key, [...history, accepted]);
+    histories.set(key, [...history, accepted].sort(byStamp));
     newEntries.push(accepted);
   }
   if (heldIds.size === before.heldIds.length) return {};
   const round = { ...before, heldIds: [...heldIds] };
   if (newEntries.length === 0) return { round };
-  const scores = withValues(scoresOf(round, entries), newEntries, round.card.holes);
+  const standing = newEntries.map((entry) => standingEntry(histories.get(cellKey(entry)))!);
+  const scores = withValues(scoresOf(round, entries), standing, round.card.holes);
   return { round: completed(round, scores, now), newEntries };
 }
 

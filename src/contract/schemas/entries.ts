@@ -28,6 +28,8 @@ export const reviewSchema = v.object({
   entryId: uuid,
   /** Accepts the held value as a new entry with this id. Null dismisses it. */
   acceptAs: v.nullable(uuid),
+  /** When it was accepted, if not now. */
+  updatedAt: v.optional(time),
 });
 
 export const reviewsSchema = v.object({

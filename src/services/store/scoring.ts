@@ -21,6 +21,14 @@ function historyOf(store: LocalStore, roundId: string, cell: Cell): Entry[] {
   return cellHistories(scorersEntries(store.view, roundId)).get(cellKey(cell)) ?? [];
 }
 
+function stampAfter(store: LocalStore, history: Entry[]): string {
+  return stampToCorrect(
+    history,
+    { enteredBy: store.view.profile.id, deviceId: store.device.id },
+    store.now(),
+  );
+}
+
 function finishesCard(store: LocalStore, round: Round, items: EntryItem[]): boolean {
   const scores = withValues(scoresOf(round, scorersEntries(store.view, round.id)), items, round.card.holes);
   const keys = items.flatMap((item) => {
@@ -47,9 +55,20 @@ function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
 
 /** Records, corrects or clears a score, or makes a Wolf pick. Throws a `Refusal` if it is not allowed. */
 export function enter(store: LocalStore, roundId: string, value: CellValue): void {
-  const author = { enteredBy: store.view.profile.id, deviceId: store.device.id };
-  const updatedAt = stampToCorrect(historyOf(store, roundId, value), author, store.now());
+  const updatedAt = stampAfter(store, historyOf(store, roundId, value));
   submit(store, roundIn(store, roundId), [{ ...value, id: store.device.newId(), updatedAt }]);
+}
+
+/** Each is stamped now, like a score. Stamped on arrival, it would beat the corrections made since. */
+export function acceptHeld(store: LocalStore, roundId: string, held: Entry[]): void {
+  const accepted = new Map<string, Entry>();
+  const reviews = held.map((entry) => {
+    const history = historyOf(store, roundId, entry).concat(accepted.get(cellKey(entry)) ?? []);
+    const updatedAt = stampAfter(store, history);
+    accepted.set(cellKey(entry), { ...entry, updatedAt });
+    return { entryId: entry.id, acceptAs: store.device.newId(), updatedAt };
+  });
+  store.submit('reviewManyHeld', roundId, { reviews });
 }
 
 /** "Par for the rest": par for those of these players who have no score on the hole. */
