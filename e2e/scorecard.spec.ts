@@ -187,6 +187,8 @@ test('play can start on any hole and goes round to the first', async ({ phone, s
   const page = await phone(ana, scorePath(round));
   await button(page, /^Hole 1 Par/).tap();
   await button(page, 'Hole 17').tap();
+  await tab(page, 'Leaderboard').tap();
+  await button(page, 'Score hole 17').tap();
   for (const next of [18, 1, 2]) {
     await button(page, 'Par for the rest').tap();
     await expectHole(page, next);

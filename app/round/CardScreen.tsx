@@ -12,14 +12,15 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { gapsIn, openingHole } from '@/services/scorecard/progress';
+import { gapsIn } from '@/services/scorecard/progress';
+import { holeToResume } from '@/services/scorecard/resume';
 import { canSwitchFoursome } from '@/services/scorecard/seat';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
 function WholeCard({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
-  const { sync } = useSession();
+  const { store, sync } = useSession();
   const scoring = useScoring(data);
   const { seat, scores } = scoring;
   const { round } = data;
@@ -27,11 +28,12 @@ function WholeCard({ data }: { data: RoundData }): ReactElement {
   const [cell, setCell] = useState<ScoreCell | null>(null);
   const [switching, setSwitching] = useState(false);
   useEffect(() => sync.postponeRelease(), [sync, cell]);
+  const hole = holeToResume(store, round, seat, scores);
   const action =
     gapsIn(round, seat, scores).length === 0
       ? { label: 'Finish card', onPress: finish }
       : {
-          label: `Score hole ${openingHole(round, seat, scores)}`,
+          label: `Score hole ${hole}`,
           onPress: () => navigation.replace('Score', { id: round.id }),
         };
   return (

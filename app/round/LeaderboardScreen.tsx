@@ -9,16 +9,18 @@ import { RoundGate } from '@/components/round/RoundGate';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
+import { useSession, useView } from '@/hooks/session';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useOrder } from '@/hooks/useOrder';
 import { useScoring } from '@/hooks/useScoring';
 import { skinsLeft } from '@/services/results/outcome';
-import { gapsIn, openingHole } from '@/services/scorecard/progress';
+import { gapsIn } from '@/services/scorecard/progress';
+import { holeToResume } from '@/services/scorecard/resume';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 
 function useNextStep(data: RoundData): Action | undefined {
   const { round } = data;
+  const { store } = useSession();
   const { seat, scores } = useScoring(data);
   const navigation = useAppNavigation();
   const { id } = round;
@@ -26,7 +28,7 @@ function useNextStep(data: RoundData): Action | undefined {
     return { label: 'See the recap', onPress: () => navigation.navigate('Recap', { id }, { pop: true }) };
   }
   if (!seat.canScore || gapsIn(round, seat, scores).length === 0) return undefined;
-  const label = `Score hole ${openingHole(round, seat, scores)}`;
+  const label = `Score hole ${holeToResume(store, round, seat, scores)}`;
   return { label, onPress: () => navigation.replace('Score', { id }) };
 }
 

@@ -23,7 +23,7 @@ import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
 import { endsCard, gapsIn, holeAfter, openingHole } from '@/services/scorecard/progress';
-import { rememberCard } from '@/services/scorecard/resume';
+import { holeToResume, rememberCard } from '@/services/scorecard/resume';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
@@ -40,12 +40,12 @@ function Hole({ data }: { data: RoundData }): ReactElement {
   const layout = useHoleLayout(hasWolf);
   const finish = useCardFinish(round.id);
   const [sheet, setSheet] = useState<OpenSheet>(null);
-  const [chosenHole, setHole] = useState(() => openingHole(round, seat, scores));
+  const [chosenHole, setHole] = useState(() => holeToResume(store, round, seat, scores));
   // An admin can move the round to a 9-hole course meanwhile.
   const hole = Math.min(chosenHole, holes);
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- each new hole shows that the card is still in play
-  useFocusEffect(useCallback(() => rememberCard(store, round.id), [store, round.id, hole]));
+  // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each hole, though the seat is rebuilt at every score
+  useFocusEffect(useCallback(() => rememberCard(store, round.id, seat, hole), [store, round.id, hole]));
   useEffect(() => sync.postponeRelease(), [sync, hole, sheet]);
 
   const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);

@@ -44,7 +44,9 @@ export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): b
   return !gaps.some((gap) => gap.hole === order[0] && gap.players.length === seat.players.length);
 }
 
+export const isBegun = ({ players }: Seat, scores: Scores): boolean =>
+  players.some(({ playerKey }) => hasScored(scores, playerKey));
+
 export function isMidCard(round: Round, seat: Seat, scores: Scores): boolean {
-  const begun = seat.players.some(({ playerKey }) => hasScored(scores, playerKey));
-  return round.state !== 'completed' && begun && gapsIn(round, seat, scores).length > 0;
+  return round.state !== 'completed' && isBegun(seat, scores) && gapsIn(round, seat, scores).length > 0;
 }

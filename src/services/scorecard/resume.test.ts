@@ -1,16 +1,18 @@
 import { times } from '@/golf/testing/contests';
-import { forgetCard, rememberCard, roundToResume } from './resume';
-import { entriesOf, viewOf } from './testing/rounds';
+import { roundData } from '../store/roundData';
+import { forgetCard, holeToResume, rememberCard, roundToResume } from './resume';
+import { seatIn } from './seat';
+import { dataOf, entriesOf, viewOf } from './testing/rounds';
 
 const HOUR = 3_600_000;
 
-function storeLeft(view, hoursAgo) {
+function storeLeft(view, hoursAgo, hole = 1) {
   const notes = {};
   const store = {
     state: { getState: () => ({ view, notes }) },
     setNote: (name, value) => (notes[name] = value),
   };
-  rememberCard({ ...store, now: () => 0 }, 'r');
+  rememberCard({ ...store, now: () => 0 }, 'r', seatIn(dataOf('a'), undefined), hole);
   return { ...store, now: () => hoursAgo * HOUR };
 }
 
@@ -27,6 +29,18 @@ test.each([
   ['one whose round is gone', { ...solo('a', [4]), rounds: {} }, 1, undefined],
 ])('reopening after %s', (_, view, hoursAgo, roundId) => {
   expect(roundToResume(storeLeft(view, hoursAgo))).toBe(roundId);
+});
+
+test.each([
+  ['the 10th, before any score', solo('a', []), 1, 10, 10],
+  ['the 10th, looked at yesterday', solo('a', []), 20, 10, 1],
+  ['the 10th, looked at from the 3rd', solo('a', [4, 4]), 1, 10, 3],
+  ['the 10th, with another foursome', viewOf('b', [], { foursomes: ['a', 'b'] }), 1, 10, 1],
+  ['the 1st, before the start moved to the 7th', solo('a', [], { startHole: 7 }), 1, 1, 7],
+])('the hole that opens after %s', (_, view, hoursAgo, left, opened) => {
+  const data = roundData(view, 'r');
+  const store = storeLeft(view, hoursAgo, left);
+  expect(holeToResume(store, data.round, seatIn(data, undefined), data.scores)).toBe(opened);
 });
 
 test('a card left for Home is not reopened', () => {

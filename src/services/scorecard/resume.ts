@@ -1,9 +1,11 @@
 import { scoresOf } from '@/contract/cells';
+import type { Round } from '@/contract/records';
+import type { Scores } from '@/golf/types';
 import type { LocalStore } from '../store/LocalStore';
 import { roundData } from '../store/roundData';
 import { scorersEntries } from '../store/view';
-import { isMidCard } from './progress';
-import { SEAT_NOTE, type SeatChoice, seatIn } from './seat';
+import { isBegun, isMidCard, openingHole } from './progress';
+import { type Seat, SEAT_NOTE, type SeatChoice, seatIn } from './seat';
 
 const NOTE = 'openCard';
 /** Long enough for a rain delay or a flat battery, and over by the next morning. */
@@ -12,21 +14,36 @@ const RECENT_MS = 4 * 60 * 60 * 1000;
 interface OpenCard {
   roundId: string;
   at: number;
+  /** The hole on show, unless it is the starting one. */
+  turnedTo?: { foursomeId: string; hole: number };
 }
 
-export function rememberCard(store: LocalStore, roundId: string): void {
-  store.setNote(NOTE, { roundId, at: store.now() } satisfies OpenCard);
+export function rememberCard(store: LocalStore, roundId: string, seat: Seat, hole: number): void {
+  const turnedTo = hole === seat.startHole ? undefined : { foursomeId: seat.foursome.id, hole };
+  store.setNote(NOTE, { roundId, at: store.now(), turnedTo } satisfies OpenCard);
 }
 
 export function forgetCard(store: LocalStore): void {
   if (store.state.getState().notes[NOTE]) store.setNote(NOTE, undefined);
 }
 
+function recentCard(store: LocalStore): OpenCard | undefined {
+  const card = store.state.getState().notes[NOTE] as OpenCard | undefined;
+  return card && store.now() - card.at < RECENT_MS ? card : undefined;
+}
+
+/** Until a score shows where play is, only the hole that the user turned to does. */
+export function holeToResume(store: LocalStore, round: Round, seat: Seat, scores: Scores): number {
+  const { roundId, turnedTo } = recentCard(store) ?? {};
+  const isThisCard = roundId === round.id && turnedTo?.foursomeId === seat.foursome.id;
+  return isThisCard && !isBegun(seat, scores) ? turnedTo.hole : openingHole(round, seat, scores);
+}
+
 /** The round whose card the user was in the middle of when the app closed. */
 export function roundToResume(store: LocalStore): string | undefined {
   const { view, notes } = store.state.getState();
-  const card = notes[NOTE] as OpenCard | undefined;
-  const data = card && store.now() - card.at < RECENT_MS && roundData(view, card.roundId);
+  const card = recentCard(store);
+  const data = card && roundData(view, card.roundId);
   if (!data) return undefined;
   const choice = notes[SEAT_NOTE] as SeatChoice | undefined;
   const scores = scoresOf(data.round, scorersEntries(view, card.roundId));
