@@ -90,6 +90,14 @@ test('scores that full storage refused outlast an expired session', async () => 
   expect(await entries()).toMatchObject([{ strokes: 5, enteredBy: ana.id }]);
 });
 
+test('signing in with full storage says so, and works once there is room', async () => {
+  const [ana, phone] = [await account('Ana'), handset()];
+  phone.keychain.full = true;
+  await expect(phone.signIn(ana)).rejects.toThrow('This phone’s storage is full or failing.');
+  phone.keychain.full = false;
+  expect((await phone.signIn(ana)).store.view.profile.id).toBe(ana.id);
+});
+
 test('signing out with scores pending keeps them', async () => {
   const { ana, phone, score, entries } = await anaOnTheCourse();
   phone.line.offline = true;

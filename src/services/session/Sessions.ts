@@ -70,9 +70,12 @@ export class Sessions {
     const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
     if (!token) throw new Unreachable();
     const credentials = { token, profile, hasPassword: route !== 'apple' };
-    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials)).catch((error: unknown) => {
+    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials)).catch((cause: unknown) => {
       // Storage that is still full must not keep unsaved scores from the server too.
-      if (!this.unsaved.has(profile.id)) throw error;
+      if (this.unsaved.has(profile.id)) return;
+      throw new Error('This phone’s storage is full or failing. Free some space, and sign in again.', {
+        cause,
+      });
     });
     await this.open(credentials);
   }
