@@ -169,6 +169,8 @@ test('the Card tab adds up out, in and total, and a cell can be corrected', asyn
   await seed.scores(ana, round, parsFor(players, 11));
   const page = await phone(ana, scorePath(round));
   await tab(page, 'Card').tap();
+  await expect(button(page, 'Ben, hole 18: no score')).toBeInViewport();
+  await expect(button(page, 'Ben, hole 10: 4')).toBeInViewport();
   await page.context().setOffline(true);
   await button(page, 'Ben, hole 3: 3').tap();
   await button(page, '6').tap();

@@ -1,10 +1,10 @@
 import { mdiAccountMultiple } from '@mdi/js';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, scrolling, Text } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
 import { CardFrame } from '@/components/scorecard/CardFrame';
-import { CardNames, CardTable } from '@/components/scorecard/CardTable';
+import { BACK_NINE_TOP, CardNames, CardTable } from '@/components/scorecard/CardTable';
 import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
 import { SeatSheet } from '@/components/scorecard/SeatSheet';
 import { type ScoreCell, StrokePad } from '@/components/scorecard/StrokePad';
@@ -12,7 +12,7 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { gapsIn } from '@/services/scorecard/progress';
+import { gapsIn, isOnBackNine } from '@/services/scorecard/progress';
 import { holeToResume } from '@/services/scorecard/resume';
 import { canSwitchFoursome } from '@/services/scorecard/seat';
 import type { RoundData } from '@/services/store/roundData';
@@ -29,6 +29,11 @@ function WholeCard({ data }: { data: RoundData }): ReactElement {
   const [switching, setSwitching] = useState(false);
   useEffect(() => sync.postponeRelease(), [sync, cell]);
   const hole = holeToResume(store, round, seat, scores);
+  const [opensAtBackNine] = useState(() => isOnBackNine(round, seat, hole));
+  const table = useRef<ScrollView>(null);
+  useLayoutEffect(() => {
+    if (opensAtBackNine) table.current?.scrollTo({ y: BACK_NINE_TOP, animated: false });
+  }, [opensAtBackNine]);
   const action =
     gapsIn(round, seat, scores).length === 0
       ? { label: 'Finish card', onPress: finish }
@@ -41,8 +46,8 @@ function WholeCard({ data }: { data: RoundData }): ReactElement {
       <View style={styles.body}>
         <Card flush style={styles.table}>
           <CardNames scoring={scoring} />
-          <ScrollView {...scrolling}>
-            <CardTable scoring={scoring} onOpen={setCell} />
+          <ScrollView ref={table} {...scrolling}>
+            <CardTable scoring={scoring} opensAtBackNine={opensAtBackNine} onOpen={setCell} />
             <View style={styles.key}>
               <Text variant="caption">
                 A dot is a stroke received. An amber score is not on the server yet.

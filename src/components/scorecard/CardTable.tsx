@@ -1,4 +1,4 @@
-import { Fragment, memo, type ReactElement, type ReactNode, useDeferredValue } from 'react';
+import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { StackedName, Tap, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
@@ -6,6 +6,7 @@ import { cardSums } from '@/golf/card';
 import { strokesReceived } from '@/golf/handicap';
 import type { LeaderboardRow } from '@/golf/leaderboard';
 import { oneTo } from '@/golf/numbers';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import type { Scoring } from '@/hooks/useScoring';
 import type { CellState } from '@/services/scorecard/cellStates';
 import { rowsOf } from '@/services/scorecard/standing';
@@ -25,6 +26,10 @@ interface CellProps extends ScoreCell {
 
 /** As many as a phone shows. The rest are drawn a moment later. */
 const FIRST_HOLES = 12;
+const HOLE_HEIGHT = touchSize + 1;
+
+/** How far down the table the Out line is, with the back nine beneath it. */
+export const BACK_NINE_TOP = 9 * HOLE_HEIGHT;
 
 const STATE_WORDS = { unsaved: 'not saved', kept: 'not counting yet', pending: 'pending' };
 
@@ -100,16 +105,21 @@ export function CardNames({ scoring: { data, seat } }: { scoring: Scoring }): Re
   );
 }
 
+interface Props extends Pick<CellProps, 'onOpen'> {
+  scoring: Scoring;
+  opensAtBackNine: boolean;
+}
+
 /** Holes run down the page, since nine cells across would be too small for a thumb. */
-export function CardTable({
-  scoring,
-  onOpen,
-}: Pick<CellProps, 'onOpen'> & { scoring: Scoring }): ReactElement {
+export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactElement {
   const { colors } = useAppTheme();
   const { data, seat, scores, states } = scoring;
   const { holes, par, strokeIndex } = data.round.card;
   const rows = rowsOf(data, seat);
-  const drawn = Math.min(holes, useDeferredValue(Infinity, FIRST_HOLES));
+  const isPainted = useIsPainted();
+  const drawn = oneTo(holes).filter(
+    (hole) => isPainted || (opensAtBackNine ? hole > 9 : hole <= FIRST_HOLES),
+  );
   const sumLine = (label: string, part: keyof ReturnType<typeof cardSums>): ReactElement => (
     <TextLine label={label} par={cardSums(par)[part]}>
       {rows.map((row) => cardSums(row.holeStrokes)[part] || null).map(figure)}
@@ -131,8 +141,10 @@ export function CardTable({
   );
   return (
     <>
-      {oneTo(drawn).map((hole) => (
+      {drawn[0] > 1 && <View style={styles.frontNine} />}
+      {drawn.map((hole) => (
         <Fragment key={hole}>
+          {hole === 10 && sumLine('Out', 'out')}
           <View style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
             <Text variant="strong" centred tabular style={styles.hole}>
               {hole}
@@ -142,7 +154,6 @@ export function CardTable({
             </Text>
             {rows.map((row) => cell(row, hole))}
           </View>
-          {holes === 18 && hole === 9 && sumLine('Out', 'out')}
           {hole === 18 && sumLine('In', 'in')}
         </Fragment>
       ))}
@@ -156,7 +167,8 @@ export function CardTable({
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center' },
-  ruled: { borderTopWidth: 1 },
+  ruled: { height: HOLE_HEIGHT, borderTopWidth: 1 },
+  frontNine: { height: BACK_NINE_TOP },
   textLine: { minHeight: 34 },
   hole: { width: 52 },
   par: { width: 32 },

@@ -1,7 +1,7 @@
 import { oneTo } from '@/golf/numbers';
 import { playingOrder } from '@/golf/order';
 import { times } from '@/golf/testing/contests';
-import { endsCard, gapsIn, openingHole } from './progress';
+import { endsCard, gapsIn, isOnBackNine, openingHole } from './progress';
 import { seatIn } from './seat';
 import { dataOf, entriesOf, entryBy } from './testing/rounds';
 
@@ -63,3 +63,18 @@ test('gaps are those of the players whom this phone scores, and the Wolf’s mis
     { hole: 2, players: [], lacksPick: true },
   ]);
 });
+
+test.each([
+  [18, 1, 1, false],
+  [18, 1, 10, false],
+  [18, 1, 11, true],
+  [18, 10, 10, true],
+  [18, 10, 1, true],
+  [18, 10, 2, false],
+  [9, 5, 1, false],
+])(
+  'of %i holes from hole %i, whether hole %i shows the back nine is %s',
+  (holes, startHole, hole, isBack) => {
+    expect(isOnBackNine({ card: { holes } }, { startHole }, hole)).toBe(isBack);
+  },
+);

@@ -23,6 +23,10 @@ export function openingHole(round: Round, seat: Seat, scores: Scores): number {
 export const holeAfter = (hole: number, step: 1 | -1, holes: number): number =>
   ((hole - 1 + step + holes) % holes) + 1;
 
+/** At the turn, players are still on the nine that they have just played, whose total they want. */
+export const isOnBackNine = ({ card }: Round, { startHole }: Seat, hole: number): boolean =>
+  (hole === startHole ? hole : holeAfter(hole, -1, card.holes)) > 9;
+
 /** In playing order. */
 export function gapsIn(round: Round, { foursome, players, startHole }: Seat, scores: Scores): Gap[] {
   const unpicked = missingPicks(round, scores, foursome);
