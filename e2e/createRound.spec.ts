@@ -100,7 +100,7 @@ test('a pasted name that is too long is named by its line and shortened in a tap
 
 test('the draft is still there after the app is closed, and can be discarded', async ({ seed, phone }) => {
   const { admin } = await league(seed);
-  const page = await phone(admin, '/round/new');
+  const page = await phone(admin, '/round/new', { pausable: true });
   await doubleTap(page, button(page, 'Rename'));
   await expect(page.getByLabel('Tournament name')).toBeFocused();
   await page.getByLabel('Tournament name').fill('Captain’s Day');
@@ -125,7 +125,7 @@ test('the draft is still there after the app is closed, and can be discarded', a
 test('a double tap on Create with no signal gives one group and one round', async ({ seed, phone }) => {
   const ana = await seed.user('Ana', 10);
   await seed.round(ana, [[ana]], { group: null, name: 'Practice' });
-  const page = await phone(ana);
+  const page = await phone(ana, '/', { pausable: true });
   await installed(page);
   await page.context().setOffline(true);
 

@@ -12,10 +12,10 @@ import {
 } from './testing/scorecard';
 
 /** All is in but Ben's 18th, and Ben, who is no admin, has the scorecard open. */
-async function onLastScore(phone, seed) {
+async function onLastScore(phone, seed, options = {}) {
   const { ana, ben, cal, dee, round } = await oneFoursome(seed);
   await seed.scores(ana, round, [...parsFor([ana, cal, dee], 18), ...parsFor([ben], 17)]);
-  const page = await phone(ben, scorePath(round));
+  const page = await phone(ben, scorePath(round), options);
   await expectHole(page, 18);
   await page.evaluate(() => {
     window.shares = 0;
@@ -44,8 +44,7 @@ test('both taps on the last score land, and finishing opens the recap and its sh
 });
 
 test('the last score goes by itself after ten seconds without a tap', async ({ phone, seed }) => {
-  const { page, bensGross } = await onLastScore(phone, seed);
-  await page.clock.install();
+  const { page, bensGross } = await onLastScore(phone, seed, { pausable: true });
   await page.clock.pauseAt(Date.now() + 5000);
   await plus(page, 'Ben').tap();
   await page.clock.runFor(8000);

@@ -119,7 +119,7 @@ test('the second half of a double tap records nothing, whatever comes to lie und
   seed,
 }) => {
   const { ana, round } = await oneFoursome(seed);
-  const page = await phone(ana, scorePath(round), SMALL_PHONE);
+  const page = await phone(ana, scorePath(round), { ...SMALL_PHONE, pausable: true });
   for (const [name, key] of [
     ['Cal', 'Picked up'],
     ['Ana', '10'],
@@ -140,7 +140,7 @@ test('the second half of a double tap records nothing, whatever comes to lie und
 test('a double tap on the last hole’s pars does not finish the card', async ({ phone, seed }) => {
   const { ana, ben, players, round } = await oneFoursome(seed);
   await seed.scores(ana, round, parsFor(players, 17));
-  const page = await phone(ben, scorePath(round));
+  const page = await phone(ben, scorePath(round), { pausable: true });
   await doubleTap(page, button(page, 'Par for the rest'));
   await plus(page, 'Ben').tap();
   await button(page, 'Finish card').tap();

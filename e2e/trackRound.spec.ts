@@ -47,7 +47,7 @@ test('leaving asks before guests are lost, and a double tap on Start scores noth
 }) => {
   const ana = await seed.user('Ana', 10);
   await seed.round(ana, [[ana]], { group: null });
-  const page = await phone(ana);
+  const page = await phone(ana, '/', { pausable: true });
   await button(page, 'Track a round').tap();
   await page.getByLabel('Guest’s first name').fill('Ben');
   await button(page, 'Home').tap();

@@ -24,7 +24,7 @@ export const test = base.extend<Fixtures>({
   phone: async ({ browser, server }, use) => {
     const profiles = [];
     const complaints = [];
-    await use(async (user, path = '/', options = {}) => {
+    await use(async (user, path = '/', { pausable = false, ...options } = {}) => {
       const profile = await browser.newContext({ baseURL: server.url, ...options });
       profiles.push(profile);
       profile.on('weberror', (error) => complaints.push(error.error().stack));
@@ -32,6 +32,8 @@ export const test = base.extend<Fixtures>({
         const isComplaint = ['error', 'warning'].includes(message.type());
         if (isComplaint && !FAILED_REQUEST.test(message.text())) complaints.push(message.text());
       });
+      // A clock installed later could neither pause nor clear the timers already set.
+      if (pausable) await profile.clock.install();
       const page = await profile.newPage();
       await page.goto(path);
       if (user) await signIn(page, user);

@@ -61,7 +61,7 @@ export async function finger(page) {
   };
 }
 
-/** Two taps on one spot with the page's clock stopped, so that a busy machine cannot make them two single taps. */
+/** Two taps on one spot with a `pausable` phone's clock stopped, so that a busy machine cannot part them. */
 export async function doubleTap(page, locator) {
   await locator.tap({ trial: true });
   const { x, y } = await centreOf(locator);
