@@ -7,7 +7,8 @@ const tests = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'integra
 
 const folder = (names) => ({
   regex: `^(@/|(\\.\\./)+(src/)?)(${names.join('|')})(/|$)`,
-  message: 'Imports run one way: app → components and hooks → services → contract → golf; server → contract.',
+  message:
+    'Imports run one way: app → components and hooks → presenters → services → contract → golf; server → contract.',
 });
 const platform = {
   regex: '^(react|expo|@react|@expo|axios|zustand|localforage|fastify|kysely|node:)',
@@ -18,7 +19,7 @@ const layer = (files, ...patterns) => ({
   ignores: tests,
   rules: { 'no-restricted-imports': ['error', { patterns }] },
 });
-const aboveServices = ['app', 'server', 'components', 'hooks'];
+const aboveServices = ['app', 'server', 'components', 'hooks', 'presenters'];
 
 export default tseslint.config(
   { ignores: ['dist', '.expo', 'ios', 'android', 'test-results'] },
@@ -43,7 +44,8 @@ export default tseslint.config(
   layer(['src/golf/**'], folder([...aboveServices, 'theme', 'services', 'contract']), platform),
   layer(['src/contract/**'], folder([...aboveServices, 'theme', 'services']), platform),
   layer(['src/services/**', 'src/theme/**'], folder(aboveServices)),
+  layer(['src/presenters/**'], folder(['app', 'server', 'components', 'hooks'])),
   layer(['src/components/**', 'src/hooks/**'], folder(['app', 'server'])),
   layer(['app/**'], folder(['server'])),
-  layer(['server/**'], folder(['components', 'hooks', 'theme', 'services'])),
+  layer(['server/**'], folder(['components', 'hooks', 'theme', 'presenters', 'services'])),
 );

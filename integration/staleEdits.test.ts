@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { submitEdit } from '@/services/setup/edit';
+import { submitEdit } from '@/presenters/setup/edit';
 import {
   card,
   courseBody,

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { byStamp } from '@/contract/cells';
-import { heldEntries } from '@/services/scorecard/held';
+import { heldEntries } from '@/presenters/scorecard/held';
 import { leaderboardOf } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';

@@ -6,8 +6,8 @@ import { CourseGate } from '@/components/course/CourseGate';
 import { PrintedCard } from '@/components/course/PrintedCard';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
-import { courseSummary } from '@/services/course/listing';
-import { locationText } from '@/services/course/location';
+import { courseSummary } from '@/presenters/course/listing';
+import { locationText } from '@/presenters/course/location';
 
 export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
   const { id } = route.params;

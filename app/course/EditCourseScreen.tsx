@@ -7,7 +7,7 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useCourseDraft } from '@/hooks/useCourseDraft';
 import { useSubmit } from '@/hooks/useSubmit';
-import { detailsOf, draftOf } from '@/services/course/courseDraft';
+import { detailsOf, draftOf } from '@/presenters/course/courseDraft';
 
 function Correction({ course }: { course: Course }): ReactElement {
   const { id } = course;

@@ -9,8 +9,8 @@ import { useSession } from '@/hooks/session';
 import { useCourseDraft } from '@/hooks/useCourseDraft';
 import { useCourseSearch } from '@/hooks/useCourseSearch';
 import { useSubmit } from '@/hooks/useSubmit';
-import { blankDraft, detailsOf } from '@/services/course/courseDraft';
-import { likelyDuplicates, widestSearch } from '@/services/course/duplicates';
+import { blankDraft, detailsOf } from '@/presenters/course/courseDraft';
+import { likelyDuplicates, widestSearch } from '@/presenters/course/duplicates';
 import { newId } from '@/services/ids';
 
 const TWINS_SHOWN = 2;

@@ -11,7 +11,7 @@ import { counted } from '@/golf/words';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useViewInFront } from '@/hooks/useViewInFront';
-import { agendaOf } from '@/services/agenda/agenda';
+import { agendaOf } from '@/presenters/agenda/agenda';
 
 const tabs = [
   { value: 'season', label: 'Season' },

@@ -12,9 +12,9 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { gapsIn, isOnBackNine } from '@/services/scorecard/progress';
-import { holeToResume } from '@/services/scorecard/resume';
-import { canSwitchFoursome } from '@/services/scorecard/seat';
+import { gapsIn, isOnBackNine } from '@/presenters/scorecard/progress';
+import { holeToResume } from '@/presenters/scorecard/resume';
+import { canSwitchFoursome } from '@/presenters/scorecard/seat';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 

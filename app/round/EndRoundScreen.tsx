@@ -1,12 +1,12 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { CardList, Heading, Message, Notice, Page, Text } from '@/components/common';
-import { UnfinishedRow } from '@/components/results/UnfinishedRow';
 import { OfflineNotice } from '@/components/results/OfflineNotice';
+import { UnfinishedRow } from '@/components/results/UnfinishedRow';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { hasNoShows, hasOtherPhones, unfinishedIn } from '@/services/results/ending';
+import { hasNoShows, hasOtherPhones, unfinishedIn } from '@/presenters/results/ending';
 import type { RoundData } from '@/services/store/roundData';
 
 function Ending({ data: { round, scores, profileId } }: { data: RoundData }): ReactElement {

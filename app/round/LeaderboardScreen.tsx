@@ -13,9 +13,9 @@ import { useSession, useView } from '@/hooks/session';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useOrder } from '@/hooks/useOrder';
 import { useScoring } from '@/hooks/useScoring';
-import { skinsLeft } from '@/services/results/outcome';
-import { gapsIn } from '@/services/scorecard/progress';
-import { holeToResume } from '@/services/scorecard/resume';
+import { skinsLeft } from '@/presenters/results/outcome';
+import { gapsIn } from '@/presenters/scorecard/progress';
+import { holeToResume } from '@/presenters/scorecard/resume';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 
 function useNextStep(data: RoundData): Action | undefined {

@@ -1,11 +1,11 @@
-import { renderScreen } from '@/components/testing/renderScreen';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { PanGestureHandler, State } from 'react-native-gesture-handler';
 import { Text } from '@/components/common';
 import { rowHeight } from '@/components/setup/boardLayout';
+import { renderScreen } from '@/components/testing/renderScreen';
 import { SessionContext } from '@/hooks/session';
-import { club } from '@/services/glance/testing/club';
+import { club } from '@/presenters/widgets/testing/club';
 import { NewRoundScreen } from './NewRoundScreen';
 
 jest.useFakeTimers();

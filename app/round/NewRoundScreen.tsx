@@ -5,7 +5,7 @@ import { GroupSheet } from '@/components/setup/GroupSheet';
 import { RoundForm } from '@/components/setup/RoundForm';
 import type { ScreenProps } from '@/hooks/routes';
 import { useNewRound } from '@/hooks/useNewRound';
-import { groupNameFrom } from '@/services/setup/suggestion';
+import { groupNameFrom } from '@/presenters/setup/suggestion';
 
 export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): ReactElement {
   const round = useNewRound(route.params ?? {});

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { Heading, Page, type PageAction, Text } from '@/components/common';
-import { DeleteRound, HubActions } from '@/components/hub/HubActions';
-import { HubField } from '@/components/hub/HubField';
-import { HubSummary } from '@/components/hub/HubSummary';
-import { Outstanding } from '@/components/hub/Outstanding';
 import { FindMyName } from '@/components/invite/FindMyName';
+import { Outstanding } from '@/components/round/Outstanding';
+import { DeleteRound, RoundActions } from '@/components/round/RoundActions';
 import { RoundGate } from '@/components/round/RoundGate';
+import { RoundPlayers } from '@/components/round/RoundPlayers';
+import { RoundSummary } from '@/components/round/RoundSummary';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { unconfirmedPlayers } from '@/contract/players';
@@ -46,13 +46,13 @@ function Hub({ data }: { data: RoundData }): ReactElement {
       scroll={false}
       action={useNextStep(data)}
     >
-      <HubField
+      <RoundPlayers
         data={data}
         above={
           <>
             <HeldScores data={data} />
-            <HubSummary round={round} />
-            <HubActions data={data} />
+            <RoundSummary round={round} />
+            <RoundActions data={data} />
             {isOnlooker && findMyName}
             <Outstanding round={round} />
             <Heading title="Handicaps">

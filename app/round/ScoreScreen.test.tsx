@@ -1,8 +1,8 @@
-import { renderScreen } from '@/components/testing/renderScreen';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { createStore } from 'zustand/vanilla';
+import { renderScreen } from '@/components/testing/renderScreen';
 import { SessionContext } from '@/hooks/session';
-import { club } from '@/services/glance/testing/club';
+import { club } from '@/presenters/widgets/testing/club';
 import { ScoreScreen } from './ScoreScreen';
 
 jest.useFakeTimers();

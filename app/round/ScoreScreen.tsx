@@ -22,8 +22,8 @@ import type { ScreenProps } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { endsCard, gapsIn, holeAfter, openingHole } from '@/services/scorecard/progress';
-import { holeToResume, rememberCard } from '@/services/scorecard/resume';
+import { endsCard, gapsIn, holeAfter, openingHole } from '@/presenters/scorecard/progress';
+import { holeToResume, rememberCard } from '@/presenters/scorecard/resume';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 

@@ -6,7 +6,7 @@ import { SoloPlayers } from '@/components/setup/SoloPlayers';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSoloRound } from '@/hooks/useSoloRound';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { soloGames } from '@/services/setup/solo';
+import { soloGames } from '@/presenters/setup/solo';
 
 export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): ReactElement {
   const form = useSoloRound();

@@ -1,5 +1,5 @@
 import { noSuchRound, visibleRound } from '@/contract/access';
-import type { Effects, Situation } from '@/contract/apply/types';
+import type { Effects, CommandContext } from '@/contract/apply/types';
 import {
   applyCommand,
   type Command,
@@ -26,7 +26,7 @@ import { courseScope, roundScope, userScope, type Write, writing } from '../stor
 import { loadProfile } from '../store/users';
 import { spreadProfile } from './account';
 import { timedEffects } from './editTimes';
-import { loadRecords } from './situation';
+import { loadRecords } from './records';
 
 const READS_ENTRIES: CommandType[] = [
   'editRound',
@@ -67,7 +67,12 @@ const rememberChange = prepared((db, user_id: string, key: string) =>
     .returning('key'),
 );
 
-async function store(write: Write, before: Situation, effects: Effects, restores?: EditTimes): Promise<void> {
+async function store(
+  write: Write,
+  before: CommandContext,
+  effects: Effects,
+  restores?: EditTimes,
+): Promise<void> {
   if (effects.profile) await spreadProfile(write, before.actor, effects.profile, restores);
   if (effects.course) {
     await saveCourse(write.db, effects.course);
@@ -108,19 +113,14 @@ export async function runCommand(
     if (isBuried) throw noSuchRound();
 
     const readsEntries = READS_ENTRIES.includes(type) && visibleRound(records.round, records.group, userId);
-    const situation = {
+    const before = {
       actor,
       now,
       ...records,
       entries: readsEntries ? await loadEntries(db, targetId) : [],
     };
-    const effects = timedEffects(
-      situation,
-      commandRules[type].target,
-      applyCommand(situation, command),
-      restores,
-    );
-    await store(write, situation, effects, restores);
+    const effects = timedEffects(before, commandRules[type].target, applyCommand(before, command), restores);
+    await store(write, before, effects, restores);
     return {
       profile: effects.profile ?? actor,
       course: effects.course ?? records.course,

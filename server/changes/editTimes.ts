@@ -1,4 +1,4 @@
-import type { Effects, Situation } from '@/contract/apply/types';
+import type { Effects, CommandContext } from '@/contract/apply/types';
 import type { TargetKind } from '@/contract/commands';
 import { isEditedSince, setupText } from '@/contract/editTimes';
 import { playersOf } from '@/contract/players';
@@ -71,13 +71,13 @@ export function timedGroup(before: Group, after: Group, now: number, restores?: 
  * A copy that would undo a later edit changes nothing.
  */
 export function timedEffects(
-  situation: Situation,
+  context: CommandContext,
   target: TargetKind,
   effects: Effects,
   restores?: EditTimes,
 ): Effects {
-  const { actor, group, now } = situation;
-  const [before, after] = [target === 'profile' ? actor : situation[target], effects[target]];
+  const { actor, group, now } = context;
+  const [before, after] = [target === 'profile' ? actor : context[target], effects[target]];
   if (!after) return effects;
   const changed = before || restores ? changedParts(target, before, after) : [];
   if (restores && changed.some((part) => isEditedSince(before, restores, part))) return {};

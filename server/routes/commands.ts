@@ -8,7 +8,7 @@ import { time, uuid } from '@/contract/schemas/fields';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import type { Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
-import { checkAccess } from '../changes/situation';
+import { checkAccess } from '../changes/records';
 import type { Context } from '../context';
 import { loadGroup } from '../store/groups';
 import { decodeCursor } from '../sync/cursor';

@@ -2,7 +2,7 @@ import { visibleRound } from '@/contract/access';
 import { scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
 import { buildLeaderboard } from '@/golf/leaderboard';
-import { loadRecords } from '../changes/situation';
+import { loadRecords } from '../changes/records';
 import type { Context } from '../context';
 import { forecastFor } from '../store/forecasts';
 import { loadEntries, roundsVisibleTo } from '../store/rounds';

@@ -7,7 +7,7 @@ import { reviewHeld, reviewManyHeld } from './apply/lateEntries';
 import { editProfile } from './apply/profile';
 import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, revertRound, startRound } from './apply/roundState';
-import type { Effects, Situation } from './apply/types';
+import type { Effects, CommandContext } from './apply/types';
 import type { EditTimes } from './records';
 import { profileSchema } from './schemas/account';
 import { courseDetailsSchema, newCourseSchema, teeSchema } from './schemas/course';
@@ -30,7 +30,7 @@ interface CommandRule<Schema extends GenericSchema> {
   /** Posted to. `:id` is the target; a create has it in the body instead. */
   path: string;
   schema: Schema;
-  apply: (situation: Situation, body: InferOutput<Schema>) => Effects;
+  apply: (context: CommandContext, body: InferOutput<Schema>) => Effects;
 }
 
 const rule = <Schema extends GenericSchema>(
@@ -102,6 +102,6 @@ export function parseCommand(type: CommandType, targetId: string, body: unknown)
 }
 
 /** Takes a command from `parseCommand`, and throws a `Refusal` if it cannot be applied. */
-export function applyCommand(situation: Situation, { type, body }: Command): Effects {
-  return commandRules[type].apply(situation, body as never);
+export function applyCommand(context: CommandContext, { type, body }: Command): Effects {
+  return commandRules[type].apply(context, body as never);
 }

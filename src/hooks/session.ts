@@ -47,8 +47,8 @@ export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
 }
 
 /** A small value that stays on this phone for this user. Setting undefined removes it. */
-export function useNote<T>(name: string): [T | undefined, (value: T | undefined) => void] {
+export function useDeviceValue<T>(name: string): [T | undefined, (value: T | undefined) => void] {
   const { store } = useSession();
-  const set = useCallback((value: T | undefined) => store.setNote(name, value), [store, name]);
-  return [useLocal(({ notes }) => notes[name] as T | undefined), set];
+  const set = useCallback((value: T | undefined) => store.setDeviceValue(name, value), [store, name]);
+  return [useLocal(({ deviceValues }) => deviceValues[name] as T | undefined), set];
 }

@@ -1,6 +1,6 @@
 import { useState } from 'react';
-import type { CourseDraft } from '@/services/course/courseDraft';
-import { useNote } from './session';
+import type { CourseDraft } from '@/presenters/course/courseDraft';
+import { useDeviceValue } from './session';
 
 export interface KeptDraft {
   draft: CourseDraft;
@@ -14,7 +14,7 @@ export interface KeptDraft {
 
 /** A course form's contents, kept on the phone from the first keystroke until it is saved or discarded. */
 export function useCourseDraft(courseId: string | null, fresh: () => CourseDraft): KeptDraft {
-  const [note, keep] = useNote<CourseDraft>(`courseDraft-${courseId ?? 'new'}`);
+  const [note, keep] = useDeviceValue<CourseDraft>(`courseDraft-${courseId ?? 'new'}`);
   const [state, setState] = useState(() => ({ draft: note ?? fresh(), isRestored: note !== undefined }));
   return {
     ...state,

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Course } from '@/contract/records';
-import { type CourseListing, lastTees, listCourses } from '@/services/course/listing';
+import { type CourseListing, lastTees, listCourses } from '@/presenters/course/listing';
 import { useSession, useView } from './session';
 
 const TYPING_PAUSE_MS = 200;

@@ -1,4 +1,4 @@
-import { ageText } from '@/services/results/age';
+import { ageText } from '@/presenters/results/age';
 import { useSession, useSyncStatus } from './session';
 import { useNow } from './useNow';
 

@@ -3,12 +3,12 @@ import { useCallback } from 'react';
 import type { Forecast, Round } from '@/contract/records';
 import {
   type CachedForecast,
-  FORECASTS_NOTE,
+  FORECASTS_KEY,
   isSameOuting,
   isTooFarOff,
   withForecast,
 } from '@/services/weather/forecasts';
-import { useLocal, useNote, useSession, useSyncStatus } from './session';
+import { useLocal, useDeviceValue, useSession, useSyncStatus } from './session';
 import { useIsPainted } from './useIsPainted';
 import { useNow } from './useNow';
 
@@ -16,7 +16,7 @@ import { useNow } from './useNow';
 export function useForecast(round: Round): Forecast | undefined {
   const { id, courseId, teeTime } = round;
   const { api, store } = useSession();
-  const [cache] = useNote<CachedForecast[]>(FORECASTS_NOTE);
+  const [cache] = useDeviceValue<CachedForecast[]>(FORECASTS_KEY);
   const tooFarOff = isTooFarOff(teeTime, useNow());
   const isPainted = useIsPainted();
   const connected = useSyncStatus(({ problem }) => problem === null);
@@ -32,9 +32,9 @@ export function useForecast(round: Round): Forecast | undefined {
       const request = new AbortController();
       api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
         (forecast) => {
-          const held = store.state.getState().notes[FORECASTS_NOTE] as CachedForecast[] | undefined;
-          store.setNote(
-            FORECASTS_NOTE,
+          const held = store.state.getState().deviceValues[FORECASTS_KEY] as CachedForecast[] | undefined;
+          store.setDeviceValue(
+            FORECASTS_KEY,
             withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),
           );
         },

@@ -1,17 +1,17 @@
 import { useMemo, useState } from 'react';
 import type { Group } from '@/contract/records';
-import { newId } from '@/services/ids';
-import type { Draft } from '@/services/setup/draft';
-import { detailsOf, planOf, type Plan } from '@/services/setup/plan';
+import type { Draft } from '@/presenters/setup/draft';
+import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import {
   groupNameFrom,
   groupsRunBy,
   roundsOfGroup,
   suggestedDraft,
   type Origin,
-} from '@/services/setup/suggestion';
+} from '@/presenters/setup/suggestion';
+import { newId } from '@/services/ids';
 import type { Routes } from './routes';
-import { useNote, useView } from './session';
+import { useDeviceValue, useView } from './session';
 import { useSubmit } from './useSubmit';
 
 /** Holds only what the organiser changed, so that the rest keeps up with the group. */
@@ -56,7 +56,7 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   const rounds = useView((view) => view.rounds);
   const allGroups = useView((view) => view.groups);
   const submit = useSubmit();
-  const [stored = [], store] = useNote<KeptDraft[]>('drafts');
+  const [stored = [], store] = useDeviceValue<KeptDraft[]>('drafts');
   const groups = useMemo(
     () => groupsRunBy({ groups: allGroups, rounds, profile }),
     [allGroups, rounds, profile],

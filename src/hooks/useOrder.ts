@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import type { Contest } from '@/golf/types';
-import { ordersOf, type Order } from '@/services/results/standings';
+import { ordersOf, type Order } from '@/presenters/results/standings';
 
 /** Starts on the order that decides the round, and goes back to it if a change of format takes the choice away. */
 export function useOrder(contest: Contest): [Order, (order: Order) => void] {

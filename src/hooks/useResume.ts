@@ -1,6 +1,6 @@
 import type { NavigationContainerRefWithCurrent } from '@react-navigation/native';
 import { useContext, useDeferredValue, useState } from 'react';
-import { forgetCard, roundToResume } from '@/services/scorecard/resume';
+import { forgetCard, roundToResume } from '@/presenters/scorecard/resume';
 import type { Routes } from './routes';
 import { SessionContext } from './session';
 

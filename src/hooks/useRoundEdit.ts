@@ -1,10 +1,10 @@
 import { useMemo, useState } from 'react';
 import type { Round } from '@/contract/records';
+import { draftToEdit, type Draft } from '@/presenters/setup/draft';
+import { submitEdit } from '@/presenters/setup/edit';
+import { changedIndexes, detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
+import { roundsOfGroup } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
-import { draftToEdit, type Draft } from '@/services/setup/draft';
-import { submitEdit } from '@/services/setup/edit';
-import { changedIndexes, detailsOf, planOf, type Plan } from '@/services/setup/plan';
-import { roundsOfGroup } from '@/services/setup/suggestion';
 import type { RoundData } from '@/services/store/roundData';
 import { useSession, useView } from './session';
 import { tryChange, useSubmit } from './useSubmit';

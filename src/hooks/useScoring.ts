@@ -3,13 +3,13 @@ import { useCallback, useMemo, useState } from 'react';
 import { scoresOf } from '@/contract/cells';
 import type { Entry } from '@/contract/records';
 import type { Scores } from '@/golf/types';
-import { type CellState, cellStates } from '@/services/scorecard/cellStates';
-import { mayScore, type Seat, SEAT_NOTE, type SeatChoice, seatIn } from '@/services/scorecard/seat';
-import { stepScore } from '@/services/scorecard/strokes';
+import { type CellState, cellStates } from '@/presenters/scorecard/cellStates';
+import { mayScore, type Seat, SEAT_KEY, type SeatChoice, seatIn } from '@/presenters/scorecard/seat';
+import { stepScore } from '@/presenters/scorecard/strokes';
 import { roundData, type RoundData } from '@/services/store/roundData';
 import { type CellValue, enter, fillPars } from '@/services/store/scoring';
 import { isScoringBlocked, scorersEntries } from '@/services/store/view';
-import { useLocal, useNote, useSession, useView } from './session';
+import { useLocal, useDeviceValue, useSession, useView } from './session';
 import { tryChange } from './useSubmit';
 
 /** Each returns whether it was recorded, and keeps its identity from one score to the next. */
@@ -40,7 +40,7 @@ export function useScoring(data: RoundData): Scoring {
   const { store } = useSession();
   const { round } = data;
   const roundId = round.id;
-  const [noted, setNoted] = useNote<SeatChoice>(SEAT_NOTE);
+  const [noted, setNoted] = useDeviceValue<SeatChoice>(SEAT_KEY);
   const choice = noted?.roundId === roundId ? noted : undefined;
   const entries = useView((view) => scorersEntries(view, roundId));
   const queue = useLocal((state) => state.queue);

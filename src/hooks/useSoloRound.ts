@@ -1,8 +1,8 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import { useState } from 'react';
+import { gameOf, guestProblem, soloRound, type SoloDraft } from '@/presenters/setup/solo';
+import { lastVenue } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
-import { gameOf, guestProblem, soloRound, type SoloDraft } from '@/services/setup/solo';
-import { lastVenue } from '@/services/setup/suggestion';
 import { useSession } from './session';
 import { useSubmit } from './useSubmit';
 

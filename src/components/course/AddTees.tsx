@@ -4,7 +4,7 @@ import type { Course } from '@/contract/records';
 import { coursePar } from '@/golf/card';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { blankTee, teeDraftProblems, teeOf } from '@/services/course/teeDraft';
+import { blankTee, teeDraftProblems, teeOf } from '@/presenters/course/teeDraft';
 import { newId } from '@/services/ids';
 import { TeeFields } from './TeeFields';
 

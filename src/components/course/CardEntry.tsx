@@ -8,7 +8,7 @@ import {
   renumberedDraft,
   withHoles,
   withPaste,
-} from '@/services/course/courseDraft';
+} from '@/presenters/course/courseDraft';
 import { CardGrid } from './CardGrid';
 
 const LENGTHS = [

@@ -5,7 +5,7 @@ import type { CardProblem } from '@/golf/courseRules';
 import { oneTo } from '@/golf/numbers';
 import type { Inputs } from '@/hooks/useInputs';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/services/course/courseDraft';
+import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/presenters/course/courseDraft';
 import { confined, radius, space } from '@/theme';
 
 const HOLES_ACROSS = 6;

@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
 import { coursePar } from '@/golf/card';
 import { useView } from '@/hooks/session';
-import { teeFigures } from '@/services/course/listing';
-import type { Venue } from '@/services/setup/draft';
+import { teeFigures } from '@/presenters/course/listing';
+import type { Venue } from '@/presenters/setup/draft';
 import { CoursePicker } from './CoursePicker';
 import { useHandedCourse } from './handover';
 

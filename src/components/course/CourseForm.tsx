@@ -4,7 +4,7 @@ import { LIMITS } from '@/contract/limits';
 import type { KeptDraft } from '@/hooks/useCourseDraft';
 import { useInputs } from '@/hooks/useInputs';
 import { useIsPainted } from '@/hooks/useIsPainted';
-import { draftProblems } from '@/services/course/courseDraft';
+import { draftProblems } from '@/presenters/course/courseDraft';
 import { CardEntry } from './CardEntry';
 import { TeeList } from './TeeList';
 

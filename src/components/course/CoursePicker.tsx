@@ -5,7 +5,7 @@ import { Button, Card, Chips, SearchField, Sheet, Text } from '@/components/comm
 import type { Course } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { useCourseSearch } from '@/hooks/useCourseSearch';
-import { teeFigures, usualTee } from '@/services/course/listing';
+import { teeFigures, usualTee } from '@/presenters/course/listing';
 import { space } from '@/theme';
 import { AddTees } from './AddTees';
 import { CourseResults } from './CourseResults';

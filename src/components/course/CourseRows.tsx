@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { Button, Card, Row } from '@/components/common';
 import type { Course } from '@/contract/records';
 import { useSession } from '@/hooks/session';
-import { courseSummary } from '@/services/course/listing';
+import { courseSummary } from '@/presenters/course/listing';
 
 const PAGE = 20;
 

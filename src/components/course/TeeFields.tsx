@@ -1,7 +1,7 @@
 import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { TextField } from '@/components/common';
-import type { TeeDraft, TeeField } from '@/services/course/teeDraft';
+import type { TeeDraft, TeeField } from '@/presenters/course/teeDraft';
 import { space } from '@/theme';
 
 interface Props {

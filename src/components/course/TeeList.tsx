@@ -3,7 +3,7 @@ import type { ComponentProps, ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Heading, type TextField } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
-import { blankTee, type TeeDraft } from '@/services/course/teeDraft';
+import { blankTee, type TeeDraft } from '@/presenters/course/teeDraft';
 import { newId } from '@/services/ids';
 import { space } from '@/theme';
 import { TeeFields } from './TeeFields';

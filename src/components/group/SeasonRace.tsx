@@ -9,7 +9,7 @@ import type { SeasonRow } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
-import { seasonsOf } from '@/services/agenda/agenda';
+import { seasonsOf } from '@/presenters/agenda/agenda';
 import { space, useAppTheme } from '@/theme';
 
 function RaceRow({ row }: { row: SeasonRow }): ReactElement {

@@ -5,9 +5,9 @@ import { RoundTile } from '@/components/round/RoundTile';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
-import { useViewInFront } from '@/hooks/useViewInFront';
 import { useGroups } from '@/hooks/useGroups';
-import { agendaOf, awaitingReview, nextRound } from '@/services/agenda/agenda';
+import { useViewInFront } from '@/hooks/useViewInFront';
+import { agendaOf, awaitingReview, nextRound } from '@/presenters/agenda/agenda';
 import { HomeShortcuts } from './HomeShortcuts';
 import { NextRoundCard } from './NextRoundCard';
 

@@ -9,7 +9,7 @@ import { formatIndex } from '@/golf/notation';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
-import { ownTeeTime } from '@/services/agenda/agenda';
+import { ownTeeTime } from '@/presenters/agenda/agenda';
 import { space } from '@/theme';
 
 export function NextRoundCard({ round }: { round: Round }): ReactElement {

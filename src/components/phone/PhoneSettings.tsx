@@ -2,14 +2,14 @@ import { mdiBellOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Linking } from 'react-native';
 import { Card, toast, ToggleRow } from '@/components/common';
-import { useNote } from '@/hooks/session';
+import { useDeviceValue } from '@/hooks/session';
+import { REMINDERS_KEY } from '@/presenters/widgets/reminders';
 import { hasAppIcons } from '@/services/device/appIcon';
 import { push } from '@/services/device/push';
-import { REMINDERS_NOTE } from '@/services/glance/reminders';
 import { AppIconChoice } from './AppIconChoice';
 
 export function PhoneSettings(): ReactElement {
-  const [wanted = false, setWanted] = useNote<boolean>(REMINDERS_NOTE);
+  const [wanted = false, setWanted] = useDeviceValue<boolean>(REMINDERS_KEY);
 
   async function switchReminders(on: boolean): Promise<void> {
     if (!on || (await push.register())) return setWanted(on);

@@ -1,13 +1,13 @@
 import { useEffect } from 'react';
 import { useAppNavigation } from '@/hooks/routes';
-import { useNote, useView } from '@/hooks/session';
+import { useDeviceValue, useView } from '@/hooks/session';
+import { REMINDERS_KEY, remindersFor } from '@/presenters/widgets/reminders';
 import { push } from '@/services/device/push';
-import { REMINDERS_NOTE, remindersFor } from '@/services/glance/reminders';
 
 /** Asks for leave to notify once there is a round to remind of, and opens the round of a tapped reminder. */
 export function ReminderWatch(): null {
   const navigation = useAppNavigation();
-  const [wanted, setWanted] = useNote<boolean>(REMINDERS_NOTE);
+  const [wanted, setWanted] = useDeviceValue<boolean>(REMINDERS_KEY);
   const rounds = useView((view) => view.rounds);
   const profile = useView((view) => view.profile);
   const needed = wanted ?? remindersFor({ rounds, profile }, Date.now()).length > 0;

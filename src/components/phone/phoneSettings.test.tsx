@@ -1,11 +1,11 @@
-import { renderScreen } from '../testing/renderScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAlternateAppIcon } from 'expo-alternate-app-icons';
 import { Platform } from 'react-native';
 import { Text } from '@/components/common';
 import { SessionContext } from '@/hooks/session';
+import { club, HOUR } from '@/presenters/widgets/testing/club';
 import { push } from '@/services/device/push';
-import { club, HOUR } from '@/services/glance/testing/club';
+import { renderScreen } from '../testing/renderScreen';
 import { PhoneSettings } from './PhoneSettings';
 import { ReminderWatch } from './ReminderWatch';
 

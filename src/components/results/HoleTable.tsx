@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Text } from '@/components/common';
 import { ScoreMark } from '@/components/scorecard/ScoreMark';
-import type { HoleRow } from '@/services/results/holeByHole';
+import type { HoleRow } from '@/presenters/results/holeByHole';
 import { confined, space, useAppTheme } from '@/theme';
 
 interface Props {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { Chips, IconButton } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
-import { ordersOf, type Order } from '@/services/results/standings';
+import { ordersOf, type Order } from '@/presenters/results/standings';
 
 interface Props {
   round: Round;

@@ -7,9 +7,9 @@ import { gameStatus } from '@/golf/leaderboard';
 import { formatHandicap } from '@/golf/notation';
 import { oneTo } from '@/golf/numbers';
 import { useIsPainted } from '@/hooks/useIsPainted';
-import { holeByHole, holeKey, type HoleRow } from '@/services/results/holeByHole';
-import { FILLED_NOTE } from '@/services/results/outcome';
-import { namesOn } from '@/services/results/standings';
+import { holeByHole, holeKey, type HoleRow } from '@/presenters/results/holeByHole';
+import { FILLED_NOTE } from '@/presenters/results/outcome';
+import { namesOn } from '@/presenters/results/standings';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { HoleTable } from './HoleTable';
 

@@ -5,8 +5,8 @@ import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
+import { groupFrom, groupMadeFrom, soloGuests } from '@/presenters/results/soloGroup';
 import { newId } from '@/services/ids';
-import { groupFrom, groupMadeFrom, soloGuests } from '@/services/results/soloGroup';
 import type { RoundData } from '@/services/store/roundData';
 
 function GroupOffer({ round }: { round: Round }): ReactElement {

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
-import type { Standings } from '@/services/results/standings';
+import type { Standings } from '@/presenters/results/standings';
 import { confined } from '@/theme';
 import { columns } from './standingColumns';
 

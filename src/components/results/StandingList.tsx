@@ -1,7 +1,7 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Card, PagedList, Text } from '@/components/common';
-import { FILLED_NOTE, hasFilledHoles } from '@/services/results/outcome';
-import { holds, standingsOf, type Order } from '@/services/results/standings';
+import { FILLED_NOTE, hasFilledHoles } from '@/presenters/results/outcome';
+import { holds, standingsOf, type Order } from '@/presenters/results/standings';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { PlayerSheet } from './PlayerSheet';
 import { StandingHeadings } from './StandingHeadings';

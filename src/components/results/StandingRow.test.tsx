@@ -2,7 +2,7 @@ import { render } from '@testing-library/react-native';
 import { AppFrame } from '@/components/common';
 import { buildLeaderboard } from '@/golf/leaderboard';
 import { contestOf, scoresOf } from '@/golf/testing/contests';
-import { standingsOf } from '@/services/results/standings';
+import { standingsOf } from '@/presenters/results/standings';
 import { StandingRow } from './StandingRow';
 
 jest.mock('@react-native-community/datetimepicker', () => ({}));

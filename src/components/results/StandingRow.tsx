@@ -3,7 +3,7 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/common';
 import { counted } from '@/golf/words';
-import { BLANK, holds, type Line, type LinePlayer } from '@/services/results/standings';
+import { BLANK, holds, type Line, type LinePlayer } from '@/presenters/results/standings';
 import { confined, radius, useAppTheme } from '@/theme';
 import { columns } from './standingColumns';
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Row, Text, ToggleRow } from '@/components/common';
-import type { Unfinished } from '@/services/results/ending';
+import type { Unfinished } from '@/presenters/results/ending';
 
 interface Props {
   gap: Unfinished;

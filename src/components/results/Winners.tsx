@@ -2,7 +2,7 @@ import { mdiCrown } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/common';
-import { outcomeOf } from '@/services/results/outcome';
+import { outcomeOf } from '@/presenters/results/outcome';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { radius, space, useAppTheme } from '@/theme';
 

@@ -5,7 +5,7 @@ import { playersOf } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useViewInFront } from '@/hooks/useViewInFront';
-import { leadersOf } from '@/services/results/leaders';
+import { leadersOf } from '@/presenters/results/leaders';
 import { roundData, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 import { summaryText } from './wording';

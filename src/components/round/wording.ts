@@ -1,8 +1,8 @@
 import type { Round } from '@/contract/records';
 import { formats } from '@/golf/formats';
-import { dayText, teeTimeText } from '@/services/agenda/times';
+import { dayText, teeTimeText } from '@/presenters/agenda/times';
 
-export { clockText, dayText, teeTimeText } from '@/services/agenda/times';
+export { clockText, dayText, teeTimeText } from '@/presenters/agenda/times';
 
 /** "Alder Creek · White · Skins · 90%". */
 export const setupText = (round: Round): string =>

@@ -5,7 +5,7 @@ import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation } from '@/hooks/routes';
 import type { Scoring } from '@/hooks/useScoring';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { gameLine } from '@/services/scorecard/standing';
+import { gameLine } from '@/presenters/scorecard/standing';
 import { GloveZone } from './GloveZone';
 
 interface Props {

@@ -4,7 +4,7 @@ import { Text } from '@/components/common';
 import { clockText } from '@/components/round/wording';
 import type { Cell } from '@/contract/cells';
 import type { Scoring } from '@/hooks/useScoring';
-import { logOf } from '@/services/scorecard/cellLog';
+import { logOf } from '@/presenters/scorecard/cellLog';
 import { space } from '@/theme';
 
 interface Props {

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Row, Sheet } from '@/components/common';
 import { listNames } from '@/contract/players';
 import { counted } from '@/golf/words';
-import type { Gap } from '@/services/scorecard/progress';
+import type { Gap } from '@/presenters/scorecard/progress';
 
 interface Props {
   gaps: Gap[];

@@ -2,7 +2,7 @@ import { mdiMinus, mdiPlus } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/common';
-import { strokesLine } from '@/services/scorecard/standing';
+import { strokesLine } from '@/presenters/scorecard/standing';
 import { radius, space, useAppTheme } from '@/theme';
 import { STEPPER_SIZE } from './holeLayout';
 import { ScoreButton, type ScoreButtonProps } from './ScoreButton';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { strokesReceived } from '@/golf/handicap';
 import { distinctName } from '@/golf/names';
 import type { Scoring } from '@/hooks/useScoring';
-import { holeAward, rowsOf, totalsLine } from '@/services/scorecard/standing';
+import { holeAward, rowsOf, totalsLine } from '@/presenters/scorecard/standing';
 import { PlayerLine } from './PlayerLine';
 
 interface Props {

@@ -7,7 +7,7 @@ import { cellKey, scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
 import { scoreName } from '@/golf/notation';
 import { useLocal } from '@/hooks/session';
-import { cellStates } from '@/services/scorecard/cellStates';
+import { cellStates } from '@/presenters/scorecard/cellStates';
 import type { LocalState } from '@/services/store/LocalStore';
 import { scorersEntries } from '@/services/store/view';
 import { radius, useAppTheme } from '@/theme';

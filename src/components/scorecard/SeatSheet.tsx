@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Heading, Sheet, ToggleRow } from '@/components/common';
 import { listNames } from '@/contract/players';
 import type { Scoring } from '@/hooks/useScoring';
-import { canSwitchFoursome, type Seat, seatIn } from '@/services/scorecard/seat';
+import { canSwitchFoursome, type Seat, seatIn } from '@/presenters/scorecard/seat';
 
 export function seatLabel({ data, seat: { foursome, players, canScore } }: Scoring): string {
   const size = foursome.playerRefs.length;

@@ -6,7 +6,7 @@ import { scoreName } from '@/golf/notation';
 import { oneTo } from '@/golf/numbers';
 import { MAX_STROKES } from '@/golf/types';
 import type { Scoring } from '@/hooks/useScoring';
-import { rowsOf } from '@/services/scorecard/standing';
+import { rowsOf } from '@/presenters/scorecard/standing';
 import { space } from '@/theme';
 import { CellLog } from './CellLog';
 import { KeyGrid } from './KeyGrid';

@@ -2,7 +2,7 @@ import { mdiChevronDown } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/common';
-import type { Seat } from '@/services/setup/seating';
+import type { Seat } from '@/presenters/setup/seating';
 import { board, cardHeight, rowHeight } from './boardLayout';
 import { FreeSeat } from './FreeSeat';
 import { SeatTile, tileStyles, type TileWording } from './SeatTile';

@@ -5,8 +5,8 @@ import { LIMITS } from '@/contract/limits';
 import { formatIndex } from '@/golf/notation';
 import { counted, firstFew, listed } from '@/golf/words';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { isTooLong, readPasted, withJoiners, type Joiner } from '@/presenters/setup/newcomers';
 import { newId } from '@/services/ids';
-import { isTooLong, readPasted, withJoiners, type Joiner } from '@/services/setup/newcomers';
 import { space } from '@/theme';
 import type { FormSheetProps } from './form';
 

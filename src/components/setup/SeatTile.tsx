@@ -2,7 +2,7 @@ import { mdiDragVertical, mdiLockOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, StackedName, Tap, Text } from '@/components/common';
-import type { Seat } from '@/services/setup/seating';
+import type { Seat } from '@/presenters/setup/seating';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { board, lifting } from './boardLayout';
 import { Liftable } from './Liftable';

@@ -5,7 +5,7 @@ import { CourseChoice } from '@/components/course/CourseChoice';
 import { teeTimeText } from '@/components/round/wording';
 import { formats } from '@/golf/formats';
 import { counted } from '@/golf/words';
-import { gameIn, isShotgun, typedNumber } from '@/services/setup/draft';
+import { gameIn, isShotgun, typedNumber } from '@/presenters/setup/draft';
 import type { FormProps, SheetName } from './form';
 import { gameWording, titleOf } from './wording';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, DateTimeField, Sheet, TextField, ToggleRow } from '@/components/common';
 import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
-import { isShotgun } from '@/services/setup/draft';
+import { isShotgun } from '@/presenters/setup/draft';
 import type { FormSheetProps } from './form';
 
 export function TimeSheet({

@@ -1,5 +1,5 @@
 import { FOURSOME_SIZE } from '@/golf/types';
-import type { Seat } from '@/services/setup/seating';
+import type { Seat } from '@/presenters/setup/seating';
 import { space, touchSize } from '@/theme';
 
 /** Every foursome has one height, so that the seat under a finger is known without measuring a long list. */

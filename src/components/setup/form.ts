@@ -1,5 +1,5 @@
-import type { Draft } from '@/services/setup/draft';
-import type { Plan } from '@/services/setup/plan';
+import type { Draft } from '@/presenters/setup/draft';
+import type { Plan } from '@/presenters/setup/plan';
 
 export type SheetName = 'name' | 'time' | 'course' | 'game' | 'players' | 'paste';
 

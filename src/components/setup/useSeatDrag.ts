@@ -1,7 +1,7 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import type { Seat } from '@/services/setup/seating';
+import type { Seat } from '@/presenters/setup/seating';
 import { cornerOf, edgeSpeed, seatAt, type Frame, type Point } from './boardLayout';
 import { holdStill } from './pointer';
 

@@ -4,9 +4,9 @@ import { foursomeTeeTime } from '@/golf/draw';
 import { formats, type FormatId } from '@/golf/formats';
 import { formatIndex, ordinal } from '@/golf/notation';
 import { counted } from '@/golf/words';
-import { typedNumber, type Draft } from '@/services/setup/draft';
-import type { Plan } from '@/services/setup/plan';
-import type { Candidate } from '@/services/setup/roster';
+import { typedNumber, type Draft } from '@/presenters/setup/draft';
+import type { Plan } from '@/presenters/setup/plan';
+import type { Candidate } from '@/presenters/setup/roster';
 import type { CardWording } from './FoursomeCard';
 import type { TileWording } from './SeatTile';
 

@@ -3,7 +3,7 @@ import { Notice } from '@/components/common';
 import type { Entry } from '@/contract/records';
 import { useSession } from '@/hooks/session';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
-import { describeAllHeld, describeHeld, heldEntries } from '@/services/scorecard/held';
+import { describeAllHeld, describeHeld, heldEntries } from '@/presenters/scorecard/held';
 import type { RoundData } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { NoticeBar } from '@/components/scorecard/NoticeBar';
-import { useNote, useSession } from '@/hooks/session';
+import { useDeviceValue, useSession } from '@/hooks/session';
 import { tryChange } from '@/hooks/useSubmit';
-import { describeOverride, overridesOf, valueToRestore } from '@/services/scorecard/overrides';
+import { describeOverride, overridesOf, valueToRestore } from '@/presenters/scorecard/overrides';
 import type { RoundData } from '@/services/store/roundData';
 import { enter } from '@/services/store/scoring';
 
@@ -11,7 +11,7 @@ const DISMISSALS_KEPT = 200;
 /** This phone's scores that another has changed: one at a time, newest first. */
 export function OverrideNotice({ data }: { data: RoundData }): ReactElement | null {
   const { store } = useSession();
-  const [dismissed = [], setDismissed] = useNote<string[]>('dismissedOverrides');
+  const [dismissed = [], setDismissed] = useDeviceValue<string[]>('dismissedOverrides');
   const [latest, ...older] = overridesOf(data.entries, data.profileId, store.device.id).filter(
     ({ standing }) => !dismissed.includes(standing.id),
   );

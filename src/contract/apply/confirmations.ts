@@ -6,7 +6,7 @@ import { Refusal } from '../refusal';
 import type { confirmationsSchema } from '../schemas/round';
 import { completed } from './result';
 import { remembering } from './roundSetup';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 function byAdmin({ awaitsAdmin, ...ref }: PlayerRef, indexUsed: number | null): PlayerRef {
   return { ...ref, indexUsed, confirmed: true };
@@ -23,11 +23,11 @@ function byPlayer(ref: PlayerRef, indexUsed: number | null, round: Round, profil
 }
 
 export function confirmHandicaps(
-  situation: Situation,
+  context: CommandContext,
   body: InferOutput<typeof confirmationsSchema>,
 ): Effects {
-  const { actor, group, now } = situation;
-  const before = visibleRound(situation.round, group, actor.id);
+  const { actor, group, now } = context;
+  const before = visibleRound(context.round, group, actor.id);
   const admin = isRoundAdmin(before, group, actor.id);
   const refs = playersOf(before);
   const updated = new Map<PlayerRef, PlayerRef>();

@@ -5,7 +5,7 @@ import { LIMITS } from '../limits';
 import type { Course } from '../records';
 import { Refusal } from '../refusal';
 import type { courseDetailsSchema, newCourseSchema, teeSchema } from '../schemas/course';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 type CourseDetails = InferOutput<typeof courseDetailsSchema>;
 
@@ -30,7 +30,7 @@ export function knownCourse(course: Course | undefined): Course {
 }
 
 export function createCourse(
-  { actor, course }: Situation,
+  { actor, course }: CommandContext,
   body: InferOutput<typeof newCourseSchema>,
 ): Effects {
   if (!course) return { course: checkedCourse(body.id, actor.id, body) };
@@ -38,7 +38,7 @@ export function createCourse(
   throw new Refusal('taken', 'Another course already has that id.');
 }
 
-export function editCourse({ actor, course }: Situation, details: CourseDetails): Effects {
+export function editCourse({ actor, course }: CommandContext, details: CourseDetails): Effects {
   const { id, createdBy, tees } = knownCourse(course);
   if (createdBy !== actor.id) {
     throw new Refusal('not_allowed', 'Only the person who added a course can correct it.');
@@ -48,8 +48,8 @@ export function editCourse({ actor, course }: Situation, details: CourseDetails)
   return { course: checkedCourse(id, createdBy, { ...details, tees: [...details.tees, ...unlisted] }) };
 }
 
-export function addTee(situation: Situation, tee: InferOutput<typeof teeSchema>): Effects {
-  const course = knownCourse(situation.course);
+export function addTee(context: CommandContext, tee: InferOutput<typeof teeSchema>): Effects {
+  const course = knownCourse(context.course);
   if (course.tees.some(({ id }) => id === tee.id)) return {};
   return { course: checkedCourse(course.id, course.createdBy, { ...course, tees: [...course.tees, tee] }) };
 }

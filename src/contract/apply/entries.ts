@@ -19,7 +19,7 @@ import { lowered } from '../stamps';
 import { itemChecks } from './entryChecks';
 import { judgeLateEntries } from './lateEntries';
 import { settled } from './result';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 type Batch = InferOutput<typeof batchSchema>;
 
@@ -40,7 +40,7 @@ function admit(
   round: Round,
   scorable: Set<string>,
   resent: Map<string, Entry>,
-  { actor }: Situation,
+  { actor }: CommandContext,
 ): (Entry | EntryResult)[] {
   const checks = itemChecks(round, scorable);
   const known = new Map(resent);
@@ -69,7 +69,7 @@ function admit(
 }
 
 /** In stamp order, so that lowered stamps keep their order. */
-function withStampsLowered(fresh: Entry[], { entries, now }: Situation): Entry[] {
+function withStampsLowered(fresh: Entry[], { entries, now }: CommandContext): Entry[] {
   const histories = new Map<string, Entry[]>();
   return [...fresh].sort(byStamp).map((sent) => {
     const key = cellKey(sent);
@@ -86,9 +86,9 @@ function statusOf(entry: Entry, history: Entry[] | undefined, round: Round): Ent
 }
 
 /** `mayComplete` is false while a phone keeps back the hole that finishes a card. */
-export function enterScores(situation: Situation, batch: Batch, mayComplete = true): Effects {
-  const { actor, group, entries, now } = situation;
-  const before = visibleRound(situation.round, group, actor.id);
+export function enterScores(context: CommandContext, batch: Batch, mayComplete = true): Effects {
+  const { actor, group, entries, now } = context;
+  const before = visibleRound(context.round, group, actor.id);
   const scorable = scorableKeys(before, group, actor.id);
   if (scorable.size === 0)
     throw new Refusal('not_allowed', 'Only this round’s players and admins can score it.');
@@ -99,12 +99,12 @@ export function enterScores(situation: Situation, batch: Batch, mayComplete = tr
   if (block) throw new Refusal('unconfirmed', block);
 
   const resent = resentIn(batch, entries);
-  const admitted = admit(batch, before, scorable, resent, situation);
+  const admitted = admit(batch, before, scorable, resent, context);
   const fresh = new Set(admitted.filter((each): each is Entry => 'roundId' in each && !resent.has(each.id)));
   if (entries.length + fresh.size > LIMITS.entriesPerRound) {
     throw new Refusal('too_large', `A round holds at most ${LIMITS.entriesPerRound} scores and corrections.`);
   }
-  const stamped = withStampsLowered([...fresh], situation);
+  const stamped = withStampsLowered([...fresh], context);
   const late = before.state === 'completed' && !isRoundAdmin(before, group, actor.id);
   const { newEntries, heldIds } = late
     ? judgeLateEntries(before, entries, stamped)

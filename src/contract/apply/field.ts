@@ -6,11 +6,11 @@ import { asUsualPlayer, FORMER_PLAYER, guestRef, listNames, personKey, playersOf
 import type { Foursome, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { type PlayerRefInput, type RoundDetails, TOO_MANY_PLAYERS } from '../schemas/round';
-import type { Situation } from './types';
+import type { CommandContext } from './types';
 
 const keysOf = (foursome: Foursome): string[] => foursome.playerRefs.map((ref) => ref.playerKey);
 
-function newRef(input: PlayerRefInput, { actor, group, round }: Situation): PlayerRef {
+function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext): PlayerRef {
   const { playerKey } = input;
   const profileId =
     input.kind === 'member'
@@ -39,13 +39,13 @@ function newRef(input: PlayerRefInput, { actor, group, round }: Situation): Play
 }
 
 /** Players already in the round keep their index and confirmation, which only confirming changes. */
-export function foursomesFrom(draw: RoundDetails['foursomes'], situation: Situation): Foursome[] {
+export function foursomesFrom(draw: RoundDetails['foursomes'], context: CommandContext): Foursome[] {
   const inputs = draw.flatMap((foursome) => foursome.playerRefs);
   if (inputs.length > LIMITS.playersPerRound) throw new Refusal('too_large', TOO_MANY_PLAYERS);
-  const known = new Map(playersOf(situation.round ?? { foursomes: [] }).map((ref) => [ref.playerKey, ref]));
+  const known = new Map(playersOf(context.round ?? { foursomes: [] }).map((ref) => [ref.playerKey, ref]));
   return draw.map((foursome) => ({
     ...foursome,
-    playerRefs: foursome.playerRefs.map((input) => known.get(input.playerKey) ?? newRef(input, situation)),
+    playerRefs: foursome.playerRefs.map((input) => known.get(input.playerKey) ?? newRef(input, context)),
   }));
 }
 

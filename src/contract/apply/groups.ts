@@ -10,7 +10,7 @@ import type {
   newGroupSchema,
   playerChoiceSchema,
 } from '../schemas/group';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 type GuestList = InferOutput<typeof guestListSchema>;
 type PlayerChoice = InferOutput<typeof playerChoiceSchema>;
@@ -53,7 +53,7 @@ function withGuests(group: Group, { guests }: GuestList): Group {
 }
 
 export function createGroup(
-  { actor, group, now }: Situation,
+  { actor, group, now }: CommandContext,
   body: InferOutput<typeof newGroupSchema>,
 ): Effects {
   if (group?.adminIds.includes(actor.id)) return {};
@@ -70,19 +70,19 @@ export function createGroup(
   return { group: withGuests(withMember(empty, actor), body) };
 }
 
-export function editGroup(situation: Situation, body: InferOutput<typeof groupDetailsSchema>): Effects {
-  const group = administeredGroup(situation.group, situation.actor.id);
+export function editGroup(context: CommandContext, body: InferOutput<typeof groupDetailsSchema>): Effects {
+  const group = administeredGroup(context.group, context.actor.id);
   return {
     group: { ...group, name: body.name ?? group.name, seasonYear: body.seasonYear ?? group.seasonYear },
   };
 }
 
-export function saveGuests({ group, actor }: Situation, body: GuestList): Effects {
+export function saveGuests({ group, actor }: CommandContext, body: GuestList): Effects {
   return { group: withGuests(administeredGroup(group, actor.id), body) };
 }
 
-export function addAdmin(situation: Situation, { playerKey }: PlayerChoice): Effects {
-  const group = administeredGroup(situation.group, situation.actor.id);
+export function addAdmin(context: CommandContext, { playerKey }: PlayerChoice): Effects {
+  const group = administeredGroup(context.group, context.actor.id);
   if (group.adminIds.includes(playerKey)) return {};
   if (!group.memberIds.includes(playerKey)) {
     throw new Refusal('invalid', 'Only a member with an account can be an admin.');
@@ -91,7 +91,7 @@ export function addAdmin(situation: Situation, { playerKey }: PlayerChoice): Eff
 }
 
 /** Removes a member or a guest. Anyone may remove themselves, which is leaving. */
-export function removePlayer({ group: found, actor }: Situation, { playerKey }: PlayerChoice): Effects {
+export function removePlayer({ group: found, actor }: CommandContext, { playerKey }: PlayerChoice): Effects {
   const group = (playerKey === actor.id ? visibleGroup : administeredGroup)(found, actor.id);
   const rest = withoutMember(group, playerKey);
   if (rest.adminIds.length === 0 && rest.memberIds.length > 0) {

@@ -17,7 +17,7 @@ import { Refusal } from '../refusal';
 import type { reviewSchema, reviewsSchema } from '../schemas/entries';
 import { sameAuthor, stampToCorrect } from '../stamps';
 import { completed } from './result';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 function sameAsStanding(entry: Entry, scores: Scores): boolean {
   const standing = valueIn(scores, entry);
@@ -57,11 +57,11 @@ export function judgeLateEntries(
 
 /** In order, so that of two accepted for one cell the second stands. */
 export function reviewManyHeld(
-  situation: Situation,
+  context: CommandContext,
   { reviews }: InferOutput<typeof reviewsSchema>,
 ): Effects {
-  const { actor, group, entries, now } = situation;
-  const before = administeredRound(situation.round, group, actor.id);
+  const { actor, group, entries, now } = context;
+  const before = administeredRound(context.round, group, actor.id);
   const known = new Map(entries.map((entry) => [entry.id, entry]));
   const histories = new Map(cellHistories(entries));
   const heldIds = new Set(before.heldIds);
@@ -91,6 +91,6 @@ export function reviewManyHeld(
   return { round: completed(round, scores, now), newEntries };
 }
 
-export function reviewHeld(situation: Situation, review: InferOutput<typeof reviewSchema>): Effects {
-  return reviewManyHeld(situation, { reviews: [review] });
+export function reviewHeld(context: CommandContext, review: InferOutput<typeof reviewSchema>): Effects {
+  return reviewManyHeld(context, { reviews: [review] });
 }

@@ -1,9 +1,9 @@
 import type { InferOutput } from 'valibot';
 import type { Group, Profile } from '../records';
 import type { profileSchema } from '../schemas/account';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
-export function editProfile({ actor }: Situation, body: InferOutput<typeof profileSchema>): Effects {
+export function editProfile({ actor }: CommandContext, body: InferOutput<typeof profileSchema>): Effects {
   const { displayName = actor.displayName, handicapIndex = actor.handicapIndex } = body;
   return { profile: { ...actor, displayName, handicapIndex } };
 }

@@ -10,7 +10,7 @@ import { checkField, foursomesFrom, regrouped } from './field';
 import { withPlayers } from './groups';
 import { detailsIn, rebased, withArrivals } from './rebase';
 import { settled } from './result';
-import type { Effects, Situation } from './types';
+import type { Effects, CommandContext } from './types';
 
 type Schedule = Pick<Round, 'name' | 'teeTime' | 'teeIntervalMinutes'>;
 type Game = Pick<Round, 'courseId' | 'teeId' | 'format' | 'allowancePct' | 'houseRules'>;
@@ -30,8 +30,8 @@ export function gameOf({ courseId, teeId, format, allowancePct, houseRules }: Ga
 }
 
 /** A copy, so that later edits to the course change no result. */
-function venueOf(situation: Situation, teeId: string): Venue {
-  const { name, holes, par, strokeIndex, tees } = knownCourse(situation.course);
+function venueOf(context: CommandContext, teeId: string): Venue {
+  const { name, holes, par, strokeIndex, tees } = knownCourse(context.course);
   const tee = tees.find(({ id }) => id === teeId);
   if (!tee) throw new Refusal('invalid', `${name} has no such tees. Choose them again.`);
   return {
@@ -54,8 +54,8 @@ export function remembering(group: Group | undefined, refs: PlayerRef[]): Group 
   return updated === group ? undefined : updated;
 }
 
-export function createRound(situation: Situation, body: InferOutput<typeof newRoundSchema>): Effects {
-  const { actor, group, round: existing } = situation;
+export function createRound(context: CommandContext, body: InferOutput<typeof newRoundSchema>): Effects {
+  const { actor, group, round: existing } = context;
   if (existing && existing.ownerId !== actor.id)
     throw new Refusal('taken', 'Another round already has that id.');
   if (existing) {
@@ -70,8 +70,8 @@ export function createRound(situation: Situation, body: InferOutput<typeof newRo
     state: 'upcoming',
     ...scheduleOf(body),
     ...gameOf(body),
-    ...venueOf(situation, body.teeId),
-    foursomes: foursomesFrom(body.foursomes, situation),
+    ...venueOf(context, body.teeId),
+    foursomes: foursomesFrom(body.foursomes, context),
     pastLineups: [],
     heldIds: [],
     endedAt: null,
@@ -83,25 +83,25 @@ export function createRound(situation: Situation, body: InferOutput<typeof newRo
 
 /** `before` with these foursomes and settings. */
 function redrawn(
-  situation: Situation,
+  context: CommandContext,
   before: Round,
   draw: RoundDetails['foursomes'],
   settings?: Partial<Round>,
 ): Effects {
-  const scores = scoresOf(before, situation.entries);
-  const round: Round = { ...regrouped(before, scores, foursomesFrom(draw, situation)), ...settings };
+  const scores = scoresOf(before, context.entries);
+  const round: Round = { ...regrouped(before, scores, foursomesFrom(draw, context)), ...settings };
   checkField(round);
   const stayers = new Set(playersOf(before));
   const newcomers = playersOf(round).filter((ref) => !stayers.has(ref));
-  return { round: settled(round, scores, situation.now), group: remembering(situation.group, newcomers) };
+  return { round: settled(round, scores, context.now), group: remembering(context.group, newcomers) };
 }
 
 export function editRound(
-  situation: Situation,
+  context: CommandContext,
   { base, ...edit }: InferOutput<typeof roundEditSchema>,
 ): Effects {
-  const { actor, group, entries } = situation;
-  const before = administeredRound(situation.round, group, actor.id);
+  const { actor, group, entries } = context;
+  const before = administeredRound(context.round, group, actor.id);
   if (before.state === 'completed') {
     throw new Refusal('wrong_state', 'This round is over. Only its scores and handicaps can be corrected.');
   }
@@ -116,22 +116,22 @@ export function editRound(
   }
   // The course at hand is the one that the edit names, which someone else may have changed since.
   const keepsCard = underWay || details.courseId !== edit.courseId;
-  return redrawn(situation, before, details.foursomes, {
+  return redrawn(context, before, details.foursomes, {
     ...scheduleOf(details),
     ...game,
-    ...(!keepsCard && venueOf(situation, details.teeId)),
+    ...(!keepsCard && venueOf(context, details.teeId)),
   });
 }
 
 /** A completed round takes them too: it can complete while the admin who added them has no signal. */
-export function addPlayers(situation: Situation, arrivals: InferOutput<typeof arrivalsSchema>): Effects {
-  const before = administeredRound(situation.round, situation.group, situation.actor.id);
+export function addPlayers(context: CommandContext, arrivals: InferOutput<typeof arrivalsSchema>): Effects {
+  const before = administeredRound(context.round, context.group, context.actor.id);
   const { foursomes } = detailsIn(before);
   const draw = withArrivals(foursomes, arrivals.foursomes);
-  return draw === foursomes ? {} : redrawn(situation, before, draw);
+  return draw === foursomes ? {} : redrawn(context, before, draw);
 }
 
-export function deleteRound({ round: found, group, actor }: Situation): Effects {
+export function deleteRound({ round: found, group, actor }: CommandContext): Effects {
   const round = administeredRound(found, group, actor.id);
   if (round.groupId !== null && round.state !== 'upcoming') {
     throw new Refusal('wrong_state', 'Only an upcoming tournament can be deleted.');

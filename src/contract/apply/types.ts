@@ -2,7 +2,7 @@ import type { Course, Entry, Group, Profile, Round } from '../records';
 import type { EntryResult } from '../schemas/entries';
 
 /** The records that a command is applied to. One that does not exist is undefined. */
-export interface Situation {
+export interface CommandContext {
   actor: Profile;
   /** Milliseconds, on the server's clock or the phone's best guess of it. */
   now: number;

@@ -7,9 +7,9 @@ import {
   TextWidget,
 } from 'react-native-android-widget';
 import { radius, space } from '@/theme/metrics';
-import { contentAt, SIGNED_OUT_TIMELINE, type WidgetEntry } from '../glance/widgetTimeline';
 import { deviceStore } from '../storage/deviceStore';
-import { glanceColors } from './glanceLook';
+import { contentAt, SIGNED_OUT_TIMELINE, type WidgetEntry } from './widgetContent';
+import { widgetColors } from './widgetLook';
 import { WIDGET_NAME } from './widgetName';
 
 const TIMELINE_KEY = 'widget';
@@ -75,11 +75,11 @@ const styles = {
     flexDirection: 'row',
     padding: space.lg,
     borderRadius: radius.card,
-    backgroundColor: glanceColors.ground,
+    backgroundColor: widgetColors.ground,
   },
   column: { flex: 1, width: 0 },
   leader: { width: 'match_parent', flexDirection: 'row', marginTop: space.xs },
-  heading: { fontSize: 12, fontWeight: '700', color: glanceColors.quiet },
-  title: { fontSize: 17, fontWeight: '700', color: glanceColors.ink },
-  line: { fontSize: 14, color: glanceColors.ink },
+  heading: { fontSize: 12, fontWeight: '700', color: widgetColors.quiet },
+  title: { fontSize: 17, fontWeight: '700', color: widgetColors.ink },
+  line: { fontSize: 14, color: widgetColors.ink },
 } as const;

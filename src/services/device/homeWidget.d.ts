@@ -1,4 +1,4 @@
-import type { WidgetEntry } from '../glance/widgetTimeline';
+import type { WidgetEntry } from './widgetContent';
 
 // The code is in the .ios and .android twins.
 

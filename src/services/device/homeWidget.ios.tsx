@@ -10,12 +10,12 @@ import {
 import { createURL } from 'expo-linking';
 import { createWidget, type Widget } from 'expo-widgets';
 import type { ReactElement } from 'react';
-import type { WidgetContent, WidgetEntry } from '../glance/widgetTimeline';
-import { glanceColors, type GlanceLook } from './glanceLook';
+import type { WidgetContent, WidgetEntry } from './widgetContent';
+import { widgetColors, type WidgetLook } from './widgetLook';
 import { WIDGET_NAME } from './widgetName';
 
 /** Runs as text in the widget's own process: it sees its props and SwiftUI, and nothing else of this file. */
-function layout(props: (WidgetContent & GlanceLook) | { colors?: undefined }): ReactElement {
+function layout(props: (WidgetContent & WidgetLook) | { colors?: undefined }): ReactElement {
   'widget';
   if (!props.colors) return <Text modifiers={[containerBackground('clear', 'widget')]}>Golf Tracker</Text>;
   const { colors } = props;
@@ -51,17 +51,17 @@ function layout(props: (WidgetContent & GlanceLook) | { colors?: undefined }): R
   );
 }
 
-let widget: Widget<WidgetContent & GlanceLook>;
+let widget: Widget<WidgetContent & WidgetLook>;
 
 export function registerWidget(): void {
-  widget = createWidget<WidgetContent & GlanceLook>(WIDGET_NAME, layout);
+  widget = createWidget<WidgetContent & WidgetLook>(WIDGET_NAME, layout);
 }
 
 export async function showWidget(timeline: WidgetEntry[]): Promise<void> {
   widget.updateTimeline(
     timeline.map(({ from, content }) => ({
       date: new Date(from ?? Date.now()),
-      props: { ...content, colors: glanceColors, url: createURL(content.path) },
+      props: { ...content, colors: widgetColors, url: createURL(content.path) },
     })),
   );
 }

@@ -9,10 +9,10 @@ import {
 } from '@expo/ui/swift-ui/modifiers';
 import { createURL } from 'expo-linking';
 import { createLiveActivity, type LiveActivityFactory, type LiveActivityLayout } from 'expo-widgets';
-import type { MatchState } from '../glance/matchState';
-import { glanceColors, type GlanceLook } from './glanceLook';
+import type { MatchState } from './widgetContent';
+import { widgetColors, type WidgetLook } from './widgetLook';
 
-type Props = MatchState & Pick<GlanceLook, 'colors'>;
+type Props = MatchState & Pick<WidgetLook, 'colors'>;
 
 /** Runs as text in the widget's own process: it sees its props and SwiftUI, and nothing else of this file. */
 function layout(props: Props): LiveActivityLayout {
@@ -62,7 +62,7 @@ let startedPath: string | undefined;
 export async function showMatch(match: MatchState | null): Promise<void> {
   activities ??= createLiveActivity('Match', layout);
   const running = activities.getInstances();
-  const props = match && { ...match, colors: glanceColors };
+  const props = match && { ...match, colors: widgetColors };
   if (props && props.path === startedPath) {
     await Promise.all(running.map((activity) => activity.update(props)));
     return;

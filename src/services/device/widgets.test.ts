@@ -1,8 +1,8 @@
 import { runInNewContext } from 'node:vm';
 import { Platform } from 'react-native';
-import { SIGNED_OUT_TIMELINE } from '../glance/widgetTimeline';
 import { registerWidget, showWidget } from './homeWidget';
 import { showMatch } from './liveActivity';
+import { SIGNED_OUT_TIMELINE } from './widgetContent';
 
 const mockPhone = { layouts: {}, timeline: [], activities: [], stored: null, onWidgetTask: null };
 

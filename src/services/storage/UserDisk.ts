@@ -27,7 +27,7 @@ interface Head {
 const sameItems = (a: unknown[], b: unknown[] | undefined): boolean =>
   a.length === b?.length && a.every((item, position) => item === b[position]);
 
-/** Changes and notes, which the server cannot give back. */
+/** Changes and device values, which the server cannot give back. */
 export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)\//.test(key);
 
 /** One user's corner of the device's storage. */
@@ -96,12 +96,12 @@ export class UserDisk {
     return this.store.remove(`${this.prefix}queue/${id}`);
   }
 
-  async readNotes(): Promise<Record<string, unknown>> {
+  async readDeviceValues(): Promise<Record<string, unknown>> {
     const stored = await this.readAll((key) => key.startsWith('note/'));
     return Object.fromEntries(stored.map(([key, value]) => [key.slice('note/'.length), JSON.parse(value)]));
   }
 
-  writeNote(name: string, value: unknown): Promise<void> {
+  writeDeviceValue(name: string, value: unknown): Promise<void> {
     const key = `${this.prefix}note/${name}`;
     return value === undefined ? this.store.remove(key) : this.store.set(key, JSON.stringify(value));
   }

@@ -34,7 +34,7 @@ export interface LocalState {
   unsavedIds: ReadonlySet<string>;
   storageFailed: boolean;
   /** Small things that stay on this phone, such as a draft. */
-  notes: Record<string, unknown>;
+  deviceValues: Record<string, unknown>;
 }
 
 /** What a reply from the server does to the store. */
@@ -73,16 +73,19 @@ export class LocalStore {
       queue: changes,
       unsavedIds,
       storageFailed: false,
-      notes: {},
+      deviceValues: {},
     }));
   }
 
   /** Reads only what the first screen needs. Call `refresh` next. */
   static async open(device: Device, profile: Profile): Promise<LocalStore> {
     const store = new LocalStore(device, profile);
-    const [notes] = await Promise.all([store.disk.readNotes(), store.inTurn(() => store.readDisk(true))]);
-    store.state.setState({ notes });
-    store.clockOffset = (notes.clockOffset as number | undefined) ?? 0;
+    const [deviceValues] = await Promise.all([
+      store.disk.readDeviceValues(),
+      store.inTurn(() => store.readDisk(true)),
+    ]);
+    store.state.setState({ deviceValues });
+    store.clockOffset = (deviceValues.clockOffset as number | undefined) ?? 0;
     store.release();
     return store;
   }
@@ -135,10 +138,10 @@ export class LocalStore {
     this.device.storage.tabs?.announceWrite();
   }
 
-  /** Undefined removes the note. */
-  setNote(name: string, value: unknown): void {
-    this.state.setState(({ notes }) => ({ notes: { ...notes, [name]: value } }));
-    void this.guarded(() => this.disk.writeNote(name, value));
+  /** Undefined removes the value. */
+  setDeviceValue(name: string, value: unknown): void {
+    this.state.setState(({ deviceValues }) => ({ deviceValues: { ...deviceValues, [name]: value } }));
+    void this.guarded(() => this.disk.writeDeviceValue(name, value));
   }
 
   /** Keeps courses from a search, so that they can be chosen with no signal. */

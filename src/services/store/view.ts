@@ -1,6 +1,6 @@
 import { enterScores } from '@/contract/apply/entries';
 import { withProfileChange } from '@/contract/apply/profile';
-import type { Effects, Situation } from '@/contract/apply/types';
+import type { Effects, CommandContext } from '@/contract/apply/types';
 import { appended } from '@/contract/cells';
 import { applyCommand, type Command, isCreate, recordsNamed } from '@/contract/commands';
 import { confirmationBlock } from '@/contract/players';
@@ -24,7 +24,7 @@ export function scorersEntries(view: View, roundId: string): Entry[] {
   return view.keptEntries[roundId] ?? view.entries[roundId] ?? NO_ENTRIES;
 }
 
-function situationOf(view: View, command: Command, now: number): Situation {
+function contextOf(view: View, command: Command, now: number): CommandContext {
   const { courseId = '', groupId = '', roundId = '' } = recordsNamed(command);
   const round: Round | undefined = view.rounds[roundId];
   return {
@@ -69,11 +69,11 @@ export function withRun(view: View, run: Change[], deviceId: string): { view: Vi
     ];
     return { view: { ...view, keptEntries: { ...view.keptEntries, [targetId]: kept } }, effects: {} };
   }
-  const situation = situationOf(view, command, run[run.length - 1].madeAt);
+  const context = contextOf(view, command, run[run.length - 1].madeAt);
   const effects =
     command.type === 'enterScores'
-      ? enterScores(situation, command.body, !run.some((change) => change.keptBack))
-      : applyCommand(situation, command);
+      ? enterScores(context, command.body, !run.some((change) => change.keptBack))
+      : applyCommand(context, command);
   return { view: withEffects(view, effects, targetId), effects };
 }
 

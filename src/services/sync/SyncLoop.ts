@@ -45,7 +45,7 @@ export class SyncLoop {
     private readonly api: Api,
     private readonly onSignedOut: () => void,
   ) {
-    const syncedAt = (store.state.getState().notes.syncedAt as number | undefined) ?? null;
+    const syncedAt = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? null;
     this.status = createStore<SyncStatus>(() => ({ syncedAt, problem: null, pulledRounds: 0 }));
     this.unsubscribe = [store.state.subscribe((state, before) => this.onChange(state, before))];
     const { tabs } = store.device.storage;
@@ -159,8 +159,8 @@ export class SyncLoop {
       this.failures = 0;
       const syncedAt = store.now();
       status.setState({ syncedAt, problem: null });
-      const stored = (store.state.getState().notes.syncedAt as number | undefined) ?? 0;
-      if (syncedAt - stored > DELAYS_MS.storeSyncTime) store.setNote('syncedAt', syncedAt);
+      const stored = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? 0;
+      if (syncedAt - stored > DELAYS_MS.storeSyncTime) store.setDeviceValue('syncedAt', syncedAt);
     } catch (error) {
       if (signal.aborted) return;
       if (isSignedOut(error)) return this.onSignedOut();

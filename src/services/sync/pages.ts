@@ -29,9 +29,9 @@ const CLOCK_DRIFT_WORTH_STORING_MS = 2000;
 export function received(store: LocalStore, page: SyncPage | undefined): SyncPage {
   if (typeof page?.cursor !== 'string' || !Array.isArray(page.changes?.entries)) throw new Unreachable();
   store.clockOffset = Date.parse(page.serverTime) - store.device.now();
-  const stored = (store.state.getState().notes.clockOffset as number | undefined) ?? 0;
+  const stored = (store.state.getState().deviceValues.clockOffset as number | undefined) ?? 0;
   if (Math.abs(store.clockOffset - stored) > CLOCK_DRIFT_WORTH_STORING_MS)
-    store.setNote('clockOffset', store.clockOffset);
+    store.setDeviceValue('clockOffset', store.clockOffset);
   return page;
 }
 

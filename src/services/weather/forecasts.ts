@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { LIMITS } from '@/contract/limits';
 import type { Forecast, Round, Weather } from '@/contract/records';
 
-export const FORECASTS_NOTE = 'forecasts';
+export const FORECASTS_KEY = 'forecasts';
 const FORECASTS_KEPT = 20;
 
 type Outing = Pick<Round, 'courseId' | 'teeTime'>;

@@ -1,0 +1,40 @@
+import { cellHistories, standingEntry, valueOf } from '@/contract/cells';
+import type { Entry } from '@/contract/records';
+import { sameAuthor } from '@/contract/stamps';
+import type { RoundData } from '@/services/store/roundData';
+import type { CellValue } from '@/services/store/scoring';
+import { authorName, cellName, valueName } from './wording';
+
+/** A value from this phone, and the different one from another phone that now stands in its place. */
+export interface Override {
+  lost: Entry;
+  standing: Entry;
+}
+
+/** Newest first. */
+export function overridesOf(entries: Entry[], enteredBy: string, deviceId: string): Override[] {
+  const overrides: Override[] = [];
+  for (const history of cellHistories(entries).values()) {
+    if (history.length < 2) continue;
+    const standing = standingEntry(history);
+    const lost = history.findLast((entry) => sameAuthor(entry, { enteredBy, deviceId }));
+    // One that came after the round ended is for an admin to settle.
+    if (!standing || !lost || lost.setAside) continue;
+    if (valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
+  }
+  return overrides.sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));
+}
+
+/** "Ana changed Ben's 7th from 5 to 6". */
+export function describeOverride(data: RoundData, { lost, standing }: Override): string {
+  const author = standing.enteredBy === data.profileId ? 'Your other phone' : authorName(data, standing);
+  const [from, to] = [lost, standing].map((entry) => valueName(data, entry, valueOf(entry)));
+  return `${author} changed ${cellName(data, lost)} from ${from} to ${to}`;
+}
+
+export function valueToRestore({ lost }: Override): CellValue {
+  const { hole } = lost;
+  return 'playerKey' in lost
+    ? { hole, playerKey: lost.playerKey, strokes: lost.strokes }
+    : { hole, foursomeId: lost.foursomeId, partnerKey: lost.partnerKey };
+}

@@ -1,0 +1,50 @@
+import { times } from '@/golf/testing/contests';
+import { roundData } from '@/services/store/roundData';
+import { forgetCard, holeToResume, rememberCard, roundToResume } from './resume';
+import { seatIn } from './seat';
+import { dataOf, entriesOf, viewOf } from './testing/rounds';
+
+const HOUR = 3_600_000;
+
+function storeLeft(view, hoursAgo, hole = 1) {
+  const deviceValues = {};
+  const store = {
+    state: { getState: () => ({ view, deviceValues }) },
+    setDeviceValue: (name, value) => (deviceValues[name] = value),
+  };
+  rememberCard({ ...store, now: () => 0 }, 'r', seatIn(dataOf('a'), undefined), hole);
+  return { ...store, now: () => hoursAgo * HOUR };
+}
+
+const solo = (viewer, card, changes = {}) =>
+  viewOf(viewer, entriesOf({ a: card }), { foursomes: ['a'], ...changes });
+
+test.each([
+  ['a card in play an hour ago', solo('a', [4]), 1, 'r'],
+  ['yesterday’s', solo('a', [4]), 20, undefined],
+  ['one not begun', solo('a', []), 1, undefined],
+  ['a finished one', solo('a', times(18, 4)), 1, undefined],
+  ['one whose round was ended', solo('a', [4], { state: 'completed' }), 1, undefined],
+  ['one only watched', solo('e', [4]), 1, undefined],
+  ['one whose round is gone', { ...solo('a', [4]), rounds: {} }, 1, undefined],
+])('reopening after %s', (_, view, hoursAgo, roundId) => {
+  expect(roundToResume(storeLeft(view, hoursAgo))).toBe(roundId);
+});
+
+test.each([
+  ['the 10th, before any score', solo('a', []), 1, 10, 10],
+  ['the 10th, looked at yesterday', solo('a', []), 20, 10, 1],
+  ['the 10th, looked at from the 3rd', solo('a', [4, 4]), 1, 10, 3],
+  ['the 10th, with another foursome', viewOf('b', [], { foursomes: ['a', 'b'] }), 1, 10, 1],
+  ['the 1st, before the start moved to the 7th', solo('a', [], { startHole: 7 }), 1, 1, 7],
+])('the hole that opens after %s', (_, view, hoursAgo, left, opened) => {
+  const data = roundData(view, 'r');
+  const store = storeLeft(view, hoursAgo, left);
+  expect(holeToResume(store, data.round, seatIn(data, undefined), data.scores)).toBe(opened);
+});
+
+test('a card left for Home is not reopened', () => {
+  const store = storeLeft(solo('a', [4]), 1);
+  forgetCard(store);
+  expect(roundToResume(store)).toBeUndefined();
+});

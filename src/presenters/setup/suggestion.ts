@@ -1,0 +1,120 @@
+import { addDays } from 'date-fns/addDays';
+import { format } from 'date-fns/format';
+import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
+import { set } from 'date-fns/set';
+import { asUsualPlayer, usualPlayers } from '@/contract/players';
+import type { Group, Round } from '@/contract/records';
+import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
+import { nextName, nextTeeTime } from '@/golf/series';
+import { oldestFirst } from '@/golf/stats/playedRound';
+import type { Records } from '@/services/store/records';
+import { DEFAULT_HOUSE_RULES, draftToRepeat, type Draft, type Venue } from './draft';
+import { refitted } from './seating';
+
+const DAYLIGHT = { from: 6, to: 19 };
+const MORNING = { hours: 8, minutes: 0, seconds: 0, milliseconds: 0 };
+const RECENT_ROUNDS = 6;
+
+type Rounds = Records['rounds'];
+
+/** Latest first. */
+const roundsWhere = (rounds: Rounds, wanted: (round: Round) => boolean): Round[] =>
+  oldestFirst(Object.values(rounds).filter(wanted)).reverse();
+
+/** Latest first, without the round that is being set up. */
+export const roundsOfGroup = (rounds: Rounds, groupId: string | null, exceptId?: string): Round[] =>
+  roundsWhere(rounds, (round) => groupId !== null && round.groupId === groupId && round.id !== exceptId);
+
+export const recentOf = (latestFirst: readonly Round[]): Round[] => latestFirst.slice(0, RECENT_ROUNDS);
+
+/** The groups that the user may create a tournament in, the one that played last first. */
+export function groupsRunBy({
+  groups,
+  rounds,
+  profile,
+}: Pick<Records, 'groups' | 'rounds' | 'profile'>): Group[] {
+  const own = Object.values(groups).filter(({ adminIds }) => adminIds.includes(profile.id));
+  if (own.length < 2) return own;
+  const played = roundsWhere(rounds, () => true).flatMap(({ groupId }) => groups[groupId ?? ''] ?? []);
+  return [...new Set([...played, ...own])].filter((group) => own.includes(group));
+}
+
+/** Where the user last played, by the rounds that `preferred` picks if there are any. */
+export function lastVenue(
+  { rounds }: Pick<Records, 'rounds'>,
+  preferred: (round: Round) => boolean = () => true,
+): Venue {
+  const all = roundsWhere(rounds, () => true);
+  const last: Round | undefined = all.find(preferred) ?? all[0];
+  return { courseId: last?.courseId ?? null, teeId: last?.teeId ?? null };
+}
+
+/** The next half hour, for an organiser at the course; after dark, the next morning. */
+function firstTeeTime(now: Date): Date {
+  const soon = roundToNearestMinutes(now, { nearestTo: 30, roundingMethod: 'ceil' });
+  if (soon.getHours() < DAYLIGHT.from) return set(soon, MORNING);
+  return soon.getHours() > DAYLIGHT.to ? set(addDays(soon, 1), MORNING) : soon;
+}
+
+function firstDraft(
+  records: Pick<Records, 'rounds' | 'profile'>,
+  group: Group | undefined,
+  teeTime: string,
+): Draft {
+  const usual = group ? usualPlayers(group) : [asUsualPlayer(records.profile)];
+  const players = usual.map(({ playerKey, kind }) => ({
+    playerKey,
+    indexUsed: null,
+    hasAccount: kind === 'member',
+  }));
+  return {
+    name: `${group?.name ?? `${format(teeTime, 'EEEE')} Golf`} 1`,
+    teeTime,
+    interval: String(DEFAULT_TEE_INTERVAL),
+    ...lastVenue(records),
+    format: 'stroke',
+    allowance: '100',
+    holeWinPts: String(DEFAULT_HOUSE_RULES.holeWinPts),
+    birdiePts: String(DEFAULT_HOUSE_RULES.birdiePts),
+    foursomes: refitted([], 'stroke', players),
+    newGuests: {},
+    indexes: {},
+  };
+}
+
+/** Skips the names in use, which "Play again" on an old round would run into. */
+function unusedNextName(name: string, history: readonly Round[]): string {
+  const used = new Set(history.map((round) => round.name));
+  let next = nextName(name);
+  // A series that starts again, such as "Day 3 of 3", has no unused name.
+  for (const tried = new Set<string>(); used.has(next); next = nextName(next)) {
+    if (tried.has(next)) return nextName(name);
+    tried.add(next);
+  }
+  return next;
+}
+
+export interface Origin {
+  group: Group | undefined;
+  /** The group's rounds, latest first. */
+  history: Round[];
+  /** The round to fill in from. */
+  source: Round | undefined;
+}
+
+/** The next tournament as the group usually plays it, with the organiser's own changes on top. */
+export function suggestedDraft(
+  records: Pick<Records, 'rounds' | 'profile'>,
+  { group, history, source }: Origin,
+  changes: Partial<Draft>,
+  now: Date,
+): Draft {
+  const teeTimes = recentOf(history).map((round) => round.teeTime);
+  const teeTime = changes.teeTime ?? (nextTeeTime(teeTimes, now) ?? firstTeeTime(now)).toISOString();
+  if (!source) return { ...firstDraft(records, group, teeTime), ...changes };
+  return { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime, ...changes };
+}
+
+/** "Tuesday League 1" makes the group "Tuesday League". */
+export const groupNameFrom = (roundName: string): string =>
+  roundName.trim().replace(/[\s,–-]+(?:(?:week|round|day) |#)?\d+$/i, '');

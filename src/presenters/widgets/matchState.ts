@@ -1,0 +1,25 @@
+import { ownRef } from '@/contract/players';
+import { formats } from '@/golf/formats';
+import type { MatchState } from '@/services/device/widgetContent';
+import { leaderboardOf, roundData } from '@/services/store/roundData';
+import type { View } from '@/services/store/view';
+import { agendaOf, lapsesAt } from '../agenda/agenda';
+
+/** How the round that the user is playing stands for them, or null if they are not playing one. */
+export function matchState(view: View, now: number): MatchState | null {
+  const inPlay = Object.values(view.rounds).filter(
+    (round) => round.state === 'live' && lapsesAt(round) > now && ownRef(round, view.profile.id),
+  );
+  const [round] = agendaOf(inPlay).live;
+  if (!round) return null;
+  const data = roundData(view, round.id)!;
+  const { rows, skins } = leaderboardOf(data);
+  const row = rows.find(({ playerKey }) => playerKey === data.me!.playerKey)!;
+  const format = formats[round.format];
+  return {
+    title: round.name,
+    status: format.status(row, skins),
+    detail: row.thru > 0 ? `${format.name} · thru ${row.thru}` : format.name,
+    path: `/round/${round.id}/score`,
+  };
+}
