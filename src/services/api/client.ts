@@ -1,5 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
-import { gzipSync, strToU8 } from 'fflate';
+import { gzipBody } from './gzipBody';
 
 /** The server itself said no. */
 export class ServerRefusal extends Error {
@@ -30,7 +30,7 @@ function encoded(body: object): AxiosRequestConfig {
   const json = JSON.stringify(body);
   const headers = { 'Content-Type': 'application/json' };
   if (json.length < GZIP_FROM_CHARACTERS) return { data: json, headers };
-  return { data: gzipSync(strToU8(json)), headers: { ...headers, 'Content-Encoding': 'gzip' } };
+  return { data: gzipBody(json), headers: { ...headers, 'Content-Encoding': 'gzip' } };
 }
 
 export function createApi(defaults: AxiosRequestConfig, token?: string): Api {
