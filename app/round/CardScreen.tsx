@@ -1,5 +1,5 @@
 import { mdiAccountMultiple } from '@mdi/js';
-import { type ReactElement, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, scrolling, Text } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -20,14 +20,13 @@ import { space } from '@/theme';
 
 function WholeCard({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
-  const { store, sync } = useSession();
+  const { store } = useSession();
   const scoring = useScoring(data);
   const { seat, scores } = scoring;
   const { round } = data;
   const finish = useCardFinish(round.id);
   const [cell, setCell] = useState<ScoreCell | null>(null);
   const [switching, setSwitching] = useState(false);
-  useEffect(() => sync.postponeRelease(), [sync, cell]);
   const hole = holeToResume(store, round, seat, scores);
   const [opensAtBackNine] = useState(() => isOnBackNine(round, seat, hole));
   const table = useRef<ScrollView>(null);

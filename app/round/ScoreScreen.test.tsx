@@ -15,7 +15,7 @@ test('a stepper shows its number and counts as pending at once, and its name fol
   const { id, confirm } = round([[ana, ben]]);
   confirm();
   const queued = store.state.getState().queue.length;
-  const sync = { status: createStore(() => ({ problem: null })), watchRound() {}, postponeRelease() {} };
+  const sync = { status: createStore(() => ({ problem: null })), watchRound() {} };
   const Score = (props) => (
     <SessionContext value={{ store, sync }}>
       <ScoreScreen {...props} />

@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -30,7 +30,7 @@ import { space } from '@/theme';
 type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
 
 function Hole({ data }: { data: RoundData }): ReactElement {
-  const { store, sync } = useSession();
+  const { store } = useSession();
   const scoring = useScoring(data);
   const { seat, scores, states, acts } = scoring;
   const { round } = data;
@@ -46,7 +46,6 @@ function Hole({ data }: { data: RoundData }): ReactElement {
 
   // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each hole, though the seat is rebuilt at every score
   useFocusEffect(useCallback(() => rememberCard(store, round.id, seat, hole), [store, round.id, hole]));
-  useEffect(() => sync.postponeRelease(), [sync, hole, sheet]);
 
   const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);
   const onStep = useCallback(

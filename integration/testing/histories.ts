@@ -38,7 +38,6 @@ export const history = fc.record({
       step(2, 'dieSyncing', { writes: fc.nat(5) }),
       step(2, 'skew', { ms: fc.constantFrom(0, DAY, -DAY, HOUR, -5000, 40) }),
       step(5, 'wait', { ms: fc.constantFrom(1, 50, 60_000, HOUR) }),
-      step(3, 'finishCard'),
       step(3, 'admin', {
         deed: fc.constantFrom('start', 'revert', 'end', 'confirm', 'move', 'accept', 'dismiss'),
       }),
@@ -170,7 +169,6 @@ export async function playOut(server, plan) {
     },
     skew: (phone, { ms }) => (phone.skew = ms),
     wait: (_, { ms }) => (server.clock.now += ms),
-    finishCard: (phone) => phone.store.release(),
     admin: (_, { deed }) => tap(fleet[0], deeds[deed]),
   };
   for (const details of plan.steps) {
@@ -179,7 +177,6 @@ export async function playOut(server, plan) {
   }
 
   await admin.send(`${url}/confirmations`, everyone);
-  for (const phone of fleet) phone.store.release();
   for (const phone of [...fleet, ...fleet]) await phone.sync();
   const round = await admin.read(url);
   const { entries } = await admin.read(`${url}/entries`);

@@ -2,32 +2,22 @@ import { asGuest } from '@/contract/apply/claims';
 import { withoutMember } from '@/contract/apply/groups';
 import { withProfileChange } from '@/contract/apply/profile';
 import { FORMER_PLAYER, ownRef, withRefs } from '@/contract/players';
-import type { EditTimes, Group, Profile } from '@/contract/records';
+import type { Group, Profile } from '@/contract/records';
 import type { Context } from '../context';
 import { lockGroupsOf, saveGroup } from '../store/groups';
 import { buryRound, roundsNaming, saveRound, unfinishedRoundsIn } from '../store/rounds';
 import { userScope, type Write, writing } from '../store/scopes';
 import { saveProfile } from '../store/users';
-import { timedGroup } from './editTimes';
 
 /** Saves a profile, and carries the change to the user's groups and unfinished rounds. */
-export async function spreadProfile(
-  write: Write,
-  before: Profile,
-  after: Profile,
-  restores?: EditTimes,
-): Promise<void> {
+export async function spreadProfile(write: Write, before: Profile, after: Profile): Promise<void> {
   const { id, displayName: name } = after;
   const renamed = name !== before.displayName;
   if (!renamed && after.handicapIndex === before.handicapIndex) return;
   await saveProfile(write, after);
   const groups = (await lockGroupsOf(write, id)).filter((group) => group.memberIds.includes(id));
   for (const group of groups) {
-    await saveGroup(
-      write,
-      timedGroup(group, withProfileChange(group, before, after), write.now, restores),
-      group,
-    );
+    await saveGroup(write, withProfileChange(group, before, after), group);
   }
   if (!renamed) return;
   for (const scopeId of [userScope(id), ...groups.map((group) => group.id)]) {
@@ -50,9 +40,6 @@ function withoutTrace(group: Group, userId: string): Group {
     players: group.players.filter(({ playerKey }) => playerKey !== userId),
     claims: group.claims.filter(({ profileId }) => profileId !== userId),
     deletedIds: [...(group.deletedIds ?? []), userId],
-    editedAt: Object.fromEntries(
-      Object.entries(group.editedAt ?? {}).filter(([part]) => !part.endsWith(userId)),
-    ),
   };
 }
 

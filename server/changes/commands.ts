@@ -7,7 +7,6 @@ import {
   type CommandType,
   recordsNamed,
 } from '@/contract/commands';
-import type { EditTimes } from '@/contract/records';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -25,7 +24,6 @@ import {
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
 import { loadProfile } from '../store/users';
 import { spreadProfile } from './account';
-import { timedEffects } from './editTimes';
 import { loadRecords } from './records';
 
 const READS_ENTRIES: CommandType[] = [
@@ -67,13 +65,8 @@ const rememberChange = prepared((db, user_id: string, key: string) =>
     .returning('key'),
 );
 
-async function store(
-  write: Write,
-  before: CommandContext,
-  effects: Effects,
-  restores?: EditTimes,
-): Promise<void> {
-  if (effects.profile) await spreadProfile(write, before.actor, effects.profile, restores);
+async function store(write: Write, before: CommandContext, effects: Effects): Promise<void> {
+  if (effects.profile) await spreadProfile(write, before.actor, effects.profile);
   if (effects.course) {
     await saveCourse(write.db, effects.course);
     // Moves the author's cursor, so that their phone notices if a restore loses the course.
@@ -100,7 +93,7 @@ export async function runCommand(
   command: Command,
   changeKey?: string,
 ): Promise<Effects> {
-  const { type, targetId, restores } = command;
+  const { type, targetId } = command;
   return writing(context, await scopesToLock(context.db, userId, command), async (write) => {
     const { db, now } = write;
     const actor = await loadProfile(db, userId);
@@ -119,8 +112,8 @@ export async function runCommand(
       ...records,
       entries: readsEntries ? await loadEntries(db, targetId) : [],
     };
-    const effects = timedEffects(before, commandRules[type].target, applyCommand(before, command), restores);
-    await store(write, before, effects, restores);
+    const effects = applyCommand(before, command);
+    await store(write, before, effects);
     return {
       profile: effects.profile ?? actor,
       course: effects.course ?? records.course,

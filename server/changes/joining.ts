@@ -11,7 +11,6 @@ import { loadGroup, saveGroup, withdrawInvite } from '../store/groups';
 import { roundsNaming, saveRound } from '../store/rounds';
 import { userScope, writing } from '../store/scopes';
 import { loadProfile } from '../store/users';
-import { timedGroup } from './editTimes';
 
 function asAdmin<T>(context: Context, userId: string, groupId: string, work: (db: Db) => Promise<T>) {
   return writing(context, [groupId], async ({ db }) => {
@@ -58,7 +57,7 @@ export async function acceptInvite(context: Context, userId: string, code: strin
   return writing(context, [userScope(userId), id], async (write) => {
     // Read again under the lock: the group may have changed, or withdrawn the link.
     const before = await invitingGroup(write.db, code);
-    const group = timedGroup(before, withMember(before, await loadProfile(write.db, userId)), write.now);
+    const group = withMember(before, await loadProfile(write.db, userId));
     await saveGroup(write, group, before);
     return group;
   });

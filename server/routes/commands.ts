@@ -1,11 +1,10 @@
 import type { FastifyRequest } from 'fastify';
-import { is, object, optional, record, string } from 'valibot';
+import { is } from 'valibot';
 import { administeredGroup, canSeeRound } from '@/contract/access';
 import type { Effects } from '@/contract/apply/types';
 import { type Command, commandRules, type CommandType, parseCommand } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
-import { time, uuid } from '@/contract/schemas/fields';
-import { parseOrRefuse } from '@/contract/schemas/parse';
+import { uuid } from '@/contract/schemas/fields';
 import type { Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
 import { checkAccess } from '../changes/records';
@@ -38,13 +37,11 @@ const SUMMARIES: Record<CommandType, string> = {
   reviewManyHeld: 'Accept or dismiss several held scores',
 };
 
-const restoringSchema = object({ restores: optional(record(string(), time)) });
-
 async function commandIn({ db }: Context, request: FastifyRequest, userId: string, type: CommandType) {
   const body = request.body ?? {};
   try {
     const targetId = commandRules[type].target === 'profile' ? userId : pathKey(request);
-    return { ...parseCommand(type, targetId, body), ...parseOrRefuse(restoringSchema, body) };
+    return parseCommand(type, targetId, body);
   } catch (invalid) {
     const { groupId } = Object(body);
     if (type === 'createRound' && is(uuid, groupId)) {

@@ -1,11 +1,11 @@
 import type { Context } from '../context';
-import { poll } from '../sync/pull';
 import { accountRoutes } from './account';
 import { commandRoutes } from './commands';
 import { courseRoutes } from './courses';
 import { groupRoutes } from './groups';
 import { roundRoutes } from './rounds';
-import { queryText, type Route } from './route';
+import type { Route } from './route';
+import { syncRoutes } from './sync';
 
 async function health({ db }: Context): Promise<object> {
   await db.selectFrom('meta').select('epoch').execute();
@@ -27,13 +27,7 @@ export const routes: Route[] = [
     open: true,
     handle: async () => (await import('./openapi')).describeApi(routes),
   },
-  {
-    method: 'GET',
-    path: '/sync',
-    summary: 'A page of what has changed',
-    query: { since: 'The cursor of the last reply. Leave it out the first time.' },
-    handle: (context, request, session) => poll(context, session, queryText(request, 'since') ?? ''),
-  },
+  ...syncRoutes,
   ...accountRoutes,
   ...courseRoutes,
   ...groupRoutes,

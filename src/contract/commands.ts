@@ -8,7 +8,6 @@ import { editProfile } from './apply/profile';
 import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, revertRound, startRound } from './apply/roundState';
 import type { Effects, CommandContext } from './apply/types';
-import type { EditTimes } from './records';
 import { profileSchema } from './schemas/account';
 import { courseDetailsSchema, newCourseSchema, teeSchema } from './schemas/course';
 import { batchSchema, reviewSchema, reviewsSchema } from './schemas/entries';
@@ -69,10 +68,7 @@ export type CommandBody<Type extends CommandType> = InferInput<(typeof commandRu
 
 export type Command = {
   [Type in CommandType]: { type: Type; targetId: string; body: CommandBody<Type> };
-}[CommandType] & {
-  /** It gives a restored server a phone's copy back, and these are that copy's times. */
-  restores?: EditTimes;
-};
+}[CommandType];
 
 export function isCreate(type: CommandType): boolean {
   return commandRules[type].target !== 'profile' && !commandRules[type].path.includes(':id');

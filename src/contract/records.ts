@@ -1,14 +1,6 @@
 import type { Card, Contest, Golfer, Lineup, Scores } from '@/golf/types';
 
-/** By the name of a record's part, such as `card` or a player's key. */
-export type EditTimes = Record<string, string>;
-
-export interface Edited {
-  /** When the server last saw each part change. */
-  editedAt?: EditTimes;
-}
-
-export interface Profile extends Edited {
+export interface Profile {
   id: string;
   displayName: string;
   handicapIndex: number | null;
@@ -30,7 +22,7 @@ export interface Claim {
   profileId: string;
 }
 
-export interface Group extends Edited {
+export interface Group {
   id: string;
   name: string;
   adminIds: string[];
@@ -51,7 +43,7 @@ export interface Tee {
   slope: number;
 }
 
-export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'>, Edited {
+export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'> {
   id: string;
   name: string;
   town: string;
@@ -90,7 +82,7 @@ export interface Result {
   scores: Scores;
 }
 
-export interface Round extends Contest, Edited {
+export interface Round extends Contest {
   id: string;
   groupId: string | null;
   ownerId: string;

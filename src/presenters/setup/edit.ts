@@ -1,11 +1,29 @@
 import { detailsIn, withArrivals, without } from '@/contract/apply/rebase';
 import { gameOf } from '@/contract/apply/roundSetup';
-import { setupText } from '@/contract/editTimes';
 import type { Round } from '@/contract/records';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import { type RoundDetails, type RoundDetailsInput, roundDetailsSchema } from '@/contract/schemas/round';
 import { lineupProblem } from '@/golf/formats';
 import type { LocalStore } from '@/services/store/LocalStore';
+
+function setupText(details: RoundDetails): string {
+  const { name, teeTime, teeIntervalMinutes, teeId, format, allowancePct, houseRules } = details;
+  const lineups = details.foursomes.map(({ id, startHole, playerRefs }) => [
+    id,
+    startHole,
+    playerRefs.map((ref) => ref.playerKey),
+  ]);
+  return JSON.stringify([
+    name,
+    teeTime,
+    teeIntervalMinutes,
+    teeId,
+    format,
+    allowancePct,
+    houseRules,
+    lineups,
+  ]);
+}
 
 const isSame = (a: RoundDetails, b: RoundDetails): boolean => setupText(a) === setupText(b);
 

@@ -86,7 +86,6 @@ export class LocalStore {
     ]);
     store.state.setState({ deviceValues });
     store.clockOffset = (deviceValues.clockOffset as number | undefined) ?? 0;
-    store.release();
     return store;
   }
 
@@ -106,24 +105,16 @@ export class LocalStore {
     const { effects } = withRun(this.view, run, this.device.id);
     // A second tap on Create finds its record already there.
     if (isCreate(type) && Object.keys(effects).length === 0) return;
-    this.edit([...this.released(command.targetId), ...run]);
+    this.edit(run);
   }
 
   /** The path of every tap on the scorecard: it builds on the view instead of replaying the queue. */
-  submitEntries(commands: Command[], keptBack: boolean): void {
-    const run = commands.map((command, position): Change => ({
-      ...this.changeFor(command, position),
-      ...(keptBack && { keptBack }),
-    }));
+  submitEntries(commands: Command[]): void {
+    const run = commands.map((command, position) => this.changeFor(command, position));
     const { view, effects } = withRun(this.view, run, this.device.id);
     const rejected = effects.results?.find(({ status }) => status === 'rejected');
     if (rejected) throw new Refusal('invalid', rejected.message!);
     this.edit(run, view);
-  }
-
-  /** Lets kept-back scores go, so that they are sent and can complete the round. */
-  release(): void {
-    this.edit(this.released());
   }
 
   retry(ids: string[]): void {
@@ -197,12 +188,6 @@ export class LocalStore {
     };
   }
 
-  private released(roundId?: string): Change[] {
-    return this.queue.changes
-      .filter(({ keptBack, command }) => keptBack && (roundId ?? command.targetId) === command.targetId)
-      .map(({ keptBack, ...change }) => change);
-  }
-
   private edit(changes: Change[], view?: View): void {
     if (changes.length === 0) return;
     this.queue.put(changes);
@@ -233,8 +218,6 @@ export class LocalStore {
 
   private async writeAll(): Promise<void> {
     await this.writeQueue();
-    // Salvaged changes replace records that this write drops, so they must be on disk first.
-    if (this.queue.changes.some(({ id, salvaged }) => salvaged && this.queue.unsavedIds.has(id))) return;
     if (this.snapshot === this.writtenSnapshot && !this.queue.hasFinished) return;
     await this.guarded(async () => {
       const { snapshot } = this;

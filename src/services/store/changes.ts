@@ -12,20 +12,12 @@ export interface Change {
   command: Command;
   /** Says what it is, even once its round is gone. */
   label: string;
-  /** The hole that finishes a card, which waits until the scorer is done with it. */
-  keptBack?: true;
-  /** Queued again because a restored server lacks it. */
-  salvaged?: true;
   /** The server said no. It stays until the user retries or discards it. */
   refusal?: { code: string; message: string };
 }
 
 export function inQueueOrder(changes: Change[]): Change[] {
   return [...changes].sort((a, b) => a.sequence - b.sequence || (a.id < b.id ? -1 : 1));
-}
-
-export function keepsBack(queue: Change[], roundId: string): boolean {
-  return queue.some(({ keptBack, command }) => keptBack && command.targetId === roundId);
 }
 
 export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {

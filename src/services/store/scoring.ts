@@ -1,9 +1,9 @@
-import { type Cell, cellHistories, cellKey, scoresOf, valueIn, withValues } from '@/contract/cells';
+import { type Cell, cellHistories, cellKey, scoresOf, valueIn } from '@/contract/cells';
 import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { EntryItem } from '@/contract/schemas/entries';
 import { stampToCorrect, stampToFill } from '@/contract/stamps';
-import { entryCommand, keepsBack } from './changes';
+import { entryCommand } from './changes';
 import type { LocalStore } from './LocalStore';
 import { scorersEntries } from './view';
 
@@ -29,28 +29,9 @@ function stampAfter(store: LocalStore, history: Entry[]): string {
   );
 }
 
-function finishesCard(store: LocalStore, round: Round, items: EntryItem[]): boolean {
-  const scores = withValues(scoresOf(round, scorersEntries(store.view, round.id)), items, round.card.holes);
-  const keys = items.flatMap((item) => {
-    if ('playerKey' in item) return item.playerKey;
-    return (
-      round.foursomes.find(({ id }) => id === item.foursomeId)?.playerRefs.map((ref) => ref.playerKey) ?? []
-    );
-  });
-  return keys.some((key) => scores.strokes[key]?.every(Boolean));
-}
-
 function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
   if (items.length === 0) return;
-  // Were it sent at once, the first of two taps on + could complete the round and lock it. What follows waits
-  // behind it, or a correction would overtake the score that it corrects.
-  const keptBack =
-    keepsBack(store.state.getState().queue, round.id) ||
-    (round.state !== 'completed' && finishesCard(store, round, items));
-  store.submitEntries(
-    items.map((item) => entryCommand(round.id, [item])),
-    keptBack,
-  );
+  store.submitEntries(items.map((item) => entryCommand(round.id, [item])));
 }
 
 /** Records, corrects or clears a score, or makes a Wolf pick. Throws a `Refusal` if it is not allowed. */

@@ -1,4 +1,3 @@
-import { enterScores } from '@/contract/apply/entries';
 import { withProfileChange } from '@/contract/apply/profile';
 import type { Effects, CommandContext } from '@/contract/apply/types';
 import { appended } from '@/contract/cells';
@@ -70,10 +69,7 @@ export function withRun(view: View, run: Change[], deviceId: string): { view: Vi
     return { view: { ...view, keptEntries: { ...view.keptEntries, [targetId]: kept } }, effects: {} };
   }
   const context = contextOf(view, command, run[run.length - 1].madeAt);
-  const effects =
-    command.type === 'enterScores'
-      ? enterScores(context, command.body, !run.some((change) => change.keptBack))
-      : applyCommand(context, command);
+  const effects = applyCommand(context, command);
   return { view: withEffects(view, effects, targetId), effects };
 }
 

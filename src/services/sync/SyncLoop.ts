@@ -20,7 +20,6 @@ const DELAYS_MS = {
   firstRetry: 500,
   longestLiveRetry: 4000,
   longestRetry: 30_000,
-  keptBack: 10_000,
   storeSyncTime: 30_000,
 };
 const TIMEOUTS_MS = { usual: 7000, patient: 45_000 };
@@ -30,7 +29,6 @@ export class SyncLoop {
   readonly status: StoreApi<SyncStatus>;
   private timer?: ReturnType<typeof setTimeout>;
   private dueAt = Infinity;
-  private releaseTimer?: ReturnType<typeof setTimeout>;
   private running?: { done: Promise<void>; abort: AbortController };
   private runAgain = false;
   private failures = 0;
@@ -68,13 +66,6 @@ export class SyncLoop {
     return () => void this.watchers--;
   }
 
-  /** Starts the wait afresh for the hole that finishes a card, since its scorer is still busy with it. */
-  postponeRelease(): void {
-    clearTimeout(this.releaseTimer);
-    if (this.stopped || !this.store.state.getState().queue.some(({ keptBack }) => keptBack)) return;
-    this.releaseTimer = setTimeout(() => this.store.release(), DELAYS_MS.keptBack);
-  }
-
   setConnected(connected: boolean): void {
     const regained = connected && !this.connected;
     this.connected = connected;
@@ -85,14 +76,12 @@ export class SyncLoop {
   setForeground(foreground: boolean): void {
     if (foreground === this.foreground) return;
     this.foreground = foreground;
-    if (!foreground) this.store.release();
     if (this.connected && (foreground || this.hasUnsent())) void this.syncNow();
   }
 
   async stop(): Promise<void> {
     this.stopped = true;
     clearTimeout(this.timer);
-    clearTimeout(this.releaseTimer);
     for (const unsubscribe of this.unsubscribe) unsubscribe();
     this.running?.abort.abort();
     await this.running?.done;
@@ -105,11 +94,9 @@ export class SyncLoop {
   private onChange({ queue }: LocalState, before: LocalState): void {
     if (queue === before.queue) return;
     const known = new Map(before.queue.map((change) => [change.id, change]));
-    const keptBack = queue.filter((change) => change.keptBack);
-    if (keptBack.length === 0 || keptBack.some(({ id }) => !known.has(id))) this.postponeRelease();
     const sendable = queue.some((change) => {
       const was = known.get(change.id);
-      return !change.keptBack && !change.refusal && (!was || was.keptBack || was.refusal);
+      return !change.refusal && (!was || was.refusal);
     });
     if (sendable && this.connected) this.schedule(DELAYS_MS.afterChange);
   }

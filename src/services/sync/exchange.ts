@@ -36,28 +36,22 @@ function answerFrom(run: Change[], results: EntryResult[] | undefined): Answer {
 /** Resolves to whether the reply also brought the phone up to date. */
 async function send(link: Link, run: Change[]): Promise<boolean> {
   const { store, api, options } = link;
-  const { type, targetId, body, restores } = commandOf(run, store.device.id);
+  const { type, targetId, body } = commandOf(run, store.device.id);
   const since = store.snapshot.cursor;
   const path = commandRules[type].path.replace(':id', targetId);
   const headers = type === 'enterScores' ? {} : { 'Idempotency-Key': run[0].id };
   try {
     type Reply = { results?: EntryResult[]; sync?: SyncPage };
-    const { results, sync } = await api.post<Reply>(
-      path,
-      { ...body, restores },
-      { ...options, headers, params: { since } },
-    );
+    const { results, sync } = await api.post<Reply>(path, body, { ...options, headers, params: { since } });
     await takeIn(link, received(store, sync), since, answerFrom(run, results));
     return true;
   } catch (error) {
     if (!isFinal(error)) throw error;
     const { code, message } = error;
-    // After a restore, another phone may have put the same record back first.
-    const needless = run[0].salvaged && code === 'taken';
     await store.update((snapshot) => ({
       snapshot,
-      answeredIds: needless ? [run[0].id] : [],
-      changes: needless ? [] : run.map((change) => ({ ...change, refusal: { code, message } })),
+      answeredIds: [],
+      changes: run.map((change) => ({ ...change, refusal: { code, message } })),
     }));
     return false;
   }

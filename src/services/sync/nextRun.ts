@@ -19,8 +19,7 @@ export function nextRun(
     // Leaving a group would shut out the scores still on their way to it.
     const waits =
       command.type === 'removePlayer' ? waitingIds.size > 0 : needed.some((id) => waitingIds.has(id));
-    const ready = refusal || waits ? [] : run.filter(({ keptBack }) => !keptBack);
-    if (ready.length > 0) return ready;
+    if (!refusal && !waits) return run;
     waitingIds.add(command.targetId);
   }
   return undefined;

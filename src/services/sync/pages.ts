@@ -5,8 +5,6 @@ import { type Api, Unreachable } from '../api/client';
 import type { Change } from '../store/changes';
 import type { LocalStore } from '../store/LocalStore';
 import { emptyRecords, type Records, withOldEntriesDropped, withPage } from '../store/records';
-import { salvage } from './salvage';
-import { deletedRounds, lastDeletionTime, rememberDeletions } from './salvage/deletions';
 
 export interface Link {
   store: LocalStore;
@@ -56,37 +54,27 @@ function worthRetrying(queue: Change[], before: Records, after: Records): Change
 }
 
 /** Replaces the records in one step, so that a pull cut short leaves the old ones whole. */
-async function pullAfresh(link: Link, lostIds: string[] = []): Promise<void> {
+async function pullAfresh(link: Link): Promise<void> {
   const { store } = link;
   const startedAt = store.snapshot.cursor;
   let fresh = emptyRecords(store.snapshot.records.profile);
-  const deletedIds = new Set(deletedRounds(store));
   let page: SyncPage | undefined;
   do {
     page = await fetchPage(link, page?.cursor ?? null);
     if (page.reset) throw new Unreachable();
     fresh = withPage(fresh, page);
-    for (const id of page.changes.deletedRoundIds) deletedIds.add(id);
     link.onProgress?.(Object.keys(fresh.rounds).length);
   } while (page.hasMore);
 
   const { cursor } = page;
   await store.update(({ records: old, cursor: current }, queue) => {
     if (current !== startedAt) return undefined;
-    const deletedAt = lastDeletionTime(store);
-    const commands = salvage({ old, fresh, lostIds, deletedIds, deletedAt, newId: store.device.newId });
-    const first = (queue[0]?.sequence ?? store.device.now()) - commands.length;
-    const salvaged = commands.map((command, position): Change => ({
-      ...store.changeFor(command),
-      sequence: first + position,
-      salvaged: true,
-    }));
     const retried = queue.filter(({ refusal }) => refusal).map(({ refusal, ...change }) => change);
     const records = { ...fresh, courses: { ...old.courses, ...fresh.courses } };
     return {
-      snapshot: { cursor, records: withOldEntriesDropped(records, targetsOf([...queue, ...salvaged])) },
+      snapshot: { cursor, records: withOldEntriesDropped(records, targetsOf(queue)) },
       answeredIds: [],
-      changes: [...salvaged, ...retried],
+      changes: retried,
     };
   });
 }
@@ -98,10 +86,9 @@ export async function takeIn(
   since: string | null,
   answer = NO_ANSWER,
 ): Promise<void> {
-  if (page.reset) return pullAfresh(link, page.lostIds);
+  if (page.reset) return pullAfresh(link);
   const { answeredIds, refused } = page.hasMore ? NO_ANSWER : answer;
   if (page.cursor === since && answer === NO_ANSWER) return;
-  rememberDeletions(link.store, page.changes.deletedRoundIds);
   const stored = await link.store.update(({ records: before, cursor }, queue) => {
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;
