@@ -32,7 +32,7 @@ test('a newcomer registers from a link, says "I am Sam", and an admin undoes it'
   await expect(shown(page, 'You are invited to Saturday League')).toBeVisible();
   await page.getByLabel('Your name').fill('Samuel Okoro');
   await page.getByLabel('E-mail').fill('sam@example.com');
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Create account').click();
   await expect(button(page, /^I am /)).toHaveText([/I am Sam.*In 2 tournaments/, /I am Abe/]);
   await button(page, /^I am Sam/).click();
@@ -58,7 +58,7 @@ test('someone who signs in and says "I’m not listed" can still find their name
   const page = await phone(null, `/join/${await codeFor(ana, round.groupId)}`);
   await button(page, 'I already have an account').click();
   await page.getByLabel('E-mail').fill(bob.email);
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Sign in').click();
   await button(page, 'I’m not listed').click();
   await expect(page).toHaveURL(new RegExp(`/round/${round.id}$`));

@@ -32,7 +32,7 @@ test('the password changes only with the current one, and the new one signs in',
 
   await button(page, 'Sign out').click();
   await page.getByLabel('E-mail').fill(ana.email);
-  await page.getByLabel('Password').fill('another long one');
+  await page.getByLabel('Password', { exact: true }).fill('another long one');
   await button(page, 'Sign in').click();
   await expect(button(page, 'Create a group')).toBeVisible();
 });

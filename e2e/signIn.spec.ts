@@ -5,7 +5,7 @@ test('acceptance 1: a fresh account sees the empty Home with both actions', asyn
   await button(page, 'New here? Create an account').click();
   await page.getByLabel('Your name').fill('Ana');
   await page.getByLabel('E-mail').fill(' Ana@Example.com ');
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Create account').click();
 
   for (const name of ['Create a group', 'Track a round', 'New tournament']) {
@@ -19,13 +19,13 @@ test('bad input gets a message beside its field and keeps what was typed', async
   const page = await phone();
   await button(page, 'New here? Create an account').click();
   await page.getByLabel('E-mail').fill('ana.example.com');
-  await page.getByLabel('Password').fill('short');
+  await page.getByLabel('Password', { exact: true }).fill('short');
   await page.getByLabel('Handicap index').fill('60');
   await button(page, 'Create account').click();
 
   await expect(page.getByLabel('Your name')).toHaveAccessibleDescription(/Enter your name/);
   await expect(page.getByLabel('E-mail')).toHaveAccessibleDescription(/Enter an e-mail address/);
-  await expect(page.getByLabel('Password')).toHaveAccessibleDescription(/at least 8/);
+  await expect(page.getByLabel('Password', { exact: true })).toHaveAccessibleDescription(/at least 8/);
   await expect(page.getByLabel('Handicap index')).toHaveAccessibleDescription(/54/);
   await expect(page.getByLabel('E-mail')).toHaveValue('ana.example.com');
 });
@@ -34,7 +34,7 @@ test('a wrong password and a missing connection each say so', async ({ phone, se
   const ana = await seed.user('Ana');
   const page = await phone();
   await page.getByLabel('E-mail').fill(ana.email);
-  await page.getByLabel('Password').fill('not the password');
+  await page.getByLabel('Password', { exact: true }).fill('not the password');
   await button(page, 'Sign in').click();
   await expect(page.getByRole('alert')).toContainText(/password/i);
 

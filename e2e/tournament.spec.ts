@@ -11,7 +11,7 @@ const field = (page, name) => page.getByRole('textbox', { name, exact: true });
 async function register(page, { name, email, index }) {
   await field(page, 'Your name').fill(name);
   await field(page, 'E-mail').fill(email);
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await field(page, 'Handicap index').fill(index);
   await button(page, 'Create account').click();
 }

@@ -11,7 +11,7 @@ export const shown = (page, text) => page.getByText(text).filter({ visible: true
 /** Fills in the sign-in screen, which must be showing. */
 export async function signIn(page, user) {
   await page.getByLabel('E-mail').fill(user.email);
-  await page.getByLabel('Password').fill(PASSWORD);
+  await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Sign in').click();
   await expect(button(page, 'Home')).toBeVisible();
 }

@@ -7,6 +7,7 @@ import { type TapProps, tapStyles } from './tapLook';
 export function Tap({ role = 'button', style, onPress, repeats, ...rest }: TapProps): ReactElement {
   return (
     <Pressable
+      aria-selected={rest['aria-pressed']}
       {...rest}
       role={role}
       onPress={() => onPress()}

@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { renderScreen } from '../testing/renderScreen';
 import { useState } from 'react';
-import { confirm, CrashGuard, Page, RankedChips, Sheet, Text, TextField, toast } from '.';
+import { confirm, CrashGuard, MoreOptions, Page, RankedChips, Sheet, Tap, Text, TextField, toast } from '.';
 
 const press = (name) => fireEvent.press(screen.getByRole('button', { name }));
 const show = (content) => renderScreen({ Round: () => <Page title="Round">{content}</Page> });
@@ -70,6 +70,44 @@ test('a field is named by its label, and its error replaces its hint', () => {
   expect(screen.getByLabelText('Slope')).toHaveDisplayValue('12');
   expect(screen.getByRole('alert')).toHaveTextContent('Enter 55 to 155.');
   expect(screen.queryByText('On the scorecard')).toBeNull();
+});
+
+test('a password can be shown and hidden again', () => {
+  show(<TextField label="Password" secureTextEntry defaultValue="fore left" />);
+  press('Show password');
+  expect(screen.getByLabelText('Password').props).toMatchObject({
+    secureTextEntry: false,
+    autoCorrect: false,
+  });
+  press('Hide password');
+  expect(screen.getByLabelText('Password')).toHaveProp('secureTextEntry', true);
+});
+
+test('more options are folded behind their summary until asked for', () => {
+  show(
+    <MoreOptions summary="Skins on the side">
+      <Text>Allowance</Text>
+    </MoreOptions>,
+  );
+  expect(screen.queryByText('Allowance')).toBeNull();
+  press(/Skins on the side/);
+  expect(screen.getByText('Allowance')).toBeVisible();
+  expect(screen.getByRole('button', { name: 'More options' })).toBeExpanded();
+});
+
+test('more options cannot be folded over an error', () => {
+  show(
+    <MoreOptions mustShow>
+      <Text>Enter 0 to 100.</Text>
+    </MoreOptions>,
+  );
+  press('More options');
+  expect(screen.getByText('Enter 0 to 100.')).toBeVisible();
+});
+
+test('a button that stays down tells a phone’s screen reader so', () => {
+  show(<Tap aria-label="Ana" aria-pressed onPress={() => {}} />);
+  expect(screen.getByRole('button', { name: 'Ana' })).toBeSelected();
 });
 
 test('ranked chips crown every winner and count the rest', () => {

@@ -13,6 +13,7 @@ export { Heading } from './Heading';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
 export { Message } from './Message';
+export { MoreOptions } from './MoreOptions';
 export { Notice } from './Notice';
 export { Page, pageContent, scrolling } from './Page';
 export type { PageAction } from './PageFooter';

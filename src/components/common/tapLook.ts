@@ -4,6 +4,8 @@ import { touchSize } from '@/theme';
 export interface TapProps extends ViewProps {
   onPress: () => void;
   disabled?: boolean;
+  /** For a button that stays down. A phone's screen reader calls it selected. */
+  'aria-pressed'?: boolean;
   /** Quick taps each count. On any other control, a double tap is one press. */
   repeats?: boolean;
 }
