@@ -1,9 +1,12 @@
 import { randomBytes } from 'node:crypto';
 import { PostgresAdapter, sql } from 'kysely';
+import { indexCourses, indexRounds } from './backfills';
 import type { Db } from './tables';
 
+type Step = string | ((db: Db) => Promise<void>);
+
 /** Each list runs once, on SQLite and PostgreSQL alike. Add to the end, and never change a released one. */
-const MIGRATIONS: string[][] = [
+const MIGRATIONS: Step[][] = [
   [
     'create table scopes (id text primary key, version integer not null, tag text not null)',
     `create table commits (
@@ -40,6 +43,33 @@ const MIGRATIONS: string[][] = [
       course_id text not null, time text not null, temp_c double precision not null,
       precip_prob double precision, symbol text not null, primary key (course_id, time))`,
   ],
+  [
+    'alter table users add column password_set_at text',
+    'alter table sessions add column used_at text',
+    'alter table sign_in_attempts add column account text',
+    'create index sign_in_attempts_by_account on sign_in_attempts (account)',
+    `create table known_devices (
+      user_id text not null references users on delete cascade, key_hash text not null,
+      signed_in_at text not null, primary key (user_id, key_hash))`,
+    `create table password_resets (
+      token_hash text primary key, user_id text not null references users on delete cascade,
+      expires_at text not null)`,
+    'alter table applied_changes add column applied_at text',
+    'create index applied_changes_by_age on applied_changes (applied_at)',
+    'create table disk_probes (filler text not null)',
+    'alter table courses add column created_by text',
+    indexCourses,
+    'create index courses_by_author on courses (created_by)',
+    `create table played_courses (
+      scope_id text not null, course_id text not null, letters text not null,
+      primary key (scope_id, course_id))`,
+    'create index played_courses_by_course on played_courses (course_id)',
+    'alter table rounds add column owner_id text',
+    'alter table rounds add column tee_time text',
+    indexRounds,
+    'create index rounds_by_owner on rounds (owner_id)',
+    'create index rounds_by_tee_time on rounds (scope_id, tee_time, id)',
+  ],
 ];
 
 const MIGRATION_LOCK = 0x601f;
@@ -48,7 +78,17 @@ export function newEpoch(): string {
   return randomBytes(4).toString('hex');
 }
 
-export async function migrate(db: Db): Promise<void> {
+export interface MigrationOptions {
+  /** The schema version to stop at. */
+  version?: number;
+  /** Sees the database as an older release left it, before anything is changed. */
+  beforeUpgrade?: (trx: Db) => Promise<void>;
+}
+
+export async function migrate(
+  db: Db,
+  { version = MIGRATIONS.length, beforeUpgrade }: MigrationOptions = {},
+): Promise<void> {
   await db.transaction().execute(async (trx) => {
     // Processes that start together take turns. On SQLite the transaction itself sees to that.
     if (trx.getExecutor().adapter instanceof PostgresAdapter) {
@@ -66,8 +106,11 @@ export async function migrate(db: Db): Promise<void> {
           `knows ${MIGRATIONS.length}). Install the newer release, or restore an older backup.`,
       );
     }
-    if (applied === MIGRATIONS.length) return;
-    for (const statement of MIGRATIONS.slice(applied).flat()) await sql.raw(statement).execute(trx);
-    await trx.updateTable('meta').set({ schema_version: MIGRATIONS.length }).execute();
+    if (applied >= version) return;
+    if (applied > 0) await beforeUpgrade?.(trx);
+    for (const step of MIGRATIONS.slice(applied, version).flat()) {
+      await (typeof step === 'string' ? sql.raw(step).execute(trx) : step(trx));
+    }
+    await trx.updateTable('meta').set({ schema_version: version }).execute();
   });
 }

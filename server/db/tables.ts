@@ -13,22 +13,41 @@ export interface Tables {
     id: string;
     email: string | null;
     password_hash: string | null;
+    /** Null for the password that the account was made with. */
+    password_set_at: string | null;
     apple_id: string | null;
     version: number;
     record: string;
   };
-  sessions: { token_hash: string; user_id: string; created_at: string };
-  sign_in_attempts: { key: string; count: number; expires_at: string };
+  /** `used_at` is right to within a day. */
+  sessions: { token_hash: string; user_id: string; created_at: string; used_at: string | null };
+  /** `account` is set where strangers' guesses at one account are added up. */
+  sign_in_attempts: { key: string; account: string | null; count: number; expires_at: string };
+  /** The phones that have signed in to an account, which strangers' guesses cannot lock out. */
+  known_devices: { user_id: string; key_hash: string; signed_in_at: string };
+  password_resets: { token_hash: string; user_id: string; expires_at: string };
   /** The scopes that a user reads, their own included. A group that they left stays, inactive. */
   memberships: { user_id: string; scope_id: string; active: 0 | 1 };
-  applied_changes: { user_id: string; key: string };
+  applied_changes: { user_id: string; key: string; applied_at: string | null };
+  /** Written and emptied by the health check. */
+  disk_probes: { filler: string };
   groups: { id: string; version: number; record: string };
   invites: { code: string; group_id: string };
-  courses: { id: string; record: string };
+  courses: { id: string; created_by: string | null; record: string };
   /** Folded name and town: `words` keeps the spaces, `letters` has only the one between the two. */
   course_names: { id: string; words: string; letters: string };
-  /** A null record is a tombstone. Sync carries a round's entries until `entries_until`. */
-  rounds: { id: string; scope_id: string; version: number; entries_until: string; record: string | null };
+  /** The courses of a scope's rounds. `letters` is from the first of them, and outlasts a change of name. */
+  played_courses: { scope_id: string; course_id: string; letters: string };
+  /** A tombstone has no record or tee time. Sync carries a round's entries until `entries_until`. */
+  rounds: {
+    id: string;
+    scope_id: string;
+    owner_id: string | null;
+    tee_time: string | null;
+    version: number;
+    entries_until: string;
+    record: string | null;
+  };
   entries: { round_id: string; id: string; version: number; record: string };
   forecasts: {
     course_id: string;

@@ -2,18 +2,21 @@ import { PostgresAdapter, sql } from 'kysely';
 import type { Db, Tables } from '../../db/tables';
 
 /** A table follows those that it refers to. The type makes a new table a compile error until it is listed. */
-const COPIED: Record<Exclude<keyof Tables, 'meta'>, true> = {
+const COPIED: Record<Exclude<keyof Tables, 'meta' | 'disk_probes'>, true> = {
   scopes: true,
   commits: true,
   users: true,
   sessions: true,
   sign_in_attempts: true,
+  known_devices: true,
+  password_resets: true,
   memberships: true,
   applied_changes: true,
   groups: true,
   invites: true,
   courses: true,
   course_names: true,
+  played_courses: true,
   rounds: true,
   entries: true,
   forecasts: true,
