@@ -2,31 +2,35 @@ const { findPostgres } = require('./server/testing/postgresCluster');
 
 const moduleNameMapper = { '^@/(.*)$': '<rootDir>/src/$1' };
 
+const onNode = {
+  testEnvironment: 'node',
+  moduleNameMapper,
+  transform: { '\\.[jt]s$': ['@swc/jest', { jsc: { target: 'es2022' } }] },
+  // These ship only as ES modules.
+  transformIgnorePatterns: ['/node_modules/(?!(jose|cookie)/)'],
+};
+
+// What neither draws nor calls a native module is the same on every platform, so it runs once.
+const logic = {
+  ...onNode,
+  displayName: 'logic',
+  testMatch: ['<rootDir>/src/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/services/device/'],
+};
+
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   roots: ['<rootDir>/src', '<rootDir>/app'],
-  testMatch: ['**/*.test.ts?(x)'],
+  testMatch: ['**/*.test.tsx', '<rootDir>/{app,src/services/device}/**/*.test.ts'],
   moduleNameMapper,
 });
 
 const server = {
+  ...onNode,
   displayName: 'server',
-  testEnvironment: 'node',
   testMatch: ['<rootDir>/server/**/*.test.ts', '<rootDir>/integration/**/*.test.ts'],
   testPathIgnorePatterns: ['\\.postgres\\.test\\.ts$'],
-  moduleNameMapper,
-  transform: {
-    '\\.[jt]s$': [
-      'babel-jest',
-      {
-        configFile: false,
-        presets: [['@babel/preset-env', { targets: { node: 'current' } }], '@babel/preset-typescript'],
-      },
-    ],
-  },
-  // These ship only as ES modules.
-  transformIgnorePatterns: ['/node_modules/(?!(jose|cookie)/)'],
 };
 
 // The server's tests again, on a throw-away cluster. A `*.postgres.test.ts` runs only here.
@@ -43,6 +47,6 @@ const postgres = {
 const withPostgres = findPostgres() || process.env.REQUIRE_POSTGRES === '1';
 
 module.exports = {
-  projects: [phone('ios'), phone('android'), server, ...(withPostgres ? [postgres] : [])],
+  projects: [logic, phone('ios'), phone('android'), server, ...(withPostgres ? [postgres] : [])],
   testTimeout: 60_000,
 };

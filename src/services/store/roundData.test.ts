@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { appended, cellHistories, scoresOf } from '@/contract/cells';
-import { entriesOf, viewOf } from '../scorecard/testing/rounds';
+import { entriesOf, viewOf } from '@/presenters/scorecard/testing/rounds';
 import { roundData } from './roundData';
 
 test('an older and a newer view each keep their own answer, however they take turns', () => {
