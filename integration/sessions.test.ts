@@ -26,7 +26,7 @@ function handset() {
     secrets: keychain.open(),
     newId: randomUUID,
     now: () => server.clock.now,
-    http: { adapter: line.adapter },
+    http: { baseURL: 'https://golf.test', adapter: line.adapter },
     followDevice: () => () => {},
   });
   opened.push(sessions);

@@ -5,6 +5,7 @@ import { NameAndIndexSheet } from '@/components/account/NameAndIndexSheet';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
 import { Card, Page, Row } from '@/components/common';
 import { PhoneSettings } from '@/components/phone/PhoneSettings';
+import { ServerRow } from '@/components/phone/servers';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { asUsualPlayer } from '@/contract/players';
 import { displayName } from '@/contract/schemas/account';
@@ -42,6 +43,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
         />
       </Card>
       <PhoneSettings />
+      <ServerRow />
       <LeaveAccount />
       {sheet === 'profile' && (
         <NameAndIndexSheet

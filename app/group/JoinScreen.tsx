@@ -3,6 +3,8 @@ import { useCallback, useEffect, useState, type ReactElement } from 'react';
 import { SignInForm } from '@/components/account/SignInForm';
 import { type Action, Message, Page, Progress } from '@/components/common';
 import { NameChooser } from '@/components/invite/NameChooser';
+import { OpenInApp } from '@/components/invite/OpenInApp';
+import { ServerGate } from '@/components/phone/servers';
 import type { Group } from '@/contract/records';
 import { type Routes, type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useReadySession, useSession, useView } from '@/hooks/session';
@@ -49,7 +51,13 @@ function Register({ code }: Link): ReactElement {
   const { value: name, ...load } = useLoad(
     useCallback(() => invitingGroupName(sessions.publicApi, code), [code]),
   );
-  if (name) return <SignInForm invitation={`You are invited to ${name}. It is free to join.`} />;
+  if (name) {
+    return (
+      <SignInForm invitation={`You are invited to ${name}. It is free to join.`}>
+        <OpenInApp />
+      </SignInForm>
+    );
+  }
   const exit = { label: 'Sign in', onPress: () => navigation.reset({ routes: [{ name: 'SignIn' }] }) };
   return <Waiting {...load} label="Opening your invite" exit={exit} />;
 }
@@ -108,5 +116,10 @@ function Accept({ code, roundId }: Link): ReactElement {
 }
 
 export function JoinScreen({ route: { params } }: ScreenProps<'Join'>): ReactElement {
-  return useReadySession() ? <Accept {...params} /> : <Register {...params} />;
+  const Step = useReadySession() ? Accept : Register;
+  return (
+    <ServerGate server={params.server}>
+      <Step {...params} />
+    </ServerGate>
+  );
 }

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
-import { createURL } from 'expo-linking';
 import { Platform } from 'react-native';
 import type { Routes } from '@/hooks/routes';
+import { incomingLinks } from '@/services/invite/incomingLinks';
 
 /** A parameter that is not in the path travels in the query. */
 const paths: Record<keyof Routes, string> = {
@@ -29,7 +29,7 @@ const paths: Record<keyof Routes, string> = {
 };
 
 export const linking: LinkingOptions<Routes> = {
-  prefixes: [createURL('/')],
+  ...incomingLinks,
   config: {
     screens: paths,
     // A phone's own back gesture needs Home beneath a linked screen. The web starts faster without it.

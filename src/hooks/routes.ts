@@ -10,7 +10,8 @@ export type Routes = {
   Group: ById;
   NewGroup: undefined;
   Invite: ById & { roundId?: string };
-  Join: { code: string; roundId?: string };
+  /** `server` is where a shared link came from. */
+  Join: { code: string; roundId?: string; server?: string };
   NewRound: { groupId?: string; copyOf?: string } | undefined;
   TrackRound: undefined;
   Round: ById;

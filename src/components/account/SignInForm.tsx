@@ -1,7 +1,9 @@
-import { useState, type ReactElement } from 'react';
+import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { AppMark, Button, Form, Notice, Page, Text, TextField } from '@/components/common';
 import { AppleButton } from '@/components/phone/AppleButton';
+import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
+import { ChooseServer, ServerRow } from '@/components/phone/servers';
 import { LIMITS } from '@/contract/limits';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
 import { fieldProblems } from '@/contract/schemas/parse';
@@ -9,6 +11,8 @@ import { parseIndex } from '@/golf/notation';
 import { useSessionState } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFields } from '@/hooks/useFields';
+import { useServers } from '@/hooks/useServers';
+import { defaultServer } from '@/services/api/defaultServer';
 import { sessions } from '@/services/session';
 import { space } from '@/theme';
 import { IndexField, OPTIONAL_INDEX } from './IndexField';
@@ -17,16 +21,21 @@ import { FirstPull } from './FirstPull';
 interface Props {
   /** Says why the user is here, such as an invite, and starts on creating an account. */
   invitation?: string;
+  /** Another way in, shown above the fields. */
+  children?: ReactNode;
 }
 
-export function SignInForm({ invitation }: Props): ReactElement {
+export function SignInForm({ invitation, children }: Props): ReactElement {
   const state = useSessionState();
+  const server = useServers().chosen;
   const [isNew, setIsNew] = useState(invitation !== undefined);
   const form = useFields({ displayName: '', email: '', password: '', handicapIndex: '' });
   const { typed, passes } = form;
   const attempt = useAttempt();
 
   if (state.phase === 'signedIn') return <FirstPull session={state.session} />;
+  if (!server) return <ChooseServer />;
+  const showsServer = server !== defaultServer || invitation !== undefined;
 
   function submit(): void {
     const index = parseIndex(isNew ? typed.handicapIndex : '');
@@ -68,7 +77,9 @@ export function SignInForm({ invitation }: Props): ReactElement {
           message="You were signed out. Your scores are safe, and are sent once you are back in."
         />
       )}
+      {showsServer && <ServerRow fixed={invitation !== undefined} />}
       {attempt.problem && <Notice tone="error" message={attempt.problem} />}
+      {children}
       <AppleButton run={attempt.run} />
       <Form>
         {isNew && (
@@ -100,6 +111,8 @@ export function SignInForm({ invitation }: Props): ReactElement {
           passes({});
         }}
       />
+      {!invitation && <OpenLinkButton />}
+      {!showsServer && <ServerRow folded />}
     </Page>
   );
 }

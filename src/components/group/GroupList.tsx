@@ -1,6 +1,7 @@
 import { mdiAccountGroup, mdiPlus } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Button, Card, Message, Row } from '@/components/common';
+import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
 import { usualPlayers } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
@@ -15,12 +16,15 @@ export function GroupList(): ReactElement {
 
   if (groups.length === 0) {
     return (
-      <Message
-        icon={mdiAccountGroup}
-        title="No groups yet"
-        message="A group keeps your usual players, their tournaments and a season race. To join one, open its invite link."
-        actions={[create]}
-      />
+      <>
+        <Message
+          icon={mdiAccountGroup}
+          title="No groups yet"
+          message="A group keeps your usual players, their tournaments and a season race. To join one, open its invite link."
+          actions={[create]}
+        />
+        <OpenLinkButton />
+      </>
     );
   }
   return (
@@ -37,6 +41,7 @@ export function GroupList(): ReactElement {
         ))}
       </Card>
       <Button variant="outlined" icon={mdiPlus} {...create} />
+      <OpenLinkButton />
     </>
   );
 }

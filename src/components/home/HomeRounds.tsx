@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { Heading, Message, Notice } from '@/components/common';
+import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
 import { RoundList } from '@/components/round/RoundList';
 import { RoundTile } from '@/components/round/RoundTile';
 import { counted } from '@/golf/words';
@@ -34,11 +35,14 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
 
   if (!hasRounds && groups.length === 0) {
     const welcome = (
-      <Message
-        title="Ready to play?"
-        message="Bring your regular players together, or keep score of a round on your own."
-        actions={[{ label: 'Create a group', onPress: () => navigation.navigate('NewGroup') }, track]}
-      />
+      <>
+        <Message
+          title="Ready to play?"
+          message="Bring your regular players together, or keep score of a round on your own."
+          actions={[{ label: 'Create a group', onPress: () => navigation.navigate('NewGroup') }, track]}
+        />
+        <OpenLinkButton />
+      </>
     );
     return <RoundList sections={sections} empty={welcome} />;
   }

@@ -1,11 +1,11 @@
 import type { AxiosRequestConfig } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
-import type { Profile } from '@/contract/records';
 import { type Api, createApi, Unreachable } from '../api/client';
+import { serverName } from '../api/serverAddress';
 import { upgradeStore } from '../storage/format';
-import type { KeyValueStore } from '../storage/types';
 import { type Device, LocalStore } from '../store/LocalStore';
 import { SyncLoop } from '../sync/SyncLoop';
+import { type Credentials, type Secrets, Servers } from './Servers';
 
 /** The signed-in user's store, their line to the server, and the loop that joins the two. */
 export interface Session {
@@ -23,7 +23,8 @@ export type SessionState =
   | { phase: 'signedIn'; session: Session };
 
 export interface Platform extends Omit<Device, 'id'> {
-  secrets: Pick<KeyValueStore, 'get' | 'set' | 'remove'>;
+  secrets: Secrets;
+  /** Its `baseURL` is the server to use until another is chosen. */
   http: AxiosRequestConfig;
   /** Lets the first screen be drawn before past rounds are unpacked. */
   nextFrame?: () => Promise<unknown>;
@@ -31,53 +32,63 @@ export interface Platform extends Omit<Device, 'id'> {
   followDevice: (loop: SyncLoop) => () => void;
 }
 
-interface Credentials {
-  token: string;
-  profile: Profile;
-  hasPassword: boolean;
-}
-
-const CREDENTIALS_KEY = 'credentials';
 const DEVICE_KEY = 'device';
 
 export class Sessions {
   readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({ phase: 'starting' }));
-  /** For the calls that need no account. */
-  readonly publicApi: Api;
-  private current?: { session: Session; token: string; stops: ((() => void) | undefined)[] };
-  /** By profile id: the stores of signed-out users who have changes that the device's storage refused. */
+  readonly servers: Servers;
+  private current?: { session: Session; server: string; token: string; stops: ((() => void) | undefined)[] };
+  /** By server and profile id: the stores of signed-out users who have changes that the storage refused. */
   private readonly unsaved = new Map<string, LocalStore>();
 
   constructor(private readonly platform: Platform) {
-    this.publicApi = createApi(platform.http);
+    this.servers = new Servers(platform.storage, platform.secrets, platform.http.baseURL);
+  }
+
+  /** For the calls that need no account. */
+  get publicApi(): Api {
+    return this.apiOf(this.servers.chosen!);
   }
 
   /** Reopens the last session from the device alone. */
   async resume(): Promise<void> {
     try {
+      await this.servers.load();
+      const server = this.servers.chosen;
+      if (!server) return this.showSignedOut(false);
       const [credentials] = await Promise.all([
-        this.storedCredentials(),
-        upgradeStore(this.platform.storage),
+        this.servers.credentialsFor(server),
+        upgradeStore(this.servers.storageOf(server)),
       ]);
-      if (credentials) await this.open(credentials);
+      if (credentials) await this.open(server, credentials);
       else this.showSignedOut(false);
     } catch (error) {
       this.state.setState({ phase: 'failed', message: (error as Error).message }, true);
     }
   }
 
+  /** The last server's token, data and queue wait on the device. Going back to a known server needs no connection. */
+  async chooseServer(server: string): Promise<void> {
+    if (server === this.servers.chosen) return;
+    if (!this.servers.state.getState().known.includes(server)) await this.checkAnswers(server);
+    await this.servers.choose(server);
+    if (await this.setAside()) this.showSignedOut(false);
+    await this.resume();
+  }
+
   async signIn(route: 'login' | 'register' | 'apple', body: object): Promise<void> {
+    const server = this.servers.chosen!;
     const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
     if (!token) throw new Unreachable();
     const credentials = { token, profile, hasPassword: route !== 'apple' };
-    await this.platform.secrets.set(CREDENTIALS_KEY, JSON.stringify(credentials)).catch((cause: unknown) => {
+    await this.servers.keepCredentials(server, credentials).catch((cause: unknown) => {
       // Storage that is still full must not keep unsaved scores from the server too.
-      if (this.unsaved.has(profile.id)) return;
+      if (this.unsaved.has(`${server} ${profile.id}`)) return;
       throw new Error('This phone’s storage is full or failing. Free some space, and sign in again.', {
         cause,
       });
     });
-    await this.open(credentials);
+    if (server === this.servers.chosen) await this.open(server, credentials);
   }
 
   /** Unsent changes stay on the phone for when this user returns. With none, nothing of theirs does. */
@@ -99,8 +110,18 @@ export class Sessions {
     await session?.store.erase();
   }
 
-  private async storedCredentials(): Promise<Credentials | null> {
-    return JSON.parse((await this.platform.secrets.get(CREDENTIALS_KEY)) ?? 'null');
+  private apiOf(server: string, token?: string): Api {
+    return createApi({ ...this.platform.http, baseURL: server }, token);
+  }
+
+  private async checkAnswers(server: string): Promise<void> {
+    const health = await this.apiOf(server)
+      .get<{ status?: string }>('/health')
+      .catch(() => undefined);
+    if (health?.status === 'ok') return;
+    throw new Error(
+      `No golf server answers at ${serverName(server)}. Check the address and your connection.`,
+    );
   }
 
   private async deviceId(): Promise<string> {
@@ -112,17 +133,18 @@ export class Sessions {
     return id;
   }
 
-  private async open({ token, profile, hasPassword }: Credentials): Promise<void> {
-    const { storage, newId, now, http, followDevice } = this.platform;
-    const kept = this.unsaved.get(profile.id);
-    this.unsaved.delete(profile.id);
+  private async open(server: string, { token, profile, hasPassword }: Credentials): Promise<void> {
+    const { newId, now, followDevice } = this.platform;
+    const storage = this.servers.storageOf(server);
+    const kept = this.unsaved.get(`${server} ${profile.id}`);
+    this.unsaved.delete(`${server} ${profile.id}`);
     const store =
       kept ?? (await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile));
-    const api = createApi(http, token);
+    const api = this.apiOf(server, token);
     const sync = new SyncLoop(store, api, () => void this.close(true));
     const session = { store, api, sync, hasPassword };
-    const stops = [followDevice(sync), storage.tabs?.onWrite(() => void this.followOtherTab(token))];
-    this.current = { session, token, stops };
+    const stops = [followDevice(sync), storage.tabs?.onWrite(() => void this.followOtherTab(server, token))];
+    this.current = { session, server, token, stops };
     this.state.setState({ phase: 'signedIn', session }, true);
     if (!kept && !store.state.getState().lacksHistory) return;
     await this.platform.nextFrame?.();
@@ -130,8 +152,9 @@ export class Sessions {
   }
 
   /** Signing out, or in as someone else, holds for every tab. */
-  private async followOtherTab(token: string): Promise<void> {
-    const isOutdated = (await this.storedCredentials())?.token !== token && this.current?.token === token;
+  private async followOtherTab(server: string, token: string): Promise<void> {
+    const stored = await this.servers.credentialsFor(server);
+    const isOutdated = stored?.token !== token && this.current?.token === token;
     if (isOutdated && (await this.close(false))) await this.resume();
   }
 
@@ -139,7 +162,8 @@ export class Sessions {
     this.state.setState({ phase: 'signedOut', expired, holdsUnsaved: this.unsaved.size > 0 }, true);
   }
 
-  private async close(expired: boolean): Promise<Session | undefined> {
+  /** Stops the session and stores what it holds. Its token is kept. */
+  private async setAside(): Promise<typeof this.current> {
     const closing = this.current;
     if (!closing) return undefined;
     this.current = undefined;
@@ -147,10 +171,17 @@ export class Sessions {
     for (const stop of closing.stops) stop?.();
     await sync.stop();
     await store.flush();
-    if (store.state.getState().unsavedIds.size > 0) this.unsaved.set(store.view.profile.id, store);
+    const hasUnsaved = store.state.getState().unsavedIds.size > 0;
+    if (hasUnsaved) this.unsaved.set(`${closing.server} ${store.view.profile.id}`, store);
+    return closing;
+  }
+
+  private async close(expired: boolean): Promise<Session | undefined> {
+    const closing = await this.setAside();
+    if (!closing) return undefined;
     // Another tab may have signed in since.
-    if ((await this.storedCredentials())?.token === closing.token) {
-      await this.platform.secrets.remove(CREDENTIALS_KEY);
+    if ((await this.servers.credentialsFor(closing.server))?.token === closing.token) {
+      await this.servers.dropCredentials(closing.server);
       this.platform.storage.tabs?.announceWrite();
     }
     this.showSignedOut(expired);

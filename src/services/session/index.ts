@@ -1,4 +1,4 @@
-import { serverAddress } from '../api/serverAddress';
+import { defaultServer } from '../api/defaultServer';
 import { newId } from '../ids';
 import { deviceStore } from '../storage/deviceStore';
 import { followDevice } from '../sync/deviceEvents';
@@ -10,7 +10,7 @@ export const sessions = new Sessions({
   secrets,
   newId,
   now: () => Date.now(),
-  http: { baseURL: serverAddress },
+  http: { baseURL: defaultServer },
   nextFrame: () => new Promise((resolve) => requestAnimationFrame(resolve)),
   followDevice,
 });

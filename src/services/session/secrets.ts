@@ -1,7 +1,7 @@
 import * as SecureStore from 'expo-secure-store';
-import type { KeyValueStore } from '../storage/types';
+import type { Secrets } from './Servers';
 
-export const secrets: Pick<KeyValueStore, 'get' | 'set' | 'remove'> = {
+export const secrets: Secrets = {
   get: (key) => SecureStore.getItemAsync(key),
   // Readable while the phone is locked in a pocket, so that scores still go out.
   set: (key, value) =>

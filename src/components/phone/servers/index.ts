@@ -1,0 +1,3 @@
+export { ChooseServer } from './ChooseServer';
+export { ServerGate } from './ServerGate';
+export { ServerRow } from './ServerRow';

@@ -1,0 +1,1 @@
+export const defaultServer: string | undefined = location.origin;
