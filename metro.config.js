@@ -9,7 +9,7 @@ const config = getDefaultConfig(__dirname);
 const loadedWhole = ['app', 'src/components', 'src/hooks']
   .map((folder) => join(__dirname, folder))
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
-  .filter((file) => !/(App|HomeScreen)\.tsx$|components.common/.test(file));
+  .filter((file) => !/(App|HomeScreen)\.tsx$|app.navigation|components.common/.test(file));
 const exceptThose = { blockList: Object.fromEntries(loadedWhole.map((file) => [file, true])) };
 
 config.transformer.getTransformOptions = async (_entries, { platform }) => ({

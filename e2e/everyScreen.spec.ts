@@ -1,4 +1,4 @@
-import { screens } from '../app/navigation/screens';
+import { screens } from '../src/contract/screens';
 import { expect, installed, test } from './testing';
 import { faultsOf } from './testing/audit';
 import { adminStops, longNamedClub, newcomerStops, offlineStops, tour, visitorStops } from './testing/tour';

@@ -4,17 +4,18 @@ import {
   NavigationContainer,
   useNavigationContainerRef,
 } from '@react-navigation/native';
-import { useEffect, useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard } from '@/components/common';
 import { ReminderWatch } from '@/components/phone/ReminderWatch';
-import type { Routes } from '@/hooks/routes';
+import { screens, type Routes } from '@/contract/screens';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';
+import { AwaitCode } from './AwaitCode';
 import { AwaitHistory } from './AwaitHistory';
 import { createStack } from './createStack';
 import { linking } from './linking';
-import { loadScreensAhead, screens } from './screens';
+import { loadScreensAhead, screenNamed } from './screenCode';
 
 type Name = keyof Routes;
 
@@ -54,7 +55,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation, route }) => (
           <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
-            <AwaitHistory route={route}>{homeWaits && route.name === 'Home' ? null : children}</AwaitHistory>
+            <AwaitCode name={route.name}><AwaitHistory route={route}>{homeWaits && route.name === 'Home' ? null : children}</AwaitHistory></AwaitCode>
           </CrashGuard>
         )}
       >
@@ -62,7 +63,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
           <Stack.Screen
             key={name}
             name={name}
-            getComponent={screens[name] as () => ComponentType}
+            getComponent={() => screenNamed(name)}
             options={roundTabs.includes(name) ? { animation: 'none', gestureEnabled: false } : undefined}
           />
         ))}

@@ -1,0 +1,33 @@
+type ById = { id: string };
+
+const at = <Params = undefined>(path: string) => ({ path }) as { path: string; params: Params };
+
+/** Every screen: what it is opened with, and its link. A parameter that is not in the path travels in the query. */
+export const screens = {
+  SignIn: at('sign-in'),
+  Home: at<{ tab?: 'rounds' | 'groups' | 'courses' } | undefined>(''),
+  Group: at<ById>('group/:id'),
+  NewGroup: at('group/new'),
+  Invite: at<ById & { roundId?: string }>('group/:id/invite'),
+  /** `server` is where a shared link came from. */
+  Join: at<{ code: string; roundId?: string; server?: string }>('join/:code'),
+  NewRound: at<{ groupId?: string; copyOf?: string } | undefined>('round/new'),
+  TrackRound: at('round/track'),
+  Round: at<ById>('round/:id'),
+  EditRound: at<ById>('round/:id/edit'),
+  Score: at<ById>('round/:id/score'),
+  Card: at<ById>('round/:id/card'),
+  Leaderboard: at<ById>('round/:id/leaderboard'),
+  EndRound: at<ById>('round/:id/end'),
+  /** `share` is set on the phone that finished the round, and opens the share sheet once. */
+  Recap: at<ById & { share?: true }>('round/:id/recap'),
+  Course: at<ById>('course/:id'),
+  NewCourse: at<{ name?: string; from?: 'picker' } | undefined>('course/new'),
+  EditCourse: at<ById>('course/:id/edit'),
+  Stats: at('player/stats'),
+  Settings: at('account'),
+  Sync: at('account/sync'),
+};
+
+export type Routes = { [Name in keyof typeof screens]: (typeof screens)[Name]['params'] };
+
