@@ -1,8 +1,7 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { FastifyInstance } from 'fastify';
-
-const SCREENS = ['round', 'join', 'group', 'course', 'player', 'account', 'sign-in'];
+import { screenRoots } from '@/contract/screens';
 
 /** The export puts a hash of the content in a file's name, so such a file never changes. */
 const HASHED_NAME = /[.-][\da-f]{32}[.@][^/\\]*$/;
@@ -44,7 +43,7 @@ export async function serveWebApp(web: FastifyInstance, root: string): Promise<v
       response.setHeader('vary', 'accept-encoding');
     },
   });
-  for (const path of SCREENS.flatMap((screen) => [`/${screen}`, `/${screen}/*`])) {
+  for (const path of screenRoots.flatMap((screen) => [`/${screen}`, `/${screen}/*`])) {
     web.get(path, (_request, reply) => reply.sendFile('index.html'));
   }
 }
