@@ -55,7 +55,11 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation, route }) => (
           <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
-            <AwaitCode name={route.name}><AwaitHistory route={route}>{homeWaits && route.name === 'Home' ? null : children}</AwaitHistory></AwaitCode>
+            <AwaitCode name={route.name}>
+              <AwaitHistory route={route}>
+                {homeWaits && route.name === 'Home' ? null : children}
+              </AwaitHistory>
+            </AwaitCode>
           </CrashGuard>
         )}
       >

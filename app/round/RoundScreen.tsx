@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Heading, Page, type PageAction, Text } from '@/components/common';
+import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
 import { Outstanding } from '@/components/round/Outstanding';
 import { DeleteRound, RoundActions } from '@/components/round/RoundActions';
@@ -53,6 +54,7 @@ function Hub({ data }: { data: RoundData }): ReactElement {
             <HeldScores data={data} />
             <RoundSummary round={round} />
             <RoundActions data={data} />
+            {round.state === 'upcoming' && <HomeScreenHint />}
             {isOnlooker && findMyName}
             <Outstanding round={round} />
             <Heading title="Handicaps">

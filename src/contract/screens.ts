@@ -31,6 +31,7 @@ export const screens = {
 
 export type Routes = { [Name in keyof typeof screens]: (typeof screens)[Name]['params'] };
 
-
 /** The first words of the screens' links. The server and the service worker answer these with the app. */
-export const screenRoots = [...new Set(Object.values(screens).map(({ path }) => path.split('/')[0]))].filter(Boolean);
+export const screenRoots = [...new Set(Object.values(screens).map(({ path }) => path.split('/')[0]))].filter(
+  Boolean,
+);

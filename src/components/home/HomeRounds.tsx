@@ -9,6 +9,7 @@ import { useView } from '@/hooks/session';
 import { useGroups } from '@/hooks/useGroups';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { agendaOf, awaitingReview, nextRound } from '@/presenters/agenda/agenda';
+import { HomeScreenHint } from './HomeScreenHint';
 import { HomeShortcuts } from './HomeShortcuts';
 import { NextRoundCard } from './NextRoundCard';
 
@@ -69,6 +70,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
         <RoundTile key={id} roundId={id} />
       ))}
       {next && <NextRoundCard round={next} />}
+      <HomeScreenHint />
       <HomeShortcuts track={track} groups={groups} />
     </>
   );
