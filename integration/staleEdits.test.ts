@@ -11,6 +11,7 @@ import {
   serverForTests,
   league,
 } from '../server/testing/fixtures';
+import { PASSWORD } from '../server/testing/server';
 import { Phone } from './testing/Phone';
 
 const server = serverForTests();
@@ -156,7 +157,7 @@ test('a round made with no signal lands, though one of its players has deleted t
   });
   anas.score(round, ana, 1, 4);
   anas.score(round, ben, 1, 5);
-  await ben.send('/me/delete');
+  await ben.send('/me/delete', { password: PASSWORD });
   await anas.sync();
 
   expect(anas.queue).toEqual([]);

@@ -37,7 +37,7 @@ export async function serveApi(
   readBodiesAsJson(api);
   api.decorateRequest('session', null);
 
-  const authenticate = authenticator(context.db);
+  const authenticate = authenticator(context);
   const countCall = api.createRateLimit({
     max: callsPerMinute,
     timeWindow: millisecondsInMinute,

@@ -4,12 +4,14 @@ import { appleVerifier } from './auth/apple';
 import type { Context } from './context';
 import type { Db } from './db/tables';
 import { BODY_MEGABYTES, describeError } from './errors';
+import { healthCheck } from './health';
+import { createMailer } from './mail';
 import type { Settings } from './settings';
 import { serveWebApp } from './web';
 
 export const CALLS_PER_MINUTE = 3000;
 
-export interface AppOptions extends Partial<Pick<Settings, 'webDir' | 'publicUrl' | 'trustProxy' | 'apple'>> {
+export interface AppOptions extends Partial<Settings> {
   db: Db;
   now?: () => number;
   callsPerMinute?: number;
@@ -23,6 +25,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     db,
     now,
     publicUrl,
+    inviteOnly: options.inviteOnly,
+    operatorContact: options.operatorContact,
+    mailer: options.mail && (await createMailer(options.mail, log)),
+    checkHealth: healthCheck(db, now, options.databaseUrl ? undefined : options.dataDir),
     apple: apple && appleVerifier(apple.clientIds, apple.keysUrl),
   };
 

@@ -10,7 +10,11 @@ Settings, read from the environment:
   HOST             address to listen on (127.0.0.1); 0.0.0.0 lets phones in
   DATA_DIR         folder of the SQLite database (./data)
   DATABASE_URL     PostgreSQL database to use instead
-  PUBLIC_URL       address that invite links point to
+  PUBLIC_URL       address that invite and reset links point to
+  SIGN_UP          open (the default), or invite for new accounts to need one
+  SMTP_URL         your mail server, for “Forgot password”
+  MAIL_FROM        sender of that mail
+  OPERATOR_CONTACT whom users should ask for help
   TRUST_PROXY      addresses of your reverse proxies
   APPLE_CLIENT_ID  the iOS app's bundle id, for Apple sign-in
   APPLE_KEYS_URL   where Apple's signing keys are

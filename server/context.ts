@@ -1,5 +1,6 @@
 import type { JWTVerifyGetKey } from 'jose';
 import type { Db } from './db/tables';
+import type { Mailer } from './mail';
 
 /** What every part of the server works with. */
 export interface Context {
@@ -8,6 +9,12 @@ export interface Context {
   now: () => number;
   /** Where invite links point. Without it they point to the address that the request came to. */
   publicUrl?: string;
+  /** A new account needs a group's invite. */
+  inviteOnly?: boolean;
+  /** Whom users ask for what only the operator can do. */
+  operatorContact?: string;
+  mailer?: Mailer;
+  checkHealth?: () => Promise<void>;
   apple?: { clientIds: string[]; keys: JWTVerifyGetKey };
 }
 

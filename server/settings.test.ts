@@ -6,6 +6,7 @@ test('unset and empty settings give a server on loopback', () => {
     port: 8080,
     host: '127.0.0.1',
     dataDir: resolve('data'),
+    inviteOnly: false,
   });
 });
 
@@ -15,9 +16,13 @@ test('settings are read as people write them', () => {
     PUBLIC_URL: 'https://Golf.example.com/',
     TRUST_PROXY: '::1, 10.0.0.0/8',
     APPLE_CLIENT_ID: 'a.b',
+    SIGN_UP: 'Invite',
+    SMTP_URL: 'smtps://golf%40example.com:secret@mail.example.com',
   };
   expect(readSettings(given)).toMatchObject({
     port: 0,
+    inviteOnly: true,
+    mail: { from: 'Golf Tournament Tracker <golf@golf.example.com>' },
     publicUrl: 'https://golf.example.com',
     trustProxy: ['::1', '10.0.0.0/8'],
     apple: { clientIds: ['a.b'] },
@@ -31,7 +36,15 @@ test.each([
   ['PUBLIC_URL', 'golf.example.com'],
   ['PUBLIC_URL', 'https://example.com/golf'],
   ['TRUST_PROXY', 'true'],
+  ['SIGN_UP', 'closed'],
+  ['SMTP_URL', 'mail.example.com'],
+  ['SMTP_URL', 'smtp://golf:12#secret@mail.example.com'],
+  ['MAIL_FROM', 'Golf'],
   ['APPLE_KEYS_URL', 'keys'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*secret)`));
+});
+
+test('mail needs the address that its links point to', () => {
+  expect(() => readSettings({ SMTP_URL: 'smtp://127.0.0.1' })).toThrow(/^PUBLIC_URL must be set/);
 });

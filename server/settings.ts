@@ -2,6 +2,7 @@ import { isIP } from 'node:net';
 import { resolve } from 'node:path';
 import * as v from 'valibot';
 import type { DatabaseLocation } from './db/open';
+import type { MailSettings } from './mail';
 
 export interface Settings extends DatabaseLocation {
   port: number;
@@ -10,6 +11,9 @@ export interface Settings extends DatabaseLocation {
   publicUrl?: string;
   /** The addresses of the proxies whose X-Forwarded headers are believed. */
   trustProxy?: string[];
+  inviteOnly: boolean;
+  operatorContact?: string;
+  mail?: MailSettings;
   apple?: { clientIds: string[]; keysUrl: string };
 }
 
@@ -54,9 +58,34 @@ const environmentSchema = v.object({
   TRUST_PROXY: v.optional(
     v.pipe(list, v.everyItem(isProxy, 'must list your proxies’ addresses, such as 127.0.0.1 or 10.0.0.0/8.')),
   ),
+  SIGN_UP: v.optional(
+    v.pipe(v.string(), v.toLowerCase(), v.picklist(['open', 'invite'], 'must be “open” or “invite”.')),
+    'open',
+  ),
+  OPERATOR_CONTACT: v.optional(v.string()),
+  SMTP_URL: v.optional(
+    v.pipe(
+      v.string(),
+      v.check(
+        (text) => /^smtps?:\/\/[^/#]+\/?(\?.*)?$/.test(text) && URL.canParse(text),
+        'must look like smtps://user:password@mail.example.com, with signs such as # and / percent-encoded.',
+      ),
+    ),
+  ),
+  MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must be an e-mail address.'))),
   APPLE_CLIENT_ID: v.optional(list),
   APPLE_KEYS_URL: v.optional(webAddress('must be a web address.'), 'https://appleid.apple.com/auth/keys'),
 });
+
+function mailSettings({
+  SMTP_URL,
+  MAIL_FROM,
+  PUBLIC_URL,
+}: v.InferOutput<typeof environmentSchema>): MailSettings | undefined {
+  if (!SMTP_URL) return undefined;
+  if (!PUBLIC_URL) throw new Error('PUBLIC_URL must be set with SMTP_URL, since mailed links point to it.');
+  return { smtpUrl: SMTP_URL, from: MAIL_FROM ?? `Golf Tournament Tracker <golf@${PUBLIC_URL.hostname}>` };
+}
 
 /** An empty variable counts as unset. An error names the variable, but not its value, which may be secret. */
 export function readSettings(environment: Record<string, string | undefined>): Settings {
@@ -74,6 +103,9 @@ export function readSettings(environment: Record<string, string | undefined>): S
     webDir: env.WEB_DIR && resolve(env.WEB_DIR),
     publicUrl: env.PUBLIC_URL?.origin,
     trustProxy: env.TRUST_PROXY,
+    inviteOnly: env.SIGN_UP === 'invite',
+    operatorContact: env.OPERATOR_CONTACT,
+    mail: mailSettings(env),
     apple: env.APPLE_CLIENT_ID && { clientIds: env.APPLE_CLIENT_ID, keysUrl: env.APPLE_KEYS_URL.href },
   };
 }

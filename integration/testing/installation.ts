@@ -8,9 +8,9 @@ import { text } from 'node:stream/consumers';
 import { buildServer } from '../../scripts/build/server';
 import { openDatabase } from '../../server/db/open';
 import { clusterUrl, createPostgresDatabase } from '../../server/testing/database';
-import { clientOf } from '../../server/testing/server';
+import { clientOf, PASSWORD } from '../../server/testing/server';
 
-export const PASSWORD = 'a long enough password';
+export { PASSWORD };
 
 /** A database and the real command, whose server is reached over loopback as the test server is in memory. */
 class Installation {
@@ -18,6 +18,8 @@ class Installation {
   child;
   exited: Promise<unknown[]>;
   log = '';
+  /** More settings, for the next start or command. */
+  env = {};
   app = { inject: (request) => this.request(request) };
 
   constructor(
@@ -34,7 +36,13 @@ class Installation {
 
   spawn(args, command = this.command) {
     const { dataDir, databaseUrl } = this.location;
-    const env = { PATH: process.env.PATH, PORT: '0', DATA_DIR: dataDir, DATABASE_URL: databaseUrl };
+    const env = {
+      PATH: process.env.PATH,
+      PORT: '0',
+      DATA_DIR: dataDir,
+      DATABASE_URL: databaseUrl,
+      ...this.env,
+    };
     const child = spawn(command[0], [...command.slice(1), ...args], { cwd: this.folder, env });
     this.children.add(child);
     return child;

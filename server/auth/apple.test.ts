@@ -2,7 +2,7 @@ import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { SignJWT } from 'jose';
-import { NOW } from '../testing/fixtures';
+import { createGroup, NOW } from '../testing/fixtures';
 import { startTestServer } from '../testing/server';
 
 const CLIENT_ID = 'com.example.golf';
@@ -14,8 +14,9 @@ const keyServer = createServer((request, response) => {
   response.writeHead(request.url === '/keys' ? 200 : 500).end(JSON.stringify({ keys }));
 });
 
-const serverWithKeysAt = (path) =>
+const serverWithKeysAt = (path, options = {}) =>
   startTestServer({
+    ...options,
     now: () => NOW,
     log: () => {},
     apple: { clientIds: [CLIENT_ID], keysUrl: `http://127.0.0.1:${keyServer.address().port}${path}` },
@@ -33,6 +34,7 @@ const tokenWith = (claims = {}, key = apple.privateKey, kid = 'one') =>
     iss: 'https://appleid.apple.com',
     aud: CLIENT_ID,
     sub: randomUUID(),
+    iat: NOW / 1000,
     exp: NOW / 1000 + 600,
     nonce: createHash('sha256').update(nonce).digest('hex'),
     ...claims,
@@ -85,4 +87,27 @@ test('without Apple’s keys the answer is 503, and without the setting it says 
   expect((await signIn(tokenWith(), {}, cutOff)).status).toBe(503);
   expect((await signIn(tokenWith(), {}, unset)).body.message).toMatch(/not set up/);
   await Promise.all([cutOff.close(), unset.close()]);
+});
+
+test('deleting an Apple account needs a sign-in just made, as the same person', async () => {
+  const sub = randomUUID();
+  const ana = server.client((await signIn(tokenWith({ sub }))).body.token);
+  const remove = async (token) =>
+    (await ana.post('/me/delete', { identityToken: await token, nonce })).status;
+  expect(await remove(tokenWith())).toBe(403);
+  expect(await remove(tokenWith({ sub }, forger.privateKey))).toBe(403);
+  expect(await remove(tokenWith({ sub, iat: NOW / 1000 - 3600 }))).toBe(403);
+  expect((await ana.post('/me/delete', { password: 'anything' })).status).toBe(409);
+  expect(await remove(tokenWith({ sub }))).toBe(200);
+  expect((await ana.get('/me')).status).toBe(401);
+});
+
+test('where sign-up is by invite, only a first sign-in with Apple needs one', async () => {
+  const club = await serverWithKeysAt('/keys', { inviteOnly: true });
+  const { code } = await createGroup(await club.signUp('Ana'));
+  const token = tokenWith();
+  expect((await signIn(token, {}, club)).status).toBe(403);
+  expect((await signIn(token, { inviteCode: code }, club)).status).toBe(200);
+  expect((await signIn(token, {}, club)).status).toBe(200);
+  await club.close();
 });

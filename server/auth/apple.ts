@@ -6,6 +6,7 @@ import type { appleSignInSchema } from '@/contract/schemas/account';
 import type { Context } from '../context';
 import { Outage } from '../errors';
 import { createUser } from '../store/users';
+import { checkAdmission } from './admission';
 import { sha256, type SignedIn, startSession } from './sessions';
 
 type AppleSignIn = InferOutput<typeof appleSignInSchema>;
@@ -27,7 +28,7 @@ export function appleVerifier(clientIds: string[], keysUrl: string): Context['ap
   };
 }
 
-async function verifiedAppleId({ apple }: Context, now: number, body: AppleSignIn): Promise<string> {
+export async function verifiedAppleId({ apple }: Context, now: number, body: AppleSignIn): Promise<string> {
   if (!apple) {
     throw new Refusal('signed_out', 'Apple sign-in is not set up on this server. Use your e-mail address.');
   }
@@ -50,12 +51,12 @@ async function verifiedAppleId({ apple }: Context, now: number, body: AppleSignI
 /** The account is found by Apple's id alone: the token's e-mail address is neither trusted nor kept. */
 export async function signInWithApple(context: Context, body: AppleSignIn): Promise<SignedIn> {
   const appleId = await verifiedAppleId(context, context.now(), body);
-  const details = { displayName: body.displayName ?? NAME_UNTIL_SET, handicapIndex: null };
-  await createUser(context, { apple_id: appleId }, details);
-  const { record } = await context.db
-    .selectFrom('users')
-    .select('record')
-    .where('apple_id', '=', appleId)
-    .executeTakeFirstOrThrow();
+  const account = context.db.selectFrom('users').select('record').where('apple_id', '=', appleId);
+  if (!(await account.executeTakeFirst())) {
+    await checkAdmission(context, body.inviteCode);
+    const details = { displayName: body.displayName ?? NAME_UNTIL_SET, handicapIndex: null };
+    await createUser(context, { apple_id: appleId }, details);
+  }
+  const { record } = await account.executeTakeFirstOrThrow();
   return startSession(context, JSON.parse(record) as Profile);
 }

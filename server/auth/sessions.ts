@@ -1,5 +1,6 @@
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
+import { millisecondsInDay } from 'date-fns/constants';
 import type { Profile } from '@/contract/records';
 import { type Context, isoTime } from '../context';
 import { prepared } from '../db/prepared';
@@ -10,6 +11,7 @@ import type { Cursor } from '../sync/cursor';
 export interface Session {
   tokenHash: string;
   userId: string;
+  usedAt: string | null;
   /** Where the user's scopes stood when the token was checked. */
   latest: Cursor;
 }
@@ -19,13 +21,18 @@ export interface SignedIn {
   profile: Profile;
 }
 
+/** A session that is not used for this long ends. */
+export const SESSION_DAYS = 180;
+
+export const newToken = (): string => randomBytes(24).toString('base64url');
+
 export const sha256 = (text: string): string => hash('sha256', text);
 
 export async function startSession({ db, now }: Context, profile: Profile): Promise<SignedIn> {
-  const token = randomBytes(24).toString('base64url');
+  const [token, time] = [newToken(), isoTime(now())];
   await db
     .insertInto('sessions')
-    .values({ token_hash: sha256(token), user_id: profile.id, created_at: isoTime(now()) })
+    .values({ token_hash: sha256(token), user_id: profile.id, created_at: time, used_at: time })
     .execute();
   return { token, profile };
 }
@@ -42,6 +49,7 @@ const selectScopes = Array.from({ length: TOKENS_PER_QUERY }, () =>
       .select([
         'token_hash as tokenHash',
         'sessions.user_id as userId',
+        'used_at as usedAt',
         'scope_id as scopeId',
         'version',
         'tag',
@@ -57,9 +65,9 @@ type Sessions = Map<string, Session>;
 async function loadSessions(db: Db, tokenHashes: string[]): Promise<Sessions> {
   const sessions: Sessions = new Map();
   for (const row of await selectScopes[tokenHashes.length - 1](db, ...tokenHashes)) {
-    const { tokenHash, userId, epoch } = row;
+    const { tokenHash, userId, usedAt, epoch } = row;
     if (!sessions.get(tokenHash)?.latest.positions.push(row)) {
-      sessions.set(tokenHash, { tokenHash, userId, latest: { epoch, positions: [row] } });
+      sessions.set(tokenHash, { tokenHash, userId, usedAt, latest: { epoch, positions: [row] } });
     }
   }
   return sessions;
@@ -75,8 +83,22 @@ export async function loadSession(db: Db, tokenHash: string): Promise<Session> {
   return sessionIn(await loadSessions(db, [tokenHash]), tokenHash);
 }
 
+/** Notes the use once a day, so that reading does not cost a write. */
+async function keptAlive({ db, now }: Context, session: Session): Promise<Session> {
+  const idleDays = session.usedAt === null ? 1 : (now() - Date.parse(session.usedAt)) / millisecondsInDay;
+  if (idleDays >= SESSION_DAYS) throw signedOut();
+  if (idleDays >= 1) {
+    await db
+      .updateTable('sessions')
+      .set({ used_at: isoTime(now()) })
+      .where('token_hash', '=', session.tokenHash)
+      .execute();
+  }
+  return session;
+}
+
 /** Checks Authorization headers. Calls that arrive together share a query, which starts after the last of them. */
-export function authenticator(db: Db): (authorization?: string) => Promise<Session> {
+export function authenticator(context: Context): (authorization?: string) => Promise<Session> {
   let waiting: { tokenHashes: string[]; sessions: Promise<Sessions> } | undefined;
   return async (authorization = '') => {
     const token = /^Bearer +(\S+)$/i.exec(authorization)?.[1];
@@ -85,16 +107,27 @@ export function authenticator(db: Db): (authorization?: string) => Promise<Sessi
       const tokenHashes: string[] = [];
       const sessions = setImmediate().then(() => {
         waiting = undefined;
-        return loadSessions(db, tokenHashes);
+        return loadSessions(context.db, tokenHashes);
       });
       waiting = { tokenHashes, sessions };
     }
     const tokenHash = sha256(token);
     waiting.tokenHashes.push(tokenHash);
-    return sessionIn(await waiting.sessions, tokenHash);
+    return keptAlive(context, sessionIn(await waiting.sessions, tokenHash));
   };
 }
 
 export async function endSession(db: Db, { tokenHash }: Session): Promise<void> {
   await db.deleteFrom('sessions').where('token_hash', '=', tokenHash).execute();
+}
+
+export async function endOtherSessions(
+  db: Db,
+  { userId, tokenHash }: Pick<Session, 'userId' | 'tokenHash'>,
+): Promise<void> {
+  await db
+    .deleteFrom('sessions')
+    .where('user_id', '=', userId)
+    .where('token_hash', '!=', tokenHash)
+    .execute();
 }

@@ -10,6 +10,7 @@ import {
   roundBody,
   serverForTests,
 } from '../testing/fixtures';
+import { PASSWORD } from '../testing/server';
 
 const server = serverForTests();
 
@@ -42,7 +43,7 @@ describe('deleting an account', () => {
     await zed.send(`${group.url}/removals`, { playerKey: zed.id });
     const { result } = await own.load();
 
-    await zed.send('/me/delete');
+    await zed.send('/me/delete', { password: PASSWORD });
     expect((await zed.get('/me')).status).toBe(401);
     expect((await own.load()).result).toEqual(result);
     expect(await own.row(zed)).toMatchObject({ name: 'Former player', gross: 72, rank: 1 });
@@ -57,7 +58,7 @@ describe('deleting an account', () => {
 
   test('hands the group to its member of longest standing', async () => {
     const { ana, ben, cal, dee, group } = await league(server);
-    await ana.send('/me/delete');
+    await ana.send('/me/delete', { password: PASSWORD });
     expect(await cal.read(group.url)).toMatchObject({
       adminIds: [ben.id],
       memberIds: [ben.id, cal.id, dee.id],

@@ -1,12 +1,14 @@
 import { type Command, InvalidArgumentError, Option } from 'commander';
-import type { Db } from '../db/tables';
+import type { Context } from '../context';
 import { readSettings } from '../settings';
 import type { ReadingOptions } from './forecasts/read';
 
 // Each command loads its code when it runs, so that the server starts without it.
-async function report(work: (db: Db) => Promise<string>): Promise<void> {
+async function report(work: (context: Context) => Promise<string>): Promise<void> {
   const { withExistingDatabase } = await import('./opening');
-  console.log(await withExistingDatabase(readSettings(process.env), work));
+  const settings = readSettings(process.env);
+  const { publicUrl } = settings;
+  console.log(await withExistingDatabase(settings, (db) => work({ db, now: Date.now, publicUrl })));
 }
 
 function timeZone(name: string): string {
@@ -37,9 +39,26 @@ export function addOperatorCommands(program: Command): void {
   program
     .command('reset-password <email>')
     .description('sign an account out everywhere and print a new password')
-    .action(async (email: string) => {
-      const { resetPassword } = await import('./resetPassword');
-      await report((db) => resetPassword(db, email));
+    .option('--link', 'change nothing yet, and print a link at which its owner chooses one')
+    .action(async (email: string, { link }: { link?: true }) => {
+      const { printResetLink, resetPassword } = await import('./accounts');
+      await report((context) => (link ? printResetLink : resetPassword)(context, email));
+    });
+
+  program
+    .command('accounts [words...]')
+    .description('list accounts, or find them by name or e-mail address')
+    .action(async (words: string[]) => {
+      const { listAccounts } = await import('./accounts');
+      await report((context) => listAccounts(context, words.join(' ')));
+    });
+
+  program
+    .command('remove-account <email-or-id>')
+    .description('delete an account, as its owner could')
+    .action(async (account: string) => {
+      const { removeAccount } = await import('./accounts');
+      await report((context) => removeAccount(context, account));
     });
 
   program
@@ -52,6 +71,6 @@ export function addOperatorCommands(program: Command): void {
     )
     .action(async (file: string, options: ReadingOptions) => {
       const { loadForecasts } = await import('./forecasts/load');
-      await report((db) => loadForecasts(db, file, options));
+      await report(({ db }) => loadForecasts(db, file, options));
     });
 }

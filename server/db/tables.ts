@@ -21,7 +21,7 @@ export interface Tables {
   };
   /** `used_at` is right to within a day. */
   sessions: { token_hash: string; user_id: string; created_at: string; used_at: string | null };
-  /** `account` is set where strangers' guesses at one account are added up. */
+  /** `account` gathers the guesses at one account: strangers' under one value, its own devices' under another. */
   sign_in_attempts: { key: string; account: string | null; count: number; expires_at: string };
   /** The phones that have signed in to an account, which strangers' guesses cannot lock out. */
   known_devices: { user_id: string; key_hash: string; signed_in_at: string };

@@ -1,7 +1,11 @@
+import type { FastifyRequest } from 'fastify';
 import { playedRounds } from '@/contract/history';
 import {
   appleSignInSchema,
+  forgottenPasswordSchema,
+  ownerProofSchema,
   passwordChangeSchema,
+  passwordResetSchema,
   registrationSchema,
   signInSchema,
 } from '@/contract/schemas/account';
@@ -9,11 +13,23 @@ import { parseOrRefuse } from '@/contract/schemas/parse';
 import { playerStats } from '@/golf/stats';
 import { signInWithApple } from '../auth/apple';
 import { changePassword, register, signIn } from '../auth/passwords';
-import { endSession } from '../auth/sessions';
+import { confirmOwner } from '../auth/proof';
+import { mailResetLink, resetPassword } from '../auth/resets';
+import { endOtherSessions, endSession, type Session } from '../auth/sessions';
 import { deleteAccount } from '../changes/account';
+import type { Context } from '../context';
 import { roundsVisibleTo } from '../store/rounds';
 import { loadProfile } from '../store/users';
 import type { Route } from './route';
+
+async function deleteOwnAccount(
+  context: Context,
+  { body, ip }: FastifyRequest,
+  session: Session,
+): Promise<void> {
+  await confirmOwner(context, session, parseOrRefuse(ownerProofSchema, body), ip);
+  await deleteAccount(context, session.userId);
+}
 
 export const accountRoutes: Route[] = [
   {
@@ -39,6 +55,29 @@ export const accountRoutes: Route[] = [
     open: true,
     body: appleSignInSchema,
     handle: (context, { body }) => signInWithApple(context, parseOrRefuse(appleSignInSchema, body)),
+  },
+  {
+    method: 'POST',
+    path: '/auth/forgot',
+    summary: 'Mail a link that resets a password',
+    open: true,
+    body: forgottenPasswordSchema,
+    handle: (context, { body, ip }) =>
+      mailResetLink(context, parseOrRefuse(forgottenPasswordSchema, body).email, ip),
+  },
+  {
+    method: 'POST',
+    path: '/auth/reset',
+    summary: 'Set a new password with a reset link’s token, and sign in',
+    open: true,
+    body: passwordResetSchema,
+    handle: (context, { body }) => resetPassword(context, parseOrRefuse(passwordResetSchema, body)),
+  },
+  {
+    method: 'POST',
+    path: '/auth/logout-others',
+    summary: 'Revoke all your other tokens',
+    handle: ({ db }, _request, session) => endOtherSessions(db, session),
   },
   {
     method: 'POST',
@@ -71,6 +110,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/me/delete',
     summary: 'Delete your account',
-    handle: (context, _request, { userId }) => deleteAccount(context, userId),
+    body: ownerProofSchema,
+    handle: deleteOwnAccount,
   },
 ];

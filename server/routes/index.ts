@@ -7,8 +7,8 @@ import { roundRoutes } from './rounds';
 import type { Route } from './route';
 import { syncRoutes } from './sync';
 
-async function health({ db }: Context): Promise<object> {
-  await db.selectFrom('meta').select('epoch').execute();
+async function health({ checkHealth }: Context): Promise<object> {
+  await checkHealth?.();
   return { status: 'ok' };
 }
 
@@ -16,7 +16,7 @@ export const routes: Route[] = [
   {
     method: 'GET',
     path: '/health',
-    summary: 'Whether the server and its database are ready',
+    summary: 'Whether the server can store a score',
     open: true,
     handle: health,
   },

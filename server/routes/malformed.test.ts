@@ -35,6 +35,10 @@ const SIGN_IN = {
   displayName: 'Ana',
   identityToken: 'x',
   nonce: 'x',
+  deviceKey: 'twenty-characters-or-more',
+  inviteCode: 'abc',
+  token: 'x',
+  newPassword: 'long enough',
 };
 const named = (wanted) => routes.filter(wanted).map(({ method, path }) => `${method} ${path}`);
 

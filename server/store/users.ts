@@ -18,6 +18,10 @@ export async function loadProfile(db: Db, userId: string): Promise<Profile> {
   return profile;
 }
 
+export function userByEmail(db: Db, email: string): Promise<Tables['users'] | undefined> {
+  return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();
+}
+
 /** Undefined when another account has that e-mail address or Apple id. */
 export function createUser(
   context: Context,

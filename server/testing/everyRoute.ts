@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { courseBody, guest, league, roundBody, score } from './fixtures';
-import type { TestServer } from './server';
+import { PASSWORD, type TestServer } from './server';
 
 /**
  * A group with a live round, and a good call to each route that needs a session. Ana is the admin and added
@@ -18,6 +18,7 @@ export async function scene(server: TestServer) {
   const bodies = {
     'POST /me': { displayName: 'New name', handicapIndex: 12 },
     'POST /me/password': { currentPassword: 'wrong', newPassword: 'long enough' },
+    'POST /me/delete': { password: PASSWORD },
     'POST /courses': courseBody(),
     'POST /courses/:id': { ...course, name: 'New name' },
     'POST /courses/:id/tees': courseBody().tees[0],

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { hashSync } from '@node-rs/argon2';
 import type { Profile } from '@/contract/records';
 import { type AppOptions, buildApp } from '../app';
 import { startSession } from '../auth/sessions';
@@ -8,6 +9,9 @@ import { freshDatabase } from './database';
 export type TestServer = Awaited<ReturnType<typeof startTestServer>>;
 export type Client = ReturnType<TestServer['client']>;
 export type User = Awaited<ReturnType<TestServer['signUp']>>;
+
+export const PASSWORD = 'a long enough password';
+const CHEAP_HASH = hashSync(PASSWORD, { memoryCost: 8, timeCost: 1 });
 
 export function clientOf(app, token?: string) {
   async function call(method: 'GET' | 'POST', url: string, payload?: unknown, headers = {}) {
@@ -41,12 +45,12 @@ export async function startTestServer(options: Partial<AppOptions> = {}) {
 
   const client = (token?: string) => clientOf(app, token);
 
-  /** An account without a password, which spares the cost of hashing one. */
+  /** An account with `PASSWORD`, made without the cost of hashing it. */
   async function signUp(displayName: string, handicapIndex: number | null = null) {
-    const credentials = { email: `${randomUUID()}@example.com` };
+    const credentials = { email: `${randomUUID()}@example.com`, password_hash: CHEAP_HASH };
     const profile = (await createUser({ db, now }, credentials, { displayName, handicapIndex })) as Profile;
     const { token } = await startSession({ db, now }, profile);
-    return { id: profile.id, profile, token, ...client(token) };
+    return { id: profile.id, email: credentials.email, profile, token, ...client(token) };
   }
 
   async function close() {

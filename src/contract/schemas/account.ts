@@ -25,20 +25,43 @@ const newPassword = v.pipe(
 
 export const displayName = line('your name', LIMITS.displayName);
 
-export const signInSchema = v.object({ email, password });
+/** A secret of the device's own making, by which the server knows it again at its next sign-in. */
+const deviceKey = v.optional(
+  v.pipe(v.string(), v.regex(/^[!-~]{20,100}$/, 'A device key is 20 to 100 characters.')),
+);
+
+const inviteCode = v.optional(
+  v.pipe(v.string(), v.toLowerCase(), v.regex(/^[\da-f]{1,36}$/, 'That is not an invite’s code.')),
+);
+
+export const signInSchema = v.object({ email, password, deviceKey });
 
 export const registrationSchema = v.object({
   email,
   password: newPassword,
   displayName,
   handicapIndex: v.optional(handicapIndex, null),
+  deviceKey,
+  inviteCode,
 });
 
-export const appleSignInSchema = v.object({
+const appleToken = {
   identityToken: v.pipe(v.string(), v.nonEmpty()),
   nonce: v.pipe(v.string(), v.nonEmpty()),
-  displayName: v.nullish(displayName),
-});
+};
+
+export const appleSignInSchema = v.object({ ...appleToken, displayName: v.nullish(displayName), inviteCode });
+
+export const passwordProofSchema = v.object({ password });
+
+export const ownerProofSchema = v.union(
+  [passwordProofSchema, v.object(appleToken)],
+  'Enter your password, or sign in with Apple again.',
+);
+
+export const forgottenPasswordSchema = v.object({ email });
+
+export const passwordResetSchema = v.object({ token: v.string(), newPassword, deviceKey });
 
 export const passwordChangeSchema = v.object({ currentPassword: password, newPassword });
 
