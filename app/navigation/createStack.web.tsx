@@ -24,6 +24,7 @@ function PlainStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactEle
 export const createStack = createNavigatorFactory(PlainStack);
 
 // Unlike `display: none`, this keeps the screen's layout and scroll position for the return.
+// `contentVisibility` only spares the browser work, and Safari before 18 lacks it.
 const styles = StyleSheet.create({
-  covered: { contentVisibility: 'hidden', pointerEvents: 'none' } as ViewStyle,
+  covered: { visibility: 'hidden', contentVisibility: 'hidden' } as ViewStyle,
 });

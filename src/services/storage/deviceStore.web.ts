@@ -1,17 +1,30 @@
-import localforage from 'localforage';
+import { createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
 import { journalled } from './journal';
 import type { KeyValueStore } from './types';
 import { isUsersWork } from './UserDisk';
 
 const NAME = 'golf-tournament-tracker';
-const database = localforage.createInstance({ name: NAME, driver: localforage.INDEXEDDB });
 const channel = new BroadcastChannel(NAME);
+const connect = (): UseStore => createStore(NAME, 'keyvaluepairs');
+let connection = connect();
+
+/** Safari drops its connection unannounced, as after time in a pocket. Every call here is safe to repeat. */
+const table: UseStore = async (mode, work) => {
+  const tried = connection;
+  try {
+    return await tried(mode, work);
+  } catch (error) {
+    if ((error as Error | null)?.name === 'QuotaExceededError') throw error;
+    if (connection === tried) connection = connect();
+    return connection(mode, work);
+  }
+};
 
 const indexed: KeyValueStore = {
-  get: (key) => database.getItem<string>(key),
-  set: async (key, value) => void (await database.setItem(key, value)),
-  remove: (key) => database.removeItem(key),
-  keys: () => database.keys(),
+  get: async (key) => (await get<string>(key, table)) ?? null,
+  set: (key, value) => set(key, value, table),
+  remove: (key) => del(key, table),
+  keys: () => keys<string>(table),
   tabs: {
     // Browsers offer locks only on HTTPS and localhost.
     exclusively: async (work) => await (isSecureContext ? navigator.locks.request(NAME, work) : work()),

@@ -1,9 +1,0 @@
-import { sessions } from '@/services/session';
-
-/** Registers the service worker, which only a built app has and only HTTPS or localhost allows. */
-export function keepAppOffline(): void {
-  if (__DEV__ || !('serviceWorker' in navigator)) return;
-  window.addEventListener('load', () => void navigator.serviceWorker.register('/sw.js'));
-  // Unasked, a browser that is short of space clears a site's storage, unsent scores and all.
-  sessions.state.subscribe(({ phase }) => phase === 'signedIn' && void navigator.storage.persist());
-}
