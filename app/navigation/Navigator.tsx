@@ -6,7 +6,7 @@ import {
 } from '@react-navigation/native';
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { CrashGuard } from '@/components/common';
+import { CrashGuard, LayerHost } from '@/components/common';
 import { ReminderWatch } from '@/components/phone/ReminderWatch';
 import { screens, type Routes } from '@/contract/screens';
 import { useResume } from '@/hooks/useResume';
@@ -55,11 +55,11 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation, route }) => (
           <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
-            <AwaitCode name={route.name}>
+            <LayerHost><AwaitCode name={route.name}>
               <AwaitHistory route={route}>
                 {homeWaits && route.name === 'Home' ? null : children}
               </AwaitHistory>
-            </AwaitCode>
+            </AwaitCode></LayerHost>
           </CrashGuard>
         )}
       >

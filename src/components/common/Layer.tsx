@@ -1,60 +1,53 @@
-import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { columnWidth, space, useAppTheme } from '@/theme';
-import { DoubleTapShield, shieldSpot } from './DoubleTapShield';
+import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
+import { Portal } from 'react-native-paper';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
+import { Backdrop, type LayerProps } from './Backdrop';
+import { useHasOpenLayer, useIsCovered } from './openLayers';
 
-interface Props {
-  label: string;
-  align: 'center' | 'flex-end';
-  onClose: () => void;
-  /** Another layer is open above this one. */
-  covered?: boolean;
-  children: ReactNode;
-}
-
-/** Dims the app and holds a sheet or dialog above it. Escape, Android's back and a tap outside all close it. */
-export function Layer({ label, align, onClose, covered, children }: Props): ReactElement {
-  const { colors } = useAppTheme();
-  const { top } = useSafeAreaInsets();
+/** Goes round each screen. Its layers are drawn here, where the screen's session and navigation are still at hand. */
+export function LayerHost({ children }: { children: ReactNode }): ReactElement {
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={label}
-      aria-hidden={covered}
-      onRequestClose={onClose}
-    >
-      <KeyboardAvoidingView
-        behavior="padding"
-        style={[styles.column, { justifyContent: align, paddingTop: top + space.xl }]}
-      >
+    <Portal.Host>
+      <View collapsable={false} aria-hidden={useHasOpenLayer()} style={styles.fill}>
         {children}
-      </KeyboardAvoidingView>
-      {/* Last, so that the keyboard's focus starts on the content. */}
-      <Pressable
-        aria-hidden
-        tabIndex={-1}
-        onPress={({ nativeEvent }) => {
-          // In a browser, a press by key has none.
-          if (nativeEvent) shieldSpot(nativeEvent);
-          onClose();
-        }}
-        style={[StyleSheet.absoluteFill, { backgroundColor: colors.backdrop }]}
-      />
-      <DoubleTapShield />
-    </Modal>
+      </View>
+    </Portal.Host>
   );
 }
 
-const styles = StyleSheet.create({
-  column: {
-    flex: 1,
-    width: '100%',
-    maxWidth: columnWidth,
-    alignSelf: 'center',
-    zIndex: 1,
-    pointerEvents: 'box-none',
-  },
-});
+/**
+ * Holds a sheet or dialog above the screen. It is a plain view: iOS can freeze when a native Modal opens over
+ * another, or while one is closing.
+ */
+export function Layer({ label, ...backdrop }: LayerProps): ReactElement {
+  const isCovered = useIsCovered();
+  const close = useSteadyCallback(backdrop.onClose);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    // Android asks the newest listener first, which is the top layer's.
+    const back = BackHandler.addEventListener('hardwareBackPress', () => {
+      close();
+      return true;
+    });
+    return () => back.remove();
+  }, [close]);
+
+  return (
+    <Portal>
+      <View
+        role="dialog"
+        aria-label={label}
+        aria-modal={!isCovered}
+        aria-hidden={isCovered}
+        collapsable={false}
+        onAccessibilityEscape={close}
+        style={styles.fill}
+      >
+        <Backdrop {...backdrop} />
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({ fill: { flex: 1 } });

@@ -7,7 +7,7 @@ const useHosts = create<{ ids: string[] }>(() => ({ ids: [] }));
 
 /**
  * Shows the open question and toast. The app has one of these and so has each sheet, and only the topmost draws:
- * nothing outside a modal can cover it, and iOS opens a second modal only from inside the first.
+ * in a browser, nothing outside a sheet can cover it or take the focus from it.
  */
 export function Overlays(): ReactElement | null {
   const id = useId();

@@ -5,7 +5,6 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { Button, type Action } from './Button';
-import { useIsAsking } from './confirm';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
 import { Overlays } from './Overlays';
@@ -34,10 +33,9 @@ export function Sheet(props: Props): ReactElement | null {
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   const focused = useIsFocused();
-  const asking = useIsAsking();
   if (!visible || !focused) return null;
   return (
-    <Layer label={title} align="flex-end" onClose={onClose} covered={asking}>
+    <Layer label={title} align="flex-end" onClose={onClose}>
       <View
         style={[
           styles.sheet,

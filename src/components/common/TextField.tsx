@@ -11,6 +11,7 @@ import {
 import { space, touchSize, typeScale, useAppTheme } from '@/theme';
 import { Field, fieldStyles, type FieldWording } from './Field';
 import { IconButton } from './IconButton';
+import { useEcho } from './useEcho';
 
 interface Props extends FieldWording, Omit<TextInputProps, 'style'> {
   inputStyle?: StyleProp<TextStyle>;
@@ -40,6 +41,7 @@ export function TextField(props: Props): ReactElement {
       maxFontSizeMultiplier={1.6}
       {...(isPassword && asTyped)}
       {...input}
+      {...useEcho(input)}
       secureTextEntry={isPassword && !revealed}
       onFocus={(event) => {
         setFocused(true);

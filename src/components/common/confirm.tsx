@@ -30,8 +30,6 @@ export function confirm(question: Question): Promise<boolean> {
   });
 }
 
-export const useIsAsking = (): boolean => useQuestion(({ open }) => open !== undefined);
-
 export function OpenQuestion(): ReactElement | null {
   const { colors } = useAppTheme();
   const { open } = useQuestion();

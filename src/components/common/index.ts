@@ -12,6 +12,7 @@ export { Form } from './Form';
 export { Heading } from './Heading';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
+export { LayerHost } from './Layer';
 export { Message } from './Message';
 export { MoreOptions } from './MoreOptions';
 export { Notice } from './Notice';

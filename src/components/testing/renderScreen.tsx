@@ -3,7 +3,7 @@ import 'react-native-gesture-handler/jestSetup';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
-import { AppFrame } from '@/components/common';
+import { AppFrame, LayerHost } from '@/components/common';
 
 jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 
@@ -14,7 +14,7 @@ export function renderScreen(screens, params?) {
   return render(
     <AppFrame>
       <NavigationContainer>
-        <Stack.Navigator screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Navigator screenLayout={({ children }) => <LayerHost>{children}</LayerHost>} screenOptions={{ headerShown: false, animation: 'none' }}>
           {Object.keys(screens).map((name) => (
             <Stack.Screen key={name} name={name} component={screens[name]} initialParams={params} />
           ))}
