@@ -11,7 +11,7 @@ const folder = (names) => ({
     'Imports run one way: app → components and hooks → presenters → services → contract → golf; server → contract.',
 });
 const platform = {
-  regex: '^(react|expo|@react|@expo|axios|zustand|localforage|fastify|kysely|node:)',
+  regex: '^(react|expo|@react|@expo|axios|zustand|idb-keyval|fastify|kysely|node:)',
   message: 'The rules run on both the phone and the server, so they import from neither.',
 };
 const layer = (files, ...patterns) => ({

@@ -55,11 +55,13 @@ export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
         screenOptions={{ headerShown: false, cardStyle: styles.card }}
         screenLayout={({ children, navigation, route }) => (
           <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: first }] })}>
-            <LayerHost><AwaitCode name={route.name}>
-              <AwaitHistory route={route}>
-                {homeWaits && route.name === 'Home' ? null : children}
-              </AwaitHistory>
-            </AwaitCode></LayerHost>
+            <LayerHost>
+              <AwaitCode name={route.name}>
+                <AwaitHistory route={route}>
+                  {homeWaits && route.name === 'Home' ? null : children}
+                </AwaitHistory>
+              </AwaitCode>
+            </LayerHost>
           </CrashGuard>
         )}
       >

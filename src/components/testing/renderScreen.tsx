@@ -14,7 +14,10 @@ export function renderScreen(screens, params?) {
   return render(
     <AppFrame>
       <NavigationContainer>
-        <Stack.Navigator screenLayout={({ children }) => <LayerHost>{children}</LayerHost>} screenOptions={{ headerShown: false, animation: 'none' }}>
+        <Stack.Navigator
+          screenLayout={({ children }) => <LayerHost>{children}</LayerHost>}
+          screenOptions={{ headerShown: false, animation: 'none' }}
+        >
           {Object.keys(screens).map((name) => (
             <Stack.Screen key={name} name={name} component={screens[name]} initialParams={params} />
           ))}
