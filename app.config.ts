@@ -2,8 +2,10 @@
 import 'tsx/cjs';
 import type { ExpoConfig } from 'expo/config';
 import { description, version } from './package.json';
+import { withLinks } from './plugins/links';
 import { withNativeFeatures } from './plugins/nativeFeatures';
-import { lightPalette } from './src/theme/palette';
+import { privacyManifests } from './plugins/privacyManifest';
+import { darkPalette, lightPalette } from './src/theme/palette';
 
 const appId = 'org.golftracker.app';
 
@@ -15,13 +17,12 @@ const inter = [
 const config: ExpoConfig = {
   name: 'Golf Tracker',
   slug: 'golf-tournament-tracker',
-  scheme: 'golftracker',
   description,
   version,
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
   icon: './assets/icons/classic.png',
-  ios: { bundleIdentifier: appId },
+  ios: { bundleIdentifier: appId, privacyManifests },
   android: {
     package: appId,
     adaptiveIcon: {
@@ -33,6 +34,24 @@ const config: ExpoConfig = {
   web: { output: 'single', lang: 'en-GB', favicon: './assets/icons/favicon.png' },
   plugins: [
     [
+      'expo-build-properties',
+      {
+        // An app built with the iOS 27 SDK stops at launch without the scene life cycle.
+        ios: { enableSceneSupport: true },
+        // Android cannot allow plain http for a range of addresses, so `parseServer` keeps it to local ones.
+        android: { usesCleartextTraffic: true },
+      },
+    ],
+    [
+      'expo-splash-screen',
+      {
+        image: './public/icons/512.png',
+        imageWidth: 128,
+        backgroundColor: lightPalette.background,
+        dark: { backgroundColor: darkPalette.background },
+      },
+    ],
+    [
       'expo-font',
       {
         ios: { fonts: inter.map(({ path }) => path) },
@@ -42,4 +61,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withNativeFeatures(config);
+export default withLinks(withNativeFeatures(config));

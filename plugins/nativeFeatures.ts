@@ -10,7 +10,10 @@ const widget = {
 
 const alternateIcons = { Midnight: 'midnight', Fairway: 'fairway', SundayGold: 'sunday-gold' };
 
-/** Adds Apple sign-in, contacts, reminders, the other icons, the widgets and the live activity. */
+/** The project's template and the libraries would ask for these. */
+const unusedPermissions = ['WRITE_CONTACTS', 'RECORD_AUDIO', 'SYSTEM_ALERT_WINDOW'];
+
+/** Adds Apple sign-in, contacts, the camera, reminders, the other icons, the widgets and the live activity. */
 export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
   const { ios = {}, android = {}, plugins = [] } = config;
   const { monochromeImage, backgroundColor } = android.adaptiveIcon ?? {};
@@ -26,11 +29,7 @@ export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
     },
     android: {
       ...android,
-      blockedPermissions: ['android.permission.WRITE_CONTACTS'],
-      // Another icon switches the main activity off, and its stand-in gets only the links listed here.
-      intentFilters: [
-        { action: 'VIEW', category: ['DEFAULT', 'BROWSABLE'], data: [{ scheme: String(config.scheme) }] },
-      ],
+      blockedPermissions: unusedPermissions.map((name) => `android.permission.${name}`),
     },
     plugins: [
       ...plugins,
@@ -38,6 +37,14 @@ export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
       // Keeps the token out of Android's backups: another phone could not decrypt it.
       ['expo-secure-store', { faceIDPermission: false }],
       ['expo-contacts', { contactsPermission: 'Lets you pick a contact to send an invite link to.' }],
+      [
+        'expo-camera',
+        {
+          cameraPermission: 'Lets you scan the QR code of an invite.',
+          microphonePermission: false,
+          recordAudioAndroid: false,
+        },
+      ],
       ['expo-notifications', { icon: monochromeImage, color: lightPalette.fairway }],
       [
         'expo-alternate-app-icons',

@@ -6,10 +6,11 @@ import { tmpdir } from 'node:os';
 import { join, resolve } from 'node:path';
 import { expoOffline } from './run';
 
-const SOURCES = ['package.json', 'tsconfig.json', 'app.config.ts', 'assets', 'plugins', 'src'];
+const SOURCES = ['package.json', 'tsconfig.json', 'app.config.ts', 'assets', 'plugins', 'public', 'src'];
 const ICONS = { Midnight: 'midnight', Fairway: 'fairway', SundayGold: 'sunday_gold' };
 const IOS = 'ios/GolfTracker';
 const ANDROID = 'android/app/src/main';
+const SERVERS = { EXPO_PUBLIC_API_URL: 'https://golf.example.com', APP_LINK_HOSTS: 'trip.example.com' };
 
 /** Each file that must exist, with what it must hold. */
 const generated: Record<string, RegExp[]> = {
@@ -25,30 +26,55 @@ const generated: Record<string, RegExp[]> = {
     /NSAllowsLocalNetworking<\/key>\s*<true/,
     /NSLocalNetworkUsageDescription/,
     /NSAllowsArbitraryLoads<\/key>\s*<false/,
+    /NSCameraUsageDescription<\/key>\s*<string>Lets you scan/,
+    /UISceneDelegateClassName<\/key>\s*<string>EXExpoAppSceneDelegate/,
+    /<string>golftracker</,
   ],
-  [`${IOS}/GolfTracker.entitlements`]: [/com\.apple\.developer\.applesignin/, /<string>group\./],
+  // The scene starts React Native, so the app must not start it too.
+  [`${IOS}/AppDelegate.swift`]: [/ExpoReactNativeFactoryProvider/, /^(?![^]*startReactNative)/],
+  [`${IOS}/PrivacyInfo.xcprivacy`]: [/1C8F\.1/, /DataTypeEmailAddress/, /NSPrivacyTracking<\/key>\s*<false/],
+  [`${IOS}/GolfTracker.entitlements`]: [
+    /com\.apple\.developer\.applesignin/,
+    /applinks:golf\.example\.com[^]*applinks:trip\.example\.com/,
+    /<string>group\./,
+  ],
   'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [/<string>group\./],
   'ios/ExpoWidgetsTarget/index.swift': [/NextRound\(\)/, /WidgetLiveActivity\(\)/],
   'ios/Podfile': [/target ["']ExpoWidgetsTarget["']/],
   [`${ANDROID}/AndroidManifest.xml`]: [
     /READ_CONTACTS"\/>/,
+    /CAMERA"\/>/,
+    /RECORD_AUDIO" tools:node="remove"/,
+    /usesCleartextTraffic="true"/,
+    /autoVerify="true"((?!<\/intent-filter>)[^])*"trip\.example\.com" android:pathPrefix="\/join\/"/,
     /WRITE_CONTACTS" tools:node="remove"/,
     /<receiver android:name="\.widget\.NextRound"/,
     /default_notification_icon/,
     /dataExtractionRules="@xml\/secure_store/,
     ...Object.keys(ICONS).map(
-      (name) => new RegExp(`"\\.MainActivity${name}"((?!</activity-alias>)[^])*android:scheme=`),
+      (name) =>
+        new RegExp(
+          `"\\.MainActivity${name}"((?!</activity-alias>)[^])*"golftracker"((?!</activity-alias>)[^])*autoVerify`,
+        ),
     ),
   ],
   [`${ANDROID}/res/xml/widgetprovider_nextround.xml`]: [/home_screen/],
-  'android/app/src/debug/AndroidManifest.xml': [/usesCleartextTraffic="true"/],
+  [`${ANDROID}/res/values/styles.xml`]: [/windowSplashScreenAnimatedIcon/],
+  [`${ANDROID}/res/values-night/colors.xml`]: [/splashscreen_background/],
 };
 for (const [name, file] of Object.entries(ICONS)) {
   generated[`${IOS}/Images.xcassets/${name}.appiconset/Contents.json`] = [/\.png/];
   generated[`${ANDROID}/res/mipmap-anydpi-v26/ic_launcher_${file}.xml`] = [/<foreground/];
 }
 
-const shared = ['expo-alternate-app-icons', 'expo-contacts', 'expo-notifications', 'expo-secure-store'];
+const shared = [
+  'expo-alternate-app-icons',
+  'expo-camera',
+  'expo-splash-screen',
+  'expo-contacts',
+  'expo-notifications',
+  'expo-secure-store',
+];
 /** The app's packages are all devDependencies, which autolinking must still find. */
 const linked = {
   'resolve -p apple': [...shared, 'expo-apple-authentication', 'expo-widgets', '@expo/ui'],
@@ -58,7 +84,7 @@ const linked = {
 };
 
 function node(script: string, command: string, cwd: string): string {
-  const env = { ...process.env, ...expoOffline, CI: '1' };
+  const env = { ...process.env, ...expoOffline, ...SERVERS, CI: '1' };
   return execFileSync(process.execPath, [require.resolve(script), ...command.split(' ')], {
     cwd,
     env,

@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
-import { PanGestureHandler, State } from 'react-native-gesture-handler';
+import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/common';
 import { rowHeight } from '@/components/setup/boardLayout';
 import { renderScreen } from '@/components/testing/renderScreen';
@@ -34,15 +34,17 @@ test('a player is lifted, dropped on another and created there', async () => {
   });
 
   const pan = () =>
-    within(screen.getByLabelText('Foursome 1')).UNSAFE_getAllByType(PanGestureHandler)[0].props;
-  const touch = (absoluteY) => ({ nativeEvent: { x: 10, y: 20, absoluteX: 40, absoluteY } });
+    within(screen.getByLabelText('Foursome 1'))
+      .UNSAFE_getByType(GestureDetector)
+      .props.gesture.toGestureArray()[0].handlers;
+  const touch = (absoluteY) => ({ x: 10, y: 20, absoluteX: 40, absoluteY });
   act(() => {
-    pan().onBegan(touch(300));
-    pan().onActivated(touch(305));
+    pan().onBegin(touch(300));
+    pan().onStart(touch(305));
   });
-  act(() => pan().onGestureEvent(touch(300 + rowHeight)));
+  act(() => pan().onUpdate(touch(300 + rowHeight)));
   expect(screen.getAllByText('You', { includeHiddenElements: true })).toHaveLength(2);
-  act(() => pan().onHandlerStateChange({ nativeEvent: { oldState: State.ACTIVE, state: State.END } }));
+  act(() => pan().onEnd(touch(300 + rowHeight), true));
 
   await act(() => jest.advanceTimersByTimeAsync(1000));
   await act(async () => fireEvent.press(screen.getByRole('button', { name: 'Create' })));

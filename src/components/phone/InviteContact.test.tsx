@@ -52,6 +52,14 @@ test('a contact with no address says so', async () => {
   expect(screen.getByText('That contact has no phone number or e-mail address.')).toBeTruthy();
 });
 
+test('a contact that the phone shows but does not share says what to do', async () => {
+  await open({});
+  const hidden = () => Promise.reject(new Error('Contact with id 7F3A not found'));
+  Contact.presentPicker.mockResolvedValue({ getPhones: hidden, getEmails: hidden });
+  await press(offer());
+  expect(screen.getByText(/keep that contact from this app/)).toBeTruthy();
+});
+
 test('a refusal leaves only the link', async () => {
   await open({ granted: false });
   await press(offer());

@@ -17,7 +17,14 @@ export async function pickContact(): Promise<Address[] | 'denied' | 'cancelled'>
   if (!(await requestPermissionsAsync()).granted) return 'denied';
   const contact = await Contact.presentPicker();
   if (!contact) return 'cancelled';
-  const [phones, emails] = await Promise.all([contact.getPhones(), contact.getEmails()]);
+  // Where an iPhone shares only some contacts with the app, its picker still shows them all.
+  const [phones, emails] = await Promise.all([contact.getPhones(), contact.getEmails()]).catch(
+    (cause: unknown) => {
+      throw new Error('The phone’s settings keep that contact from this app. Share the link instead.', {
+        cause,
+      });
+    },
+  );
   const each = (kind: Address['kind'], values: (string | undefined)[]): Address[] =>
     [...new Set(values)].flatMap((value) => (value ? { kind, value } : []));
   return [
