@@ -18,9 +18,17 @@ test('the profile is edited, and a bad index is named beside its field', async (
   await expect.poll(() => ana.get('/me')).toMatchObject({ displayName: 'Ana Silva', handicapIndex: -1.5 });
 });
 
-test('the password changes only with the current one, and the new one signs in', async ({ phone, seed }) => {
+test('other devices are signed out, and the password changes only with the current one', async ({
+  phone,
+  seed,
+}) => {
   const ana = await seed.user('Ana');
   const page = await phone(ana, '/account');
+  await button(page, 'Sign out other devices').click();
+  await button(page, 'Sign them out').click();
+  await expect(shown(page, 'Your other devices are signed out.')).toBeVisible();
+  await expect(ana.get('/me')).rejects.toThrow('401');
+
   await button(page, 'Change password').click();
   await page.getByLabel('Current password').fill('not the password');
   await page.getByLabel('New password').fill('another long one');
@@ -58,7 +66,7 @@ test('signing out warns of unsent changes, and keeps them for the next sign-in',
   await expect.poll(async () => (await ana.get('/groups')).groups).toMatchObject([{ name: 'Dawn Patrol' }]);
 });
 
-test('deleting an account asks first, needs the server, and leaves others’ results whole', async ({
+test('deleting an account needs its password and the server, and leaves others’ results whole', async ({
   phone,
   seed,
 }) => {
@@ -71,11 +79,15 @@ test('deleting an account asks first, needs the server, and leaves others’ res
   const page = await phone(ben, '/account');
   await page.context().setOffline(true);
   await button(page, 'Delete account').click();
+  const password = page.getByLabel('Password', { exact: true });
+  await password.fill('not the password');
   await button(page, 'Delete for good').click();
   await expect(shown(page, 'The server cannot be reached')).toBeVisible();
 
   await page.context().setOffline(false);
-  await button(page, 'Delete account').click();
+  await button(page, 'Delete for good').click();
+  await expect(shown(page, 'That is not your current password.')).toBeVisible();
+  await password.fill(PASSWORD);
   await button(page, 'Delete for good').click();
   await expect(button(page, 'Sign in')).toBeVisible();
   await expect(ben.get('/me')).rejects.toThrow('401');

@@ -43,3 +43,31 @@ test('a wrong password and a missing connection each say so', async ({ phone, se
   await expect(shown(page, 'The server cannot be reached')).toBeVisible();
   await expect(page.getByLabel('E-mail')).toHaveValue(ana.email);
 });
+
+test('a forgotten password says whom to ask, and their link works once, signed in or not', async ({
+  phone,
+  seed,
+  server,
+}) => {
+  const [ana, ben] = [await seed.user('Ana'), await seed.user('Ben')];
+  const page = await phone();
+  await button(page, 'Forgot password?').click();
+  await expect(shown(page, 'Ask whoever runs this server for a reset link.')).toBeVisible();
+
+  async function follow(link) {
+    await page.goto(link);
+    await page.getByLabel('New password', { exact: true }).fill('another long one');
+    await button(page, 'Save and sign in').click();
+  }
+  for (const user of [ana, ben]) {
+    const [link] = /^http\S+/m.exec(await server.command('reset-password', user.email, '--link'));
+    await follow(link);
+    await expect(button(page, 'Create a group')).toBeVisible();
+    await expect(user.get('/me')).rejects.toThrow('401');
+    await follow(link);
+    await expect(shown(page, 'This link has been used')).toBeVisible();
+    await button(page, 'Keep my password').click();
+    await button(page, 'Settings').click();
+    await expect(button(page, new RegExp(`^Edit profile: ${user.name}`))).toBeVisible();
+  }
+});

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { Sessions } from '@/services/session/Sessions';
 import { roundData } from '@/services/store/roundData';
 import { enter } from '@/services/store/scoring';
-import { courseBody, roundBody, serverForTests } from '../server/testing/fixtures';
+import { courseBody, DAY, holes, roundBody, serverForTests } from '../server/testing/fixtures';
 import { MemoryStorage } from './testing/memoryStorage';
 import { StandIn } from './testing/standIn';
 
@@ -53,7 +53,9 @@ async function anaOnTheCourse() {
 
 test('scores queued when the session expires are kept from the next user, and sent when theirs returns', async () => {
   const { ana, phone, session, score, entries } = await anaOnTheCourse();
-  await session.api.post('/auth/logout');
+  server.clock.now += 90 * DAY;
+  await ana.read('/me');
+  server.clock.now += 90 * DAY;
   score();
   const signedOut = phone.reaches('signedOut');
   await session.sync.syncNow();
@@ -135,4 +137,15 @@ test('data from a newer app is refused, not overwritten', async () => {
     message: expect.stringContaining('newer'),
   });
   expect(phone.storage.data.get('format')).toBe('99');
+});
+
+test('a phone that has signed in before is not locked out by guesses from its own network', async () => {
+  const [ana, phone] = [await account('Ana'), handset()];
+  await phone.signIn(ana);
+  await phone.sessions.signOut();
+  await Promise.all(
+    holes(20).map(() => server.client().post('/auth/login', { ...ana.login, password: 'guess' })),
+  );
+  await expect(handset().signIn(ana)).rejects.toMatchObject({ status: 429 });
+  expect((await phone.signIn(ana)).store.view.profile.id).toBe(ana.id);
 });

@@ -53,7 +53,7 @@ function Register({ code }: Link): ReactElement {
   );
   if (name) {
     return (
-      <SignInForm invitation={`You are invited to ${name}. It is free to join.`}>
+      <SignInForm invitation={`You are invited to ${name}. It is free to join.`} inviteCode={code}>
         <OpenInApp />
       </SignInForm>
     );

@@ -25,7 +25,7 @@ const Stack = createStack<Routes>();
 const roundTabs: Name[] = ['Score', 'Card', 'Leaderboard'];
 
 function isOpen(name: Name, signedIn: boolean): boolean {
-  return name === 'Join' || (name === 'SignIn') !== signedIn;
+  return name === 'Join' || name === 'ResetPassword' || (name === 'SignIn') !== signedIn;
 }
 
 /** A link that needs an account opens once the user has signed in. */

@@ -1,4 +1,5 @@
 // Every other screen, by its name in `screens`. A browser fetches these just after the first paint.
+export { ResetPasswordScreen as ResetPassword } from '../account/ResetPasswordScreen';
 export { SettingsScreen as Settings } from '../account/SettingsScreen';
 export { SyncScreen as Sync } from '../account/SyncScreen';
 export { CourseScreen as Course } from '../course/CourseScreen';

@@ -1,8 +1,9 @@
-import { spawn } from 'node:child_process';
+import { execFile, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { promisify } from 'node:util';
 
 const COMMAND = 'dist/server/cli.mjs';
 
@@ -35,14 +36,10 @@ export async function startServer() {
 
   return {
     url: running.url,
-    /** Runs another subcommand on the same database. */
+    /** Runs another subcommand on the same database, and gives what it prints. */
     async command(...args) {
-      const child = spawn(process.execPath, [COMMAND, ...args], {
-        env,
-        stdio: ['ignore', 'ignore', 'inherit'],
-      });
-      const [code] = await once(child, 'exit');
-      if (code !== 0) throw new Error(`${args[0]} stopped with code ${code}.`);
+      const options = { env: { ...env, PUBLIC_URL: running.url } };
+      return (await promisify(execFile)(process.execPath, [COMMAND, ...args], options)).stdout;
     },
     async restart() {
       await halt();

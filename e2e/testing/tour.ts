@@ -87,7 +87,7 @@ export const adminStops = ({
   NewCourse: [['/course/new', 'Save course']],
   EditCourse: [[`${course}/edit`]],
   Stats: [['/player/stats']],
-  Settings: [['/account', /^Edit profile/, 'Close', 'Change password']],
+  Settings: [['/account', /^Edit profile/, 'Close', 'Change password', 'Close', 'Delete account']],
   Sync: [['/account/sync']],
 });
 
@@ -99,7 +99,8 @@ export const offlineStops = ({ group, live }): Stop[] => [
 
 /** What someone with no account sees. */
 export const visitorStops = ({ join }): Record<string, Stop[]> => ({
-  SignIn: [['/', 'Sign in']],
+  SignIn: [['/', 'Sign in', 'Forgot password?']],
+  ResetPassword: [['/account/reset/gone', 'Save and sign in']],
   Join: [[join], ['/join/gone']],
 });
 

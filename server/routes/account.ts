@@ -5,6 +5,7 @@ import {
   forgottenPasswordSchema,
   ownerProofSchema,
   passwordChangeSchema,
+  type PasswordHelp,
   passwordResetSchema,
   registrationSchema,
   signInSchema,
@@ -55,6 +56,13 @@ export const accountRoutes: Route[] = [
     open: true,
     body: appleSignInSchema,
     handle: (context, { body }) => signInWithApple(context, parseOrRefuse(appleSignInSchema, body)),
+  },
+  {
+    method: 'GET',
+    path: '/auth/forgot',
+    summary: 'Whether reset links are mailed, and whom to ask for one',
+    open: true,
+    handle: ({ mailer, operatorContact }): PasswordHelp => ({ sendsMail: !!mailer, operatorContact }),
   },
   {
     method: 'POST',

@@ -27,6 +27,7 @@ export const screens = {
   Stats: at('player/stats'),
   Settings: at('account'),
   Sync: at('account/sync'),
+  ResetPassword: at<{ token: string; saved?: true }>('account/reset/:token'),
 };
 
 export type Routes = { [Name in keyof typeof screens]: (typeof screens)[Name]['params'] };

@@ -1,15 +1,17 @@
-import { mdiDeleteOutline, mdiLogout } from '@mdi/js';
-import type { ReactElement } from 'react';
-import { Card, confirm, Notice, Row } from '@/components/common';
+import { mdiDeleteOutline, mdiDevices, mdiLogout } from '@mdi/js';
+import { useState, type ReactElement } from 'react';
+import { Card, confirm, Notice, Row, toast } from '@/components/common';
 import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { sessions } from '@/services/session';
 import { countChanges } from '@/services/store/backlog';
+import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Signing out, and deleting the account. */
 export function LeaveAccount(): ReactElement {
-  const { store } = useSession();
+  const { store, api } = useSession();
+  const [isDeleting, setIsDeleting] = useState(false);
   const { run, busy, problem } = useAttempt();
 
   async function signOut(): Promise<void> {
@@ -29,15 +31,14 @@ export function LeaveAccount(): ReactElement {
     if (agreed) await run(() => sessions.signOut());
   }
 
-  async function deleteAccount(): Promise<void> {
+  async function signOutOthers(): Promise<void> {
     const agreed = await confirm({
-      title: 'Delete your account?',
-      message:
-        'Your profile, your own rounds and anything not yet sent are deleted for good. Your groups keep their results, with you as “Former player”.',
-      confirmLabel: 'Delete for good',
-      danger: true,
+      title: 'Sign out your other devices?',
+      message: 'They keep any scores that they have not sent, until you sign in there again.',
+      confirmLabel: 'Sign them out',
     });
-    if (agreed) await run(() => sessions.deleteAccount());
+    if (agreed && (await run(() => api.post('/auth/logout-others'))))
+      toast('Your other devices are signed out.');
   }
 
   const row = { trailing: null, disabled: busy };
@@ -46,8 +47,16 @@ export function LeaveAccount(): ReactElement {
       {problem && <Notice tone="error" message={problem} />}
       <Card flush>
         <Row {...row} icon={mdiLogout} title="Sign out" onPress={signOut} />
-        <Row {...row} danger icon={mdiDeleteOutline} title="Delete account" onPress={deleteAccount} />
+        <Row {...row} icon={mdiDevices} title="Sign out other devices" onPress={signOutOthers} />
+        <Row
+          {...row}
+          danger
+          icon={mdiDeleteOutline}
+          title="Delete account"
+          onPress={() => setIsDeleting(true)}
+        />
       </Card>
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
     </>
   );
 }

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
-import { Form, Notice, Sheet, TextField, toast } from '@/components/common';
-import { LIMITS } from '@/contract/limits';
+import { Form, Notice, Sheet, toast } from '@/components/common';
 import { passwordChangeSchema } from '@/contract/schemas/account';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { useSession } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useFields } from '@/hooks/useFields';
+import { PasswordField } from './PasswordField';
 
 export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { api } = useSession();
@@ -19,24 +19,12 @@ export function PasswordSheet({ onClose }: { onClose: () => void }): ReactElemen
     toast('Password changed. Your other devices are signed out.');
   }
 
-  const secret = { secureTextEntry: true, autoCapitalize: 'none', onSubmitEditing: save } as const;
   return (
     <Sheet title="Change password" onClose={onClose} action={{ label: 'Save', onPress: save, busy }}>
       {problem && <Notice tone="error" message={problem} />}
       <Form>
-        <TextField
-          label="Current password"
-          autoComplete="current-password"
-          {...secret}
-          {...field('currentPassword')}
-        />
-        <TextField
-          label="New password"
-          autoComplete="new-password"
-          hint={`At least ${LIMITS.minPassword} characters.`}
-          {...secret}
-          {...field('newPassword')}
-        />
+        <PasswordField label="Current password" {...field('currentPassword')} onSubmitEditing={save} />
+        <PasswordField isNew label="New password" {...field('newPassword')} onSubmitEditing={save} />
       </Form>
     </Sheet>
   );

@@ -4,7 +4,6 @@ import { AppMark, Button, Form, Notice, Page, Text, TextField } from '@/componen
 import { AppleButton } from '@/components/phone/AppleButton';
 import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
 import { ChooseServer, ServerRow } from '@/components/phone/servers';
-import { LIMITS } from '@/contract/limits';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { parseIndex } from '@/golf/notation';
@@ -15,23 +14,29 @@ import { useServers } from '@/hooks/useServers';
 import { defaultServer } from '@/services/api/defaultServer';
 import { sessions } from '@/services/session';
 import { space } from '@/theme';
-import { IndexField, OPTIONAL_INDEX } from './IndexField';
+import { EmailField } from './EmailField';
 import { FirstPull } from './FirstPull';
+import { ForgotPasswordSheet } from './ForgotPasswordSheet';
+import { IndexField, OPTIONAL_INDEX } from './IndexField';
+import { PasswordField } from './PasswordField';
 
 interface Props {
   /** Says why the user is here, such as an invite, and starts on creating an account. */
   invitation?: string;
+  /** A server may take new accounts only with one. */
+  inviteCode?: string;
   /** Another way in, shown above the fields. */
   children?: ReactNode;
 }
 
-export function SignInForm({ invitation, children }: Props): ReactElement {
+export function SignInForm({ invitation, inviteCode, children }: Props): ReactElement {
   const state = useSessionState();
   const server = useServers().chosen;
   const [isNew, setIsNew] = useState(invitation !== undefined);
   const form = useFields({ displayName: '', email: '', password: '', handicapIndex: '' });
   const { typed, passes } = form;
   const attempt = useAttempt();
+  const [hasForgotten, setHasForgotten] = useState(false);
 
   if (state.phase === 'signedIn') return <FirstPull session={state.session} />;
   if (!server) return <ChooseServer />;
@@ -39,7 +44,7 @@ export function SignInForm({ invitation, children }: Props): ReactElement {
 
   function submit(): void {
     const index = parseIndex(isNew ? typed.handicapIndex : '');
-    const body = { ...typed, handicapIndex: 'index' in index ? index.index : null };
+    const body = { ...typed, inviteCode, handicapIndex: 'index' in index ? index.index : null };
     const found = fieldProblems(isNew ? registrationSchema : signInSchema, body);
     if ('problem' in index) found.handicapIndex = index.problem;
     if (passes(found)) void attempt.run(() => sessions.signIn(isNew ? 'register' : 'login', body));
@@ -80,27 +85,13 @@ export function SignInForm({ invitation, children }: Props): ReactElement {
       {showsServer && <ServerRow fixed={invitation !== undefined} />}
       {attempt.problem && <Notice tone="error" message={attempt.problem} />}
       {children}
-      <AppleButton run={attempt.run} />
+      <AppleButton run={attempt.run} inviteCode={inviteCode} />
       <Form>
         {isNew && (
           <TextField label="Your name" autoComplete="name" autoCapitalize="words" {...field('displayName')} />
         )}
-        <TextField
-          label="E-mail"
-          inputMode="email"
-          autoComplete="email"
-          autoCapitalize="none"
-          autoCorrect={false}
-          {...field('email')}
-        />
-        <TextField
-          label="Password"
-          secureTextEntry
-          autoCapitalize="none"
-          autoComplete={isNew ? 'new-password' : 'current-password'}
-          hint={isNew ? `At least ${LIMITS.minPassword} characters.` : undefined}
-          {...field('password')}
-        />
+        <EmailField {...field('email')} />
+        <PasswordField label="Password" isNew={isNew} {...field('password')} />
         {isNew && <IndexField hint={OPTIONAL_INDEX} {...field('handicapIndex')} />}
       </Form>
       <Button
@@ -111,8 +102,10 @@ export function SignInForm({ invitation, children }: Props): ReactElement {
           passes({});
         }}
       />
+      {!isNew && <Button variant="text" label="Forgot password?" onPress={() => setHasForgotten(true)} />}
       {!invitation && <OpenLinkButton />}
       {!showsServer && <ServerRow folded />}
+      {hasForgotten && <ForgotPasswordSheet email={typed.email} onClose={() => setHasForgotten(false)} />}
     </Page>
   );
 }

@@ -10,14 +10,14 @@ import { sessions } from '@/services/session';
 import { radius, useAppTheme } from '@/theme';
 import type { AppleButtonProps } from './AppleButton';
 
-export function AppleButton({ run }: AppleButtonProps): ReactElement {
+export function AppleButton({ run, inviteCode }: AppleButtonProps): ReactElement {
   const { dark } = useAppTheme();
   return (
     <AppleAuthenticationButton
       buttonType={AppleAuthenticationButtonType.CONTINUE}
       buttonStyle={dark ? AppleAuthenticationButtonStyle.WHITE : AppleAuthenticationButtonStyle.BLACK}
       cornerRadius={radius.field}
-      onPress={() => run(() => signInWithApple(sessions))}
+      onPress={() => run(() => signInWithApple(sessions, inviteCode))}
       style={styles.button}
     />
   );

@@ -59,6 +59,12 @@ export const ownerProofSchema = v.union(
   'Enter your password, or sign in with Apple again.',
 );
 
+/** What a server can do for someone who has forgotten their password. */
+export interface PasswordHelp {
+  sendsMail: boolean;
+  operatorContact?: string;
+}
+
 export const forgottenPasswordSchema = v.object({ email });
 
 export const passwordResetSchema = v.object({ token: v.string(), newPassword, deviceKey });

@@ -7,8 +7,8 @@ import type { Sessions } from '../session/Sessions';
 /** Apple gives the name once only, so it is kept for the next try if the server cannot be reached. */
 const names = new Map<string, string>();
 
-/** Does nothing if the user cancels. */
-export async function signInWithApple(sessions: Pick<Sessions, 'signIn'>): Promise<void> {
+/** What shows the server that this Apple user is here now. Null if they cancel. */
+export async function proveWithApple(): Promise<object | null> {
   const nonce = newId();
   const credential = await signInAsync({
     requestedScopes: [AppleAuthenticationScope.FULL_NAME],
@@ -17,10 +17,18 @@ export async function signInWithApple(sessions: Pick<Sessions, 'signIn'>): Promi
     if (cause.code === 'ERR_REQUEST_CANCELED') return null;
     throw new Error('Apple could not sign you in. Try again, or use your e-mail address.', { cause });
   });
-  if (!credential) return;
+  if (!credential) return null;
 
   const { user, fullName, identityToken } = credential;
   const name = [fullName?.givenName, fullName?.familyName].join(' ').trim();
   if (name) names.set(user, [...name].slice(0, LIMITS.displayName).join(''));
-  await sessions.signIn('apple', { identityToken, nonce, displayName: names.get(user) });
+  return { identityToken, nonce, displayName: names.get(user) };
+}
+
+export async function signInWithApple(
+  sessions: Pick<Sessions, 'signIn'>,
+  inviteCode?: string,
+): Promise<void> {
+  const proof = await proveWithApple();
+  if (proof) await sessions.signIn('apple', { ...proof, inviteCode });
 }

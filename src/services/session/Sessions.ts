@@ -5,6 +5,7 @@ import { serverName } from '../api/serverAddress';
 import { upgradeStore } from '../storage/format';
 import { type Device, LocalStore } from '../store/LocalStore';
 import { SyncLoop } from '../sync/SyncLoop';
+import { deviceKeyIn } from './deviceKey';
 import { type Credentials, type Secrets, Servers } from './Servers';
 
 /** The signed-in user's store, their line to the server, and the loop that joins the two. */
@@ -76,10 +77,16 @@ export class Sessions {
     await this.resume();
   }
 
-  async signIn(route: 'login' | 'register' | 'apple', body: object): Promise<void> {
+  async signIn(route: 'login' | 'register' | 'apple' | 'reset', body: object): Promise<void> {
     const server = this.servers.chosen!;
-    const { token, profile } = await this.publicApi.post<Credentials>(`/auth/${route}`, body);
+    const deviceKey = await deviceKeyIn(this.servers.storageOf(server), this.platform.newId);
+    const { token, profile } = await this.apiOf(server).post<Credentials>(`/auth/${route}`, {
+      ...body,
+      deviceKey,
+    });
     if (!token) throw new Unreachable();
+    // A reset link may be opened where someone is signed in.
+    if (this.current?.server === server) await this.close(false);
     const credentials = { token, profile, hasPassword: route !== 'apple' };
     await this.servers.keepCredentials(server, credentials).catch((cause: unknown) => {
       // Storage that is still full must not keep unsaved scores from the server too.
@@ -101,9 +108,9 @@ export class Sessions {
     if (session.store.state.getState().queue.length === 0) await session.store.erase();
   }
 
-  async deleteAccount(): Promise<void> {
+  async deleteAccount(proof: object): Promise<void> {
     const session = this.current?.session;
-    await session?.api.post('/me/delete');
+    await session?.api.post('/me/delete', proof);
     // Or they would be kept for a return that cannot come.
     await session?.store.discard([...session.store.state.getState().unsavedIds]);
     await this.close(false);
