@@ -106,9 +106,9 @@ describe('an edit made with no signal', () => {
 
 describe('the card of a latecomer added with no signal lands', () => {
   test.each([
-    ['alone', {}, []],
-    ['with a new name', { name: 'May Medal' }, [expect.stringContaining('is over')]],
-  ])('in a round that has completed meanwhile, when added %s', async (_, more, refusals) => {
+    ['alone', {}],
+    ['with a new name', { name: 'May Medal' }],
+  ])('in a round that has completed meanwhile, when added %s', async (_, more) => {
     const { round, ana, ben, cal, dee, anas, edit } = await twoAdmins();
     const zed = guest('Zed');
     edit(anas, (details, first) => {
@@ -122,7 +122,7 @@ describe('the card of a latecomer added with no signal lands', () => {
     );
     await anas.restart();
     await anas.sync();
-    expect(anas.refusals).toEqual(refusals);
+    expect(anas.refusals).toEqual([]);
     expect(await round.board()).toMatchObject({
       state: 'completed',
       winners: [zed.playerKey],
@@ -130,17 +130,17 @@ describe('the card of a latecomer added with no signal lands', () => {
     });
   });
 
-  test('in the seat of the player whom they replace, though the change of game is refused', async () => {
+  test('in the place of the player whom they replace, though the change of game is refused', async () => {
     const { round, dee, anas, edit, draw } = await twoAdmins();
     const zed = guest('Zed');
     edit(anas, (details, first) => {
-      details.allowancePct = 90;
+      details.nine = 'back';
       first[1] = zed;
     });
-    anas.score(round, zed, 1, 6);
+    anas.score(round, zed, 10, 6);
     await round.enter(dee, [score(dee, 1, 4)]);
     await anas.sync();
-    expect(anas.refusals).toEqual([expect.stringContaining('handicap percentage are fixed')]);
+    expect(anas.refusals).toEqual([expect.stringContaining('scores on hole 1')]);
     expect(await draw()).toEqual(['Ana Zed Cal', 'Dee']);
     expect((await round.row(zed)).gross).toBe(6);
   });

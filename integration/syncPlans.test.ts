@@ -176,6 +176,7 @@ describe('made with no signal', () => {
 
     phone.line.intercept = null;
     phone.store.retry([phone.queue[0].id]);
+    phone.store.submit('finishCard', round.id, { deviceId: phone.store.device.id });
     await phone.sync();
     expect((await ana.read(`/rounds/${round.id}`)).state).toBe('completed');
   });

@@ -40,7 +40,7 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
                 key={teeId}
                 icon={mdiFlagTriangle}
                 title={name}
-                subtitle={`Rating ${rating.toFixed(1)} · Slope ${slope}`}
+                subtitle={rating === undefined ? 'Unrated' : `Rating ${rating.toFixed(1)} · Slope ${slope}`}
               />
             ))}
           </Card>

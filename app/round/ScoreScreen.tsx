@@ -16,7 +16,8 @@ import { seatLabel, SeatSheet } from '@/components/scorecard/SeatSheet';
 import { StrokePad } from '@/components/scorecard/StrokePad';
 import { WolfPick } from '@/components/scorecard/WolfPick';
 import { cellKey } from '@/contract/cells';
-import { formats } from '@/golf/formats';
+import { usesPicks } from '@/golf/contest';
+import { wolfTurnsOf } from '@/golf/wolfPicks';
 import { redrawingAfterPaint } from '@/hooks/redraws';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
@@ -36,7 +37,7 @@ function Hole({ data }: { data: RoundData }): ReactElement {
   const { round } = data;
   const { holes, par, strokeIndex } = round.card;
   const { foursome } = seat;
-  const hasWolf = formats[round.format].usesPicks;
+  const hasWolf = usesPicks(round);
   const layout = useHoleLayout(hasWolf);
   const finish = useCardFinish(round.id);
   const [sheet, setSheet] = useState<OpenSheet>(null);
@@ -70,6 +71,7 @@ function Hole({ data }: { data: RoundData }): ReactElement {
     return { label: 'Finish card', onPress: gaps.length > 0 ? () => setSheet('gaps') : finish };
   };
 
+  const wolfTurn = hasWolf && wolfTurnsOf(round, scores, foursome).get(hole);
   const tools = { seatLabel: seatLabel(scoring), onOpen: setSheet };
   const gap = { gap: layout.gap };
   return (
@@ -85,8 +87,9 @@ function Hole({ data }: { data: RoundData }): ReactElement {
             roomy={layout.roomy}
             onTurn={turn}
           />
-          {hasWolf && (
+          {wolfTurn && (
             <WolfPick
+              wolf={wolfTurn.wolf}
               foursome={foursome}
               hole={hole}
               picked={scores.picks[foursome.id]?.[hole]}

@@ -1,12 +1,6 @@
 import { noSuchRound, visibleRound } from '@/contract/access';
 import type { Effects, CommandContext } from '@/contract/apply/types';
-import {
-  applyCommand,
-  type Command,
-  commandRules,
-  type CommandType,
-  recordsNamed,
-} from '@/contract/commands';
+import { applyCommand, type Command, commandRules, recordsNamed } from '@/contract/commands';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -25,16 +19,6 @@ import { courseScope, roundScope, userScope, type Write, writing } from '../stor
 import { loadProfile } from '../store/users';
 import { spreadProfile } from './account';
 import { loadRecords } from './records';
-
-const READS_ENTRIES: CommandType[] = [
-  'editRound',
-  'addPlayers',
-  'revertRound',
-  'endRound',
-  'enterScores',
-  'reviewHeld',
-  'reviewManyHeld',
-];
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {
   const own = userScope(userId);
@@ -105,7 +89,8 @@ export async function runCommand(
     const isBuried = type === 'createRound' && !records.round && (await hasTombstone(db, targetId));
     if (isBuried) throw noSuchRound();
 
-    const readsEntries = READS_ENTRIES.includes(type) && visibleRound(records.round, records.group, userId);
+    const readsEntries =
+      commandRules[type].readsEntries && visibleRound(records.round, records.group, userId);
     const before = {
       actor,
       now,

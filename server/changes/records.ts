@@ -1,11 +1,11 @@
-import { administeredGroup, administeredRound, visibleGroup, visibleRound } from '@/contract/access';
-import { knownCourse } from '@/contract/apply/courses';
+import type { RecordIds } from '@/contract/apply/command';
 import type { CommandContext } from '@/contract/apply/types';
-import { commandRules, type CommandType, isCreate, type RecordIds } from '@/contract/commands';
+import { commandRules, type CommandType } from '@/contract/commands';
 import type { Db } from '../db/tables';
 import { loadCourse } from '../store/courses';
 import { loadGroup } from '../store/groups';
 import { loadRound } from '../store/rounds';
+import { loadProfile } from '../store/users';
 
 export type Records = Pick<CommandContext, 'course' | 'group' | 'round'>;
 
@@ -15,15 +15,9 @@ export async function loadRecords(db: Db, ids: RecordIds): Promise<Records> {
   return { round, group, course: await loadCourse(db, ids.courseId) };
 }
 
-const OPEN_TO_MEMBERS: CommandType[] = ['removePlayer', 'confirmHandicaps', 'enterScores'];
-
 /** For a body too broken to apply: someone who may not act is told that, and nothing about the body. */
 export async function checkAccess(db: Db, userId: string, type: CommandType, id: string): Promise<void> {
-  const { target } = commandRules[type];
-  if (isCreate(type) || target === 'profile') return;
-  const { course, group, round } = await loadRecords(db, { [`${target}Id`]: id });
-  const open = OPEN_TO_MEMBERS.includes(type);
-  if (target === 'course') knownCourse(course);
-  else if (target === 'group') (open ? visibleGroup : administeredGroup)(group, userId);
-  else (open ? visibleRound : administeredRound)(round, group, userId);
+  const { target, who } = commandRules[type];
+  const records = await loadRecords(db, { [`${target}Id`]: id });
+  who({ actor: await loadProfile(db, userId), now: 0, entries: [], ...records });
 }

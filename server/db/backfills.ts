@@ -1,7 +1,8 @@
 import type { Course, Round } from '@/contract/records';
+import { upgradedEntry, upgradedRound } from '@/contract/upgrade';
 import type { Db } from './tables';
 
-// Steps of the second migration, which copy into columns what the first schema kept only inside records.
+// Steps of the second migration, which bring records up to date and copy parts of them into columns.
 
 const ROWS_AT_A_TIME = 200;
 
@@ -39,5 +40,30 @@ export async function indexRounds(db: Db): Promise<void> {
       )
       .onConflict((conflict) => conflict.doNothing())
       .execute();
+  }
+}
+
+export async function upgradeRecords(db: Db): Promise<void> {
+  for await (const round of everyRecord<Round>(db, 'rounds')) {
+    await db
+      .updateTable('rounds')
+      .set({ record: JSON.stringify(upgradedRound(round)) })
+      .where('id', '=', round.id)
+      .execute();
+    const entries = await db
+      .selectFrom('entries')
+      .select(['id', 'record'])
+      .where('round_id', '=', round.id)
+      .execute();
+    for (const { id, record: stored } of entries) {
+      const record = JSON.stringify(upgradedEntry(JSON.parse(stored)));
+      if (record === stored) continue;
+      await db
+        .updateTable('entries')
+        .set({ record })
+        .where('round_id', '=', round.id)
+        .where('id', '=', id)
+        .execute();
+    }
   }
 }

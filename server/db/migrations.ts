@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import { PostgresAdapter, sql } from 'kysely';
-import { indexCourses, indexRounds } from './backfills';
+import { indexCourses, indexRounds, upgradeRecords } from './backfills';
 import type { Db } from './tables';
 
 type Step = string | ((db: Db) => Promise<void>);
@@ -67,6 +67,7 @@ const MIGRATIONS: Step[][] = [
     'alter table rounds add column owner_id text',
     'alter table rounds add column tee_time text',
     indexRounds,
+    upgradeRecords,
     'create index rounds_by_owner on rounds (owner_id)',
     'create index rounds_by_tee_time on rounds (scope_id, tee_time, id)',
   ],

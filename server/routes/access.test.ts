@@ -8,6 +8,7 @@ const CALLERS = ['signedOut', 'outsider', 'removed', 'member', 'mate', 'admin'];
 const all = (status) => CALLERS.map(() => status);
 const SIGNED_IN = [401, 200, 200, 200, 200, 200];
 const MEMBERS = [401, 404, 404, 200, 200, 200];
+const SCORERS = [401, 404, 404, 403, 200, 200];
 const ADMINS = [401, 404, 404, 403, 403, 200];
 
 const ACCESS = {
@@ -59,9 +60,15 @@ const ACCESS = {
   'POST /rounds/:id/start': ADMINS,
   'POST /rounds/:id/revert': ADMINS,
   'POST /rounds/:id/end': ADMINS,
-  'POST /rounds/:id/scores': [401, 404, 404, 403, 200, 200],
+  'POST /rounds/:id/reopen': ADMINS,
+  'POST /rounds/:id/void': ADMINS,
+  'POST /rounds/:id/out': SCORERS,
+  'POST /rounds/:id/start-hole': SCORERS,
+  'POST /rounds/:id/scores': SCORERS,
+  'POST /rounds/:id/finish': SCORERS,
   'POST /rounds/:id/held': ADMINS,
   'POST /rounds/:id/reviews': ADMINS,
+  'POST /rounds/:id/reviews/undo': ADMINS,
 };
 
 test('the table has every route', () => {

@@ -14,29 +14,6 @@ import { decodeCursor } from '../sync/cursor';
 import { pull } from '../sync/pull';
 import { pathKey, queryText, type Route } from './route';
 
-const SUMMARIES: Record<CommandType, string> = {
-  editProfile: 'Change your name or handicap index',
-  createCourse: 'Add a course',
-  editCourse: 'Correct a course that you added',
-  addTee: 'Add a set of tees to a course',
-  createGroup: 'Create a group, with you as its admin',
-  editGroup: 'Rename a group or start a season',
-  saveGuests: 'Add or change a group’s name-only players',
-  addAdmin: 'Make a member an admin',
-  removePlayer: 'Remove a player from a group, or leave it',
-  createRound: 'Create a tournament or a solo round',
-  editRound: 'Change a round’s details and foursomes',
-  addPlayers: 'Add players to a round, even a completed one',
-  deleteRound: 'Delete an upcoming tournament or a solo round',
-  confirmHandicaps: 'Confirm or change handicaps',
-  startRound: 'Start a round',
-  revertRound: 'Return a round with no scores to Upcoming',
-  endRound: 'End a round',
-  enterScores: 'Send a batch of scores and Wolf picks',
-  reviewHeld: 'Accept or dismiss a held score',
-  reviewManyHeld: 'Accept or dismiss several held scores',
-};
-
 async function commandIn({ db }: Context, request: FastifyRequest, userId: string, type: CommandType) {
   const body = request.body ?? {};
   try {
@@ -89,7 +66,7 @@ async function handle(context: Context, request: FastifyRequest, session: Sessio
 export const commandRoutes = (Object.keys(commandRules) as CommandType[]).map((type): Route => ({
   method: 'POST',
   path: commandRules[type].path,
-  summary: SUMMARIES[type],
+  summary: commandRules[type].label,
   body: commandRules[type].schema,
   query: { since: 'A sync cursor, or empty. The reply then holds `sync` in place of the record.' },
   handle: (context, request, session) => handle(context, request, session, type),

@@ -1,4 +1,4 @@
-import { ownRef, playersOf } from './players';
+import { keysIn, ownRef } from './players';
 import type { Group, Round } from './records';
 import { Refusal } from './refusal';
 
@@ -43,10 +43,14 @@ export function administeredRound(
   throw adminsOnly();
 }
 
-/** Former foursome mates count: a phone with no signal cannot know that someone was moved. */
-export function scorableKeys(round: Round, group: Group | undefined, profileId: string): Set<string> {
-  if (isRoundAdmin(round, group, profileId)) return new Set(playersOf(round).map((ref) => ref.playerKey));
+function matesOf(round: Round, profileId: string): Set<string> {
   const ownKey = ownRef(round, profileId)?.playerKey ?? profileId;
-  const lineups = round.foursomes.map(({ playerRefs }) => playerRefs.map((ref) => ref.playerKey));
-  return new Set([...lineups, ...round.pastLineups].filter((keys) => keys.includes(ownKey)).flat());
+  const present = round.foursomes.map((foursome) => keysIn(round, foursome));
+  return new Set([...present, ...round.pastLineups].filter((keys) => keys.includes(ownKey)).flat());
+}
+
+/** The players and balls that a user scores. Former mates count: a phone with no signal cannot know of a move. */
+export function scorableKeys(round: Round, group: Group | undefined, profileId: string): Set<string> {
+  if (!isRoundAdmin(round, group, profileId)) return matesOf(round, profileId);
+  return new Set(round.foursomes.flatMap((foursome) => keysIn(round, foursome)));
 }

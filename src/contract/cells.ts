@@ -1,23 +1,54 @@
+import { hasScored } from '@/golf/balls';
 import type { Scores } from '@/golf/types';
 import type { Entry, Round } from './records';
-import type { EntryItem } from './schemas/entries';
+import type { EntryItem, EntryList, ScoreItem } from './schemas/entries';
 
-/** A player's score on a hole, or a foursome's Wolf pick on it. */
-export type Cell = { hole: number } & ({ playerKey: string } | { foursomeId: string });
+/** On one hole: a ball's score, a foursome's Wolf pick, or whether a player was given an award. */
+export type Cell = { hole: number } & (
+  { playerKey: string } | { foursomeId: string } | { awardId: string; holderKey: string }
+);
+
+export const PICKED_UP = 'pickedUp';
+
+/** Strokes or `PICKED_UP`; the Wolf's partner, or null alone; true for an award. Undefined is an empty cell. */
+export type Value = number | string | true | null | undefined;
+
+export function listOf(cell: Cell): EntryList {
+  return 'playerKey' in cell ? 'scores' : 'foursomeId' in cell ? 'wolfPicks' : 'awards';
+}
 
 export function cellKey(cell: Cell): string {
-  return 'playerKey' in cell ? `${cell.playerKey}:${cell.hole}` : `wolf:${cell.foursomeId}:${cell.hole}`;
+  if ('playerKey' in cell) return `${cell.playerKey}:${cell.hole}`;
+  return 'foursomeId' in cell
+    ? `wolf:${cell.foursomeId}:${cell.hole}`
+    : `${cell.awardId}:${cell.holderKey}:${cell.hole}`;
 }
 
-export function valueOf(entry: EntryItem): number | string | null {
-  return 'strokes' in entry ? entry.strokes : entry.partnerKey;
+export function valueOf(entry: EntryItem): Value {
+  if ('playerKey' in entry) return entry.pickedUp ? PICKED_UP : (entry.strokes ?? undefined);
+  return 'foursomeId' in entry ? entry.partnerKey : entry.given || undefined;
 }
+
+export function strokesIn(scores: Scores, cell: { playerKey: string; hole: number }): number | undefined {
+  return scores.strokes[cell.playerKey]?.[cell.hole - 1] || undefined;
+}
+
+export function valueIn(scores: Scores, cell: Cell): Value {
+  if ('playerKey' in cell)
+    return scores.pickedUp?.[cell.playerKey]?.includes(cell.hole) ? PICKED_UP : strokesIn(scores, cell);
+  return 'foursomeId' in cell
+    ? scores.picks[cell.foursomeId]?.[cell.hole]
+    : scores.awards?.[cellKey(cell)] && true;
+}
+
+type Stamped = Pick<Entry, 'id' | 'updatedAt' | 'filledAt' | 'accepts'>;
 
 /** The latest stamp wins. A tie goes to a number over a filled-in par, and then to the greater id. */
-export function byStamp(a: EntryItem, b: EntryItem): number {
+export function byStamp(a: Stamped, b: Stamped): number {
   if (a.updatedAt !== b.updatedAt) return a.updatedAt < b.updatedAt ? -1 : 1;
-  if ('filledAt' in a !== 'filledAt' in b) return 'filledAt' in a ? -1 : 1;
-  return a.id === b.id ? 0 : a.id < b.id ? -1 : 1;
+  if (!a.filledAt !== !b.filledAt) return a.filledAt ? -1 : 1;
+  const [one, other] = [a.accepts ?? a.id, b.accepts ?? b.id];
+  return one === other ? Number(!!a.accepts) - Number(!!b.accepts) : one < other ? -1 : 1;
 }
 
 export function enteredAt(entry: Pick<Entry, 'updatedAt' | 'filledAt'>): string {
@@ -43,37 +74,61 @@ export function cellHistories(entries: Entry[]): ReadonlyMap<string, Entry[]> {
 }
 
 export function standingEntry(history: Entry[] | undefined): Entry | undefined {
-  return history?.findLast((entry) => !entry.setAside);
+  return history?.findLast((entry) => !entry.held);
 }
 
-/** Writes the values in order. Cards that they do not touch keep their identity. */
+/** Those of `added` that stand once they have joined `entries`. */
+export function newlyStanding(entries: Entry[], added: Entry[]): Entry[] {
+  return [...cellHistories(added)].flatMap(([key, arrivals]) => {
+    const [arrival, before] = [standingEntry(arrivals), standingEntry(cellHistories(entries).get(key))];
+    return arrival && (!before || byStamp(arrival, before) > 0) ? arrival : [];
+  });
+}
+
+function writeScore(next: Scores, before: Scores, score: ScoreItem, holes: number): void {
+  const { playerKey, hole } = score;
+  const card = before.strokes[playerKey];
+  if (next.strokes[playerKey] === card) next.strokes[playerKey] = card?.slice() ?? Array(holes).fill(0);
+  next.strokes[playerKey][hole - 1] = score.strokes ?? 0;
+  const pickedUp = next.pickedUp?.[playerKey] ?? [];
+  if (pickedUp.includes(hole) === !!score.pickedUp) return;
+  const marked = score.pickedUp
+    ? [...pickedUp, hole].sort((a, b) => a - b)
+    : pickedUp.filter((each) => each !== hole);
+  if (next.pickedUp === before.pickedUp) next.pickedUp = { ...before.pickedUp };
+  next.pickedUp![playerKey] = marked;
+}
+
+/** Writes the values in order, on cards of this many holes. Cards that they do not touch keep their identity. */
 export function withValues(scores: Scores, values: EntryItem[], holes: number): Scores {
-  const strokes = { ...scores.strokes };
-  const picks = { ...scores.picks };
+  const next = { ...scores, strokes: { ...scores.strokes }, picks: { ...scores.picks } };
   for (const value of values) {
     if (value.hole > holes) continue;
     if ('playerKey' in value) {
-      const before = scores.strokes[value.playerKey];
-      if (strokes[value.playerKey] === before)
-        strokes[value.playerKey] = before?.slice() ?? Array(holes).fill(0);
-      strokes[value.playerKey][value.hole - 1] = value.strokes ?? 0;
+      writeScore(next, scores, value, holes);
+    } else if ('foursomeId' in value) {
+      next.picks[value.foursomeId] = { ...next.picks[value.foursomeId], [value.hole]: value.partnerKey };
     } else {
-      picks[value.foursomeId] = { ...picks[value.foursomeId], [value.hole]: value.partnerKey };
+      const { awardId, hole, holderKey, updatedAt } = value;
+      if (next.awards === scores.awards) next.awards = { ...scores.awards };
+      if (value.given) next.awards![cellKey(value)] = { awardId, hole, holderKey, updatedAt };
+      else delete next.awards![cellKey(value)];
     }
   }
-  return { strokes, picks };
+  return next;
 }
 
-const scoresCache = new WeakMap<Entry[], { holes: number; scores: Scores }>();
+const scoresCache = new WeakMap<Entry[], { holes: number; start?: Scores; scores: Scores }>();
 
 export function scoresOf(round: Round, entries: Entry[]): Scores {
   if (round.result) return round.result.scores;
   const { holes } = round.card;
+  const start = round.reopenedWith;
   const cached = scoresCache.get(entries);
-  if (cached?.holes === holes) return cached.scores;
+  if (cached?.holes === holes && cached.start === start) return cached.scores;
   const standing = [...cellHistories(entries).values()].map(standingEntry).filter((entry) => !!entry);
-  const scores = withValues({ strokes: {}, picks: {} }, standing, holes);
-  scoresCache.set(entries, { holes, scores });
+  const scores = withValues(start ?? { strokes: {}, picks: {} }, standing, holes);
+  scoresCache.set(entries, { holes, start, scores });
   return scores;
 }
 
@@ -83,27 +138,17 @@ export function appended(entries: Entry[], added: Entry[]): Entry[] {
   const known = historyCache.get(entries);
   if (!known) return all;
   const histories = new Map(known);
-  const standing: Entry[] = [];
   for (const [key, arrivals] of cellHistories(added)) {
-    const history = (known.get(key) ?? []).concat(arrivals).sort(byStamp);
-    histories.set(key, history);
-    const entry = standingEntry(history);
-    if (entry) standing.push(entry);
+    histories.set(key, (known.get(key) ?? []).concat(arrivals).sort(byStamp));
   }
   historyCache.set(all, histories);
   const cached = scoresCache.get(entries);
-  if (cached) scoresCache.set(all, { ...cached, scores: withValues(cached.scores, standing, cached.holes) });
+  if (cached)
+    scoresCache.set(all, {
+      ...cached,
+      scores: withValues(cached.scores, newlyStanding(entries, added), cached.holes),
+    });
   return all;
-}
-
-/** Undefined when the cell is empty. */
-export function valueIn(scores: Scores, cell: Cell): number | string | null | undefined {
-  if ('playerKey' in cell) return scores.strokes[cell.playerKey]?.[cell.hole - 1] || undefined;
-  return scores.picks[cell.foursomeId]?.[cell.hole];
-}
-
-export function hasScored(scores: Scores, playerKey: string): boolean {
-  return !!scores.strokes[playerKey]?.some(Boolean);
 }
 
 export function hasAnyScore(scores: Scores): boolean {

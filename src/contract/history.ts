@@ -1,3 +1,4 @@
+import { holesOf, playedCardOf } from '@/golf/contest';
 import { type PlayedRound, seasonPoints, seasonRace, type SeasonRow } from '@/golf/stats';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import { ownRef, personKey, playersOf } from './players';
@@ -6,19 +7,21 @@ import type { Group, Round } from './records';
 /** A user's part in each completed round that they played: the input of `playerStats`. */
 export function playedRounds(rounds: readonly Round[], profileId: string): PlayedRound[] {
   return rounds.flatMap((round) => {
-    const { result, teeTime, courseId, courseName, card } = round;
-    const playerKey = ownRef(round, profileId)?.playerKey;
-    const row = result?.rows.find((each) => each.playerKey === playerKey);
-    if (!result || !row || row.gross === null || row.net === null) return [];
+    const { result, teeTime, courseId, courseName } = round;
+    const ref = ownRef(round, profileId);
+    const row = result?.rows.find((each) => each.playerKey === ref?.playerKey);
+    if (!result || round.void || !ref || !row || row.gross === null || row.net === null) return [];
+    const { strokes, pickedUp } = result.scores;
+    const isWhole = !result.holes && holesOf(round).every((hole) => strokes[row.playerKey]?.[hole - 1]);
     return {
       roundId: round.id,
       teeTime,
       courseId,
       courseName,
-      card,
+      card: playedCardOf(round, ref),
       gross: row.gross,
       net: row.net,
-      scoredEveryHole: result.scores.strokes[row.playerKey]?.filter(Boolean).length === card.holes,
+      scoredEveryHole: isWhole && !pickedUp?.[row.playerKey]?.length,
       seasonPoints: round.groupId === null ? null : seasonPoints(result.rows, row.rank),
     };
   });
@@ -28,8 +31,11 @@ export function playedRounds(rounds: readonly Round[], profileId: string): Playe
 export function groupSeasonRace(group: Group, rounds: readonly Round[]): SeasonRow[] {
   const names = new Map(group.players.map(({ playerKey, name }) => [playerKey, name]));
   const season = rounds.filter(
-    ({ groupId, result, teeTime }) =>
-      groupId === group.id && result && new Date(teeTime).getFullYear() === group.seasonYear,
+    (round) =>
+      round.groupId === group.id &&
+      round.result &&
+      !round.void &&
+      new Date(round.teeTime).getFullYear() === group.seasonYear,
   );
   return seasonRace(
     oldestFirst(season).map((round) => {

@@ -1,3 +1,4 @@
+import { ballsOf } from '@/golf/balls';
 import { listed } from '@/golf/words';
 import type { Foursome, Group, PlayerRef, Profile, Round, UsualPlayer } from './records';
 
@@ -16,12 +17,25 @@ export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
   return playersOf(round).find((ref) => ref.profileId === profileId);
 }
 
+/** A name taken over by an account answers to both its keys. */
+export function refNamed(round: Round, key: string): PlayerRef | undefined {
+  return playersOf(round).find(({ playerKey, profileId }) => playerKey === key || profileId === key);
+}
+
 export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {
   return round.foursomes.find(({ playerRefs }) => playerRefs.some((ref) => ref.playerKey === playerKey));
 }
 
+/** The keys of a foursome's players and, in a one-ball game, of its teams. */
+export function keysIn(round: Round, foursome: Foursome): string[] {
+  return [
+    ...new Set([...foursome.playerRefs, ...ballsOf(round, foursome)].map(({ playerKey }) => playerKey)),
+  ];
+}
+
+/** Nobody waits for someone who is out. */
 export function unconfirmedPlayers(round: Round): PlayerRef[] {
-  return playersOf(round).filter((ref) => !ref.confirmed);
+  return playersOf(round).filter((ref) => !ref.confirmed && !ref.out);
 }
 
 export function withRefs(round: Round, change: (ref: PlayerRef) => PlayerRef): Round {

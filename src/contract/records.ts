@@ -1,4 +1,6 @@
-import type { Card, Contest, Golfer, Lineup, Scores } from '@/golf/types';
+import type { Contest } from '@/golf/contest';
+import type * as golf from '@/golf/types';
+import type { RoundSettings } from './schemas/round';
 
 export interface Profile {
   id: string;
@@ -14,6 +16,8 @@ export interface UsualPlayer {
   name: string;
   /** The latest known: from the player's profile, or as an admin last set it. */
   handicapIndex: number | null;
+  /** The tees that they last played from, where these were not the round's. */
+  teeName?: string;
 }
 
 /** A name-only player whom an account took over, kept so that an admin can undo it. */
@@ -33,17 +37,18 @@ export interface Group {
   claims: Claim[];
   /** Of members who deleted their accounts, and whom a round made offline may still name. */
   deletedIds?: string[];
+  /** Those of its latest round that had any. */
+  awards?: golf.Award[];
 }
 
-export interface Tee {
+/** Unrated tees have no rating or slope. Tees with no pars or stroke indexes of their own have the course's. */
+export interface Tee extends Partial<Omit<golf.Card, 'holes' | 'unrated'>> {
   id: string;
   courseId: string;
   name: string;
-  rating: number;
-  slope: number;
 }
 
-export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'> {
+export interface Course extends Pick<golf.Card, 'holes' | 'par' | 'strokeIndex'> {
   id: string;
   name: string;
   town: string;
@@ -54,52 +59,39 @@ export interface Course extends Pick<Card, 'holes' | 'par' | 'strokeIndex'> {
 }
 
 /** A claimed guest becomes a member but keeps their key, so that scores on their way still land. */
-export interface PlayerRef extends Golfer {
+export interface PlayerRef extends golf.Golfer {
   kind: 'member' | 'guest';
   profileId: string | null;
   guestName: string | null;
   confirmed: boolean;
   /** The player changed their own index, so only an admin can confirm it. */
   awaitsAdmin?: true;
+  /** When they were last marked out or back in. The latest mark stands. */
+  markedAt?: string;
 }
 
-export interface Foursome extends Lineup {
-  playerRefs: PlayerRef[];
+export interface Foursome extends golf.Foursome<PlayerRef> {
+  /** When the starting hole was last changed. The latest change stands. */
+  startSetAt?: string;
 }
 
-export interface ResultRow {
-  playerKey: string;
-  gross: number | null;
-  net: number | null;
-  points: number;
-  rank: number | null;
-}
-
-/** Holds the final cards too, so that a completed round is whole without its entries. */
-export interface Result {
-  rows: ResultRow[];
-  winners: string[];
-  scores: Scores;
-}
-
-export interface Round extends Contest {
+export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings> {
   id: string;
   groupId: string | null;
   ownerId: string;
-  name: string;
-  teeTime: string;
-  teeIntervalMinutes: number;
-  courseId: string;
   courseName: string;
-  teeId: string;
-  teeName: string;
   foursomes: Foursome[];
   /** Player keys of foursomes since changed: former mates may still send each other's scores. */
   pastLineups: string[][];
-  /** Entries that came after completion and wait for an admin. */
+  /** By scorer: when they last entered anything on a card that is full and that they have not finished. */
+  openCards: Record<string, string>;
+  /** The held entries that wait for an admin. */
   heldIds: string[];
+  /** The held entries that an admin turned down. */
+  dismissedIds: string[];
   endedAt: string | null;
-  result: Result | null;
+  /** The final cards of a round that was reopened, since phones may have let its entries go. */
+  reopenedWith?: golf.Scores;
 }
 
 interface EntryStamp {
@@ -115,14 +107,18 @@ interface EntryStamp {
   claimedAt?: string;
   /** When "Par for the rest" filled this in. Its `updatedAt` is early, so that any number beats it. */
   filledAt?: string;
-  /** Came after completion and does not count. */
-  setAside?: true;
+  /** Came after completion and does not count. Accepting it makes another entry, which does. */
+  held?: true;
+  /** The id of the held entry that this one accepts. */
+  accepts?: string;
 }
 
 export interface ScoreEntry extends EntryStamp {
+  /** The ball's key: the player's, or in a one-ball game the team's. */
   playerKey: string;
   /** Null clears the score. */
   strokes: number | null;
+  pickedUp?: true;
 }
 
 export interface PickEntry extends EntryStamp {
@@ -131,8 +127,18 @@ export interface PickEntry extends EntryStamp {
   partnerKey: string | null;
 }
 
+export interface AwardEntry extends EntryStamp {
+  awardId: string;
+  holderKey: string;
+  /** False takes it back. */
+  given: boolean;
+}
+
+/** What a game needs to know of a hole besides its scores. */
+export type GameEntry = PickEntry | AwardEntry;
+
 /** Entries never change and are never removed: a correction is a later entry for the same cell. */
-export type Entry = ScoreEntry | PickEntry;
+export type Entry = ScoreEntry | GameEntry;
 
 export interface Weather {
   tempC: number;

@@ -1,10 +1,11 @@
-import { cardSums, holeInPlay, isFullyScored, missingHoles } from './card';
-import { likelyStart, playingOrder } from './order';
+import { cardSums } from './card';
 import { oneTo } from './numbers';
+import { likelyStart, playingOrder } from './order';
+import { holeInPlay, isFullyScored, missingHoles } from './progress';
 import { contestOf, scoresOf, times } from './testing/contests';
 
 test('the playing order wraps round from the starting hole', () => {
-  expect(playingOrder(9, 7)).toEqual([7, 8, 9, 1, 2, 3, 4, 5, 6]);
+  expect(playingOrder(oneTo(9), 7)).toEqual([7, 8, 9, 1, 2, 3, 4, 5, 6]);
 });
 
 test.each([
@@ -14,8 +15,8 @@ test.each([
   ['two forgotten holes filled in, and one skipped', 1, [3, 1, 2, 5, 6], 1],
   ['one hole, the 10th', 1, [10], 10],
   ['the 11th, and then a forgotten 10th', 1, [11, 10], 10],
-  ['the back nine and on', 1, playingOrder(18, 10).slice(0, 12), 10],
-  ['a whole round from the 2nd', 1, playingOrder(18, 2), 2],
+  ['the back nine and on', 1, playingOrder(oneTo(18), 10).slice(0, 12), 10],
+  ['a whole round from the 2nd', 1, playingOrder(oneTo(18), 2), 2],
   ['a paper card typed in from the 1st', 10, oneTo(18), 1],
 ])('where play began, after %s', (_, planned, scored, start) => {
   expect(likelyStart(18, planned, scored)).toBe(start);
@@ -33,7 +34,7 @@ describe('a finished card', () => {
     const short = scoresOf({ ...full, c: [0, ...times(16, 4)] });
     expect(isFullyScored(contest, scoresOf(full))).toBe(true);
     expect(isFullyScored(contest, short)).toBe(false);
-    expect(missingHoles(contest, short)).toMatchObject([{ player: { playerKey: 'c' }, holes: [1, 18] }]);
+    expect(missingHoles(contest, short)).toMatchObject([{ ball: { playerKey: 'c' }, holes: [1, 18] }]);
     expect(isFullyScored(contestOf('stroke', []), scoresOf({}))).toBe(false);
   });
 
@@ -67,6 +68,8 @@ test.each([
   ['back to a gap after the last', 1, { a: times(18, 4), b: [4, 0, ...times(16, 4)] }, 2],
   ['the last when all is scored', 1, { a: times(18, 4), b: times(18, 4) }, 18],
 ])('the hole in play is %s', (_, startHole, strokes, hole) => {
-  const { card, foursomes } = contestOf('stroke', ['ab'], { startHole });
-  expect(holeInPlay(card, foursomes[0], scoresOf(strokes))).toBe(hole);
+  const { foursomes } = contestOf('stroke', ['ab'], { startHole });
+  expect(holeInPlay(playingOrder(oneTo(18), startHole), foursomes[0].playerRefs, scoresOf(strokes))).toBe(
+    hole,
+  );
 });

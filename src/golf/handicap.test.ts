@@ -25,7 +25,7 @@ test.each([
   ['rounding never gives −0', -0.4, 113, 72, 18, 100, 0],
   ['nor does no allowance', -4, 113, 72, 18, 0, 0],
 ])('%s', (_, index, slope, rating, holes, allowance, expected) => {
-  expect(playingHandicap(index, flatCard(holes, { slope, rating }), allowance)).toBe(expected);
+  expect(playingHandicap({ indexUsed: index }, flatCard(holes, { slope, rating }), allowance)).toBe(expected);
 });
 
 test('stroke index 5 gives 0, 1, 2 and 3 strokes off 3, 20, 23 and 41', () => {

@@ -1,14 +1,16 @@
 import { roundedQuotient, sum } from './numbers';
-import { type Card, MAX_STROKES } from './types';
+import { type Card, type Golfer, MAX_STROKES } from './types';
 
 export const MIN_INDEX = -10;
 export const MAX_INDEX = 54;
+export const MIN_COURSE_HANDICAP = -20;
+export const MAX_COURSE_HANDICAP = 80;
 export const STANDARD_SLOPE = 113;
 
 /** Every step from an index to a playing handicap. With no index, each result is 0. */
 export interface HandicapWorking {
   index: number | null;
-  /** The index for the holes played: halved, to a tenth, on a 9-hole course. */
+  /** The index for the holes played: halved, to a tenth, over nine holes. */
   indexForHoles: number;
   slope: number;
   rating: number;
@@ -20,6 +22,17 @@ export interface HandicapWorking {
   /** course handicap × allowance, before rounding. */
   exactPlayingHandicap: number;
   playingHandicap: number;
+}
+
+/** The playing handicap of one course handicap, or of a team's by its percentages, lowest first. It is rounded once. */
+export function withAllowance(
+  courseHandicaps: number[],
+  allowancePct: number,
+  weights: readonly number[] = [100],
+): number {
+  const lowestFirst = [...courseHandicaps].sort((a, b) => a - b);
+  const weighted = sum(lowestFirst.map((handicap, nth) => Math.round(handicap * 100) * weights[nth]));
+  return roundedQuotient(weighted * allowancePct, 100 ** 3);
 }
 
 export function handicapWorking(index: number | null, card: Card, allowancePct: number): HandicapWorking {
@@ -41,19 +54,33 @@ export function handicapWorking(index: number | null, card: Card, allowancePct: 
     courseHandicap,
     allowancePct,
     exactPlayingHandicap: (courseHandicap * allowancePct) / 100 || 0,
-    playingHandicap: roundedQuotient(courseHandicap * allowancePct, 100),
+    playingHandicap: withAllowance([courseHandicap], allowancePct),
   };
 }
 
-export const playingHandicap = (index: number | null, card: Card, allowancePct: number): number =>
-  handicapWorking(index, card, allowancePct).playingHandicap;
+/** What a player's strokes come from. */
+export type Handicap = Pick<Golfer, 'indexUsed' | 'courseHandicap'>;
+
+export const courseHandicapOf = ({ indexUsed, courseHandicap }: Handicap, card: Card): number =>
+  courseHandicap ?? handicapWorking(indexUsed, card, 100).courseHandicap;
+
+export const playingHandicap = (player: Handicap, card: Card, allowancePct: number): number =>
+  withAllowance([courseHandicapOf(player, card)], allowancePct);
 
 /** Negative where a plus player gives a stroke back, which starts at the highest stroke index. */
 export const strokesReceived = (handicap: number, strokeIndex: number, holes: number): number =>
   Math.floor((handicap + holes - strokeIndex) / holes);
 
+/** The card of a back nine starts at hole 10. */
+const placeOn = (card: Card, hole: number): number => (hole - 1) % card.holes;
+
+export const parOn = (card: Card, hole: number): number => card.par[placeOn(card, hole)];
+
+/** `card` is that of the holes played. */
+export const strokesOn = (handicap: number, card: Card, hole: number): number =>
+  strokesReceived(handicap, card.strokeIndex[placeOn(card, hole)], card.holes);
+
 /** The gross score that stands for a hole picked up or never played. */
 export function netDoubleBogey(handicap: number, card: Card, hole: number): number {
-  const strokes = card.par[hole - 1] + 2 + strokesReceived(handicap, card.strokeIndex[hole - 1], card.holes);
-  return Math.min(MAX_STROKES, Math.max(1, strokes));
+  return Math.min(MAX_STROKES, Math.max(1, parOn(card, hole) + 2 + strokesOn(handicap, card, hole)));
 }

@@ -1,146 +1,135 @@
-import { formats } from './formats';
-import type { Entrant, Field } from './formats/format';
-import { netDoubleBogey, playingHandicap, strokesReceived } from './handicap';
-import { POINT_PARTS } from './notation';
+import { type BallCard, ballCards } from './ballCards';
+import { type Contest, type Game, holesOf, MAIN_GAME, mainGameOf, rulesIn } from './contest';
+import type { Rules } from './formats/format';
 import { compareRanks, places } from './ranking';
-import type { Contest, Golfer, Scores } from './types';
+import type { ResultRow, RowDetail } from './result';
+import { scoreGame } from './scoreGame';
+import type { Golfer, Scores, SkinsLeft } from './types';
 
-/** Totals and ranks are null for a player with no score. Arrays run from hole 1. */
-export interface LeaderboardRow extends Entrant {
+type CardFigures = Pick<
+  BallCard,
+  'card' | 'playingHandicap' | 'gameHandicap' | 'holeStrokes' | 'holeNets' | 'pickedUpHoles'
+>;
+
+/** Totals and ranks are null for a player with no score. Each of a one-ball team has the team's figures. */
+export interface LeaderboardRow extends ResultRow, CardFigures {
   name: string;
   foursomeId: string;
-  playingHandicap: number;
+  /** The key that their scores go by. */
+  ballKey: string;
+  out: boolean;
   /** Holes really scored. */
   thru: number;
-  gross: number | null;
-  net: number | null;
-  /** Against the par of the holes that count. */
+  /** Against the player's own par for the holes that count. */
   grossToPar: number | null;
   netToPar: number | null;
-  points: number;
-  rank: number | null;
   tied: boolean;
   netRank: number | null;
   grossRank: number | null;
-  holeStrokes: (number | null)[];
+  matchStatus: string | null;
+  matchParts: string | null;
+  countback: number | null;
+  holePoints: readonly (number | null)[];
   /** The holes of a completed round that were never scored, and so count as net double bogey. */
   filledHoles: number[];
 }
 
 export interface Leaderboard {
+  game: Game;
+  rules: Rules;
+  /** Those that count: fewer than the round's where it was shortened. */
+  holes: readonly number[];
   /** In rank order. */
   rows: LeaderboardRow[];
-  /** Player keys; empty until the round completes. */
+  /** Player keys; empty until the round completes, and while it is void. */
   winners: string[];
-  skins: Field['skins'];
+  skins: SkinsLeft | null;
+  /** Player keys. While there are any, who holds each hole is provisional. */
+  waitingFor: string[];
 }
 
-function unrankedRow(contest: Contest, player: Golfer, foursomeId: string, scores: Scores): LeaderboardRow {
-  const { card } = contest;
-  const handicap = playingHandicap(player.indexUsed, card, contest.allowancePct);
-  const entered = scores.strokes[player.playerKey] ?? [];
-  const holeStrokes: (number | null)[] = [];
-  const holeNets: (number | null)[] = [];
-  const holePoints: null[] = [];
-  const filledHoles: number[] = [];
-  let thru = 0;
-  let gross = 0;
-  let net = 0;
-  let par = 0;
+interface Entrant {
+  player: Golfer;
+  foursomeId: string;
+  card: BallCard;
+}
 
-  for (let i = 0; i < card.holes; i++) {
-    let strokes = entered[i] || null;
-    if (strokes !== null) thru++;
-    else if (contest.state === 'completed') {
-      strokes = netDoubleBogey(handicap, card, i + 1);
-      filledHoles.push(i + 1);
-    }
-    let holeNet: number | null = null;
-    if (strokes !== null) {
-      holeNet = strokes - strokesReceived(handicap, card.strokeIndex[i], card.holes);
-      gross += strokes;
-      net += holeNet;
-      par += card.par[i];
-    }
-    holeStrokes.push(strokes);
-    holeNets.push(holeNet);
-    holePoints.push(null);
-  }
+const NO_POINTS = Array<null>(18).fill(null);
 
-  const hasTotals = gross > 0;
+function rowOf({ player, foursomeId, card }: Entrant, row: ResultRow, detail: RowDetail): LeaderboardRow {
+  const { playerKey, gross, net, points, rank } = row;
   return {
-    playerKey: player.playerKey,
+    playerKey,
     name: player.name,
     foursomeId,
-    playingHandicap: handicap,
-    thru,
-    gross: hasTotals ? gross : null,
-    net: hasTotals ? net : null,
-    grossToPar: hasTotals ? gross - par : null,
-    netToPar: hasTotals ? net - par : null,
-    points: 0,
-    matchPoints: null,
-    matchStatus: null,
-    rank: null,
+    ballKey: card.playerKey,
+    out: !!player.out,
+    card: card.card,
+    playingHandicap: detail.playingHandicap,
+    gameHandicap: card.gameHandicap,
+    thru: gross === null ? 0 : card.thru,
+    gross,
+    net,
+    grossToPar: gross === null ? null : gross - card.par,
+    netToPar: net === null ? null : net - card.par,
+    points,
+    rank,
     tied: false,
     netRank: null,
     grossRank: null,
-    holeStrokes,
-    holeNets,
-    holePoints,
-    filledHoles,
+    matchStatus: detail.matchStatus ?? null,
+    matchParts: detail.matchParts ?? null,
+    countback: detail.countback ?? null,
+    holeStrokes: card.holeStrokes,
+    holeNets: card.holeNets,
+    holePoints: detail.holePoints ?? NO_POINTS,
+    filledHoles: card.filledHoles,
+    pickedUpHoles: card.pickedUpHoles,
   };
 }
 
-/** Added in whole parts, so that three thirds tie with one. */
-function totalPoints(holePoints: readonly (number | null)[]): number {
-  let parts = 0;
-  for (const points of holePoints) if (points) parts += Math.round(points * POINT_PARTS);
-  return parts / POINT_PARTS;
-}
+/** The standings in one of a round's games. Those of a completed round are read from its stored result. */
+export function buildLeaderboard(
+  contest: Contest,
+  scores: Scores,
+  game: Game = mainGameOf(contest),
+): Leaderboard {
+  const final = contest.result ?? undefined;
+  const stored = game.id === MAIN_GAME ? final : final?.sideGames.find(({ id }) => id === game.id);
+  const rules = rulesIn(contest, game);
+  const holes = final?.holes ?? holesOf(contest);
+  const scoring = { contest, scores, game, rules, holes, stored };
+  const foursomes = ballCards(scoring);
+  const { result, waitingFor } = stored ? { result: stored, waitingFor: [] } : scoreGame(scoring, foursomes);
 
-export function buildLeaderboard(contest: Contest, scores: Scores): Leaderboard {
-  const format = formats[contest.format];
-  const foursomes = contest.foursomes.map(({ id, startHole, playerRefs }) => ({
-    startHole,
-    picks: scores.picks[id],
-    playerRefs: playerRefs.map((player) => unrankedRow(contest, player, id, scores)),
-  }));
-  const field: Field = { card: contest.card, houseRules: contest.houseRules, foursomes, skins: null };
-  format.score(field);
-
-  const rows = foursomes.flatMap((foursome) => foursome.playerRefs);
-  for (const row of rows) {
-    if (row.gross !== null) row.points = row.matchPoints ?? totalPoints(row.holePoints);
-  }
-
+  const entrants = new Map<string, Entrant>();
+  contest.foursomes.forEach(({ id: foursomeId }, nth) => {
+    for (const card of foursomes[nth]) {
+      for (const player of card.ball.players) entrants.set(player.playerKey, { player, foursomeId, card });
+    }
+  });
+  const rows = result.rows.map((row, nth) => rowOf(entrants.get(row.playerKey)!, row, result.details[nth]));
   const byNet = places(rows.map((row) => row.netToPar));
   const byGross = places(rows.map((row) => row.grossToPar));
-  const byFormat =
-    format.pointsLabel === null
-      ? byNet
-      : places(rows.map((row) => (row.gross === null ? null : -row.points)));
-  rows.forEach((row, i) => {
-    row.rank = byFormat[i].rank;
-    row.tied = byFormat[i].tied;
-    row.netRank = byNet[i].rank;
-    row.grossRank = byGross[i].rank;
+  rows.forEach((row, nth) => {
+    row.tied = row.rank !== null && (row.rank <= nth || rows[nth + 1]?.rank === row.rank);
+    row.netRank = byNet[nth].rank;
+    row.grossRank = byGross[nth].rank;
   });
-  // Players who tie stay in tee order, which keeps partners together.
-  rows.sort((a, b) => compareRanks(a.rank, b.rank));
-
-  const winners = contest.state === 'completed' ? rows.filter((row) => row.rank === 1) : [];
-  return { rows, winners: winners.map((row) => row.playerKey), skins: field.skins };
+  const winners = contest.void ? [] : result.winners;
+  return { game, rules, holes, rows, winners, skins: result.skins ?? null, waitingFor };
 }
 
 /** The rows in net or gross order, with `rank` and `tied` for that order. */
 export function rowsBy(board: Leaderboard, total: 'net' | 'gross'): LeaderboardRow[] {
+  // A game that is ranked by net has that order already, with any countback.
+  if (total === 'net' && board.rules.pointsLabel === null) return board.rows;
   const placed = places(board.rows.map((row) => (total === 'net' ? row.netToPar : row.grossToPar)));
   return board.rows.map((row, i) => ({ ...row, ...placed[i] })).sort((a, b) => compareRanks(a.rank, b.rank));
 }
 
 /** How the game stands for one player, such as "2 UP" or "3 skins · 2 carried". Null if they are not playing. */
-export function gameStatus(contest: Contest, board: Leaderboard, playerKey: string): string | null {
-  const row = board.rows.find((candidate) => candidate.playerKey === playerKey);
-  return row ? formats[contest.format].status(row, board.skins) : null;
+export function gameStatus({ rows, rules, skins }: Leaderboard, playerKey: string): string | null {
+  const row = rows.find((candidate) => candidate.playerKey === playerKey);
+  return row ? rules.status(row, skins) : null;
 }

@@ -41,16 +41,16 @@ export function formatToPar(toPar: number): string {
   return toPar > 0 ? `+${toPar}` : `${MINUS}${-toPar}`;
 }
 
-/** Up to four players share a point, so every total is a whole number of twelfths. */
-export const POINT_PARTS = 12;
 const TWELFTHS = ['', '¹⁄₁₂', '⅙', '¼', '⅓', '⁵⁄₁₂', '½', '⁷⁄₁₂', '⅔', '¾', '⅚', '¹¹⁄₁₂'];
 
-/** "14", "2½", "1⅓" or "−3". */
+/** "14", "2½", "1⅓" or "−3". A share with no such fraction, as among five, has decimals: "0.4". */
 export function formatPoints(points: number): string {
-  const parts = Math.round(Math.abs(points) * POINT_PARTS);
+  const sign = points < 0 ? MINUS : '';
+  const twelfths = Math.abs(points) * TWELFTHS.length;
+  const parts = Math.round(twelfths);
+  if (Math.abs(twelfths - parts) > 1e-6) return `${sign}${Number(Math.abs(points).toFixed(2))}`;
   if (parts === 0) return '0';
-  const whole = Math.floor(parts / POINT_PARTS);
-  return `${points < 0 ? MINUS : ''}${whole || ''}${TWELFTHS[parts % POINT_PARTS]}`;
+  return `${sign}${Math.floor(parts / TWELFTHS.length) || ''}${TWELFTHS[parts % TWELFTHS.length]}`;
 }
 
 /** "1", "T2", or a dash for a player with no score. */

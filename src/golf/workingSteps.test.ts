@@ -1,10 +1,13 @@
+import { oneTo } from './numbers';
 import { flatCard } from './testing/contests';
 import { workingSteps } from './workingSteps';
 
-const values = (...given) => workingSteps(...given).steps.map(({ value }) => value);
+const fromIndex = (indexUsed, card, allowance) =>
+  workingSteps({ indexUsed }, card, allowance, oneTo(card.holes));
+const values = (...given) => fromIndex(...given).steps.map(({ value }) => value);
 
 test('both roundings are shown with the player’s own numbers', () => {
-  const { steps, strokes } = workingSteps(11.8, flatCard(18, { slope: 122, rating: 68.3 }), 85);
+  const { steps, strokes } = fromIndex(11.8, flatCard(18, { slope: 122, rating: 68.3 }), 85);
   expect(steps.map(({ value }) => value)).toEqual(['11.8', '9', '8']);
   expect(steps[1].detail).toContain('11.8 × 122 ÷ 113 + (68.3 − 72) = 9.03…');
   expect(steps[2].detail).toContain('9 × 85% = 7.65');
@@ -12,8 +15,19 @@ test('both roundings are shown with the player’s own numbers', () => {
 });
 
 test('a figure just under a half is not shown as one', () => {
-  const { steps } = workingSteps(9.8, flatCard(18, { slope: 121 }), 100);
+  const { steps } = fromIndex(9.8, flatCard(18, { slope: 121 }), 100);
   expect(steps[1]).toMatchObject({ detail: expect.stringContaining('= 10.49…'), value: '10' });
+});
+
+test('strokes given for a back nine stand in for the index, and fall on holes 10 to 18', () => {
+  const { steps, strokes } = workingSteps(
+    { indexUsed: 20, courseHandicap: 4 },
+    flatCard(9),
+    75,
+    oneTo(18).slice(9),
+  );
+  expect(steps.map(({ value }) => value)).toEqual(['4', '3']);
+  expect(strokes).toBe('Gets a stroke on holes 10–12.');
 });
 
 test('nine holes halve the index', () => {
@@ -27,5 +41,5 @@ test.each([
   [null, ['0'], 'No strokes: net is the same as gross.'],
 ])('index %s says where its strokes fall', (index, shown, strokes) => {
   expect(values(index, flatCard(), 100)).toEqual(shown);
-  expect(workingSteps(index, flatCard(), 100).strokes).toBe(strokes);
+  expect(fromIndex(index, flatCard(), 100).strokes).toBe(strokes);
 });

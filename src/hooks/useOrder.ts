@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import type { Contest } from '@/golf/types';
+import type { Contest } from '@/golf/contest';
 import { ordersOf, type Order } from '@/presenters/results/standings';
 
 /** Starts on the order that decides the round, and goes back to it if a change of format takes the choice away. */

@@ -35,7 +35,7 @@ export function PlayerSheet({ data, playerKeys, onClose }: Props): ReactElement 
   const foursome = round.foursomes.findIndex(({ id }) => id === players[0].foursomeId) + 1;
   const about = [
     round.foursomes.length > 1 && `Foursome ${foursome}`,
-    gameStatus(round, board, players[0].playerKey),
+    gameStatus(board, players[0].playerKey),
   ];
   const nines = round.card.holes === 9 ? ['Total'] : ['Out', 'In'];
   const isFilled = players.some(({ filledHoles }) => filledHoles.length > 0);

@@ -1,17 +1,23 @@
 import type { ReactElement } from 'react';
 import { Card, Notice, Row, Sheet, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
+import { holesOf, playedCardOf } from '@/golf/contest';
 import type { Golfer } from '@/golf/types';
 import { workingSteps } from '@/golf/workingSteps';
 
 interface Props {
   round: Round;
-  player: Pick<Golfer, 'name' | 'indexUsed'>;
+  player: Pick<Golfer, 'name' | 'indexUsed' | 'courseHandicap' | 'teeId'>;
   onClose: () => void;
 }
 
 export function WorkingSteps({ round, player }: Omit<Props, 'onClose'>): ReactElement {
-  const { steps, strokes } = workingSteps(player.indexUsed, round.card, round.allowancePct);
+  const { steps, strokes } = workingSteps(
+    player,
+    playedCardOf(round, player),
+    round.allowancePct,
+    holesOf(round),
+  );
   return (
     <>
       <Card flush>

@@ -6,7 +6,7 @@ import { clockText } from '@/components/round/wording';
 import { IndexSheet } from '@/components/setup/IndexSheet';
 import type { PlayerRef } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
-import { formats } from '@/golf/formats';
+import { rulesOf } from '@/golf/formats';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { useIsPainted } from '@/hooks/useIsPainted';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -59,7 +59,7 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
         </View>
         {item.playerRefs.map((player, place) => (
           <View key={player.playerKey}>
-            {place === 2 && formats[round.format].hasPairs && (
+            {place === 2 && rulesOf(round).teams === 'pairs' && (
               <Text variant="caption" style={[styles.against, { backgroundColor: colors.surfaceVariant }]}>
                 against
               </Text>

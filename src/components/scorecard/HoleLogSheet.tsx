@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, Sheet, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
-import { formats } from '@/golf/formats';
+import { usesPicks } from '@/golf/contest';
 import type { Scoring } from '@/hooks/useScoring';
 import { CellLog } from './CellLog';
 
@@ -15,7 +15,7 @@ export function HoleLogSheet({ scoring, hole, onClose }: Props): ReactElement {
   const { foursome } = scoring.seat;
   const scores = foursome.playerRefs.map(({ playerKey, name }) => ({ name, cell: { playerKey, hole } }));
   const pick = { name: 'The Wolf’s pick', cell: { foursomeId: foursome.id, hole } };
-  const cells = formats[scoring.data.round.format].usesPicks ? [...scores, pick] : scores;
+  const cells = usesPicks(scoring.data.round) ? [...scores, pick] : scores;
   return (
     <Sheet title="Who entered what" subtitle={`Hole ${hole}`} onClose={onClose}>
       {cells.map(({ name, cell }) => (

@@ -2,13 +2,13 @@ import { mdiPaw } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, StackedName, Tap, Text } from '@/components/common';
-import type { Foursome } from '@/contract/records';
-import { wolfOnHole } from '@/golf/order';
+import type { Foursome, PlayerRef } from '@/contract/records';
 import type { CellValue } from '@/services/store/scoring';
 import { confined, radius, space, useAppTheme } from '@/theme';
 
 interface Props {
   foursome: Foursome;
+  wolf: PlayerRef;
   hole: number;
   /** Null is a lone Wolf, and undefined no pick. */
   picked: string | null | undefined;
@@ -20,9 +20,8 @@ interface Props {
 
 /** Whose turn it is, and their choice of partner. */
 export const WolfPick = memo(function WolfPick(props: Props): ReactElement {
-  const { foursome, hole, picked, unsaved, height, disabled, onPick } = props;
+  const { foursome, wolf, hole, picked, unsaved, height, disabled, onPick } = props;
   const { colors } = useAppTheme();
-  const wolf = wolfOnHole(foursome, hole);
   const partners = foursome.playerRefs.filter((player) => player !== wolf);
   const off = {
     backgroundColor: colors.surface,

@@ -5,7 +5,7 @@ import { Button, Text, toast } from '@/components/common';
 import { personKey } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
-import { formats } from '@/golf/formats';
+import { rulesOf } from '@/golf/formats';
 import type { Candidate } from '@/presenters/setup/roster';
 import { reseated } from '@/presenters/setup/seating';
 import { space } from '@/theme';
@@ -19,17 +19,17 @@ export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Roun
     draft: { format, foursomes },
   } = plan;
   if (draw.flat().length < 2) return null;
-  const canMix = !live && (draw.length > 1 || formats[format].hasPairs);
+  const canMix = !live && (draw.length > 1 || rulesOf({ format }).teams === 'pairs');
 
   function mix(next: Candidate[][], message: string) {
     onChange({ foursomes: reseated(foursomes, next) });
     toast(message);
   }
-  const balance = () => mix(balanceFoursomes(format, draw), 'Handicaps are as even as they go.');
+  const balance = () => mix(balanceFoursomes({ format }, draw), 'Handicaps are as even as they go.');
   function shuffle() {
     const draws = recent.map((round) => round.foursomes.map(({ playerRefs }) => playerRefs.map(personKey)));
     mix(
-      shuffleFoursomes(format, draw, draws, Math.random),
+      shuffleFoursomes({ format }, draw, draws, Math.random),
       draws.length > 0 ? 'Shuffled, avoiding recent pairings.' : 'Shuffled.',
     );
   }

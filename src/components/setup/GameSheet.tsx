@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Chips, Sheet, TextField } from '@/components/common';
-import { fieldProblem, FORMAT_IDS, type FormatId } from '@/golf/formats';
+import { FORMAT_IDS, type FormatId } from '@/golf/formats';
+import { fieldProblem } from '@/golf/gameFit';
 import { seatedAs } from '@/presenters/setup/plan';
 import { keysIn } from '@/presenters/setup/seating';
 import { space } from '@/theme';
@@ -19,7 +20,8 @@ export function GameSheet({ plan, onChange, onClose }: FormSheetProps): ReactEle
     onChange({ format, foursomes: seatedAs(plan, before.foursomes, playing, format) });
 
   // With only the organiser in, the field is still to come.
-  const misfitOf = (format: FormatId) => (playing.length > 1 ? fieldProblem(format, playing.length) : null);
+  const misfitOf = (format: FormatId) =>
+    playing.length > 1 ? fieldProblem({ format }, playing.length) : null;
 
   const numberField = (field: 'allowance' | 'holeWinPts' | 'birdiePts', label: string) => (
     <TextField

@@ -44,7 +44,7 @@ export function IndexSheet({ player, subtitle, round, onSave, onClose }: Props):
         <Text variant="strong" aria-live="polite">
           Playing handicap{' '}
           {'index' in read
-            ? formatHandicap(playingHandicap(read.index, round.card, round.allowancePct))
+            ? formatHandicap(playingHandicap({ indexUsed: read.index }, round.card, round.allowancePct))
             : '–'}
         </Text>
       )}

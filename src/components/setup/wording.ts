@@ -1,7 +1,7 @@
 import { clockText } from '@/components/round/wording';
 import type { Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
-import { formats, type FormatId } from '@/golf/formats';
+import { formats, type FormatId, rulesOf } from '@/golf/formats';
 import { formatIndex, ordinal } from '@/golf/notation';
 import { counted } from '@/golf/words';
 import { typedNumber, type Draft } from '@/presenters/setup/draft';
@@ -35,15 +35,15 @@ export function indexWording({ indexUsed, hasAccount }: Candidate, none = '–')
 
 function markOf(format: FormatId, position: number): TileWording['mark'] {
   const pair = position < 2 ? 'A' : 'B';
-  if (formats[format].hasPairs) return { short: pair, spoken: `pair ${pair}` };
-  if (!formats[format].usesPicks) return undefined;
+  if (rulesOf({ format }).teams === 'pairs') return { short: pair, spoken: `pair ${pair}` };
+  if (!rulesOf({ format }).usesPicks) return undefined;
   return { short: String(position + 1), spoken: `tees off ${ordinal(position + 1)}` };
 }
 
 /** What the marks on the tiles mean, or else how to move a player. */
 export function drawHint(format: FormatId): string {
-  if (formats[format].hasPairs) return 'Each row is a pair.';
-  return formats[format].usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
+  if (rulesOf({ format }).teams === 'pairs') return 'Each row is a pair.';
+  return rulesOf({ format }).usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
 }
 
 export function cardsOf(

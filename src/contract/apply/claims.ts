@@ -72,7 +72,8 @@ export function undoClaim(
 
 /** Cuts a player's tie to an account and leaves their scores as they are. */
 export function asGuest(round: Round, playerKey: string, name: string): Round {
-  return withRefs(round, (ref) =>
-    ref.playerKey === playerKey ? guestRef(playerKey, name, ref.indexUsed) : ref,
-  );
+  return withRefs(round, (ref) => {
+    const { awaitsAdmin, ...played } = ref;
+    return ref.playerKey === playerKey ? { ...played, ...guestRef(playerKey, name, ref.indexUsed) } : ref;
+  });
 }

@@ -1,52 +1,57 @@
 import type { InferOutput } from 'valibot';
-import { isRoundAdmin, visibleRound } from '../access';
-import { playersOf, withRefs } from '../players';
-import type { PlayerRef, Round } from '../records';
+import { refNamed, withRefs } from '../players';
+import type { PlayerRef } from '../records';
 import { Refusal } from '../refusal';
-import type { confirmationsSchema } from '../schemas/round';
-import { completed } from './result';
-import { remembering } from './roundSetup';
-import type { Effects, CommandContext } from './types';
+import { confirmationsSchema } from '../schemas/round';
+import { command } from './command';
+import { confirmedByAdmin, isListedAs } from './handicaps';
+import { remembering } from './remembering';
+import { settled } from './result';
+import { type RoundContext, roundViewer } from './who';
 
-function byAdmin({ awaitsAdmin, ...ref }: PlayerRef, indexUsed: number | null): PlayerRef {
-  return { ...ref, indexUsed, confirmed: true };
+type Confirmation = InferOutput<typeof confirmationsSchema>['entries'][number];
+
+function byAdmin(ref: PlayerRef, { seen = {}, ...figures }: Confirmation): PlayerRef {
+  const isEdit = !isListedAs({ ...ref, ...seen }, figures);
+  return isEdit || isListedAs(ref, seen) ? confirmedByAdmin(ref, figures) : ref;
 }
 
-function byPlayer(ref: PlayerRef, indexUsed: number | null, round: Round, profileId: string): PlayerRef {
-  if (ref.profileId !== profileId)
-    throw new Refusal('not_allowed', 'You can confirm only your own handicap.');
-  if (indexUsed === ref.indexUsed) return { ...ref, confirmed: !ref.awaitsAdmin };
+function byPlayer(
+  ref: PlayerRef,
+  { seen = {}, ...figures }: Confirmation,
+  { round, actor }: RoundContext,
+): PlayerRef {
+  if (ref.profileId !== actor.id) throw new Refusal('not_allowed', 'You can confirm only your own handicap.');
+  if (!isListedAs(ref, seen)) return ref;
+  if (isListedAs(ref, figures)) return { ...ref, confirmed: !ref.awaitsAdmin };
+  const { indexUsed = ref.indexUsed, courseHandicap } = figures;
+  if (!isListedAs(ref, { courseHandicap }))
+    throw new Refusal('not_allowed', 'Only an admin can give a handicap in strokes.');
   if (round.state !== 'upcoming') {
     throw new Refusal('not_allowed', 'The round has started, so only an admin can change an index.');
   }
   return { ...ref, indexUsed, confirmed: false, awaitsAdmin: true };
 }
 
-export function confirmHandicaps(
-  context: CommandContext,
-  body: InferOutput<typeof confirmationsSchema>,
-): Effects {
-  const { actor, group, now } = context;
-  const before = visibleRound(context.round, group, actor.id);
-  const admin = isRoundAdmin(before, group, actor.id);
-  const refs = playersOf(before);
-  const updated = new Map<PlayerRef, PlayerRef>();
-  for (const { playerKey, indexUsed } of body.entries) {
-    const ref = refs.find((each) => each.playerKey === playerKey || each.profileId === playerKey);
-    if (!ref) throw new Refusal('invalid', 'One of those players is no longer in the round.');
-    const index = indexUsed === undefined ? ref.indexUsed : indexUsed;
-    updated.set(ref, admin ? byAdmin(ref, index) : byPlayer(ref, index, before, actor.id));
-  }
-  const round = withRefs(before, (ref) => updated.get(ref) ?? ref);
-  if (round.result) return { round: completed(round, round.result.scores, now) };
-  const revised = [...updated].filter(
-    ([was, is]) => is.confirmed && (was.awaitsAdmin || was.indexUsed !== is.indexUsed),
-  );
-  return {
-    round,
-    group: remembering(
-      group,
-      revised.map(([, is]) => is),
-    ),
-  };
-}
+/** A confirmation of a figure that has since changed confirms nothing and restores nothing. */
+export const confirmHandicaps = command({
+  label: 'Confirm handicaps',
+  target: 'round',
+  path: '/rounds/:id/confirmations',
+  schema: confirmationsSchema,
+  who: roundViewer,
+  apply(context, body) {
+    const { round: before, group, isAdmin, now } = context;
+    const updated = new Map<PlayerRef, PlayerRef>();
+    for (const confirmation of body.entries) {
+      const ref = refNamed(before, confirmation.playerKey);
+      if (ref) updated.set(ref, isAdmin ? byAdmin(ref, confirmation) : byPlayer(ref, confirmation, context));
+      else if (!confirmation.seen)
+        throw new Refusal('invalid', 'One of those players is no longer in the round.');
+    }
+    const round = withRefs(before, (ref) => updated.get(ref) ?? ref);
+    return round.result
+      ? { round: settled(before, round, round.result.scores, now) }
+      : { round, group: remembering(group, before, round) };
+  },
+});

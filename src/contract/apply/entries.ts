@@ -1,27 +1,35 @@
 import type { InferOutput } from 'valibot';
-import { isRoundAdmin, scorableKeys, visibleRound } from '../access';
+import { sum } from '@/golf/numbers';
+import { isFullyScored } from '@/golf/progress';
 import {
   byStamp,
   cellHistories,
   cellKey,
   hasAnyScore,
+  newlyStanding,
   scoresOf,
   standingEntry,
   valueOf,
   withValues,
 } from '../cells';
+import { isSame } from '../isSame';
 import { LIMITS } from '../limits';
 import { confirmationBlock } from '../players';
 import type { Entry, Round } from '../records';
 import { Refusal } from '../refusal';
-import type { batchSchema, EntryItem, EntryResult } from '../schemas/entries';
+import { batchSchema, ENTRY_LISTS, type EntryList, type EntryResult } from '../schemas/entries';
 import { lowered } from '../stamps';
+import { command } from './command';
 import { itemChecks } from './entryChecks';
 import { judgeLateEntries } from './lateEntries';
-import { settled } from './result';
-import type { Effects, CommandContext } from './types';
+import { withCardOpen } from './openCards';
+import { completed } from './result';
+import type { Effects } from './types';
+import { roundScorer, type ScorerContext } from './who';
 
 type Batch = InferOutput<typeof batchSchema>;
+
+const isEntry = (each: Entry | EntryResult): each is Entry => 'roundId' in each;
 
 function idOf(given: unknown): string {
   const { id } = Object(given) as { id?: unknown };
@@ -29,106 +37,102 @@ function idOf(given: unknown): string {
 }
 
 /** The stored entries whose ids a batch uses again. */
-function resentIn({ scores = [], wolfPicks = [] }: Batch, entries: Entry[]): Map<string, Entry> {
-  const ids = new Set([...scores, ...wolfPicks].map((given) => idOf(given).toLowerCase()));
+function resentIn(batch: Batch, entries: Entry[]): Map<string, Entry> {
+  const ids = new Set(
+    ENTRY_LISTS.flatMap((list) => batch[list] ?? []).map((given) => idOf(given).toLowerCase()),
+  );
   return new Map(entries.filter(({ id }) => ids.has(id)).map((entry) => [entry.id, entry]));
 }
 
 /** Gives each item as an entry, new or already known, or its rejection. */
-function admit(
-  batch: Batch,
-  round: Round,
-  scorable: Set<string>,
-  resent: Map<string, Entry>,
-  { actor }: CommandContext,
-): (Entry | EntryResult)[] {
-  const checks = itemChecks(round, scorable);
+function admit(context: ScorerContext, batch: Batch, resent: Map<string, Entry>): (Entry | EntryResult)[] {
+  const { actor, round, entries } = context;
+  const scores = scoresOf(round, entries);
   const known = new Map(resent);
   const author = { enteredBy: actor.id, ...(batch.deviceId && { deviceId: batch.deviceId }) };
 
-  const admitBy =
-    (check: (given: unknown) => EntryItem) =>
-    (given: unknown): Entry | EntryResult => {
-      try {
-        const item = check(given);
-        const entry = known.get(item.id) ?? { ...item, roundId: round.id, ...author };
-        if (cellKey(entry) !== cellKey(item) || valueOf(entry) !== valueOf(item)) {
-          throw new Refusal('taken', 'Another entry already has that id. A correction needs a new one.');
-        }
-        known.set(entry.id, entry);
-        return entry;
-      } catch (error) {
-        if (!(error instanceof Refusal)) throw error;
-        return { id: idOf(given), status: 'rejected', message: error.message };
+  function admitOne(list: EntryList, given: unknown): Entry | EntryResult {
+    try {
+      const item = itemChecks[list](given, context, scores);
+      const entry = known.get(item.id) ?? { ...item, roundId: round.id, ...author };
+      if (cellKey(entry) !== cellKey(item) || valueOf(entry) !== valueOf(item)) {
+        throw new Refusal('taken', 'Another entry already has that id. A correction needs a new one.');
       }
-    };
-  return [
-    ...(batch.scores ?? []).map(admitBy(checks.score)),
-    ...(batch.wolfPicks ?? []).map(admitBy(checks.pick)),
-  ];
+      known.set(entry.id, entry);
+      return entry;
+    } catch (error) {
+      if (!(error instanceof Refusal)) throw error;
+      return { id: idOf(given), status: 'rejected', message: error.message };
+    }
+  }
+  return ENTRY_LISTS.flatMap((list) => (batch[list] ?? []).map((given) => admitOne(list, given)));
 }
 
-/** In stamp order, so that lowered stamps keep their order. */
-function withStampsLowered(fresh: Entry[], { entries, now }: CommandContext): Entry[] {
-  const histories = new Map<string, Entry[]>();
-  return [...fresh].sort(byStamp).map((sent) => {
-    const key = cellKey(sent);
-    const history = histories.get(key) ?? cellHistories(entries).get(key) ?? [];
-    const entry = lowered(sent, history, now);
-    histories.set(key, [...history, entry].sort(byStamp));
-    return entry;
-  });
+/** The round once these entries are in: begun, completed, or with its result corrected. */
+function withEntries(
+  round: Round,
+  { entries, now }: ScorerContext,
+  added: Entry[],
+  cardOpen?: boolean,
+): Round {
+  const standing = newlyStanding(entries, added);
+  const scores = withValues(scoresOf(round, entries), standing, round.card.holes);
+  if (round.result) return isSame(scores, round.result.scores) ? round : completed(round, scores, now);
+  const begun: Round =
+    round.state === 'upcoming' && hasAnyScore(scores) ? { ...round, state: 'live' } : round;
+  if (cardOpen) return withCardOpen(begun, scores, added, now);
+  return isFullyScored(begun, scores) ? completed(begun, scores, now) : begun;
 }
 
-function statusOf(entry: Entry, history: Entry[] | undefined, round: Round): EntryResult['status'] {
-  if (round.heldIds.includes(entry.id)) return 'held';
-  return standingEntry(history) === entry ? 'applied' : 'superseded';
+/** Says of each entry, new or stored, what became of it. */
+function statusReader(round: Round, stored: Entry[], added: Entry[]): (entry: Entry) => EntryResult {
+  const heldIds = new Set(round.heldIds);
+  const standingIds = new Map<string, string | undefined>(
+    newlyStanding(stored, added).map((entry) => [cellKey(entry), entry.id]),
+  );
+  return (entry) => {
+    const { id } = entry;
+    const key = cellKey(entry);
+    if (!standingIds.has(key)) standingIds.set(key, standingEntry(cellHistories(stored).get(key))?.id);
+    return { id, status: heldIds.has(id) ? 'held' : standingIds.get(key) === id ? 'applied' : 'superseded' };
+  };
 }
 
-/** `mayComplete` is false while a phone keeps back the hole that finishes a card. */
-export function enterScores(context: CommandContext, batch: Batch, mayComplete = true): Effects {
-  const { actor, group, entries, now } = context;
-  const before = visibleRound(context.round, group, actor.id);
-  const scorable = scorableKeys(before, group, actor.id);
-  if (scorable.size === 0)
-    throw new Refusal('not_allowed', 'Only this round’s players and admins can score it.');
-  if ((batch.scores?.length ?? 0) + (batch.wolfPicks?.length ?? 0) > LIMITS.batchItems) {
+function apply(context: ScorerContext, batch: Batch): Effects {
+  const { round: before, entries, isAdmin, now } = context;
+  if (sum(ENTRY_LISTS.map((list) => batch[list]?.length ?? 0)) > LIMITS.batchItems) {
     throw new Refusal('too_large', `Send at most ${LIMITS.batchItems} scores at a time.`);
   }
   const block = before.state !== 'completed' && confirmationBlock(before);
   if (block) throw new Refusal('unconfirmed', block);
 
   const resent = resentIn(batch, entries);
-  const admitted = admit(batch, before, scorable, resent, context);
-  const fresh = new Set(admitted.filter((each): each is Entry => 'roundId' in each && !resent.has(each.id)));
-  if (entries.length + fresh.size > LIMITS.entriesPerRound) {
+  const admitted = admit(context, batch, resent);
+  const fresh = [...new Set(admitted.filter(isEntry))].filter(({ id }) => !resent.has(id));
+  if (entries.length + fresh.length > LIMITS.entriesPerRound) {
     throw new Refusal('too_large', `A round holds at most ${LIMITS.entriesPerRound} scores and corrections.`);
   }
-  const stamped = withStampsLowered([...fresh], context);
-  const late = before.state === 'completed' && !isRoundAdmin(before, group, actor.id);
-  const { newEntries, heldIds } = late
-    ? judgeLateEntries(before, entries, stamped)
-    : { newEntries: stamped, heldIds: before.heldIds };
+  const stamped = [...cellHistories(fresh)].flatMap(([key, arrivals]) =>
+    lowered(arrivals, cellHistories(entries).get(key) ?? [], now),
+  );
+  const { newEntries, heldIds } =
+    before.state === 'completed' && !isAdmin
+      ? judgeLateEntries(context, stamped)
+      : { newEntries: stamped, heldIds: before.heldIds };
 
-  const histories = cellHistories(touching(entries, admitted).concat(newEntries));
-  const winners = newEntries.filter((entry) => standingEntry(histories.get(cellKey(entry))) === entry);
-  const scores = withValues(scoresOf(before, entries), winners, before.card.holes);
-
-  let round = heldIds === before.heldIds ? before : { ...before, heldIds };
-  if (round.state === 'upcoming' && hasAnyScore(scores)) round = { ...round, state: 'live' };
-  if (round.state === 'completed' ? winners.length > 0 : mayComplete) round = settled(round, scores, now);
-
-  const saved = new Map(newEntries.map((entry) => [entry.id, entry]));
-  const results = admitted.map((each): EntryResult => {
-    if (!('roundId' in each)) return each;
-    const entry = saved.get(each.id) ?? each;
-    return { id: entry.id, status: statusOf(entry, histories.get(cellKey(entry)), round) };
-  });
-  return { newEntries, results, round: round === before ? undefined : round };
+  const holding = heldIds === before.heldIds ? before : { ...before, heldIds };
+  const round = withEntries(holding, context, newEntries, batch.cardOpen);
+  const statusOf = statusReader(round, entries, newEntries);
+  const results = admitted.map((each) => (isEntry(each) ? statusOf(each) : each));
+  return { newEntries: [...newEntries].sort(byStamp), results, round: round === before ? undefined : round };
 }
 
-/** The stored entries of the cells that a batch names. */
-function touching(entries: Entry[], admitted: (Entry | EntryResult)[]): Entry[] {
-  const keys = new Set(admitted.filter((each) => 'roundId' in each).map(cellKey));
-  return [...keys].flatMap((key) => cellHistories(entries).get(key) ?? []);
-}
+export const enterScores = command({
+  label: 'Send scores, Wolf picks and awards',
+  target: 'round',
+  path: '/rounds/:id/scores',
+  schema: batchSchema,
+  who: roundScorer,
+  readsEntries: true,
+  apply,
+});

@@ -1,54 +1,108 @@
-import { formats } from '@/golf/formats';
-import { wolfOnHole } from '@/golf/order';
-import { playersOf } from '../players';
-import type { Round } from '../records';
+import { isOfferedOn } from '@/golf/awards';
+import { type Ball, ballHandicap, ballsIn } from '@/golf/balls';
+import { holesOf, playedCardOf, usesPicks } from '@/golf/contest';
+import { netDoubleBogey } from '@/golf/handicap';
+import type { Scores } from '@/golf/types';
+import { wolfTurnsOf } from '@/golf/wolfPicks';
+import { holesText } from '@/golf/words';
+import type { PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
-import { type EntryItem, pickItemSchema, scoreItemSchema } from '../schemas/entries';
+import {
+  type AwardItem,
+  awardItemSchema,
+  type EntryItem,
+  type EntryList,
+  type PickItem,
+  pickItemSchema,
+  type ScoreItem,
+  scoreItemSchema,
+} from '../schemas/entries';
 import { parseOrRefuse } from '../schemas/parse';
+import type { ScorerContext } from './who';
 
-export interface ItemChecks {
-  score: (given: unknown) => EntryItem;
-  pick: (given: unknown) => EntryItem;
+const ballsByRound = new WeakMap<Round, Map<string | null, Ball<PlayerRef>>>();
+
+/** A ball answers to its own key, and to the key and the profile id of each of its players. */
+function ballsByKey(round: Round): Map<string | null, Ball<PlayerRef>> {
+  if (!ballsByRound.has(round)) {
+    const keysOf = (ball: Ball<PlayerRef>): (string | null)[] => [
+      ball.playerKey,
+      ...ball.players.flatMap(({ playerKey, profileId }) => [playerKey, profileId]),
+    ];
+    ballsByRound.set(
+      round,
+      new Map(ballsIn(round).flatMap((ball) => keysOf(ball).map((key) => [key, ball]))),
+    );
+  }
+  return ballsByRound.get(round)!;
 }
 
-/** Each check gives the item back clean, or refuses it. */
-export function itemChecks(round: Round, scorable: Set<string>): ItemChecks {
-  const refs = playersOf(round);
+function scorableBall({ round, scorable }: ScorerContext, key: string): Ball<PlayerRef> {
+  const ball = ballsByKey(round).get(key);
+  if (!ball) throw new Refusal('invalid', 'That player is not in this round.');
+  if (!scorable.has(ball.playerKey))
+    throw new Refusal('not_allowed', `${ball.name} is not in your foursome.`);
+  return ball;
+}
 
-  const onCard = <Item extends EntryItem>(item: Item): Item => {
-    if (item.hole > round.card.holes)
-      throw new Refusal('invalid', `This course has ${round.card.holes} holes.`);
-    return item;
-  };
+function onCard<Item extends { hole: number }>(round: Round, item: Item): Item {
+  const holes = holesOf(round);
+  if (holes.includes(item.hole)) return item;
+  throw new Refusal(
+    'invalid',
+    round.nine ? `This round is over ${holesText(holes)}.` : `This course has ${holes.length} holes.`,
+  );
+}
 
+function checkScore(given: unknown, context: ScorerContext): ScoreItem {
+  const { round } = context;
+  const { pickedUp, strokes = null, ...item } = onCard(round, parseOrRefuse(scoreItemSchema, given));
+  const ball = scorableBall(context, item.playerKey);
+  const score = { ...item, playerKey: ball.playerKey, strokes };
+  if (!pickedUp) return score;
   return {
-    score(given) {
-      const item = onCard(parseOrRefuse(scoreItemSchema, given));
-      const ref = refs.find((each) => each.playerKey === item.playerKey || each.profileId === item.playerKey);
-      if (!ref) throw new Refusal('invalid', 'That player is not in this round.');
-      if (!scorable.has(ref.playerKey))
-        throw new Refusal('not_allowed', `${ref.name} is not in your foursome.`);
-      return { ...item, playerKey: ref.playerKey };
-    },
-    pick(given) {
-      const item = onCard(parseOrRefuse(pickItemSchema, given));
-      if (!formats[round.format].usesPicks) throw new Refusal('invalid', 'This round is not a game of Wolf.');
-      const foursome = round.foursomes.find(({ id }) => id === item.foursomeId);
-      if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
-      const keys = foursome.playerRefs.map((ref) => ref.playerKey);
-      if (!keys.every((key) => scorable.has(key)))
-        throw new Refusal('not_allowed', 'That is not your foursome.');
-      const wolf = wolfOnHole(foursome, item.hole);
-      if (
-        item.partnerKey !== null &&
-        (item.partnerKey === wolf.playerKey || !keys.includes(item.partnerKey))
-      ) {
-        throw new Refusal(
-          'invalid',
-          `${wolf.name} is the Wolf, and needs another of the foursome as partner.`,
-        );
-      }
-      return item;
-    },
+    ...score,
+    strokes: netDoubleBogey(ballHandicap(round, ball), playedCardOf(round, ball), item.hole),
+    pickedUp,
   };
 }
+
+function checkPick(given: unknown, { round, scorable }: ScorerContext, scores: Scores): PickItem {
+  const item = onCard(round, parseOrRefuse(pickItemSchema, given));
+  if (!usesPicks(round)) throw new Refusal('invalid', 'This round is not a game of Wolf.');
+  const foursome = round.foursomes.find(({ id }) => id === item.foursomeId);
+  if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
+  const keys = foursome.playerRefs.map((ref) => ref.playerKey);
+  if (!keys.every((key) => scorable.has(key))) throw new Refusal('not_allowed', 'That is not your foursome.');
+  const wolf = wolfTurnsOf(round, scores, foursome).get(item.hole)?.wolf;
+  // A phone with no signal may not know who has been marked out, and so whose turn it seems to be.
+  const isTurnCertain = !foursome.playerRefs.some(({ satOut }) => satOut?.length);
+  const picksThemselves = isTurnCertain && item.partnerKey === wolf?.playerKey;
+  if (item.partnerKey !== null && (picksThemselves || !keys.includes(item.partnerKey))) {
+    const who = wolf ? `${wolf.name} is the Wolf, and` : 'The Wolf';
+    throw new Refusal('invalid', `${who} needs another of the foursome as partner.`);
+  }
+  return item;
+}
+
+function checkAward(given: unknown, context: ScorerContext): AwardItem {
+  const item = onCard(context.round, parseOrRefuse(awardItemSchema, given));
+  const award = context.round.awards.find(({ id }) => id === item.awardId);
+  if (!award) throw new Refusal('invalid', 'That award is not in this round.');
+  if (!isOfferedOn(award, item.hole))
+    throw new Refusal('invalid', `${award.name} is not given on hole ${item.hole}.`);
+  const { players } = scorableBall(context, item.holderKey);
+  const holder = players.find(({ playerKey, profileId }) => [playerKey, profileId].includes(item.holderKey));
+  if (!holder) throw new Refusal('invalid', 'An award goes to one of a team’s players.');
+  return { ...item, holderKey: holder.playerKey };
+}
+
+/** Each gives the item back clean, or refuses it. */
+export const itemChecks: Record<
+  EntryList,
+  (given: unknown, context: ScorerContext, scores: Scores) => EntryItem
+> = {
+  scores: checkScore,
+  wolfPicks: checkPick,
+  awards: checkAward,
+};

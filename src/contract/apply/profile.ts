@@ -1,12 +1,19 @@
-import type { InferOutput } from 'valibot';
 import type { Group, Profile } from '../records';
-import type { profileSchema } from '../schemas/account';
-import type { Effects, CommandContext } from './types';
+import { profileSchema } from '../schemas/account';
+import { command } from './command';
+import { anyone } from './who';
 
-export function editProfile({ actor }: CommandContext, body: InferOutput<typeof profileSchema>): Effects {
-  const { displayName = actor.displayName, handicapIndex = actor.handicapIndex } = body;
-  return { profile: { ...actor, displayName, handicapIndex } };
-}
+export const editProfile = command({
+  label: 'Update your profile',
+  target: 'profile',
+  path: '/me',
+  schema: profileSchema,
+  who: anyone,
+  apply({ actor }, body) {
+    const { displayName = actor.displayName, handicapIndex = actor.handicapIndex } = body;
+    return { profile: { ...actor, displayName, handicapIndex } };
+  },
+});
 
 /** A new name alone leaves an index that an admin has set. */
 export function withProfileChange(group: Group, before: Profile, after: Profile): Group {

@@ -1,19 +1,31 @@
 import { FOURSOME_SIZE } from '@/golf/types';
+import { isSame } from '../isSame';
 import type { Round } from '../records';
 import { parseOrRefuse } from '../schemas/parse';
-import { type RoundDetails, roundDetailsSchema } from '../schemas/round';
+import {
+  type PlayerRefInput,
+  playerSettingsSchema,
+  type RoundDetails,
+  roundDetailsSchema,
+  type RoundEdit,
+  type RoundSettings,
+  roundSettingsSchema,
+} from '../schemas/round';
 
 type Draw = RoundDetails['foursomes'];
 
-/** Fields that make sense only together stand or fall together. */
-const PARTS = [
-  ['name'],
-  ['teeTime'],
-  ['teeIntervalMinutes'],
+type Setting = keyof RoundSettings;
+
+const SETTINGS = Object.keys(roundSettingsSchema.entries) as Setting[];
+const PLAYER_SETTINGS = Object.keys(
+  playerSettingsSchema.entries,
+) as (keyof typeof playerSettingsSchema.entries)[];
+
+/** Settings that make sense only together stand or fall together. */
+const LINKED: Setting[][] = [
   ['courseId', 'teeId'],
-  ['format', 'houseRules'],
-  ['allowancePct'],
-] as const;
+  ['format', 'options'],
+];
 
 export const detailsIn = (round: Round): RoundDetails => parseOrRefuse(roundDetailsSchema, round);
 
@@ -25,16 +37,16 @@ export function without(draw: Draw, others: Draw): Draw {
     .filter(({ playerRefs }) => playerRefs.length > 0);
 }
 
-/** Seats those of `arrivals` who have no seat: in the foursome that they name or, if it is too full, in a new one. */
+/** Places those of `arrivals` who are not in the draw: in the foursome that they name or, if it is too full, in a new one. */
 export function withArrivals(draw: Draw, arrivals: Draw): Draw {
-  return without(arrivals, draw).reduce((seated, party) => {
-    const host = seated.find(({ id }) => id === party.id);
-    if (!host) return [...seated, party];
+  return without(arrivals, draw).reduce((placed, party) => {
+    const host = placed.find(({ id }) => id === party.id);
+    if (!host) return [...placed, party];
     const playerRefs = [...host.playerRefs, ...party.playerRefs];
     // The phone and the server must give a new foursome the same id.
     if (playerRefs.length > FOURSOME_SIZE)
-      return [...seated, { ...party, id: party.playerRefs[0].playerKey }];
-    return seated.map((each) => (each === host ? { ...host, playerRefs } : each));
+      return [...placed, { ...party, id: party.playerRefs[0].playerKey }];
+    return placed.map((each) => (each === host ? { ...host, playerRefs } : each));
   }, draw);
 }
 
@@ -55,23 +67,67 @@ function rebasedLineups(edit: Draw, base: Draw, current: Draw): Draw {
   return withArrivals(without(merged, removed), without(current, removed));
 }
 
+const refsIn = (draw: Draw): Map<string, PlayerRefInput> =>
+  new Map(draw.flatMap(({ playerRefs }) => playerRefs).map((ref) => [ref.playerKey, ref]));
+
+/** Of a player already in the round, only what the editor changed is said, so that the rest stays as it is. */
+function rebasedRef(
+  standing: PlayerRefInput,
+  edited?: PlayerRefInput,
+  seen?: PlayerRefInput,
+): PlayerRefInput {
+  const changes = PLAYER_SETTINGS.map((setting) => {
+    const isChanged = edited && seen && edited[setting] !== (seen[setting] ?? null);
+    return [setting, isChanged ? edited[setting] : undefined];
+  });
+  return { ...standing, ...Object.fromEntries(changes) };
+}
+
 function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
+  const [editedRefs, seenRefs, standingRefs] = [edit, base, current].map(refsIn);
   return rebasedLineups(edit, base, current).map((each) => {
     const [edited, seen, standing] = [edit, base, current].map(
       (draw) => draw.find(({ id }) => id === each.id)?.startHole,
     );
-    return { ...each, startHole: (edited === seen ? standing : edited) ?? each.startHole };
+    const playerRefs = each.playerRefs.map((ref) =>
+      standingRefs.has(ref.playerKey)
+        ? rebasedRef(ref, editedRefs.get(ref.playerKey), seenRefs.get(ref.playerKey))
+        : ref,
+    );
+    return { ...each, playerRefs, startHole: (edited === seen ? standing : edited) ?? each.startHole };
   });
 }
 
 /** What an edit of `base` means for a round that is by now `current`: only what the editor changed. */
 export function rebased(edit: RoundDetails, base: RoundDetails, current: RoundDetails): RoundDetails {
-  const changed = PARTS.filter((fields) =>
-    fields.some((field) => JSON.stringify(edit[field]) !== JSON.stringify(base[field])),
+  const changed = SETTINGS.filter((setting) => !isSame(edit[setting], base[setting])).flatMap(
+    (setting) => LINKED.find((linked) => linked.includes(setting)) ?? setting,
   );
   return {
     ...current,
-    ...Object.fromEntries(changed.flat().map((field) => [field, edit[field]])),
+    ...Object.fromEntries(changed.map((setting) => [setting, edit[setting]])),
     foursomes: rebasedDraw(edit.foursomes, base.foursomes, current.foursomes),
   };
+}
+
+/** Without a base there is no telling a new index from a stale one, so only confirming changes an index. */
+function withIndexesKept(draw: Draw, current: Draw): Draw {
+  const standing = refsIn(current);
+  return draw.map((each) => ({
+    ...each,
+    playerRefs: each.playerRefs.map((ref) =>
+      standing.has(ref.playerKey) ? { ...ref, indexUsed: undefined } : ref,
+    ),
+  }));
+}
+
+/** The details that an edit asks for. */
+export function detailsAfter({ base, refreshCard, ...given }: RoundEdit, round: Round): RoundDetails {
+  const current = detailsIn(round);
+  const seen = { ...current, ...base };
+  const said = Object.fromEntries(Object.entries(given).filter(([, value]) => value !== undefined));
+  const edit: RoundDetails = { ...seen, ...(given.format !== seen.format && { options: {} }), ...said };
+  return base
+    ? rebased(edit, seen, current)
+    : { ...edit, foursomes: withIndexesKept(edit.foursomes, current.foursomes) };
 }

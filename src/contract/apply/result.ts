@@ -1,31 +1,62 @@
-import { isFullyScored } from '@/golf/card';
-import { buildLeaderboard } from '@/golf/leaderboard';
+import { ballsIn, hasScored } from '@/golf/balls';
+import { gamesOf, holesOf, playedCardOf } from '@/golf/contest';
+import { isFullyScored } from '@/golf/progress';
+import { resultOf } from '@/golf/scoreGame';
 import type { Scores } from '@/golf/types';
-import { hasScored } from '../cells';
-import { playersOf } from '../players';
+import { isSame } from '../isSame';
 import type { Round } from '../records';
+import { iso } from '../stamps';
 
-export function completed(round: Round, scores: Scores, now: number): Round {
-  const ended: Round = {
-    ...round,
-    state: 'completed',
-    endedAt: round.endedAt ?? new Date(now).toISOString(),
-  };
-  const { rows, winners } = buildLeaderboard(ended, scores);
-  const scorers = playersOf(round).filter(({ playerKey }) => hasScored(scores, playerKey));
-  const strokes = Object.fromEntries(scorers.map(({ playerKey }) => [playerKey, scores.strokes[playerKey]]));
+/** Without what was entered and then cleared, so that the same cards are always stored alike. */
+function finalCards(round: Round, scores: Scores): Scores {
+  const keys = ballsIn(round)
+    .map(({ playerKey }) => playerKey)
+    .filter((key) => hasScored(scores, key));
+  const pickedUp = Object.entries(scores.pickedUp ?? {}).filter(([, holes]) => holes.length > 0);
   return {
-    ...ended,
-    result: {
-      rows: rows.map(({ playerKey, gross, net, points, rank }) => ({ playerKey, gross, net, points, rank })),
-      winners,
-      scores: { strokes, picks: scores.picks },
-    },
+    strokes: Object.fromEntries(keys.map((key) => [key, scores.strokes[key]])),
+    ...(pickedUp.length > 0 && { pickedUp: Object.fromEntries(pickedUp) }),
+    picks: scores.picks,
+    ...(Object.keys(scores.awards ?? {}).length > 0 && { awards: scores.awards }),
   };
 }
 
-/** Completes a live round once everything is in, and keeps a completed round's result up to date. */
-export function settled(round: Round, scores: Scores, now: number): Round {
-  const over = round.state === 'completed' || (round.state === 'live' && isFullyScored(round, scores));
-  return over ? completed(round, scores, now) : round;
+export function completed({ reopenedWith, ...round }: Round, scores: Scores, now: number): Round {
+  const ended: Round = { ...round, state: 'completed', openCards: {}, endedAt: round.endedAt ?? iso(now) };
+  return { ...ended, result: resultOf(ended, finalCards(ended, scores)) };
+}
+
+/** Completes a live round once everything is in and no card is open. */
+export function completedIfDone(round: Round, scores: Scores, now: number): Round {
+  const isDone =
+    round.state === 'live' && Object.keys(round.openCards).length === 0 && isFullyScored(round, scores);
+  return isDone ? completed(round, scores, now) : round;
+}
+
+/** All that a result depends on besides the scores. */
+function termsOf(round: Round): unknown {
+  const { houseRules, awards, shortened } = round;
+  const games = gamesOf(round).map(({ stake, ...game }) => game);
+  const foursomes = round.foursomes.map(({ id, startHole, playerRefs }) => [
+    id,
+    startHole,
+    playerRefs.map((ref) => [
+      ref.playerKey,
+      ref.indexUsed,
+      ref.courseHandicap,
+      ref.out,
+      ref.satOut,
+      playedCardOf(round, ref),
+    ]),
+  ]);
+  return [holesOf(round), games, houseRules, awards, shortened, foursomes];
+}
+
+/**
+ * `round` after a change to anything but its scores. A stored result stands unless the change bears on it, and a live
+ * round completes only if this change is what it was waiting for, so that one just reopened stays open.
+ */
+export function settled(before: Round, round: Round, scores: Scores, now: number): Round {
+  if (round.result) return isSame(termsOf(before), termsOf(round)) ? round : completed(round, scores, now);
+  return isFullyScored(before, scores) ? round : completedIfDone(round, scores, now);
 }

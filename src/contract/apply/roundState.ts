@@ -1,44 +1,104 @@
-import type { InferOutput } from 'valibot';
-import { administeredRound } from '../access';
-import { hasAnyScore, hasScored, scoresOf } from '../cells';
-import { playersOf } from '../players';
+import { hasScored } from '@/golf/balls';
+import { holesAllFinished } from '@/golf/progress';
+import { hasAnyScore, scoresOf } from '../cells';
+import { isSame } from '../isSame';
+import { personKey, withRefs } from '../players';
 import type { PlayerRef } from '../records';
 import { Refusal } from '../refusal';
-import type { endingSchema } from '../schemas/round';
-import { checkField, regrouped } from './field';
-import { completed } from './result';
-import type { Effects, CommandContext } from './types';
+import { endingSchema, nothingSchema, voidSchema } from '../schemas/round';
+import { command } from './command';
+import { completed, settled } from './result';
+import { acceptingAll, reviewed } from './reviews';
+import { roundAdmin, type RoundContext } from './who';
 
-export function startRound({ round: found, group, actor }: CommandContext): Effects {
-  const round = administeredRound(found, group, actor.id);
-  if (round.state === 'completed') throw new Refusal('wrong_state', 'This round is already over.');
-  return round.state === 'live' ? {} : { round: { ...round, state: 'live' } };
-}
+const isOver = ({ round }: RoundContext): string | false =>
+  round.state === 'completed' && 'This round is already over.';
 
-export function revertRound({ round: found, group, actor, entries }: CommandContext): Effects {
-  const round = administeredRound(found, group, actor.id);
-  if (round.state === 'completed') throw new Refusal('wrong_state', 'This round is already over.');
-  if (hasAnyScore(scoresOf(round, entries))) {
-    throw new Refusal('wrong_state', 'Someone has scored, so the round cannot return to Upcoming.');
-  }
-  return round.state === 'upcoming' ? {} : { round: { ...round, state: 'upcoming' } };
-}
+const hasNotStarted = ({ round }: RoundContext): string | false =>
+  round.state === 'upcoming' && 'This round has not started.';
 
-/** A round that is already over can still lose its no-shows, such as a latecomer who never came. */
-export function endRound(context: CommandContext, { noShows }: InferOutput<typeof endingSchema>): Effects {
-  const before = administeredRound(context.round, context.group, context.actor.id);
-  if (before.state === 'upcoming') throw new Refusal('wrong_state', 'This round has not started.');
-  const scores = scoresOf(before, context.entries);
-  const isAbsent = ({ playerKey }: PlayerRef): boolean =>
-    noShows.includes(playerKey) && !hasScored(scores, playerKey);
-  if (before.state === 'completed' && !playersOf(before).some(isAbsent)) return {};
-  const foursomes = before.foursomes
-    .map((each) => ({
-      ...each,
-      playerRefs: each.playerRefs.filter((ref) => !noShows.includes(ref.playerKey)),
-    }))
-    .filter(({ playerRefs }) => playerRefs.length > 0);
-  const round = regrouped(before, scores, foursomes);
-  checkField(round);
-  return { round: completed(round, scores, context.now) };
-}
+export const startRound = command({
+  label: 'Start the round',
+  target: 'round',
+  path: '/rounds/:id/start',
+  schema: nothingSchema,
+  who: roundAdmin,
+  unless: isOver,
+  apply: ({ round }) => (round.state === 'live' ? {} : { round: { ...round, state: 'live' } }),
+});
+
+export const revertRound = command({
+  label: 'Return to Upcoming',
+  target: 'round',
+  path: '/rounds/:id/revert',
+  schema: nothingSchema,
+  who: roundAdmin,
+  readsEntries: true,
+  unless: (context) =>
+    isOver(context) ||
+    (hasAnyScore(scoresOf(context.round, context.entries)) &&
+      'Someone has scored, so the round cannot return to Upcoming.'),
+  apply: ({ round }) =>
+    round.state === 'upcoming' ? {} : { round: { ...round, state: 'upcoming', openCards: {} } },
+});
+
+/** A round that is already over takes the same choices: it may have completed while the admin had no signal. */
+export const endRound = command({
+  label: 'End the round',
+  target: 'round',
+  path: '/rounds/:id/end',
+  schema: endingSchema,
+  who: roundAdmin,
+  readsEntries: true,
+  unless: hasNotStarted,
+  apply({ round: before, entries, now }, { noShows, shorten = before.shortened }) {
+    const scores = scoresOf(before, entries);
+    if (shorten && !before.shortened && holesAllFinished(before, scores).length === 0) {
+      throw new Refusal(
+        'wrong_state',
+        'There is no hole that everyone has finished. End the round whole, or void it.',
+      );
+    }
+    const isNoShow = (ref: PlayerRef): boolean =>
+      (noShows.includes(ref.playerKey) || noShows.includes(personKey(ref))) &&
+      !hasScored(scores, ref.playerKey);
+    const round = {
+      ...withRefs(before, (ref) => (isNoShow(ref) ? { ...ref, out: true } : ref)),
+      shortened: shorten,
+    };
+    if (!before.result) return { round: completed(round, scores, now) };
+    return isSame(round, before) ? {} : { round: settled(before, round, scores, now) };
+  },
+});
+
+/** What was held then counts, as it would have had the round never ended. */
+export const reopenRound = command({
+  label: 'Reopen the round',
+  target: 'round',
+  path: '/rounds/:id/reopen',
+  schema: nothingSchema,
+  who: roundAdmin,
+  readsEntries: true,
+  unless: hasNotStarted,
+  apply(context) {
+    if (!context.round.result) return {};
+    const { round = context.round, newEntries } = reviewed(
+      context,
+      acceptingAll(context.round, context.entries),
+    );
+    const reopenedWith = round.result?.scores;
+    return {
+      newEntries,
+      round: { ...round, state: 'live', endedAt: null, result: null, shortened: false, reopenedWith },
+    };
+  },
+});
+
+export const voidRound = command({
+  label: 'Void the round, or undo that',
+  target: 'round',
+  path: '/rounds/:id/void',
+  schema: voidSchema,
+  who: roundAdmin,
+  apply: ({ round }, body) => (round.void === body.void ? {} : { round: { ...round, void: body.void } }),
+});

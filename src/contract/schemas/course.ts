@@ -5,11 +5,27 @@ import { line, numberBetween, uuid } from './fields';
 // Ranges are left to the course rules, whose messages name the hole.
 const perHole = v.pipe(v.array(v.number()), v.maxLength(18, 'A card has at most 18 holes.'));
 
+const rating = v.number('Enter the course rating, such as 71.2.');
+const slope = v.number('Enter the slope, such as 128.');
+
+/** Null says the same as leaving it out. */
+const ifAny = <Schema extends v.GenericSchema>(schema: Schema) =>
+  v.optional(
+    v.pipe(
+      v.nullable(schema),
+      v.transform((given) => given ?? undefined),
+    ),
+  );
+
 export const teeSchema = v.object({
   id: uuid,
   name: line('a name for the tees', LIMITS.name),
-  rating: v.number('Enter the course rating, such as 71.2.'),
-  slope: v.number('Enter the slope, such as 128.'),
+  rating: ifAny(rating),
+  slope: ifAny(slope),
+  par: ifAny(perHole),
+  strokeIndex: ifAny(perHole),
+  front: ifAny(v.object({ rating, slope })),
+  back: ifAny(v.object({ rating, slope })),
 });
 
 export const courseDetailsSchema = v.object({

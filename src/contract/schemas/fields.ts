@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { MAX_INDEX, MIN_INDEX } from '@/golf/handicap';
+import { MAX_COURSE_HANDICAP, MAX_INDEX, MIN_COURSE_HANDICAP, MIN_INDEX } from '@/golf/handicap';
 
 /** Of any version: an id is only ever compared. */
 const ANY_UUID = /^[\dA-Fa-f]{8}(-[\dA-Fa-f]{4}){3}-[\dA-Fa-f]{12}$/;
@@ -44,3 +44,16 @@ export const handicapIndex = v.nullable(
     v.transform((index) => Math.round(index * 10) / 10 || 0),
   ),
 );
+
+export const courseHandicap = v.nullable(
+  v.pipe(
+    numberBetween(
+      MIN_COURSE_HANDICAP,
+      MAX_COURSE_HANDICAP,
+      `A course handicap runs from +${-MIN_COURSE_HANDICAP} to ${MAX_COURSE_HANDICAP} strokes.`,
+    ),
+    v.transform((strokes) => Math.round(strokes * 100) / 100 || 0),
+  ),
+);
+
+export const holeNumber = wholeNumber('The hole', 1, 18);

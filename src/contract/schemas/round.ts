@@ -1,23 +1,33 @@
 import * as v from 'valibot';
-import { FORMAT_IDS } from '@/golf/formats';
-import { FOURSOME_SIZE } from '@/golf/types';
+import { FOURSOME_SIZE, NINES } from '@/golf/types';
 import { LIMITS } from '../limits';
-import { handicapIndex, line, time, uuid, wholeNumber } from './fields';
+import { courseHandicap, handicapIndex, holeNumber, line, time, uuid, wholeNumber } from './fields';
+import { awardsSchema, gameSchema, houseRulesSchema, sideGamesSchema } from './game';
 import { guestName } from './group';
 
 export const DEFAULT_TEE_INTERVAL = 10;
 export const TOO_MANY_PLAYERS = `A round has at most ${LIMITS.playersPerRound} players.`;
 
-const refBasics = { playerKey: uuid, indexUsed: v.optional(handicapIndex) };
+const handicapSchema = v.object({
+  indexUsed: v.optional(handicapIndex),
+  courseHandicap: v.optional(courseHandicap),
+});
+
+/** What an admin sets for each player. */
+export const playerSettingsSchema = v.object({ ...handicapSchema.entries, teeId: v.nullish(uuid) });
+
+const refBasics = { playerKey: uuid, ...playerSettingsSchema.entries };
 
 const playerRefSchema = v.variant('kind', [
   v.object({ kind: v.literal('member'), ...refBasics, profileId: uuid }),
   v.object({ kind: v.literal('guest'), ...refBasics, guestName }),
 ]);
 
+const startHole = wholeNumber('The starting hole', 1, 18);
+
 const foursomeSchema = v.object({
   id: uuid,
-  startHole: v.nullish(wholeNumber('The starting hole', 1, 18), 1),
+  startHole: v.nullish(startHole, 1),
   playerRefs: v.pipe(
     v.array(playerRefSchema),
     v.nonEmpty('A foursome needs at least one player.'),
@@ -25,24 +35,24 @@ const foursomeSchema = v.object({
   ),
 });
 
-export const roundDetailsSchema = v.object({
+/** What an admin sets for a round, apart from its draw. A field added here is stored, edited and merged. */
+export const roundSettingsSchema = v.object({
   name: line('a name for the round', LIMITS.name),
   courseId: uuid,
   teeId: uuid,
+  nine: v.nullish(v.picklist(NINES, '“nine” is "front", "back" or null.'), null),
   teeTime: time,
   teeIntervalMinutes: v.optional(
     wholeNumber('The minutes between foursomes', 0, LIMITS.teeIntervalMinutes),
     DEFAULT_TEE_INTERVAL,
   ),
-  format: v.picklist(FORMAT_IDS, 'Choose one of the listed formats.'),
-  allowancePct: v.optional(wholeNumber('The handicap percentage', 0, 100), 100),
-  houseRules: v.nullish(
-    v.object({
-      holeWinPts: wholeNumber('Points for winning a hole', 0, LIMITS.housePoints),
-      birdiePts: wholeNumber('Points for a birdie', 0, LIMITS.housePoints),
-    }),
-    null,
-  ),
+  ...gameSchema.entries,
+  sideGames: v.nullish(sideGamesSchema, []),
+  houseRules: v.nullish(houseRulesSchema, null),
+  awards: v.nullish(awardsSchema, []),
+});
+
+export const arrivalsSchema = v.object({
   foursomes: v.pipe(
     v.array(foursomeSchema),
     v.nonEmpty('Add at least one player.'),
@@ -50,30 +60,57 @@ export const roundDetailsSchema = v.object({
   ),
 });
 
+export const roundDetailsSchema = v.object({ ...roundSettingsSchema.entries, ...arrivalsSchema.entries });
+
 export const newRoundSchema = v.object({
   id: uuid,
   groupId: v.nullish(uuid, null),
   ...roundDetailsSchema.entries,
 });
 
-/** `base` is the round as its editor saw it. Without one, the details replace the round's whole. */
+/** A client that does not know of these must not wipe them, so an edit that leaves one out keeps it. */
+const keptUnlessGiven = v.partial(
+  v.pick(roundSettingsSchema, ['nine', 'options', 'stake', 'sideGames', 'awards']),
+);
+
 export const roundEditSchema = v.object({
   ...roundDetailsSchema.entries,
+  ...keptUnlessGiven.entries,
+  /** The round as its editor saw it. Only what differs from this is changed. */
   base: v.optional(roundDetailsSchema),
+  /** Takes the course's card as it is now, in place of the one that the round was made with. */
+  refreshCard: v.optional(v.boolean()),
 });
-
-export const arrivalsSchema = v.pick(roundDetailsSchema, ['foursomes']);
 
 export const confirmationsSchema = v.object({
-  entries: v.pipe(v.array(v.object(refBasics)), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS)),
+  entries: v.pipe(
+    // `seen` is the figure that was on screen.
+    v.array(v.object({ playerKey: uuid, ...handicapSchema.entries, seen: v.optional(handicapSchema) })),
+    v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS),
+  ),
 });
+
+export const outSchema = v.object({
+  playerKey: uuid,
+  out: v.boolean(),
+  /** The holes that they miss, if not all those still to play when this arrives. */
+  satOut: v.optional(v.pipe(v.array(holeNumber), v.maxLength(18))),
+  updatedAt: v.optional(time),
+});
+
+export const startHoleSchema = v.object({ foursomeId: uuid, startHole, updatedAt: v.optional(time) });
 
 export const endingSchema = v.object({
   noShows: v.optional(v.pipe(v.array(uuid), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS)), []),
+  shorten: v.optional(v.boolean()),
 });
+
+export const voidSchema = v.object({ void: v.boolean() });
 
 export const nothingSchema = v.object({});
 
+export type RoundSettings = v.InferOutput<typeof roundSettingsSchema>;
 export type RoundDetails = v.InferOutput<typeof roundDetailsSchema>;
 export type RoundDetailsInput = v.InferInput<typeof roundDetailsSchema>;
+export type RoundEdit = v.InferOutput<typeof roundEditSchema>;
 export type PlayerRefInput = v.InferOutput<typeof playerRefSchema>;

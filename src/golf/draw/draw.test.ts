@@ -1,4 +1,8 @@
 import fc from 'fast-check';
+import { FORMAT_IDS } from '../formats';
+import { fieldProblem, foursomeProblem } from '../gameFit';
+import { oneTo, sum } from '../numbers';
+import { seededRandom } from '../testing/contests';
 import {
   balanceFoursomes,
   drawFoursomes,
@@ -9,9 +13,6 @@ import {
   swapPlayers,
 } from '.';
 import { foursomeSizes } from './sizes';
-import { fieldProblem, FORMAT_IDS, lineupProblem } from '../formats';
-import { oneTo, sum } from '../numbers';
-import { seededRandom } from '../testing/contests';
 
 /** A letter for each player: a capital has an account, and indexes rise through the alphabet. */
 const field = (letters) =>
@@ -33,20 +34,20 @@ test.each([
   ['bestNetBall', 10, [4, 4, 2]],
   ['bestNetBall', 9, [4, 3, 2]],
 ])('%s for %d players goes out as %j', (format, count, sizes) => {
-  expect(foursomeSizes(format, count)).toEqual(sizes);
+  expect(foursomeSizes({ format }, count)).toEqual(sizes);
 });
 
 test.each(FORMAT_IDS)('sizes suit %s whenever any can, and leave nobody alone', (format) => {
   for (const count of oneTo(144)) {
-    const sizes = foursomeSizes(format, count);
+    const sizes = foursomeSizes({ format }, count);
     expect(sum(sizes)).toBe(count);
     expect(sizes.includes(1)).toBe(count === 1);
-    expect(lineupProblem(format, sizes) === null).toBe(fieldProblem(format, count) === null);
+    expect(foursomeProblem({ format }, sizes) === null).toBe(fieldProblem({ format }, count) === null);
   }
 });
 
 test('a draw keeps the listed order but for spreading the scorers', () => {
-  expect(written(drawFoursomes('stroke', field('ABcdefgh')))).toBe('Ahcd efgB');
+  expect(written(drawFoursomes({ format: 'stroke' }, field('ABcdefgh')))).toBe('Ahcd efgB');
 });
 
 test.each([
@@ -58,13 +59,15 @@ test.each([
   ['a gap does not split a pair', 'bestNetBall', 'abcd efgh', 'acdefgh', 'cda efgh'],
   ['a new format brings its own sizes', 'niners', 'abcd ef', 'abcdef', 'abc efd'],
 ])('refitting: %s', (_, format, earlier, today, expected) => {
-  expect(written(refitFoursomes(format, keysOf(drawOf(earlier)), field(today)))).toBe(expected);
+  expect(written(refitFoursomes({ format }, keysOf(drawOf(earlier)), field(today)))).toBe(expected);
 });
 
 test('balancing evens foursomes, and pairs where there are pairs', () => {
   const totals = (teams) => teams.map((team) => sum(team.map((player) => player.indexUsed)));
-  expect(totals(balanceFoursomes('stroke', drawOf('abcd efgh ijkl mnop')))).toEqual([30, 30, 30, 30]);
-  const pairs = balanceFoursomes('bestBall', drawOf('abcd efgh')).flatMap((four) => [
+  expect(totals(balanceFoursomes({ format: 'stroke' }, drawOf('abcd efgh ijkl mnop')))).toEqual([
+    30, 30, 30, 30,
+  ]);
+  const pairs = balanceFoursomes({ format: 'bestBall' }, drawOf('abcd efgh')).flatMap((four) => [
     four.slice(0, 2),
     four.slice(2),
   ]);
@@ -73,13 +76,13 @@ test('balancing evens foursomes, and pairs where there are pairs', () => {
 
 test.each([1, 2, 3])('shuffling avoids recent company and recent partners (seed %d)', (seed) => {
   const last = drawOf('abcd efgh ijkl mnop');
-  for (const foursome of shuffleFoursomes('stroke', last, [keysOf(last)], seededRandom(seed))) {
+  for (const foursome of shuffleFoursomes({ format: 'stroke' }, last, [keysOf(last)], seededRandom(seed))) {
     expect(foursome.map((player) => Math.floor(player.indexUsed / 4)).sort()).toEqual([0, 1, 2, 3]);
   }
   const recent = ['abcd', 'acbd'].map((keys) => [[...keys]]);
-  expect(written(shuffleFoursomes('bestBall', drawOf('abcd'), recent, seededRandom(seed)))).toMatch(
-    /^(ad|da|bc|cb)/,
-  );
+  expect(
+    written(shuffleFoursomes({ format: 'bestBall' }, drawOf('abcd'), recent, seededRandom(seed))),
+  ).toMatch(/^(ad|da|bc|cb)/);
 });
 
 test('players move, swap and reorder, never more than four together', () => {
@@ -113,18 +116,18 @@ test('every way to draw 1 to 144 players keeps each exactly once, with scorers s
       const players = everyone.slice(0, count);
       const earlier = keysOf(
         drawFoursomes(
-          'stroke',
+          { format: 'stroke' },
           everyone.filter((_, i) => i === count || random() < 0.5),
         ),
       );
-      const draw = drawFoursomes(format, players);
+      const draw = drawFoursomes({ format }, players);
       const accounts = players.filter((player) => player.hasAccount).length;
 
       for (const result of [
         draw,
-        refitFoursomes(format, earlier, players),
-        balanceFoursomes(format, draw),
-        shuffleFoursomes(format, draw, [earlier], random),
+        refitFoursomes({ format }, earlier, players),
+        balanceFoursomes({ format }, draw),
+        shuffleFoursomes({ format }, draw, [earlier], random),
       ]) {
         expect(keysOf(result).flat().sort()).toEqual(keysOf([players])[0].sort());
         expect(result.every((foursome) => foursome.length >= 1 && foursome.length <= 4)).toBe(true);

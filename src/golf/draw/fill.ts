@@ -1,4 +1,6 @@
-import { type FormatId, formats, lineupProblem, sidesOf } from '../formats';
+import { type GameChoice, rulesOf } from '../formats';
+import { pairsOf } from '../formats/sides';
+import { foursomeProblem } from '../gameFit';
 import { sum } from '../numbers';
 import { swapPlayers } from './edit';
 import { cutInto, foursomeSizes } from './sizes';
@@ -23,13 +25,13 @@ function spreadScorers<Player extends DrawPlayer>(draw: Player[][]): Player[][] 
 
 /** Foursomes in the order that the players are listed, but for the swaps that give each a scorer. */
 export const drawFoursomes = <Player extends DrawPlayer>(
-  format: FormatId,
+  game: GameChoice,
   players: readonly Player[],
-): Player[][] => spreadScorers(cutInto(foursomeSizes(format, players.length), players));
+): Player[][] => spreadScorers(cutInto(foursomeSizes(game, players.length), players));
 
 /** The largest sizes go to the foursomes that keep the most players. Any that are not needed get 0. */
-function sizesFor(format: FormatId, playerCount: number, staying: number[]): number[] {
-  const wanted = foursomeSizes(format, playerCount);
+function sizesFor(game: GameChoice, playerCount: number, staying: number[]): number[] {
+  const wanted = foursomeSizes(game, playerCount);
   const sizes = Array<number>(Math.max(wanted.length, staying.length)).fill(0);
   const fullestFirst = [...sizes.keys()].sort((a, b) => (staying[b] ?? 0) - (staying[a] ?? 0));
   wanted.forEach((size, nth) => (sizes[fullestFirst[nth]] = size));
@@ -41,28 +43,28 @@ function sizesFor(format: FormatId, playerCount: number, staying: number[]): num
  * and those who stay move only to even the sizes or to give a foursome a scorer.
  */
 export function refitFoursomes<Player extends DrawPlayer>(
-  format: FormatId,
+  game: GameChoice,
   earlier: readonly (readonly string[])[],
   players: readonly Player[],
 ): Player[][] {
   const byKey = new Map(players.map((player) => [player.playerKey, player]));
-  const seats = earlier.map((keys) => keys.map((key) => byKey.get(key)));
+  const places = earlier.map((keys) => keys.map((key) => byKey.get(key)));
   // Whole pairs go first, so that closing a gap does not split one.
   const closeGaps = (row: (Player | undefined)[]): Player[] =>
-    (formats[format].hasPairs ? sidesOf(row) : [row])
+    (rulesOf(game).teams === 'pairs' ? pairsOf(row) : [row])
       .map((side) => side.filter((player) => player !== undefined))
       .sort((a, b) => b.length - a.length)
       .flat();
-  const staying = seats.map(closeGaps);
+  const staying = places.map(closeGaps);
 
   const earlierSizes = earlier.map((keys) => keys.length);
-  const sameShape = sum(earlierSizes) === players.length && lineupProblem(format, earlierSizes) === null;
+  const sameShape = sum(earlierSizes) === players.length && foursomeProblem(game, earlierSizes) === null;
   if (sameShape && staying.flat().length === players.length) return staying;
 
   const sizes = sameShape
     ? earlierSizes
     : sizesFor(
-        format,
+        game,
         players.length,
         staying.map((foursome) => foursome.length),
       );
@@ -70,7 +72,7 @@ export function refitFoursomes<Player extends DrawPlayer>(
   const waiting = [...new Set([...staying.flat(), ...players])].filter((player) => !kept.has(player));
 
   const refitted = sizes.map((size, nth) => {
-    const row = (seats[nth] ?? []).map((player) => (player && kept.has(player) ? player : undefined));
+    const row = (places[nth] ?? []).map((player) => (player && kept.has(player) ? player : undefined));
     const joining = waiting.splice(0, size - row.filter(Boolean).length);
     return [...closeGaps(row.map((player) => player ?? joining.shift())), ...joining];
   });

@@ -1,4 +1,5 @@
-import { type FormatId, formats, sidesOf } from '../formats';
+import { type GameChoice, rulesOf } from '../formats';
+import { pairsOf } from '../formats/sides';
 import { mean } from '../numbers';
 import { type DrawPlayer, hasScorer } from './fill';
 import { cutInto } from './sizes';
@@ -34,13 +35,13 @@ function improve<Player extends DrawPlayer>(
     return false;
   };
 
-  const seats = draw.flatMap((foursome, nth) => foursome.map((_, position) => ({ nth, position })));
+  const places = draw.flatMap((foursome, nth) => foursome.map((_, position) => ({ nth, position })));
   for (let improved = true; improved;) {
     improved = false;
-    for (let first = 0; first < seats.length; first++) {
-      for (let second = first + 1; second < seats.length; second++) {
-        const a = seats[first];
-        const b = seats[second];
+    for (let first = 0; first < places.length; first++) {
+      for (let second = first + 1; second < places.length; second++) {
+        const a = places[first];
+        const b = places[second];
         // No swap gives a scorer to two foursomes that have none between them.
         const least = Math.min(costs[a.nth], costs[b.nth]) >= NO_SCORER_COST ? 2 * NO_SCORER_COST : 0;
         if (costs[a.nth] + costs[b.nth] - least <= LEAST_GAIN) continue;
@@ -52,7 +53,7 @@ function improve<Player extends DrawPlayer>(
 }
 
 /** Evens the mean index of the foursomes, or of the pairs where the format has them. Sizes stay as they are. */
-export function balanceFoursomes<Player extends DrawPlayer>(format: FormatId, draw: Player[][]): Player[][] {
+export function balanceFoursomes<Player extends DrawPlayer>(game: GameChoice, draw: Player[][]): Player[][] {
   const fieldMean = mean(draw.flat().map((player) => player.indexUsed ?? 0));
   const unevenness = (team: Player[]): number => {
     let excess = 0;
@@ -60,8 +61,8 @@ export function balanceFoursomes<Player extends DrawPlayer>(format: FormatId, dr
     return (excess * excess) / team.length;
   };
   const betweenPairs = (foursome: Player[]): number =>
-    sidesOf(foursome).reduce((total, side) => total + unevenness(side), 0);
-  return improve(draw, formats[format].hasPairs ? betweenPairs : unevenness);
+    pairsOf(foursome).reduce((total, side) => total + unevenness(side), 0);
+  return improve(draw, rulesOf(game).teams === 'pairs' ? betweenPairs : unevenness);
 }
 
 /** Scores a team by how often and how lately its players were together: a round counts half as much as the next. */
@@ -88,7 +89,7 @@ function familiarity(recentTeams: string[][][]): (team: DrawPlayer[]) => number 
 
 /** A random draw of the same sizes that avoids the pairings of `recent`: earlier draws as keys, latest first. */
 export function shuffleFoursomes<Player extends DrawPlayer>(
-  format: FormatId,
+  game: GameChoice,
   draw: Player[][],
   recent: string[][][],
   random: () => number,
@@ -99,9 +100,9 @@ export function shuffleFoursomes<Player extends DrawPlayer>(
     .sort((a, b) => a.lot - b.lot)
     .map(({ player }) => player);
   const asFoursome = familiarity(recent);
-  const asPartners = familiarity(recent.map((foursomes) => foursomes.flatMap(sidesOf)));
+  const asPartners = familiarity(recent.map((foursomes) => foursomes.flatMap(pairsOf)));
   const withPairs = (foursome: Player[]): number =>
-    sidesOf(foursome).reduce((total, side) => total + asPartners(side), asFoursome(foursome));
+    pairsOf(foursome).reduce((total, side) => total + asPartners(side), asFoursome(foursome));
   const sizes = draw.map((foursome) => foursome.length);
-  return improve(cutInto(sizes, shuffled), formats[format].hasPairs ? withPairs : asFoursome);
+  return improve(cutInto(sizes, shuffled), rulesOf(game).teams === 'pairs' ? withPairs : asFoursome);
 }

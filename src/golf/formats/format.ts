@@ -1,30 +1,56 @@
-import type { Card, HouseRules, Scores } from '../types';
+import type { AwardWon } from '../awards';
+import { formatPoints, formatToPar } from '../notation';
+import type { Golfer, HouseRules, Scores, SkinsLeft } from '../types';
+import type { Option } from './options';
 
-/** One player as a format sees them: it reads their net scores and writes what they earn. */
-export interface Entrant {
-  readonly playerKey: string;
-  /** From hole 1; null where unscored. */
-  readonly holeNets: readonly (number | null)[];
-  /** From hole 1; null until the hole counts. In a Best Ball match: 1 won, 0 halved, −1 lost. */
-  holePoints: (number | null)[];
-  /** Where a match decides the points, these stand in place of the sum of the holes. */
-  matchPoints: number | null;
-  matchStatus: string | null;
+/** A hole that was `pickedUp` or is `missing` counts as net double bogey. */
+export type Mark = 'holed' | 'pickedUp' | 'missing';
+
+/** One ball as a format sees it. Arrays run from hole 1, and are null where there is nothing to count. */
+export interface NetCard extends Pick<Golfer, 'playerKey' | 'out' | 'satOut'> {
+  /** Of those who play it. */
+  playerKeys: string[];
+  hasPlayed: boolean;
+  /** False once the ball is out or the round is over. */
+  isAwaited: boolean;
+  /** Gross as entered, with 0 for none, also on holes that a shortened round leaves out. */
+  entered: readonly number[];
+  marks: (Mark | null)[];
+  /** Against the ball's own par, so that mixed tees compare. */
+  netsToPar: (number | null)[];
 }
 
-export interface Flight {
-  startHole: number;
+export interface FoursomeCards {
+  /** All the round's holes, as this foursome plays them. */
+  order: number[];
   /** In tee order. */
-  playerRefs: Entrant[];
+  cards: NetCard[];
   picks: Scores['picks'][string] | undefined;
 }
 
 export interface Field {
-  card: Card;
+  /** Those that count, in card order. */
+  holes: readonly number[];
+  isOver: boolean;
+  cards: NetCard[];
+  foursomes: FoursomeCards[];
   houseRules: HouseRules | null;
-  foursomes: Flight[];
-  /** Skins that nobody has won: carried while holes remain, unwon after the last. Null in other formats. */
-  skins: { carried: number; unwon: number } | null;
+  awards: AwardWon[];
+}
+
+export interface Earnings {
+  points: number;
+  /** From hole 1; null until the hole counts. In a match: 1 won, 0 halved, −1 lost. */
+  holePoints: (number | null)[];
+  matchStatus?: string;
+  matchParts?: string;
+}
+
+export interface Outcome {
+  /** Empty where the game is ranked by net. */
+  earnings: Map<NetCard, Earnings>;
+  skins?: SkinsLeft;
+  waitingFor?: NetCard[];
 }
 
 export interface Standing {
@@ -33,21 +59,86 @@ export interface Standing {
   matchStatus: string | null;
 }
 
-export interface Format {
+/** How a format plays with one choice of its options. */
+export interface Rules {
   name: string;
-  summary: string;
   /** How many players a foursome may hold, in rising order. */
   sizes: readonly number[];
-  /** It has sides, a rotation or a fixed size, so a foursome's first score fixes its line-up. */
-  fixedLineup: boolean;
-  /** Players 1 and 2 are a side, as are 3 and 4. */
-  hasPairs: boolean;
+  /** Pairs are players 1 and 2, and 3 and 4. */
+  teams: 'none' | 'pairs' | 'foursome';
+  /** Set where a team plays one ball: for each size of team, the percentages of its handicaps, lowest first. */
+  teamWeights?: readonly (readonly number[])[];
+  /** Each side plays one other, in its own foursome. */
+  isMatch: boolean;
   /** Its points say only who leads a match, so the match status is shown in their place. */
-  isMatch?: true;
+  showsMatchStatus: boolean;
+  /** Each hole is contested by the whole field. */
+  acrossField: boolean;
+  offLowPlayer: boolean;
+  countback: boolean;
   usesPicks: boolean;
+  usesHouseRules: boolean;
+  /** How a pot is split. */
+  paysBy: 'place' | 'points';
   /** The heading of its column on the leaderboard; null where players are ranked by net instead. */
   pointsLabel: string | null;
-  score(field: Field): void;
+  /** In short: "5 pts" or "2 skins". */
+  pointsText(points: number): string;
+  /** Why these options do not go together, or with a round of this many holes. */
+  problem(holeCount: number): string | null;
+  score(field: Field, rules: Rules): Outcome;
   /** One line on how the game stands for one player. */
-  status(standing: Standing, skins: Field['skins']): string;
+  status(standing: Standing, skins: SkinsLeft | null): string;
+}
+
+export type GameOptions = Record<string, unknown>;
+
+export interface Format<Options = GameOptions, Given = Rules> {
+  name: string;
+  summary: string;
+  /** What the form suggests. The default stays 100. */
+  usualAllowancePct?: number;
+  options: { [Key in keyof Options]: Option<Options[Key]> };
+  rules(options: Options): Given;
+}
+
+const pointsAs = (points: number, unit: string): string =>
+  `${formatPoints(points)} ${points > 0 && points <= 1 ? unit : `${unit}s`}`;
+
+export const pointsStatus = ({ points }: Pick<Standing, 'points'>): string => pointsAs(points, 'point');
+
+/** The rules that a game ranked by its points has in common with others. */
+export const BY_POINTS = { pointsLabel: 'Points', status: pointsStatus };
+
+/** Everyone for themselves, by net: what a format's own rules are laid over. */
+const BY_NET: Omit<Rules, 'name'> = {
+  sizes: [1, 2, 3, 4],
+  teams: 'none',
+  isMatch: false,
+  showsMatchStatus: false,
+  acrossField: false,
+  offLowPlayer: false,
+  countback: false,
+  usesPicks: false,
+  usesHouseRules: false,
+  paysBy: 'place',
+  pointsLabel: null,
+  pointsText: (points) => pointsAs(points, 'pt'),
+  problem: () => null,
+  score: () => ({ earnings: new Map() }),
+  status: ({ netToPar }) => (netToPar === null ? 'No score yet' : `Net ${formatToPar(netToPar)}`),
+};
+
+export function defineFormat<Options>(format: Format<Options, Partial<Rules>>): Format {
+  const options: Record<string, Option> = format.options;
+  const standard = Object.fromEntries(Object.entries(options).map(([key, option]) => [key, option.standard]));
+  return {
+    ...format,
+    options,
+    rules: (chosen) => ({
+      ...BY_NET,
+      name: format.name,
+      ...format.rules({ ...standard, ...chosen } as Options),
+    }),
+  };
 }

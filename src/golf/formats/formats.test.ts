@@ -1,22 +1,7 @@
-import { fieldProblem, lineupProblem } from '.';
-import { buildLeaderboard, gameStatus } from '../leaderboard';
-import { wolfOnHole } from '../order';
-import { byPlayer, contestOf, scoresOf, times } from '../testing/contests';
-
-function play(format, foursomes, strokes, { picks, ...changes } = {}) {
-  const contest = contestOf(format, foursomes, changes);
-  const board = buildLeaderboard(contest, scoresOf(strokes, picks));
-  const inTeeOrder = (field) => [...foursomes.join('')].map((key) => byPlayer(board, field)[key]);
-  return {
-    ...board,
-    points: inTeeOrder('points'),
-    ranks: inTeeOrder('rank'),
-    matches: inTeeOrder('matchStatus'),
-    status: (key) => gameStatus(contest, board, key),
-  };
-}
-
-const oneHole = (nets) => Object.fromEntries(nets.map((net, i) => ['abcd'[i], [net]]));
+import { fieldProblem, foursomeProblem } from '../gameFit';
+import { contestOf, scoresOf, times } from '../testing/contests';
+import { oneHole, play } from '../testing/play';
+import { wolfTurnsOf } from '../wolfPicks';
 
 describe('Niners and Sixes', () => {
   test('acceptance 6: nets of 4, 5 and 5 give 5, 2 and 2', () => {
@@ -109,10 +94,10 @@ test('Best Net Ball ranks pairs across the field, and an odd player plays their 
     i: [4],
   };
   const { points, ranks, matches, status } = play('bestNetBall', ['abcd', 'efg', 'hi'], strokes);
-  expect(points).toEqual([2, 2, 0, 0, -1, -1, 1, 0, 0]);
-  expect(ranks).toEqual([1, 1, 4, 4, 8, 8, 3, 4, 4]);
+  expect(points).toEqual([2, 2, 0, 0, -1, -1, 1, 2, 2]);
+  expect(ranks).toEqual([1, 1, 6, 6, 8, 8, 5, 1, 1]);
   expect(matches).toEqual(['2 UP', '2 UP', '2 DN', '2 DN', '2 DN', '2 DN', '2 UP', null, null]);
-  expect(status('h')).toBe('Best net E');
+  expect(status('h')).toBe('Best net −2');
 });
 
 describe('Skins', () => {
@@ -120,10 +105,15 @@ describe('Skins', () => {
     expect(play('skins', ['abc'], { a: [4, 3, 5], b: [5, 3, 4], c: [4, 4, 5] }).points).toEqual([0, 3, 0]);
   });
 
-  test('are played across the field, and a hole waits for all of it', () => {
-    const { points, status } = play('skins', ['ab', 'c'], { a: [3, 3, 3, 2], b: [4, 4, 4, 4], c: [4, 3, 3] });
-    expect(points).toEqual([1, 0, 0]);
-    expect(status('a')).toBe('1 skin · 2 carried');
+  test('are played across the field, and a hole is provisional until all have played it', () => {
+    const { points, waitingFor } = play('skins', ['ab', 'c'], {
+      a: [3, 3, 3, 2],
+      b: [4, 4, 4, 4],
+      c: [4, 3, 3],
+    });
+    expect(points).toEqual([4, 0, 0]);
+    expect(waitingFor).toEqual(['c']);
+    expect(play('skins', ['abc'], { a: [3, 4, 4, 2], b: [4, 4, 4] }).status('a')).toBe('1 skin · 2 carried');
   });
 
   test('carried skins show as unwon when the round ends early', () => {
@@ -135,7 +125,9 @@ describe('Skins', () => {
 
 describe('Wolf', () => {
   test('rotates in tee order through to the last hole', () => {
-    const [four, three] = contestOf('wolf', ['abcd', 'efg']).foursomes;
+    const contest = contestOf('wolf', ['abcd', 'efg']);
+    const [four, three] = contest.foursomes;
+    const wolfOnHole = (foursome, hole) => wolfTurnsOf(contest, scoresOf({}), foursome).get(hole).wolf;
     expect([1, 4, 5, 17, 18].map((hole) => wolfOnHole(four, hole).name).join('')).toBe('adaab');
     expect([3, 4, 18].map((hole) => wolfOnHole(three, hole).name).join('')).toBe('geg');
   });
@@ -161,19 +153,19 @@ describe('house rules', () => {
   });
 
   test('six thirds tie with two whole points', () => {
-    const strokes = { a: times(6, 4), b: times(6, 4), c: times(6, 4), d: [4, 4] };
+    const strokes = { a: times(8, 4), b: times(8, 4), c: times(8, 4), d: [...times(6, 5), 3, 3] };
     const board = play('house', ['abc', 'd'], strokes, { houseRules: { holeWinPts: 1, birdiePts: 0 } });
     expect(board).toMatchObject({ points: times(4, 2), ranks: times(4, 1) });
   });
 });
 
 test('a format that does not fit says why', () => {
-  expect(lineupProblem('wolf', [4, 3])).toBeNull();
-  expect(lineupProblem('niners', [3, 4])).toBe(
+  expect(foursomeProblem({ format: 'wolf' }, [4, 3])).toBeNull();
+  expect(foursomeProblem({ format: 'niners' }, [3, 4])).toBe(
     'Niners needs exactly 3 players in each foursome, and foursome 2 has 4.',
   );
-  expect([3, 6, 7].map((count) => fieldProblem('wolf', count))).toEqual([null, null, null]);
-  expect(fieldProblem('wolf', 5)).toMatch(/3 or 4 players.*add 1 or take out 1\.$/);
-  expect(fieldProblem('bestBall', 1)).toMatch(/You have 1 player: add 3\.$/);
-  expect(fieldProblem('stroke', 0)).toBe('Add at least one player.');
+  expect([3, 6, 7].map((count) => fieldProblem({ format: 'wolf' }, count))).toEqual([null, null, null]);
+  expect(fieldProblem({ format: 'wolf' }, 5)).toMatch(/3 or 4 players.*add 1 or take out 1\.$/);
+  expect(fieldProblem({ format: 'bestBall' }, 1)).toMatch(/You have 1 player: add 3\.$/);
+  expect(fieldProblem({ format: 'stroke' }, 0)).toBe('Add at least one player.');
 });

@@ -1,26 +1,56 @@
-import type { Format } from './format';
-import { awardHoles, pointsStatus, sharePrizes } from './holes';
+import { BY_POINTS, defineFormat, type Field, type NetCard, type Outcome } from './format';
+import { decidingNets, fieldHoles, Tally } from './holes';
 
-export const house: Format = {
-  name: 'House rules',
-  summary: 'Your own points for winning a hole and for a net birdie.',
-  sizes: [1, 2, 3, 4],
-  fixedLineup: false,
-  hasPairs: false,
-  usesPicks: false,
-  pointsLabel: 'Points',
-  score({ card, foursomes, houseRules }) {
-    if (!houseRules) return;
-    const { holeWinPts, birdiePts } = houseRules;
-    for (const { playerRefs } of foursomes) {
-      awardHoles(playerRefs, card.holes, (nets) => sharePrizes(nets, [holeWinPts]));
-      // A birdie depends on nobody else, so it counts before the rest of the foursome has scored.
-      for (const { holeNets, holePoints } of playerRefs) {
-        holeNets.forEach((net, i) => {
-          if (net !== null && net < card.par[i]) holePoints[i] = (holePoints[i] ?? 0) + birdiePts;
-        });
-      }
+const greatestDivisor = (a: bigint, b: bigint): bigint => (b ? greatestDivisor(b, a % b) : a);
+
+const leastMultiple = (counts: number[]): bigint =>
+  counts
+    .map(BigInt)
+    .reduce((multiple, count) => (multiple * count) / greatestDivisor(multiple, count), BigInt(1));
+
+function lowestOn(cards: NetCard[], hole: number): NetCard[] {
+  const nets = decidingNets(cards, hole);
+  const low = Math.min(...nets);
+  return cards.filter((_, nth) => nets[nth] === low);
+}
+
+/** Adds each hole's shared prize to whole points, over one denominator, so that equal totals tie exactly. */
+function shareHoles(tally: Tally, { cards }: Field, holes: readonly number[], prize: number): void {
+  const winners = holes.map((hole) => lowestOn(cards, hole));
+  const denominator = leastMultiple(winners.map(({ length }) => length));
+  const numerators = new Map<NetCard, bigint>();
+  winners.forEach((sharers, nth) => {
+    const share = (BigInt(prize) * denominator) / BigInt(sharers.length);
+    for (const card of sharers) {
+      numerators.set(card, (numerators.get(card) ?? BigInt(tally.of(card).points) * denominator) + share);
+      tally.add(card, holes[nth], prize / sharers.length);
     }
-  },
-  status: pointsStatus,
-};
+  });
+  for (const [card, numerator] of numerators) {
+    tally.of(card).points =
+      Number(numerator / denominator) + Number(numerator % denominator) / Number(denominator);
+  }
+}
+
+function score(field: Field): Outcome {
+  const { holeWinPts = 0, birdiePts = 0 } = field.houseRules ?? {};
+  const { played, waitingFor } = fieldHoles(field);
+  const tally = new Tally(field);
+  // A birdie or an award depends on nobody else, so it counts before the rest have scored.
+  for (const card of field.cards) {
+    card.netsToPar.forEach((net, i) => net !== null && tally.add(card, i + 1, net < 0 ? birdiePts : 0));
+  }
+  for (const { award, hole, holderKey } of field.awards) {
+    const holder = field.cards.find(({ playerKeys }) => playerKeys.includes(holderKey));
+    if (holder) tally.add(holder, hole, award.points);
+  }
+  shareHoles(tally, field, played, holeWinPts);
+  return { earnings: tally.earnings, waitingFor };
+}
+
+export const house = defineFormat({
+  name: 'House rules',
+  summary: 'Your own points for winning a hole, a net birdie and each award.',
+  options: {},
+  rules: () => ({ ...BY_POINTS, acrossField: true, usesHouseRules: true, score }),
+});

@@ -1,44 +1,53 @@
-import { playingOrder } from '../order';
-import type { Flight } from './format';
-import { bestNet } from './holes';
-
-/** Players 1 and 2, then 3 and 4. An odd player is a side alone. */
-export const sidesOf = <Player>(players: readonly Player[]): Player[][] =>
-  [players.slice(0, 2), players.slice(2)].filter((side) => side.length > 0);
+import type { Field, NetCard } from './format';
+import { holeBetween } from './holes';
 
 export interface Match {
   /** Holes up for the first side. */
   lead: number;
-  /** For the first side, 1 won, 0 halved or −1 lost. Holes after the match was decided are left out. */
-  results: { hole: number; result: number }[];
+  holesLeft: number;
+  /** By hole, for the first side: 1 won, 0 halved or −1 lost. Holes after the match was decided are left out. */
+  results: Map<number, number>;
 }
 
-function describe(lead: number, holesLeft: number): string {
-  const margin = Math.abs(lead);
-  if (margin === 0) return 'All Square';
-  if (holesLeft > 0 && margin > holesLeft) return `${lead > 0 ? 'Won' : 'Lost'} ${margin}&${holesLeft}`;
-  return `${margin} ${lead > 0 ? 'UP' : 'DN'}`;
-}
-
-/** Plays a foursome's two sides against each other and sets each player's status. Null with only one side. */
-export function playMatch(foursome: Flight, holes: number): Match | null {
-  const [first, second] = sidesOf(foursome.playerRefs);
-  if (!second) return null;
-
-  const match: Match = { lead: 0, results: [] };
-  let holesLeft = holes;
-  for (const hole of playingOrder(holes, foursome.startHole)) {
-    if (Math.abs(match.lead) > holesLeft) break;
-    const ours = bestNet(first, hole);
-    const theirs = bestNet(second, hole);
-    if (ours === null || theirs === null) continue;
-    const result = Math.sign(theirs - ours);
-    match.results.push({ hole, result });
-    match.lead += result;
-    holesLeft--;
+/** Plays two sides over these holes, until the lead exceeds the holes left unless it is `playedOut`. */
+export function playMatch(
+  sides: NetCard[][],
+  order: readonly number[],
+  field: Field,
+  playedOut = false,
+): Match {
+  const holes = order.filter((hole) => field.holes.includes(hole));
+  const results = new Map<number, number>();
+  let lead = 0;
+  for (const hole of holes) {
+    if (!playedOut && Math.abs(lead) > holes.length - results.size) break;
+    const result = holeBetween(sides, hole, field);
+    if (result === null) continue;
+    results.set(hole, result);
+    lead += result;
   }
+  return { lead, holesLeft: playedOut ? 0 : holes.length - results.size, results };
+}
 
-  for (const player of first) player.matchStatus = describe(match.lead, holesLeft);
-  for (const player of second) player.matchStatus = describe(-match.lead, holesLeft);
-  return match;
+/** 1 where only the first side turned up, −1 where only the second did, and otherwise 0. */
+export function walkover(sides: NetCard[][]): number {
+  const [ours, theirs] = sides.map((side) => side.some((card) => card.hasPlayed || card.isAwaited));
+  return Number(ours) - Number(theirs);
+}
+
+/** A figure of the first side's, as side `nth` sees it. */
+export const seenFrom = (nth: number, figure: number): number => (nth === 0 ? figure : 0 - figure);
+
+export function standingOf({ lead, holesLeft }: Match, nth: number): string {
+  const margin = Math.abs(lead);
+  const isAhead = seenFrom(nth, lead) > 0;
+  if (margin === 0) return 'All Square';
+  if (holesLeft > 0 && margin > holesLeft) return `${isAhead ? 'Won' : 'Lost'} ${margin}&${holesLeft}`;
+  return `${margin} ${isAhead ? 'UP' : 'DN'}`;
+}
+
+/** "2 UP", "Lost 5&4" or "Won by walkover", for side `nth`. */
+export function matchStatusOf(sides: NetCard[][], match: Match, nth: number): string {
+  const unopposed = seenFrom(nth, walkover(sides));
+  return unopposed === 0 ? standingOf(match, nth) : `${unopposed > 0 ? 'Won' : 'Lost'} by walkover`;
 }

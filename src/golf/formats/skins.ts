@@ -1,33 +1,50 @@
 import { counted } from '../words';
-import type { Format } from './format';
-import { awardHoles } from './holes';
+import { defineFormat, type Field, type Outcome } from './format';
+import { decidingNets, fieldHoles, Tally } from './holes';
+import { choice, strokes } from './options';
 
-export const skins: Format = {
+/** The playing order where the whole field starts on one hole, and card order in a shotgun. */
+function orderOf({ foursomes, holes }: Field): readonly number[] {
+  const [first, ...others] = foursomes.filter(({ cards }) =>
+    cards.some((card) => card.hasPlayed || card.isAwaited),
+  );
+  return first && others.every(({ order }) => order[0] === first.order[0]) ? first.order : holes;
+}
+
+function score(field: Field, carry: boolean): Outcome {
+  const { cards } = field;
+  const { played, waitingFor } = fieldHoles(field);
+  const tally = new Tally(field);
+  let tied = 0;
+  for (const hole of orderOf(field).filter((each) => played.includes(each))) {
+    const nets = decidingNets(cards, hole);
+    const low = nets.indexOf(Math.min(...nets));
+    const isWon = low === nets.lastIndexOf(nets[low]) && cards[low].marks[hole - 1] === 'holed';
+    const won = isWon ? 1 + (carry ? tied : 0) : 0;
+    tied += 1 - won;
+    cards.forEach((card, nth) => card.marks[hole - 1] && tally.add(card, hole, nth === low ? won : 0));
+  }
+  const carried = carry && played.length < field.holes.length ? tied : 0;
+  return { earnings: tally.earnings, waitingFor, skins: { carried, unwon: tied - carried } };
+}
+
+const pointsText = (points: number): string => counted(points, 'skin');
+
+export const skins = defineFormat({
   name: 'Skins',
   summary: 'The lone low net in the field wins the hole; ties carry over.',
-  sizes: [1, 2, 3, 4],
-  fixedLineup: false,
-  hasPairs: false,
-  usesPicks: false,
-  pointsLabel: 'Skins',
-  score(field) {
-    const { holes } = field.card;
-    const players = field.foursomes.flatMap((foursome) => foursome.playerRefs);
-    let pot = 0;
-    let settled = 0;
-    awardHoles(players, holes, (nets) => {
-      settled++;
-      pot++;
-      const low = Math.min(...nets);
-      const won = nets.indexOf(low) === nets.lastIndexOf(low) ? pot : 0;
-      pot -= won;
-      return nets.map((net) => (net === low ? won : 0));
-    });
-    field.skins = settled === holes ? { carried: 0, unwon: pot } : { carried: pot, unwon: 0 };
-  },
-  status({ points }, left) {
-    const won = counted(points, 'skin');
-    if (left?.carried) return `${won} · ${left.carried} carried`;
-    return left?.unwon ? `${won} · ${left.unwon} unwon` : won;
-  },
-};
+  options: { carry: choice('A tied hole', [true, 'Carries over'], [false, 'Is not won']), strokes },
+  rules: (options) => ({
+    acrossField: true,
+    offLowPlayer: options.strokes === 'low',
+    paysBy: 'points',
+    pointsLabel: 'Skins',
+    pointsText,
+    score: (field) => score(field, options.carry),
+    status({ points }, left) {
+      const won = pointsText(points);
+      if (left?.carried) return `${won} · ${left.carried} carried`;
+      return left?.unwon ? `${won} · ${left.unwon} unwon` : won;
+    },
+  }),
+});

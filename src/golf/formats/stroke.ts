@@ -1,14 +1,10 @@
-import { formatToPar } from '../notation';
-import type { Format } from './format';
+import { defineFormat } from './format';
+import { ties } from './options';
 
-export const stroke: Format = {
+export const stroke = defineFormat({
   name: 'Stroke play',
   summary: 'The lowest net total wins.',
-  sizes: [1, 2, 3, 4],
-  fixedLineup: false,
-  hasPairs: false,
-  usesPicks: false,
-  pointsLabel: null,
-  score() {},
-  status: ({ netToPar }) => (netToPar === null ? 'No score yet' : `Net ${formatToPar(netToPar)}`),
-};
+  usualAllowancePct: 95,
+  options: { ties },
+  rules: (options) => ({ countback: options.ties === 'countback' }),
+});

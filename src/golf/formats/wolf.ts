@@ -1,32 +1,38 @@
-import { wolfOnHole, wolfPick } from '../order';
-import type { Format } from './format';
-import { awardHoles, pointsStatus } from './holes';
+import { BY_POINTS, defineFormat, type Field, type NetCard, type Outcome } from './format';
+import { holeBetween, Tally } from './holes';
+import { strokes } from './options';
+import { wolfTurns } from './wolfTurns';
 
 const LONE_WOLF_POINTS = 3;
 
-export const wolf: Format = {
+const hasScore = ({ entered }: NetCard, hole: number): boolean => !!entered[hole - 1];
+
+function score(field: Field): Outcome {
+  const tally = new Tally(field);
+  for (const { order, cards, picks } of field.foursomes) {
+    for (const [hole, { wolf, partner, others }] of wolfTurns(order, cards, picks, hasScore)) {
+      const sides = [partner ? [wolf, partner] : [wolf], others.filter((card) => card !== partner)];
+      const result = holeBetween(sides, hole, field);
+      if (result === null) continue;
+      const winners = partner === undefined || result === 0 ? [] : sides[result > 0 ? 0 : 1];
+      const prize = result > 0 && partner === null ? LONE_WOLF_POINTS : 1;
+      // Someone who has gone home shares in no win.
+      const present = sides.flat().filter((card) => !card.out || hasScore(card, hole));
+      for (const card of present) tally.add(card, hole, winners.includes(card) ? prize : 0);
+    }
+  }
+  return tally;
+}
+
+export const wolf = defineFormat({
   name: 'Wolf',
   summary: 'Take turns as the Wolf: pick a partner, or go alone for 3 points.',
-  sizes: [3, 4],
-  fixedLineup: true,
-  hasPairs: false,
-  usesPicks: true,
-  pointsLabel: 'Points',
-  score({ card, foursomes }) {
-    for (const foursome of foursomes) {
-      const players = foursome.playerRefs;
-      awardHoles(players, card.holes, (nets, hole) => {
-        const partner = wolfPick(foursome, foursome.picks, hole);
-        const theWolf = wolfOnHole(foursome, hole);
-        const inPack = players.map((player) => player === theWolf || player === partner);
-        const low = Math.min(...nets);
-        const packIsLow = nets.some((net, i) => net === low && inPack[i]);
-        const restIsLow = nets.some((net, i) => net === low && !inPack[i]);
-        if (partner === undefined || packIsLow === restIsLow) return nets.map(() => 0);
-        const prize = packIsLow && partner === null ? LONE_WOLF_POINTS : 1;
-        return inPack.map((isInPack) => (isInPack === packIsLow ? prize : 0));
-      });
-    }
-  },
-  status: pointsStatus,
-};
+  options: { strokes },
+  rules: (options) => ({
+    ...BY_POINTS,
+    sizes: [3, 4],
+    usesPicks: true,
+    offLowPlayer: options.strokes === 'low',
+    score,
+  }),
+});

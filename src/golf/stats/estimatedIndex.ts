@@ -23,7 +23,7 @@ const SCALE = [
 type ScoredRound = Pick<PlayedRound, 'teeTime' | 'card' | 'gross' | 'scoredEveryHole'>;
 
 export const countsForIndex = (round: ScoredRound): boolean =>
-  round.scoredEveryHole && round.card.holes === 18;
+  round.scoredEveryHole && round.card.holes === 18 && !round.card.unrated;
 
 export function estimatedIndex(rounds: readonly ScoredRound[]): number | null {
   const differentials = oldestFirst(rounds.filter(countsForIndex))

@@ -7,10 +7,11 @@ export interface PlayedRound {
   teeTime: string;
   courseId: string;
   courseName: string;
+  /** Of the holes played, from the player's own tees. */
   card: Card;
   gross: number;
   net: number;
-  /** False where net double bogey stood in for a hole. */
+  /** The player holed their own ball on every hole. */
   scoredEveryHole: boolean;
   /** Null outside a group. */
   seasonPoints: number | null;

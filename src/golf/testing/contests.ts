@@ -11,16 +11,29 @@ export const flatCard = (holes = 18, changes = {}) => ({
 });
 
 /** Foursomes are strings with a letter for each player, as in `contestOf('skins', ['abc', 'de'])`. */
-export const contestOf = (format, foursomes, { indexes = {}, startHole = 1, ...changes } = {}) => ({
+export const contestOf = (
+  format,
+  foursomes,
+  { indexes = {}, players = {}, startHole = 1, ...changes } = {},
+) => ({
   state: 'live',
   format,
   card: flatCard(),
   allowancePct: 100,
+  nine: null,
+  otherTees: {},
+  sideGames: [],
   houseRules: null,
+  awards: [],
   foursomes: foursomes.map((keys, nth) => ({
     id: `f${nth + 1}`,
-    startHole,
-    playerRefs: [...keys].map((key) => ({ playerKey: key, name: key, indexUsed: indexes[key] ?? null })),
+    startHole: startHole[nth] ?? startHole,
+    playerRefs: [...keys].map((key) => ({
+      playerKey: key,
+      name: key,
+      indexUsed: indexes[key] ?? null,
+      ...players[key],
+    })),
   })),
   ...changes,
 });

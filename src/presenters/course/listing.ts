@@ -40,4 +40,4 @@ export const courseSummary = (course: Course): string =>
 
 /** "71.2 / 128". */
 export const teeFigures = ({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): string =>
-  `${rating.toFixed(1)} / ${slope}`;
+  rating === undefined ? 'unrated' : `${rating.toFixed(1)} / ${slope}`;

@@ -3,6 +3,7 @@ import { teeSchema } from '@/contract/schemas/course';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { teeProblems } from '@/golf/courseRules';
 import { foldText } from '@/golf/names';
+import type { Rating } from '@/golf/types';
 
 /** A set of tees as typed. */
 export interface TeeDraft {
@@ -18,7 +19,7 @@ export type TeeField = Exclude<keyof TeeDraft, 'id'>;
 const decimalOf = (text: string): number =>
   /^\d+([.,]\d*)?$/.test(text.trim()) ? Number(text.replace(',', '.')) : NaN;
 
-export function teeOf(draft: TeeDraft): CommandBody<'addTee'> {
+export function teeOf(draft: TeeDraft): CommandBody<'addTee'> & Rating {
   return { ...draft, rating: decimalOf(draft.rating), slope: decimalOf(draft.slope) };
 }
 

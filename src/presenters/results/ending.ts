@@ -1,10 +1,9 @@
-import { isLineupFixed } from '@/contract/apply/field';
-import { hasScored } from '@/contract/cells';
 import { listNames, playersOf } from '@/contract/players';
 import type { Round } from '@/contract/records';
-import { missingHoles, missingPicks } from '@/golf/card';
-import { formats } from '@/golf/formats';
+import { hasScored } from '@/golf/balls';
+import { missingHoles } from '@/golf/progress';
 import type { Scores } from '@/golf/types';
+import { missingPicks } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
 
 /** Something that is not in yet, and what ending the round makes of it. */
@@ -16,22 +15,15 @@ export interface Unfinished {
   noShows?: string[];
 }
 
-/** In tee order. Where a format fixes the line-up, only a whole foursome that never started can be removed. */
+/** In tee order. */
 export function unfinishedIn(round: Round, scores: Scores): Unfinished[] {
-  const { fixedLineup, name: game } = formats[round.format];
   return round.foursomes.flatMap((foursome): Unfinished[] => {
     const { id, playerRefs } = foursome;
-    if (fixedLineup && !isLineupFixed(round, scores, foursome)) {
-      const noShows = playerRefs.map(({ playerKey }) => playerKey);
-      return [{ key: id, who: listNames(playerRefs), detail: 'No scores', noShows }];
-    }
     const gaps = missingHoles({ ...round, foursomes: [foursome] }, scores).map(
-      ({ player, holes }): Unfinished => {
-        const about = { key: player.playerKey, who: player.name };
-        if (hasScored(scores, player.playerKey)) return { ...about, detail: `Missing ${holesText(holes)}` };
-        if (fixedLineup)
-          return { ...about, detail: `No scores, but stays in: the foursome has started ${game}` };
-        return { ...about, detail: 'No scores', noShows: [player.playerKey] };
+      ({ ball, holes }): Unfinished => {
+        const about = { key: ball.playerKey, who: ball.name };
+        if (hasScored(scores, ball.playerKey)) return { ...about, detail: `Missing ${holesText(holes)}` };
+        return { ...about, detail: 'No scores', noShows: ball.players.map(({ playerKey }) => playerKey) };
       },
     );
     const picks = missingPicks(round, scores, foursome);

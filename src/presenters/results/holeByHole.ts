@@ -1,9 +1,9 @@
-import { formats } from '@/golf/formats';
+import type { Contest } from '@/golf/contest';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { formatPoints } from '@/golf/notation';
 import { oneTo, sum } from '@/golf/numbers';
-import { wolfOnHole, wolfPick } from '@/golf/order';
-import type { Contest, Scores } from '@/golf/types';
+import type { Scores } from '@/golf/types';
+import { wolfTurnsOf } from '@/golf/wolfPicks';
 
 export interface HoleCell {
   text: string;
@@ -38,9 +38,9 @@ export function holeByHole(
   players: LeaderboardRow[],
   holes: number[],
 ): HoleRow[] {
-  const { pointsLabel, isMatch, usesPicks } = formats[contest.format];
+  const { pointsLabel, isMatch, usesPicks } = board.rules;
   const [first] = players;
-  const lineup = contest.foursomes.find(({ id }) => id === first.foursomeId)!;
+  const foursome = contest.foursomes.find(({ id }) => id === first.foursomeId)!;
 
   function numbers(label: string, kind: HoleRow['kind'], all: Values, write = formatPoints): HoleRow {
     const values = holes.map((hole) => all[hole - 1]);
@@ -61,7 +61,7 @@ export function holeByHole(
 
   function rivalRows(): HoleRow[] {
     const others = board.rows.filter((row) => !players.includes(row));
-    const mates = lineup.playerRefs.flatMap(({ playerKey }) =>
+    const mates = foursome.playerRefs.flatMap(({ playerKey }) =>
       others.filter((row) => row.playerKey === playerKey),
     );
     if (!board.skins || mates.length === others.length) {
@@ -71,8 +71,8 @@ export function holeByHole(
   }
 
   function wolfSide(hole: number): string {
-    const partner = wolfPick(lineup, scores.picks[lineup.id], hole);
-    if (wolfOnHole(lineup, hole).playerKey === first.playerKey) return partner === null ? 'L' : 'W';
+    const { wolf, partner } = wolfTurnsOf(contest, scores, foursome).get(hole) ?? {};
+    if (wolf?.playerKey === first.playerKey) return partner === null ? 'L' : 'W';
     return partner?.playerKey === first.playerKey ? 'P' : '';
   }
 
@@ -93,7 +93,7 @@ export function holeByHole(
 
 /** What the rows of `holeByHole` mean, where that is not plain. */
 export function holeKey(contest: Contest, board: Leaderboard): string[] {
-  const { pointsLabel, isMatch, usesPicks } = formats[contest.format];
+  const { pointsLabel, isMatch, usesPicks } = board.rules;
   const rivals =
     board.skins && contest.foursomes.length > 1
       ? 'Field is the lowest net score of everyone else.'

@@ -1,5 +1,5 @@
 import { playersOf } from '@/contract/players';
-import { formats } from '@/golf/formats';
+import { rulesOf } from '@/golf/formats';
 import { formatPoints, formatToPar } from '@/golf/notation';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 
@@ -14,13 +14,13 @@ const matchOutcome = (points: number): string => (points === 1 ? 'won' : points 
 /** Those who have scored, in rank order. A completed round is read from its stored result, not worked out. */
 export function leadersOf(data: RoundData): Leader[] {
   const { round, me } = data;
-  const { pointsLabel, isMatch } = formats[round.format];
+  const { pointsLabel, showsMatchStatus } = rulesOf(round);
   const names = new Map(playersOf(round).map(({ playerKey, name }) => [playerKey, name]));
   if (me) names.set(me.playerKey, 'You');
 
   if (round.result) {
     const { rows, winners } = round.result;
-    const pointsText = isMatch ? matchOutcome : formatPoints;
+    const pointsText = showsMatchStatus ? matchOutcome : formatPoints;
     return rows.map(({ playerKey, net, points }) => ({
       name: names.get(playerKey) ?? '',
       score: pointsLabel ? pointsText(points) : String(net),
@@ -29,7 +29,9 @@ export function leadersOf(data: RoundData): Leader[] {
   }
   return leaderboardOf(data).rows.flatMap(({ playerKey, netToPar, points, matchStatus }) => {
     if (netToPar === null) return [];
-    const score = pointsLabel ? (isMatch && matchStatus) || formatPoints(points) : formatToPar(netToPar);
+    const score = pointsLabel
+      ? (showsMatchStatus && matchStatus) || formatPoints(points)
+      : formatToPar(netToPar);
     return { name: names.get(playerKey) ?? '', score, winner: false };
   });
 }

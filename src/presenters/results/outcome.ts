@@ -1,7 +1,6 @@
-import { formats } from '@/golf/formats';
+import type { Contest } from '@/golf/contest';
 import type { Leaderboard } from '@/golf/leaderboard';
 import { sidesBy } from '@/golf/sides';
-import type { Contest } from '@/golf/types';
 import { counted, listed } from '@/golf/words';
 import { type Line, namesOn, ordersOf, type Standings, standingsOf } from './standings';
 
@@ -31,8 +30,8 @@ function lowest({ rows }: Leaderboard, total: 'net' | 'gross'): string {
 
 /** Who won a completed round. */
 export function outcomeOf(contest: Contest, board: Leaderboard): Outcome {
-  const { hasPairs, isMatch, pointsLabel, status } = formats[contest.format];
-  const sides = hasPairs ? sidesBy(contest, board) : board.rows.map((row) => ({ players: [row] }));
+  const { teams, isMatch, pointsLabel, status } = board.rules;
+  const sides = teams !== 'none' ? sidesBy(contest, board) : board.rows.map((row) => ({ players: [row] }));
   const winning = sides.filter(({ players }) => players[0].rank === 1);
   const scores = new Set(
     winning.map(({ players: [row] }) =>

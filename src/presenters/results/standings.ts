@@ -1,8 +1,8 @@
-import { formats } from '@/golf/formats';
+import type { Contest } from '@/golf/contest';
+import { rulesOf } from '@/golf/formats';
 import { type Leaderboard, type LeaderboardRow, rowsBy } from '@/golf/leaderboard';
 import { formatHandicap, formatPoints, formatRank, formatToPar } from '@/golf/notation';
 import { sidesBy } from '@/golf/sides';
-import type { Contest } from '@/golf/types';
 
 export type Order = 'format' | 'net' | 'gross';
 
@@ -57,10 +57,10 @@ const NET = column('Net', (row) => row.net);
 const NET_TO_PAR = column('Net', (row) => row.netToPar, formatToPar);
 const GROSS_TO_PAR = column('Gross', (row) => row.grossToPar, formatToPar);
 
-function columnsFor({ format, state }: Contest, order: Order): Column[] {
-  const isOver = state === 'completed';
+function columnsFor(contest: Contest, order: Order): Column[] {
+  const isOver = contest.state === 'completed';
   if (order === 'format') {
-    const { pointsLabel, isMatch } = formats[format];
+    const { pointsLabel, isMatch } = rulesOf(contest);
     const result: Column = isMatch
       ? { heading: pointsLabel!, text: (row) => row.matchStatus ?? BLANK }
       : column(pointsLabel!, (row) => row.points, formatPoints);
@@ -71,8 +71,8 @@ function columnsFor({ format, state }: Contest, order: Order): Column[] {
 }
 
 /** The orders that a round can be shown in, starting with the one that decides it. */
-export function ordersOf({ format }: Contest): { value: Order; label: string }[] {
-  const { pointsLabel } = formats[format];
+export function ordersOf(contest: Contest): { value: Order; label: string }[] {
+  const { pointsLabel } = rulesOf(contest);
   return [
     ...(pointsLabel ? [{ value: 'format' as const, label: pointsLabel }] : []),
     { value: 'net', label: 'Net' },
@@ -81,7 +81,7 @@ export function ordersOf({ format }: Contest): { value: Order; label: string }[]
 }
 
 export function standingsOf(contest: Contest, board: Leaderboard, order: Order): Standings {
-  const format = formats[contest.format];
+  const { teams, isMatch } = board.rules;
   const columns = columnsFor(contest, order);
   const headings = columns.map(({ heading }) => heading);
   const winners = new Set(board.winners);
@@ -103,7 +103,7 @@ export function standingsOf(contest: Contest, board: Leaderboard, order: Order):
     winner: winners.has(rows[0].playerKey),
   });
 
-  if (order !== 'format' || !format.hasPairs) {
+  if (order !== 'format' || teams === 'none') {
     const rows = order === 'format' ? board.rows : rowsBy(board, order);
     return {
       headings,
@@ -112,7 +112,6 @@ export function standingsOf(contest: Contest, board: Leaderboard, order: Order):
     };
   }
 
-  const isMatch = !!format.isMatch;
   const sides = sidesBy(contest, board);
   const lines = sides.map(({ players, rank, tied, foursome, hasBegun }, nth): Line => {
     const line = lineOf(players, isMatch ? '' : formatRank(rank, tied));

@@ -8,8 +8,8 @@ test('a cell’s log says who entered what and what became of it, newest first',
     entryBy('c', { ...cell, strokes: 4, filledAt }),
     entryBy('gone', { ...cell, strokes: null }),
     entryBy('a', { ...cell, strokes: 6 }),
-    entryBy('d', { ...cell, strokes: 8, setAside: true }),
-    entryBy('b', { ...cell, strokes: 9, setAside: true }),
+    entryBy('d', { ...cell, strokes: 8, held: true }),
+    entryBy('b', { ...cell, strokes: 9, held: true }),
   ];
   expect(logOf(dataOf('c', entries, { heldIds: [entries[4].id] }), entries, cell)).toMatchObject([
     { text: 'Ben entered 9', fate: 'held' },

@@ -23,7 +23,7 @@ export function logOf(data: RoundData, entries: Entry[], cell: Cell): LogLine[] 
   const history = cellHistories(entries).get(cellKey(cell)) ?? [];
   const standing = standingEntry(history);
   const fateOf = (entry: Entry): LogLine['fate'] => {
-    if (!entry.setAside) return entry === standing ? null : 'replaced';
+    if (!entry.held) return entry === standing ? null : 'replaced';
     return data.round.heldIds.includes(entry.id) ? 'held' : 'not counted';
   };
   return history

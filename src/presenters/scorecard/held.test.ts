@@ -1,7 +1,7 @@
 import { describeAllHeld, describeHeld, heldEntries } from './held';
 import { dataOf, entryBy } from './testing/rounds';
 
-const late = (by, playerKey, hole, strokes) => entryBy(by, { playerKey, hole, strokes, setAside: true });
+const late = (by, playerKey, hole, strokes) => entryBy(by, { playerKey, hole, strokes, held: true });
 const filled = entryBy('b', { playerKey: 'b', hole: 7, strokes: 4, filledAt: new Date(1).toISOString() });
 const inPlay = late('c', 'b', 7, 7);
 const afterwards = [late('c', 'c', 9, 5), late('d', 'b', 7, 6), late('c', 'c', 8, 4)];

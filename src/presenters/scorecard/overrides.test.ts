@@ -38,8 +38,8 @@ test.each([
   ['agrees with the other', [score('c', 5), score('a', 6), score('a', 5)]],
   ['had no say', [score('d', 5), score('a', 6)]],
   ['put its score back', [score('c', 5), score('a', 6), score('c', 5)]],
-  ['is only challenged by a held score', [score('c', 5), score('d', 6, { setAside: true })]],
-  ['has its own score held', [score('c', 5, { setAside: true }), score('a', 6)]],
+  ['is only challenged by a held score', [score('c', 5), score('d', 6, { held: true })]],
+  ['has its own score held', [score('c', 5, { held: true }), score('a', 6)]],
 ])('a phone that %s is told nothing', (_, entries) => {
   expect(onCalsPhone(entries)).toEqual([]);
 });

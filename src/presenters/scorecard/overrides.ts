@@ -19,7 +19,7 @@ export function overridesOf(entries: Entry[], enteredBy: string, deviceId: strin
     const standing = standingEntry(history);
     const lost = history.findLast((entry) => sameAuthor(entry, { enteredBy, deviceId }));
     // One that came after the round ended is for an admin to settle.
-    if (!standing || !lost || lost.setAside) continue;
+    if (!standing || !lost || lost.held) continue;
     if (valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
   }
   return overrides.sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));
@@ -34,7 +34,8 @@ export function describeOverride(data: RoundData, { lost, standing }: Override):
 
 export function valueToRestore({ lost }: Override): CellValue {
   const { hole } = lost;
+  if ('awardId' in lost) return { hole, awardId: lost.awardId, holderKey: lost.holderKey, given: lost.given };
   return 'playerKey' in lost
-    ? { hole, playerKey: lost.playerKey, strokes: lost.strokes }
+    ? { hole, playerKey: lost.playerKey, strokes: lost.strokes, pickedUp: lost.pickedUp }
     : { hole, foursomeId: lost.foursomeId, partnerKey: lost.partnerKey };
 }

@@ -1,4 +1,5 @@
 import { oneTo } from '@/golf/numbers';
+import { oneTo } from '@/golf/numbers';
 import { playingOrder } from '@/golf/order';
 import { times } from '@/golf/testing/contests';
 import { endsCard, gapsIn, isOnBackNine, openingHole } from './progress';
@@ -25,7 +26,7 @@ test.each([
 
 describe('after an unplanned start on the 10th', () => {
   function played(count, skipped) {
-    const cells = playingOrder(18, 10)
+    const cells = playingOrder(oneTo(18), 10)
       .slice(0, count)
       .flatMap((hole) => [...'ab'].map((playerKey) => ({ playerKey, hole })));
     const entries = cells

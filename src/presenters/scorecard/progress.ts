@@ -1,8 +1,11 @@
-import { hasScored, valueIn } from '@/contract/cells';
+import { valueIn } from '@/contract/cells';
 import type { PlayerRef, Round } from '@/contract/records';
-import { holeInPlay, missingPicks } from '@/golf/card';
+import { hasScored } from '@/golf/balls';
+import { holesOf } from '@/golf/contest';
 import { playingOrder } from '@/golf/order';
+import { holeInPlay } from '@/golf/progress';
 import type { Scores } from '@/golf/types';
+import { missingPicks } from '@/golf/wolfPicks';
 import type { Seat } from './seat';
 
 /** What a hole still lacks from this phone. */
@@ -16,7 +19,7 @@ export function openingHole(round: Round, seat: Seat, scores: Scores): number {
   const gaps = gapsIn(round, seat, scores);
   const lacksOnlyPicks = gaps.length > 0 && gaps.every(({ players }) => players.length === 0);
   if (lacksOnlyPicks) return gaps[0].hole;
-  return holeInPlay(round.card, { startHole: seat.startHole, playerRefs: seat.players }, scores);
+  return holeInPlay(playingOrder(holesOf(round), seat.startHole), seat.players, scores);
 }
 
 /** Goes round from the last hole to the first, since play can start on any. */
@@ -30,7 +33,7 @@ export const isOnBackNine = ({ card }: Round, { startHole }: Seat, hole: number)
 /** In playing order. */
 export function gapsIn(round: Round, { foursome, players, startHole }: Seat, scores: Scores): Gap[] {
   const unpicked = missingPicks(round, scores, foursome);
-  return playingOrder(round.card.holes, startHole)
+  return playingOrder(holesOf(round), startHole)
     .map((hole) => ({
       hole,
       players: players.filter(({ playerKey }) => !valueIn(scores, { playerKey, hole })),
@@ -41,7 +44,7 @@ export function gapsIn(round: Round, { foursome, players, startHole }: Seat, sco
 
 /** Whether nothing is left to score after this hole. */
 export function endsCard(round: Round, seat: Seat, gaps: Gap[], hole: number): boolean {
-  const order = playingOrder(round.card.holes, seat.startHole);
+  const order = playingOrder(holesOf(round), seat.startHole);
   const later = order.slice(order.indexOf(hole) + 1);
   if (later.length > 0) return !gaps.some((gap) => later.includes(gap.hole));
   // A start on the 2nd, or one whose scores are only kept on the phone, goes round to the first hole.

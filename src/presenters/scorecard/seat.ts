@@ -1,6 +1,7 @@
 import { cellHistories, cellKey, enteredAt, valueIn } from '@/contract/cells';
 import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
+import { holesOf } from '@/golf/contest';
 import { likelyStart, playingOrder } from '@/golf/order';
 import type { RoundData } from '@/services/store/roundData';
 
@@ -37,7 +38,7 @@ export const mayScore = ({ round, isAdmin, me }: RoundData): boolean =>
 
 function startOf({ round, entries, scores }: RoundData, { playerRefs, startHole }: Foursome): number {
   const histories = cellHistories(entries);
-  const firsts = playingOrder(round.card.holes, startHole)
+  const firsts = playingOrder(holesOf(round), startHole)
     .flatMap((hole) => playerRefs.map(({ playerKey }) => ({ playerKey, hole })))
     .flatMap((cell) => (valueIn(scores, cell) && histories.get(cellKey(cell))?.[0]) || [])
     .sort((a, b) => Date.parse(enteredAt(a)) - Date.parse(enteredAt(b)));

@@ -1,7 +1,7 @@
 import type { Round } from '@/contract/records';
-import { formats } from '@/golf/formats';
+import { rulesOf } from '@/golf/formats';
 import { gameStatus, type LeaderboardRow } from '@/golf/leaderboard';
-import { formatPoints, formatToPar } from '@/golf/notation';
+import { formatToPar } from '@/golf/notation';
 import { counted } from '@/golf/words';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import type { Seat } from './seat';
@@ -11,29 +11,25 @@ export function gameLine(data: RoundData, { foursome }: Seat): string {
   const { round, me } = data;
   const own = foursome.playerRefs.find(({ playerKey }) => playerKey === me?.playerKey);
   const { playerKey, name } = own ?? foursome.playerRefs[0];
-  const status = gameStatus(round, leaderboardOf(data), playerKey);
-  return `${formats[round.format].name} · ${own ? '' : `${name}: `}${status}`;
-}
-
-function pointsText({ format }: Round, points: number): string {
-  if (format === 'skins') return counted(points, 'skin');
-  return `${formatPoints(points)} ${points > 0 && points <= 1 ? 'pt' : 'pts'}`;
+  const status = gameStatus(leaderboardOf(data), playerKey);
+  return `${rulesOf(round).name} · ${own ? '' : `${name}: `}${status}`;
 }
 
 /** "36 · +8", with the player's points where each has their own. */
 export function totalsLine(round: Round, row: LeaderboardRow): string {
   if (row.gross === null) return 'No score yet';
-  const { pointsLabel, hasPairs } = formats[round.format];
+  const { pointsLabel, teams, pointsText } = rulesOf(round);
   const totals = `${row.gross} · ${formatToPar(row.grossToPar ?? 0)}`;
-  return pointsLabel && !hasPairs ? `${totals} · ${pointsText(round, row.points)}` : totals;
+  return pointsLabel && teams === 'none' ? `${totals} · ${pointsText(row.points)}` : totals;
 }
 
 /** What the hole gave a player, such as "5 pts", "2 skins" or "Won". Null where there is nothing to say. */
 export function holeAward(round: Round, row: LeaderboardRow, hole: number): string | null {
   const points = row.holePoints[hole - 1];
   if (points === null) return null;
-  if (row.matchPoints !== null) return ['Lost', 'Halved', 'Won'][points + 1];
-  return round.format === 'skins' && points === 0 ? null : pointsText(round, points);
+  const { isMatch, paysBy, pointsText } = rulesOf(round);
+  if (isMatch) return ['Lost', 'Halved', 'Won'][points + 1];
+  return paysBy === 'points' && points === 0 ? null : pointsText(points);
 }
 
 export function strokesLine(received: number): string {

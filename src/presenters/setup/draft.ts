@@ -1,6 +1,6 @@
 import { personKey } from '@/contract/players';
 import type { PlayerRef, Round } from '@/contract/records';
-import type { FormatId } from '@/golf/types';
+import type { FormatId } from '@/golf/formats';
 
 export interface DraftFoursome {
   /** Only one that is already saved has an id. */

@@ -1,13 +1,12 @@
 import { detailsIn, withArrivals, without } from '@/contract/apply/rebase';
-import { gameOf } from '@/contract/apply/roundSetup';
 import type { Round } from '@/contract/records';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import { type RoundDetails, type RoundDetailsInput, roundDetailsSchema } from '@/contract/schemas/round';
-import { lineupProblem } from '@/golf/formats';
+import { foursomeProblem } from '@/golf/gameFit';
 import type { LocalStore } from '@/services/store/LocalStore';
 
 function setupText(details: RoundDetails): string {
-  const { name, teeTime, teeIntervalMinutes, teeId, format, allowancePct, houseRules } = details;
+  const { name, teeTime, teeIntervalMinutes, teeId, nine, format, allowancePct, houseRules } = details;
   const lineups = details.foursomes.map(({ id, startHole, playerRefs }) => [
     id,
     startHole,
@@ -18,6 +17,7 @@ function setupText(details: RoundDetails): string {
     teeTime,
     teeIntervalMinutes,
     teeId,
+    nine,
     format,
     allowancePct,
     houseRules,
@@ -37,7 +37,7 @@ function submitStep(store: LocalStore, id: string, base: RoundDetails, edit: Rou
 
 function suitsGame({ foursomes }: RoundDetails, { format, card }: Round): boolean {
   const sizes = foursomes.map(({ playerRefs }) => playerRefs.length);
-  return !lineupProblem(format, sizes) && foursomes.every(({ startHole }) => startHole <= card.holes);
+  return !foursomeProblem({ format }, sizes) && foursomes.every(({ startHole }) => startHole <= card.holes);
 }
 
 /**
@@ -46,7 +46,8 @@ function suitsGame({ foursomes }: RoundDetails, { format, card }: Round): boolea
  */
 export function submitEdit(store: LocalStore, seen: Round, details: RoundDetailsInput): void {
   const [base, edit] = [detailsIn(seen), parseOrRefuse(roundDetailsSchema, details)];
-  const halfway = { ...edit, ...gameOf(base) };
+  const { name, teeTime, teeIntervalMinutes, foursomes } = edit;
+  const halfway = { ...base, name, teeTime, teeIntervalMinutes, foursomes };
   const splits = !isSame(halfway, base) && !isSame(halfway, edit) && suitsGame(edit, seen);
   if (splits) submitStep(store, seen.id, base, halfway);
   submitStep(store, seen.id, splits ? halfway : base, edit);

@@ -1,12 +1,13 @@
-import { isLineupFixed } from '@/contract/apply/field';
-import { hasAnyScore, hasScored } from '@/contract/cells';
+import { hasAnyScore } from '@/contract/cells';
 import { LIMITS } from '@/contract/limits';
 import { playersOf } from '@/contract/players';
 import type { Course, PlayerRef, Round } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { roundDetailsSchema, TOO_MANY_PLAYERS, type RoundDetailsInput } from '@/contract/schemas/round';
-import { fieldProblem, lineupProblem } from '@/golf/formats';
-import type { FormatId, Scores } from '@/golf/types';
+import { hasScored } from '@/golf/balls';
+import type { FormatId } from '@/golf/formats';
+import { fieldProblem, foursomeProblem } from '@/golf/gameFit';
+import type { Scores } from '@/golf/types';
 import { gameIn, isShotgun, typedNumber, type Draft, type DraftFoursome } from './draft';
 import { asRefInput, rosterOf, type Candidate, type Setting } from './roster';
 import { keysIn, patched, refitted, startHoles } from './seating';
@@ -44,13 +45,12 @@ export interface Plan {
 function fixedBy({ round, scores }: PlanSetting): Fixed {
   if (!round || !scores) return { game: false, foursomeIds: new Set(), playerKeys: new Set() };
   const game = hasAnyScore(scores);
-  const foursomes = round.foursomes.filter((foursome) => isLineupFixed(round, scores, foursome));
   const scored = playersOf(round).filter(({ playerKey }) => hasScored(scores, playerKey));
   return {
     game,
     venue: game ? `${round.courseName} · ${round.teeName}` : undefined,
-    foursomeIds: new Set(foursomes.map(({ id }) => id)),
-    playerKeys: new Set([...scored, ...playersOf({ foursomes })].map(({ playerKey }) => playerKey)),
+    foursomeIds: new Set(),
+    playerKeys: new Set(scored.map(({ playerKey }) => playerKey)),
   };
 }
 
@@ -84,7 +84,7 @@ function problemsOf(draft: Draft, hasVenue: boolean): Problems {
   const found = fieldProblems(roundDetailsSchema, settingsOf(draft));
   const count = keysIn(draft.foursomes).length;
   const sizes = draft.foursomes.map(({ playerKeys }) => playerKeys.length);
-  const misfit = fieldProblem(draft.format, count) ?? lineupProblem(draft.format, sizes) ?? undefined;
+  const misfit = fieldProblem(draft, count) ?? foursomeProblem(draft, sizes) ?? undefined;
   return {
     name: found.name,
     teeTime: found.teeTime && 'Choose a date and a tee time.',

@@ -1,6 +1,7 @@
 import { movePlayer, refitFoursomes, swapPlayers, type DrawPlayer } from '@/golf/draw';
+import type { FormatId } from '@/golf/formats';
 import { oneTo } from '@/golf/numbers';
-import { FOURSOME_SIZE, type FormatId } from '@/golf/types';
+import { FOURSOME_SIZE } from '@/golf/types';
 import type { DraftFoursome } from './draft';
 
 /** Both count from 0. A foursome one past the last is a new one. */
@@ -44,7 +45,7 @@ export function refitted(
   players: readonly DrawPlayer[],
 ): DraftFoursome[] {
   const earlier = foursomes.map(({ playerKeys }) => playerKeys);
-  return followed(foursomes, refitFoursomes(format, earlier, players));
+  return followed(foursomes, refitFoursomes({ format }, earlier, players));
 }
 
 /** For a round under way, where nobody is moved unasked: a latecomer takes the last open place. */

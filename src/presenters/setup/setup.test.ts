@@ -11,7 +11,7 @@ import { groupNameFrom, groupsRunBy, suggestedDraft } from './suggestion';
 
 const profile = { id: 'ana', displayName: 'Ana Lee', handicapIndex: 12.4, createdAt: '' };
 const guests = ['Ben', 'Cal', 'Dee'].map((name) => ({ playerKey: name, name, handicapIndex: 18 }));
-const { group } = createGroup({ actor: profile, now: 0 }, { id: 'g', name: 'League', guests });
+const { group } = createGroup.apply({ actor: profile, now: 0 }, { id: 'g', name: 'League', guests });
 const NOON = new Date(2027, 4, 22, 12, 10);
 
 const suggest = (origin = {}, changes = {}, now = NOON) =>

@@ -3,7 +3,8 @@ import type { CommandBody } from '@/contract/commands';
 import type { Profile } from '@/contract/records';
 import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
-import { lineupProblem, type FormatId } from '@/golf/formats';
+import type { FormatId } from '@/golf/formats';
+import { foursomeProblem } from '@/golf/gameFit';
 import { foldText } from '@/golf/names';
 import type { Venue } from './draft';
 import { asRefInput } from './roster';
@@ -20,7 +21,7 @@ export interface SoloDraft extends Venue {
 }
 
 export const soloGames = (guests: readonly string[]): FormatId[] =>
-  SOLO_GAMES.filter((game) => lineupProblem(game, [guests.length + 1]) === null);
+  SOLO_GAMES.filter((format) => foursomeProblem({ format }, [guests.length + 1]) === null);
 
 /** The chosen game while it fits the players, else stroke play. */
 export const gameOf = ({ format, guests }: SoloDraft): FormatId =>

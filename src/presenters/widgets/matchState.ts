@@ -1,5 +1,4 @@
 import { ownRef } from '@/contract/players';
-import { formats } from '@/golf/formats';
 import type { MatchState } from '@/services/device/widgetContent';
 import { leaderboardOf, roundData } from '@/services/store/roundData';
 import type { View } from '@/services/store/view';
@@ -13,13 +12,12 @@ export function matchState(view: View, now: number): MatchState | null {
   const [round] = agendaOf(inPlay).live;
   if (!round) return null;
   const data = roundData(view, round.id)!;
-  const { rows, skins } = leaderboardOf(data);
+  const { rows, skins, rules } = leaderboardOf(data);
   const row = rows.find(({ playerKey }) => playerKey === data.me!.playerKey)!;
-  const format = formats[round.format];
   return {
     title: round.name,
-    status: format.status(row, skins),
-    detail: row.thru > 0 ? `${format.name} · thru ${row.thru}` : format.name,
+    status: rules.status(row, skins),
+    detail: row.thru > 0 ? `${rules.name} · thru ${row.thru}` : rules.name,
     path: `/round/${round.id}/score`,
   };
 }

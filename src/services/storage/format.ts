@@ -1,9 +1,10 @@
 import type { KeyValueStore } from './types';
+import { upgradeRecords } from './upgradeRecords';
 
 export type Migration = (store: KeyValueStore) => Promise<void>;
 
 /** Entry n turns format n + 1 into n + 2. One may be cut short and run again, so each must be safe to repeat. */
-const MIGRATIONS: Migration[] = [];
+const MIGRATIONS: Migration[] = [upgradeRecords];
 
 const FORMAT_KEY = 'format';
 

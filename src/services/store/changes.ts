@@ -1,8 +1,9 @@
-import type { Command } from '@/contract/commands';
+import { listOf } from '@/contract/cells';
+import type { Command, CommandBody } from '@/contract/commands';
 import { LIMITS } from '@/contract/limits';
-import type { EntryItem } from '@/contract/schemas/entries';
+import { ENTRY_LISTS, type EntryItem } from '@/contract/schemas/entries';
 
-/** One thing that the user did, waiting for the server's answer. Each score or Wolf pick is its own change. */
+/** One thing that the user did, waiting for the server's answer. Each entry is its own change. */
 export interface Change {
   id: string;
   /** Orders the queue, and never goes back with the clock. */
@@ -22,13 +23,13 @@ export function inQueueOrder(changes: Change[]): Change[] {
 
 export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {
   if (command.type !== 'enterScores') return undefined;
-  return (command.body.scores ?? command.body.wolfPicks)?.[0] as EntryItem;
+  return ENTRY_LISTS.flatMap((list) => command.body[list] ?? [])[0] as EntryItem;
 }
 
+/** The app's cards stay open for corrections until "Finish card". */
 export function entryCommand(roundId: string, items: EntryItem[], deviceId?: string): Command {
-  const scores = items.filter((item) => 'playerKey' in item);
-  const wolfPicks = items.filter((item) => 'foursomeId' in item);
-  const body = { ...(scores.length > 0 && { scores }), ...(wolfPicks.length > 0 && { wolfPicks }), deviceId };
+  const body: CommandBody<'enterScores'> = { deviceId, cardOpen: true };
+  for (const item of items) (body[listOf(item)] ??= []).push(item);
   return { type: 'enterScores', targetId: roundId, body };
 }
 

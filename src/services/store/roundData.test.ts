@@ -27,7 +27,7 @@ test('scores and histories carried over from an earlier list equal those worked 
     hole: fc.integer({ min: 1, max: 2 }),
     strokes: fc.constantFrom(null, 4, 5),
     updatedAt: fc.constantFrom('1', '2', '3'),
-    setAside: fc.constantFrom(undefined, undefined, true),
+    held: fc.constantFrom(undefined, undefined, true),
   });
   const property = fc.property(fc.array(fc.array(entry)), (batches) => {
     let entries = [];

@@ -3,13 +3,16 @@ import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { EntryItem } from '@/contract/schemas/entries';
 import { stampToCorrect, stampToFill } from '@/contract/stamps';
+import { ballsIn } from '@/golf/balls';
+import { teesOf } from '@/golf/contest';
 import { entryCommand } from './changes';
 import type { LocalStore } from './LocalStore';
 import { scorersEntries } from './view';
 
 export type CellValue =
-  | { playerKey: string; hole: number; strokes: number | null }
-  | { foursomeId: string; hole: number; partnerKey: string | null };
+  | { playerKey: string; hole: number; strokes: number | null; pickedUp?: true }
+  | { foursomeId: string; hole: number; partnerKey: string | null }
+  | { awardId: string; holderKey: string; hole: number; given: boolean };
 
 function roundIn(store: LocalStore, roundId: string): Round {
   const round = store.view.rounds[roundId];
@@ -34,7 +37,7 @@ function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
   store.submitEntries(items.map((item) => entryCommand(round.id, [item])));
 }
 
-/** Records, corrects or clears a score, or makes a Wolf pick. Throws a `Refusal` if it is not allowed. */
+/** Records, corrects or clears a score, makes a Wolf pick or gives an award. Throws a `Refusal` if it is not allowed. */
 export function enter(store: LocalStore, roundId: string, value: CellValue): void {
   const updatedAt = stampAfter(store, historyOf(store, roundId, value));
   submit(store, roundIn(store, roundId), [{ ...value, id: store.device.newId(), updatedAt }]);
@@ -52,16 +55,19 @@ export function acceptHeld(store: LocalStore, roundId: string, held: Entry[]): v
   store.submit('reviewManyHeld', roundId, { reviews });
 }
 
-/** "Par for the rest": par for those of these players who have no score on the hole. */
+/** "Par for the rest": their own par for those of these balls that have no score on the hole. */
 export function fillPars(store: LocalStore, roundId: string, playerKeys: string[], hole: number): void {
   const round = roundIn(store, roundId);
   const scores = scoresOf(round, scorersEntries(store.view, roundId));
-  const empty = playerKeys.map((playerKey) => ({ playerKey, hole })).filter((cell) => !valueIn(scores, cell));
-  const items = empty.map((cell) => ({
-    ...cell,
+  const empty = ballsIn(round).filter(
+    ({ playerKey }) => playerKeys.includes(playerKey) && !valueIn(scores, { playerKey, hole }),
+  );
+  const items = empty.map(({ playerKey, teeId }) => ({
+    playerKey,
+    hole,
     id: store.device.newId(),
-    strokes: round.card.par[hole - 1],
-    updatedAt: stampToFill(historyOf(store, roundId, cell)),
+    strokes: teesOf(round, { teeId }).card.par[hole - 1],
+    updatedAt: stampToFill(historyOf(store, roundId, { playerKey, hole })),
     filledAt: new Date(store.now()).toISOString(),
   }));
   submit(store, round, items);

@@ -1,4 +1,4 @@
-import { isCreate, recordsNamed } from '@/contract/commands';
+import { commandRules, isCreate, recordsNamed } from '@/contract/commands';
 import { type Change, runsOf } from '../store/changes';
 import type { Records } from '../store/records';
 import { isScoringBlocked } from '../store/view';
@@ -16,9 +16,9 @@ export function nextRun(
     // Blocked scores let the confirmation behind them go first.
     if (command.type === 'enterScores' && isScoringBlocked(records.rounds[command.targetId])) continue;
     const needed = [command.targetId, ...Object.values(recordsNamed(command))];
-    // Leaving a group would shut out the scores still on their way to it.
-    const waits =
-      command.type === 'removePlayer' ? waitingIds.size > 0 : needed.some((id) => waitingIds.has(id));
+    const waits = commandRules[command.type].waitsForAll
+      ? waitingIds.size > 0
+      : needed.some((id) => waitingIds.has(id));
     if (!refusal && !waits) return run;
     waitingIds.add(command.targetId);
   }

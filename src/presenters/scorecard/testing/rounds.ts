@@ -1,3 +1,4 @@
+import { UNPLAYED } from '@/contract/unplayed';
 import { contestOf } from '@/golf/testing/contests';
 import { roundData } from '@/services/store/roundData';
 
@@ -12,7 +13,7 @@ export function viewOf(viewer, entries = [], { format = 'stroke', foursomes = ['
   return {
     profile: { id: viewer },
     groups: { g: { adminIds: ['a'], players: [] } },
-    rounds: { r: { id: 'r', groupId: 'g', heldIds: [], ...contest } },
+    rounds: { r: { id: 'r', groupId: 'g', ...UNPLAYED, ...contest } },
     entries: { r: entries },
     keptEntries: {},
   };

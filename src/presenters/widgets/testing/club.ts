@@ -66,6 +66,7 @@ export async function club() {
           return card.map((strokes, i) => ({ id: randomUUID(), playerKey, hole: i + 1, strokes, updatedAt }));
         });
         for (const score of scores) store.submit('enterScores', id, { scores: [score] });
+        store.submit('finishCard', id, { deviceId: device.id });
       },
     };
   }

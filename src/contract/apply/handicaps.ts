@@ -1,0 +1,15 @@
+import type { Handicap } from '@/golf/handicap';
+import type { PlayerRef } from '../records';
+
+/** Whether the figures given are the player's as listed. One that is left out says nothing. */
+export function isListedAs(ref: PlayerRef, figures: Partial<Handicap>): boolean {
+  const listed = ref.courseHandicap ?? null;
+  const { indexUsed = ref.indexUsed, courseHandicap = listed } = figures;
+  return indexUsed === ref.indexUsed && courseHandicap === listed;
+}
+
+export function confirmedByAdmin(listed: PlayerRef, figures: Partial<Handicap>): PlayerRef {
+  const { awaitsAdmin, courseHandicap: strokes = null, ...ref } = listed;
+  const { indexUsed = ref.indexUsed, courseHandicap = strokes } = figures;
+  return { ...ref, indexUsed, ...(courseHandicap !== null && { courseHandicap }), confirmed: true };
+}

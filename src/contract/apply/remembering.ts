@@ -1,0 +1,40 @@
+import { isSame } from '../isSame';
+import { personKey, playersOf } from '../players';
+import type { Group, PlayerRef, Round, UsualPlayer } from '../records';
+import { withPlayers } from './groups';
+
+function learnt(usual: UsualPlayer, was: PlayerRef | undefined, ref: PlayerRef, round: Round): UsualPlayer {
+  const hasNewIndex = !was || (ref.confirmed && (was.awaitsAdmin || was.indexUsed !== ref.indexUsed));
+  const ownTees = ref.teeId ? round.otherTees[ref.teeId] : undefined;
+  const hasNewTees = ref.teeId !== was?.teeId;
+  return {
+    ...usual,
+    ...(hasNewIndex && { handicapIndex: ref.indexUsed }),
+    ...(hasNewTees && { teeName: ownTees?.teeName }),
+  };
+}
+
+/** The group with what a change to one of its rounds says of its players and awards. Undefined with nothing to learn. */
+export function remembering(
+  group: Group | undefined,
+  before: Round | undefined,
+  round: Round,
+): Group | undefined {
+  if (!group) return undefined;
+  const usual = new Map(group.players.map((player) => [player.playerKey, player]));
+  const earlier = new Map(playersOf(before ?? { foursomes: [] }).map((ref) => [ref.playerKey, ref]));
+  const players = playersOf(round).flatMap((ref) => {
+    const { playerKey, kind, name } = ref;
+    const was = earlier.get(playerKey);
+    const known = usual.get(personKey(ref));
+    // A correction of the past says nothing of today.
+    if (known) return round.result ? [] : learnt(known, was, ref, round);
+    if (was || group.deletedIds?.includes(playerKey)) return [];
+    return learnt({ playerKey, kind, name, handicapIndex: null }, was, ref, round);
+  });
+  const updated = withPlayers(group, players);
+  const hasNewAwards =
+    !round.result && round.awards.length > 0 && !isSame(round.awards, before?.awards ?? group.awards);
+  if (hasNewAwards) return { ...updated, awards: round.awards };
+  return updated === group ? undefined : updated;
+}

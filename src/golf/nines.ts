@@ -1,0 +1,31 @@
+import { STANDARD_SLOPE } from './handicap';
+import { roundedQuotient, sum } from './numbers';
+import type { Card, Nine, Rating } from './types';
+
+export const unratedFor = (par: readonly number[]): Rating & { unrated: true } => ({
+  rating: sum(par),
+  slope: STANDARD_SLOPE,
+  unrated: true,
+});
+
+function cut(card: Card, nine: Nine): Card {
+  const ofNine = (row: number[]): number[] => (nine === 'front' ? row.slice(0, 9) : row.slice(9));
+  const par = ofNine(card.par);
+  const printed = ofNine(card.strokeIndex);
+  const halved = { rating: roundedQuotient(Math.round(card.rating * 10), 2) / 10, slope: card.slope };
+  return {
+    holes: 9,
+    par,
+    strokeIndex: printed.map((index) => printed.filter((other) => other <= index).length),
+    ...(card[nine] ?? (card.unrated ? unratedFor(par) : halved)),
+  };
+}
+
+const ninesByCard = new WeakMap<Card, Record<Nine, Card>>();
+
+/** One nine as a card of its own, with its stroke indexes ranked from 1 to 9. */
+export function cardForNine(card: Card, nine: Nine | null): Card {
+  if (!nine || card.holes === 9) return card;
+  if (!ninesByCard.has(card)) ninesByCard.set(card, { front: cut(card, 'front'), back: cut(card, 'back') });
+  return ninesByCard.get(card)![nine];
+}
