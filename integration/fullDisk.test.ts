@@ -19,12 +19,14 @@ test('a full disk is a 507 in plain words, and a phone keeps its queue until the
     message: expect.stringContaining('disk is full'),
   });
   expect((await round.row(ben)).thru).toBe(0);
+  expect(await inMemory.client().get('/health')).toMatchObject({ status: 507, body: { code: 'disk_full' } });
   await bens.restart();
   expect([bens.queue.length, bens.refusals]).toEqual([68, []]);
 
   await limitPages(1_000_000);
   await bens.sync();
   expect([bens.queue, (await round.row(ben)).gross]).toEqual([[], 85]);
+  expect(await inMemory.client().read('/health')).toEqual({ status: 'ok' });
 });
 
 test('a server whose files cannot grow goes on reading, and loses nothing that it acknowledged', async () => {
@@ -35,6 +37,7 @@ test('a server whose files cannot grow goes on reading, and loses nothing that i
 
   const load = scoreSteadily(four, round);
   expect(await load.ended).toEqual([503, 503, 503, 503]);
+  expect((await server.client().get('/health')).status).toBe(503);
   expect(load.acknowledged.length).toBeGreaterThan(0);
   expectNothingLost(load, await storedIds(ana, round));
 

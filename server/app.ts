@@ -28,7 +28,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     inviteOnly: options.inviteOnly,
     operatorContact: options.operatorContact,
     mailer: options.mail && (await createMailer(options.mail, log)),
-    checkHealth: healthCheck(db, now, options.databaseUrl ? undefined : options.dataDir),
+    checkHealth: healthCheck(db, options.databaseUrl ? undefined : options.dataDir),
     apple: apple && appleVerifier(apple.clientIds, apple.keysUrl),
   };
 

@@ -5,7 +5,7 @@ import type { Db } from './db/tables';
 const LEAST_FREE_BYTES = 10 * 2 ** 20;
 /** More than a hole's scores take, so that the probe fails no later than they do. */
 const PROBE_BYTES = 48_000;
-export const PROBE_EVERY_MS = 1000;
+const PROBE_EVERY_MS = 1000;
 
 /** Fails as a write to a full disk does. */
 export async function ensureRoom(folder: string, bytes = 0): Promise<void> {
@@ -24,12 +24,16 @@ async function probe(db: Db, databaseFolder?: string): Promise<void> {
   await db.deleteFrom('disk_probes').execute();
 }
 
-/** Throws unless a score could be stored. Anyone may ask, so callers within a second share one answer. */
-export function healthCheck(db: Db, now: () => number, databaseFolder?: string): () => Promise<void> {
+/** Throws unless a score could be stored. Anyone may ask, so a probe that passes stands for a second. */
+export function healthCheck(db: Db, databaseFolder?: string): () => Promise<void> {
   let last: { at: number; outcome: Promise<void> } | undefined;
-  return () => {
-    if (!last || Math.abs(now() - last.at) >= PROBE_EVERY_MS)
-      last = { at: now(), outcome: probe(db, databaseFolder) };
-    return last.outcome;
+  return async () => {
+    await db.selectFrom('meta').select('epoch').execute();
+    const at = performance.now();
+    if (!last || at - last.at >= PROBE_EVERY_MS) last = { at, outcome: probe(db, databaseFolder) };
+    await last.outcome.catch((error: unknown) => {
+      last = undefined;
+      throw error;
+    });
   };
 }

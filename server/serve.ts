@@ -2,8 +2,9 @@ import { existsSync } from 'node:fs';
 import type { AddressInfo } from 'node:net';
 import { networkInterfaces } from 'node:os';
 import { buildApp } from './app';
-import { openDatabase } from './db/open';
+import { openWithBackup } from './commands/opening';
 import type { Settings } from './settings';
+import { startUpkeep } from './upkeep';
 
 const GRACE_MS = 5000;
 
@@ -23,13 +24,14 @@ function addressLines({ address, family, port }: AddressInfo): string[] {
 export async function serve(settings: Settings): Promise<void> {
   const { host, port } = settings;
   const webDir = settings.webDir && existsSync(settings.webDir) ? settings.webDir : undefined;
-  const db = await openDatabase(settings);
+  const db = await openWithBackup(settings);
   const app = await buildApp({ ...settings, webDir, db });
+  const stopUpkeep = startUpkeep(settings, { db, now: Date.now });
 
   let stopping: Promise<void> | undefined;
   const stop = (): Promise<void> => {
     setTimeout(() => app.server.closeAllConnections(), GRACE_MS).unref();
-    return (stopping ??= app.close().then(() => db.destroy()));
+    return (stopping ??= Promise.all([app.close(), stopUpkeep()]).then(() => db.destroy()));
   };
 
   await app.listen({ host, port }).catch(async (cause) => {

@@ -88,11 +88,12 @@ async function keptAlive({ db, now }: Context, session: Session): Promise<Sessio
   const idleDays = session.usedAt === null ? 1 : (now() - Date.parse(session.usedAt)) / millisecondsInDay;
   if (idleDays >= SESSION_DAYS) throw signedOut();
   if (idleDays >= 1) {
-    await db
-      .updateTable('sessions')
-      .set({ used_at: isoTime(now()) })
+    const use = db.updateTable('sessions').set({ used_at: isoTime(now()) });
+    // A full disk must not stop reading. The next call tries again.
+    await use
       .where('token_hash', '=', session.tokenHash)
-      .execute();
+      .execute()
+      .catch(() => undefined);
   }
   return session;
 }

@@ -69,3 +69,32 @@ test('forecasts loads a file all or nothing, and a later file replaces its value
   await load([`Heron Marsh;${teeTime};9;;wind`]);
   expect(await forecast()).toEqual({ status: 'available', tempC: 9, precipProb: null, symbol: 'wind' });
 });
+
+test('reset-password --link changes nothing until its link is used, and needs PUBLIC_URL', async () => {
+  const server = await (await install()).start();
+  const ana = await server.signUp('Ana', 'ana@example.com');
+  const printLink = () => server.run('reset-password', 'ana@example.com', '--link');
+  expect((await printLink()).errors).toContain('Set PUBLIC_URL');
+  server.env.PUBLIC_URL = 'https://golf.example.com';
+  const [, token] = (await printLink()).output.split('\nhttps://golf.example.com/account/reset/');
+  expect((await ana.get('/me')).status).toBe(200);
+  expect((await server.client().send('/auth/reset', { token, newPassword: 'a better one' })).profile).toEqual(
+    ana.profile,
+  );
+});
+
+test('the operator finds an account, and removes it by e-mail address or id', async () => {
+  const server = await (await install()).start();
+  const [ana, eve, rex] = [
+    await server.signUp('Ana'),
+    await server.signUp('Ève', 'e@example.com'),
+    await server.signUp('Rex'),
+  ];
+  expect((await server.run('accounts', 'eve')).output).toBe(`${eve.id}  e@example.com  Ève`);
+  await server.run('remove-account', 'E@example.com');
+  await server.run('remove-account', rex.id);
+  expect((await server.run('remove-account', rex.id)).errors).toContain('No account has');
+  expect(await Promise.all([ana, eve, rex].map(async (user) => (await user.get('/me')).status))).toEqual([
+    200, 401, 401,
+  ]);
+});

@@ -6,8 +6,17 @@ export function ensureFile(file: string): void {
   if (!statSync(file, { throwIfNoEntry: false })?.isFile()) throw new Error(`There is no file ${file}.`);
 }
 
+/** An older release's database is backed up before it is migrated. */
+export function openWithBackup(location: DatabaseLocation): Promise<Db> {
+  async function beforeUpgrade(db: Db): Promise<void> {
+    const { backUpBeforeUpgrade } = await import('./backup/automatic');
+    await backUpBeforeUpgrade(location, { db, now: Date.now });
+  }
+  return openDatabase(location, { beforeUpgrade });
+}
+
 export async function withDatabase<T>(location: DatabaseLocation, work: (db: Db) => Promise<T>): Promise<T> {
-  const db = await openDatabase(location);
+  const db = await openWithBackup(location);
   return work(db).finally(() => db.destroy());
 }
 

@@ -1,7 +1,7 @@
 import { existsSync, mkdirSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { type Dialect, Kysely } from 'kysely';
-import { migrate } from './migrations';
+import { migrate, type MigrationOptions } from './migrations';
 import type { Db, Tables } from './tables';
 
 export interface DatabaseLocation {
@@ -15,10 +15,10 @@ export function sqliteFile(dataDir: string): string {
 }
 
 /** Connects and brings the tables up to date. */
-export async function connect(dialect: Dialect): Promise<Db> {
+export async function connect(dialect: Dialect, options?: MigrationOptions): Promise<Db> {
   const db = new Kysely<Tables>({ dialect });
   try {
-    await migrate(db);
+    await migrate(db, options);
     return db;
   } catch (error) {
     await db.destroy();
@@ -36,9 +36,9 @@ async function dialectFor({ dataDir, databaseUrl }: DatabaseLocation): Promise<D
   return (await import('./sqlite')).sqliteDialect(file);
 }
 
-export function openDatabase(location: DatabaseLocation): Promise<Db> {
+export function openDatabase(location: DatabaseLocation, options?: MigrationOptions): Promise<Db> {
   return dialectFor(location)
-    .then(connect)
+    .then((dialect) => connect(dialect, options))
     .catch((cause) => {
       throw new Error(`Cannot open the database: ${cause.message || cause.code}`, { cause });
     });

@@ -1,7 +1,5 @@
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
-import { Kysely, sql } from 'kysely';
-import { clusterUrl, createPostgresDatabase } from '../testing/database';
+import { Kysely } from 'kysely';
+import { clusterUrl, createPostgresDatabase, loadDump } from '../testing/database';
 import { NOW, score } from '../testing/fixtures';
 import { startTestServer } from '../testing/server';
 import { migrate } from './migrations';
@@ -11,10 +9,7 @@ import { sqliteDialect } from './sqlite';
 async function openDump(name) {
   const dialect = clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:');
   const db = new Kysely({ dialect });
-  const [, ...statements] = readFileSync(join(__dirname, 'fixtures', name), 'utf8')
-    .trim()
-    .split('\n');
-  for (const statement of statements) await sql.raw(statement).execute(db);
+  await loadDump(db, name);
   await migrate(db);
   return db;
 }

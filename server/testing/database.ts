@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { readFileSync } from 'node:fs';
+import { sql } from 'kysely';
 import pg from 'pg';
 import { connect } from '../db/open';
 import { postgresDialect } from '../db/postgres';
@@ -22,4 +24,10 @@ export async function createPostgresDatabase(url = clusterUrl) {
 
 export async function freshDatabase() {
   return connect(clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:'));
+}
+
+/** Fills a database that has no tables from one of `db/fixtures`. */
+export async function loadDump(db, name: string) {
+  const [, ...statements] = readFileSync(`server/db/fixtures/${name}`, 'utf8').trim().split('\n');
+  for (const statement of statements) await sql.raw(statement).execute(db);
 }

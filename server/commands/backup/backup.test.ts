@@ -108,7 +108,10 @@ test('on SQLite, a restore refuses while the server runs, and replaces a damaged
   await site.stop();
 
   writeFileSync(sqliteFile(site.location.dataDir), 'No longer a database. '.repeat(500));
-  expect((await site.run('restore', file)).code).toBe(0);
+  expect(await site.run('restore', file)).toMatchObject({
+    code: 0,
+    output: expect.stringContaining('was damaged'),
+  });
   await site.start();
   expect(await ana.read('/me')).toEqual(ana.profile);
 });

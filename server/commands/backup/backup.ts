@@ -1,7 +1,6 @@
 import { existsSync } from 'node:fs';
 import { dirname } from 'node:path';
 import type { DatabaseLocation } from '../../db/open';
-import { reading } from '../../store/scopes';
 import { existingSqliteFile, withDatabase } from '../opening';
 import { copyPostgres, copySqlite } from './files';
 
@@ -9,9 +8,7 @@ export async function backUp(location: DatabaseLocation, file: string): Promise<
   if (existsSync(file)) throw new Error(`${file} already exists. Give the backup a new name.`);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
   if (location.databaseUrl) {
-    await withDatabase(location, (db) =>
-      reading({ db, now: Date.now }, (snapshot) => copyPostgres(snapshot, file)),
-    );
+    await withDatabase(location, (db) => copyPostgres(db, file));
   } else {
     await copySqlite(existingSqliteFile(location.dataDir), file);
   }

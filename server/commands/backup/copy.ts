@@ -47,7 +47,9 @@ async function* sqliteBatches(db: Db, table: keyof Tables): AsyncGenerator<objec
 /** Copies every row into empty tables, a batch at a time. A PostgreSQL source must be a transaction. */
 export async function copyRows(source: Db, target: Db): Promise<void> {
   const batches = source.getExecutor().adapter instanceof PostgresAdapter ? postgresBatches : sqliteBatches;
-  for (const table of DATA_TABLES) {
+  // An older release's schema lacks some.
+  const present = (await target.introspection.getTables()).map(({ name }) => name);
+  for (const table of DATA_TABLES.filter((name) => present.includes(name))) {
     for await (const rows of batches(source, table)) await target.insertInto(table).values(rows).execute();
   }
 }

@@ -1,16 +1,22 @@
 import { chmodSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
+import { isoTime } from '../../context';
 import { connect } from '../../db/open';
 import { sqliteDialect } from '../../db/sqlite';
 import type { Db } from '../../db/tables';
+import { reading } from '../../store/scopes';
 import { copyRows } from './copy';
 
 // A backup is one SQLite file, whichever database it came from.
 
+export const DRAFT_PREFIX = '.draft-';
+
+export const fileTime = (ms: number): string => isoTime(ms).replaceAll(':', '');
+
 /** Gives `work` a path for a file that is removed afterwards, unless it has been moved. */
 export async function withDraft<T>(folder: string, work: (draft: string) => Promise<T>): Promise<T> {
-  const scratch = mkdtempSync(join(folder, '.draft-'));
+  const scratch = mkdtempSync(join(folder, DRAFT_PREFIX));
   return work(join(scratch, 'draft')).finally(() => rmSync(scratch, { recursive: true }));
 }
 
@@ -23,9 +29,13 @@ export function withSqlite<T>(file: string, work: (sqlite: Database.Database) =>
   }
 }
 
-/** Opens a file as the server would, which brings its tables up to date. */
-export async function withMigrated<T>(file: string, work: (db: Db) => Promise<T>): Promise<T> {
-  const db = await connect(sqliteDialect(file));
+/** Opens a file as the server would, which brings its tables up to date, or up to `version`. */
+export async function withMigrated<T>(
+  file: string,
+  work: (db: Db) => Promise<T>,
+  version?: number,
+): Promise<T> {
+  const db = await connect(sqliteDialect(file), { version });
   return work(db).finally(() => db.destroy());
 }
 
@@ -39,18 +49,24 @@ function writeBackup(file: string, write: (draft: string) => Promise<unknown> | 
   });
 }
 
-/** Copies a database as it stands at one moment, while others go on writing to it. */
+/** Copies a database as it stands at one moment, a few pages at a time, while others go on writing to it. */
 export function copySqlite(source: string, file: string): Promise<void> {
-  return writeBackup(file, (draft) =>
-    withSqlite(source, (sqlite) => {
-      sqlite.pragma('synchronous = FULL');
-      sqlite.prepare('vacuum into ?').run(draft);
-    }),
-  );
+  return writeBackup(file, async (draft) => {
+    const sqlite = new Database(source, { fileMustExist: true });
+    try {
+      // Outside a transaction, every write by another connection would start the copy again.
+      sqlite.exec('begin; select 1 from meta');
+      await sqlite.backup(draft);
+    } finally {
+      sqlite.close();
+    }
+  });
 }
 
-export function copyPostgres(snapshot: Db, file: string): Promise<void> {
-  return writeBackup(file, (draft) =>
-    withMigrated(draft, (db) => db.transaction().execute((target) => copyRows(snapshot, target))),
-  );
+/** Copies a database as it stands at one moment, or as its transaction sees it, in the schema that it has. */
+export async function copyPostgres(db: Db, file: string): Promise<void> {
+  if (!db.isTransaction) return reading({ db, now: Date.now }, (snapshot) => copyPostgres(snapshot, file));
+  const meta = await db.selectFrom('meta').select('schema_version').executeTakeFirstOrThrow();
+  const fill = (copy: Db): Promise<void> => copy.transaction().execute((target) => copyRows(db, target));
+  return writeBackup(file, (draft) => withMigrated(draft, fill, meta.schema_version));
 }

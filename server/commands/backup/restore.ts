@@ -1,12 +1,17 @@
 import { existsSync, mkdirSync, renameSync } from 'node:fs';
 import { join } from 'node:path';
-import { sql } from 'kysely';
+import Database from 'better-sqlite3';
+import { Kysely, sql, SqliteDialect } from 'kysely';
 import { newEpoch } from '../../db/migrations';
 import { type DatabaseLocation, sqliteFile } from '../../db/open';
-import type { Db } from '../../db/tables';
+import type { Db, Tables } from '../../db/tables';
 import { ensureFile, withDatabase } from '../opening';
 import { copyRows, DATA_TABLES } from './copy';
-import { copyPostgres, copySqlite, withDraft, withMigrated, withSqlite } from './files';
+import { copyPostgres, copySqlite, fileTime, withDraft, withMigrated, withSqlite } from './files';
+import { revokeAgain } from './revocations';
+
+const UNREADABLE =
+  'The database that it replaced was damaged, so some passwords, sign-ins, links and deleted accounts may be back as they were in the backup.';
 
 const isDamage = (error: unknown): boolean => /^SQLITE_(NOTADB|CORRUPT)/.test(Object(error).code);
 
@@ -36,15 +41,33 @@ function ensureUnused(file: string): void {
   }
 }
 
+/** Gives false if the file was too damaged to tell all that it had revoked. */
+async function revokeAsIn(file: string, backup: Db): Promise<boolean> {
+  const replaced = new Kysely<Tables>({ dialect: new SqliteDialect({ database: new Database(file) }) });
+  try {
+    await revokeAgain(replaced, backup);
+    return true;
+  } catch (error) {
+    if (isDamage(error) || /no such table/.test(Object(error).message)) return false;
+    throw error;
+  } finally {
+    await replaced.destroy();
+  }
+}
+
 /** Works on whole files, so that it also replaces a database that is damaged or too new to open. */
-async function replaceSqlite(file: string, draft: string, keptFile: string): Promise<void> {
-  await withMigrated(draft, renewEpoch);
+async function replaceSqlite(file: string, draft: string, keptFile: string): Promise<string | void> {
   if (existsSync(file)) ensureUnused(file);
+  const wasReadable = await withMigrated(draft, async (backup) => {
+    await renewEpoch(backup);
+    return !existsSync(file) || revokeAsIn(file, backup);
+  });
   // A damaged file's log goes with it: left behind, it would be played into the restored file.
   for (const suffix of ['', '-wal', '-shm']) {
     if (existsSync(file + suffix)) renameSync(file + suffix, keptFile + suffix);
   }
   renameSync(draft, file);
+  if (!wasReadable) return UNREADABLE;
 }
 
 /** One transaction: running servers read the old data until it commits, and their writes wait for it. */
@@ -55,6 +78,7 @@ function replacePostgres(db: Db, backup: Db, keptFile: string): Promise<void> {
     );
     if (await trx.selectFrom('scopes').select('id').limit(1).executeTakeFirst())
       await copyPostgres(trx, keptFile);
+    await revokeAgain(trx, backup);
     for (const table of DATA_TABLES.toReversed()) await trx.deleteFrom(table).execute();
     await copyRows(backup, trx);
     await renewEpoch(trx);
@@ -65,15 +89,16 @@ export async function restore(location: DatabaseLocation, file: string): Promise
   ensureFile(file);
   if (!isWholeBackup(file)) throw new Error(`${file} is not a backup, or is damaged. Nothing was changed.`);
   const { dataDir, databaseUrl } = location;
-  const keptFile = join(dataDir, `before-restore-${new Date().toISOString().replaceAll(':', '')}.sqlite`);
+  const keptFile = join(dataDir, `before-restore-${fileTime(Date.now())}.sqlite`);
   mkdirSync(dataDir, { recursive: true, mode: 0o700 });
 
-  await withDraft(dataDir, async (draft) => {
+  const warning = await withDraft(dataDir, async (draft) => {
     await copySqlite(file, draft);
     if (!databaseUrl) return replaceSqlite(sqliteFile(dataDir), draft, keptFile);
     return withMigrated(draft, (backup) =>
       withDatabase(location, (db) => replacePostgres(db, backup, keptFile)),
     );
   });
-  return `Restored ${file}.${existsSync(keptFile) ? ` What it replaced is kept in ${keptFile}.` : ''}`;
+  const kept = existsSync(keptFile) && `What it replaced is kept in ${keptFile}.`;
+  return [`Restored ${file}.`, warning, kept].filter(Boolean).join(' ');
 }

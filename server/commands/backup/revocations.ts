@@ -1,0 +1,81 @@
+import { sql } from 'kysely';
+import { deleteAccount } from '../../changes/account';
+import type { Db, Tables } from '../../db/tables';
+import { userScope } from '../../store/scopes';
+
+type Row = Record<string, string>;
+
+/** The secrets that can be withdrawn: each one's table, the column that names it, and the scope that it opens. */
+const REVOCABLE: [table: keyof Tables, key: string, scopeOf: (row: Row) => string][] = [
+  ['sessions', 'token_hash', (row) => userScope(row.user_id)],
+  ['password_resets', 'token_hash', (row) => userScope(row.user_id)],
+  ['invites', 'code', (row) => row.group_id],
+];
+
+/** A scope outlives its user or group, so it tells what a database has deleted from what it never had. */
+async function scopesIn(db: Db): Promise<Set<string>> {
+  const rows = await db.selectFrom('scopes').select('id').where('version', '>', 0).execute();
+  return new Set(rows.map(({ id }) => id));
+}
+
+/** The database may be another release's, which need not have the table. */
+async function rowsOf(db: Db, table: keyof Tables): Promise<Row[]> {
+  const exists = (await db.introspection.getTables()).some(({ name }) => name === table);
+  return exists ? (await sql<Row>`select * from ${sql.table(table)}`.execute(db)).rows : [];
+}
+
+async function withdrawAgain(
+  replaced: Db,
+  backup: Db,
+  [table, key, scopeOf]: (typeof REVOCABLE)[number],
+): Promise<void> {
+  const known = await scopesIn(replaced);
+  const standing = new Set((await rowsOf(replaced, table)).map((row) => row[key]));
+  for (const row of await rowsOf(backup, table)) {
+    if (standing.has(row[key]) || !known.has(scopeOf(row))) continue;
+    await backup.deleteFrom(table).where(sql.ref(key), '=', row[key]).execute();
+  }
+}
+
+async function keepLaterPasswords(replaced: Db, backup: Db): Promise<void> {
+  const users = await replaced.selectFrom('users').selectAll().execute();
+  for (const { id, password_hash, password_set_at = null } of users) {
+    await backup
+      .updateTable('users')
+      .set({ password_hash, password_set_at })
+      .where('id', '=', id)
+      .where(sql`coalesce(password_set_at, '')`, '<=', password_set_at ?? '')
+      .execute();
+  }
+}
+
+async function deleteAccountsAgain(replaced: Db, backup: Db): Promise<void> {
+  const scopes = await scopesIn(replaced);
+  for (const { id } of await replaced.selectFrom('users').select('id').execute())
+    scopes.delete(userScope(id));
+  const prefix = userScope('');
+  for (const id of [...scopes].filter((scope) => scope.startsWith(prefix))) {
+    // Noted even where the backup is older than the account, in case a later backup is restored next.
+    await backup
+      .insertInto('scopes')
+      .values({ id, version: 1, tag: '' })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+    await deleteAccount({ db: backup, now: Date.now }, id.slice(prefix.length));
+  }
+}
+
+/**
+ * Takes from a copy of a backup the access that the database it replaces had taken away. Does all that it can
+ * before it throws, since a damaged database may still be readable in part.
+ */
+export async function revokeAgain(replaced: Db, backup: Db): Promise<void> {
+  const steps = [
+    ...REVOCABLE.map((secrets) => () => withdrawAgain(replaced, backup, secrets)),
+    () => keepLaterPasswords(replaced, backup),
+    () => deleteAccountsAgain(replaced, backup),
+  ];
+  const failures: unknown[] = [];
+  for (const step of steps) await step().catch((error: unknown) => failures.push(error));
+  if (failures.length > 0) throw failures[0];
+}
