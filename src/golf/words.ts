@@ -26,3 +26,9 @@ export function holesText(holes: readonly number[]): string {
 /** The first `count`, then "3 more". It never ends in "1 more", which would take the same room. */
 export const firstFew = (items: readonly string[], count: number): readonly string[] =>
   items.length > count + 1 ? [...items.slice(0, count), `${items.length - count} more`] : items;
+
+/** Someone's own words, on one line and cut short if they are many. */
+export function quoted(text: string): string {
+  const line = text.trim().replace(/\s+/g, ' ');
+  return `“${line.replace(/^(.{70}).{2,}/u, '$1…')}”`;
+}

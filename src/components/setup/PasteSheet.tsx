@@ -1,130 +1,91 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Notice, PagedList, Pill, Sheet, Text, TextField, ToggleRow } from '@/components/common';
-import { LIMITS } from '@/contract/limits';
-import { formatIndex } from '@/golf/notation';
+import { Card, Notice, Sheet, ToggleRow } from '@/components/common';
+import { PastePreview } from '@/components/paste/PastePreview';
 import { counted, firstFew, listed } from '@/golf/words';
+import { usePastedList } from '@/hooks/usePastedList';
 import { useUnsaved } from '@/hooks/useUnsaved';
-import { isTooLong, readPasted, withJoiners, type Joiner } from '@/presenters/setup/newcomers';
+import { LIST_ROLES } from '@/presenters/paste/columns';
+import { crowdedWording, listedFoursomes } from '@/presenters/paste/foursomes';
+import { countWording } from '@/presenters/paste/wording';
+import { withJoiners } from '@/presenters/setup/newcomers';
 import { newId } from '@/services/ids';
-import { space } from '@/theme';
 import type { FormSheetProps } from './form';
 
-const SHOWN_PROBLEMS = 5;
 const SHOWN_NAMES = 4;
+const SOURCE = {
+  label: 'List of players',
+  hint: 'From a chat, an e-mail or a spreadsheet. An index may follow each name.',
+  placeholder: 'Ana 4.1\nBen 18\nCal',
+  autoFocus: true,
+};
 
 interface Props extends FormSheetProps {
   /** Names that were typed in the Players sheet. */
   firstText?: string;
 }
 
-function PreviewRow({ known, name, index }: Joiner): ReactElement {
-  return (
-    <View style={styles.row}>
-      <Text variant="strong" style={styles.name}>
-        {known?.name ?? name}
-      </Text>
-      <Text variant="detail">{formatIndex(index ?? known?.indexUsed ?? null)}</Text>
-      <Pill label={known ? 'Known' : 'New'} tone={known ? 'neutral' : 'info'} />
-    </View>
-  );
-}
+export function PasteSheet({ plan, firstText, onChange, onClose }: Props): ReactElement {
+  const roster = useMemo(() => [...plan.roster.values()], [plan.roster]);
+  const list = usePastedList(roster, firstText);
+  const { askThen } = useUnsaved(list.text.trim() !== '', 'Discard this list?');
+  const joiners = list.ticked;
+  // A list with foursomes is the whole draw.
+  const [onlyThese = !plan.live && listedFoursomes(joiners).length > 1, setOnlyThese] = useState<boolean>();
+  const crowded = crowdedWording(joiners);
 
-export function PasteSheet({ plan, firstText = '', onChange, onClose }: Props): ReactElement {
-  const [text, setText] = useState(firstText);
-  const { askThen } = useUnsaved(text.trim() !== '', 'Discard this list?');
-  const [shorten, setShorten] = useState(false);
-  const [onlyThese, setOnlyThese] = useState(false);
-  const { players, problems, skipped } = useMemo(
-    () => readPasted(text, plan, shorten),
-    [text, plan, shorten],
-  );
-  const joiners = players.filter(({ unclear }) => !unclear);
-  const named = new Set(joiners.map(({ known }) => known?.playerKey));
   const field = plan.draw.flat();
-  const unnamed = field.filter(
-    ({ playerKey }) => !named.has(playerKey) && !plan.fixed.playerKeys.has(playerKey),
+  const ticked = new Set(joiners.map(({ known }) => known));
+  const named = new Set(list.rows.map(({ known }) => known));
+  const removable = field.filter(
+    (player) => !ticked.has(player) && !plan.fixed.playerKeys.has(player.playerKey),
   );
+  const unticked = removable.filter((player) => named.has(player));
+  const unnamed = removable.filter((player) => !named.has(player));
+  const namesOf = (players: typeof field): string =>
+    listed(
+      firstFew(
+        players.map(({ name }) => name),
+        SHOWN_NAMES,
+      ),
+    );
 
-  function add() {
-    const staying = field.filter((player) => !onlyThese || !unnamed.includes(player));
-    const keys = staying.map(({ playerKey }) => playerKey);
-    onChange(withJoiners(plan, plan.draft.foursomes, keys, joiners, newId));
+  function add(): void {
+    const leaving = onlyThese ? removable : unticked;
+    const staying = field.filter((player) => !leaving.includes(player)).map(({ playerKey }) => playerKey);
+    onChange(withJoiners(plan, plan.draft.foursomes, staying, joiners, newId));
     onClose();
   }
 
-  const label = `Add ${problems.length > 0 ? 'the other ' : ''}${counted(joiners.length, 'player')}`;
-  const mend = { label: `Shorten to ${LIMITS.guestName} characters`, onPress: () => setShorten(true) };
+  const adding = joiners.length > 0 ? `Add ${counted(joiners.length, 'player')}` : undefined;
+  const taking = unticked.length > 0 ? `Take out ${counted(unticked.length, 'player')}` : undefined;
   return (
     <Sheet
       tall
       scroll={false}
       title="Paste a list"
+      subtitle={countWording(list.rows)}
       onClose={() => askThen(onClose)}
-      action={{
-        label: joiners.length > 0 ? label : 'Add players',
-        onPress: add,
-        disabled: joiners.length === 0,
-      }}
+      action={{ label: adding ?? taking ?? 'Add players', onPress: add, disabled: !adding && !taking }}
     >
-      <PagedList
-        items={joiners}
-        pageSize={16}
-        header={
-          <>
-            <TextField
-              label="List of players"
-              hint="From a chat or a spreadsheet. An index may follow each name."
-              placeholder={'Ana 4.1\nBen 18\nCal'}
-              value={text}
-              onChangeText={setText}
-              autoCorrect={false}
-              inputStyle={styles.input}
-              multiline
-              autoFocus
+      <PastePreview list={list} source={SOURCE} roles={LIST_ROLES}>
+        {crowded && <Notice message={crowded} />}
+        {unticked.length > 0 && (
+          <Notice
+            tone="warning"
+            message={`Unless ticked, ${namesOf(unticked)} will be taken out of this round.`}
+          />
+        )}
+        {joiners.length > 0 && unnamed.length > 0 && (
+          <Card flush>
+            <ToggleRow
+              title="Only these play"
+              subtitle={`Takes out ${namesOf(unnamed)}.`}
+              value={onlyThese}
+              onChange={setOnlyThese}
             />
-            {problems.length > 0 && (
-              <Notice
-                tone="error"
-                title="Mend these above, or they are left out"
-                message={firstFew(
-                  problems.map(({ message }) => message),
-                  SHOWN_PROBLEMS,
-                ).join('\n')}
-                actions={!shorten && players.some(isTooLong) ? [mend] : []}
-              />
-            )}
-            {skipped.length > 0 && (
-              <Text variant="detail">
-                Not taken as players: {listed(skipped.map((line) => `“${line.text}” (line ${line.line})`))}.
-              </Text>
-            )}
-            {joiners.length > 0 && unnamed.length > 0 && (
-              <Card flush>
-                <ToggleRow
-                  title="Only these play"
-                  subtitle={`Takes out ${listed(
-                    firstFew(
-                      unnamed.map(({ name }) => name),
-                      SHOWN_NAMES,
-                    ),
-                  )}.`}
-                  value={onlyThese}
-                  onChange={setOnlyThese}
-                />
-              </Card>
-            )}
-          </>
-        }
-      >
-        {(shown) => shown.map((joiner) => <PreviewRow key={joiner.name} {...joiner} />)}
-      </PagedList>
+          </Card>
+        )}
+      </PastePreview>
     </Sheet>
   );
 }
-
-const styles = StyleSheet.create({
-  input: { height: 140 },
-  row: { flexDirection: 'row', alignItems: 'center', gap: space.md, paddingHorizontal: space.xs },
-  name: { flex: 1 },
-});

@@ -85,7 +85,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
   });
 
   function add(): boolean {
-    if (readPlayerList(name).players.length > 1) {
+    if (readPlayerList(name).entries.length > 1) {
       onList(name);
       return false;
     }

@@ -1,3 +1,6 @@
-export { type MatchedList, type MatchedPlayer, matchPlayers } from './matchPlayers';
-export { type LineProblem, type PastedPlayer, type PlayerList, readPlayerList } from './players';
-export { type PastedCard, type PastedCardProblem, readScorecard } from './scorecard';
+export { holeHeaded, type Role, type Table } from './columns';
+export { type Entry, leadingName, readEntry } from './entry';
+export { MAY_BE_TITLE } from './list';
+export { matchPlayers } from './matchPlayers';
+export { type PlayerList, type ReadAs, readPlayerList } from './players';
+export { type PastedCard, readScorecard } from './scorecard';

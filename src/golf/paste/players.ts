@@ -1,62 +1,34 @@
-import { foldText } from '../names';
-import { readPlayerLines } from './playerLines';
-import { readPlayerTable } from './playerTable';
+import { readChat } from './chat';
+import { readTable, type Role, type Table } from './columns';
+import type { Reading } from './entry';
+import { readList } from './list';
+import { isHeading } from './sections';
+import { readSheet } from './sheet';
 import { isTooLong, plainText, TOO_LONG } from './text';
 
-const MAX_ROWS = 1000;
+const MAX_ENTRIES = 1000;
 
-export interface PastedPlayer {
-  name: string;
-  index: number | null;
-  line: number;
+/** What the organiser has said about how to read the text. */
+export interface ReadAs {
+  roles?: Role[];
+  surnamesFirst?: boolean;
 }
 
-export interface LineProblem {
-  line: number;
-  /** Names the line. */
-  message: string;
-}
+/** `table` is there for a sheet, and `problem` where nothing could be read. */
+export type PlayerList = Reading & { table?: Table; surnamesFirst?: boolean; problem?: string };
 
-export interface PlayerList {
-  players: PastedPlayer[];
-  problems: LineProblem[];
-  /** Lines taken for titles or labels. A preview shows them, so that nobody is dropped unseen. */
-  skipped: { line: number; text: string }[];
-}
-
-export const lineProblem = (line: number, problem: string): LineProblem => ({
-  line,
-  message: `Line ${line}: ${problem}`,
-});
-
-/** Reads players and their indexes from a chat message, spreadsheet cells or a typed list. */
-export function readPlayerList(pasted: string): PlayerList {
-  const refused = { players: [], problems: [{ line: 1, message: TOO_LONG }], skipped: [] };
+/** Reads the people in a sheet, a chat or a typed list. */
+export function readPlayerList(pasted: string, { roles, surnamesFirst }: ReadAs = {}): PlayerList {
+  const refused = { entries: [], skipped: [], problem: TOO_LONG };
   if (isTooLong(pasted)) return refused;
   const text = plainText(pasted);
-  const readings = readPlayerTable(text) ?? readPlayerLines(text);
-  if (readings.length > MAX_ROWS) return refused;
-
-  const list: PlayerList = { players: [], problems: [], skipped: [] };
-  const firstByName = new Map<string, PastedPlayer>();
-
-  for (const reading of readings) {
-    const { line } = reading;
-    if ('problem' in reading) list.problems.push(lineProblem(line, reading.problem));
-    else if ('skipped' in reading) list.skipped.push({ line, text: reading.skipped });
-    else {
-      list.players.push(reading);
-      const namesake = firstByName.get(foldText(reading.name));
-      if (!namesake) firstByName.set(foldText(reading.name), reading);
-      else {
-        const problem = `${namesake.name} is also on line ${namesake.line}. Add a surname or an initial to tell the two apart.`;
-        list.problems.push(lineProblem(line, problem));
-      }
-    }
+  const table = readTable(text);
+  // Names under "In" and "Out", or under "Group 1" and "Group 2", are lists side by side.
+  if (table && !table.headings[0] && table.rows[0]?.every((cell) => /\p{L}/u.test(cell) && isHeading(cell))) {
+    return readList(table.headings.flatMap((_, nth) => table.rows.map((row) => row[nth])).join('\n'));
   }
-  if (list.players.length + list.problems.length === 0 && list.skipped.length > 0) {
-    const [{ line, text: title }] = list.skipped;
-    list.problems.push(lineProblem(line, `“${title}” reads as a title, and no players follow it.`));
-  }
-  return list;
+  const list = table
+    ? readSheet(table, roles ?? table.roles)
+    : (readChat(text) ?? readList(text, surnamesFirst));
+  return list.entries.length > MAX_ENTRIES ? refused : { ...list, table };
 }

@@ -4,7 +4,7 @@ import { courseDetailsSchema } from '@/contract/schemas/course';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { type CardProblem, cardProblems, MAX_PAR, MIN_PAR, renumbered } from '@/golf/courseRules';
 import { sum } from '@/golf/numbers';
-import { type PastedCardProblem, readScorecard } from '@/golf/paste';
+import { readScorecard } from '@/golf/paste';
 import { locationText, readLocation } from './location';
 import { blankTee, type TeeDraft, teeDraftProblems, teeOf } from './teeDraft';
 
@@ -19,7 +19,7 @@ export interface CourseDraft extends Record<CardRow, string[]> {
   holes: 9 | 18;
   pasted: string;
   /** What was wrong with the pasted card, until its row is corrected. */
-  pasteProblems: PastedCardProblem[];
+  pasteProblems: CardProblem[];
   pasteNote: string | null;
   tees: TeeDraft[];
 }
@@ -67,7 +67,12 @@ export function withPaste(draft: CourseDraft, pasted: string): CourseDraft {
   if (pasted.trim() === '') return { ...draft, ...NOTHING_PASTED, pasted };
   const card = readScorecard(pasted);
   const read = ROWS.filter((row) => card[row].length > 0);
-  const next = { ...draft, pasted, pasteNote: card.note, holes: read.length > 0 ? card.holes : draft.holes };
+  const next = {
+    ...draft,
+    pasted,
+    pasteNote: card.women && 'This card has men’s and women’s figures, and the men’s were read.',
+    holes: read.length > 0 ? card.holes : draft.holes,
+  };
   for (const row of read) next[row] = cellsOf(card[row]);
   const matters = (row: CardRow) =>
     read.length === 0 || read.includes(row) || rowOf(next, row).includes(null);

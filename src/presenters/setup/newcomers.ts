@@ -1,21 +1,18 @@
-import { LIMITS } from '@/contract/limits';
 import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { foldText } from '@/golf/names';
 import { parseIndex } from '@/golf/notation';
-import {
-  matchPlayers,
-  readPlayerList,
-  type MatchedList,
-  type MatchedPlayer,
-  type PlayerList,
-} from '@/golf/paste';
+import { type Entry, readEntry } from '@/golf/paste';
+import { listedFoursomes } from '../paste/foursomes';
 import type { Draft, DraftFoursome } from './draft';
 import { seatedAs, type Plan } from './plan';
 import type { Candidate } from './roster';
+import { keysIn } from './seating';
 
 /** Someone to put in the round: a known player, or a new name. */
-export type Joiner = Pick<MatchedPlayer<Candidate>, 'known' | 'name' | 'index'>;
+export interface Joiner extends Pick<Entry, 'name' | 'index' | 'foursome' | 'startHole'> {
+  known: Candidate | null;
+}
 
 export function namesake({ roster }: Plan, name: string): Candidate | null {
   const folded = foldText(name);
@@ -30,18 +27,21 @@ export function readTyped(
 ): Joiner | { nameProblem: string } | { indexProblem: string } {
   const parsed = parseIndex(indexText);
   if ('problem' in parsed) return { indexProblem: parsed.problem };
-  const whole = { name: text.trim().replace(/\s+/g, ' '), index: null };
-  const { players, problems } = readPlayerList(text);
-  const endsInIndex = /\d\)?$/.test(whole.name) && !namesake(plan, whole.name);
-  if (endsInIndex && problems.length > 0)
-    return { nameProblem: problems[0].message.replace(/^Line 1: /, '') };
-  const { name, index } = (endsInIndex && players[0]) || whole;
+  const whole: Entry = { name: text.trim().replace(/\s+/g, ' '), index: null };
+  const read = /\d\)?$/.test(whole.name) && !namesake(plan, whole.name) ? readEntry(text) : whole;
+  const { name, index, doubt, offered } = read.name ? read : whole;
+  if (doubt || offered !== undefined) {
+    return { nameProblem: 'Type only the name here, and any index below. It runs from +10.0 to 54.0.' };
+  }
   const known = namesake(plan, name);
   const nameProblem = known ? undefined : fieldProblems(guestName, name)[''];
   return nameProblem ? { nameProblem } : { known, name, index: parsed.index ?? index };
 }
 
-/** The changes that seat `joiners` beside those `staying`, starting from the foursomes `from`. */
+/**
+ * The changes that seat `joiners` beside those `staying`, starting from the foursomes `from`. Joiners who come in
+ * foursomes keep them, unless the round is under way.
+ */
 export function withJoiners(
   plan: Plan,
   from: readonly DraftFoursome[],
@@ -51,43 +51,17 @@ export function withJoiners(
 ): Partial<Draft> {
   const newGuests = { ...plan.draft.newGuests };
   const indexes = { ...plan.draft.indexes };
-  const keys = joiners.map(({ known, name, index }) => {
-    const key = known?.playerKey ?? newId();
-    if (!known) newGuests[key] = name;
-    if (index !== null) indexes[key] = index;
-    return key;
+  const keyed = joiners.map((joiner) => {
+    const playerKey = joiner.known?.playerKey ?? newId();
+    if (!joiner.known) newGuests[playerKey] = joiner.name;
+    if (joiner.index !== null) indexes[playerKey] = joiner.index;
+    return { ...joiner, playerKey };
   });
-  const playing = [...new Set([...staying, ...keys])];
-  return { newGuests, indexes, foursomes: seatedAs(plan, from, playing, plan.draft.format) };
-}
-
-/** "Christopher Featherstone" as "Christopher F", or cut short if that is still too long. */
-function shortName(name: string): string {
-  const [first, ...rest] = name.split(' ');
-  const tries = [
-    [first, rest.at(-1) ?? ''],
-    [first, [...(rest.at(-1) ?? '')][0] ?? ''],
-  ];
-  const fitting = tries
-    .map((words) => words.join(' ').trim())
-    .find((each) => [...each].length <= LIMITS.guestName);
-  return fitting ?? [...first].slice(0, LIMITS.guestName).join('');
-}
-
-export const isTooLong = ({ known, name }: Joiner): boolean => !known && [...name].length > LIMITS.guestName;
-
-/** `shorten` mends the new names that are too long for a guest. */
-export function readPasted(text: string, { roster }: Plan, shorten: boolean): MatchedList<Candidate> {
-  const match = (list: PlayerList) => matchPlayers(list, [...roster.values()], LIMITS.guestName);
-  const read = readPlayerList(text);
-  const matched = match(read);
-  if (!shorten) return matched;
-  const names = matched.players.map((each) => (isTooLong(each) ? shortName(each.name) : each.name));
-  // A short form that two players would share is no remedy, so those names keep their message.
-  const isShared = (name: string): boolean =>
-    names.filter((other) => foldText(other) === foldText(name)).length > 1;
-  const players = read.players.map((each, nth) =>
-    names[nth] === each.name || isShared(names[nth]) ? each : { ...each, name: names[nth] },
-  );
-  return match({ ...read, players });
+  const drawn = listedFoursomes(plan.live ? [] : keyed).map((players) => ({
+    startHole: players[0].startHole,
+    playerKeys: players.map(({ playerKey }) => playerKey),
+  }));
+  const rest = new Set([...staying, ...keyed.map(({ playerKey }) => playerKey)]);
+  for (const key of keysIn(drawn)) rest.delete(key);
+  return { newGuests, indexes, foursomes: [...drawn, ...seatedAs(plan, from, [...rest], plan.draft.format)] };
 }

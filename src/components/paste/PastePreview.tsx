@@ -1,0 +1,81 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Button, CardList, Cluster, Notice, Text } from '@/components/common';
+import type { Role } from '@/golf/paste';
+import { firstFew, listed, quoted } from '@/golf/words';
+import type { PastedList } from '@/hooks/usePastedList';
+import { ColumnChoice } from './ColumnChoice';
+import { PasteSource, type SourceWording } from './PasteSource';
+import { PreviewLine } from './PreviewLine';
+import { Question } from './Question';
+
+const SKIPPED_SHOWN = 20;
+const COMMAS = [
+  { value: 'one', label: 'One, surname first' },
+  { value: 'two', label: 'Two players' },
+];
+
+interface Props {
+  list: PastedList;
+  source: SourceWording;
+  /** What a sheet's columns may be read as. */
+  roles: Role[];
+  /** Shown above the names. */
+  children?: ReactNode;
+}
+
+/** The pasted text, how it was read, and a line for each name. It scrolls itself. */
+export function PastePreview({ list, source, roles, children }: Props): ReactElement {
+  const { table, surnamesFirst, skipped, rows } = list;
+  const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
+  const header = (
+    <>
+      <PasteSource {...source} list={list} />
+      {table && (
+        <ColumnChoice
+          table={table}
+          roles={list.roles}
+          offered={roles}
+          onChange={(next) => list.readAs({ roles: next })}
+        />
+      )}
+      {surnamesFirst !== undefined && (
+        <Question
+          label="Is a line such as “Smith, John” one player or two?"
+          options={COMMAS}
+          value={surnamesFirst ? 'one' : 'two'}
+          onChange={(count) => list.readAs({ surnamesFirst: count === 'one' })}
+        />
+      )}
+      {children}
+    </>
+  );
+  const footer = (
+    <>
+      {unticked.length > 2 && (
+        <Cluster>
+          <Button
+            variant="outlined"
+            label={`Tick the other ${unticked.length}`}
+            onPress={() => list.answer(unticked, { ticked: true })}
+          />
+        </Cluster>
+      )}
+      {skipped.length > 0 && (
+        <Text variant="detail">
+          Not read as players: {listed(firstFew(skipped.map(quoted), SKIPPED_SHOWN))}.
+        </Text>
+      )}
+    </>
+  );
+  const advice = table?.rows.length
+    ? 'Tap the column that holds the names.'
+    : 'Give each player a line, starting with their name.';
+  const empty = list.text.trim() !== '' && !list.problem && (
+    <Notice message={`No players were found. ${advice}`} />
+  );
+  return (
+    <CardList items={list.shownRows} keyOf={({ key }) => key} {...{ header, footer, empty }}>
+      {(row) => <PreviewLine row={row} onAnswer={list.answer} />}
+    </CardList>
+  );
+}
