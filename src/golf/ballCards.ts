@@ -1,19 +1,14 @@
-import { type Ball, ballHandicap, ballsOf, hasScored } from './balls';
-import { type Contest, type Game, playedCardOf } from './contest';
+import { emptyRow } from './card';
+import type { Contest, Game } from './contest';
+import { type Entrant, entrantsOf } from './entrants';
 import type { Mark, NetCard, Rules } from './formats/format';
-import { matchesOf } from './formats/sides';
 import { netDoubleBogey, parOn, strokesOn } from './handicap';
 import type { GameResult } from './result';
-import type { Card, Scores } from './types';
+import type { Scores } from './types';
 
 /** One ball's card in one game. Arrays run from hole 1. */
 export interface BallCard extends NetCard {
-  ball: Ball;
-  /** Of the holes played, from the ball's own tees. */
-  card: Card;
-  playingHandicap: number;
-  /** The strokes dealt in this game: fewer than the playing handicap when they come off the low player. */
-  gameHandicap: number;
+  entrant: Entrant;
   holeStrokes: (number | null)[];
   /** After the game's strokes. */
   holeNets: (number | null)[];
@@ -37,26 +32,25 @@ export interface Scoring {
 }
 
 const NONE: readonly number[] = [];
-const EMPTY_ROW: null[] = Array.from({ length: 18 }, () => null);
 
-function blankCard({ contest, scores }: Scoring, ball: Ball, handicap: number, hasPlayed: boolean): BallCard {
-  const emptyRow = (): null[] => EMPTY_ROW.slice(0, contest.card.holes);
+function blankCard({ contest, scores }: Scoring, entrant: Entrant, place: number): BallCard {
+  const { ball } = entrant;
+  const { holes } = contest.card;
+  const entered = scores.strokes[ball.playerKey] ?? NONE;
   return {
-    ball,
+    entrant,
+    place,
     playerKey: ball.playerKey,
-    playerKeys: ball.players.map(({ playerKey }) => playerKey),
+    playerKeys: entrant.playerKeys,
     out: ball.out,
     satOut: ball.satOut,
-    hasPlayed,
+    hasPlayed: entered.some(Boolean),
     isAwaited: contest.state !== 'completed' && !ball.out,
-    card: playedCardOf(contest, ball),
-    playingHandicap: handicap,
-    gameHandicap: handicap,
-    entered: scores.strokes[ball.playerKey] ?? NONE,
-    marks: emptyRow(),
-    netsToPar: emptyRow(),
-    holeStrokes: emptyRow(),
-    holeNets: emptyRow(),
+    entered,
+    marks: emptyRow(holes),
+    netsToPar: emptyRow(holes),
+    holeStrokes: emptyRow(holes),
+    holeNets: emptyRow(holes),
     filledHoles: [],
     pickedUpHoles: scores.pickedUp?.[ball.playerKey] ?? NONE,
     thru: 0,
@@ -72,7 +66,7 @@ function markOn({ entered, pickedUpHoles, hasPlayed, isAwaited }: BallCard, hole
 }
 
 function fillIn(each: BallCard, { contest, holes }: Scoring): void {
-  const { card, playingHandicap, gameHandicap } = each;
+  const { card, playingHandicap, gameHandicap } = each.entrant;
   for (const hole of holes) {
     const mark = markOn(each, hole);
     if (!mark) continue;
@@ -93,34 +87,17 @@ function fillIn(each: BallCard, { contest, holes }: Scoring): void {
   }
 }
 
-/** Those among whom the low player is found. */
-function strokeGroups(rules: Rules, foursomes: BallCard[][]): BallCard[][] {
-  if (!rules.offLowPlayer) return [];
-  if (rules.acrossField) return [foursomes.flat()];
-  if (!rules.isMatch) return foursomes;
-  return foursomes.flatMap((cards) => matchesOf(rules, cards).map((sides) => sides.flat()));
-}
-
-/** Each foursome's cards, in tee order. A stored result has the last word on handicaps, and on who played. */
+/** Each foursome's cards, in tee order. A stored result has the last word on who played. */
 export function ballCards(scoring: Scoring): BallCard[][] {
-  const { contest, scores, game, rules, stored } = scoring;
-  const storedAt = new Map(stored?.rows.map(({ playerKey }, nth) => [playerKey, nth]));
-  const foursomes = contest.foursomes.map((foursome) =>
-    ballsOf(contest, foursome).map((ball) => {
-      const nth = storedAt.get(ball.players[0].playerKey) ?? -1;
-      const handicap = stored?.details[nth]?.playingHandicap ?? ballHandicap(contest, ball, game, rules);
-      return blankCard(
-        scoring,
-        ball,
-        handicap,
-        hasScored(scores, ball.playerKey) || !!stored?.rows[nth]?.gross,
-      );
+  const { contest, game, rules, stored } = scoring;
+  const totalled = new Set(stored?.rows.filter(({ gross }) => gross).map(({ playerKey }) => playerKey));
+  let place = 0;
+  return entrantsOf(contest, game, rules).map((entrants) =>
+    entrants.map((entrant) => {
+      const card = blankCard(scoring, entrant, place++);
+      card.hasPlayed ||= totalled.has(card.playerKey);
+      fillIn(card, scoring);
+      return card;
     }),
   );
-  for (const cards of strokeGroups(rules, foursomes)) {
-    const low = Math.min(...cards.map(({ playingHandicap }) => playingHandicap));
-    for (const card of cards) card.gameHandicap -= low;
-  }
-  for (const cards of foursomes) for (const card of cards) fillIn(card, scoring);
-  return foursomes;
 }

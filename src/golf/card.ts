@@ -9,3 +9,7 @@ export function cardSums(row: readonly (number | null)[]): { out: number; in: nu
   const [out, back] = [sum(values.slice(0, 9)), sum(values.slice(9))];
   return { out, in: back, total: out + back };
 }
+
+const EMPTY_ROW = Array.from({ length: 18 }, () => null);
+
+export const emptyRow = (holes: number): null[] => EMPTY_ROW.slice(0, holes);

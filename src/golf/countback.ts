@@ -11,11 +11,11 @@ export const countbackStretches = (holes: readonly number[]): number[] =>
 
 /** A card's figure for each stretch. The lowest wins. */
 export function countbackFigures(
-  each: BallCard,
+  { entrant, holeStrokes }: BallCard,
   earned: Earnings | undefined,
   holes: readonly number[],
 ): number[] {
-  const { card, holeStrokes, playingHandicap } = each;
+  const { card, playingHandicap } = entrant;
   return countbackStretches(holes).map((count) => {
     const last = holes.slice(-count);
     if (earned) return -sum(last.map((hole) => earned.holePoints[hole - 1] ?? 0));

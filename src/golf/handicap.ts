@@ -72,7 +72,7 @@ export const strokesReceived = (handicap: number, strokeIndex: number, holes: nu
   Math.floor((handicap + holes - strokeIndex) / holes);
 
 /** The card of a back nine starts at hole 10. */
-const placeOn = (card: Card, hole: number): number => (hole - 1) % card.holes;
+const placeOn = (card: Card, hole: number): number => (hole > card.holes ? hole - card.holes : hole) - 1;
 
 export const parOn = (card: Card, hole: number): number => card.par[placeOn(card, hole)];
 

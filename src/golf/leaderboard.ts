@@ -1,15 +1,13 @@
-import { type BallCard, ballCards } from './ballCards';
-import { type Contest, type Game, holesOf, MAIN_GAME, mainGameOf, rulesIn } from './contest';
+import { type BallCard, ballCards, type Scoring } from './ballCards';
+import { type Contest, type Game, holesOf, mainGameOf, rulesIn } from './contest';
+import { type Entrant, storedResultOf } from './entrants';
 import type { Rules } from './formats/format';
 import { compareRanks, places } from './ranking';
-import type { ResultRow, RowDetail } from './result';
-import { scoreGame } from './scoreGame';
-import type { Golfer, Scores, SkinsLeft } from './types';
+import type { GameResult, ResultRow } from './result';
+import { type Finisher, scoreGame, winnersAmong } from './scoreGame';
+import type { Scores, SkinsLeft } from './types';
 
-type CardFigures = Pick<
-  BallCard,
-  'card' | 'playingHandicap' | 'gameHandicap' | 'holeStrokes' | 'holeNets' | 'pickedUpHoles'
->;
+type CardFigures = Pick<Entrant, 'card' | 'playingHandicap' | 'gameHandicap'> & Pick<BallCard, 'holeStrokes' | 'holeNets' | 'pickedUpHoles'>;
 
 /** Totals and ranks are null for a player with no score. Each of a one-ball team has the team's figures. */
 export interface LeaderboardRow extends ResultRow, CardFigures {
@@ -48,25 +46,19 @@ export interface Leaderboard {
   waitingFor: string[];
 }
 
-interface Entrant {
-  player: Golfer;
-  foursomeId: string;
-  card: BallCard;
-}
-
 const NO_POINTS = Array<null>(18).fill(null);
 
-function rowOf({ player, foursomeId, card }: Entrant, row: ResultRow, detail: RowDetail): LeaderboardRow {
+function rowOf({ player, card, row, detail }: Finisher): LeaderboardRow {
   const { playerKey, gross, net, points, rank } = row;
   return {
     playerKey,
     name: player.name,
-    foursomeId,
+    foursomeId: card.entrant.foursomeId,
     ballKey: card.playerKey,
     out: !!player.out,
-    card: card.card,
+    card: card.entrant.card,
     playingHandicap: detail.playingHandicap,
-    gameHandicap: card.gameHandicap,
+    gameHandicap: card.entrant.gameHandicap,
     thru: gross === null ? 0 : card.thru,
     gross,
     net,
@@ -88,27 +80,25 @@ function rowOf({ player, foursomeId, card }: Entrant, row: ResultRow, detail: Ro
   };
 }
 
+function readStored(scoring: Scoring, { rows, details, skins }: GameResult): ReturnType<typeof scoreGame> {
+  const cards = ballCards(scoring).flat();
+  const byKey = new Map(cards.flatMap((card) => card.entrant.ball.players.map((player) => [player.playerKey, { player, card }])));
+  const finishers = rows.map((row, nth) => ({ ...byKey.get(row.playerKey)!, row, detail: details[nth] }));
+  return { finishers, skins, waitingFor: [] };
+}
+
 /** The standings in one of a round's games. Those of a completed round are read from its stored result. */
 export function buildLeaderboard(
   contest: Contest,
   scores: Scores,
   game: Game = mainGameOf(contest),
 ): Leaderboard {
-  const final = contest.result ?? undefined;
-  const stored = game.id === MAIN_GAME ? final : final?.sideGames.find(({ id }) => id === game.id);
+  const stored = storedResultOf(contest, game);
   const rules = rulesIn(contest, game);
-  const holes = final?.holes ?? holesOf(contest);
+  const holes = contest.result?.holes ?? holesOf(contest);
   const scoring = { contest, scores, game, rules, holes, stored };
-  const foursomes = ballCards(scoring);
-  const { result, waitingFor } = stored ? { result: stored, waitingFor: [] } : scoreGame(scoring, foursomes);
-
-  const entrants = new Map<string, Entrant>();
-  contest.foursomes.forEach(({ id: foursomeId }, nth) => {
-    for (const card of foursomes[nth]) {
-      for (const player of card.ball.players) entrants.set(player.playerKey, { player, foursomeId, card });
-    }
-  });
-  const rows = result.rows.map((row, nth) => rowOf(entrants.get(row.playerKey)!, row, result.details[nth]));
+  const { finishers, skins = null, waitingFor } = stored ? readStored(scoring, stored) : scoreGame(scoring);
+  const rows = finishers.map(rowOf);
   const byNet = places(rows.map((row) => row.netToPar));
   const byGross = places(rows.map((row) => row.grossToPar));
   rows.forEach((row, nth) => {
@@ -116,8 +106,8 @@ export function buildLeaderboard(
     row.netRank = byNet[nth].rank;
     row.grossRank = byGross[nth].rank;
   });
-  const winners = contest.void ? [] : result.winners;
-  return { game, rules, holes, rows, winners, skins: result.skins ?? null, waitingFor };
+  const winners = contest.state === 'completed' && !contest.void ? winnersAmong(rows) : [];
+  return { game, rules, holes, rows, winners, skins, waitingFor };
 }
 
 /** The rows in net or gross order, with `rank` and `tied` for that order. */

@@ -1,10 +1,10 @@
 import { sum } from './numbers';
 
 /** The holes in the order played: from the 10th, 10 … 18 and then 1 … 9. */
-export const playingOrder = (holes: readonly number[], startHole: number): number[] => [
-  ...holes.filter((hole) => hole >= startHole),
-  ...holes.filter((hole) => hole < startHole),
-];
+export function playingOrder(holes: readonly number[], startHole: number): number[] {
+  const first = Math.max(0, holes.findIndex((hole) => hole >= startHole));
+  return holes.slice(first).concat(holes.slice(0, first));
+}
 
 /**
  * Where play began, given the holes in the order that they were first scored: the start that leaves the fewest of them

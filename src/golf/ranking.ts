@@ -5,10 +5,10 @@ export interface Place {
 
 /** The shared rank (1, T2, T2, 4) of each value, lowest first. A null value is unranked. */
 export function places(values: readonly (number | null)[]): Place[] {
-  const sorted = values.filter((value) => value !== null).sort((a, b) => a - b);
+  const sorted = new Float64Array(values.filter((value) => value !== null)).sort();
   const byValue = new Map<number | null, Place>([[null, { rank: null, tied: false }]]);
   sorted.forEach((value, i) => {
-    if (!byValue.has(value)) byValue.set(value, { rank: i + 1, tied: sorted[i + 1] === value });
+    if (i === 0 || sorted[i - 1] !== value) byValue.set(value, { rank: i + 1, tied: sorted[i + 1] === value });
   });
   return values.map((value) => byValue.get(value)!);
 }

@@ -11,9 +11,10 @@ export function wolfTurnsOf<Player extends Golfer>(
   { id, startHole, playerRefs }: Foursome<Player>,
 ): Map<number, WolfTurn<Player>> {
   const order = playingOrder(holesOf(contest), startHole);
-  return wolfTurns(order, playerRefs, scores.picks[id], ({ playerKey }, hole) =>
+  const turns = wolfTurns(order, playerRefs, scores.picks[id], ({ playerKey }, hole) =>
     hasScore(scores, playerKey, hole),
   );
+  return new Map(turns.map((turn) => [turn.hole, turn]));
 }
 
 /** The holes on which a foursome's Wolf has yet to pick, in card order. Empty where no game takes picks. */

@@ -1,7 +1,7 @@
 import { formatToPar } from '../notation';
 import { defineFormat, type Field, type NetCard, type Outcome, type Rules } from './format';
 import { hasPlayedHole, Tally } from './holes';
-import { matchStatusOf, playMatch } from './match';
+import { holeResults, matchStatusOf, playMatch } from './match';
 import { choice, teams } from './options';
 import { matchesOf, sidesOf } from './sides';
 import { teamNet } from './teamNet';
@@ -18,7 +18,7 @@ function hasEnoughBalls(team: NetCard[], hole: number, count: number): boolean {
 
 function score(field: Field, rules: Rules, count: number): Outcome {
   const tally = new Tally(field);
-  for (const { cards, order } of field.foursomes) {
+  for (const { cards, counting } of field.foursomes) {
     for (const team of sidesOf(rules, cards).filter((side) => side.some((card) => card.hasPlayed))) {
       for (const hole of field.holes) {
         if (!field.isOver && !hasEnoughBalls(team, hole, count)) continue;
@@ -27,7 +27,7 @@ function score(field: Field, rules: Rules, count: number): Outcome {
       }
     }
     for (const sides of matchesOf(rules, cards)) {
-      const match = playMatch(sides, order, field);
+      const match = playMatch(holeResults(sides, field), counting);
       sides.forEach((side, nth) => {
         for (const card of side) tally.of(card).matchStatus = matchStatusOf(sides, match, nth);
       });

@@ -8,6 +8,8 @@ export type Mark = 'holed' | 'pickedUp' | 'missing';
 
 /** One ball as a format sees it. Arrays run from hole 1, and are null where there is nothing to count. */
 export interface NetCard extends Pick<Golfer, 'playerKey' | 'out' | 'satOut'> {
+  /** Among the field's cards, from 0. */
+  place: number;
   /** Of those who play it. */
   playerKeys: string[];
   hasPlayed: boolean;
@@ -22,7 +24,9 @@ export interface NetCard extends Pick<Golfer, 'playerKey' | 'out' | 'satOut'> {
 
 export interface FoursomeCards {
   /** All the round's holes, as this foursome plays them. */
-  order: number[];
+  order: readonly number[];
+  /** Those of them that count. */
+  counting: readonly number[];
   /** In tee order. */
   cards: NetCard[];
   picks: Scores['picks'][string] | undefined;
@@ -47,8 +51,8 @@ export interface Earnings {
 }
 
 export interface Outcome {
-  /** Empty where the game is ranked by net. */
-  earnings: Map<NetCard, Earnings>;
+  /** One for each of the field's cards, or none where the game is ranked by net. */
+  earnings: Earnings[];
   skins?: SkinsLeft;
   waitingFor?: NetCard[];
 }
@@ -125,7 +129,7 @@ const BY_NET: Omit<Rules, 'name'> = {
   pointsLabel: null,
   pointsText: (points) => pointsAs(points, 'pt'),
   problem: () => null,
-  score: () => ({ earnings: new Map() }),
+  score: () => ({ earnings: [] }),
   status: ({ netToPar }) => (netToPar === null ? 'No score yet' : `Net ${formatToPar(netToPar)}`),
 };
 

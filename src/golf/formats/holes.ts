@@ -1,37 +1,75 @@
+import { emptyRow } from '../card';
 import type { Earnings, Field, NetCard } from './format';
+
+// Beyond any net score. They are whole numbers, which engines handle faster than infinities.
+export const NO_BALL = 1000;
+const NONE_HOLED = -1000;
 
 /** Whether a score was really entered on a hole that counts. */
 export function hasPlayedHole({ marks }: NetCard, hole: number): boolean {
   return marks[hole - 1] === 'holed' || marks[hole - 1] === 'pickedUp';
 }
 
-/**
- * What decides who takes a hole among these cards: the lowest does. A missing hole is no better than the worst ball
- * holed, a picked-up ball is behind it, and a card with nothing there is behind all.
- */
-export function decidingNets(cards: readonly NetCard[], hole: number): number[] {
-  let worstHoled = -Infinity;
+/** Or may yet. */
+export const hasTurnedUp = (card: NetCard): boolean => card.hasPlayed || card.isAwaited;
+
+function worstHoled(cards: readonly NetCard[], hole: number): number {
+  let worst = NONE_HOLED;
   for (const { marks, netsToPar } of cards) {
-    if (marks[hole - 1] === 'holed') worstHoled = Math.max(worstHoled, netsToPar[hole - 1]!);
+    if (marks[hole - 1] === 'holed') worst = Math.max(worst, netsToPar[hole - 1]!);
   }
-  return cards.map(({ marks, netsToPar }) => {
-    const net = netsToPar[hole - 1];
-    if (net === null) return Infinity;
-    if (marks[hole - 1] === 'holed') return net;
-    if (worstHoled === -Infinity) return 0;
-    return Math.max(net, marks[hole - 1] === 'pickedUp' ? worstHoled + 0.5 : worstHoled);
-  });
+  return worst;
+}
+
+/**
+ * What decides who takes a hole: the lowest does. A missing hole is no better than the worst ball holed in that
+ * contest, a picked-up ball is behind it, and a card with nothing there is behind all.
+ */
+function decidingNet({ marks, netsToPar }: NetCard, hole: number, worst: number): number {
+  const net = netsToPar[hole - 1];
+  if (net === null) return NO_BALL;
+  if (marks[hole - 1] === 'holed') return net;
+  if (worst === NONE_HOLED) return 0;
+  return Math.max(net, marks[hole - 1] === 'pickedUp' ? worst + 0.5 : worst);
+}
+
+export function decidingNets(cards: readonly NetCard[], hole: number): number[] {
+  const worst = worstHoled(cards, hole);
+  return cards.map((card) => decidingNet(card, hole, worst));
+}
+
+function bestOf(side: readonly NetCard[], hole: number, worst: number): number {
+  let best = NO_BALL;
+  for (const card of side) best = Math.min(best, decidingNet(card, hole, worst));
+  return best;
+}
+
+/** The cards that take or share a hole. */
+export function lowestOn(cards: readonly NetCard[], hole: number): NetCard[] {
+  const worst = worstHoled(cards, hole);
+  const best = bestOf(cards, hole, worst);
+  return cards.filter((card) => decidingNet(card, hole, worst) === best);
+}
+
+/** A side is `gone` when it has no score on the hole and nobody left to make one. */
+function progressOf(side: readonly NetCard[], hole: number): 'played' | 'awaited' | 'gone' {
+  let isAwaited = false;
+  for (const card of side) {
+    if (hasPlayedHole(card, hole)) return 'played';
+    isAwaited ||= card.isAwaited;
+  }
+  return isAwaited ? 'awaited' : 'gone';
 }
 
 /** 1 if the first side takes the hole, −1 if the second does and 0 for a half. Null until each side has a score. */
-export function holeBetween(sides: NetCard[][], hole: number, { isOver }: Field): number | null {
-  const havePlayed = sides.map((side) => side.some((card) => hasPlayedHole(card, hole)));
-  const isAwaited = sides.some((side, nth) => !havePlayed[nth] && side.some((card) => card.isAwaited));
-  if (isAwaited || !(isOver || havePlayed.includes(true))) return null;
-  const nets = decidingNets(sides[0].concat(sides[1]), hole);
-  const theirs = Math.min(...nets.splice(sides[0].length));
-  const ours = Math.min(...nets);
-  return Number.isFinite(ours + theirs) ? Math.sign(theirs - ours) : null;
+export function holeBetween(first: NetCard[], second: NetCard[], hole: number, { isOver }: Field): number | null {
+  const one = progressOf(first, hole);
+  const other = progressOf(second, hole);
+  if (one === 'awaited' || other === 'awaited' || (one === 'gone' && other === 'gone' && !isOver)) return null;
+  const worst = Math.max(worstHoled(first, hole), worstHoled(second, hole));
+  const ours = bestOf(first, hole, worst);
+  const theirs = bestOf(second, hole, worst);
+  return ours === NO_BALL || theirs === NO_BALL ? null : Math.sign(theirs - ours);
 }
 
 /** The holes that two of the field have played, or all that are left in it, and who has yet to play one of them. */
@@ -56,14 +94,14 @@ export function fieldHoles({ holes, cards, isOver }: Field): {
 
 /** Adds up what each card earns, hole by hole. */
 export class Tally {
-  readonly earnings = new Map<NetCard, Earnings>();
+  readonly earnings: Earnings[];
 
   constructor({ cards }: Field) {
-    for (const card of cards) this.earnings.set(card, { points: 0, holePoints: card.marks.map(() => null) });
+    this.earnings = cards.map(({ marks }) => ({ points: 0, holePoints: emptyRow(marks.length), matchStatus: '', matchParts: '' }));
   }
 
   of(card: NetCard): Earnings {
-    return this.earnings.get(card)!;
+    return this.earnings[card.place];
   }
 
   add(card: NetCard, hole: number, points: number): void {

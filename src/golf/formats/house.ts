@@ -1,5 +1,5 @@
 import { BY_POINTS, defineFormat, type Field, type NetCard, type Outcome } from './format';
-import { decidingNets, fieldHoles, Tally } from './holes';
+import { fieldHoles, lowestOn, Tally } from './holes';
 
 const greatestDivisor = (a: bigint, b: bigint): bigint => (b ? greatestDivisor(b, a % b) : a);
 
@@ -7,12 +7,6 @@ const leastMultiple = (counts: number[]): bigint =>
   counts
     .map(BigInt)
     .reduce((multiple, count) => (multiple * count) / greatestDivisor(multiple, count), BigInt(1));
-
-function lowestOn(cards: NetCard[], hole: number): NetCard[] {
-  const nets = decidingNets(cards, hole);
-  const low = Math.min(...nets);
-  return cards.filter((_, nth) => nets[nth] === low);
-}
 
 /** Adds each hole's shared prize to whole points, over one denominator, so that equal totals tie exactly. */
 function shareHoles(tally: Tally, { cards }: Field, holes: readonly number[], prize: number): void {
@@ -38,7 +32,10 @@ function score(field: Field): Outcome {
   const tally = new Tally(field);
   // A birdie or an award depends on nobody else, so it counts before the rest have scored.
   for (const card of field.cards) {
-    card.netsToPar.forEach((net, i) => net !== null && tally.add(card, i + 1, net < 0 ? birdiePts : 0));
+    for (const hole of field.holes) {
+      const net = card.netsToPar[hole - 1];
+      if (net !== null) tally.add(card, hole, net < 0 ? birdiePts : 0);
+    }
   }
   for (const { award, hole, holderKey } of field.awards) {
     const holder = field.cards.find(({ playerKeys }) => playerKeys.includes(holderKey));

@@ -1,38 +1,39 @@
+import { emptyRow } from '../card';
 import type { Field, NetCard } from './format';
-import { holeBetween } from './holes';
+import { hasTurnedUp, holeBetween } from './holes';
 
 export interface Match {
   /** Holes up for the first side. */
   lead: number;
   holesLeft: number;
-  /** By hole, for the first side: 1 won, 0 halved or −1 lost. Holes after the match was decided are left out. */
-  results: Map<number, number>;
+  /** Those that have counted, in playing order. Holes after the match was decided are left out. */
+  holes: number[];
 }
 
-/** Plays two sides over these holes, until the lead exceeds the holes left unless it is `playedOut`. */
-export function playMatch(
-  sides: NetCard[][],
-  order: readonly number[],
-  field: Field,
-  playedOut = false,
-): Match {
-  const holes = order.filter((hole) => field.holes.includes(hole));
-  const results = new Map<number, number>();
+/** From hole 1, for the first side: 1 won, 0 halved, −1 lost, and null until the hole counts. */
+export function holeResults([first, second]: NetCard[][], field: Field): (number | null)[] {
+  const results: (number | null)[] = emptyRow(first[0].marks.length);
+  for (const hole of field.holes) results[hole - 1] = holeBetween(first, second, hole, field);
+  return results;
+}
+
+/** Plays a match over these holes, until the lead exceeds the holes left unless it is `playedOut`. */
+export function playMatch(results: (number | null)[], toPlay: readonly number[], playedOut = false): Match {
+  const holes: number[] = [];
   let lead = 0;
-  for (const hole of holes) {
-    if (!playedOut && Math.abs(lead) > holes.length - results.size) break;
-    const result = holeBetween(sides, hole, field);
+  for (const hole of toPlay) {
+    if (!playedOut && Math.abs(lead) > toPlay.length - holes.length) break;
+    const result = results[hole - 1];
     if (result === null) continue;
-    results.set(hole, result);
+    holes.push(hole);
     lead += result;
   }
-  return { lead, holesLeft: playedOut ? 0 : holes.length - results.size, results };
+  return { lead, holesLeft: playedOut ? 0 : toPlay.length - holes.length, holes };
 }
 
 /** 1 where only the first side turned up, −1 where only the second did, and otherwise 0. */
 export function walkover(sides: NetCard[][]): number {
-  const [ours, theirs] = sides.map((side) => side.some((card) => card.hasPlayed || card.isAwaited));
-  return Number(ours) - Number(theirs);
+  return Number(sides[0].some(hasTurnedUp)) - Number(sides[1].some(hasTurnedUp));
 }
 
 /** A figure of the first side's, as side `nth` sees it. */

@@ -1,7 +1,8 @@
 import { sum } from '../numbers';
+import { NINES } from '../types';
 import { type Field, type NetCard, type Outcome, pointsStatus, type Rules } from './format';
 import { Tally } from './holes';
-import { type Match, matchStatusOf, playMatch, seenFrom, standingOf, walkover } from './match';
+import { holeResults, type Match, matchStatusOf, playMatch, seenFrom, standingOf, walkover } from './match';
 import { points, pointsByPart, type strokes } from './options';
 import { matchesOf } from './sides';
 import { teamNet } from './teamNet';
@@ -25,50 +26,46 @@ interface Prize {
 
 const isByHole = ({ holePts, totalPts }: MatchOptions): boolean => (holePts ?? totalPts) !== undefined;
 
-function prizesByHole(sides: NetCard[][], whole: Match, field: Field, options: MatchOptions): Prize[] {
+function prizesByHole(sides: NetCard[][], results: (number | null)[], field: Field, options: MatchOptions): Prize[] {
   const { holePts = 0, totalPts = 0 } = options;
-  const holes = walkover(sides) === 0 ? [...whole.results.keys()] : field.holes;
+  const holes = walkover(sides) === 0 ? field.holes.filter((hole) => results[hole - 1] !== null) : field.holes;
   const [ours, theirs] = sides.map((side) => sum(holes.map((hole) => teamNet(side, hole, 1))));
-  return [
-    ...holes.map((hole) => ({ points: holePts, lead: whole.results.get(hole) ?? 0 })),
-    { points: totalPts, lead: theirs - ours },
-  ];
+  return [...holes.map((hole) => ({ points: holePts, lead: results[hole - 1] ?? 0 })), { points: totalPts, lead: theirs - ours }];
 }
 
-function pointsOf(sides: NetCard[][], prizes: Prize[], nth: number): number {
-  const unopposed = walkover(sides);
-  const shares = prizes.map(
-    (prize) => (prize.points * (Math.sign(seenFrom(nth, unopposed || prize.lead)) + 1)) / 2,
-  );
+function pointsOf(prizes: Prize[], unopposed: number, nth: number): number {
+  let total = 0;
+  for (const prize of prizes) total += (prize.points * (Math.sign(seenFrom(nth, unopposed || prize.lead)) + 1)) / 2;
   // Whole millionths shed the error of decimal fractions, so that equal totals tie.
-  return Math.round(sum(shares) * 1e6) / 1e6;
+  return Math.round(total * 1e6) / 1e6;
 }
 
-function settle(
-  tally: Tally,
-  sides: NetCard[][],
-  order: number[],
-  field: Field,
-  options: MatchOptions,
-): void {
-  const { nassau } = options;
-  const whole = playMatch(sides, order, field, isByHole(options));
-  const nine = (name: string, prize: number, isBack: boolean): Match & Prize & { name: string } => {
-    const holes = order.filter((hole) => hole > 9 === isBack);
-    return { name, points: prize, ...playMatch(sides, holes, field) };
-  };
-  const nines = nassau ? [nine('Front', nassau.front, false), nine('Back', nassau.back, true)] : [];
+/** A Nassau's matches on the front and the back. */
+function ninesOf(results: (number | null)[], order: readonly number[], { nassau }: MatchOptions): (Prize & { name: string; match: Match })[] {
+  if (!nassau) return [];
+  return NINES.map((nine) => {
+    const match = playMatch(results, order.filter((hole) => hole > 9 === (nine === 'back')));
+    return { name: nine === 'back' ? 'Back' : 'Front', points: nassau[nine], lead: match.lead, match };
+  });
+}
+
+function settle(tally: Tally, sides: NetCard[][], order: readonly number[], field: Field, options: MatchOptions): void {
+  const results = holeResults(sides, field);
+  const whole = playMatch(results, order, isByHole(options));
+  const nines = ninesOf(results, order, options);
+  const begun = nines.filter(({ match }) => match.holes.length > 0);
   const prizes = isByHole(options)
-    ? prizesByHole(sides, whole, field, options)
-    : [...nines, { points: nassau?.overall ?? 1, lead: whole.lead }];
+    ? prizesByHole(sides, results, field, options)
+    : [...nines, { points: options.nassau?.overall ?? 1, lead: whole.lead }];
   sides.forEach((side, nth) => {
+    const standing = {
+      points: pointsOf(prizes, walkover(sides), nth),
+      matchStatus: matchStatusOf(sides, whole, nth),
+      matchParts: begun.map(({ name, match }) => `${name}: ${standingOf(match, nth)}`).join(' · '),
+    };
     for (const card of side) {
-      const earned = tally.of(card);
-      for (const [hole, result] of whole.results) earned.holePoints[hole - 1] = seenFrom(nth, result);
-      earned.points = pointsOf(sides, prizes, nth);
-      earned.matchStatus = matchStatusOf(sides, whole, nth);
-      const begun = nines.filter(({ results }) => results.size > 0);
-      earned.matchParts = begun.map((part) => `${part.name}: ${standingOf(part, nth)}`).join(' · ');
+      const { holePoints } = Object.assign(tally.of(card), standing);
+      for (const hole of whole.holes) holePoints[hole - 1] = seenFrom(nth, results[hole - 1]!);
     }
   });
 }
@@ -89,8 +86,8 @@ export function matchPlay(options: MatchOptions): Partial<Rules> {
     },
     score(field, rules): Outcome {
       const tally = new Tally(field);
-      for (const { cards, order } of field.foursomes) {
-        for (const sides of matchesOf(rules, cards)) settle(tally, sides, order, field, options);
+      for (const { cards, counting } of field.foursomes) {
+        for (const sides of matchesOf(rules, cards)) settle(tally, sides, counting, field, options);
       }
       return tally;
     },

@@ -1,12 +1,12 @@
 import { counted } from '../words';
 import { defineFormat, type Field, type Outcome } from './format';
-import { decidingNets, fieldHoles, Tally } from './holes';
+import { fieldHoles, hasTurnedUp, lowestOn, Tally } from './holes';
 import { choice, strokes } from './options';
 
 /** The playing order where the whole field starts on one hole, and card order in a shotgun. */
 function orderOf({ foursomes, holes }: Field): readonly number[] {
   const [first, ...others] = foursomes.filter(({ cards }) =>
-    cards.some((card) => card.hasPlayed || card.isAwaited),
+    cards.some(hasTurnedUp),
   );
   return first && others.every(({ order }) => order[0] === first.order[0]) ? first.order : holes;
 }
@@ -17,12 +17,11 @@ function score(field: Field, carry: boolean): Outcome {
   const tally = new Tally(field);
   let tied = 0;
   for (const hole of orderOf(field).filter((each) => played.includes(each))) {
-    const nets = decidingNets(cards, hole);
-    const low = nets.indexOf(Math.min(...nets));
-    const isWon = low === nets.lastIndexOf(nets[low]) && cards[low].marks[hole - 1] === 'holed';
+    const [low, ...level] = lowestOn(cards, hole);
+    const isWon = level.length === 0 && low.marks[hole - 1] === 'holed';
     const won = isWon ? 1 + (carry ? tied : 0) : 0;
     tied += 1 - won;
-    cards.forEach((card, nth) => card.marks[hole - 1] && tally.add(card, hole, nth === low ? won : 0));
+    for (const card of cards) if (card.marks[hole - 1]) tally.add(card, hole, card === low ? won : 0);
   }
   const carried = carry && played.length < field.holes.length ? tied : 0;
   return { earnings: tally.earnings, waitingFor, skins: { carried, unwon: tied - carried } };

@@ -1,4 +1,5 @@
 import type { NetCard } from './format';
+import { NO_BALL } from './holes';
 
 const NET_DOUBLE_BOGEY = 2;
 
@@ -7,8 +8,22 @@ const NET_DOUBLE_BOGEY = 2;
  * short of is a net double bogey.
  */
 export function teamNet(team: readonly NetCard[], hole: number, count: number): number {
-  const holed: number[] = [];
-  for (const { marks, netsToPar } of team) if (marks[hole - 1] === 'holed') holed.push(netsToPar[hole - 1]!);
-  while (holed.length > count) holed.splice(holed.indexOf(Math.max(...holed)), 1);
-  return holed.reduce((total, net) => total + net, (count - holed.length) * NET_DOUBLE_BOGEY);
+  let total = 0;
+  let counted = 0;
+  // Each pass takes the balls at the next lowest net, so nothing need be copied or sorted.
+  for (let floor = -NO_BALL; counted < count && floor < NO_BALL; ) {
+    let low = NO_BALL;
+    let level = 0;
+    for (const { marks, netsToPar } of team) {
+      const net = netsToPar[hole - 1]!;
+      if (marks[hole - 1] !== 'holed' || net <= floor || net > low) continue;
+      level = net === low ? level + 1 : 1;
+      low = net;
+    }
+    const taken = Math.min(level, count - counted);
+    total += taken * low;
+    counted += taken;
+    floor = low;
+  }
+  return total + (count - counted) * NET_DOUBLE_BOGEY;
 }

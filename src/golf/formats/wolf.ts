@@ -9,16 +9,19 @@ const hasScore = ({ entered }: NetCard, hole: number): boolean => !!entered[hole
 
 function score(field: Field): Outcome {
   const tally = new Tally(field);
+  // Someone who has gone home shares in no win.
+  function pay(side: NetCard[], hole: number, points: number): void {
+    for (const card of side) if (!card.out || hasScore(card, hole)) tally.add(card, hole, points);
+  }
   for (const { order, cards, picks } of field.foursomes) {
-    for (const [hole, { wolf, partner, others }] of wolfTurns(order, cards, picks, hasScore)) {
-      const sides = [partner ? [wolf, partner] : [wolf], others.filter((card) => card !== partner)];
-      const result = holeBetween(sides, hole, field);
+    for (const { hole, wolf, partner, others } of wolfTurns(order, cards, picks, hasScore)) {
+      const pack = partner ? [wolf, partner] : [wolf];
+      const rest = partner ? others.filter((card) => card !== partner) : others;
+      const result = holeBetween(pack, rest, hole, field);
       if (result === null) continue;
-      const winners = partner === undefined || result === 0 ? [] : sides[result > 0 ? 0 : 1];
-      const prize = result > 0 && partner === null ? LONE_WOLF_POINTS : 1;
-      // Someone who has gone home shares in no win.
-      const present = sides.flat().filter((card) => !card.out || hasScore(card, hole));
-      for (const card of present) tally.add(card, hole, winners.includes(card) ? prize : 0);
+      const isPicked = partner !== undefined;
+      pay(pack, hole, isPicked && result > 0 ? (partner ? 1 : LONE_WOLF_POINTS) : 0);
+      pay(rest, hole, isPicked && result < 0 ? 1 : 0);
     }
   }
   return tally;

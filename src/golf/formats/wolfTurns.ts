@@ -1,6 +1,7 @@
 import type { Golfer, Scores } from '../types';
 
 export interface WolfTurn<Player> {
+  hole: number;
   wolf: Player;
   /** Null for a lone Wolf, and undefined with no pick. */
   partner: Player | null | undefined;
@@ -8,27 +9,26 @@ export interface WolfTurn<Player> {
   others: Player[];
 }
 
-/** By hole. The Wolf goes round in tee order, passing over anyone who sat the hole out. */
+/** In playing order. The Wolf goes round in tee order, passing over anyone who sat the hole out. */
 export function wolfTurns<Player extends Pick<Golfer, 'playerKey' | 'satOut'>>(
   order: readonly number[],
   players: readonly Player[],
   picks: Scores['picks'][string] | undefined,
   hasScore: (player: Player, hole: number) => boolean,
-): Map<number, WolfTurn<Player>> {
-  const turns = new Map<number, WolfTurn<Player>>();
-  let last = -1;
+): WolfTurn<Player>[] {
+  const turns: WolfTurn<Player>[] = [];
+  const matesOf = players.map((wolf) => players.filter((player) => player !== wolf));
+  const hasAbsence = players.some(({ satOut }) => satOut?.length);
+  let next = 0;
   for (const hole of order) {
-    const present = players.filter((player) => !player.satOut?.includes(hole) || hasScore(player, hole));
-    if (present.length < 2) continue;
-    const wolf = present.find((player) => players.indexOf(player) > last) ?? present[0];
-    last = players.indexOf(wolf);
-    const others = present.filter((player) => player !== wolf);
+    const isPresent = (player: Player): boolean => !player.satOut?.includes(hole) || hasScore(player, hole);
+    if ((hasAbsence ? players.filter(isPresent) : players).length < 2) continue;
+    while (!isPresent(players[next % players.length])) next++;
+    const nth = next++ % players.length;
+    const others = hasAbsence ? matesOf[nth].filter(isPresent) : matesOf[nth];
     const pick = picks?.[hole];
-    turns.set(hole, {
-      wolf,
-      others,
-      partner: pick === null ? null : others.find(({ playerKey }) => playerKey === pick),
-    });
+    const partner = pick === null ? null : others.find(({ playerKey }) => playerKey === pick);
+    turns.push({ hole, wolf: players[nth], partner, others });
   }
   return turns;
 }
