@@ -33,7 +33,9 @@ function strokeGroups(rules: Rules, foursomes: Entrant[][]): Entrant[][] {
 
 function enter(contest: Contest, game: Game, rules: Rules): Entrant[][] {
   const stored = storedResultOf(contest, game);
-  const storedHandicaps = new Map(stored?.rows.map(({ playerKey }, nth) => [playerKey, stored.details[nth].playingHandicap]));
+  const storedHandicaps = new Map(
+    stored?.rows.map(({ playerKey }, nth) => [playerKey, stored.details[nth].playingHandicap]),
+  );
   const foursomes = contest.foursomes.map((foursome) =>
     ballsOf(contest, foursome).map((ball): Entrant => {
       const playerKeys = ball.players.map(({ playerKey }) => playerKey);

@@ -7,7 +7,8 @@ import type { GameResult, ResultRow } from './result';
 import { type Finisher, scoreGame, winnersAmong } from './scoreGame';
 import type { Scores, SkinsLeft } from './types';
 
-type CardFigures = Pick<Entrant, 'card' | 'playingHandicap' | 'gameHandicap'> & Pick<BallCard, 'holeStrokes' | 'holeNets' | 'pickedUpHoles'>;
+type CardFigures = Pick<Entrant, 'card' | 'playingHandicap' | 'gameHandicap'> &
+  Pick<BallCard, 'holeStrokes' | 'holeNets' | 'pickedUpHoles'>;
 
 /** Totals and ranks are null for a player with no score. Each of a one-ball team has the team's figures. */
 export interface LeaderboardRow extends ResultRow, CardFigures {
@@ -82,7 +83,9 @@ function rowOf({ player, card, row, detail }: Finisher): LeaderboardRow {
 
 function readStored(scoring: Scoring, { rows, details, skins }: GameResult): ReturnType<typeof scoreGame> {
   const cards = ballCards(scoring).flat();
-  const byKey = new Map(cards.flatMap((card) => card.entrant.ball.players.map((player) => [player.playerKey, { player, card }])));
+  const byKey = new Map(
+    cards.flatMap((card) => card.entrant.ball.players.map((player) => [player.playerKey, { player, card }])),
+  );
   const finishers = rows.map((row, nth) => ({ ...byKey.get(row.playerKey)!, row, detail: details[nth] }));
   return { finishers, skins, waitingFor: [] };
 }

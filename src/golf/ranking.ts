@@ -8,7 +8,8 @@ export function places(values: readonly (number | null)[]): Place[] {
   const sorted = new Float64Array(values.filter((value) => value !== null)).sort();
   const byValue = new Map<number | null, Place>([[null, { rank: null, tied: false }]]);
   sorted.forEach((value, i) => {
-    if (i === 0 || sorted[i - 1] !== value) byValue.set(value, { rank: i + 1, tied: sorted[i + 1] === value });
+    if (i === 0 || sorted[i - 1] !== value)
+      byValue.set(value, { rank: i + 1, tied: sorted[i + 1] === value });
   });
   return values.map((value) => byValue.get(value)!);
 }

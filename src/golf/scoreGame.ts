@@ -34,12 +34,22 @@ function fieldOf({ contest, scores, holes }: Scoring, foursomes: BallCard[][], c
     cards,
     foursomes: contest.foursomes.map(({ id, startHole }, nth) => {
       const order = playingOrder(all, startHole);
-      return { order, counting: holes === all ? order : playingOrder(holes, startHole), picks: scores.picks[id], cards: foursomes[nth] };
+      return {
+        order,
+        counting: holes === all ? order : playingOrder(holes, startHole),
+        picks: scores.picks[id],
+        cards: foursomes[nth],
+      };
     }),
   };
 }
 
-function contenderOf({ contest, rules, holes }: Scoring, player: Golfer, card: BallCard, earned?: Earnings): Contender {
+function contenderOf(
+  { contest, rules, holes }: Scoring,
+  player: Golfer,
+  card: BallCard,
+  earned?: Earnings,
+): Contender {
   const { playerKey } = player;
   const points = earned?.points ?? 0;
   const row: ResultRow =
@@ -52,10 +62,18 @@ function contenderOf({ contest, rules, holes }: Scoring, player: Golfer, card: B
   if (earned?.matchParts) detail.matchParts = earned.matchParts;
   const figure = rules.pointsLabel === null ? card.net - card.par : 0 - points;
   const breaksTies = rules.countback && contest.state === 'completed';
-  return { player, card, row, detail, figure, tieBreaks: breaksTies ? countbackFigures(card, earned, holes) : NO_TIE_BREAKS };
+  return {
+    player,
+    card,
+    row,
+    detail,
+    figure,
+    tieBreaks: breaksTies ? countbackFigures(card, earned, holes) : NO_TIE_BREAKS,
+  };
 }
 
-const tieBrokenAt = (a: Contender, b: Contender): number => a.tieBreaks.findIndex((figure, step) => figure !== b.tieBreaks[step]);
+const tieBrokenAt = (a: Contender, b: Contender): number =>
+  a.tieBreaks.findIndex((figure, step) => figure !== b.tieBreaks[step]);
 
 function byFigures(a: Contender, b: Contender): number {
   if (a.figure !== b.figure) return a.figure - b.figure;
@@ -70,7 +88,8 @@ function ranked(contenders: Contender[], holes: readonly number[]): Finisher[] {
   placed.forEach((contender, nth) => {
     const ahead = placed[tiedFrom];
     if (byFigures(ahead, contender) !== 0) {
-      const countback = ahead.figure === contender.figure && countbackStretches(holes)[tieBrokenAt(ahead, contender)];
+      const countback =
+        ahead.figure === contender.figure && countbackStretches(holes)[tieBrokenAt(ahead, contender)];
       if (countback) for (const { detail } of placed.slice(tiedFrom, nth)) detail.countback = countback;
       tiedFrom = nth;
     }
@@ -80,19 +99,29 @@ function ranked(contenders: Contender[], holes: readonly number[]): Finisher[] {
 }
 
 /** Plays one game by today's rules. `waitingFor` holds the keys of those whose scores could still change a hole. */
-export function scoreGame(scoring: Scoring): { finishers: Finisher[]; skins?: SkinsLeft; waitingFor: string[] } {
+export function scoreGame(scoring: Scoring): {
+  finishers: Finisher[];
+  skins?: SkinsLeft;
+  waitingFor: string[];
+} {
   const foursomes = ballCards(scoring);
   const cards = ([] as BallCard[]).concat(...foursomes);
   const field = fieldOf(scoring, foursomes, cards);
   const { earnings, skins, waitingFor = [] } = scoring.rules.score(field, scoring.rules);
   const contenders: Contender[] = [];
   for (const card of cards) {
-    for (const player of card.entrant.ball.players) contenders.push(contenderOf(scoring, player, card, earnings[card.place]));
+    for (const player of card.entrant.ball.players)
+      contenders.push(contenderOf(scoring, player, card, earnings[card.place]));
   }
-  return { finishers: ranked(contenders, scoring.holes), skins, waitingFor: waitingFor.flatMap(({ playerKeys }) => playerKeys) };
+  return {
+    finishers: ranked(contenders, scoring.holes),
+    skins,
+    waitingFor: waitingFor.flatMap(({ playerKeys }) => playerKeys),
+  };
 }
 
-export const winnersAmong = (rows: ResultRow[]): string[] => rows.filter(({ rank }) => rank === 1).map(({ playerKey }) => playerKey);
+export const winnersAmong = (rows: ResultRow[]): string[] =>
+  rows.filter(({ rank }) => rank === 1).map(({ playerKey }) => playerKey);
 
 /** What to store for a completed round. */
 export function resultOf(ended: Contest, scores: Scores): Result {
@@ -102,7 +131,12 @@ export function resultOf(ended: Contest, scores: Scores): Result {
   function play(game: Game): GameResult {
     const { finishers, skins } = scoreGame({ contest, scores, game, rules: rulesIn(contest, game), holes });
     const rows = finishers.map(({ row }) => row);
-    return { rows, details: finishers.map(({ detail }) => detail), winners: winnersAmong(rows), ...(skins && { skins }) };
+    return {
+      rows,
+      details: finishers.map(({ detail }) => detail),
+      winners: winnersAmong(rows),
+      ...(skins && { skins }),
+    };
   }
   return {
     ...play(mainGameOf(contest)),

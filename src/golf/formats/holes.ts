@@ -62,10 +62,16 @@ function progressOf(side: readonly NetCard[], hole: number): 'played' | 'awaited
 }
 
 /** 1 if the first side takes the hole, −1 if the second does and 0 for a half. Null until each side has a score. */
-export function holeBetween(first: NetCard[], second: NetCard[], hole: number, { isOver }: Field): number | null {
+export function holeBetween(
+  first: NetCard[],
+  second: NetCard[],
+  hole: number,
+  { isOver }: Field,
+): number | null {
   const one = progressOf(first, hole);
   const other = progressOf(second, hole);
-  if (one === 'awaited' || other === 'awaited' || (one === 'gone' && other === 'gone' && !isOver)) return null;
+  if (one === 'awaited' || other === 'awaited' || (one === 'gone' && other === 'gone' && !isOver))
+    return null;
   const worst = Math.max(worstHoled(first, hole), worstHoled(second, hole));
   const ours = bestOf(first, hole, worst);
   const theirs = bestOf(second, hole, worst);
@@ -97,7 +103,12 @@ export class Tally {
   readonly earnings: Earnings[];
 
   constructor({ cards }: Field) {
-    this.earnings = cards.map(({ marks }) => ({ points: 0, holePoints: emptyRow(marks.length), matchStatus: '', matchParts: '' }));
+    this.earnings = cards.map(({ marks }) => ({
+      points: 0,
+      holePoints: emptyRow(marks.length),
+      matchStatus: '',
+      matchParts: '',
+    }));
   }
 
   of(card: NetCard): Earnings {

@@ -26,30 +26,53 @@ interface Prize {
 
 const isByHole = ({ holePts, totalPts }: MatchOptions): boolean => (holePts ?? totalPts) !== undefined;
 
-function prizesByHole(sides: NetCard[][], results: (number | null)[], field: Field, options: MatchOptions): Prize[] {
+function prizesByHole(
+  sides: NetCard[][],
+  results: (number | null)[],
+  field: Field,
+  options: MatchOptions,
+): Prize[] {
   const { holePts = 0, totalPts = 0 } = options;
-  const holes = walkover(sides) === 0 ? field.holes.filter((hole) => results[hole - 1] !== null) : field.holes;
+  const holes =
+    walkover(sides) === 0 ? field.holes.filter((hole) => results[hole - 1] !== null) : field.holes;
   const [ours, theirs] = sides.map((side) => sum(holes.map((hole) => teamNet(side, hole, 1))));
-  return [...holes.map((hole) => ({ points: holePts, lead: results[hole - 1] ?? 0 })), { points: totalPts, lead: theirs - ours }];
+  return [
+    ...holes.map((hole) => ({ points: holePts, lead: results[hole - 1] ?? 0 })),
+    { points: totalPts, lead: theirs - ours },
+  ];
 }
 
 function pointsOf(prizes: Prize[], unopposed: number, nth: number): number {
   let total = 0;
-  for (const prize of prizes) total += (prize.points * (Math.sign(seenFrom(nth, unopposed || prize.lead)) + 1)) / 2;
+  for (const prize of prizes)
+    total += (prize.points * (Math.sign(seenFrom(nth, unopposed || prize.lead)) + 1)) / 2;
   // Whole millionths shed the error of decimal fractions, so that equal totals tie.
   return Math.round(total * 1e6) / 1e6;
 }
 
 /** A Nassau's matches on the front and the back. */
-function ninesOf(results: (number | null)[], order: readonly number[], { nassau }: MatchOptions): (Prize & { name: string; match: Match })[] {
+function ninesOf(
+  results: (number | null)[],
+  order: readonly number[],
+  { nassau }: MatchOptions,
+): (Prize & { name: string; match: Match })[] {
   if (!nassau) return [];
   return NINES.map((nine) => {
-    const match = playMatch(results, order.filter((hole) => hole > 9 === (nine === 'back')));
+    const match = playMatch(
+      results,
+      order.filter((hole) => hole > 9 === (nine === 'back')),
+    );
     return { name: nine === 'back' ? 'Back' : 'Front', points: nassau[nine], lead: match.lead, match };
   });
 }
 
-function settle(tally: Tally, sides: NetCard[][], order: readonly number[], field: Field, options: MatchOptions): void {
+function settle(
+  tally: Tally,
+  sides: NetCard[][],
+  order: readonly number[],
+  field: Field,
+  options: MatchOptions,
+): void {
   const results = holeResults(sides, field);
   const whole = playMatch(results, order, isByHole(options));
   const nines = ninesOf(results, order, options);

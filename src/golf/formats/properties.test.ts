@@ -11,10 +11,13 @@ import { byPlayer, contestOf, times } from '../testing/contests';
 /** Every format with every combination of its options that can be played. */
 const GAMES = FORMAT_IDS.flatMap((format) =>
   Object.entries(formats[format].options)
-    .reduce((combinations, [key, { choices, suggested }]) => {
-      const settings = choices?.map(({ value }) => ({ [key]: value })) ?? [{}, { [key]: suggested }];
-      return combinations.flatMap((options) => settings.map((setting) => ({ ...options, ...setting })));
-    }, [{}])
+    .reduce(
+      (combinations, [key, { choices, suggested }]) => {
+        const settings = choices?.map(({ value }) => ({ [key]: value })) ?? [{}, { [key]: suggested }];
+        return combinations.flatMap((options) => settings.map((setting) => ({ ...options, ...setting })));
+      },
+      [{}],
+    )
     .map((options) => ({ format, options }))
     .filter((game) => !optionProblem(game, 18)),
 );
@@ -30,8 +33,19 @@ function days({ format, options }, gaps) {
   const strokes = listOf(18, fc.constantFrom(gaps ? 0 : 2, 3, 4, 4, 4, 5, 5, 6, 7, 9));
   return fc
     .record({
-      cards: listOf(8, gaps ? fc.oneof({ arbitrary: strokes, weight: 6 }, { arbitrary: fc.constant(times(18, 0)), weight: 1 }) : strokes),
-      refs: listOf(8, fc.record({ courseHandicap: fc.integer({ min: -4, max: 40 }), out: fc.constantFrom(false, false, gaps) })),
+      cards: listOf(
+        8,
+        gaps
+          ? fc.oneof({ arbitrary: strokes, weight: 6 }, { arbitrary: fc.constant(times(18, 0)), weight: 1 })
+          : strokes,
+      ),
+      refs: listOf(
+        8,
+        fc.record({
+          courseHandicap: fc.integer({ min: -4, max: 40 }),
+          out: fc.constantFrom(false, false, gaps),
+        }),
+      ),
       partners: listOf(18, fc.constantFrom(null, ...PLAYERS)),
       startHole: listOf(2, fc.constantFrom(1, 1, 10, 7)),
       state: fc.constantFrom('completed', gaps ? 'live' : 'completed'),
@@ -64,12 +78,16 @@ describe.each(GAMES)('$format $options', (game) => {
         const opposite = { UP: 'DN', DN: 'UP', Won: 'Lost', Lost: 'Won' };
         for (let nth = 0; nth < sides.length; nth += 2) {
           expect(sides[nth].points + sides[nth + 1].points).toBe(atStakeInMatch(game.options));
-          expect(sides[nth + 1].matchStatus).toBe(sides[nth].matchStatus.replace(/UP|DN|Won|Lost/, (word) => opposite[word]));
+          expect(sides[nth + 1].matchStatus).toBe(
+            sides[nth].matchStatus.replace(/UP|DN|Won|Lost/, (word) => opposite[word]),
+          );
         }
         return;
       }
       const awarded = sum(board.rows.map(({ points }) => points)) + (board.skins?.unwon ?? 0);
-      expect(awarded).toBeCloseTo(AT_STAKE_IN_FIELD[game.format] ?? sum(board.rows.flatMap(({ holePoints }) => holePoints)));
+      expect(awarded).toBeCloseTo(
+        AT_STAKE_IN_FIELD[game.format] ?? sum(board.rows.flatMap(({ holePoints }) => holePoints)),
+      );
     });
   });
 
@@ -78,33 +96,52 @@ describe.each(GAMES)('$format $options', (game) => {
       const balls = ballsIn(contest);
       const { playerKey, players } = balls[pick % balls.length];
       const pointsWith = (card) =>
-        byPlayer(buildLeaderboard(contest, { ...scores, strokes: { ...scores.strokes, [playerKey]: card } }), 'points')[players[0].playerKey];
+        byPlayer(
+          buildLeaderboard(contest, { ...scores, strokes: { ...scores.strokes, [playerKey]: card } }),
+          'points',
+        )[players[0].playerKey];
       const card = scores.strokes[playerKey];
-      const improved = card.flatMap((strokes, i) => (strokes > 1 ? pointsWith(card.with(i, strokes - 1)) : []));
+      const improved = card.flatMap((strokes, i) =>
+        strokes > 1 ? pointsWith(card.with(i, strokes - 1)) : [],
+      );
       expect(Math.min(...improved)).toBeGreaterThanOrEqual(pointsWith(card));
     });
   });
 
   test('the order of entry does not matter', () => {
-    holds(days(game, true), fc.shuffledSubarray(oneTo(18), { minLength: 18 }), ({ contest, scores }, holes) => {
-      const boards = holes.map((_, turn) => {
-        const soFar = Object.entries(scores.strokes)
-          .reverse()
-          .map(([key, card]) => [key, card.map((strokes, i) => (holes.indexOf(i + 1) <= turn ? strokes : 0))]);
-        return buildLeaderboard(contest, { ...scores, strokes: Object.fromEntries(soFar) });
-      });
-      expect(boards.at(-1)).toEqual(buildLeaderboard(structuredClone(contest), scores, boards[0].game));
-    });
+    holds(
+      days(game, true),
+      fc.shuffledSubarray(oneTo(18), { minLength: 18 }),
+      ({ contest, scores }, holes) => {
+        const boards = holes.map((_, turn) => {
+          const soFar = Object.entries(scores.strokes)
+            .reverse()
+            .map(([key, card]) => [
+              key,
+              card.map((strokes, i) => (holes.indexOf(i + 1) <= turn ? strokes : 0)),
+            ]);
+          return buildLeaderboard(contest, { ...scores, strokes: Object.fromEntries(soFar) });
+        });
+        expect(boards.at(-1)).toEqual(buildLeaderboard(structuredClone(contest), scores, boards[0].game));
+      },
+    );
   });
 
   test('it scores as a side game as it would alone', () => {
     const { teamWeights, teams } = rulesOf(game);
-    const main = teamWeights ? { format: 'scramble', options: { teams } } : { format: 'stableford', options: {} };
+    const main = teamWeights
+      ? { format: 'scramble', options: { teams } }
+      : { format: 'stableford', options: {} };
     holds(days(game, true), ({ contest, scores }) => {
       const sizes = contest.foursomes.map(({ playerRefs }) => playerRefs.length);
       expect(gameProblem(main, game, 18, sizes)).toBeNull();
       const alone = { ...contest, state: 'completed' };
-      const beside = { ...alone, ...main, allowancePct: 50, sideGames: [{ id: 'side', ...game, allowancePct: 100 }] };
+      const beside = {
+        ...alone,
+        ...main,
+        allowancePct: 50,
+        sideGames: [{ id: 'side', ...game, allowancePct: 100 }],
+      };
       const { id, ...result } = resultOf(beside, scores).sideGames[0];
       expect(resultOf(alone, scores)).toMatchObject(result);
     });

@@ -5,9 +5,7 @@ import { choice, strokes } from './options';
 
 /** The playing order where the whole field starts on one hole, and card order in a shotgun. */
 function orderOf({ foursomes, holes }: Field): readonly number[] {
-  const [first, ...others] = foursomes.filter(({ cards }) =>
-    cards.some(hasTurnedUp),
-  );
+  const [first, ...others] = foursomes.filter(({ cards }) => cards.some(hasTurnedUp));
   return first && others.every(({ order }) => order[0] === first.order[0]) ? first.order : holes;
 }
 

@@ -11,7 +11,7 @@ export function teamNet(team: readonly NetCard[], hole: number, count: number): 
   let total = 0;
   let counted = 0;
   // Each pass takes the balls at the next lowest net, so nothing need be copied or sorted.
-  for (let floor = -NO_BALL; counted < count && floor < NO_BALL; ) {
+  for (let floor = -NO_BALL; counted < count && floor < NO_BALL;) {
     let low = NO_BALL;
     let level = 0;
     for (const { marks, netsToPar } of team) {
