@@ -1,11 +1,12 @@
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serveApi } from './api';
-import { appleVerifier } from './auth/apple';
+import { appleService } from './auth/apple';
 import type { Context } from './context';
 import type { Db } from './db/tables';
 import { BODY_MEGABYTES, describeError } from './errors';
 import { healthCheck } from './health';
 import { createMailer } from './mail';
+import { servePages } from './pages';
 import type { Settings } from './settings';
 import { serveWebApp } from './web';
 
@@ -29,7 +30,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     operatorContact: options.operatorContact,
     mailer: options.mail && (await createMailer(options.mail, log)),
     checkHealth: healthCheck(db, options.databaseUrl ? undefined : options.dataDir),
-    apple: apple && appleVerifier(apple.clientIds, apple.keysUrl),
+    apple: apple && appleService(apple, log),
   };
 
   function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
@@ -51,6 +52,7 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError({ statusCode: 404 }, request, reply));
   app.register((api) => serveApi(api, context, options.callsPerMinute ?? CALLS_PER_MINUTE));
+  servePages(app, options);
   if (webDir) app.register((web) => serveWebApp(web, webDir));
   await app.ready();
   return app;

@@ -1,4 +1,5 @@
 import type { JWTVerifyGetKey } from 'jose';
+import type { AppleGrant } from './auth/appleRevocation';
 import type { Db } from './db/tables';
 import type { Mailer } from './mail';
 
@@ -15,7 +16,7 @@ export interface Context {
   operatorContact?: string;
   mailer?: Mailer;
   checkHealth?: () => Promise<void>;
-  apple?: { clientIds: string[]; keys: JWTVerifyGetKey };
+  apple?: { clientIds: string[]; keys: JWTVerifyGetKey; revoke: (grant: AppleGrant) => Promise<void> };
 }
 
 export const isoTime = (ms: number): string => new Date(ms).toISOString();

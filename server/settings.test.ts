@@ -41,6 +41,11 @@ test.each([
   ['SMTP_URL', 'smtp://golf:12#secret@mail.example.com'],
   ['MAIL_FROM', 'Golf'],
   ['APPLE_KEYS_URL', 'keys'],
+  ['APPLE_TEAM_ID', 'my team'],
+  ['APPLE_KEY_ID', 'ABCDE12345'],
+  ['APPLE_PRIVATE_KEY', 'secret.p8'],
+  ['ANDROID_APP_ID', 'com.example.golf'],
+  ['ANDROID_CERT_SHA256', '0A:0B'],
 ])('%s=%s is refused by name', (name, value) => {
   expect(() => readSettings({ [name]: value })).toThrow(new RegExp(`^${name} must (?!.*secret)`));
 });

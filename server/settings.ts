@@ -3,8 +3,10 @@ import { resolve } from 'node:path';
 import * as v from 'valibot';
 import type { DatabaseLocation } from './db/open';
 import type { MailSettings } from './mail';
+import { type PhoneSettings, phoneSettings, phoneVariables } from './phoneSettings';
+import { list, webAddress } from './settingKinds';
 
-export interface Settings extends DatabaseLocation {
+export interface Settings extends DatabaseLocation, PhoneSettings {
   port: number;
   host: string;
   webDir?: string;
@@ -14,20 +16,7 @@ export interface Settings extends DatabaseLocation {
   inviteOnly: boolean;
   operatorContact?: string;
   mail?: MailSettings;
-  apple?: { clientIds: string[]; keysUrl: string };
 }
-
-const list = v.pipe(
-  v.string(),
-  v.transform((text) => text.split(/[\s,]+/).filter(Boolean)),
-);
-
-const webAddress = (message: string) =>
-  v.pipe(
-    v.string(),
-    v.check((text) => /^https?:\/\//i.test(text) && URL.canParse(text), message),
-    v.transform((text) => new URL(text)),
-  );
 
 const isProxy = (text: string): boolean =>
   ['loopback', 'linklocal', 'uniquelocal'].includes(text) || isIP(text.replace(/\/\d{1,3}$/, '')) > 0;
@@ -73,8 +62,7 @@ const environmentSchema = v.object({
     ),
   ),
   MAIL_FROM: v.optional(v.pipe(v.string(), v.includes('@', 'must be an e-mail address.'))),
-  APPLE_CLIENT_ID: v.optional(list),
-  APPLE_KEYS_URL: v.optional(webAddress('must be a web address.'), 'https://appleid.apple.com/auth/keys'),
+  ...phoneVariables.entries,
 });
 
 function mailSettings({
@@ -106,6 +94,6 @@ export function readSettings(environment: Record<string, string | undefined>): S
     inviteOnly: env.SIGN_UP === 'invite',
     operatorContact: env.OPERATOR_CONTACT,
     mail: mailSettings(env),
-    apple: env.APPLE_CLIENT_ID && { clientIds: env.APPLE_CLIENT_ID, keysUrl: env.APPLE_KEYS_URL.href },
+    ...phoneSettings(env),
   };
 }

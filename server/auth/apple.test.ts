@@ -1,7 +1,9 @@
 import { createHash, generateKeyPairSync, randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { SignJWT } from 'jose';
+import { text } from 'node:stream/consumers';
+import { jwtVerify, SignJWT } from 'jose';
+import { readSettings } from '../settings';
 import { createGroup, NOW } from '../testing/fixtures';
 import { startTestServer } from '../testing/server';
 
@@ -9,17 +11,43 @@ const CLIENT_ID = 'com.example.golf';
 const nonce = 'a random nonce';
 const [apple, forger] = [1, 2].map(() => generateKeyPairSync('rsa', { modulusLength: 2048 }));
 
-const keyServer = createServer((request, response) => {
+const developer = generateKeyPairSync('ec', { namedCurve: 'P-256' });
+const [revoked, logged] = [[], []];
+
+/** Answers as Apple's REST API is documented to. */
+async function asApple(path, form) {
   const keys = [{ ...apple.publicKey.export({ format: 'jwk' }), kid: 'one', alg: 'RS256' }];
-  response.writeHead(request.url === '/keys' ? 200 : 500).end(JSON.stringify({ keys }));
+  if (path === '/keys') return [200, { keys }];
+  if (path === '/down' || form.code === 'during an outage') return [500];
+  const expected = { issuer: 'TEAM123456', subject: CLIENT_ID, audience: 'https://appleid.apple.com' };
+  const secret = await jwtVerify(form.client_secret, developer.publicKey.export({ format: 'jwk' }), {
+    ...expected,
+    requiredClaims: ['iat', 'exp'],
+  }).catch(() => null);
+  if (form.client_id !== CLIENT_ID || secret?.protectedHeader.kid !== 'KEY1234567') return [400, { error: 'invalid_client' }];
+  if (path === '/revoke') return [200, void revoked.push([form.token_type_hint, form.token])];
+  if (form.grant_type !== 'authorization_code' || form.code === 'used') return [400, { error: 'invalid_grant' }];
+  return [200, { refresh_token: `for ${form.code}` }];
+}
+
+const keyServer = createServer(async (request, response) => {
+  const form = Object.fromEntries(new URLSearchParams(await text(request)));
+  const [status, body] = await asApple(request.url, form);
+  response.writeHead(status, { connection: 'close' }).end(JSON.stringify(body));
 });
 
 const serverWithKeysAt = (path, options = {}) =>
   startTestServer({
     ...options,
     now: () => NOW,
-    log: () => {},
-    apple: { clientIds: [CLIENT_ID], keysUrl: `http://127.0.0.1:${keyServer.address().port}${path}` },
+    log: (line) => logged.push(line),
+    apple: readSettings({
+      APPLE_CLIENT_ID: CLIENT_ID,
+      APPLE_KEYS_URL: `http://127.0.0.1:${keyServer.address().port}${path}`,
+      APPLE_TEAM_ID: 'TEAM123456',
+      APPLE_KEY_ID: 'KEY1234567',
+      APPLE_PRIVATE_KEY: developer.privateKey.export({ format: 'pem', type: 'pkcs8' }).replaceAll('\n', '\\n'),
+    }).apple,
   });
 
 let server;
@@ -86,6 +114,8 @@ test('without Apple’s keys the answer is 503, and without the setting it says 
   const [cutOff, unset] = [await serverWithKeysAt('/down'), await startTestServer()];
   expect((await signIn(tokenWith(), {}, cutOff)).status).toBe(503);
   expect((await signIn(tokenWith(), {}, unset)).body.message).toMatch(/not set up/);
+  expect(await unset.client().read('/auth/apple')).toEqual({ clientIds: [] });
+  expect(await server.client().read('/auth/apple')).toEqual({ clientIds: [CLIENT_ID] });
   await Promise.all([cutOff.close(), unset.close()]);
 });
 
@@ -100,6 +130,37 @@ test('deleting an Apple account needs a sign-in just made, as the same person', 
   expect((await ana.post('/me/delete', { password: 'anything' })).status).toBe(409);
   expect(await remove(tokenWith({ sub }))).toBe(200);
   expect((await ana.get('/me')).status).toBe(401);
+});
+
+test('a token made for another server is of no use here', async () => {
+  const league = await serverWithKeysAt('/keys', { publicUrl: 'https://league.test' });
+  const [forLeague, forTrip] = [`${nonce}@https://league.test`, `${nonce}@https://trip.test`];
+  expect((await signIn(tokenWith({ nonce: forLeague }), {}, league)).status).toBe(200);
+  expect((await signIn(tokenWith({ nonce: forTrip }), {}, league)).status).toBe(401);
+  expect((await signIn(tokenWith({ nonce: forTrip }), { nonce: forTrip }, league)).status).toBe(401);
+  expect((await signIn(tokenWith({ nonce: forTrip }))).status).toBe(401);
+  expect((await signIn(tokenWith({ nonce: `${nonce}@http://localhost:80` }))).status).toBe(200);
+  await league.close();
+});
+
+async function deleteWithCode(authorizationCode) {
+  const identityToken = await tokenWith();
+  const user = server.client((await signIn(identityToken)).body.token);
+  const { status } = await user.post('/me/delete', { identityToken, nonce, authorizationCode });
+  return { status, isGone: (await user.get('/me')).status === 401, revoked: revoked.splice(0) };
+}
+
+test('deleting an account revokes its Apple token', async () => {
+  expect(await deleteWithCode('fresh')).toEqual({ status: 200, isGone: true, revoked: [['refresh_token', 'for fresh']] });
+});
+
+test('while Apple is down the account stays, so that the next try can revoke it', async () => {
+  expect(await deleteWithCode('during an outage')).toEqual({ status: 503, isGone: false, revoked: [] });
+});
+
+test('if Apple refuses, the account still goes and the operator is told', async () => {
+  expect(await deleteWithCode('used')).toEqual({ status: 200, isGone: true, revoked: [] });
+  expect(logged.at(-1)).toMatch(/not revoked.*invalid_grant/);
 });
 
 test('where sign-up is by invite, only a first sign-in with Apple needs one', async () => {

@@ -18,10 +18,10 @@ export async function confirmOwner(
   context: Context,
   session: Session,
   proof: InferOutput<typeof ownerProofSchema>,
-  address: string,
+  { ip, host }: { ip: string; host: string },
 ): Promise<void> {
-  if ('password' in proof) return confirmPassword(context, session, proof.password, address);
-  const appleId = await verifiedAppleId(context, context.now(), proof).catch((error: unknown) => {
+  if ('password' in proof) return confirmPassword(context, session, proof.password, ip);
+  const appleId = await verifiedAppleId(context, proof, host).catch((error: unknown) => {
     // Its 401 would send the user to Sign in.
     if (!(error instanceof Refusal)) throw error;
   });

@@ -15,6 +15,7 @@ const ACCESS = {
   'GET /health': all(200),
   'GET /openapi.json': all(200),
   'GET /auth/forgot': all(200),
+  'GET /auth/apple': all(200),
   'GET /invites/:code': all(200),
   // Open to all, and here sent no details.
   'POST /auth/register': all(400),

@@ -23,12 +23,10 @@ import { roundsVisibleTo } from '../store/rounds';
 import { loadProfile } from '../store/users';
 import type { Route } from './route';
 
-async function deleteOwnAccount(
-  context: Context,
-  { body, ip }: FastifyRequest,
-  session: Session,
-): Promise<void> {
-  await confirmOwner(context, session, parseOrRefuse(ownerProofSchema, body), ip);
+async function deleteOwnAccount(context: Context, request: FastifyRequest, session: Session): Promise<void> {
+  const proof = parseOrRefuse(ownerProofSchema, request.body);
+  await confirmOwner(context, session, proof, request);
+  if ('identityToken' in proof) await context.apple?.revoke(proof);
   await deleteAccount(context, session.userId);
 }
 
@@ -55,7 +53,14 @@ export const accountRoutes: Route[] = [
     summary: 'Sign in with Apple',
     open: true,
     body: appleSignInSchema,
-    handle: (context, { body }) => signInWithApple(context, parseOrRefuse(appleSignInSchema, body)),
+    handle: (context, { body, host }) => signInWithApple(context, parseOrRefuse(appleSignInSchema, body), host),
+  },
+  {
+    method: 'GET',
+    path: '/auth/apple',
+    summary: 'The apps whose Apple sign-in this server accepts',
+    open: true,
+    handle: ({ apple }) => ({ clientIds: apple?.clientIds ?? [] }),
   },
   {
     method: 'GET',

@@ -55,7 +55,7 @@ export const appleSignInSchema = v.object({ ...appleToken, displayName: v.nullis
 export const passwordProofSchema = v.object({ password });
 
 export const ownerProofSchema = v.union(
-  [passwordProofSchema, v.object(appleToken)],
+  [passwordProofSchema, v.object({ ...appleToken, authorizationCode: v.nullish(v.string()) })],
   'Enter your password, or sign in with Apple again.',
 );
 
