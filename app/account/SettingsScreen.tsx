@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { LeaveAccount } from '@/components/account/LeaveAccount';
 import { NameAndIndexSheet } from '@/components/account/NameAndIndexSheet';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
+import { PrivacyButton } from '@/components/account/PrivacyButton';
 import { Card, Page, Row } from '@/components/common';
 import { PhoneSettings } from '@/components/phone/PhoneSettings';
 import { ServerRow } from '@/components/phone/servers';
@@ -45,6 +46,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
       <PhoneSettings />
       <ServerRow />
       <LeaveAccount />
+      <PrivacyButton />
       {sheet === 'profile' && (
         <NameAndIndexSheet
           title="Your profile"

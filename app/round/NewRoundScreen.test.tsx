@@ -1,9 +1,9 @@
+import { renderScreen } from '@/components/testing/renderScreen';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { ScrollView } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import { Text } from '@/components/common';
 import { rowHeight } from '@/components/setup/boardLayout';
-import { renderScreen } from '@/components/testing/renderScreen';
 import { SessionContext } from '@/hooks/session';
 import { club } from '@/presenters/widgets/testing/club';
 import { NewRoundScreen } from './NewRoundScreen';

@@ -24,9 +24,11 @@ async function asApple(path, form) {
     ...expected,
     requiredClaims: ['iat', 'exp'],
   }).catch(() => null);
-  if (form.client_id !== CLIENT_ID || secret?.protectedHeader.kid !== 'KEY1234567') return [400, { error: 'invalid_client' }];
+  if (form.client_id !== CLIENT_ID || secret?.protectedHeader.kid !== 'KEY1234567')
+    return [400, { error: 'invalid_client' }];
   if (path === '/revoke') return [200, void revoked.push([form.token_type_hint, form.token])];
-  if (form.grant_type !== 'authorization_code' || form.code === 'used') return [400, { error: 'invalid_grant' }];
+  if (form.grant_type !== 'authorization_code' || form.code === 'used')
+    return [400, { error: 'invalid_grant' }];
   return [200, { refresh_token: `for ${form.code}` }];
 }
 
@@ -46,7 +48,9 @@ const serverWithKeysAt = (path, options = {}) =>
       APPLE_KEYS_URL: `http://127.0.0.1:${keyServer.address().port}${path}`,
       APPLE_TEAM_ID: 'TEAM123456',
       APPLE_KEY_ID: 'KEY1234567',
-      APPLE_PRIVATE_KEY: developer.privateKey.export({ format: 'pem', type: 'pkcs8' }).replaceAll('\n', '\\n'),
+      APPLE_PRIVATE_KEY: developer.privateKey
+        .export({ format: 'pem', type: 'pkcs8' })
+        .replaceAll('\n', '\\n'),
     }).apple,
   });
 
@@ -151,7 +155,11 @@ async function deleteWithCode(authorizationCode) {
 }
 
 test('deleting an account revokes its Apple token', async () => {
-  expect(await deleteWithCode('fresh')).toEqual({ status: 200, isGone: true, revoked: [['refresh_token', 'for fresh']] });
+  expect(await deleteWithCode('fresh')).toEqual({
+    status: 200,
+    isGone: true,
+    revoked: [['refresh_token', 'for fresh']],
+  });
 });
 
 test('while Apple is down the account stays, so that the next try can revoke it', async () => {

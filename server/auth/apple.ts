@@ -14,7 +14,10 @@ type AppleSignIn = InferOutput<typeof appleSignInSchema>;
 
 const NAME_UNTIL_SET = 'Golfer';
 
-export function appleService({ clientIds, keysUrl, key }: NonNullable<PhoneSettings['apple']>, log: (line: string) => void): Context['apple'] {
+export function appleService(
+  { clientIds, keysUrl, key }: NonNullable<PhoneSettings['apple']>,
+  log: (line: string) => void,
+): Context['apple'] {
   const remoteKeys = createRemoteJWKSet(new URL(keysUrl));
   return {
     clientIds,
@@ -33,7 +36,11 @@ export function appleService({ clientIds, keysUrl, key }: NonNullable<PhoneSetti
  * One app signs in to many servers, so it writes the server's address after the nonce that Apple signs. Without that,
  * another server could pass a user's token on to this one. `host` is the name that the request came to.
  */
-export async function verifiedAppleId({ apple, now, publicUrl }: Context, body: AppleSignIn, host: string): Promise<string> {
+export async function verifiedAppleId(
+  { apple, now, publicUrl }: Context,
+  body: AppleSignIn,
+  host: string,
+): Promise<string> {
   if (!apple) {
     throw new Refusal('signed_out', 'Apple sign-in is not set up on this server. Use your e-mail address.');
   }

@@ -31,7 +31,11 @@ function clientSecret({ teamId, keyId, privateKey }: AppleKey, clientId: string)
 }
 
 async function post(url: URL, form: Record<string, string>): Promise<string> {
-  const request = { method: 'POST', body: new URLSearchParams(form), signal: AbortSignal.timeout(TIMEOUT_MS) };
+  const request = {
+    method: 'POST',
+    body: new URLSearchParams(form),
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  };
   const { status, text } = await fetch(url, request)
     .then(async (reply) => ({ status: reply.status, text: await reply.text() }))
     .catch((cause) => {
@@ -57,7 +61,11 @@ export function appleRevoker(
       if (!code) throw new Error('the request had no authorizationCode.');
       const clientId = String(decodeJwt(identityToken).aud);
       const client = { client_id: clientId, client_secret: await clientSecret(key, clientId) };
-      const grant = await post(new URL('token', keysUrl), { ...client, code, grant_type: 'authorization_code' });
+      const grant = await post(new URL('token', keysUrl), {
+        ...client,
+        code,
+        grant_type: 'authorization_code',
+      });
       const token = JSON.parse(grant).refresh_token;
       await post(new URL('revoke', keysUrl), { ...client, token, token_type_hint: 'refresh_token' });
     } catch (error) {

@@ -4,7 +4,10 @@ import type { Settings } from '../settings';
 import { privacyPage } from './privacy';
 
 /** What the phones and their stores ask of a server: a privacy page, and which apps may open its links. */
-export function servePages(app: FastifyInstance, { apple, android, operatorContact }: Partial<Settings>): void {
+export function servePages(
+  app: FastifyInstance,
+  { apple, android, operatorContact }: Partial<Settings>,
+): void {
   app.get('/privacy', (_request, reply) =>
     reply
       .type('text/html; charset=utf-8')

@@ -28,7 +28,11 @@ test('the apps that the operator names may open invites, and no other page', asy
   expect(android.json()).toEqual([
     {
       relation: ['delegate_permission/common.handle_all_urls'],
-      target: { namespace: 'android_app', package_name: 'com.example.golf', sha256_cert_fingerprints: [FINGERPRINT] },
+      target: {
+        namespace: 'android_app',
+        package_name: 'com.example.golf',
+        sha256_cert_fingerprints: [FINGERPRINT],
+      },
     },
   ]);
 });

@@ -53,7 +53,8 @@ export const accountRoutes: Route[] = [
     summary: 'Sign in with Apple',
     open: true,
     body: appleSignInSchema,
-    handle: (context, { body, host }) => signInWithApple(context, parseOrRefuse(appleSignInSchema, body), host),
+    handle: (context, { body, host }) =>
+      signInWithApple(context, parseOrRefuse(appleSignInSchema, body), host),
   },
   {
     method: 'GET',

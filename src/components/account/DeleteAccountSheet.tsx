@@ -10,7 +10,7 @@ import { sessions } from '@/services/session';
 import { PasswordField } from './PasswordField';
 
 async function deleteWithApple(): Promise<void> {
-  const proof = await proveWithApple();
+  const proof = await proveWithApple(sessions.servers.chosen!);
   if (proof) await sessions.deleteAccount(proof);
 }
 

@@ -19,6 +19,7 @@ import { FirstPull } from './FirstPull';
 import { ForgotPasswordSheet } from './ForgotPasswordSheet';
 import { IndexField, OPTIONAL_INDEX } from './IndexField';
 import { PasswordField } from './PasswordField';
+import { PrivacyButton } from './PrivacyButton';
 
 interface Props {
   /** Says why the user is here, such as an invite, and starts on creating an account. */
@@ -105,6 +106,7 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
       {!isNew && <Button variant="text" label="Forgot password?" onPress={() => setHasForgotten(true)} />}
       {!invitation && <OpenLinkButton />}
       {!showsServer && <ServerRow folded />}
+      {isNew && <PrivacyButton />}
       {hasForgotten && <ForgotPasswordSheet email={typed.email} onClose={() => setHasForgotten(false)} />}
     </Page>
   );

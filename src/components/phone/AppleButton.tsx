@@ -6,5 +6,5 @@ export interface AppleButtonProps {
   inviteCode?: string;
 }
 
-/** Apple sign-in is offered on iOS alone. */
+/** Apple sign-in is offered on iOS alone, by servers that accept this app. */
 export const AppleButton: FunctionComponent<AppleButtonProps> = () => null;

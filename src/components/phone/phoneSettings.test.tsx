@@ -1,3 +1,4 @@
+import { renderScreen } from '../testing/renderScreen';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { setAlternateAppIcon } from 'expo-alternate-app-icons';
 import { Platform } from 'react-native';
@@ -5,7 +6,6 @@ import { Text } from '@/components/common';
 import { SessionContext } from '@/hooks/session';
 import { club, HOUR } from '@/presenters/widgets/testing/club';
 import { push } from '@/services/device/push';
-import { renderScreen } from '../testing/renderScreen';
 import { PhoneSettings } from './PhoneSettings';
 import { ReminderWatch } from './ReminderWatch';
 

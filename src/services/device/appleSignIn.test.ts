@@ -15,22 +15,24 @@ jest.mock('expo-crypto', () => {
   };
 });
 
+const servers = { chosen: 'https://golf.test' };
 const noName = { givenName: null, familyName: null };
 
-test('Apple gets the hash of a fresh nonce, and the server the nonce itself', async () => {
-  const sessions = { signIn: jest.fn() };
+test('Apple gets the hash of a fresh nonce with the server’s address, and the server the nonce itself', async () => {
+  const sessions = { servers, signIn: jest.fn() };
   signInAsync.mockResolvedValue({ user: 'ben', identityToken: 'token', fullName: noName });
   await signInWithApple(sessions);
   await signInWithApple(sessions);
 
   const [[, first], [route, body]] = sessions.signIn.mock.calls;
   expect([route, body]).toEqual(['apple', { identityToken: 'token', nonce: expect.any(String) }]);
-  expect(signInAsync.mock.lastCall[0].nonce).toBe(createHash('sha256').update(body.nonce).digest('hex'));
+  const hash = createHash('sha256').update(body.nonce).digest('hex');
+  expect(signInAsync.mock.lastCall[0].nonce).toBe(`${hash}@https://golf.test`);
   expect(body.nonce).not.toBe(first.nonce);
 });
 
 test('the name that Apple gives once survives a failed first try', async () => {
-  const sessions = { signIn: jest.fn().mockRejectedValueOnce(new Error('No signal')) };
+  const sessions = { servers, signIn: jest.fn().mockRejectedValueOnce(new Error('No signal')) };
   signInAsync.mockResolvedValueOnce({ user: 'ana', fullName: { givenName: 'Ana', familyName: 'Silva' } });
   await expect(signInWithApple(sessions)).rejects.toThrow('No signal');
   signInAsync.mockResolvedValueOnce({ user: 'ana', fullName: noName });
@@ -39,7 +41,7 @@ test('the name that Apple gives once survives a failed first try', async () => {
 });
 
 test('cancelling is no error, and any other failure is put in plain words', async () => {
-  const sessions = { signIn: jest.fn() };
+  const sessions = { servers, signIn: jest.fn() };
   signInAsync.mockRejectedValueOnce({ code: 'ERR_REQUEST_CANCELED' });
   await signInWithApple(sessions);
   signInAsync.mockRejectedValueOnce({ code: 'ERR_REQUEST_UNKNOWN' });

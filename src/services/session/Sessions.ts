@@ -51,6 +51,10 @@ export class Sessions {
     return this.apiOf(this.servers.chosen!);
   }
 
+  apiOf(server: string, token?: string): Api {
+    return createApi({ ...this.platform.http, baseURL: server }, token);
+  }
+
   /** Reopens the last session from the device alone. */
   async resume(): Promise<void> {
     try {
@@ -115,10 +119,6 @@ export class Sessions {
     await session?.store.discard([...session.store.state.getState().unsavedIds]);
     await this.close(false);
     await session?.store.erase();
-  }
-
-  private apiOf(server: string, token?: string): Api {
-    return createApi({ ...this.platform.http, baseURL: server }, token);
   }
 
   private async checkAnswers(server: string): Promise<void> {
