@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Message, Notice, Page } from '@/components/common';
+import { Message, Page } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
 import { RoundForm } from '@/components/setup/RoundForm';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
@@ -25,11 +25,6 @@ function Editor({ data }: { data: RoundData }): ReactElement {
       onChange={change}
       subtitle="Edit round"
       action={{ label: 'Save', onPress: finish }}
-      notice={
-        plan.fixed.game && (
-          <Notice message="Scores are in, so the course and the game are fixed, and anyone with a score stays in the round." />
-        )
-      }
     />
   );
 }

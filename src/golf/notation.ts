@@ -27,6 +27,13 @@ export function parseIndex(text: string): { index: number | null } | { problem: 
   return { index };
 }
 
+/** NaN unless the text is a plain number, which may have a decimal comma or end in a percent sign. */
+export function parseNumber(text: string): number {
+  const plain = text.normalize('NFKC').replace(/%\s*$/, '').trim().replace(/^[−–]/, '-');
+  // Three digits after a comma or a point may be thousands.
+  return /^[+-]?(?=[.,]?\d)\d*([.,]\d{0,2})?$/.test(plain) ? Number(plain.replace(',', '.')) : NaN;
+}
+
 /** "12.4" or "+2.2". No index is empty text, as `parseIndex` reads it. */
 export function formatIndex(index: number | null): string {
   if (index === null) return '';

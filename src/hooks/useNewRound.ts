@@ -98,7 +98,7 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
     },
     chooseGroup(group) {
       if (isFor(kept, group)) return;
-      const { foursomes, newGuests, indexes, ...settings } = kept.changes;
+      const { foursomes, newGuests, players, ...settings } = kept.changes;
       setKept(drafts.find((each) => isFor(each, group)) ?? { ...freshDraft(group), changes: settings });
     },
     startAgain() {

@@ -2,12 +2,12 @@ import { useMemo, useState } from 'react';
 import type { Round } from '@/contract/records';
 import { draftToEdit, type Draft } from '@/presenters/setup/draft';
 import { submitEdit } from '@/presenters/setup/edit';
-import { changedIndexes, detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
+import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import { roundsOfGroup } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
 import type { RoundData } from '@/services/store/roundData';
 import { useSession, useView } from './session';
-import { tryChange, useSubmit } from './useSubmit';
+import { tryChange } from './useSubmit';
 
 interface RoundEdit {
   plan: Plan;
@@ -22,7 +22,6 @@ interface RoundEdit {
 /** Holds only what the organiser changed, so that the rest keeps up with the round. */
 export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
   const { store } = useSession();
-  const submit = useSubmit();
   const profile = useView((view) => view.profile);
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
@@ -44,11 +43,6 @@ export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
       if (more.foursomes) setChangedFrom(seen.foursomes);
       setChanges({ ...changes, ...more });
     },
-    save() {
-      if (!tryChange(() => submitEdit(store, seen, detailsOf(plan, newId)))) return false;
-      // The index of someone already in the round changes only by confirming it.
-      const entries = changedIndexes(plan, round);
-      return entries.length === 0 || submit('confirmHandicaps', id, { entries });
-    },
+    save: () => tryChange(() => submitEdit(store, seen, detailsOf(plan, newId))),
   };
 }

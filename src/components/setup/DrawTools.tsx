@@ -7,29 +7,25 @@ import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
 import { rulesOf } from '@/golf/formats';
 import type { Candidate } from '@/presenters/setup/roster';
-import { reseated } from '@/presenters/setup/seating';
+import { redrawn } from '@/presenters/setup/foursomes';
 import { space } from '@/theme';
 import type { FormProps } from './form';
 import { drawHint } from './wording';
 
 export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Round[] }): ReactElement | null {
-  const {
-    draw,
-    live,
-    draft: { format, foursomes },
-  } = plan;
+  const { draw, live, draft } = plan;
   if (draw.flat().length < 2) return null;
-  const canMix = !live && (draw.length > 1 || rulesOf({ format }).teams === 'pairs');
+  const canMix = !live && (draw.length > 1 || rulesOf(draft).teams === 'pairs');
 
   function mix(next: Candidate[][], message: string) {
-    onChange({ foursomes: reseated(foursomes, next) });
+    onChange({ foursomes: redrawn(draft.foursomes, next) });
     toast(message);
   }
-  const balance = () => mix(balanceFoursomes({ format }, draw), 'Handicaps are as even as they go.');
+  const balance = () => mix(balanceFoursomes(draft, draw), 'Handicaps are as even as they go.');
   function shuffle() {
     const draws = recent.map((round) => round.foursomes.map(({ playerRefs }) => playerRefs.map(personKey)));
     mix(
-      shuffleFoursomes({ format }, draw, draws, Math.random),
+      shuffleFoursomes(draft, draw, draws, Math.random),
       draws.length > 0 ? 'Shuffled, avoiding recent pairings.' : 'Shuffled.',
     );
   }
@@ -37,7 +33,7 @@ export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Roun
   return (
     <View style={styles.tools}>
       <Text variant="caption" style={styles.hint}>
-        {drawHint(format)}
+        {drawHint(draft)}
       </Text>
       {canMix && <Button variant="outlined" icon={mdiScaleBalance} label="Balance" onPress={balance} />}
       {canMix && <Button variant="outlined" icon={mdiShuffleVariant} label="Shuffle" onPress={shuffle} />}

@@ -7,23 +7,23 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { scrolling, toast } from '@/components/common';
+import { scrolling } from '@/components/common';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { useView } from '@/hooks/session';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { seatedAs } from '@/presenters/setup/plan';
+import { foursomesFor } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
-import { keysIn, placed, type Seat } from '@/presenters/setup/seating';
+import { keysIn, placed, type Place } from '@/presenters/setup/foursomes';
 import { space, useAppTheme } from '@/theme';
 import { board, rowHeight, tileWidth, type Span } from './boardLayout';
 import { ChosenBar } from './ChosenBar';
 import { Floating } from './Floating';
 import type { FormProps } from './form';
 import { FoursomeCard } from './FoursomeCard';
-import { FreeSeat } from './FreeSeat';
-import { TileFace, tileStyles } from './SeatTile';
+import { FreePlace } from './FreePlace';
+import { TileFace, tileStyles } from './PlayerTile';
 import { useNearbyFoursomes } from './useNearbyFoursomes';
-import { useSeatDrag } from './useSeatDrag';
+import { usePlayerDrag } from './usePlayerDrag';
 import { cardsOf } from './wording';
 
 interface Props extends FormProps {
@@ -45,22 +45,16 @@ export function FoursomeBoard({
   onPressStart,
   onPressIndex,
 }: Props): ReactElement {
-  const { draft, draw, fixed } = plan;
+  const { draft, draw } = plan;
   const { colors } = useAppTheme();
   const profileId = useView(({ profile }) => profile.id);
   const cards = useMemo(() => cardsOf(plan, profileId), [plan, profileId]);
   const [chosenKey, setChosenKey] = useState<string>();
   const chosen = draw.flat().find(({ playerKey }) => playerKey === chosenKey);
-  const playerIn = (seat: Seat): Candidate | undefined => draw[seat.foursome]?.[seat.position];
+  const playerIn = (place: Place): Candidate | undefined => draw[place.foursome]?.[place.position];
 
-  function isOpen(seat: Seat): boolean {
-    const isFixed = cards[seat.foursome]?.fixed;
-    if (isFixed) toast(`Foursome ${seat.foursome + 1} has started, so its line-up is fixed.`);
-    return !isFixed;
-  }
-
-  function move(player: Candidate | undefined, to: Seat) {
-    if (!player || !isOpen(to)) return;
+  function move(player: Candidate | undefined, to: Place) {
+    if (!player) return;
     setChosenKey(undefined);
     if (player !== playerIn(to)) onChange({ foursomes: placed(draft.foursomes, player.playerKey, to) });
   }
@@ -68,20 +62,20 @@ export function FoursomeBoard({
   function takeOut({ playerKey }: Candidate) {
     const staying = keysIn(draft.foursomes).filter((key) => key !== playerKey);
     setChosenKey(undefined);
-    onChange({ foursomes: seatedAs(plan, draft.foursomes, staying, draft.format) });
+    onChange({ foursomes: foursomesFor(plan, draft.foursomes, staying) });
   }
 
-  const onPressSeat = useSteadyCallback((seat: Seat) =>
-    chosen ? move(chosen, seat) : isOpen(seat) && setChosenKey(playerIn(seat)?.playerKey),
+  const onPressPlace = useSteadyCallback((place: Place) =>
+    chosen ? move(chosen, place) : setChosenKey(playerIn(place)?.playerKey),
   );
 
   const sizes = draw.map((players) => players.length);
-  const { from, over, corner, frame, handlers } = useSeatDrag(listRef, sizes, (seat, to) =>
-    move(playerIn(seat), to),
+  const { from, over, corner, frame, handlers } = usePlayerDrag(listRef, sizes, (place, to) =>
+    move(playerIn(place), to),
   );
   const moving = from !== undefined || chosen !== undefined;
   const lifted = from && cards[from.foursome]?.tiles[from.position];
-  const positionIn = (nth: number, seat?: Seat) => (seat?.foursome === nth ? seat.position : undefined);
+  const positionIn = (nth: number, place?: Place) => (place?.foursome === nth ? place.position : undefined);
 
   const { inSight, near, measure } = useNearbyFoursomes(frame);
   // A change is painted on the foursomes in sight first.
@@ -99,9 +93,9 @@ export function FoursomeBoard({
         chosen={chosen && draw[nth].includes(chosen) ? draw[nth].indexOf(chosen) : undefined}
         lifted={positionIn(nth, from)}
         target={positionIn(nth, over)}
-        inviting={moving && !card.fixed && sizes[nth] < FOURSOME_SIZE}
+        inviting={moving && sizes[nth] < FOURSOME_SIZE}
         drag={handlers}
-        onPressSeat={onPressSeat}
+        onPressPlace={onPressPlace}
         onPressStart={onPressStart}
       />
     );
@@ -126,10 +120,10 @@ export function FoursomeBoard({
         <View style={{ height: cards.length * rowHeight }}>{[...cards.keys()].map(drawFoursome)}</View>
         <View style={styles.footer}>
           {moving && (
-            <FreeSeat
+            <FreePlace
               label="Start a new foursome"
               target={over?.foursome === cards.length}
-              onPress={() => onPressSeat({ foursome: cards.length, position: 0 })}
+              onPress={() => onPressPlace({ foursome: cards.length, position: 0 })}
             />
           )}
         </View>
@@ -141,7 +135,7 @@ export function FoursomeBoard({
             setChosenKey(undefined);
             onPressIndex(chosen);
           }}
-          onTakeOut={fixed.playerKeys.has(chosen.playerKey) ? undefined : () => takeOut(chosen)}
+          onTakeOut={chosen.hasScores ? undefined : () => takeOut(chosen)}
           onClose={() => setChosenKey(undefined)}
         />
       )}

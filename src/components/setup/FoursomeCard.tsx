@@ -2,17 +2,16 @@ import { mdiChevronDown } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, Icon, Tap, Text } from '@/components/common';
-import type { Seat } from '@/presenters/setup/seating';
+import type { Place } from '@/presenters/setup/foursomes';
 import { board, cardHeight, rowHeight } from './boardLayout';
-import { FreeSeat } from './FreeSeat';
-import { SeatTile, tileStyles, type TileWording } from './SeatTile';
-import type { DragHandlers } from './useSeatDrag';
+import { FreePlace } from './FreePlace';
+import { PlayerTile, tileStyles, type TileWording } from './PlayerTile';
+import type { DragHandlers } from './usePlayerDrag';
 
 export interface CardWording {
   tiles: TileWording[];
   teeTime: string;
   startHole: number;
-  fixed: boolean;
 }
 
 interface Props extends CardWording {
@@ -21,10 +20,10 @@ interface Props extends CardWording {
   chosen?: number;
   lifted?: number;
   target?: number;
-  /** Shows the free seat. */
+  /** Shows the free place. */
   inviting: boolean;
   drag: DragHandlers;
-  onPressSeat: (seat: Seat) => void;
+  onPressPlace: (place: Place) => void;
   onPressStart: (nth: number) => void;
 }
 
@@ -34,30 +33,30 @@ const ROWS = [
 ];
 
 function Foursome(props: Props): ReactElement {
-  const { nth, tiles, teeTime, startHole, fixed, chosen, lifted, target, drag, onPressSeat } = props;
+  const { nth, tiles, teeTime, startHole, chosen, lifted, target, drag, onPressPlace } = props;
   const title = `Foursome ${nth + 1}`;
   const start = `${teeTime} · hole ${startHole}`;
 
   function lookOf(position: number) {
     if (position === lifted) return 'lifted';
     if (position === chosen) return 'chosen';
-    return position === target && !fixed ? 'target' : 'plain';
+    return position === target ? 'target' : 'plain';
   }
 
-  function seat(position: number) {
-    const place = { foursome: nth, position };
+  function place(position: number) {
+    const where = { foursome: nth, position };
     if (tiles[position]) {
-      const rest = { fixed, drag, look: lookOf(position), onPress: onPressSeat } as const;
-      return <SeatTile key={position} {...place} {...tiles[position]} {...rest} />;
+      const rest = { drag, look: lookOf(position), onPress: onPressPlace } as const;
+      return <PlayerTile key={position} {...where} {...tiles[position]} {...rest} />;
     }
     return (
-      <View key={position} style={tileStyles.seat}>
+      <View key={position} style={tileStyles.place}>
         {props.inviting && position === tiles.length && (
-          <FreeSeat
+          <FreePlace
             label="Move here"
             aria-label={`Move here: ${title}`}
             target={position === target}
-            onPress={() => onPressSeat(place)}
+            onPress={() => onPressPlace(where)}
           />
         )}
       </View>
@@ -69,7 +68,6 @@ function Foursome(props: Props): ReactElement {
       <View style={styles.title}>
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {title}
-          {fixed && <Text variant="detail"> · line-up fixed</Text>}
         </Text>
         <Tap
           aria-label={`${start}: change the starting hole`}
@@ -84,7 +82,7 @@ function Foursome(props: Props): ReactElement {
       </View>
       {ROWS.map((row) => (
         <View key={row[0]} style={styles.row}>
-          {row.map(seat)}
+          {row.map(place)}
         </View>
       ))}
     </Card>

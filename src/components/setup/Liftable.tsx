@@ -2,19 +2,18 @@ import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector, type PanGesture } from 'react-native-gesture-handler';
 import { lifting } from './boardLayout';
-import type { LiftableProps } from './useSeatDrag';
+import type { LiftableProps } from './usePlayerDrag';
 
 const GRIP = { left: 0, width: lifting.gripWidth };
 
 /** Its grip drags at once. The rest drags after a short hold, so that a swipe on it still scrolls. */
-export function Liftable({ seat, drag, enabled, style, children }: LiftableProps): ReactElement {
+export function Liftable({ place, drag, style, children }: LiftableProps): ReactElement {
   const pan = (): PanGesture =>
     Gesture.Pan()
       .runOnJS(true)
-      .enabled(enabled)
       .maxPointers(1)
       .onBegin(drag.press)
-      .onStart((touch) => drag.start(seat, touch))
+      .onStart((touch) => drag.start(place, touch))
       .onUpdate(drag.move)
       .onEnd((_touch, dropped) => drag.end(dropped));
   const byGrip = pan().minDistance(lifting.pull).hitSlop(GRIP);

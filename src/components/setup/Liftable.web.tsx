@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { lifting } from './boardLayout';
-import type { LiftableProps, Touch } from './useSeatDrag';
+import type { LiftableProps, Touch } from './usePlayerDrag';
 
 /** A finger that strays this far before the hold is over is scrolling. */
 const SWIPE = 10;
 
-function follow(down: PointerEvent, tile: Element, { seat, drag }: LiftableProps): void {
+function follow(down: PointerEvent, tile: Element, { place, drag }: LiftableProps): void {
   const { left, top } = tile.getBoundingClientRect();
   const touchOf = ({ clientX, clientY }: PointerEvent): Touch => ({
     x: clientX - left,
@@ -23,7 +23,7 @@ function follow(down: PointerEvent, tile: Element, { seat, drag }: LiftableProps
   function lift(event: PointerEvent): void {
     clearTimeout(hold);
     isLifted = true;
-    drag.start(seat, touchOf(event));
+    drag.start(place, touchOf(event));
   }
 
   function stop({ type }: PointerEvent): void {
@@ -57,8 +57,7 @@ export function Liftable(props: LiftableProps): ReactElement {
       style={props.style}
       onPointerDown={({ nativeEvent, currentTarget }) => {
         const down = nativeEvent as unknown as PointerEvent;
-        if (props.enabled && down.isPrimary && down.button === 0)
-          follow(down, currentTarget as unknown as Element, props);
+        if (down.isPrimary && down.button === 0) follow(down, currentTarget as unknown as Element, props);
       }}
     >
       {props.children}

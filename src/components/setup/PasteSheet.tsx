@@ -36,9 +36,7 @@ export function PasteSheet({ plan, firstText, onChange, onClose }: Props): React
   const field = plan.draw.flat();
   const ticked = new Set(joiners.map(({ known }) => known));
   const named = new Set(list.rows.map(({ known }) => known));
-  const removable = field.filter(
-    (player) => !ticked.has(player) && !plan.fixed.playerKeys.has(player.playerKey),
-  );
+  const removable = field.filter((player) => !ticked.has(player) && !player.hasScores);
   const unticked = removable.filter((player) => named.has(player));
   const unnamed = removable.filter((player) => !named.has(player));
   const namesOf = (players: typeof field): string =>

@@ -10,9 +10,9 @@ import { counted } from '@/golf/words';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { namesake, readTyped, withJoiners } from '@/presenters/setup/newcomers';
-import { seatedAs } from '@/presenters/setup/plan';
+import { foursomesFor } from '@/presenters/setup/plan';
 import { usualFirst, type Candidate } from '@/presenters/setup/roster';
-import { keysIn } from '@/presenters/setup/seating';
+import { keysIn } from '@/presenters/setup/foursomes';
 import { newId } from '@/services/ids';
 import { space } from '@/theme';
 import type { FormSheetProps } from './form';
@@ -29,26 +29,26 @@ interface RowProps {
   name: string;
   index: string;
   plays: boolean;
-  fixed: boolean;
+  hasScores: boolean;
   onToggle: (playerKey: string, plays: boolean) => void;
 }
 
-const PlayerRow = memo(function PlayerRow({ playerKey, name, index, plays, fixed, onToggle }: RowProps) {
+const PlayerRow = memo(function PlayerRow({ playerKey, name, index, plays, hasScores, onToggle }: RowProps) {
   return (
     <ToggleRow
       kind="checkbox"
       title={name}
       aria-label={name}
       value={plays}
-      disabled={fixed}
+      disabled={hasScores}
       onChange={(value) => onToggle(playerKey, value)}
-      trailing={fixed ? <Icon path={mdiLockOutline} size={18} /> : <Text variant="detail">{index}</Text>}
+      trailing={hasScores ? <Icon path={mdiLockOutline} size={18} /> : <Text variant="detail">{index}</Text>}
     />
   );
 });
 
 export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props): ReactElement {
-  const { draft, roster, fixed } = plan;
+  const { draft, roster } = plan;
   // Every change is fitted to the draw as it was, so that a newcomer takes the place of someone away.
   const [before] = useState(draft.foursomes);
   const [{ name, index }, setTyped] = useState({ name: '', index: '' });
@@ -80,7 +80,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
 
   const toggle = useSteadyCallback((playerKey: string, plays: boolean) => {
     const keys = plays ? [...playing, playerKey] : playing.filter((key) => key !== playerKey);
-    onChange({ foursomes: seatedAs(plan, before, keys, draft.format) });
+    onChange({ foursomes: foursomesFor(plan, before, keys) });
     type({ name: '', index: '' });
   });
 
@@ -152,7 +152,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
             name={player.name}
             index={indexWording(player)}
             plays={playing.includes(player.playerKey)}
-            fixed={fixed.playerKeys.has(player.playerKey)}
+            hasScores={player.hasScores}
             onToggle={toggle}
           />
         )}

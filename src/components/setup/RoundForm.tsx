@@ -4,7 +4,7 @@ import type { ScrollView } from 'react-native';
 import { Button, Heading, IconButton, Notice, Page, toast, type PageAction } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { counted } from '@/golf/words';
-import type { Draft } from '@/presenters/setup/draft';
+import { type Draft, withPlayer } from '@/presenters/setup/draft';
 import type { Candidate } from '@/presenters/setup/roster';
 import { recentOf } from '@/presenters/setup/suggestion';
 import { DrawTools } from './DrawTools';
@@ -27,11 +27,10 @@ type Open = SheetName | { nth: number } | { player: Candidate } | { list: string
 const sheetFor: Partial<Record<keyof Draft, SheetName>> = {
   name: 'name',
   teeTime: 'time',
-  interval: 'time',
+  teeIntervalMinutes: 'time',
   courseId: 'course',
-  allowance: 'game',
-  holeWinPts: 'game',
-  birdiePts: 'game',
+  allowancePct: 'game',
+  houseRules: 'game',
 };
 
 interface Props extends FormProps {
@@ -60,13 +59,13 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
     const [field, problem] = Object.entries(problems).find(([, message]) => message) ?? [];
     if (!problem) return action.onPress();
     listRef.current?.scrollTo({ y: 0 });
-    const mendedIn = sheetFor[field as keyof Draft];
+    const mendedIn = sheetFor[field?.split('.')[0] as keyof Draft];
     if (mendedIn) setOpen(mendedIn);
     else toast(problem);
   }
 
   function saveIndex({ playerKey }: Candidate, index: number | null) {
-    onChange({ indexes: { ...draft.indexes, [playerKey]: index } });
+    onChange({ players: withPlayer(draft.players, playerKey, { indexUsed: index }) });
     setOpen(undefined);
   }
 

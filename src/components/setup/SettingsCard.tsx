@@ -1,11 +1,11 @@
-import { mdiCalendarClock, mdiFormatTitle, mdiGolf, mdiLockOutline, mdiTrophyOutline } from '@mdi/js';
+import { mdiCalendarClock, mdiFormatTitle, mdiTrophyOutline } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
-import { Card, Icon, Row } from '@/components/common';
+import { Card, Row } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { teeTimeText } from '@/components/round/wording';
 import { formats } from '@/golf/formats';
 import { counted } from '@/golf/words';
-import { gameIn, isShotgun, typedNumber } from '@/presenters/setup/draft';
+import { problemAt } from '@/presenters/setup/plan';
 import type { FormProps, SheetName } from './form';
 import { gameWording, titleOf } from './wording';
 
@@ -21,15 +21,14 @@ interface Props extends FormProps {
 
 /** When, where and what is played, a row each. A row shows its own problem. */
 export function SettingsCard({ plan, onChange, nameNote, picking, onOpen, children }: Props): ReactElement {
-  const { draft, problems, fixed } = plan;
-  const spacing = isShotgun(draft)
+  const { draft, problems } = plan;
+  const spacing = draft.shotgun
     ? 'Shotgun start'
-    : `${counted(typedNumber(draft.interval), 'minute')} between foursomes`;
-  const gameProblem = problems.allowance ?? problems.holeWinPts ?? problems.birdiePts;
+    : `${counted(draft.teeIntervalMinutes, 'minute')} between foursomes`;
+  const gameProblem = problemAt(problems, 'allowancePct', 'houseRules');
   const game = gameProblem
     ? { title: formats[draft.format].name, subtitle: gameProblem, danger: true }
-    : gameWording(gameIn(draft));
-  const lock = <Icon path={mdiLockOutline} size={20} color="faint" />;
+    : gameWording(draft);
 
   return (
     <Card flush>
@@ -46,25 +45,17 @@ export function SettingsCard({ plan, onChange, nameNote, picking, onOpen, childr
       <Row
         icon={mdiCalendarClock}
         title={teeTimeText(draft.teeTime)}
-        subtitle={problems.interval ?? spacing}
-        danger={!!problems.interval}
+        subtitle={problems.teeIntervalMinutes ?? spacing}
+        danger={!!problems.teeIntervalMinutes}
         onPress={() => onOpen('time')}
       />
-      {fixed.venue ? (
-        <Row icon={mdiGolf} title={fixed.venue} trailing={lock} />
-      ) : (
-        <CourseChoice
-          venue={draft}
-          onChange={onChange}
-          picking={picking}
-          onPicking={(on) => onOpen(on ? 'course' : undefined)}
-        />
-      )}
-      <Row
-        icon={mdiTrophyOutline}
-        {...game}
-        {...(fixed.game ? { trailing: lock } : { onPress: () => onOpen('game') })}
+      <CourseChoice
+        venue={draft}
+        onChange={onChange}
+        picking={picking}
+        onPicking={(on) => onOpen(on ? 'course' : undefined)}
       />
+      <Row icon={mdiTrophyOutline} {...game} onPress={() => onOpen('game')} />
     </Card>
   );
 }

@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { Chips, Sheet } from '@/components/common';
-import { oneTo } from '@/golf/numbers';
 import type { FormSheetProps } from './form';
 
 export function StartHoleSheet({
@@ -22,7 +21,7 @@ export function StartHoleSheet({
     <Sheet title="Starting hole" subtitle={`Foursome ${nth + 1}`} onClose={onClose}>
       <Chips
         label="Starting hole"
-        options={oneTo(plan.holes).map((value) => ({ value, label: String(value) }))}
+        options={plan.holes.map((value) => ({ value, label: String(value) }))}
         value={plan.startHoles[nth]}
         onChange={choose}
       />

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Card, DateTimeField, Sheet, TextField, ToggleRow } from '@/components/common';
+import { Card, DateTimeField, Sheet, ToggleRow } from '@/components/common';
 import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
-import { isShotgun } from '@/presenters/setup/draft';
 import type { FormSheetProps } from './form';
+import { NumberField } from './NumberField';
 
 export function TimeSheet({
   plan: { draft, problems, live },
@@ -11,7 +11,8 @@ export function TimeSheet({
 }: FormSheetProps): ReactElement {
   const setShotgun = (on: boolean) =>
     onChange({
-      interval: String(on ? 0 : DEFAULT_TEE_INTERVAL),
+      shotgun: on,
+      teeIntervalMinutes: on ? 0 : DEFAULT_TEE_INTERVAL,
       foursomes: draft.foursomes.map(({ startHole, ...foursome }) => foursome),
     });
   return (
@@ -22,20 +23,18 @@ export function TimeSheet({
         error={problems.teeTime}
         onChange={(moment) => onChange({ teeTime: moment.toISOString() })}
       />
-      <TextField
+      <NumberField
         label="Minutes between foursomes"
-        value={draft.interval}
-        error={problems.interval}
-        onChangeText={(interval) => onChange({ interval })}
-        inputMode="numeric"
-        selectTextOnFocus
+        value={draft.teeIntervalMinutes}
+        error={problems.teeIntervalMinutes}
+        onChange={(teeIntervalMinutes) => onChange({ teeIntervalMinutes })}
       />
       {!live && (
         <Card flush>
           <ToggleRow
             title="Shotgun start"
             subtitle="Everyone starts at once, each foursome on its own hole."
-            value={isShotgun(draft)}
+            value={draft.shotgun}
             onChange={setShotgun}
           />
         </Card>

@@ -1,8 +1,8 @@
 import { FOURSOME_SIZE } from '@/golf/types';
-import type { Seat } from '@/presenters/setup/seating';
+import type { Place } from '@/presenters/setup/foursomes';
 import { space, touchSize } from '@/theme';
 
-/** Every foursome has one height, so that the seat under a finger is known without measuring a long list. */
+/** Every foursome has one height, so that the place under a finger is known without measuring a long list. */
 export const board = {
   margin: space.lg,
   padding: 12,
@@ -53,13 +53,13 @@ export function foursomesIn({ offset, height, headerHeight }: Frame, margin: num
 
 export const tileWidth = (width: number): number => (width - board.gap) / 2 - board.margin - board.padding;
 
-export const cornerOf = ({ foursome, position }: Seat, width: number): Point => ({
+export const cornerOf = ({ foursome, position }: Place, width: number): Point => ({
   x: board.margin + board.padding + (position % 2) * (tileWidth(width) + board.gap),
   y: foursome * rowHeight + board.title + Math.floor(position / 2) * (board.tile + board.gap),
 });
 
-/** Past the last foursome lies a new one. A foursome's title stands for its free seat, if it has one. */
-export function seatAt({ x, y }: Point, width: number, sizes: readonly number[]): Seat | undefined {
+/** Past the last foursome lies a new one. A foursome's title stands for its free place, if it has one. */
+export function placeAt({ x, y }: Point, width: number, sizes: readonly number[]): Place | undefined {
   if (y < 0) return undefined;
   const foursome = Math.floor(y / rowHeight);
   if (foursome >= sizes.length) return foursome === sizes.length ? { foursome, position: 0 } : undefined;

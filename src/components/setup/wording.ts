@@ -1,14 +1,14 @@
 import { clockText } from '@/components/round/wording';
 import type { Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
-import { formats, type FormatId, rulesOf } from '@/golf/formats';
+import { formats, type GameChoice, rulesOf } from '@/golf/formats';
 import { formatIndex, ordinal } from '@/golf/notation';
 import { counted } from '@/golf/words';
-import { typedNumber, type Draft } from '@/presenters/setup/draft';
+import type { Draft } from '@/presenters/setup/draft';
 import type { Plan } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
 import type { CardWording } from './FoursomeCard';
-import type { TileWording } from './SeatTile';
+import type { TileWording } from './PlayerTile';
 
 export const titleOf = ({ name }: Draft): string => name.trim() || 'No name yet';
 
@@ -22,7 +22,7 @@ export function gameWording({
   return {
     title: `${name} · ${allowancePct}% handicap`,
     subtitle:
-      format === 'house' && houseRules
+      rulesOf({ format }).usesHouseRules && houseRules
         ? `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`
         : summary,
   };
@@ -33,33 +33,29 @@ export function indexWording({ indexUsed, hasAccount }: Candidate, none = '–')
   return hasAccount ? none : 'guest';
 }
 
-function markOf(format: FormatId, position: number): TileWording['mark'] {
+function markOf(game: GameChoice, position: number): TileWording['mark'] {
   const pair = position < 2 ? 'A' : 'B';
-  if (rulesOf({ format }).teams === 'pairs') return { short: pair, spoken: `pair ${pair}` };
-  if (!rulesOf({ format }).usesPicks) return undefined;
+  if (rulesOf(game).teams === 'pairs') return { short: pair, spoken: `pair ${pair}` };
+  if (!rulesOf(game).usesPicks) return undefined;
   return { short: String(position + 1), spoken: `tees off ${ordinal(position + 1)}` };
 }
 
 /** What the marks on the tiles mean, or else how to move a player. */
-export function drawHint(format: FormatId): string {
-  if (rulesOf({ format }).teams === 'pairs') return 'Each row is a pair.';
-  return rulesOf({ format }).usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
+export function drawHint(game: GameChoice): string {
+  if (rulesOf(game).teams === 'pairs') return 'Each row is a pair.';
+  return rulesOf(game).usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
 }
 
-export function cardsOf(
-  { draft, draw, startHoles, fixed, problems }: Plan,
-  profileId: string,
-): CardWording[] {
-  const interval = problems.interval ? 0 : typedNumber(draft.interval);
+export function cardsOf({ draft, draw, startHoles, problems }: Plan, profileId: string): CardWording[] {
+  const interval = problems.teeIntervalMinutes ? 0 : draft.teeIntervalMinutes;
   return draw.map((players, nth) => ({
     teeTime: clockText(foursomeTeeTime(draft.teeTime, nth, interval)),
     startHole: startHoles[nth],
-    fixed: fixed.foursomeIds.has(draft.foursomes[nth].id),
     tiles: players.map((player, position) => ({
       name: player.profileId === profileId ? 'You' : player.name,
       index: indexWording(player),
       spokenIndex: indexWording(player, 'no index'),
-      mark: markOf(draft.format, position),
+      mark: markOf(draft, position),
     })),
   }));
 }

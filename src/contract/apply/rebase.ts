@@ -9,14 +9,13 @@ import {
   roundDetailsSchema,
   type RoundEdit,
   type RoundSettings,
-  roundSettingsSchema,
+  SETTINGS,
 } from '../schemas/round';
 
 type Draw = RoundDetails['foursomes'];
 
 type Setting = keyof RoundSettings;
 
-const SETTINGS = Object.keys(roundSettingsSchema.entries) as Setting[];
 const PLAYER_SETTINGS = Object.keys(
   playerSettingsSchema.entries,
 ) as (keyof typeof playerSettingsSchema.entries)[];
@@ -50,13 +49,13 @@ export function withArrivals(draw: Draw, arrivals: Draw): Draw {
   }, draw);
 }
 
-const lineupText = ({ id, playerRefs }: Draw[number]): string =>
+const foursomeText = ({ id, playerRefs }: Draw[number]): string =>
   [id, ...playerRefs.map((ref) => ref.playerKey)].join();
 
-function rebasedLineups(edit: Draw, base: Draw, current: Draw): Draw {
-  const seen = base.map(lineupText);
-  if (edit.map(lineupText).join() === seen.join()) return current;
-  const redrawn = edit.filter((each) => !seen.includes(lineupText(each)));
+function rebasedFoursomes(edit: Draw, base: Draw, current: Draw): Draw {
+  const seen = base.map(foursomeText);
+  if (edit.map(foursomeText).join() === seen.join()) return current;
+  const redrawn = edit.filter((each) => !seen.includes(foursomeText(each)));
   const rest = without(current, redrawn);
   const knownIds = new Set([...base, ...edit].map(({ id }) => id));
   const merged = [
@@ -85,7 +84,7 @@ function rebasedRef(
 
 function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
   const [editedRefs, seenRefs, standingRefs] = [edit, base, current].map(refsIn);
-  return rebasedLineups(edit, base, current).map((each) => {
+  return rebasedFoursomes(edit, base, current).map((each) => {
     const [edited, seen, standing] = [edit, base, current].map(
       (draw) => draw.find(({ id }) => id === each.id)?.startHole,
     );

@@ -52,6 +52,12 @@ export const roundSettingsSchema = v.object({
   awards: v.nullish(awardsSchema, []),
 });
 
+export const SETTINGS = Object.keys(roundSettingsSchema.entries) as (keyof RoundSettings)[];
+
+/** The settings alone, out of a round or anything else that has them. */
+export const settingsIn = (source: RoundSettings): RoundSettings =>
+  Object.fromEntries(SETTINGS.map((setting) => [setting, source[setting]])) as RoundSettings;
+
 export const arrivalsSchema = v.object({
   foursomes: v.pipe(
     v.array(foursomeSchema),
@@ -110,6 +116,7 @@ export const voidSchema = v.object({ void: v.boolean() });
 export const nothingSchema = v.object({});
 
 export type RoundSettings = v.InferOutput<typeof roundSettingsSchema>;
+export type PlayerSettings = v.InferOutput<typeof playerSettingsSchema>;
 export type RoundDetails = v.InferOutput<typeof roundDetailsSchema>;
 export type RoundDetailsInput = v.InferInput<typeof roundDetailsSchema>;
 export type RoundEdit = v.InferOutput<typeof roundEditSchema>;

@@ -51,7 +51,7 @@ test('a draw keeps the listed order but for spreading the scorers', () => {
 });
 
 test.each([
-  ['the same field stays as it was', 'stroke', 'ab cdef', 'fedcba', 'ab cdef'],
+  ['an even field stays as it was', 'stroke', 'abc defg', 'gfedcba', 'abc defg'],
   ['a newcomer takes an empty place', 'stroke', 'abcd efgh ijkl', 'acdefghijkx', 'axcd efgh ijk'],
   ['one player moves to even the sizes', 'stroke', 'abcd efgh', 'abefgh', 'abh efg'],
   ['the emptiest foursome is broken up', 'stroke', 'abcd efgh ijkl', 'abchijkl', 'abch ijkl'],

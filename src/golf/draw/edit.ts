@@ -37,6 +37,14 @@ export function swapPlayers<Player extends Keyed>(
   );
 }
 
+/** Everyone starts at once, and not all on one hole. */
+export const isShotgun = (round: {
+  teeIntervalMinutes: number;
+  foursomes: { startHole?: number }[];
+}): boolean =>
+  round.teeIntervalMinutes === 0 &&
+  new Set(round.foursomes.flatMap(({ startHole }) => startHole ?? [])).size > 1;
+
 /** `foursome` counts from 0. */
 export const foursomeTeeTime = (
   firstTeeTime: Date | string,

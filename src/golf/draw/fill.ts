@@ -1,7 +1,5 @@
 import { type GameChoice, rulesOf } from '../formats';
 import { pairsOf } from '../formats/sides';
-import { foursomeProblem } from '../gameFit';
-import { sum } from '../numbers';
 import { swapPlayers } from './edit';
 import { cutInto, foursomeSizes } from './sizes';
 
@@ -38,43 +36,75 @@ function sizesFor(game: GameChoice, playerCount: number, staying: number[]): num
   return sizes;
 }
 
+type Earlier = readonly (readonly string[])[];
+
+/** An earlier draw's places, empty where their player is no longer in the field. */
+function placesIn<Player extends DrawPlayer>(
+  earlier: Earlier,
+  players: readonly Player[],
+): (Player | undefined)[][] {
+  const byKey = new Map(players.map((player) => [player.playerKey, player]));
+  return earlier.map((keys) => keys.map((key) => byKey.get(key)));
+}
+
+/** Whole pairs go first, so that closing a gap does not split one. */
+const closeGaps = <Player>(game: GameChoice, row: (Player | undefined)[]): Player[] =>
+  (rulesOf(game).teams === 'pairs' ? pairsOf(row) : [row])
+    .map((side) => side.filter((player) => player !== undefined))
+    .sort((a, b) => b.length - a.length)
+    .flat();
+
+/**
+ * Gives an earlier draw, as player keys, today's players and moves nobody. Newcomers take the places of those who
+ * left, then the last open ones, then start foursomes of their own. A foursome that everyone left comes back empty.
+ */
+export function patchFoursomes<Player extends DrawPlayer>(
+  game: GameChoice,
+  earlier: Earlier,
+  players: readonly Player[],
+): Player[][] {
+  const drawn = new Set(earlier.flat());
+  const waiting = players.filter(({ playerKey }) => !drawn.has(playerKey));
+  const draw = placesIn(earlier, players).map((row) =>
+    closeGaps(
+      game,
+      row.map((player) => player ?? waiting.shift()),
+    ),
+  );
+  const largest = rulesOf(game).sizes.at(-1)!;
+  for (const foursome of [...draw].reverse()) foursome.push(...waiting.splice(0, largest - foursome.length));
+  return [...draw, ...drawFoursomes(game, waiting)];
+}
+
 /**
  * Fits an earlier draw, given as player keys, to today's players and format. Newcomers take the empty places,
  * and those who stay move only to even the sizes or to give a foursome a scorer.
  */
 export function refitFoursomes<Player extends DrawPlayer>(
   game: GameChoice,
-  earlier: readonly (readonly string[])[],
+  earlier: Earlier,
   players: readonly Player[],
 ): Player[][] {
-  const byKey = new Map(players.map((player) => [player.playerKey, player]));
-  const places = earlier.map((keys) => keys.map((key) => byKey.get(key)));
-  // Whole pairs go first, so that closing a gap does not split one.
-  const closeGaps = (row: (Player | undefined)[]): Player[] =>
-    (rulesOf(game).teams === 'pairs' ? pairsOf(row) : [row])
-      .map((side) => side.filter((player) => player !== undefined))
-      .sort((a, b) => b.length - a.length)
-      .flat();
-  const staying = places.map(closeGaps);
-
-  const earlierSizes = earlier.map((keys) => keys.length);
-  const sameShape = sum(earlierSizes) === players.length && foursomeProblem(game, earlierSizes) === null;
-  if (sameShape && staying.flat().length === players.length) return staying;
-
-  const sizes = sameShape
-    ? earlierSizes
-    : sizesFor(
-        game,
-        players.length,
-        staying.map((foursome) => foursome.length),
-      );
+  const places = placesIn(earlier, players);
+  const staying = places.map((row) => closeGaps(game, row));
+  const sizes = sizesFor(
+    game,
+    players.length,
+    staying.map((foursome) => foursome.length),
+  );
   const kept = new Set(staying.flatMap((foursome, nth) => foursome.slice(0, sizes[nth])));
   const waiting = [...new Set([...staying.flat(), ...players])].filter((player) => !kept.has(player));
 
   const refitted = sizes.map((size, nth) => {
     const row = (places[nth] ?? []).map((player) => (player && kept.has(player) ? player : undefined));
     const joining = waiting.splice(0, size - row.filter(Boolean).length);
-    return [...closeGaps(row.map((player) => player ?? joining.shift())), ...joining];
+    return [
+      ...closeGaps(
+        game,
+        row.map((player) => player ?? joining.shift()),
+      ),
+      ...joining,
+    ];
   });
   return spreadScorers(refitted.filter((foursome) => foursome.length > 0));
 }

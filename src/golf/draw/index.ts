@@ -1,3 +1,3 @@
-export { foursomeTeeTime, movePlayer, swapPlayers } from './edit';
-export { drawFoursomes, type DrawPlayer, refitFoursomes } from './fill';
+export { foursomeTeeTime, isShotgun, movePlayer, swapPlayers } from './edit';
+export { drawFoursomes, type DrawPlayer, patchFoursomes, refitFoursomes } from './fill';
 export { balanceFoursomes, shuffleFoursomes } from './mix';

@@ -1,6 +1,14 @@
-import { personKey } from '@/contract/players';
+import { getDefaults } from 'valibot';
+import { personKey, playersOf } from '@/contract/players';
 import type { PlayerRef, Round } from '@/contract/records';
-import type { FormatId } from '@/golf/formats';
+import {
+  type PlayerSettings,
+  type RoundSettings,
+  roundSettingsSchema,
+  settingsIn,
+} from '@/contract/schemas/round';
+import { holesOf } from '@/golf/contest';
+import { isShotgun } from '@/golf/draw';
 
 export interface DraftFoursome {
   /** Only one that is already saved has an id. */
@@ -16,67 +24,71 @@ export interface Venue {
   teeId: string | null;
 }
 
-/** A round being set up. Numbers are kept as typed, so that a wrong one can be shown and mended. */
-export interface Draft extends Venue {
-  name: string;
-  teeTime: string;
-  interval: string;
-  format: FormatId;
-  allowance: string;
-  holeWinPts: string;
-  birdiePts: string;
+export interface DraftPlayer extends PlayerSettings {
+  /** How many holes the `courseHandicap` was given for, so that it can follow a change between nine and eighteen. */
+  holeCount?: number;
+}
+
+/** A round being set up. A number that was mistyped is NaN, which the plan names as a problem. */
+export interface Draft extends Omit<RoundSettings, keyof Venue>, Venue {
   foursomes: DraftFoursome[];
+  /** Foursomes that start at once are each given a hole of their own. */
+  shotgun: boolean;
   /** Names by player key, of those whom the group does not know yet. */
   newGuests: Record<string, string>;
-  /** Only those typed for this round. Everyone else plays off their latest index. */
-  indexes: Record<string, number | null>;
+  /** By player key: only what is set for this round. Otherwise everyone has their latest index and usual tees. */
+  players: Record<string, DraftPlayer>;
+  /** Of the group that is made along with the round, where the organiser has typed one. */
+  groupName?: string;
+  /** The round being edited takes its course's corrected card. */
+  refreshCard?: boolean;
 }
 
-export const DEFAULT_HOUSE_RULES = { holeWinPts: 2, birdiePts: 1 };
+const DEFAULT_HOUSE_RULES = { holeWinPts: 2, birdiePts: 1 };
 
-function draftFrom(round: Round, keyOf: (ref: PlayerRef) => string): Draft {
-  const { name, teeTime, courseId, teeId, format } = round;
-  const { holeWinPts, birdiePts } = round.houseRules ?? DEFAULT_HOUSE_RULES;
-  return {
-    name,
-    teeTime,
-    interval: String(round.teeIntervalMinutes),
-    courseId,
-    teeId,
-    format,
-    allowance: String(round.allowancePct),
-    holeWinPts: String(holeWinPts),
-    birdiePts: String(birdiePts),
-    foursomes: round.foursomes.map(({ id, startHole, playerRefs }) => ({
-      id,
-      startHole,
-      playerKeys: playerRefs.map(keyOf),
-    })),
-    newGuests: {},
-    indexes: {},
-  };
-}
+/** Stroke play with nobody in it, and every other setting at its default. */
+export const blankDraft = (given: Pick<Draft, 'name' | 'teeTime' | keyof Venue>): Draft => ({
+  ...(getDefaults(roundSettingsSchema) as unknown as RoundSettings),
+  format: 'stroke',
+  houseRules: DEFAULT_HOUSE_RULES,
+  foursomes: [],
+  shotgun: false,
+  newGuests: {},
+  players: {},
+  ...given,
+});
+
+const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string): Draft => ({
+  ...settingsIn(round),
+  houseRules: round.houseRules ?? DEFAULT_HOUSE_RULES,
+  foursomes: round.foursomes.map(({ id, startHole, playerRefs }) => ({
+    id,
+    // The first hole played was nobody's choice, so it follows a change of nine.
+    ...((startHole !== holesOf(round)[0] || isShotgun(round) || round.state === 'live') && { startHole }),
+    playerKeys: playerRefs.map(keyOf),
+  })),
+  shotgun: isShotgun(round),
+  newGuests: {},
+  players: {},
+});
 
 export const draftToEdit = (round: Round): Draft => draftFrom(round, (ref) => ref.playerKey);
 
-/** The same set-up for another day. */
+/** The same set-up for another day. The group remembers indexes and tees, so only strokes come from the round. */
 export function draftToRepeat(round: Round): Draft {
   const draft = draftFrom(round, personKey);
-  return { ...draft, foursomes: draft.foursomes.map(({ id, ...foursome }) => foursome) };
-}
-
-/** NaN unless the text is a number, which may end in a percent sign. */
-export const typedNumber = (text: string): number => Number(text.replace(/%\s*$/, '').trim() || NaN);
-
-export function gameIn(draft: Draft): Pick<Round, 'format' | 'allowancePct' | 'houseRules'> {
-  const { format } = draft;
-  const houseRules = { holeWinPts: typedNumber(draft.holeWinPts), birdiePts: typedNumber(draft.birdiePts) };
+  const inStrokes = playersOf(round)
+    .filter(({ courseHandicap = null }) => courseHandicap !== null)
+    .map((ref) => [personKey(ref), { courseHandicap: ref.courseHandicap, holeCount: holesOf(round).length }]);
   return {
-    format,
-    allowancePct: typedNumber(draft.allowance),
-    houseRules: format === 'house' ? houseRules : null,
+    ...draft,
+    foursomes: draft.foursomes.map(({ id, ...foursome }) => foursome),
+    players: Object.fromEntries(inStrokes),
   };
 }
 
-/** Every foursome tees off at once, each on its own hole. */
-export const isShotgun = (draft: Draft): boolean => typedNumber(draft.interval) === 0;
+/** A new index takes the place of any strokes, which would otherwise hide it. */
+export const withPlayer = (players: Draft['players'], key: string, set: DraftPlayer): Draft['players'] => ({
+  ...players,
+  [key]: { ...players[key], ...('indexUsed' in set && { courseHandicap: null }), ...set },
+});

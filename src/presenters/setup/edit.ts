@@ -1,54 +1,71 @@
 import { detailsIn, withArrivals, without } from '@/contract/apply/rebase';
+import { applyCommand, parseCommand } from '@/contract/commands';
+import { isSame } from '@/contract/isSame';
 import type { Round } from '@/contract/records';
+import { Refusal } from '@/contract/refusal';
 import { parseOrRefuse } from '@/contract/schemas/parse';
-import { type RoundDetails, type RoundDetailsInput, roundDetailsSchema } from '@/contract/schemas/round';
-import { foursomeProblem } from '@/golf/gameFit';
+import {
+  type RoundDetails,
+  type RoundDetailsInput,
+  roundDetailsSchema,
+  type RoundEdit,
+} from '@/contract/schemas/round';
 import type { LocalStore } from '@/services/store/LocalStore';
+import { contextOf, type View } from '@/services/store/view';
 
-function setupText(details: RoundDetails): string {
-  const { name, teeTime, teeIntervalMinutes, teeId, nine, format, allowancePct, houseRules } = details;
-  const lineups = details.foursomes.map(({ id, startHole, playerRefs }) => [
-    id,
-    startHole,
-    playerRefs.map((ref) => ref.playerKey),
-  ]);
-  return JSON.stringify([
-    name,
-    teeTime,
-    teeIntervalMinutes,
-    teeId,
-    nine,
-    format,
-    allowancePct,
-    houseRules,
-    lineups,
-  ]);
+type Refresh = Pick<RoundEdit, 'refreshCard'>;
+
+/** The round as it would be after this edit of `seen`, or why the edit cannot be made. Nothing is saved. */
+export function roundAfter(view: View, seen: Round, asked: RoundDetailsInput & Refresh): Round | Refusal {
+  try {
+    const command = parseCommand('editRound', seen.id, { ...asked, base: seen });
+    return applyCommand(contextOf(view, command, Date.now()), command).round ?? seen;
+  } catch (error) {
+    if (error instanceof Refusal) return error;
+    throw error;
+  }
 }
 
-const isSame = (a: RoundDetails, b: RoundDetails): boolean => setupText(a) === setupText(b);
+/** A player with no tees or strokes of their own has null in an edit, and nothing in a round. */
+const withoutNulls = (value: object): unknown =>
+  JSON.parse(JSON.stringify(value, (_, each) => each ?? undefined));
 
-function submitStep(store: LocalStore, id: string, base: RoundDetails, edit: RoundDetails): void {
+const saysTheSame = (a: RoundDetails, b: RoundDetails): boolean => isSame(withoutNulls(a), withoutNulls(b));
+
+function submitStep(store: LocalStore, id: string, base: RoundDetails, edit: RoundDetails & Refresh): void {
   const foursomes = without(edit.foursomes, base.foursomes);
-  const adds = foursomes.length > 0;
-  const onlyAdds = adds && isSame(edit, { ...base, foursomes: withArrivals(base.foursomes, foursomes) });
+  const onlyAdds = saysTheSame(edit, { ...base, foursomes: withArrivals(base.foursomes, foursomes) });
   if (!onlyAdds) store.submit('editRound', id, { ...edit, base });
-  if (adds) store.submit('addPlayers', id, { foursomes });
+  if (foursomes.length > 0) store.submit('addPlayers', id, { foursomes });
 }
 
-function suitsGame({ foursomes }: RoundDetails, { format, card }: Round): boolean {
-  const sizes = foursomes.map(({ playerRefs }) => playerRefs.length);
-  return !foursomeProblem({ format }, sizes) && foursomes.every(({ startHole }) => startHole <= card.holes);
+/** `base` with only the edit's name, times and draw. */
+function withDrawOf(
+  { name, teeTime, teeIntervalMinutes, foursomes }: RoundDetails,
+  base: RoundDetails,
+): RoundDetails {
+  const listed = new Map(
+    base.foursomes.flatMap(({ playerRefs }) => playerRefs).map((ref) => [ref.playerKey, ref]),
+  );
+  const draw = foursomes.map((each) => ({
+    ...each,
+    playerRefs: each.playerRefs.map((ref) => listed.get(ref.playerKey) ?? ref),
+  }));
+  return { ...base, name, teeTime, teeIntervalMinutes, foursomes: draw };
 }
 
 /**
- * The draw, its newcomers and the game go as separate changes. The round may have moved on from `seen` so far that one
- * is refused, and the scores that depend on the others must still land.
+ * Saves the whole edit, or throws and saves none of it. The draw, its newcomers and the game are then sent as separate
+ * changes: the server's round may have moved on so far that one is refused, and the scores that depend on the others
+ * must still land.
  */
-export function submitEdit(store: LocalStore, seen: Round, details: RoundDetailsInput): void {
-  const [base, edit] = [detailsIn(seen), parseOrRefuse(roundDetailsSchema, details)];
-  const { name, teeTime, teeIntervalMinutes, foursomes } = edit;
-  const halfway = { ...base, name, teeTime, teeIntervalMinutes, foursomes };
-  const splits = !isSame(halfway, base) && !isSame(halfway, edit) && suitsGame(edit, seen);
+export function submitEdit(store: LocalStore, seen: Round, asked: RoundDetailsInput & Refresh): void {
+  const outcome = roundAfter(store.view, seen, asked);
+  if (outcome instanceof Refusal) throw outcome;
+  const base = detailsIn(seen);
+  const edit = { ...parseOrRefuse(roundDetailsSchema, asked), refreshCard: asked.refreshCard };
+  const halfway = withDrawOf(edit, base);
+  const splits = !(roundAfter(store.view, seen, halfway) instanceof Refusal);
   if (splits) submitStep(store, seen.id, base, halfway);
   submitStep(store, seen.id, splits ? halfway : base, edit);
 }

@@ -4,10 +4,10 @@ import { foldText } from '@/golf/names';
 import { parseIndex } from '@/golf/notation';
 import { type Entry, readEntry } from '@/golf/paste';
 import { listedFoursomes } from '../paste/foursomes';
-import type { Draft, DraftFoursome } from './draft';
-import { seatedAs, type Plan } from './plan';
+import { type Draft, type DraftFoursome, withPlayer } from './draft';
+import { foursomesFor, type Plan } from './plan';
 import type { Candidate } from './roster';
-import { keysIn } from './seating';
+import { keysIn } from './foursomes';
 
 /** Someone to put in the round: a known player, or a new name. */
 export interface Joiner extends Pick<Entry, 'name' | 'index' | 'foursome' | 'startHole'> {
@@ -39,7 +39,7 @@ export function readTyped(
 }
 
 /**
- * The changes that seat `joiners` beside those `staying`, starting from the foursomes `from`. Joiners who come in
+ * The changes that place `joiners` beside those `staying`, starting from the foursomes `from`. Joiners who come in
  * foursomes keep them, unless the round is under way.
  */
 export function withJoiners(
@@ -50,18 +50,18 @@ export function withJoiners(
   newId: () => string,
 ): Partial<Draft> {
   const newGuests = { ...plan.draft.newGuests };
-  const indexes = { ...plan.draft.indexes };
+  let { players } = plan.draft;
   const keyed = joiners.map((joiner) => {
     const playerKey = joiner.known?.playerKey ?? newId();
     if (!joiner.known) newGuests[playerKey] = joiner.name;
-    if (joiner.index !== null) indexes[playerKey] = joiner.index;
+    if (joiner.index !== null) players = withPlayer(players, playerKey, { indexUsed: joiner.index });
     return { ...joiner, playerKey };
   });
-  const drawn = listedFoursomes(plan.live ? [] : keyed).map((players) => ({
-    startHole: players[0].startHole,
-    playerKeys: players.map(({ playerKey }) => playerKey),
+  const drawn = listedFoursomes(plan.live ? [] : keyed).map((four) => ({
+    startHole: four[0].startHole,
+    playerKeys: four.map(({ playerKey }) => playerKey),
   }));
   const rest = new Set([...staying, ...keyed.map(({ playerKey }) => playerKey)]);
   for (const key of keysIn(drawn)) rest.delete(key);
-  return { newGuests, indexes, foursomes: [...drawn, ...seatedAs(plan, from, [...rest], plan.draft.format)] };
+  return { newGuests, players, foursomes: [...drawn, ...foursomesFor(plan, from, [...rest])] };
 }

@@ -1,140 +1,150 @@
-import { hasAnyScore } from '@/contract/cells';
 import { LIMITS } from '@/contract/limits';
-import { playersOf } from '@/contract/players';
-import type { Course, PlayerRef, Round } from '@/contract/records';
+import type { Course } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
-import { roundDetailsSchema, TOO_MANY_PLAYERS, type RoundDetailsInput } from '@/contract/schemas/round';
-import { hasScored } from '@/golf/balls';
-import type { FormatId } from '@/golf/formats';
-import { fieldProblem, foursomeProblem } from '@/golf/gameFit';
-import type { Scores } from '@/golf/types';
-import { gameIn, isShotgun, typedNumber, type Draft, type DraftFoursome } from './draft';
+import {
+  type RoundDetailsInput,
+  type RoundSettings,
+  roundSettingsSchema,
+  settingsIn,
+  TOO_MANY_PLAYERS,
+} from '@/contract/schemas/round';
+import { teeCardOf, teeCardsIn } from '@/contract/teeCards';
+import { gamesOf, holesOf, type TeeCard } from '@/golf/contest';
+import { type GameChoice, rulesOf } from '@/golf/formats';
+import { fieldProblem, foursomeProblem, gameProblem, optionProblem } from '@/golf/gameFit';
+import type { Draft, DraftFoursome } from './draft';
+import { keysIn, patched, refitted, sizesOf, startHoles } from './foursomes';
 import { asRefInput, rosterOf, type Candidate, type Setting } from './roster';
-import { keysIn, patched, refitted, startHoles } from './seating';
 
 export interface PlanSetting extends Setting {
   courses: Record<string, Course>;
-  /** Of the round being edited. */
-  scores?: Scores;
 }
 
-/** What the scores already entered do not allow to change. */
-interface Fixed {
-  game: boolean;
-  /** The course and tees as they are being played, once the game is fixed. */
-  venue?: string;
-  foursomeIds: ReadonlySet<string | undefined>;
-  /** They may be moved, unless their foursome is fixed, but not taken out. */
-  playerKeys: ReadonlySet<string>;
-}
-
-type Problems = Partial<Record<keyof Draft, string>>;
+/** By the dotted path of what is wrong in the draft, such as "sideGames.0.allowancePct". */
+export type Problems = Partial<Record<string, string>>;
 
 /** A draft worked out against today's group and course: all that the form shows. */
 export interface Plan {
   draft: Draft;
   roster: Map<string, Candidate>;
   draw: Candidate[][];
-  holes: number;
+  /** By id: the tees that can be played from. Empty until a course is chosen. */
+  tees: Record<string, TeeCard>;
+  /** The numbers of the holes played. */
+  holes: readonly number[];
   startHoles: number[];
+  /** The round exists already, so its players may have seen their times. */
+  saved: boolean;
+  /** Play has begun, or is over. */
   live: boolean;
-  fixed: Fixed;
   problems: Problems;
 }
 
-function fixedBy({ round, scores }: PlanSetting): Fixed {
-  if (!round || !scores) return { game: false, foursomeIds: new Set(), playerKeys: new Set() };
-  const game = hasAnyScore(scores);
-  const scored = playersOf(round).filter(({ playerKey }) => hasScored(scores, playerKey));
-  return {
-    game,
-    venue: game ? `${round.courseName} · ${round.teeName}` : undefined,
-    foursomeIds: new Set(),
-    playerKeys: new Set(scored.map(({ playerKey }) => playerKey)),
-  };
-}
+type Field = Pick<Plan, 'draft' | 'roster' | 'saved'>;
 
-/** The foursomes that `from` becomes with these players and this format. */
-export function seatedAs(
-  { roster, live, fixed }: Pick<Plan, 'roster' | 'live' | 'fixed'>,
+// Someone added in this same step is not on the roster yet.
+const playersFor = ({ roster }: Field, playerKeys: readonly string[]) =>
+  playerKeys.map((playerKey) => roster.get(playerKey) ?? { playerKey, indexUsed: null, hasAccount: false });
+
+/**
+ * The foursomes that `from` becomes with these players. Those who stay keep their places, unless a draw that nobody
+ * has seen yet outgrows its foursomes.
+ */
+export function foursomesFor(
+  plan: Field,
   from: readonly DraftFoursome[],
   playerKeys: readonly string[],
-  format: FormatId,
 ): DraftFoursome[] {
-  if (live) return patched(from, playerKeys, fixed.foursomeIds);
-  // Someone added in this same step is not on the roster yet.
-  const players = playerKeys.map(
-    (playerKey) => roster.get(playerKey) ?? { playerKey, indexUsed: null, hasAccount: false },
-  );
-  return refitted(from, format, players);
+  const players = playersFor(plan, playerKeys);
+  const isOutgrown = players.length > from.length * rulesOf(plan.draft).sizes.at(-1)!;
+  return (isOutgrown && !plan.saved ? refitted : patched)(from, plan.draft, players);
 }
 
-function settingsOf(draft: Draft): Omit<RoundDetailsInput, 'foursomes'> {
-  return {
-    ...gameIn(draft),
-    name: draft.name,
-    teeTime: draft.teeTime,
+/** The same players in as few and as even foursomes as the game allows, with few of them moved. */
+export const evenedUp = (
+  plan: Field,
+  from = plan.draft.foursomes,
+  game: GameChoice = plan.draft,
+): DraftFoursome[] => refitted(from, game, playersFor(plan, keysIn(from)));
+
+function settingsOf(draft: Draft): RoundSettings {
+  const usesHouseRules = gamesOf(draft).some((game) => rulesOf(game).usesHouseRules);
+  return settingsIn({
+    ...draft,
     courseId: draft.courseId ?? '',
     teeId: draft.teeId ?? '',
-    teeIntervalMinutes: typedNumber(draft.interval),
-  };
+    houseRules: usesHouseRules ? draft.houseRules : null,
+  });
 }
 
-function problemsOf(draft: Draft, hasVenue: boolean): Problems {
-  const found = fieldProblems(roundDetailsSchema, settingsOf(draft));
+function problemsOf(draft: Draft, hasVenue: boolean, holeCount: number): Problems {
+  const { teeId, ...found } = fieldProblems(roundSettingsSchema, settingsOf(draft));
   const count = keysIn(draft.foursomes).length;
-  const sizes = draft.foursomes.map(({ playerKeys }) => playerKeys.length);
+  const sizes = sizesOf(draft.foursomes);
   const misfit = fieldProblem(draft, count) ?? foursomeProblem(draft, sizes) ?? undefined;
+  const sideGames = draft.sideGames.map((game, nth) => [
+    `sideGames.${nth}.options`,
+    gameProblem(draft, game, holeCount, sizes) ?? undefined,
+  ]);
   return {
-    name: found.name,
+    ...found,
     teeTime: found.teeTime && 'Choose a date and a tee time.',
-    interval: found.teeIntervalMinutes,
     courseId: hasVenue ? undefined : 'Choose a course first.',
-    allowance: found.allowancePct,
-    holeWinPts: found['houseRules.holeWinPts'],
-    birdiePts: found['houseRules.birdiePts'],
+    options: optionProblem(draft, holeCount) ?? undefined,
     foursomes: count > LIMITS.playersPerRound ? TOO_MANY_PLAYERS : misfit,
+    ...Object.fromEntries(sideGames),
   };
 }
 
-export function planOf(given: Draft, setting: PlanSetting): Plan {
-  const { group, round, courses } = setting;
-  const roster = rosterOf(setting, given);
-  const basis = { roster, live: round?.state === 'live', fixed: fixedBy(setting) };
+/** The first problem at any of these paths, or beneath one. */
+export const problemAt = (problems: Problems, ...paths: string[]): string | undefined =>
+  Object.entries(problems).find(
+    ([key, problem]) => problem && paths.some((path) => `${key}.`.startsWith(`${path}.`)),
+  )?.[1];
 
-  // Since the draft was made, a guest may have been claimed by an account, and anyone may have left the group.
+function teesFor({ courseId, refreshCard }: Draft, { round, courses }: PlanSetting): Plan['tees'] {
+  const course: Course | undefined = courses[courseId ?? ''];
+  const listed = Object.fromEntries(course?.tees.map((tee) => [tee.id, teeCardOf(course, tee)]) ?? []);
+  const kept = round?.courseId === courseId ? teeCardsIn(round) : {};
+  return { ...listed, ...kept, ...(refreshCard && listed) };
+}
+
+/** Since the draft was made, a guest may have been claimed by an account, and anyone may have left the group. */
+function foursomesToday(field: Field, { group }: Setting): DraftFoursome[] {
+  const { draft, roster } = field;
   const claimants = new Map(group?.claims.map(({ guest, profileId }) => [guest.playerKey, profileId]));
-  const listed = new Set(keysIn(given.foursomes));
+  const listed = new Set(keysIn(draft.foursomes));
   const today = (key: string): string => {
     const claimant = roster.has(key) ? undefined : claimants.get(key);
     return claimant && !listed.has(claimant) ? claimant : key;
   };
-  const renamed = given.foursomes.map((each) => ({ ...each, playerKeys: each.playerKeys.map(today) }));
+  const renamed = draft.foursomes.map((each) => ({ ...each, playerKeys: each.playerKeys.map(today) }));
   const playing = keysIn(renamed).filter((key) => roster.has(key));
-  const foursomes =
-    playing.length === listed.size ? renamed : seatedAs(basis, renamed, playing, given.format);
-
-  const draft = { ...given, foursomes };
-  const course: Course | undefined = courses[draft.courseId ?? ''];
-  const playedCard = basis.fixed.game ? round?.card : undefined;
-  const holes = (playedCard ?? course)?.holes ?? 18;
-  return {
-    ...basis,
-    draft,
-    draw: foursomes.map(({ playerKeys }) => playerKeys.map((key) => roster.get(key)!)),
-    holes,
-    startHoles: startHoles(foursomes, holes, isShotgun(draft)),
-    problems: problemsOf(draft, !!playedCard || !!course?.tees.some(({ id }) => id === draft.teeId)),
-  };
+  return playing.length === listed.size ? renamed : foursomesFor(field, renamed, playing);
 }
 
-/** Those already in the round whose index the plan changes. */
-export function changedIndexes({ draw }: Plan, round: Round): Pick<PlayerRef, 'playerKey' | 'indexUsed'>[] {
-  const before = new Map(playersOf(round).map((ref) => [ref.playerKey, ref.indexUsed]));
-  return draw
-    .flat()
-    .filter(({ playerKey, indexUsed }) => before.has(playerKey) && before.get(playerKey) !== indexUsed)
-    .map(({ playerKey, indexUsed }) => ({ playerKey, indexUsed }));
+export function planOf(given: Draft, setting: PlanSetting): Plan {
+  const { round } = setting;
+  const tees = teesFor(given, setting);
+  const chosen: TeeCard | undefined = tees[given.teeId ?? ''];
+  const card = chosen?.card ?? { holes: 18 };
+  const nine = card.holes === 9 ? null : given.nine;
+  const holes = holesOf({ nine, card });
+  const roster = rosterOf(setting, given, { tees, holes });
+  const saved = !!round;
+  const foursomes = foursomesToday({ draft: given, roster, saved }, setting);
+  const draft = { ...given, nine, foursomes, shotgun: given.shotgun && given.teeIntervalMinutes === 0 };
+  return {
+    draft,
+    roster,
+    draw: foursomes.map(({ playerKeys }) => playerKeys.map((key) => roster.get(key)!)),
+    tees,
+    holes,
+    startHoles: startHoles(foursomes, holes, draft.shotgun),
+    saved,
+    live: saved && round.state !== 'upcoming',
+    problems: problemsOf(draft, !!chosen, holes.length),
+  };
 }
 
 export function detailsOf({ draft, draw, startHoles }: Plan, newId: () => string): RoundDetailsInput {

@@ -1,14 +1,23 @@
 import { asUsualPlayer, personKey, playersOf, usualPlayers } from '@/contract/players';
 import type { Group, Profile, Round } from '@/contract/records';
 import type { PlayerRefInput } from '@/contract/schemas/round';
+import { ballsIn, hasScored } from '@/golf/balls';
+import { holesOf, type TeeCard } from '@/golf/contest';
 import type { DrawPlayer } from '@/golf/draw';
-import { inNameOrder } from '@/golf/names';
-import type { Draft } from './draft';
+import { foldText, inNameOrder } from '@/golf/names';
+import type { Scores } from '@/golf/types';
+import type { Draft, DraftPlayer } from './draft';
 
 /** Someone who can be put in the round. */
 export interface Candidate extends DrawPlayer {
   name: string;
   profileId: string | null;
+  /** Strokes for the holes played, given in place of an index. */
+  courseHandicap: number | null;
+  /** Null for the round's own tees. */
+  teeId: string | null;
+  /** They or their team have a score, so they cannot be taken out. */
+  hasScores: boolean;
 }
 
 export interface Setting {
@@ -17,38 +26,64 @@ export interface Setting {
   group: Group | undefined;
   /** The round being edited. */
   round?: Round;
+  scores?: Scores;
 }
 
-/** By player key. Those in a round being edited come as it has them, even if they have since left the group. */
-export function rosterOf({ profile, group, round }: Setting, draft: Draft): Map<string, Candidate> {
-  const inRound = round ? playersOf(round) : [];
+type Listed = Pick<Candidate, 'playerKey' | 'name' | 'profileId'> & DraftPlayer;
+
+interface Ground {
+  tees: Record<string, TeeCard>;
+  holes: readonly number[];
+}
+
+function listedPlayers({ profile, group, round }: Setting, draft: Draft, { tees }: Ground): Listed[] {
+  const inRound = round ? playersOf(round).map((ref) => ({ ...ref, holeCount: holesOf(round).length })) : [];
   const taken = new Set(inRound.map(personKey));
+  const teeIds = new Map(Object.entries(tees).map(([id, { teeName }]) => [foldText(teeName), id]));
   const usual = (group ? usualPlayers(group) : [asUsualPlayer(profile)])
     .filter(({ playerKey }) => !taken.has(playerKey))
-    .map(({ playerKey, kind, name, handicapIndex }) => ({
+    .map(({ playerKey, kind, name, handicapIndex, teeName }) => ({
       playerKey,
       name,
-      indexUsed: handicapIndex,
       profileId: kind === 'member' ? playerKey : null,
+      indexUsed: handicapIndex,
+      teeId: teeName && teeIds.get(foldText(teeName)),
     }));
   const added = Object.entries(draft.newGuests).map(([playerKey, name]) => ({
     playerKey,
     name,
-    indexUsed: null,
     profileId: null,
   }));
-  return new Map(
-    [...added, ...usual, ...inRound].map(({ playerKey, name, indexUsed, profileId }) => [
+  return [...added, ...usual, ...inRound];
+}
+
+/** By player key. Those in a round being edited come as it has them, even if they have since left the group. */
+export function rosterOf(setting: Setting, draft: Draft, ground: Ground): Map<string, Candidate> {
+  const { round, scores } = setting;
+  const scoredBalls =
+    round && scores ? ballsIn(round).filter((ball) => hasScored(scores, ball.playerKey)) : [];
+  const scored = new Set(scoredBalls.flatMap(({ players }) => players.map(({ playerKey }) => playerKey)));
+  const played = ground.holes.length;
+
+  function candidate({ playerKey, name, profileId, ...listed }: Listed): Candidate {
+    const {
+      indexUsed = null,
+      courseHandicap = null,
+      holeCount = played,
+      teeId,
+    } = { ...listed, ...draft.players[playerKey] };
+    return {
       playerKey,
-      {
-        playerKey,
-        name,
-        profileId,
-        hasAccount: profileId !== null,
-        indexUsed: playerKey in draft.indexes ? draft.indexes[playerKey] : indexUsed,
-      },
-    ]),
-  );
+      name,
+      profileId,
+      indexUsed,
+      courseHandicap: courseHandicap && courseHandicap * (played / holeCount),
+      teeId: teeId && teeId !== draft.teeId && teeId in ground.tees ? teeId : null,
+      hasAccount: profileId !== null,
+      hasScores: scored.has(playerKey),
+    };
+  }
+  return new Map(listedPlayers(setting, draft, ground).map((each) => [each.playerKey, candidate(each)]));
 }
 
 export function asRefInput({
@@ -56,10 +91,13 @@ export function asRefInput({
   name,
   profileId,
   indexUsed,
-}: Omit<Candidate, 'hasAccount'>): PlayerRefInput {
+  courseHandicap,
+  teeId,
+}: Listed): PlayerRefInput {
+  const basics = { playerKey, indexUsed, courseHandicap, teeId };
   return profileId === null
-    ? { kind: 'guest', playerKey, guestName: name, indexUsed }
-    : { kind: 'member', playerKey, profileId, indexUsed };
+    ? { kind: 'guest', ...basics, guestName: name }
+    : { kind: 'member', ...basics, profileId };
 }
 
 /** Those who played at least half of `recent` come first. Each part goes by name, so that a name is easy to find. */

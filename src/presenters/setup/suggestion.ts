@@ -4,12 +4,11 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
 import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
-import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
 import { nextName, nextTeeTime } from '@/golf/series';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '@/services/store/records';
-import { DEFAULT_HOUSE_RULES, draftToRepeat, type Draft, type Venue } from './draft';
-import { refitted } from './seating';
+import { blankDraft, draftToRepeat, type Draft, type Venue } from './draft';
+import { refitted } from './foursomes';
 
 const DAYLIGHT = { from: 6, to: 19 };
 const MORNING = { hours: 8, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -67,19 +66,9 @@ function firstDraft(
     indexUsed: null,
     hasAccount: kind === 'member',
   }));
-  return {
-    name: `${group?.name ?? `${format(teeTime, 'EEEE')} Golf`} 1`,
-    teeTime,
-    interval: String(DEFAULT_TEE_INTERVAL),
-    ...lastVenue(records),
-    format: 'stroke',
-    allowance: '100',
-    holeWinPts: String(DEFAULT_HOUSE_RULES.holeWinPts),
-    birdiePts: String(DEFAULT_HOUSE_RULES.birdiePts),
-    foursomes: refitted([], 'stroke', players),
-    newGuests: {},
-    indexes: {},
-  };
+  const name = `${group?.name ?? `${format(teeTime, 'EEEE')} Golf`} 1`;
+  const blank = blankDraft({ name, teeTime, ...lastVenue(records) });
+  return { ...blank, foursomes: refitted([], blank, players) };
 }
 
 /** Skips the names in use, which "Play again" on an old round would run into. */
@@ -111,8 +100,14 @@ export function suggestedDraft(
 ): Draft {
   const teeTimes = recentOf(history).map((round) => round.teeTime);
   const teeTime = changes.teeTime ?? (nextTeeTime(teeTimes, now) ?? firstTeeTime(now)).toISOString();
-  if (!source) return { ...firstDraft(records, group, teeTime), ...changes };
-  return { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime, ...changes };
+  const usual = source
+    ? { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime }
+    : firstDraft(records, group, teeTime);
+  return {
+    ...usual,
+    ...changes,
+    houseRules: usual.houseRules && { ...usual.houseRules, ...changes.houseRules },
+  };
 }
 
 /** "Tuesday League 1" makes the group "Tuesday League". */

@@ -23,7 +23,7 @@ export function scorersEntries(view: View, roundId: string): Entry[] {
   return view.keptEntries[roundId] ?? view.entries[roundId] ?? NO_ENTRIES;
 }
 
-function contextOf(view: View, command: Command, now: number): CommandContext {
+export function contextOf(view: View, command: Command, now: number): CommandContext {
   const { courseId = '', groupId = '', roundId = '' } = recordsNamed(command);
   const round: Round | undefined = view.rounds[roundId];
   return {

@@ -1,8 +1,8 @@
 import { useEffect, useLayoutEffect, useMemo, useRef, useState, type ReactNode, type RefObject } from 'react';
 import type { ScrollView, StyleProp, ViewStyle } from 'react-native';
 import { createStore, type StoreApi } from 'zustand';
-import type { Seat } from '@/presenters/setup/seating';
-import { cornerOf, edgeSpeed, seatAt, type Frame, type Point } from './boardLayout';
+import type { Place } from '@/presenters/setup/foursomes';
+import { cornerOf, edgeSpeed, placeAt, type Frame, type Point } from './boardLayout';
 import { holdStill } from './pointer';
 
 /** How far a finger must go before an edge scrolls, so that picking up a player near one does not. */
@@ -16,7 +16,7 @@ export interface Touch extends Point {
 
 export interface DragHandlers {
   press: (touch: Touch) => void;
-  start: (from: Seat, touch: Touch) => void;
+  start: (from: Place, touch: Touch) => void;
   move: (touch: Touch) => void;
   end: (dropped: boolean) => void;
   /** Still true for the click that a browser sends after a drop. */
@@ -24,15 +24,14 @@ export interface DragHandlers {
 }
 
 export interface LiftableProps {
-  seat: Seat;
+  place: Place;
   drag: DragHandlers;
-  enabled: boolean;
   style: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 interface Drag {
-  from: Seat;
+  from: Place;
   /** The corner of the tile when it was picked up, from the corner of the list. */
   start: Point;
   grab: Touch;
@@ -42,8 +41,8 @@ interface Drag {
 }
 
 interface SeatDrag {
-  from: Seat | undefined;
-  over: Seat | undefined;
+  from: Place | undefined;
+  over: Place | undefined;
   /** The corner of the lifted tile, from the corner of the list. */
   corner: StoreApi<Point>;
   frame: Frame;
@@ -54,13 +53,13 @@ const plus = (a: Point, b: Point): Point => ({ x: a.x + b.x, y: a.y + b.y });
 const ORIGIN = { x: 0, y: 0 };
 
 /** Follows a dragged player over the list, and scrolls it while they are held near an edge. */
-export function useSeatDrag(
+export function usePlayerDrag(
   list: RefObject<ScrollView | null>,
   sizes: number[],
-  onDrop: (from: Seat, to: Seat) => void,
+  onDrop: (from: Place, to: Place) => void,
 ): SeatDrag {
-  const [from, setFrom] = useState<Seat>();
-  const [over, setOver] = useState<Seat>();
+  const [from, setFrom] = useState<Place>();
+  const [over, setOver] = useState<Place>();
   const [corner] = useState(() => createStore(() => ORIGIN));
   const [frame] = useState<Frame>({ width: 0, height: 0, headerHeight: 0, contentHeight: 0, offset: 0 });
   const latest = useRef({ sizes, onDrop });
@@ -74,10 +73,10 @@ export function useSeatDrag(
     let nextFrame = 0;
 
     const fingerOf = ({ start, grab, travel }: Drag) => plus(plus(start, grab), travel);
-    function seatUnder(held: Drag): Seat | undefined {
+    function seatUnder(held: Drag): Place | undefined {
       const { x, y } = fingerOf(held);
       if (y < 0 || y > frame.height) return undefined;
-      return seatAt({ x, y: y + held.offset - frame.headerHeight }, frame.width, latest.current.sizes);
+      return placeAt({ x, y: y + held.offset - frame.headerHeight }, frame.width, latest.current.sizes);
     }
 
     function follow(time: number, lastTime = time) {
@@ -88,8 +87,10 @@ export function useSeatDrag(
         drag.offset = Math.max(0, Math.min(wanted, frame.contentHeight - frame.height));
         list.current?.scrollTo({ y: drag.offset, animated: false });
       }
-      const seat = seatUnder(drag);
-      setOver((was) => (was?.foursome === seat?.foursome && was?.position === seat?.position ? was : seat));
+      const place = seatUnder(drag);
+      setOver((was) =>
+        was?.foursome === place?.foursome && was?.position === place?.position ? was : place,
+      );
       nextFrame = requestAnimationFrame((now) => follow(now, time));
     }
 
@@ -103,12 +104,12 @@ export function useSeatDrag(
       press(touch) {
         pressed = touch;
       },
-      start(seat, touch) {
+      start(place, touch) {
         const { width, headerHeight, offset } = frame;
-        const start = plus(cornerOf(seat, width), { x: 0, y: headerHeight - offset });
-        drag = { from: seat, start, grab: pressed ?? touch, travel: ORIGIN, offset };
+        const start = plus(cornerOf(place, width), { x: 0, y: headerHeight - offset });
+        drag = { from: place, start, grab: pressed ?? touch, travel: ORIGIN, offset };
         move(touch);
-        setFrom(seat);
+        setFrom(place);
         cancelAnimationFrame(nextFrame);
         nextFrame = requestAnimationFrame((now) => follow(now));
       },

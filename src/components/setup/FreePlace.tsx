@@ -12,12 +12,12 @@ interface Props {
 }
 
 /** Somewhere to put the player who is being moved. */
-export function FreeSeat({ label, target, ...rest }: Props): ReactElement {
+export function FreePlace({ label, target, ...rest }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Tap
       {...rest}
-      style={[styles.seat, { borderColor: colors.fairway }, target && { backgroundColor: colors.chip }]}
+      style={[styles.place, { borderColor: colors.fairway }, target && { backgroundColor: colors.chip }]}
     >
       <Text variant="label" color="primary" centred>
         {label}
@@ -27,7 +27,7 @@ export function FreeSeat({ label, target, ...rest }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  seat: {
+  place: {
     flex: 1,
     justifyContent: 'center',
     borderWidth: 2,

@@ -1,13 +1,13 @@
-import { mdiDragVertical, mdiLockOutline } from '@mdi/js';
+import { mdiDragVertical } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, StackedName, Tap, Text } from '@/components/common';
-import type { Seat } from '@/presenters/setup/seating';
+import type { Place } from '@/presenters/setup/foursomes';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { board, lifting } from './boardLayout';
 import { Liftable } from './Liftable';
 import { gripStyle } from './pointer';
-import type { DragHandlers } from './useSeatDrag';
+import type { DragHandlers } from './usePlayerDrag';
 
 export interface TileWording {
   name: string;
@@ -17,17 +17,16 @@ export interface TileWording {
   mark?: { short: string; spoken: string };
 }
 
-interface Props extends Seat, TileWording {
+interface Props extends Place, TileWording {
   look: 'plain' | 'chosen' | 'target' | 'lifted';
-  fixed: boolean;
   drag: DragHandlers;
-  onPress: (seat: Seat) => void;
+  onPress: (place: Place) => void;
 }
 
-export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: boolean }): ReactElement {
+export function TileFace({ name, index, mark }: TileWording): ReactElement {
   return (
     <>
-      <Icon path={fixed ? mdiLockOutline : mdiDragVertical} size={18} color="faint" />
+      <Icon path={mdiDragVertical} size={18} color="faint" />
       {mark && (
         <Text {...confined} variant="label" color="primary">
           {mark.short}
@@ -49,24 +48,17 @@ export function TileFace({ name, index, mark, fixed }: TileWording & { fixed?: b
   );
 }
 
-export const SeatTile = memo(function SeatTile(props: Props) {
-  const { foursome, position, look, fixed, drag, onPress, ...wording } = props;
+export const PlayerTile = memo(function PlayerTile(props: Props) {
+  const { foursome, position, look, drag, onPress, ...wording } = props;
   const { colors } = useAppTheme();
-  const seat = { foursome, position };
+  const place = { foursome, position };
   const marked = look === 'chosen' || look === 'target';
   return (
-    <Liftable
-      seat={seat}
-      drag={drag}
-      enabled={!fixed}
-      style={[tileStyles.seat, look === 'lifted' && tileStyles.lifted]}
-    >
+    <Liftable place={place} drag={drag} style={[tileStyles.place, look === 'lifted' && tileStyles.lifted]}>
       <Tap
-        aria-label={[wording.name, wording.spokenIndex, wording.mark?.spoken, fixed && 'fixed']
-          .filter(Boolean)
-          .join(', ')}
+        aria-label={[wording.name, wording.spokenIndex, wording.mark?.spoken].filter(Boolean).join(', ')}
         aria-pressed={look === 'chosen'}
-        onPress={() => drag.isDragging() || onPress(seat)}
+        onPress={() => drag.isDragging() || onPress(place)}
         style={[
           tileStyles.tile,
           marked
@@ -74,15 +66,15 @@ export const SeatTile = memo(function SeatTile(props: Props) {
             : { backgroundColor: colors.surfaceVariant, borderColor: colors.surfaceVariant },
         ]}
       >
-        <TileFace {...wording} fixed={fixed} />
-        {!fixed && <View style={[tileStyles.grip, gripStyle]} />}
+        <TileFace {...wording} />
+        <View style={[tileStyles.grip, gripStyle]} />
       </Tap>
     </Liftable>
   );
 });
 
 export const tileStyles = StyleSheet.create({
-  seat: { flex: 1, height: board.tile },
+  place: { flex: 1, height: board.tile },
   tile: {
     height: board.tile,
     flexDirection: 'row',

@@ -1,11 +1,9 @@
-import { movePlayer, refitFoursomes, swapPlayers, type DrawPlayer } from '@/golf/draw';
-import type { FormatId } from '@/golf/formats';
-import { oneTo } from '@/golf/numbers';
-import { FOURSOME_SIZE } from '@/golf/types';
+import { movePlayer, patchFoursomes, refitFoursomes, swapPlayers, type DrawPlayer } from '@/golf/draw';
+import type { GameChoice } from '@/golf/formats';
 import type { DraftFoursome } from './draft';
 
 /** Both count from 0. A foursome one past the last is a new one. */
-export interface Seat {
+export interface Place {
   foursome: number;
   position: number;
 }
@@ -17,8 +15,11 @@ const keysOf = (players: Draw[number]): string[] => players.map(({ playerKey }) 
 export const keysIn = (foursomes: readonly DraftFoursome[]): string[] =>
   foursomes.flatMap(({ playerKeys }) => playerKeys);
 
+export const sizesOf = (foursomes: readonly DraftFoursome[]): number[] =>
+  foursomes.map(({ playerKeys }) => playerKeys.length);
+
 /** For a draw of the same shape: ids and starting holes stay where they are. */
-export const reseated = (foursomes: readonly DraftFoursome[], draw: Draw): DraftFoursome[] =>
+export const redrawn = (foursomes: readonly DraftFoursome[], draw: Draw): DraftFoursome[] =>
   draw.map((players, nth) => ({ ...foursomes[nth], playerKeys: keysOf(players) }));
 
 /** For a draw that may gain or lose foursomes: each id and starting hole follows most of its players. */
@@ -41,53 +42,51 @@ function followed(foursomes: readonly DraftFoursome[], draw: Draw): DraftFoursom
 /** Fits the foursomes to these players and this format, moving as few as it can. */
 export function refitted(
   foursomes: readonly DraftFoursome[],
-  format: FormatId,
+  game: GameChoice,
   players: readonly DrawPlayer[],
 ): DraftFoursome[] {
   const earlier = foursomes.map(({ playerKeys }) => playerKeys);
-  return followed(foursomes, refitFoursomes({ format }, earlier, players));
+  return followed(foursomes, refitFoursomes(game, earlier, players));
 }
 
-/** For a round under way, where nobody is moved unasked: a latecomer takes the last open place. */
+/** Gives the foursomes these players, and moves nobody who stays. */
 export function patched(
   foursomes: readonly DraftFoursome[],
-  playerKeys: readonly string[],
-  fixedIds: ReadonlySet<string | undefined>,
+  game: GameChoice,
+  players: readonly DrawPlayer[],
 ): DraftFoursome[] {
-  const playing = new Set(playerKeys);
-  const seated = new Set(keysIn(foursomes));
-  const next = foursomes.map((each) => ({
-    ...each,
-    playerKeys: each.playerKeys.filter((key) => playing.has(key)),
-  }));
-  for (const key of playerKeys.filter((each) => !seated.has(each))) {
-    const open = next
-      .filter((each) => each.playerKeys.length < FOURSOME_SIZE && !fixedIds.has(each.id))
-      .pop();
-    if (open) open.playerKeys.push(key);
-    else next.push({ playerKeys: [key] });
-  }
-  return next.filter((each) => each.playerKeys.length > 0);
+  const earlier = foursomes.map(({ playerKeys }) => playerKeys);
+  return redrawn(foursomes, patchFoursomes(game, earlier, players)).filter(
+    ({ playerKeys }) => playerKeys.length > 0,
+  );
 }
 
-/** Swaps the player with whoever has the seat, or moves them to it if it is free. */
-export function placed(foursomes: readonly DraftFoursome[], playerKey: string, seat: Seat): DraftFoursome[] {
+/** Swaps the player with whoever has the place, or moves them to it if it is free. */
+export function placed(
+  foursomes: readonly DraftFoursome[],
+  playerKey: string,
+  place: Place,
+): DraftFoursome[] {
   const draw = foursomes.map(({ playerKeys }) => playerKeys.map((key) => ({ playerKey: key })));
-  const occupant = draw[seat.foursome]?.[seat.position];
-  if (occupant) return reseated(foursomes, swapPlayers(draw, playerKey, occupant.playerKey));
-  const moved = movePlayer(draw, playerKey, seat.foursome);
+  const occupant = draw[place.foursome]?.[place.position];
+  if (occupant) return redrawn(foursomes, swapPlayers(draw, playerKey, occupant.playerKey));
+  const moved = movePlayer(draw, playerKey, place.foursome);
   const emptiesOne = foursomes.some(({ playerKeys }) => playerKeys.join() === playerKey);
-  return emptiesOne ? followed(foursomes, moved) : reseated(foursomes, moved);
+  return emptiesOne ? followed(foursomes, moved) : redrawn(foursomes, moved);
 }
 
-/** Where none is chosen, or the course lacks it: the 1st, or in a shotgun start the least crowded hole. */
-export function startHoles(foursomes: readonly DraftFoursome[], holes: number, shotgun: boolean): number[] {
-  const chosen = foursomes.map(({ startHole }) => (startHole && startHole <= holes ? startHole : undefined));
-  const crowds = oneTo(holes).map((hole) => chosen.filter((each) => each === hole).length);
+/** Where none is chosen, or it is not played: the first, or in a shotgun start the least crowded hole. */
+export function startHoles(
+  foursomes: readonly DraftFoursome[],
+  holes: readonly number[],
+  shotgun: boolean,
+): number[] {
+  const chosen = foursomes.map(({ startHole }) => holes.find((hole) => hole === startHole));
+  const crowds = holes.map((hole) => chosen.filter((each) => each === hole).length);
   return chosen.map((hole) => {
-    if (hole || !shotgun) return hole ?? 1;
+    if (hole || !shotgun) return hole ?? holes[0];
     const quietest = crowds.indexOf(Math.min(...crowds));
     crowds[quietest]++;
-    return quietest + 1;
+    return holes[quietest];
   });
 }
