@@ -6,7 +6,7 @@ import { CourseGate } from '@/components/course/CourseGate';
 import { PrintedCard } from '@/components/course/PrintedCard';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
-import { courseSummary } from '@/presenters/course/listing';
+import { courseSummary, teeSummary } from '@/presenters/course/listing';
 import { locationText } from '@/presenters/course/location';
 
 export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): ReactElement {
@@ -35,13 +35,8 @@ export function CourseScreen({ navigation, route }: ScreenProps<'Course'>): Reac
           <PrintedCard course={course} />
           <Heading title="Tees" />
           <Card flush>
-            {course.tees.map(({ id: teeId, name, rating, slope }) => (
-              <Row
-                key={teeId}
-                icon={mdiFlagTriangle}
-                title={name}
-                subtitle={rating === undefined ? 'Unrated' : `Rating ${rating.toFixed(1)} · Slope ${slope}`}
-              />
+            {course.tees.map((tee) => (
+              <Row key={tee.id} icon={mdiFlagTriangle} title={tee.name} subtitle={teeSummary(tee)} />
             ))}
           </Card>
           {locationText(course) !== '' && (

@@ -1,9 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { Sheet } from '@/components/common';
 import type { Course } from '@/contract/records';
-import { coursePar } from '@/golf/card';
+import { useInputs } from '@/hooks/useInputs';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { cardDraftOf } from '@/presenters/course/cardDraft';
 import { blankTee, teeDraftProblems, teeOf } from '@/presenters/course/teeDraft';
 import { newId } from '@/services/ids';
 import { TeeFields } from './TeeFields';
@@ -16,14 +17,19 @@ interface Props {
 
 export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
   const submit = useSubmit();
-  const [tee, setTee] = useState(() => blankTee(newId()));
+  const inputs = useInputs();
+  const [blank] = useState(() => blankTee(newId()));
+  const [tee, setTee] = useState(blank);
   const [tried, setTried] = useState(false);
-  const { askThen } = useUnsaved(Boolean(tee.name || tee.rating || tee.slope), 'Discard these tees?');
-  const problems = teeDraftProblems(tee, coursePar(course), course.tees);
+  const { askThen } = useUnsaved(tee !== blank, 'Discard these tees?');
+  const card = cardDraftOf(course);
+  const problems = teeDraftProblems(tee, card, course.tees);
 
   function save(): void {
-    if (Object.keys(problems).length > 0) setTried(true);
-    else if (submit('addTee', course.id, teeOf(tee))) onAdded(tee.id);
+    const [wrong] = Object.keys(problems);
+    setTried(true);
+    if (wrong) inputs.focus(wrong);
+    else if (submit('addTee', course.id, teeOf(tee, card))) onAdded(tee.id);
   }
 
   return (
@@ -36,7 +42,10 @@ export function AddTees({ course, onAdded, onClose }: Props): ReactElement {
       <TeeFields
         tee={tee}
         onChange={setTee}
-        propsOf={(field) => ({ error: tried ? problems[field] : undefined, onSubmitEditing: save })}
+        course={card}
+        inputs={inputs}
+        errors={tried ? problems : {}}
+        onSubmit={save}
       />
     </Sheet>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Chips, Heading, Notice, TextField } from '@/components/common';
+import { Card, Chips, Heading, Notice, TextField } from '@/components/common';
 import type { Inputs } from '@/hooks/useInputs';
 import {
   type CourseDraft,
@@ -8,7 +8,9 @@ import {
   renumberedDraft,
   withHoles,
   withPaste,
+  withRow,
 } from '@/presenters/course/courseDraft';
+import { newId } from '@/services/ids';
 import { CardGrid } from './CardGrid';
 
 const LENGTHS = [
@@ -46,11 +48,11 @@ export function CardEntry({ draft, problems, tried, inputs, onChange }: Props): 
         multiline
         autoCorrect={false}
         autoCapitalize="none"
-        placeholder={'Par 4 4 3 5 …\nStroke index 7 3 17 11 …'}
+        placeholder={'White 70.6/128\nPar 4 4 3 5 …\nStroke index 7 3 17 11 …'}
         hint={draft.pasteNote ?? 'From the club’s website or a spreadsheet. Or type it in below.'}
         error={onlyRenumbering && !tried ? undefined : problems.fields.pasted}
         value={draft.pasted}
-        onChangeText={(text) => onChange(withPaste(draft, text))}
+        onChangeText={(text) => onChange(withPaste(draft, text, newId))}
         inputStyle={styles.pasted}
       />
       {renumbered && (
@@ -60,9 +62,17 @@ export function CardEntry({ draft, problems, tried, inputs, onChange }: Props): 
           actions={[{ label: 'Renumber 1 to 9', onPress: () => onChange(renumbered) }]}
         />
       )}
-      <CardGrid draft={draft} problems={marksGrid ? problems.card : []} inputs={inputs} onChange={onChange} />
+      <Card style={styles.grid}>
+        <CardGrid
+          card={draft}
+          problems={marksGrid ? problems.card : []}
+          inputs={inputs}
+          next="tees.0.rating"
+          onChange={(row, cells) => onChange(withRow(draft, row, cells))}
+        />
+      </Card>
     </>
   );
 }
 
-const styles = StyleSheet.create({ pasted: { minHeight: 72 } });
+const styles = StyleSheet.create({ pasted: { minHeight: 96 }, grid: { paddingHorizontal: 10 } });

@@ -1,11 +1,11 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Text, TextField } from '@/components/common';
+import { Text, TextField } from '@/components/common';
 import type { CardProblem } from '@/golf/courseRules';
 import { oneTo } from '@/golf/numbers';
 import type { Inputs } from '@/hooks/useInputs';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
-import { type CardRow, type CourseDraft, totalPar, withTyped } from '@/presenters/course/courseDraft';
+import { type CardDraft, type CardRow, totalPar, typedRow } from '@/presenters/course/cardDraft';
 import { confined, radius, space } from '@/theme';
 
 const HOLES_ACROSS = 6;
@@ -17,10 +17,15 @@ const ROWS = [
 ] as const;
 
 interface Props {
-  draft: CourseDraft;
+  card: CardDraft;
   problems: CardProblem[];
   inputs: Inputs;
-  onChange: (draft: CourseDraft) => void;
+  /** For a card that is not the course's own: what starts its inputs' names, and whose it is. */
+  prefix?: string;
+  owner?: string;
+  /** The input that follows the last cell. */
+  next?: string;
+  onChange: (row: CardRow, cells: string[]) => void;
 }
 
 interface CellProps {
@@ -30,17 +35,18 @@ interface CellProps {
   value: string;
   invalid: boolean;
   inputs: Inputs;
+  prefix: string;
   onType: (row: CardRow, hole: number, text: string) => void;
   onMove: (row: CardRow, hole: number) => void;
 }
 
 /** A keystroke redraws its own cell, not all 36. */
-const Cell = memo(function Cell({ row, hole, inputs, onType, onMove, ...field }: CellProps) {
+const Cell = memo(function Cell({ row, hole, inputs, prefix, onType, onMove, ...field }: CellProps) {
   return (
     <TextField
       {...field}
       hideLabel
-      ref={inputs.refOf(`${row}.${hole}`)}
+      ref={inputs.refOf(`${prefix}${row}.${hole}`)}
       onChangeText={(text) => onType(row, hole, text)}
       onSubmitEditing={() => onMove(row, hole + 1)}
       blurOnSubmit={false}
@@ -55,26 +61,34 @@ const Cell = memo(function Cell({ row, hole, inputs, onType, onMove, ...field }:
 });
 
 /** Pars and stroke indexes, typed a row at a time as a printed card is read. */
-export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactElement {
-  const par = totalPar(draft);
-  const drawn = Math.min(draft.holes, useDeferredValue(Infinity, FIRST_HOLES));
+export function CardGrid({
+  card,
+  problems,
+  inputs,
+  prefix = '',
+  owner,
+  next = '',
+  onChange,
+}: Props): ReactElement {
+  const par = totalPar(card);
+  const drawn = Math.min(card.holes, useDeferredValue(Infinity, FIRST_HOLES));
 
   const onMove = useSteadyCallback((row: CardRow, hole: number) => {
-    if (hole <= draft.holes) inputs.focus(`${row}.${hole}`);
-    else inputs.focus(row === 'par' ? 'strokeIndex.1' : 'tees.0.rating');
+    if (hole <= card.holes) inputs.focus(`${prefix}${row}.${hole}`);
+    else inputs.focus(row === 'par' ? `${prefix}strokeIndex.1` : next);
   });
 
   const onType = useSteadyCallback((row: CardRow, hole: number, text: string) => {
-    const typed = withTyped(draft, row, hole, text);
-    onChange(typed.draft);
+    const typed = typedRow(card, row, hole, text);
+    onChange(row, typed.cells);
     if (typed.filled > 0) onMove(row, hole + typed.filled);
   });
 
   const cell = ({ row, name }: (typeof ROWS)[number], hole: number) => (
     <Cell
-      {...{ row, hole, inputs, onType, onMove }}
-      label={`${name}, hole ${hole}`}
-      value={draft[row][hole - 1]}
+      {...{ row, hole, inputs, prefix, onType, onMove }}
+      label={`${name}, hole ${hole}${owner ? `, ${owner}` : ''}`}
+      value={card[row][hole - 1]}
       invalid={problems.some(({ field, holes }) => field === row && holes.includes(hole))}
     />
   );
@@ -88,7 +102,7 @@ export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactEle
         </Text>
         {holes.map((hole) => (
           <View key={hole} style={styles.cell}>
-            {hole <= draft.holes && draw(hole)}
+            {hole <= card.holes && draw(hole)}
           </View>
         ))}
       </View>
@@ -113,18 +127,18 @@ export function CardGrid({ draft, problems, inputs, onChange }: Props): ReactEle
   }
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.card}>
       {oneTo(Math.ceil(drawn / HOLES_ACROSS)).map((nth) => block((nth - 1) * HOLES_ACROSS + 1))}
       <Text variant="detail">
         {par === null ? '' : `Par ${par}. `}Each cell moves on by itself. For stroke index (SI) 1, type 01 or
         press Next.
       </Text>
-    </Card>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md, paddingHorizontal: 10 },
+  card: { gap: space.md },
   block: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   heading: { width: 30 },

@@ -27,12 +27,9 @@ export function CourseForm({ title, subtitle, kept, savedTees = [], onSave, chil
   const isPainted = useIsPainted();
   const problems = draftProblems(draft);
 
-  const named = (name: string) => ({
+  const text = (name: 'name' | 'town' | 'location') => ({
     ref: inputs.refOf(name),
     error: tried ? problems.fields[name] : undefined,
-  });
-  const text = (name: 'name' | 'town' | 'location') => ({
-    ...named(name),
     value: draft[name],
     autoComplete: 'off' as const,
     onChangeText: (typed: string) => change({ ...draft, [name]: typed }),
@@ -70,10 +67,9 @@ export function CourseForm({ title, subtitle, kept, savedTees = [], onSave, chil
       {isPainted && (
         <>
           <TeeList
-            tees={draft.tees}
-            savedTees={savedTees}
+            {...{ draft, savedTees, inputs }}
             onChange={(tees) => change({ ...draft, tees })}
-            propsOf={named}
+            errors={tried ? problems.fields : {}}
           />
           <TextField
             label="Location"

@@ -1,32 +1,37 @@
 import { mdiDeleteOutline, mdiPlus } from '@mdi/js';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, Heading, type TextField } from '@/components/common';
+import { Button, Card, Heading } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
+import type { Inputs } from '@/hooks/useInputs';
+import type { CourseDraft } from '@/presenters/course/courseDraft';
 import { blankTee, type TeeDraft } from '@/presenters/course/teeDraft';
 import { newId } from '@/services/ids';
 import { space } from '@/theme';
 import { TeeFields } from './TeeFields';
 
 interface Props {
-  tees: TeeDraft[];
+  draft: CourseDraft;
   /** These cannot be removed. */
   savedTees: readonly { id: string }[];
   onChange: (tees: TeeDraft[]) => void;
-  /** What the form gives a field such as "tees.0.slope". */
-  propsOf: (name: string) => Partial<ComponentProps<typeof TextField>>;
+  inputs: Inputs;
+  /** By field, such as "tees.0.slope". */
+  errors: Record<string, string | undefined>;
 }
 
-export function TeeList({ tees, savedTees, onChange, propsOf }: Props): ReactElement {
+export function TeeList({ draft, savedTees, onChange, inputs, errors }: Props): ReactElement {
+  const { tees } = draft;
   return (
     <>
       <Heading title="Tees" />
       {tees.map((tee, place) => (
         <Card key={tee.id} aria-label={`Tees ${place + 1}`} style={styles.tee}>
           <TeeFields
-            tee={tee}
+            {...{ tee, inputs, errors }}
+            course={draft}
             onChange={(next) => onChange(tees.map((each) => (each === tee ? next : each)))}
-            propsOf={(field) => propsOf(`tees.${place}.${field}`)}
+            prefix={`tees.${place}.`}
           />
           {tees.length > 1 && !savedTees.some(({ id }) => id === tee.id) && (
             <Button
@@ -50,4 +55,4 @@ export function TeeList({ tees, savedTees, onChange, propsOf }: Props): ReactEle
   );
 }
 
-const styles = StyleSheet.create({ tee: { gap: space.sm } });
+const styles = StyleSheet.create({ tee: { gap: space.sm, paddingHorizontal: 10 } });

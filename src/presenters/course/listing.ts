@@ -41,3 +41,17 @@ export const courseSummary = (course: Course): string =>
 /** "71.2 / 128". */
 export const teeFigures = ({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): string =>
   rating === undefined ? 'unrated' : `${rating.toFixed(1)} / ${slope}`;
+
+/** "Rating 70.6 · Slope 128", then any nines' ratings and the tees' own par. */
+export function teeSummary(tee: Tee): string {
+  const { rating, slope, front, back, par, strokeIndex } = tee;
+  return [
+    rating === undefined ? 'Unrated' : `Rating ${rating.toFixed(1)} · Slope ${slope}`,
+    front && `Front 9: ${teeFigures(front)}`,
+    back && `Back 9: ${teeFigures(back)}`,
+    par && `Par ${coursePar({ par })}`,
+    strokeIndex && 'Own stroke indexes',
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}
