@@ -104,3 +104,22 @@ test('inviting says that it needs a connection', async ({ phone, seed }) => {
   await button(page, 'Try again').click();
   await expect(button(page, 'Share link')).toBeEnabled();
 });
+
+test('"Open in the app" hands over the invite with its server, and the web app keeps to its own', async ({
+  phone,
+  seed,
+}) => {
+  const ana = await seed.user('Ana');
+  const code = await codeFor(ana, (await seed.group(ana)).id);
+  const page = await phone(null, `/join/${code}?roundId=r1&server=https://other.test`);
+  await page.evaluate(() =>
+    navigation.addEventListener('navigate', (event) => {
+      window.handedOver = event.destination.url;
+      event.preventDefault();
+    }),
+  );
+  await button(page, 'Open in the app').click();
+  const query = new URLSearchParams({ roundId: 'r1', server: new URL(page.url()).origin });
+  expect(await page.evaluate(() => window.handedOver)).toBe(`golftracker://join/${code}?${query}`);
+  await expect(shown(page, 'It all works here too')).toBeVisible();
+});

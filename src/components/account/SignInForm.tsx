@@ -83,7 +83,7 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
           message="You were signed out. Your scores are safe, and are sent once you are back in."
         />
       )}
-      {showsServer && <ServerRow fixed={invitation !== undefined} />}
+      {showsServer && <ServerRow />}
       {attempt.problem && <Notice tone="error" message={attempt.problem} />}
       {children}
       <AppleButton run={attempt.run} inviteCode={inviteCode} />

@@ -33,6 +33,7 @@ export function ServerGate({ server, children }: Props): ReactNode {
         <Message tone="error" title="This link cannot be opened" message={link.problem} actions={[cancel]} />
       ) : (
         <>
+          <LeavingNotice />
           {problem && <Notice tone="error" message={problem} />}
           <Message
             icon={mdiServerOutline}
@@ -43,7 +44,6 @@ export function ServerGate({ server, children }: Props): ReactNode {
               { ...cancel, disabled: busy },
             ]}
           />
-          <LeavingNotice />
         </>
       )}
     </Page>

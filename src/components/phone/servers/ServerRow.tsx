@@ -8,12 +8,10 @@ import { ServerSheet } from './ServerSheet';
 interface Props {
   /** Offers only a quiet way to another server. */
   folded?: boolean;
-  /** Offers no way to another, as when a link has brought this one. */
-  fixed?: boolean;
 }
 
-/** Names the chosen server. */
-export function ServerRow({ folded, fixed }: Props): ReactElement {
+/** Names the chosen server, and leads to the others. */
+export function ServerRow({ folded }: Props): ReactElement {
   const server = useServers().chosen!;
   const [choosing, setChoosing] = useState(false);
   const choose = (): void => setChoosing(true);
@@ -29,7 +27,7 @@ export function ServerRow({ folded, fixed }: Props): ReactElement {
             subtitle={
               isEncrypted(server) ? undefined : 'Not encrypted. Use it only on a network that you trust.'
             }
-            onPress={fixed ? undefined : choose}
+            onPress={choose}
           />
         </Card>
       )}
