@@ -1,4 +1,6 @@
-import { league } from '../server/testing/fixtures';
+import { setTimeout } from 'node:timers/promises';
+import { sql } from 'kysely';
+import { league, score } from '../server/testing/fixtures';
 import { startCluster } from '../server/testing/postgresCluster';
 import { installations } from './testing/installation';
 import { expectNothingLost, scoreSteadily, storedIds } from './testing/load';
@@ -32,6 +34,29 @@ test('with two processes and eight concurrent writers, a polling client misses n
   while (await poll());
 
   expect(seen.sort()).toEqual(loads.flatMap((load) => load.acknowledged).sort());
+});
+
+test('a poll held by one process hears of a score sent to another, even after they lose their connections', async () => {
+  const first = await (await install()).start();
+  const second = await first.sibling().start();
+  const { ana, ben, createRound } = await league(first);
+  const round = await createRound([[ana, ben]]);
+  async function expectToHear(hole) {
+    const { cursor } = await ben.read('/sync');
+    const held = second.client(ben.token).read(`/sync?since=${cursor}&wait=30`);
+    await second.client(ben.token).read(`/sync?since=${cursor}&wait=0.2`);
+    await round.enter(ana, [score(ana, hole, 4)]);
+    const ranOut = setTimeout(20_000, 'ran out', { ref: false });
+    expect(await Promise.race([held, ranOut])).toMatchObject({ changes: { entries: [{ hole }] } });
+  }
+
+  await expectToHear(1);
+  const { rows } = await first.withDb((db) =>
+    sql`select pg_terminate_backend(pid) from pg_stat_activity
+      where datname = current_database() and query ~ '^(listen|select pg_notify)'`.execute(db),
+  );
+  expect(rows).toHaveLength(2);
+  await expectToHear(2);
 });
 
 describe('on a cluster of its own', () => {

@@ -8,6 +8,9 @@ import type { Context } from './context';
 import { routes } from './routes';
 
 declare module 'fastify' {
+  interface FastifyInstance {
+    authenticate: ReturnType<typeof authenticator>;
+  }
   interface FastifyRequest {
     session: Session | null;
   }
@@ -43,6 +46,7 @@ export async function serveApi(
     timeWindow: millisecondsInMinute,
     keyGenerator: (request) => request.session?.tokenHash ?? request.ip,
   });
+  api.decorate('authenticate', authenticate);
 
   for (const route of routes) {
     api.route({
@@ -58,7 +62,8 @@ export async function serveApi(
         reply.header('retry-after', calls.ttlInSeconds);
         throw new Refusal('too_many', 'Too many calls. Wait a minute, then try again.');
       },
-      handler: async (request) => (await route.handle(context, request, request.session as Session)) ?? {},
+      handler: async (request, reply) =>
+        (await route.handle(context, request, request.session as Session, reply)) ?? {},
     });
   }
 }

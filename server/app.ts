@@ -8,6 +8,7 @@ import { healthCheck } from './health';
 import { createMailer } from './mail';
 import { servePages } from './pages';
 import type { Settings } from './settings';
+import { News } from './sync/News';
 import { serveWebApp } from './web';
 
 export const CALLS_PER_MINUTE = 3000;
@@ -22,8 +23,10 @@ export interface AppOptions extends Partial<Settings> {
 /** The API, and the web app if there is a `webDir`. The caller opens and closes the database. */
 export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   const { db, now = Date.now, publicUrl, apple, webDir, log = console.error } = options;
+  const news = new News();
   const context: Context = {
     db,
+    news,
     now,
     publicUrl,
     inviteOnly: options.inviteOnly,
@@ -49,6 +52,10 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     return503OnClosing: false,
     frameworkErrors: sendError,
   });
+  app.addHook('preClose', async () => news.close());
+  if (options.databaseUrl) {
+    app.addHook('onClose', await (await import('./sync/postgresRelay')).relayNews(news, options.databaseUrl));
+  }
   app.setErrorHandler(sendError);
   app.setNotFoundHandler((request, reply) => sendError({ statusCode: 404 }, request, reply));
   app.register((api) => serveApi(api, context, options.callsPerMinute ?? CALLS_PER_MINUTE));

@@ -23,21 +23,27 @@ export class StandIn {
   }
 
   /** For axios. */
-  adapter = async (config) => {
-    const { since } = config.params ?? {};
+  adapter = (config) => {
+    let timer;
+    const gaveUp = new Promise((_, reject) => {
+      const giveUp = () => reject(new Error('Timed out'));
+      config.signal?.addEventListener('abort', giveUp);
+      if (config.timeout) timer = setTimeout(giveUp, config.timeout);
+    });
+    return Promise.race([this.carry(config, gaveUp), gaveUp]).finally(() => clearTimeout(timer));
+  };
+
+  private async carry(config, gaveUp) {
+    const query = new URLSearchParams(Object.entries(config.params ?? {}).filter(([, value]) => value));
     const request = {
       method: config.method.toUpperCase(),
-      url: config.url + (since ? `?since=${encodeURIComponent(since)}` : ''),
+      url: config.url + (query.size > 0 ? `?${query}` : ''),
       headers: config.headers.toJSON(),
       payload: typeof config.data === 'object' ? Buffer.from(config.data) : config.data,
     };
     if (this.offline) throw new Error('Network Error');
     this.requests.push(request);
-    if (this.slow > 0) {
-      const aborted = new Promise((resolve) => config.signal?.addEventListener('abort', resolve));
-      await Promise.race([pause(Math.min(this.slow, config.timeout)), aborted]);
-      if (this.slow > config.timeout || config.signal?.aborted) throw new Error('Timed out');
-    }
+    if (this.slow > 0) await (this.slow === Infinity ? gaveUp : Promise.race([pause(this.slow), gaveUp]));
     const reply = (status, data) => ({ status, data, headers: {}, config });
     if (this.wifiLoginPage) return reply(200, '<html><h1>Clubhouse wifi</h1></html>');
     if (this.conflict && request.method === 'POST')
@@ -51,5 +57,5 @@ export class StandIn {
     await beforeReply?.();
     if (loseReplies) throw new Error('Network Error');
     return reply(statusCode, body);
-  };
+  }
 }

@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyReply, FastifyRequest } from 'fastify';
 import type { GenericSchema } from 'valibot';
 import { Refusal } from '@/contract/refusal';
 import type { Session } from '../auth/sessions';
@@ -17,7 +17,10 @@ interface Described {
 export type Route = Described &
   (
     | { open: true; handle: (context: Context, request: FastifyRequest) => unknown }
-    | { open?: false; handle: (context: Context, request: FastifyRequest, session: Session) => unknown }
+    | {
+        open?: false;
+        handle: (context: Context, request: FastifyRequest, session: Session, reply: FastifyReply) => unknown;
+      }
   );
 
 /** The id or invite code in the path. Text that could be neither becomes one that finds nothing. */

@@ -35,7 +35,8 @@ const addCommit = prepared((db, scope_id: string, version: number, tag: string) 
   db.insertInto('commits').values({ scope_id, version, tag }),
 );
 
-async function runLocked<T>(db: Db, now: number, scopeIds: string[], work: Work<T>): Promise<T> {
+/** Gives the outcome, and the scopes whose readers may have news. */
+async function runLocked<T>(db: Db, now: number, scopeIds: string[], work: Work<T>): Promise<[T, string[]]> {
   const locked = new Map<string, number>();
   const raised = new Map<string, number>();
   const write: Write = {
@@ -58,7 +59,8 @@ async function runLocked<T>(db: Db, now: number, scopeIds: string[], work: Work<
     await setCounter(db, scopeId, version, tag);
     await addCommit(db, scopeId, version, tag);
   }
-  return outcome;
+  // Joining a group only locks the user's own scope, yet their waiting phones must hear of it.
+  return [outcome, raised.size > 0 ? [...locked.keys()] : []];
 }
 
 type Work<T> = (write: Write) => Promise<T>;
@@ -69,10 +71,14 @@ const TRIES = 3;
  * Runs `work` in one transaction whose first statements lock the scopes' counters. Versions therefore
  * commit in order, and a reader who has seen a counter has missed nothing below it.
  */
-export async function writing<T>({ db, now }: Context, scopeIds: string[], work: Work<T>): Promise<T> {
+export async function writing<T>({ db, now, news }: Context, scopeIds: string[], work: Work<T>): Promise<T> {
   for (let tried = 1; ; tried++) {
     try {
-      return await db.transaction().execute((trx) => runLocked(trx, now(), scopeIds, work));
+      const [outcome, touched] = await db
+        .transaction()
+        .execute((trx) => runLocked(trx, now(), scopeIds, work));
+      news?.announce(touched);
+      return outcome;
     } catch (error) {
       if (tried === TRIES || !isLostRace(error)) throw error;
     }

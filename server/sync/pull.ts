@@ -49,8 +49,11 @@ export function pull(context: Context, { tokenHash, userId }: Session, since: st
   });
 }
 
+export const isUpToDate = ({ latest, userId }: Session, since: string): boolean =>
+  since === encodeCursor(latest, userId);
+
 /** Like `pull`, but when nothing has changed the query that checked the token is the only one. */
 export function poll(context: Context, session: Session, since: string): SyncPage | Promise<SyncPage> {
-  if (since !== encodeCursor(session.latest, session.userId)) return pull(context, session, since);
+  if (!isUpToDate(session, since)) return pull(context, session, since);
   return { cursor: since, hasMore: false, serverTime: isoTime(context.now()), changes: noChanges() };
 }

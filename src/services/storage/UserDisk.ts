@@ -16,10 +16,13 @@ import type { KeyValueStore } from './types';
 export interface Snapshot {
   records: Records;
   cursor: string | null;
+  /** The first pull has got only this far. */
+  partial?: true;
 }
 
-interface Head {
-  cursor: string | null;
+export const isPulled = ({ cursor, partial }: Snapshot): boolean => cursor !== null && !partial;
+
+interface Head extends Omit<Snapshot, 'records'> {
   /** New on every write, so that another tab can tell that its copy is stale. */
   revision: string;
 }
@@ -60,7 +63,11 @@ export class UserDisk {
     this.layout = new Map(lists);
     this.lacksHistory = skipped.length > 0;
     this.revision = head?.revision;
-    return { records: gather(this.layout, this.profile), cursor: head?.cursor ?? null };
+    return {
+      records: gather(this.layout, this.profile),
+      cursor: head?.cursor ?? null,
+      partial: head?.partial,
+    };
   }
 
   async isSnapshotStale(): Promise<boolean> {
@@ -68,7 +75,7 @@ export class UserDisk {
   }
 
   /** Writes only the keys whose records changed. Cut short, it leaves the old cursor, so the pull is repeated. */
-  async writeSnapshot({ records, cursor }: Snapshot, revision: string): Promise<void> {
+  async writeSnapshot({ records, ...reached }: Snapshot, revision: string): Promise<void> {
     const layout = layOut(records);
     for (const [key, list] of layout) {
       if (sameItems(list, this.layout.get(key))) continue;
@@ -79,7 +86,7 @@ export class UserDisk {
       await this.store.remove(this.prefix + key);
       this.layout.delete(key);
     }
-    await this.store.set(`${this.prefix}head`, JSON.stringify({ cursor, revision } satisfies Head));
+    await this.store.set(`${this.prefix}head`, JSON.stringify({ ...reached, revision } satisfies Head));
     this.revision = revision;
   }
 

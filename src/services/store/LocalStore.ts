@@ -9,7 +9,7 @@ import {
 import type { Course, Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { KeyValueStore } from '../storage/types';
-import { type Snapshot, UserDisk } from '../storage/UserDisk';
+import { isPulled, type Snapshot, UserDisk } from '../storage/UserDisk';
 import { type Change, itemOf } from './changes';
 import { labelOf } from './labels';
 import { emptyRecords, including } from './records';
@@ -137,8 +137,8 @@ export class LocalStore {
 
   /** Keeps courses from a search, so that they can be chosen with no signal. */
   async rememberCourses(courses: Course[]): Promise<void> {
-    await this.update(({ records, cursor }) => ({
-      snapshot: { cursor, records: { ...records, courses: including(records.courses, courses) } },
+    await this.update(({ records, ...reached }) => ({
+      snapshot: { ...reached, records: { ...records, courses: including(records.courses, courses) } },
       answeredIds: [],
       changes: [],
     }));
@@ -152,7 +152,7 @@ export class LocalStore {
       const update = decide(this.snapshot, this.queue.changes);
       if (!update) return false;
       // Whoever has seen Home can count on it with no signal, so the first pull is stored before it is shown.
-      const isFirstPull = this.snapshot.cursor === null;
+      const isFirstPull = !isPulled(this.snapshot);
       this.snapshot = update.snapshot;
       this.queue.put(update.changes);
       this.queue.finish(update.answeredIds);
@@ -199,7 +199,7 @@ export class LocalStore {
   private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
     const { changes: queue, unsavedIds } = this.queue;
     const { lacksHistory } = this.disk;
-    this.state.setState({ view, queue, unsavedIds, lacksHistory, pulled: this.snapshot.cursor !== null });
+    this.state.setState({ view, queue, unsavedIds, lacksHistory, pulled: isPulled(this.snapshot) });
   }
 
   private async readDisk(hurried = false): Promise<void> {

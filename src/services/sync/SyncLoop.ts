@@ -1,7 +1,12 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
+import { playersOf } from '@/contract/players';
 import { type Api, ServerRefusal } from '../api/client';
 import type { LocalState, LocalStore } from '../store/LocalStore';
 import { exchange, isSignedOut } from './exchange';
+import { insisting } from './insist';
+import { nextRun } from './nextRun';
+import { HOLD_SECONDS, Pace } from './Pace';
+import { fetchPage, takeIn } from './pages';
 
 export interface SyncStatus {
   /** When the phone last had all that the server had, on the server's clock. */
@@ -12,26 +17,21 @@ export interface SyncStatus {
   pulledRounds: number;
 }
 
-const DELAYS_MS = {
-  /** Lets a run of taps paint, and travel together. */
-  afterChange: 250,
-  livePoll: 2000,
-  idlePoll: 6000,
-  firstRetry: 500,
-  longestLiveRetry: 4000,
-  longestRetry: 30_000,
-  storeSyncTime: 30_000,
-};
-const TIMEOUTS_MS = { usual: 7000, patient: 45_000 };
+/** Lets a run of taps paint, and travel together. */
+const AFTER_CHANGE_MS = 200;
+const STORE_SYNC_TIME_EVERY_MS = 30_000;
+const HELD_POLL_TIMEOUT_MS = (HOLD_SECONDS + 4) * 1000;
+const PLAYERS_IN_A_CROWD = 33;
+const UNREACHABLE = 'The server cannot be reached.';
 
 /** Decides when to talk to the server. */
 export class SyncLoop {
   readonly status: StoreApi<SyncStatus>;
   private timer?: ReturnType<typeof setTimeout>;
   private dueAt = Infinity;
-  private running?: { done: Promise<void>; abort: AbortController };
+  private running?: { done: Promise<void>; abort: AbortController; held: boolean };
   private runAgain = false;
-  private failures = 0;
+  private readonly pace = new Pace();
   private watchers = 0;
   private foreground = true;
   private connected = true;
@@ -55,14 +55,14 @@ export class SyncLoop {
   async syncNow(): Promise<void> {
     this.running?.abort.abort();
     await this.running?.done;
-    this.failures = 0;
+    this.pace.forgetLine();
     await this.run();
   }
 
-  /** Polls quickly until the returned function is called. */
+  /** Wants news at once until the returned function is called. */
   watchRound(): () => void {
     this.watchers++;
-    if (this.connected) this.schedule(0);
+    if (this.connected && !this.running) this.schedule(0);
     return () => void this.watchers--;
   }
 
@@ -77,6 +77,7 @@ export class SyncLoop {
     if (foreground === this.foreground) return;
     this.foreground = foreground;
     if (this.connected && (foreground || this.hasUnsent())) void this.syncNow();
+    else this.endHold();
   }
 
   async stop(): Promise<void> {
@@ -98,7 +99,7 @@ export class SyncLoop {
       const was = known.get(change.id);
       return !change.refusal && (!was || was.refusal);
     });
-    if (sendable && this.connected) this.schedule(DELAYS_MS.afterChange);
+    if (sendable && this.connected) this.schedule(AFTER_CHANGE_MS);
   }
 
   /** Brings the next try forward, and never puts it off. */
@@ -109,9 +110,18 @@ export class SyncLoop {
     this.dueAt = dueAt;
     this.timer = setTimeout(() => {
       this.dueAt = Infinity;
+      this.endHold();
       if (this.running) this.runAgain = true;
       else if (this.foreground || this.hasUnsent()) void this.run();
     }, delay);
+  }
+
+  private endHold(): void {
+    if (this.running?.held) this.running.abort.abort();
+  }
+
+  private canSend(): boolean {
+    return !!nextRun(this.store.state.getState().queue, this.store.snapshot.records, new Set());
   }
 
   private run(): Promise<void> {
@@ -121,51 +131,58 @@ export class SyncLoop {
     this.dueAt = Infinity;
     this.runAgain = false;
     const abort = new AbortController();
-    const done = this.attempt(abort.signal).then(() => {
+    const held = this.pace.mayHold && this.foreground && !this.canSend();
+    const done = this.attempt(held, abort.signal).then((worked) => {
       this.running = undefined;
-      this.schedule(this.nextDelay());
+      // News may have freed scores that were waiting for a confirmation.
+      const isDue = held ? this.runAgain || this.canSend() : worked && this.runAgain;
+      this.schedule(isDue ? 0 : this.nextDelay());
     });
-    this.running = { done, abort };
+    this.running = { done, abort, held };
     return done;
   }
 
-  private async attempt(signal: AbortSignal): Promise<void> {
+  private async talk(held: boolean, signal: AbortSignal): Promise<void> {
     const { store, api, status } = this;
-    // Most tries give up early, since a hanging request is the usual fault; some wait for a slow, large reply.
-    const patient = store.snapshot.cursor === null || this.failures % 4 === 3;
-    const options = { signal, timeout: patient ? TIMEOUTS_MS.patient : TIMEOUTS_MS.usual };
+    const link = {
+      store,
+      api: insisting(api, { signal, onSilence: () => status.setState({ problem: UNREACHABLE }) }),
+      onProgress: (pulledRounds: number) => status.setState({ pulledRounds }),
+    };
+    const { unsavedIds, storageFailed } = store.state.getState();
+    if (storageFailed || unsavedIds.size > 0) await store.flush();
+    if (!held) return exchange(link);
+    const since = store.snapshot.cursor;
+    const hold = { signal, timeout: HELD_POLL_TIMEOUT_MS, params: { wait: HOLD_SECONDS } };
+    await takeIn(link, await fetchPage({ store, api }, since, hold), since);
+  }
+
+  /** Resolves to whether it worked. */
+  private async attempt(held: boolean, signal: AbortSignal): Promise<boolean> {
+    const { store, status, pace } = this;
+    const { cursor } = store.snapshot;
+    pace.started(held);
     try {
-      const { unsavedIds, storageFailed } = store.state.getState();
-      if (storageFailed || unsavedIds.size > 0) await store.flush();
-      await exchange({
-        store,
-        api,
-        options,
-        onProgress: (pulledRounds) => status.setState({ pulledRounds }),
-      });
-      this.failures = 0;
-      const syncedAt = store.now();
-      status.setState({ syncedAt, problem: null });
-      const stored = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? 0;
-      if (syncedAt - stored > DELAYS_MS.storeSyncTime) store.setDeviceValue('syncedAt', syncedAt);
+      await this.talk(held, signal);
     } catch (error) {
-      if (signal.aborted) return;
-      if (isSignedOut(error)) return this.onSignedOut();
-      this.failures++;
-      status.setState({
-        problem: error instanceof ServerRefusal ? error.message : 'The server cannot be reached.',
-      });
+      if (signal.aborted) return false;
+      if (isSignedOut(error)) this.onSignedOut();
+      else if (!held)
+        status.setState({ problem: error instanceof ServerRefusal ? error.message : UNREACHABLE });
+      pace.failed(error);
+      return false;
     }
+    pace.succeeded(store.snapshot.cursor !== cursor);
+    const syncedAt = store.now();
+    status.setState({ syncedAt, problem: null });
+    const stored = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? 0;
+    if (syncedAt - stored > STORE_SYNC_TIME_EVERY_MS) store.setDeviceValue('syncedAt', syncedAt);
+    return true;
   }
 
   private nextDelay(): number {
-    // A device that reports no network may still reach a server of its own, so it keeps trying, slowly.
-    if (!this.connected && this.failures > 0) return DELAYS_MS.longestRetry;
-    if (this.failures === 0) {
-      if (this.runAgain) return 0;
-      return this.watchers > 0 ? DELAYS_MS.livePoll : DELAYS_MS.idlePoll;
-    }
-    const longest = this.watchers > 0 ? DELAYS_MS.longestLiveRetry : DELAYS_MS.longestRetry;
-    return Math.min(longest, DELAYS_MS.firstRetry * 2 ** this.failures) * (0.5 + Math.random() / 2);
+    const live = Object.values(this.store.view.rounds).filter(({ state }) => state === 'live');
+    const crowded = live.some((round) => playersOf(round).length >= PLAYERS_IN_A_CROWD);
+    return this.pace.nextDelay({ watching: this.watchers > 0, crowded, connected: this.connected });
   }
 }

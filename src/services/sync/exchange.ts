@@ -2,6 +2,7 @@ import { commandRules } from '@/contract/commands';
 import type { SyncPage } from '@/contract/records';
 import type { EntryResult } from '@/contract/schemas/entries';
 import { ServerRefusal, Unreachable } from '../api/client';
+import { isPulled } from '../storage/UserDisk';
 import { type Change, commandOf } from '../store/changes';
 import { nextRun } from './nextRun';
 import { type Answer, type Link, pull, received, takeIn } from './pages';
@@ -35,14 +36,14 @@ function answerFrom(run: Change[], results: EntryResult[] | undefined): Answer {
 
 /** Resolves to whether the reply also brought the phone up to date. */
 async function send(link: Link, run: Change[]): Promise<boolean> {
-  const { store, api, options } = link;
+  const { store, api } = link;
   const { type, targetId, body } = commandOf(run, store.device.id);
   const since = store.snapshot.cursor;
   const path = commandRules[type].path.replace(':id', targetId);
   const headers = type === 'enterScores' ? {} : { 'Idempotency-Key': run[0].id };
   try {
     type Reply = { results?: EntryResult[]; sync?: SyncPage };
-    const { results, sync } = await api.post<Reply>(path, body, { ...options, headers, params: { since } });
+    const { results, sync } = await api.post<Reply>(path, body, { headers, params: { since } });
     await takeIn(link, received(store, sync), since, answerFrom(run, results));
     return true;
   } catch (error) {
@@ -65,7 +66,7 @@ export async function exchange(link: Link): Promise<void> {
   const { store } = link;
   const stuckIds = new Set<string>();
   const failures: unknown[] = [];
-  let upToDate = store.snapshot.cursor === null;
+  let upToDate = !isPulled(store.snapshot);
   if (upToDate) await pull(link);
 
   for (;;) {

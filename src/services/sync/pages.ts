@@ -2,6 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { recordsNamed } from '@/contract/commands';
 import type { SyncPage } from '@/contract/records';
 import { type Api, Unreachable } from '../api/client';
+import { isPulled } from '../storage/UserDisk';
 import type { Change } from '../store/changes';
 import type { LocalStore } from '../store/LocalStore';
 import { emptyRecords, type Records, withOldEntriesDropped, withPage } from '../store/records';
@@ -9,8 +10,7 @@ import { emptyRecords, type Records, withOldEntriesDropped, withPage } from '../
 export interface Link {
   store: LocalStore;
   api: Api;
-  options?: AxiosRequestConfig;
-  /** Told how many rounds a fresh pull has brought so far. */
+  /** Told how many rounds a first pull has brought so far. */
   onProgress?: (rounds: number) => void;
 }
 
@@ -33,8 +33,15 @@ export function received(store: LocalStore, page: SyncPage | undefined): SyncPag
   return page;
 }
 
-async function fetchPage({ store, api, options }: Link, since: string | null): Promise<SyncPage> {
-  return received(store, await api.get<SyncPage>('/sync', { ...options, params: { since } }));
+export async function fetchPage(
+  { store, api }: Link,
+  since: string | null,
+  options?: AxiosRequestConfig,
+): Promise<SyncPage> {
+  return received(
+    store,
+    await api.get<SyncPage>('/sync', { ...options, params: { since, ...options?.params } }),
+  );
 }
 
 const targetsOf = (queue: Change[]): Set<string> => new Set(queue.map(({ command }) => command.targetId));
@@ -63,7 +70,6 @@ async function pullAfresh(link: Link): Promise<void> {
     page = await fetchPage(link, page?.cursor ?? null);
     if (page.reset) throw new Unreachable();
     fresh = withPage(fresh, page);
-    link.onProgress?.(Object.keys(fresh.rounds).length);
   } while (page.hasMore);
 
   const { cursor } = page;
@@ -89,18 +95,21 @@ export async function takeIn(
   if (page.reset) return pullAfresh(link);
   const { answeredIds, refused } = page.hasMore ? NO_ANSWER : answer;
   if (page.cursor === since && answer === NO_ANSWER) return;
-  const stored = await link.store.update(({ records: before, cursor }, queue) => {
+  const stored = await link.store.update((snapshot, queue) => {
+    const { records: before, cursor } = snapshot;
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;
     const merged = withPage(before, page);
     const records = page.hasMore ? merged : withOldEntriesDropped(merged, targetsOf(queue));
     const changes = [...worthRetrying(queue, before, records), ...refused];
-    return { snapshot: { records, cursor: page.cursor }, answeredIds, changes };
+    const partial = page.hasMore && !isPulled(snapshot);
+    if (partial) link.onProgress?.(Object.keys(records.rounds).length);
+    return { snapshot: { records, cursor: page.cursor, ...(partial && { partial }) }, answeredIds, changes };
   });
   if (stored && page.hasMore) await takeIn(link, await fetchPage(link, page.cursor), page.cursor, answer);
 }
 
 export async function pull(link: Link): Promise<void> {
   const since = link.store.snapshot.cursor;
-  await (since === null ? pullAfresh(link) : takeIn(link, await fetchPage(link, since), since));
+  await takeIn(link, await fetchPage(link, since), since);
 }

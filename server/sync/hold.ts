@@ -1,0 +1,44 @@
+import type { ServerResponse } from 'node:http';
+import type { Session } from '../auth/sessions';
+import type { News } from './News';
+
+interface Hold {
+  news: News;
+  seconds: number;
+  response: ServerResponse;
+  isQuiet: (session: Session) => boolean;
+  /** Checks the token afresh, so that nothing goes to someone signed out or removed meanwhile. */
+  recheck: () => Promise<Session>;
+}
+
+/** Waits, with no database connection, for news or the time to run out. Gives the session as it then stands. */
+export async function hold(
+  session: Session,
+  { news, seconds, response, isQuiet, recheck }: Hold,
+): Promise<Session> {
+  let over = false;
+  let wake = (): void => {};
+  const end = (): void => {
+    over = true;
+    wake();
+  };
+  const scopeIds = session.latest.positions.map(({ scopeId }) => scopeId);
+  const stopListening = news.listen(scopeIds, () => wake());
+  const timer = setTimeout(end, seconds * 1000);
+  response.once('close', end);
+  try {
+    while (!news.closed) {
+      // Listening starts before each look, so no commit falls between the two.
+      const woken = new Promise<void>((resolve) => (wake = resolve));
+      const current = await recheck();
+      if (over || !isQuiet(current)) return current;
+      await woken;
+    }
+    return session;
+  } finally {
+    stopListening();
+    clearTimeout(timer);
+    // A stopping server would otherwise wait for this connection to time out.
+    if (news.closed) response.setHeader('connection', 'close');
+  }
+}
