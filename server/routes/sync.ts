@@ -15,15 +15,20 @@ function secondsToWait(request: FastifyRequest): number {
   return Math.min(Number(wait), LONGEST_WAIT_SECONDS);
 }
 
-async function sync(context: Context, request: FastifyRequest, session: Session, { raw: response }: FastifyReply): Promise<SyncPage> {
-      const { news } = context;
-      const since = queryText(request, 'since') ?? '';
-      const seconds = secondsToWait(request);
-      const isQuiet = (current: Session): boolean => isUpToDate(current, since);
-      const recheck = (): Promise<Session> => request.server.authenticate(request.headers.authorization);
-      const waits = news && seconds > 0 && isQuiet(session);
-      const current = waits ? await hold(session, { news, seconds, response, isQuiet, recheck }) : session;
-      return poll(context, current, since);
+async function sync(
+  context: Context,
+  request: FastifyRequest,
+  session: Session,
+  { raw: response }: FastifyReply,
+): Promise<SyncPage> {
+  const { news } = context;
+  const since = queryText(request, 'since') ?? '';
+  const seconds = secondsToWait(request);
+  const isQuiet = (current: Session): boolean => isUpToDate(current, since);
+  const recheck = (): Promise<Session> => request.server.authenticate(request.headers.authorization);
+  const waits = news && seconds > 0 && isQuiet(session);
+  const current = waits ? await hold(session, { news, seconds, response, isQuiet, recheck }) : session;
+  return poll(context, current, since);
 }
 
 export const syncRoutes: Route[] = [
