@@ -55,6 +55,8 @@ export async function serveApi(
       // Runs before the body is read, so that a stranger's body never is.
       async onRequest(request: FastifyRequest, reply: FastifyReply) {
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
+        // A reply that is streamed would otherwise have no type.
+        reply.type('application/json; charset=utf-8');
         if (!route.open) request.session = await authenticate(request.headers.authorization);
         if (route.path === '/health') return;
         const calls = await countCall(request);

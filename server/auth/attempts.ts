@@ -44,19 +44,8 @@ export async function countAttempt(
   return count;
 }
 
-async function countsWhere(
-  { db, now }: Context,
-  column: 'key' | 'account',
-  value: string,
-): Promise<number[]> {
-  const rows = await db
-    .selectFrom('sign_in_attempts')
-    .select('count')
-    .where(column, '=', value)
-    .where('expires_at', '>', isoTime(now()))
-    .execute();
-  return rows.map(({ count }) => count);
-}
+const counts = ({ db, now }: Context) =>
+  db.selectFrom('sign_in_attempts').select('count').where('expires_at', '>', isoTime(now()));
 
 export async function forgetAttempts(db: Db, email: string): Promise<void> {
   await db
@@ -69,9 +58,12 @@ export async function forgetAttempts(db: Db, email: string): Promise<void> {
 async function takeTry(context: Context, key: string, { email, ownDevice }: Guesser): Promise<number> {
   if (ownDevice) return WRONG_PER_GUESSER - (await countAttempt(context, key, devicesKey(email)));
   const own = await countAttempt(context, key, strangersKey(email));
-  const counts = await countsWhere(context, 'account', strangersKey(email));
+  const others = await counts(context)
+    .where('account', '=', strangersKey(email))
+    .where('key', '!=', key)
+    .execute();
   // What an address sends past its own limit must not use up everyone else's tries.
-  const all = counts.reduce((sum, count) => sum + Math.min(count, WRONG_PER_GUESSER), 0);
+  const all = others.reduce((sum, { count }) => sum + Math.min(count, WRONG_PER_GUESSER), own);
   const shared = Math.max(WRONG_PER_GUESSER - all, WRONG_WHEN_SLOWED - own);
   return Math.min(WRONG_PER_GUESSER - own, shared, WRONG_PER_ACCOUNT - all);
 }
@@ -84,8 +76,8 @@ export async function limitGuesses(
 ): Promise<boolean> {
   const { email, address, ownDevice } = guesser;
   const addressKey = sha256(`address ${address}`);
-  const [fromAddress = 0] = await countsWhere(context, 'key', addressKey);
-  if (!ownDevice && fromAddress >= WRONG_PER_ADDRESS) throw tooMany();
+  const fromAddress = await counts(context).where('key', '=', addressKey).executeTakeFirst();
+  if (!ownDevice && (fromAddress?.count ?? 0) >= WRONG_PER_ADDRESS) throw tooMany();
   const key = sha256(ownDevice ? `device ${email} ${ownDevice}` : `stranger ${email} ${address}`);
   // Counted before the check, so that guesses sent together get no more tries than guesses sent in turn.
   const triesLeft = await takeTry(context, key, guesser);

@@ -4,7 +4,7 @@ import { applyCommand, type Command, commandRules, recordsNamed } from '@/contra
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { saveCourse } from '../store/courses';
+import { notePlayed, saveCourse } from '../store/courses';
 import { saveGroup } from '../store/groups';
 import {
   addEntries,
@@ -18,6 +18,7 @@ import {
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
 import { loadProfile } from '../store/users';
 import { spreadProfile } from './account';
+import { checkCourseChange } from './courses';
 import { loadRecords } from './records';
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {
@@ -52,9 +53,13 @@ const rememberChange = prepared((db, user_id: string, key: string) =>
 async function store(write: Write, before: CommandContext, effects: Effects): Promise<void> {
   if (effects.profile) await spreadProfile(write, before.actor, effects.profile);
   if (effects.course) {
+    await checkCourseChange(write.db, before.course, effects.course);
     await saveCourse(write.db, effects.course);
     // Moves the author's cursor, so that their phone notices if a restore loses the course.
     write.nextVersion(userScope(before.actor.id));
+  }
+  if (before.course && effects.round?.courseId === before.course.id) {
+    await notePlayed(write.db, roundScope(effects.round), before.course);
   }
   if (effects.group) await saveGroup(write, effects.group, before.group);
   if (!before.round) return effects.round && addRound(write, effects.round);

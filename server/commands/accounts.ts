@@ -3,12 +3,14 @@ import type { Profile } from '@/contract/records';
 import { email as emailSchema } from '@/contract/schemas/account';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import { matchesSearch } from '@/golf/names';
+import { counted } from '@/golf/words';
 import { setPassword } from '../auth/passwords';
 import { newResetLink } from '../auth/resets';
 import { deleteAccount } from '../changes/account';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { userByEmail } from '../store/users';
+import { removeCoursesOf } from './courses';
 
 /** Longer than a mailed link lasts, since this one is passed on by hand. */
 const LINK_HOURS = 24;
@@ -43,7 +45,11 @@ export async function listAccounts({ db }: Context, words: string): Promise<stri
   return found.map((fields) => fields.join('  ')).join('\n') || 'No account matches.';
 }
 
-export async function removeAccount(context: Context, emailOrId: string): Promise<string> {
+export async function removeAccount(
+  context: Context,
+  emailOrId: string,
+  withCourses = false,
+): Promise<string> {
   const given = emailOrId.trim().toLowerCase();
   const user = await context.db
     .selectFrom('users')
@@ -51,6 +57,7 @@ export async function removeAccount(context: Context, emailOrId: string): Promis
     .where(given.includes('@') ? 'email' : 'id', '=', given)
     .executeTakeFirst();
   if (!user) throw new Error(`No account has the e-mail address or id ${given}.`);
+  const courses = withCourses ? ` and ${counted(await removeCoursesOf(context, user.id), 'course')}` : '';
   await deleteAccount(context, user.id);
-  return `Removed the account ${given}.`;
+  return `Removed the account ${given}${courses}.`;
 }

@@ -2,7 +2,7 @@ import { existsSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { installations, PASSWORD } from '../../integration/testing/installation';
 import { version } from '../../package.json';
-import { HOUR, iso, league } from '../testing/fixtures';
+import { courseBody, HOUR, iso, league } from '../testing/fixtures';
 
 const install = installations();
 
@@ -97,4 +97,20 @@ test('the operator finds an account, and removes it by e-mail address or id', as
   expect(await Promise.all([ana, eve, rex].map(async (user) => (await user.get('/me')).status))).toEqual([
     200, 401, 401,
   ]);
+});
+
+test('the operator removes one course, or all of an account’s, and its players can still play it', async () => {
+  const server = await (await install()).start();
+  const { ana, course, createRound } = await league(server);
+  const [eve, zed] = [await server.signUp('Eve'), await server.signUp('Zed')];
+  for (const name of ['Junk', 'More junk']) await eve.send('/courses', courseBody({ name }));
+  expect((await server.run('courses', 'heron', 'marsh')).output).toBe(
+    `${course.id}  Heron Marsh, Eastwick  added by ${ana.id}`,
+  );
+
+  expect((await server.run('remove-course', 'Heron')).errors).toContain('No course has the id');
+  await server.run('remove-course', course.id);
+  expect((await server.run('remove-account', eve.id, '--courses')).output).toContain('and 2 courses');
+  expect(await zed.read('/courses')).toEqual({ courses: [] });
+  expect((await (await createRound([[ana]])).load()).courseName).toBe('Heron Marsh');
 });

@@ -56,9 +56,26 @@ export function addOperatorCommands(program: Command): void {
   program
     .command('remove-account <email-or-id>')
     .description('delete an account, as its owner could')
-    .action(async (account: string) => {
+    .option('--courses', 'also remove every course that it added')
+    .action(async (account: string, { courses }: { courses?: true }) => {
       const { removeAccount } = await import('./accounts');
-      await report((context) => removeAccount(context, account));
+      await report((context) => removeAccount(context, account, courses));
+    });
+
+  program
+    .command('courses <words...>')
+    .description('find courses, with their ids and their authors’')
+    .action(async (words: string[]) => {
+      const { listCourses } = await import('./courses');
+      await report((context) => listCourses(context, words.join(' ')));
+    });
+
+  program
+    .command('remove-course <id>')
+    .description('delete a course, as its author could')
+    .action(async (id: string) => {
+      const { removeCourse } = await import('./courses');
+      await report((context) => removeCourse(context, id.trim().toLowerCase()));
     });
 
   program

@@ -60,6 +60,8 @@ const MIGRATIONS: Step[][] = [
     'alter table courses add column created_by text',
     indexCourses,
     'create index courses_by_author on courses (created_by)',
+    'create index course_names_by_length on course_names (length(letters), id, letters, words)',
+    'create index course_names_by_initial on course_names (substr(letters, 1, 1), length(letters), id, letters)',
     `create table played_courses (
       scope_id text not null, course_id text not null, letters text not null,
       primary key (scope_id, course_id))`,

@@ -30,6 +30,10 @@ test('a database of release 1.0.0 opens whole, and play goes on in it', async ()
   expect([changes.rounds.length, changes.entries.length, changes.deletedRoundIds.length]).toEqual([2, 21, 1]);
   expect((await ana.read('/courses?q=heron')).courses).toEqual(changes.courses);
   expect(await server.client().read(`/invites/${INVITE}`)).toEqual({ groupName: 'Saturday Swingers' });
+  expect((await ana.read('/rounds')).rounds).toEqual(expect.arrayContaining(changes.rounds));
+  const [course] = changes.courses;
+  await ana.send(`/courses/${course.id}/delete`);
+  expect((await ana.read('/courses?q=heron')).courses).toMatchObject([{ id: course.id, deleted: true }]);
 
   const [medal, skins] = changes.rounds;
   expect(medal).toMatchObject({ name: 'Spring Medal', state: 'completed', heldIds: [expect.any(String)] });

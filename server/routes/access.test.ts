@@ -9,6 +9,7 @@ const all = (status) => CALLERS.map(() => status);
 const SIGNED_IN = [401, 200, 200, 200, 200, 200];
 const MEMBERS = [401, 404, 404, 200, 200, 200];
 const SCORERS = [401, 404, 404, 403, 200, 200];
+const AUTHOR = [401, 403, 403, 403, 403, 200];
 const ADMINS = [401, 404, 404, 403, 403, 200];
 
 const ACCESS = {
@@ -34,8 +35,11 @@ const ACCESS = {
   'GET /courses': SIGNED_IN,
   'POST /courses': SIGNED_IN,
   'GET /courses/:id': SIGNED_IN,
-  'POST /courses/:id': [401, 403, 403, 403, 403, 200],
+  'POST /courses/:id': AUTHOR,
+  'POST /courses/:id/delete': AUTHOR,
   'POST /courses/:id/tees': SIGNED_IN,
+  'POST /courses/:id/tees/edit': AUTHOR,
+  'POST /courses/:id/tees/delete': AUTHOR,
   'GET /groups': SIGNED_IN,
   'POST /groups': SIGNED_IN,
   'GET /groups/:id': MEMBERS,

@@ -19,7 +19,7 @@ import { mailResetLink, resetPassword } from '../auth/resets';
 import { endOtherSessions, endSession, type Session } from '../auth/sessions';
 import { deleteAccount } from '../changes/account';
 import type { Context } from '../context';
-import { roundsVisibleTo } from '../store/rounds';
+import { roundsVisibleTo } from '../store/roundLists';
 import { loadProfile } from '../store/users';
 import type { Route } from './route';
 

@@ -4,8 +4,9 @@ import type { Round } from '@/contract/records';
 import { loadRecords } from '../changes/records';
 import type { Context } from '../context';
 import { forecastFor } from '../store/forecasts';
-import { loadEntries, roundsVisibleTo } from '../store/rounds';
+import { loadEntries } from '../store/rounds';
 import { leaderboardReply } from './leaderboard';
+import { roundListRoute } from './roundList';
 import { pathKey, queryText, type Route } from './route';
 
 const aboutRound = (
@@ -23,12 +24,7 @@ const aboutRound = (
 });
 
 export const roundRoutes: Route[] = [
-  {
-    method: 'GET',
-    path: '/rounds',
-    summary: 'Your solo rounds and your groups’ rounds, latest first',
-    handle: async ({ db }, _request, { userId }) => ({ rounds: await roundsVisibleTo(db, userId) }),
-  },
+  roundListRoute,
   aboutRound('/rounds/:id', 'One round', (_context, round) => round),
   {
     ...aboutRound('/rounds/:id/leaderboard', 'The standings', (context, round, request) =>

@@ -1,10 +1,7 @@
-import { sql } from 'kysely';
 import type { Course } from '@/contract/records';
 import { foldText } from '@/golf/names';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
-
-const MAX_RESULTS = 50;
 
 const selectCourse = prepared((db, id: string) =>
   db.selectFrom('courses').select('record').where('id', '=', id),
@@ -21,10 +18,10 @@ export async function loadCourses(db: Db, ids: string[]): Promise<Course[]> {
   return recordsOf(rows.sort((a, b) => ids.indexOf(a.id) - ids.indexOf(b.id)));
 }
 
-const upsertCourse = prepared((db, id: string, record: string) =>
+const upsertCourse = prepared((db, id: string, created_by: string, record: string) =>
   db
     .insertInto('courses')
-    .values({ id, record })
+    .values({ id, created_by, record })
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ record })),
 );
 const upsertNames = prepared((db, id: string, words: string, letters: string) =>
@@ -34,39 +31,28 @@ const upsertNames = prepared((db, id: string, words: string, letters: string) =>
     .onConflict((conflict) => conflict.column('id').doUpdateSet({ words, letters })),
 );
 
-const unspaced = (folded: string): string => folded.replaceAll(' ', '');
+export const unspaced = (folded: string): string => folded.replaceAll(' ', '');
 
-export async function saveCourse(db: Db, course: Course): Promise<void> {
-  const folded = [course.name, course.town].map(foldText);
-  await upsertCourse(db, course.id, JSON.stringify(course));
-  await upsertNames(db, course.id, ` ${folded.join(' ')}`, folded.map(unspaced).join(' '));
+function namesOf({ name, town }: Course): { words: string; letters: string } {
+  const folded = [name, town].map(foldText);
+  return { words: ` ${folded.join(' ')}`, letters: folded.map(unspaced).join(' ') };
 }
 
-/**
- * Finds what `matchesSearch` does. Names that start with the query come first, then those where each of its
- * words starts a word, and the shorter before the longer. Folding leaves no wildcard in the query.
- */
-export async function searchCourses(db: Db, query: string): Promise<Course[]> {
-  const folded = foldText(query);
-  let search = db.selectFrom('course_names').select('id').limit(MAX_RESULTS);
-  if (folded) {
-    const words = [...new Set(folded.split(' '))];
-    for (const word of words) search = search.where('letters', 'like', `%${word}%`);
-    const startWords = sql.join(
-      words.map((word) => sql`words like ${`% ${word}%`}`),
-      sql` and `,
-    );
-    const name = unspaced(folded);
-    search = search
-      .orderBy(
-        sql`case when letters like ${`${name} %`} then 0 when letters like ${`${name}%`} then 1
-          when ${startWords} then 2 else 3 end`,
-      )
-      .orderBy(sql`length(letters)`);
-  }
-  const found = await search.orderBy('id').execute();
-  return loadCourses(
-    db,
-    found.map(({ id }) => id),
-  );
+/** A deleted course keeps its record, for those who play it, and loses its place in the search. */
+export async function saveCourse(db: Db, course: Course): Promise<void> {
+  const { words, letters } = namesOf(course);
+  await upsertCourse(db, course.id, course.createdBy, JSON.stringify(course));
+  if (course.deleted) await db.deleteFrom('course_names').where('id', '=', course.id).execute();
+  else await upsertNames(db, course.id, words, letters);
+}
+
+const insertPlayed = prepared((db, scope_id: string, course_id: string, letters: string) =>
+  db
+    .insertInto('played_courses')
+    .values({ scope_id, course_id, letters })
+    .onConflict((conflict) => conflict.doNothing()),
+);
+
+export async function notePlayed(db: Db, scopeId: string, course: Course): Promise<void> {
+  await insertPlayed(db, scopeId, course.id, namesOf(course).letters);
 }

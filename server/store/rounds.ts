@@ -1,6 +1,8 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { sql } from 'kysely';
+import { LIMITS } from '@/contract/limits';
 import type { Entry, Round } from '@/contract/records';
+import { Refusal } from '@/contract/refusal';
 import { isoTime } from '../context';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -52,44 +54,58 @@ export async function unfinishedRoundsIn(db: Db, scopeId: string): Promise<Round
   return recordsOf<Round>(rows).filter((round) => round.state !== 'completed');
 }
 
-const selectVisible = prepared((db, userId: string) =>
+const selectLastAllowed = prepared((db, ownerId: string) =>
   db
-    .selectFrom('memberships')
-    .innerJoin('rounds', 'rounds.scope_id', 'memberships.scope_id')
-    .select('record')
-    .where('user_id', '=', userId)
-    .where('active', '=', 1),
+    .selectFrom('rounds')
+    .select('owner_id')
+    .where('owner_id', '=', ownerId)
+    .limit(1)
+    .offset(LIMITS.roundsPerUser - 1),
 );
 
-/** Latest tee time first. */
-export async function roundsVisibleTo(db: Db, userId: string): Promise<Round[]> {
-  const rounds = recordsOf<Round>(await selectVisible(db, userId));
-  return rounds.sort((a, b) => Date.parse(b.teeTime) - Date.parse(a.teeTime) || (a.id < b.id ? -1 : 1));
-}
-
 const insertRound = prepared(
-  (db, id: string, scope_id: string, version: number, entries_until: string, record: string) =>
-    db.insertInto('rounds').values({ id, scope_id, version, entries_until, record }),
+  (
+    db,
+    id: string,
+    scope_id: string,
+    owner_id: string,
+    tee_time: string,
+    version: number,
+    entries_until: string,
+    record: string,
+  ) => db.insertInto('rounds').values({ id, scope_id, owner_id, tee_time, version, entries_until, record }),
 );
 
 /** Fails, and overwrites nothing, if another scope has just taken the id. */
 export async function addRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
   const scope = roundScope(round);
-  await insertRound(db, round.id, scope, nextVersion(scope), entriesUntil(round, now), JSON.stringify(round));
+  if ((await selectLastAllowed(db, round.ownerId)).length > 0) {
+    throw new Refusal('too_large', `One account can create at most ${LIMITS.roundsPerUser} rounds.`);
+  }
+  await insertRound(
+    db,
+    round.id,
+    scope,
+    round.ownerId,
+    round.teeTime,
+    nextVersion(scope),
+    entriesUntil(round, now),
+    JSON.stringify(round),
+  );
 }
 
 const updateRound = prepared(
-  (db, id: string, version: number, entries_until: string, record: string | null) =>
-    db.updateTable('rounds').set({ version, entries_until, record }).where('id', '=', id),
+  (db, id: string, tee_time: string | null, version: number, entries_until: string, record: string | null) =>
+    db.updateTable('rounds').set({ tee_time, version, entries_until, record }).where('id', '=', id),
 );
 
 export async function saveRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
   const version = nextVersion(roundScope(round));
-  await updateRound(db, round.id, version, entriesUntil(round, now), JSON.stringify(round));
+  await updateRound(db, round.id, round.teeTime, version, entriesUntil(round, now), JSON.stringify(round));
 }
 
 export async function buryRound({ db, nextVersion }: Write, round: Round): Promise<void> {
-  await updateRound(db, round.id, nextVersion(roundScope(round)), NEVER, null);
+  await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null);
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
 }
 

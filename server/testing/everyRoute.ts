@@ -14,6 +14,8 @@ export async function scene(server: TestServer) {
   const [live, upcoming] = [await createRound([[ben, cal, removed]]), await createRound([[sam]])];
   await ana.send(`${live.url}/start`);
   await ana.send(`${group.url}/removals`, { playerKey: removed.id });
+  const [spareTees] = courseBody().tees;
+  await ana.send(`/courses/${course.id}/tees`, spareTees);
 
   const bodies = {
     'POST /me': { displayName: 'New name', handicapIndex: 12 },
@@ -22,6 +24,8 @@ export async function scene(server: TestServer) {
     'POST /courses': courseBody(),
     'POST /courses/:id': { ...course, name: 'New name' },
     'POST /courses/:id/tees': courseBody().tees[0],
+    'POST /courses/:id/tees/edit': { ...spareTees, slope: 120 },
+    'POST /courses/:id/tees/delete': { id: spareTees.id },
     'POST /groups': { id: randomUUID(), name: 'New', guests: [{ playerKey: randomUUID(), name: 'Tom' }] },
     'POST /groups/:id': { name: 'New name', seasonYear: 2028 },
     'POST /groups/:id/guests': { guests: [{ playerKey: randomUUID(), name: 'Tom', handicapIndex: 3 }] },

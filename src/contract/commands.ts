@@ -1,7 +1,7 @@
 import type { GenericSchema, InferInput } from 'valibot';
 import type { CommandRule, RecordIds } from './apply/command';
 import { confirmHandicaps } from './apply/confirmations';
-import { addTee, createCourse, editCourse } from './apply/courses';
+import { addTee, createCourse, deleteCourse, deleteTee, editCourse, editTee } from './apply/courses';
 import { enterScores } from './apply/entries';
 import { addAdmin, createGroup, editGroup, removePlayer, saveGuests } from './apply/groups';
 import { markOut, setStartHole } from './apply/onCourse';
@@ -19,7 +19,10 @@ export const commandRules = {
   editProfile,
   createCourse,
   editCourse,
+  deleteCourse,
   addTee,
+  editTee,
+  deleteTee,
   createGroup,
   editGroup,
   saveGuests,

@@ -4,7 +4,12 @@ export const LIMITS = {
   playersPerRound: 288,
   playersPerGroup: 1000,
   groupsPerUser: 100,
+  roundsPerUser: 10_000,
+  coursesPerUser: 5000,
+  /** From its author; from each other person; and from everyone together. Deleted tees count. */
   teesPerCourse: 20,
+  teesOnOthersCourse: 10,
+  teesFromEveryone: 200,
   sideGames: 8,
   awards: 20,
   awardName: 30,

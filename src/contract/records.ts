@@ -46,6 +46,8 @@ export interface Tee extends Partial<Omit<golf.Card, 'holes' | 'unrated'>> {
   id: string;
   courseId: string;
   name: string;
+  /** Where that is not the course's author. */
+  addedBy?: string;
 }
 
 export interface Course extends Pick<golf.Card, 'holes' | 'par' | 'strokeIndex'> {
@@ -56,6 +58,9 @@ export interface Course extends Pick<golf.Card, 'holes' | 'par' | 'strokeIndex'>
   lon: number | null;
   tees: Tee[];
   createdBy: string;
+  /** What is deleted is no longer offered, but stays playable: a group may play it, or have chosen it offline. */
+  deleted?: true;
+  deletedTees?: Tee[];
 }
 
 /** A claimed guest becomes a member but keeps their key, so that scores on their way still land. */

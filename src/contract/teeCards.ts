@@ -3,6 +3,10 @@ import { unratedFor } from '@/golf/nines';
 import { isSame } from './isSame';
 import type { Course, Round, Tee } from './records';
 
+export const playableTees = ({ tees, deletedTees = [] }: Course): Tee[] => [...tees, ...deletedTees];
+
+export const teesAuthor = (course: Course, tee: Tee): string => tee.addedBy ?? course.createdBy;
+
 /** The whole course as played from one set of its tees. */
 export function teeCardOf(
   course: Pick<Course, 'holes' | 'par' | 'strokeIndex'>,

@@ -4,12 +4,13 @@ import { cardProblems, teeProblems } from '@/golf/courseRules';
 import { cardForNine } from '@/golf/nines';
 import { NINES } from '@/golf/types';
 import { LIMITS } from '../limits';
-import type { Course } from '../records';
+import type { Course, Profile, Tee } from '../records';
 import { Refusal } from '../refusal';
-import { courseDetailsSchema, newCourseSchema, teeSchema } from '../schemas/course';
-import { teeCardOf } from '../teeCards';
+import { courseDetailsSchema, newCourseSchema, teeChoiceSchema, teeSchema } from '../schemas/course';
+import { nothingSchema } from '../schemas/round';
+import { playableTees, teeCardOf, teesAuthor } from '../teeCards';
 import { command } from './command';
-import type { CommandContext } from './types';
+import type { CommandContext, Effects } from './types';
 import { anyone } from './who';
 
 type CourseDetails = InferOutput<typeof courseDetailsSchema>;
@@ -29,18 +30,37 @@ function problemWithTee(details: CourseDetails, tee: CourseDetails['tees'][numbe
   return [...cardProblems(card), ...rated.flatMap((each) => teeProblems(each, coursePar(each)))][0]?.message;
 }
 
-function checkedCourse(id: string, createdBy: string, details: CourseDetails): Course {
+function checkTeeCounts(course: Course, authorId: string): void {
+  const tees = playableTees(course);
+  const most = authorId === course.createdBy ? LIMITS.teesPerCourse : LIMITS.teesOnOthersCourse;
+  if (tees.filter((tee) => teesAuthor(course, tee) === authorId).length > most) {
+    throw new Refusal('too_large', `You can add at most ${most} sets of tees to this course.`);
+  }
+  if (tees.length > LIMITS.teesFromEveryone) {
+    throw new Refusal('too_large', `A course has at most ${LIMITS.teesFromEveryone} sets of tees.`);
+  }
+}
+
+function checked(actor: Profile, changed: Omit<Course, 'tees'> & { tees: Omit<Tee, 'courseId'>[] }): Effects {
+  const course = { ...changed, tees: changed.tees.map((tee) => ({ ...tee, courseId: changed.id })) };
+  checkTeeCounts(course, actor.id);
   const problem =
-    cardProblems(details)[0]?.message ??
-    details.tees.map((tee) => problemWithTee(details, tee)).find(Boolean);
+    cardProblems(course)[0]?.message ?? course.tees.map((tee) => problemWithTee(course, tee)).find(Boolean);
   if (problem) throw new Refusal('invalid', problem);
-  if (new Set(details.tees.map((tee) => tee.id)).size < details.tees.length) {
+  if (new Set(course.tees.map((tee) => tee.id)).size < course.tees.length) {
     throw new Refusal('invalid', 'Each set of tees needs its own id.');
   }
-  if (details.tees.length > LIMITS.teesPerCourse) {
-    throw new Refusal('too_large', `A course has at most ${LIMITS.teesPerCourse} sets of tees.`);
-  }
-  return { ...details, id, createdBy, tees: details.tees.map((tee) => ({ ...tee, courseId: id })) };
+  return { course };
+}
+
+const teesWithId = (course: Course, id: string): Tee | undefined =>
+  playableTees(course).find((tee) => tee.id === id);
+
+function ownTees({ course, actor }: CourseContext, id: string): Tee {
+  const tee = teesWithId(course, id);
+  if (!tee) throw new Refusal('not_found', `${course.name} has no such tees.`);
+  if (teesAuthor(course, tee) === actor.id) return tee;
+  throw new Refusal('not_allowed', 'Only the person who added these tees can correct or delete them.');
 }
 
 export function knownCourse(course: Course | undefined): Course {
@@ -56,7 +76,7 @@ const courseViewer = (context: CommandContext): CourseContext => ({
 function courseAuthor(found: CommandContext): CourseContext {
   const context = courseViewer(found);
   if (context.course.createdBy === context.actor.id) return context;
-  throw new Refusal('not_allowed', 'Only the person who added a course can correct it.');
+  throw new Refusal('not_allowed', 'Only the person who added a course can correct or delete it.');
 }
 
 export const createCourse = command({
@@ -66,7 +86,7 @@ export const createCourse = command({
   schema: newCourseSchema,
   who: anyone,
   apply({ actor, course }, body) {
-    if (!course) return { course: checkedCourse(body.id, actor.id, body) };
+    if (!course) return checked(actor, { ...body, createdBy: actor.id });
     if (course.createdBy === actor.id) return {};
     throw new Refusal('taken', 'Another course already has that id.');
   },
@@ -78,11 +98,26 @@ export const editCourse = command({
   path: '/courses/:id',
   schema: courseDetailsSchema,
   who: courseAuthor,
-  apply({ course: { id, createdBy, tees } }, details) {
-    // Tees are never dropped: someone else may have added them, or chosen them for a round made offline.
-    const unlisted = tees.filter((tee) => !details.tees.some((listed) => listed.id === tee.id));
-    return { course: checkedCourse(id, createdBy, { ...details, tees: [...details.tees, ...unlisted] }) };
+  unless: ({ course }) => !!course.deleted && 'This course has been deleted.',
+  apply({ actor, course }, details) {
+    // Other people's tees, and any that are left out, stay as they are.
+    const known = course.tees.map(
+      (tee) => (!tee.addedBy && details.tees.find(({ id }) => id === tee.id)) || tee,
+    );
+    const added = details.tees.filter(({ id }) => !teesWithId(course, id));
+    // Their figures would not fit another number of holes.
+    const deletedTees = details.holes === course.holes ? course.deletedTees : undefined;
+    return checked(actor, { ...course, ...details, tees: [...known, ...added], deletedTees });
   },
+});
+
+export const deleteCourse = command({
+  label: 'Delete the course',
+  target: 'course',
+  path: '/courses/:id/delete',
+  schema: nothingSchema,
+  who: courseAuthor,
+  apply: ({ course }): Effects => ({ course: { ...course, deleted: true } }),
 });
 
 export const addTee = command({
@@ -91,8 +126,40 @@ export const addTee = command({
   path: '/courses/:id/tees',
   schema: teeSchema,
   who: courseViewer,
-  apply({ course }, tee) {
-    if (course.tees.some(({ id }) => id === tee.id)) return {};
-    return { course: checkedCourse(course.id, course.createdBy, { ...course, tees: [...course.tees, tee] }) };
+  apply({ actor, course }, tee) {
+    if (teesWithId(course, tee.id)) return {};
+    const added = actor.id === course.createdBy ? tee : { ...tee, addedBy: actor.id };
+    return checked(actor, { ...course, tees: [...course.tees, added] });
+  },
+});
+
+export const editTee = command({
+  label: 'Correct tees',
+  target: 'course',
+  path: '/courses/:id/tees/edit',
+  schema: teeSchema,
+  who: courseViewer,
+  apply(context, corrected) {
+    const { actor, course } = context;
+    const before = ownTees(context, corrected.id);
+    if (!course.tees.includes(before)) throw new Refusal('wrong_state', 'These tees have been deleted.');
+    const tees = course.tees.map((tee) => (tee === before ? { ...corrected, addedBy: tee.addedBy } : tee));
+    return checked(actor, { ...course, tees });
+  },
+});
+
+export const deleteTee = command({
+  label: 'Delete tees',
+  target: 'course',
+  path: '/courses/:id/tees/delete',
+  schema: teeChoiceSchema,
+  who: courseViewer,
+  apply(context, { id }) {
+    const { course } = context;
+    const deleted = ownTees(context, id);
+    if (!course.tees.includes(deleted)) return {};
+    const tees = course.tees.filter((tee) => tee !== deleted);
+    if (tees.length === 0) throw new Refusal('wrong_state', 'A course needs at least one set of tees.');
+    return { course: { ...course, tees, deletedTees: [...(course.deletedTees ?? []), deleted] } };
   },
 });

@@ -3,7 +3,7 @@ import { playersOf, withRefs } from '../players';
 import type { Round } from '../records';
 import { Refusal } from '../refusal';
 import type { RoundSettings } from '../schemas/round';
-import { teeCardOf, teeCardsIn } from '../teeCards';
+import { playableTees, teeCardOf, teeCardsIn } from '../teeCards';
 import { knownCourse } from './courses';
 import type { CommandContext } from './types';
 
@@ -27,7 +27,7 @@ export function venueOf(
   return {
     courseName,
     teeCard(teeId) {
-      const tee = listed?.tees.find(({ id }) => id === teeId);
+      const tee = listed && playableTees(listed).find(({ id }) => id === teeId);
       if (listed && tee && (refresh || !copies[teeId])) return teeCardOf(listed, tee);
       if (copies[teeId]) return copies[teeId];
       throw new Refusal('invalid', `${courseName} has no such tees. Choose them again.`);

@@ -28,6 +28,8 @@ export const teeSchema = v.object({
   back: ifAny(v.object({ rating, slope })),
 });
 
+export const teeChoiceSchema = v.object({ id: uuid });
+
 export const courseDetailsSchema = v.object({
   name: line('the course’s name', LIMITS.name),
   town: line('the town', LIMITS.name),
@@ -39,7 +41,7 @@ export const courseDetailsSchema = v.object({
   tees: v.pipe(
     v.array(teeSchema),
     v.nonEmpty('Add at least one set of tees.'),
-    v.maxLength(LIMITS.teesPerCourse, `A course has at most ${LIMITS.teesPerCourse} sets of tees.`),
+    v.maxLength(LIMITS.teesFromEveryone, `A course has at most ${LIMITS.teesFromEveryone} sets of tees.`),
   ),
 });
 
