@@ -1,4 +1,4 @@
-import { mdiAccountPlus, mdiCogOutline } from '@mdi/js';
+import { mdiAccountPlus, mdiCogOutline, mdiFileImportOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button, IconButton, Message, Page, Tabs } from '@/components/common';
 import { GroupPlayers } from '@/components/group/GroupPlayers';
@@ -57,6 +57,16 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       {tab === 'season' && <SeasonRace key={group.seasonYear} {...{ group, played, isAdmin }} />}
       {tab === 'tournaments' && (
         <RoundList
+          header={
+            isAdmin ? (
+              <Button
+                variant="outlined"
+                icon={mdiFileImportOutline}
+                label="Bring past scores"
+                onPress={() => navigation.navigate('PastScores', { id })}
+              />
+            ) : undefined
+          }
           sections={[
             { title: 'Live now', rounds: live },
             { title: 'Upcoming', rounds: upcoming },

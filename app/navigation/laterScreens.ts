@@ -8,6 +8,7 @@ export { NewCourseScreen as NewCourse } from '../course/NewCourseScreen';
 export { GroupScreen as Group } from '../group/GroupScreen';
 export { InviteScreen as Invite } from '../group/InviteScreen';
 export { NewGroupScreen as NewGroup } from '../group/NewGroupScreen';
+export { PastScoresScreen as PastScores } from '../group/PastScoresScreen';
 export { StatsScreen as Stats } from '../player/StatsScreen';
 export { CardScreen as Card } from '../round/CardScreen';
 export { EditRoundScreen as EditRound } from '../round/EditRoundScreen';

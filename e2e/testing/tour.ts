@@ -66,6 +66,7 @@ export const adminStops = ({
   Group: [[group, 'Group settings', 'Close', 'Tournaments', 'Players', 'Manage Jo', 'Remove from group']],
   NewGroup: [['/group/new', 'Create']],
   Invite: [[`${group}/invite`]],
+  PastScores: [[`${group}/past-scores`]],
   NewRound: [
     ['/round/new', /between foursomes$/, 'Close', /^Royal/, 'Close', /% handicap/, 'Close', /^Jo, /],
   ],
@@ -83,7 +84,7 @@ export const adminStops = ({
     [`${played}/recap`, 'Share'],
     [`${match}/recap`, /You, handicap/],
   ],
-  Course: [[course, 'Add tees']],
+  Course: [[course, 'Add tees', /^Nines, own pars/]],
   NewCourse: [['/course/new', 'Save course']],
   EditCourse: [[`${course}/edit`]],
   Stats: [['/player/stats']],

@@ -56,6 +56,7 @@ const ACCESS = {
   'POST /rounds': ADMINS,
   'GET /rounds/:id': MEMBERS,
   'GET /rounds/:id/leaderboard': MEMBERS,
+  'GET /rounds/:id/results.csv': MEMBERS,
   'GET /rounds/:id/forecast': MEMBERS,
   'GET /rounds/:id/entries': MEMBERS,
   'POST /rounds/:id': ADMINS,

@@ -26,6 +26,9 @@ const PATH_KEY = /:(\w+)/g;
 
 function operation({ path, summary, open, body, query = {} }: Route): object {
   const schema = { type: 'string' };
+  const content = path.endsWith('.csv')
+    ? { 'text/csv': { schema } }
+    : { 'application/json': { schema: { type: 'object' } } };
   return {
     summary,
     ...(open && { security: [] }),
@@ -35,7 +38,7 @@ function operation({ path, summary, open, body, query = {} }: Route): object {
     ],
     ...(body && { requestBody: { content: jsonContent(body) } }),
     responses: {
-      200: { description: 'Done', content: { 'application/json': { schema: { type: 'object' } } } },
+      200: { description: 'Done', content },
       default: { $ref: '#/components/responses/Error' },
     },
   };

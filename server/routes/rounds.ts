@@ -6,6 +6,7 @@ import type { Context } from '../context';
 import { forecastFor } from '../store/forecasts';
 import { loadEntries } from '../store/rounds';
 import { leaderboardReply } from './leaderboard';
+import { resultsFile } from './resultsFile';
 import { roundListRoute } from './roundList';
 import { pathKey, queryText, type Route } from './route';
 
@@ -32,6 +33,7 @@ export const roundRoutes: Route[] = [
     ),
     query: { game: 'The id of a side game. Leave it out for the main game.' },
   },
+  aboutRound('/rounds/:id/results.csv', 'The standings for a spreadsheet, with every hole', resultsFile),
   aboutRound('/rounds/:id/forecast', 'The weather at the tee time', forecastFor),
   aboutRound(
     '/rounds/:id/entries',

@@ -17,7 +17,8 @@ export function clientOf(app, token?: string) {
   async function call(method: 'GET' | 'POST', url: string, payload?: unknown, headers = {}) {
     const authorization = token ? { authorization: `Bearer ${token}` } : {};
     const reply = await app.inject({ method, url, payload, headers: { ...authorization, ...headers } });
-    return { status: reply.statusCode, body: reply.json(), headers: reply.headers };
+    const body = /^text\/csv/.test(reply.headers['content-type']) ? reply.body : reply.json();
+    return { status: reply.statusCode, body, headers: reply.headers };
   }
   /** Gives the body of a call that must succeed. */
   async function must(method: 'GET' | 'POST', url: string, payload?: unknown) {

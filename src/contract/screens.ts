@@ -8,6 +8,7 @@ export const screens = {
   Home: at<{ tab?: 'rounds' | 'groups' | 'courses' } | undefined>(''),
   Group: at<ById>('group/:id'),
   NewGroup: at('group/new'),
+  PastScores: at<ById>('group/:id/past-scores'),
   Invite: at<ById & { roundId?: string }>('group/:id/invite'),
   /** `server` is where a shared link came from. */
   Join: at<{ code: string; roundId?: string; server?: string }>('join/:code'),

@@ -9,6 +9,7 @@ import { PreviewLine } from './PreviewLine';
 import { Question } from './Question';
 
 const SKIPPED_SHOWN = 20;
+const TEES_ASKED = 6;
 const COMMAS = [
   { value: 'one', label: 'One, surname first' },
   { value: 'two', label: 'Two players' },
@@ -19,14 +20,17 @@ interface Props {
   source: SourceWording;
   /** What a sheet's columns may be read as. */
   roles: Role[];
+  /** It is a score sheet, not a list of who will play. */
+  isPast?: boolean;
   /** Shown above the names. */
   children?: ReactNode;
 }
 
 /** The pasted text, how it was read, and a line for each name. It scrolls itself. */
-export function PastePreview({ list, source, roles, children }: Props): ReactElement {
+export function PastePreview({ list, source, roles, isPast, children }: Props): ReactElement {
   const { table, surnamesFirst, skipped, rows } = list;
   const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
+  const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
   const header = (
     <>
       <PasteSource {...source} list={list} />
@@ -47,6 +51,18 @@ export function PastePreview({ list, source, roles, children }: Props): ReactEle
         />
       )}
       {children}
+      {tees.length > 0 &&
+        list.unlistedTees
+          .slice(0, TEES_ASKED)
+          .map(({ written, teeId }) => (
+            <Question
+              key={written}
+              label={`The course has no ${quoted(written)} tees. Which are they?`}
+              options={tees}
+              value={teeId}
+              onChange={(id) => list.chooseTees(written, id)}
+            />
+          ))}
     </>
   );
   const footer = (
@@ -69,13 +85,15 @@ export function PastePreview({ list, source, roles, children }: Props): ReactEle
   );
   const advice = table?.rows.length
     ? 'Tap the column that holds the names.'
-    : 'Give each player a line, starting with their name.';
+    : isPast
+      ? source.hint
+      : 'Give each player a line, starting with their name.';
   const empty = list.text.trim() !== '' && !list.problem && (
     <Notice message={`No players were found. ${advice}`} />
   );
   return (
-    <CardList items={list.shownRows} keyOf={({ key }) => key} {...{ header, footer, empty }}>
-      {(row) => <PreviewLine row={row} onAnswer={list.answer} />}
+    <CardList items={rows} keyOf={({ key }) => key} {...{ header, footer, empty }}>
+      {(row) => <PreviewLine row={row} isPast={isPast} onAnswer={list.answer} />}
     </CardList>
   );
 }

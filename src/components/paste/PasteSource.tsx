@@ -2,6 +2,7 @@ import { mdiFileTableOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 import { Button, Chips, Cluster, TextField } from '@/components/common';
+import { readPlayerList } from '@/golf/paste';
 import { useAttempt } from '@/hooks/useAttempt';
 import type { PastedList } from '@/hooks/usePastedList';
 import { pickSpreadsheet } from '@/services/device/spreadsheets';
@@ -36,7 +37,10 @@ export function PasteSource({ list, hint, ...wording }: SourceWording & { list: 
     const picked = await pickSpreadsheet();
     if (picked.length === 0) return;
     setSheets(picked);
-    list.setText(picked[0].text);
+    // A workbook often starts with notes.
+    const { text, name } =
+      picked.find((sheet) => readPlayerList(sheet.text).table?.headings.some(Boolean)) ?? picked[0];
+    list.setText(text, name);
   }
 
   return (
@@ -45,7 +49,8 @@ export function PasteSource({ list, hint, ...wording }: SourceWording & { list: 
         {...wording}
         hint={isEmpty ? hint : undefined}
         error={(failedOn === list.text && opening.problem) || list.problem}
-        value={list.text}
+        // A file past the limit would stall the field.
+        value={list.problem && list.sheetName ? '' : list.text}
         onChangeText={type}
         autoCorrect={false}
         spellCheck={false}
@@ -67,8 +72,8 @@ export function PasteSource({ list, hint, ...wording }: SourceWording & { list: 
         <Chips
           label="Sheet"
           options={sheets.map(({ name }, value) => ({ value, label: name }))}
-          value={sheets.findIndex(({ text }) => text === list.text)}
-          onChange={(nth) => list.setText(sheets[nth].text)}
+          value={sheets.findIndex(({ name }) => name === list.sheetName)}
+          onChange={(nth) => list.setText(sheets[nth].text, sheets[nth].name)}
         />
       )}
     </>

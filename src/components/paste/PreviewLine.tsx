@@ -13,14 +13,15 @@ const NEW = 'new';
 
 interface Props {
   row: PreviewRow;
+  isPast?: boolean;
   onAnswer: (keys: string[], answer: Answer) => void;
 }
 
 /** One pasted name: who it will be, whether they play, and any question about it. */
-export const PreviewLine = memo(function PreviewLine({ row, onAnswer }: Props): ReactElement {
+export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: Props): ReactElement {
   const [correcting, setCorrecting] = useState(false);
   const answer = (given: Answer): void => onAnswer([row.key], given);
-  const { doubt, note, offered, choices } = row;
+  const { doubt = row.warning, note, offered, choices } = row;
 
   function correct(given: Answer): void {
     answer(given);
@@ -39,7 +40,7 @@ export const PreviewLine = memo(function PreviewLine({ row, onAnswer }: Props): 
           <ToggleRow
             kind="checkbox"
             title={row.name}
-            subtitle={rowWording(row)}
+            subtitle={rowWording(row, isPast)}
             value={row.ticked}
             onChange={(ticked) => answer({ ticked })}
           />

@@ -1,5 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { Card, Notice, Sheet, ToggleRow } from '@/components/common';
+import { CourseChoice } from '@/components/course/CourseChoice';
 import { PastePreview } from '@/components/paste/PastePreview';
 import { counted, firstFew, listed } from '@/golf/words';
 import { usePastedList } from '@/hooks/usePastedList';
@@ -26,11 +27,14 @@ interface Props extends FormSheetProps {
 
 export function PasteSheet({ plan, firstText, onChange, onClose }: Props): ReactElement {
   const roster = useMemo(() => [...plan.roster.values()], [plan.roster]);
-  const list = usePastedList(roster, firstText);
+  const tees = Object.entries(plan.tees).map(([id, { teeName }]) => ({ id, name: teeName }));
+  const list = usePastedList({ roster, tees, firstText });
+  const [picking, setPicking] = useState(false);
   const { askThen } = useUnsaved(list.text.trim() !== '', 'Discard this list?');
   const joiners = list.ticked;
   // A list with foursomes is the whole draw.
   const [onlyThese = !plan.live && listedFoursomes(joiners).length > 1, setOnlyThese] = useState<boolean>();
+  const { allowancePct } = plan.draft;
   const crowded = crowdedWording(joiners);
 
   const field = plan.draw.flat();
@@ -67,6 +71,19 @@ export function PasteSheet({ plan, firstText, onChange, onClose }: Props): React
     >
       <PastePreview list={list} source={SOURCE} roles={LIST_ROLES}>
         {crowded && <Notice message={crowded} />}
+        {tees.length === 0 && list.unlistedTees.length > 0 && (
+          <>
+            <Notice message="Choose the course, so that everyone gets their own tees." />
+            <Card flush>
+              <CourseChoice venue={plan.draft} onChange={onChange} picking={picking} onPicking={setPicking} />
+            </Card>
+          </>
+        )}
+        {allowancePct !== 100 && joiners.some(({ courseHandicap }) => courseHandicap) && (
+          <Notice
+            message={`The round’s ${allowancePct}% is applied to these strokes. If they have had it already, set the round to 100%.`}
+          />
+        )}
         {unticked.length > 0 && (
           <Notice
             tone="warning"

@@ -6,17 +6,13 @@ import { scoresOf } from '../cells';
 import { playersOf, withRefs } from '../players';
 import type { Round } from '../records';
 import { Refusal } from '../refusal';
-import {
-  arrivalsSchema,
-  newRoundSchema,
-  nothingSchema,
-  type RoundDetails,
-  roundEditSchema,
-} from '../schemas/round';
+import { arrivalsSchema, nothingSchema, type RoundDetails, roundEditSchema } from '../schemas/round';
+import { roundToCreateSchema } from '../schemas/pastCards';
 import { UNPLAYED } from '../unplayed';
 import { command } from './command';
 import { foursomesFrom, pastLineupsAfter } from './field';
 import { satOutAfterMark } from './onCourse';
+import { withPastCards } from './pastCards';
 import { detailsAfter, detailsIn, withArrivals } from './rebase';
 import { remembering } from './remembering';
 import { settled } from './result';
@@ -74,20 +70,22 @@ export const createRound = command({
   label: 'Create the round',
   target: 'round',
   path: '/rounds',
-  schema: newRoundSchema,
+  schema: roundToCreateSchema,
   who: anyone,
   names: ({ courseId, groupId }) => ({ courseId, groupId: groupId ?? undefined }),
-  apply(context, { id, groupId, ...details }) {
+  apply(context, { id, groupId, cards, ...details }) {
     const { actor, group, round: existing } = context;
-    if (existing && existing.ownerId !== actor.id)
+    // Two admins who bring the same past scores mean the same round.
+    if (existing && existing.ownerId !== actor.id && !cards)
       throw new Refusal('taken', 'Another round already has that id.');
     if (existing) {
       administeredRound(existing, group, actor.id);
       return {};
     }
     if (groupId !== null) administeredGroup(group, actor.id);
-    const round = arranged(context, { id, groupId, ownerId: actor.id, ...UNPLAYED }, details);
-    checkRound(round);
+    const drawn = arranged(context, { id, groupId, ownerId: actor.id, ...UNPLAYED }, details);
+    checkRound(drawn);
+    const round = cards ? withPastCards(drawn, cards, context.now) : drawn;
     return { round, group: remembering(group, undefined, round) };
   },
 });

@@ -22,7 +22,7 @@ const HEADINGS = [
   ['start', /^(start(ing)? (hole|tee)|hole|start)$/],
   ['status', /\b(status|playing|play|attending|coming|rsvp|response|available|confirmed)\b|^in( out)?$/],
   ['total', /^((total|gross)( (gross|score))?|tot|score|strokes)$/],
-  ['date', /^date( played)?$/],
+  ['date', /^(date( played)?|week|round)$/],
 ] as const;
 
 export type Role = (typeof HEADINGS)[number][0] | 'hole';
@@ -69,6 +69,7 @@ function roleByContent(nth: number, heading: string, columns: string[][], taken:
   if (role === 'tees' && holds(/^\d/)) return 'start';
   if ((role === 'start' || !heading) && holds(/^\d\d?:\d\d|^group/i)) return 'foursome';
   if (isNaming(role) && holds(/^(\d+|y|n|yes|no)$/i)) return 'unused';
+  if (role === 'status' && holds(/^\d\d/)) return 'unused';
   if (role !== 'start' && (role !== 'unused' || rankOf(heading) >= 0)) return role;
   if (holds(/^(y|n|x|yes|no|in|out|true|false|confirmed|withdrawn|\p{So}.?)$/iu)) return 'status';
   if (!heading && holds(/^(black|blue|white|yellow|gold|red|green)$/i)) return 'tees';

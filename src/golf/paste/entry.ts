@@ -10,8 +10,9 @@ export interface Entry {
   offered?: number;
   /** Why this is not plainly a player who is coming. */
   doubt?: string;
-  /** Worth reading, but no reason to leave them out. */
+  /** Worth reading, or worth checking, but no reason to leave them out. */
   note?: string;
+  warning?: string;
   /** Whatever the text calls it: a number, a tee time or a team. */
   foursome?: string;
   startHole?: number;

@@ -25,9 +25,11 @@ function entryOf(name: string, index: string, strokes: string): Entry {
   // The column says that this is a name, so only brackets, a dash or a number can end it.
   const read = /[(?]| [-–+\d]/.test(text) ? readEntry(text) : undefined;
   const entry = read?.name ? read : { name: undecorated(text) || text, index: null };
-  // A spreadsheet shows one decimal of an index that it has worked out to more.
+  // A spreadsheet shows one decimal of an index worked out to more, and keeps a plus index as a negative.
   const rounded = index.replace(/\d+\.\d{2,}$/, (figure) => Number(figure).toFixed(1));
-  const indexed = NO_NUMBER.test(index) ? entry : { ...entry, ...indexFrom(rounded, true) };
+  const indexed = NO_NUMBER.test(index)
+    ? entry
+    : { ...entry, ...indexFrom(rounded.replace(/^[-−]/, '+'), true) };
   const [, sign, size] = /^([+\-−]?)(\d\d?)$/.exec(strokes.replace(/^scr(atch)?$/i, '0')) ?? [];
   if (size) return { ...indexed, courseHandicap: (sign ? -size : +size) || 0 };
   if (NO_NUMBER.test(strokes)) return indexed;

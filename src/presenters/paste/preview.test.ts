@@ -60,7 +60,7 @@ describe('known players', () => {
   test('are found whatever the case or accents, or by a first name that only one has', () => {
     const rows = preview('Kit Orr\n\nJOSE nunez 9.4\nana\nBen R.\nAG901\nDee', known);
     expect(namesOf(ticked(rows))).toEqual(['Kit Orr', 'José Núñez', 'Ana Lee', 'Ben Ray', 'AG901', 'Dee']);
-    expect([rows[1], rows[2], rows[5]].map(rowWording)).toEqual([
+    expect([rows[1], rows[2], rows[5]].map((row) => rowWording(row))).toEqual([
       'Known · Index 9.0 becomes 9.4',
       'Known · Index 4.0',
       'New · No index',
@@ -93,7 +93,7 @@ describe('known players', () => {
       'Is this James Scott?',
     ]);
     const answers = { 'Dave Smith #1': { who: 'Dave', ticked: true }, 'John Smith Jr #1': { ticked: true } };
-    expect(ticked(preview(text, known, answers)).map(rowWording)).toEqual([
+    expect(ticked(preview(text, known, answers)).map((row) => rowWording(row))).toEqual([
       'Known · Index 8.4 becomes 22.0',
       'New · Index 30.0',
     ]);

@@ -106,9 +106,10 @@ export function previewRows(
   });
 }
 
+export const isToCheck = ({ offered, warning }: PreviewRow): boolean => offered !== undefined || !!warning;
+
 /** Those that start unticked or with a question come first, so that a long list hides none. */
 export function inOrderOfNeed(rows: readonly PreviewRow[], unanswered: readonly PreviewRow[]): PreviewRow[] {
-  const needsLook = (nth: number): boolean =>
-    !unanswered[nth].ticked || unanswered[nth].offered !== undefined;
+  const needsLook = (nth: number): boolean => !unanswered[nth].ticked || isToCheck(unanswered[nth]);
   return [...rows.filter((_, nth) => needsLook(nth)), ...rows.filter((_, nth) => !needsLook(nth))];
 }

@@ -1,20 +1,20 @@
 import { formatHandicap, formatIndex } from '@/golf/notation';
-import type { PreviewRow } from './preview';
+import { isToCheck, type PreviewRow } from './preview';
 
-function indexWording({ known, index, courseHandicap }: PreviewRow): string {
+function indexWording({ known, index, courseHandicap }: PreviewRow, isPast: boolean): string {
   const before = known?.indexUsed ?? null;
-  if (index !== null && before !== null && index !== before)
+  if (!isPast && index !== null && before !== null && index !== before)
     return `Index ${formatIndex(before)} becomes ${formatIndex(index)}`;
   if (index === null && courseHandicap !== undefined) return '';
   return (index ?? before) === null ? 'No index' : `Index ${formatIndex(index ?? before)}`;
 }
 
-/** "Known · Index 8.4 becomes 9.1 · Red tees · Foursome 2". */
-export function rowWording(row: PreviewRow): string {
+/** "Known · Index 8.4 becomes 9.1 · Red tees · Foursome 2". A round of the past changes no index. */
+export function rowWording(row: PreviewRow, isPast = false): string {
   const { courseHandicap: strokes, tees, foursome } = row;
   return [
     !row.isOpen && (row.known ? 'Known' : 'New'),
-    indexWording(row),
+    indexWording(row, isPast),
     strokes !== undefined && `${formatHandicap(strokes)} ${Math.abs(strokes) === 1 ? 'stroke' : 'strokes'}`,
     tees && `${tees.replace(/ tees?$/i, '')} tees`,
     foursome,
@@ -25,5 +25,10 @@ export function rowWording(row: PreviewRow): string {
 
 export function countWording(rows: readonly PreviewRow[]): string | undefined {
   const ticked = rows.filter((row) => row.ticked).length;
-  return ticked < rows.length ? `${ticked} ticked, ${rows.length - ticked} left out` : undefined;
+  const toCheck = rows.filter((row) => row.ticked && isToCheck(row)).length;
+  const others = [
+    rows.length > ticked && `${rows.length - ticked} left out`,
+    toCheck > 0 && `${toCheck} to check`,
+  ].filter(Boolean);
+  return others.length > 0 ? [`${ticked} ticked`, ...others].join(', ') : undefined;
 }

@@ -10,8 +10,9 @@ import type { Candidate } from './roster';
 import { keysIn } from './foursomes';
 
 /** Someone to put in the round: a known player, or a new name. */
-export interface Joiner extends Pick<Entry, 'name' | 'index' | 'foursome' | 'startHole'> {
+export interface Joiner extends Pick<Entry, 'name' | 'index' | 'foursome' | 'startHole' | 'courseHandicap'> {
   known: Candidate | null;
+  teeId?: string;
 }
 
 export function namesake({ roster }: Plan, name: string): Candidate | null {
@@ -54,7 +55,13 @@ export function withJoiners(
   const keyed = joiners.map((joiner) => {
     const playerKey = joiner.known?.playerKey ?? newId();
     if (!joiner.known) newGuests[playerKey] = joiner.name;
-    if (joiner.index !== null) players = withPlayer(players, playerKey, { indexUsed: joiner.index });
+    const { index, courseHandicap, teeId } = joiner;
+    const given = {
+      ...(index !== null && { indexUsed: index }),
+      ...(courseHandicap !== undefined && { courseHandicap, holeCount: undefined }),
+      ...(teeId && { teeId }),
+    };
+    if (Object.keys(given).length > 0) players = withPlayer(players, playerKey, given);
     return { ...joiner, playerKey };
   });
   const drawn = listedFoursomes(plan.live ? [] : keyed).map((four) => ({

@@ -1,0 +1,71 @@
+import { useState, type ReactElement } from 'react';
+import { Message, Page, toast } from '@/components/common';
+import { PastRoundDetails } from '@/components/group/PastRoundDetails';
+import { PastePreview } from '@/components/paste/PastePreview';
+import { may } from '@/contract/commands';
+import type { Group } from '@/contract/records';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+import { usePastScores } from '@/hooks/usePastScores';
+import { useUnsaved } from '@/hooks/useUnsaved';
+import { SCORE_ROLES } from '@/presenters/paste/columns';
+import { countWording } from '@/presenters/paste/wording';
+import { saveWording } from '@/presenters/pastScores/pastRound';
+
+const TITLE = 'Bring past scores';
+const SOURCE = {
+  label: 'Score sheet',
+  hint: 'A row for each player and a column for each hole.',
+  placeholder: 'Player 1 2 3 4 5 6 7 8 9\nAna 5 4 4 6 5 3 5 4 5',
+};
+
+function PastScoresPage({ group }: { group: Group }): ReactElement {
+  const navigation = useAppNavigation();
+  const scores = usePastScores(group);
+  const { list, players, saved, problems } = scores;
+  const [picking, setPicking] = useState(false);
+  useUnsaved(list.text.trim() !== '' && !saved, 'Discard this sheet?');
+
+  function finish(): void {
+    const problem = problems.holes ?? problems.date;
+    if (!saved && problem) return toast(problem);
+    if (!saved && !scores.course) return setPicking(true);
+    const id = saved?.id ?? scores.save();
+    // This screen stays beneath, for the next round of the same file.
+    if (id) navigation.navigate('Recap', { id });
+  }
+
+  return (
+    <Page
+      scroll={false}
+      title={TITLE}
+      subtitle={countWording(list.rows) ?? group.name}
+      action={{
+        label: saved ? 'Open the round' : saveWording(players),
+        onPress: finish,
+        disabled: players.length === 0,
+      }}
+    >
+      <PastePreview list={list} source={SOURCE} roles={SCORE_ROLES} isPast>
+        {list.rows.length > 0 && (
+          <PastRoundDetails scores={scores} picking={picking} onPicking={setPicking} />
+        )}
+      </PastePreview>
+    </Page>
+  );
+}
+
+export function PastScoresScreen({ navigation, route }: ScreenProps<'PastScores'>): ReactElement {
+  const group = useView(({ groups }): Group | undefined => groups[route.params.id]);
+  const actor = useView(({ profile }) => profile);
+  if (group && may('editGroup', { actor, group })) return <PastScoresPage group={group} />;
+  return (
+    <Page title={TITLE}>
+      <Message
+        title="Only the group’s admins can do this"
+        message="Send the score sheet to one of them."
+        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,64 @@
+import { endOfDay } from 'date-fns/endOfDay';
+import type { ReactElement } from 'react';
+import { Card, Chips, DateTimeField, Notice, Text, TextField } from '@/components/common';
+import { CourseChoice } from '@/components/course/CourseChoice';
+import { Question } from '@/components/paste/Question';
+import type { PastScores } from '@/hooks/usePastScores';
+
+const NINES = [
+  { value: 'front', label: 'Front 9' },
+  { value: 'back', label: 'Back 9' },
+] as const;
+
+interface Props {
+  scores: PastScores;
+  picking: boolean;
+  onPicking: (picking: boolean) => void;
+}
+
+/** What a score sheet's round is called, and when and where it was played. */
+export function PastRoundDetails({ scores, ...picker }: Props): ReactElement {
+  const { days, saved, problems, change } = scores;
+  return (
+    <>
+      {days.length > 1 && (
+        <Question
+          label="This sheet has several rounds. Bring them one at a time."
+          options={days.map((day) => ({ value: day, label: day }))}
+          value={scores.day}
+          onChange={scores.setDay}
+        />
+      )}
+      {problems.holes && <Notice tone="error" message={problems.holes} />}
+      {saved && <Notice message={`These cards are saved, as ${saved.name}.`} />}
+      {!saved && !problems.holes && (
+        <>
+          <TextField label="Round name" value={scores.name} onChangeText={(name) => change({ name })} />
+          <DateTimeField
+            label="Date played"
+            mode="date"
+            hint={scores.isUndated ? 'The sheet gives no clear date, so check this.' : undefined}
+            error={problems.date}
+            maximumDate={endOfDay(new Date())}
+            value={scores.date}
+            onChange={(date) => change({ date })}
+          />
+        </>
+      )}
+      {!saved && (
+        <>
+          <Card flush>
+            <CourseChoice venue={scores.venue} onChange={scores.setVenue} {...picker} />
+          </Card>
+          {scores.nine && (
+            <Chips label="Holes" options={NINES} value={scores.nine} onChange={(nine) => change({ nine })} />
+          )}
+          {problems.par && <Notice tone="warning" message={problems.par} />}
+          <Text variant="detail">
+            It is saved as stroke play. For another game, edit the round afterwards.
+          </Text>
+        </>
+      )}
+    </>
+  );
+}
