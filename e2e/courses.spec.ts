@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { button, expect, PAR, shown, STROKE_INDEX, tab, test } from './testing';
 
 const field = (page, name) => page.getByRole('textbox', { name, exact: true });
@@ -172,4 +173,40 @@ test('only its creator corrects a course, and a round keeps its card', async ({ 
   await button(other, /^Alder Creek · White.*Par 72/).click();
   await expect(shown(other, '18 holes · Par 73')).toBeVisible();
   await expect(button(other, 'Edit')).toBeHidden();
+});
+
+test('with no signal, tees are corrected and deleted by who added them, and so is a second copy', async ({
+  phone,
+  seed,
+}) => {
+  const [ana, ben] = [await seed.user('Ana'), await seed.user('Ben')];
+  const shared = await seed.course(ana, { name: 'Abbey Hill' });
+  await seed.course(ben, { name: 'Abbey Hill GC' });
+  for (const name of ['Red', 'Reds'])
+    await ben.post(`/courses/${shared.id}/tees`, { id: randomUUID(), name, rating: 60, slope: 121 });
+  const page = await phone(ben, '/?tab=courses');
+  for (const nth of [0, 1]) {
+    await rows(page).nth(nth).click();
+    await button(page, 'Back').click();
+  }
+  await page.context().setOffline(true);
+
+  await rows(page).first().click();
+  await button(page, /^Reds/).click();
+  await button(page, 'Delete these tees').click();
+  await button(page, 'Delete').click();
+  await button(page, /^Red/).click();
+  await field(page, 'Rating').fill('69.8');
+  await button(page, 'Save tees').click();
+  await expect(shown(page, 'Rating 69.8 · Slope 121')).toBeVisible();
+  await expect(button(page, /^(White|Delete course)/)).toHaveCount(0);
+  await button(page, 'Back').click();
+  await rows(page).last().click();
+  await button(page, 'Delete course').click();
+  await button(page, 'Delete').click();
+  await expect(rows(page)).toHaveCount(1);
+
+  await page.context().setOffline(false);
+  const tees = [{ name: 'White' }, { name: 'Red', rating: 69.8 }];
+  await expect.poll(() => listed(ana, 'abbey')).toMatchObject([{ id: shared.id, tees }]);
 });

@@ -1,6 +1,6 @@
 import { useEffect, useMemo, useState } from 'react';
 import type { Course } from '@/contract/records';
-import { type CourseListing, lastTees, listCourses } from '@/presenters/course/listing';
+import { type CourseListing, firstCourseNames, lastTees, listCourses } from '@/presenters/course/listing';
 import { useSession, useView } from './session';
 
 const TYPING_PAUSE_MS = 200;
@@ -62,9 +62,10 @@ export function useCourseSearch(query: string): CourseSearch {
   }, [sync, problem]);
 
   const played = useMemo(() => lastTees(Object.values(rounds)), [rounds]);
+  const firstNames = useMemo(() => firstCourseNames(Object.values(rounds)), [rounds]);
   const listing = useMemo(
-    () => listCourses(query, cached, fromServer, played),
-    [query, cached, fromServer, played],
+    () => listCourses(query, cached, fromServer, played, firstNames),
+    [query, cached, fromServer, played, firstNames],
   );
   return {
     ...listing,

@@ -1,6 +1,7 @@
 import { mdiGolf } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
+import { playableTees } from '@/contract/teeCards';
 import { coursePar } from '@/golf/card';
 import { useView } from '@/hooks/session';
 import { teeFigures } from '@/presenters/course/listing';
@@ -19,7 +20,7 @@ interface Props {
 /** The "Alder Creek · White" row of a flush card, with its picker. */
 export function CourseChoice({ venue, onChange, picking, onPicking }: Props): ReactElement {
   const course = useView((view) => (venue.courseId ? view.courses[venue.courseId] : undefined));
-  const tee = course?.tees.find(({ id }) => id === venue.teeId);
+  const tee = course && playableTees(course).find(({ id }) => id === venue.teeId);
   useHandedCourse(({ id, tees }) => onChange({ courseId: id, teeId: tees[0].id }));
 
   return (

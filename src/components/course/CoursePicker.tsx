@@ -5,10 +5,10 @@ import { Button, Card, Chips, SearchField, Sheet, Text } from '@/components/comm
 import type { Course } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { useCourseSearch } from '@/hooks/useCourseSearch';
-import { teeFigures, usualTee } from '@/presenters/course/listing';
+import { teeFigures, teesOnOffer, usualTee } from '@/presenters/course/listing';
 import { space } from '@/theme';
-import { AddTees } from './AddTees';
 import { CourseResults } from './CourseResults';
+import { TeesSheet } from './TeesSheet';
 
 interface Props {
   chosen: Course | undefined;
@@ -46,7 +46,10 @@ export function CoursePicker({ chosen, teeId, onChoose, onClose }: Props): React
           <Text variant="strong">Tees at {chosen.name}</Text>
           <Chips
             label="Tees"
-            options={chosen.tees.map((tee) => ({ value: tee.id, label: `${tee.name} · ${teeFigures(tee)}` }))}
+            options={teesOnOffer(chosen, teeId, search.played.get(chosen.id)).map((tee) => ({
+              value: tee.id,
+              label: `${tee.name} · ${teeFigures(tee)}`,
+            }))}
             value={teeId}
             onChange={(id) => onChoose(chosen.id, id)}
           />
@@ -55,9 +58,9 @@ export function CoursePicker({ chosen, teeId, onChoose, onClose }: Props): React
       )}
       <CourseResults query={query} search={search} onPick={pick} />
       {chosen && addingTees && (
-        <AddTees
+        <TeesSheet
           course={chosen}
-          onAdded={(id) => onChoose(chosen.id, id)}
+          onSaved={(id) => onChoose(chosen.id, id)}
           onClose={() => setAddingTees(false)}
         />
       )}

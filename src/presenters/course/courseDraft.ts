@@ -42,7 +42,7 @@ export function blankDraft(name: string, newId: () => string): CourseDraft {
 
 export function draftOf(course: Course): CourseDraft {
   const { id, name, town } = course;
-  const tees = course.tees.map((tee) => teeDraftOf(tee, course));
+  const tees = course.tees.filter(({ addedBy }) => !addedBy).map((tee) => teeDraftOf(tee, course));
   return { id, name, town, location: locationText(course), ...cardDraftOf(course), ...NOTHING_PASTED, tees };
 }
 

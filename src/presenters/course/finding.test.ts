@@ -1,5 +1,5 @@
 import { likelyDuplicates } from './duplicates';
-import { lastTees, listCourses, usualTee } from './listing';
+import { firstCourseNames, lastTees, listCourses, teesOnOffer, usualTee } from './listing';
 
 const course = (name, town = 'Millbrook', par = [4]): never =>
   ({ id: name, name, town, par, strokeIndex: [1], tees: [{ id: 'white' }, { id: 'red' }] }) as never;
@@ -15,6 +15,22 @@ test('courses run from the latest played to the server’s, each once, with thei
     ['Elm', 'Fir', 'Ash'],
   ]);
   expect([usualTee(cached.Yew, played).id, usualTee(cached.Elm, played).id]).toEqual(['red', 'white']);
+});
+
+test('what was played is still offered once its author has renamed or deleted it, and nothing else deleted is', () => {
+  const deletedTees = [{ id: 'gold' }, { id: 'blue' }];
+  const cached = {
+    Oak: { ...course('Oak'), name: 'Zzz', deleted: true, deletedTees },
+    Oaks: { ...course('Oaks'), deleted: true },
+  };
+  const rounds = [{ ...round('Oak', 'gold', 1), courseName: 'Oak' }];
+  const played = lastTees(rounds);
+  expect(listCourses('oak', cached, [], played, firstCourseNames(rounds))).toEqual({
+    recent: [cached.Oak],
+    others: [],
+  });
+  expect(usualTee(cached.Oak, played).id).toBe('gold');
+  expect(teesOnOffer(cached.Oak, 'gold').map(({ id }) => id)).toEqual(['white', 'red', 'gold']);
 });
 
 test.each([

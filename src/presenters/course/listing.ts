@@ -1,4 +1,5 @@
 import type { Course, Round, Tee } from '@/contract/records';
+import { playableTees } from '@/contract/teeCards';
 import { coursePar } from '@/golf/card';
 import { inNameOrder, matchesSearch } from '@/golf/names';
 import { oldestFirst } from '@/golf/stats/playedRound';
@@ -11,8 +12,22 @@ export function lastTees(rounds: readonly Round[]): Map<string, string> {
   return tees;
 }
 
+/** By id, what each course was called when first played. It is still found by that if its author renames it. */
+export function firstCourseNames(rounds: readonly Round[]): Map<string, string> {
+  return new Map(
+    oldestFirst(rounds)
+      .reverse()
+      .map(({ courseId, courseName }) => [courseId, courseName]),
+  );
+}
+
 export function usualTee(course: Course, played: ReadonlyMap<string, string>): Tee {
-  return course.tees.find(({ id }) => id === played.get(course.id)) ?? course.tees[0];
+  return playableTees(course).find(({ id }) => id === played.get(course.id)) ?? course.tees[0];
+}
+
+/** Deleted tees are still offered to those who use them. */
+export function teesOnOffer(course: Course, ...idsInUse: (string | undefined)[]): Tee[] {
+  return playableTees(course).filter((tee) => course.tees.includes(tee) || idsInUse.includes(tee.id));
 }
 
 export interface CourseListing {
@@ -26,12 +41,16 @@ export function listCourses(
   cached: Record<string, Course>,
   fromServer: readonly Course[],
   played: ReadonlyMap<string, string>,
+  firstNames: ReadonlyMap<string, string> = new Map(),
 ): CourseListing {
-  const matches = ({ name, town }: Course): boolean => matchesSearch(query, name, town);
+  const matches = ({ id, name, town }: Course): boolean =>
+    matchesSearch(query, name, town, firstNames.get(id) ?? '');
   const unplayed = inNameOrder(Object.values(cached).filter(({ id }) => !played.has(id)));
   return {
     recent: [...played.keys()].flatMap((id) => cached[id] ?? []).filter(matches),
-    others: [...unplayed, ...fromServer.filter(({ id }) => !cached[id])].filter(matches),
+    others: [...unplayed, ...fromServer.filter(({ id }) => !cached[id])].filter(
+      (course) => !course.deleted && matches(course),
+    ),
   };
 }
 

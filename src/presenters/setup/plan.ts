@@ -8,7 +8,7 @@ import {
   settingsIn,
   TOO_MANY_PLAYERS,
 } from '@/contract/schemas/round';
-import { teeCardOf, teeCardsIn } from '@/contract/teeCards';
+import { playableTees, teeCardOf, teeCardsIn } from '@/contract/teeCards';
 import { gamesOf, holesOf, type TeeCard } from '@/golf/contest';
 import { type GameChoice, rulesOf } from '@/golf/formats';
 import { fieldProblem, foursomeProblem, gameProblem, optionProblem } from '@/golf/gameFit';
@@ -104,7 +104,9 @@ export const problemAt = (problems: Problems, ...paths: string[]): string | unde
 
 function teesFor({ courseId, refreshCard }: Draft, { round, courses }: PlanSetting): Plan['tees'] {
   const course: Course | undefined = courses[courseId ?? ''];
-  const listed = Object.fromEntries(course?.tees.map((tee) => [tee.id, teeCardOf(course, tee)]) ?? []);
+  const listed = Object.fromEntries(
+    course ? playableTees(course).map((tee) => [tee.id, teeCardOf(course, tee)]) : [],
+  );
   const kept = round?.courseId === courseId ? teeCardsIn(round) : {};
   return { ...listed, ...kept, ...(refreshCard && listed) };
 }
