@@ -3,7 +3,15 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
-const tests = ['**/*.test.*', '**/*.spec.*', '**/testing/**', 'e2e/**', 'integration/**', 'bench/**'];
+const tests = [
+  '**/*.test.*',
+  '**/*.spec.*',
+  '**/testing/**',
+  'e2e/**',
+  'integration/**',
+  'journeys/**',
+  'bench/**',
+];
 
 const folder = (names) => ({
   regex: `^(@/|(\\.\\./)+(src/)?)(${names.join('|')})(/|$)`,

@@ -21,8 +21,9 @@ const logic = {
 const phone = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
-  roots: ['<rootDir>/src', '<rootDir>/app'],
-  testMatch: ['**/*.test.tsx', '<rootDir>/{app,src/services/device}/**/*.test.ts'],
+  roots: ['<rootDir>/src', '<rootDir>/app', '<rootDir>/journeys'],
+  setupFiles: ['<rootDir>/src/components/testing/nativeModules.ts'],
+  testMatch: ['**/*.test.tsx', '<rootDir>/{app,journeys,src/services/device}/**/*.test.ts'],
   moduleNameMapper,
 });
 

@@ -7,7 +7,6 @@ import { ScoreScreen } from './ScoreScreen';
 
 jest.useFakeTimers();
 jest.mock('@/services/session', () => ({}));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // The browser tests run the web twin of LiveWords, so this runs the phone's.
 test('a stepper shows its number and counts as pending at once, and its name follows the paint', async () => {

@@ -33,20 +33,24 @@ export function seeder(url) {
     return json;
   }
 
-  async function user(name, handicapIndex = null) {
-    const email = `${randomUUID()}@example.com`;
-    const body = { email, password: PASSWORD, displayName: name, handicapIndex };
-    const { token, profile } = await call(null, '/auth/register', body);
+  async function account(path, { email, ...details }) {
+    const { token, profile } = await call(null, path, { email, password: PASSWORD, ...details });
     return {
       id: profile.id,
-      name,
+      name: profile.displayName,
       email,
-      handicapIndex,
+      handicapIndex: profile.handicapIndex,
       token,
       get: (path) => call(token, path),
       post: (path, json = {}) => call(token, path, json),
     };
   }
+
+  const user = (displayName, handicapIndex = null) =>
+    account('/auth/register', { email: `${randomUUID()}@example.com`, displayName, handicapIndex });
+
+  /** Acts for someone who registered in the app. */
+  const signIn = ({ email }) => account('/auth/login', { email });
 
   /** Slope 113 and a rating of par unless told otherwise, so that a playing handicap equals the index. */
   function course(by, { holes = 18, slope = 113, rating = holes * 4, ...details } = {}) {
@@ -100,5 +104,5 @@ export function seeder(url) {
     return by.post(`/rounds/${id}/scores`, { scores: items.filter(({ strokes }) => strokes) });
   }
 
-  return { user, course, group, round, scores };
+  return { user, signIn, course, group, round, scores };
 }

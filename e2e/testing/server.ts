@@ -5,15 +5,14 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { promisify } from 'node:util';
 
-const COMMAND = 'dist/server/cli.mjs';
-
-/** The built server, on a free loopback port and a database of its own. */
-export async function startServer() {
+/** The server, built unless `fromSource`, on a free loopback port and a database of its own. */
+export async function startServer({ fromSource = false, settings = {} } = {}) {
+  const program = fromSource ? ['--import', 'tsx', 'server/cli.ts'] : ['dist/server/cli.mjs'];
   const dataDir = mkdtempSync(join(tmpdir(), 'golf-e2e-'));
-  const env = { PATH: process.env.PATH, HOST: '127.0.0.1', DATA_DIR: dataDir };
+  const env = { PATH: process.env.PATH, HOST: '127.0.0.1', DATA_DIR: dataDir, ...settings };
 
   async function launch(port) {
-    const child = spawn(process.execPath, [COMMAND, 'serve'], {
+    const child = spawn(process.execPath, [...program, 'serve'], {
       env: { ...env, PORT: port },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -39,7 +38,7 @@ export async function startServer() {
     /** Runs another subcommand on the same database, and gives what it prints. */
     async command(...args) {
       const options = { env: { ...env, PUBLIC_URL: running.url } };
-      return (await promisify(execFile)(process.execPath, [COMMAND, ...args], options)).stdout;
+      return (await promisify(execFile)(process.execPath, [...program, ...args], options)).stdout;
     },
     async restart() {
       await halt();

@@ -1,5 +1,4 @@
 import { randomUUID } from 'node:crypto';
-import { expect } from '@playwright/test';
 import { addDays } from 'date-fns/addDays';
 import { guest, PAR } from './seed';
 
@@ -117,8 +116,8 @@ export const newcomerStops = ({ group, live, join }): Stop[] => [
 /** Calls `look` at each stop and after each press but Close, with a name for the view. */
 export async function tour(page, stops: Stop[], look) {
   async function settled(name) {
-    await expect(page.getByRole('heading').first()).toBeVisible();
-    await expect(page.locator('[role=progressbar]')).toHaveCount(0);
+    await page.getByRole('heading').first().waitFor();
+    await page.locator('[role=progressbar]').first().waitFor({ state: 'detached' });
     await look(name);
   }
   for (const [path, ...presses] of stops) {

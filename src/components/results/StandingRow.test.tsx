@@ -5,8 +5,6 @@ import { contestOf, scoresOf } from '@/golf/testing/contests';
 import { standingsOf } from '@/presenters/results/standings';
 import { StandingRow } from './StandingRow';
 
-jest.mock('@react-native-community/datetimepicker', () => ({}));
-
 const mockDrawn = jest.fn();
 jest.mock('@/components/common/Tap', () => ({ Tap: (props) => void mockDrawn(props['aria-label']) }));
 

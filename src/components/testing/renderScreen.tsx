@@ -1,11 +1,7 @@
-// First, so that the navigator gets the mocked gesture module.
-import 'react-native-gesture-handler/jestSetup';
 import { NavigationContainer } from '@react-navigation/native';
 import { createStackNavigator } from '@react-navigation/stack';
 import { render } from '@testing-library/react-native';
 import { AppFrame, LayerHost } from '@/components/common';
-
-jest.mock('@react-native-community/datetimepicker', () => ({ __esModule: true, default: 'DateTimePicker' }));
 
 const Stack = createStackNavigator();
 
