@@ -25,7 +25,7 @@ async function holdFrames(page) {
   return () => page.evaluate('releaseFrames()');
 }
 
-test('a tap’s first frame has its number and no "Synced", and the totals follow', async ({ phone, seed }) => {
+test('a tap’s first frame has its number, its mark, the totals and no "Synced"', async ({ phone, seed }) => {
   const { ana, round } = await oneFoursome(seed);
   const page = await phone(ana, scorePath(round));
   await expectSynced(page);
@@ -37,10 +37,9 @@ test('a tap’s first frame has its number and no "Synced", and the totals follo
   await expect(button(page, '1 pending')).toBeVisible();
   const cutOff = await page.getByText('1 pending').evaluate((words) => words.scrollWidth - words.clientWidth);
   expect(cutOff).toBe(0);
-
-  await release();
   await expect(scoreOf(page, 'Cal')).toHaveAccessibleName('Score for Cal: 5, bogey, pending');
   await expect(page.getByRole('group', { name: 'Cal' })).toContainText('5 · +1');
+  await release();
 });
 
 test('the number shown follows taps that cancel out, the pad, the hole and another phone', async ({

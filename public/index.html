@@ -61,21 +61,6 @@
       [data-tap]:active:not([aria-disabled]) {
         opacity: 0.65;
       }
-      /* LiveWords keep the room of the last redraw, so that writing them lays out nothing else on the page. */
-      [data-room-for] {
-        position: relative;
-        display: block;
-      }
-      [data-room-for]::before {
-        content: attr(data-room-for);
-        visibility: hidden;
-      }
-      [data-room-for] > span {
-        position: absolute;
-        inset: 0;
-        /* Containing paint too would make Chromium rebuild the page's layers whenever the words change width. */
-        contain: size layout;
-      }
     </style>
   </head>
   <body>

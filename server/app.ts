@@ -1,6 +1,7 @@
 import Fastify, { type FastifyInstance, type FastifyReply, type FastifyRequest } from 'fastify';
 import { serveApi } from './api';
 import { appleService } from './auth/apple';
+import { watchOpenCards } from './changes/lapsedCards';
 import type { Context } from './context';
 import type { Db } from './db/tables';
 import { BODY_MEGABYTES, describeError } from './errors';
@@ -61,6 +62,9 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   app.register((api) => serveApi(api, context, options.callsPerMinute ?? CALLS_PER_MINUTE));
   servePages(app, options);
   if (webDir) app.register((web) => serveWebApp(web, webDir));
+  let stopWatching: (() => Promise<void>) | undefined;
+  app.addHook('onListen', async () => void (stopWatching = watchOpenCards(context, log)));
+  app.addHook('onClose', async () => stopWatching?.());
   await app.ready();
   return app;
 }

@@ -1,79 +1,100 @@
-import { mdiAccountMultiple } from '@mdi/js';
+import { mdiAccountMultiple, mdiKeyboardOutline } from '@mdi/js';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Card, scrolling, Text } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
 import { CardFrame } from '@/components/scorecard/CardFrame';
 import { BACK_NINE_TOP, CardNames, CardTable } from '@/components/scorecard/CardTable';
+import { foursomeLabel, FoursomeSheet, PAPER_CARD } from '@/components/scorecard/FoursomeSheet';
+import { GapsSheet } from '@/components/scorecard/GapsSheet';
+import { PaperSheet } from '@/components/scorecard/PaperSheet';
 import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
-import { SeatSheet } from '@/components/scorecard/SeatSheet';
+import { StartSheet } from '@/components/scorecard/StartSheet';
 import { type ScoreCell, StrokePad } from '@/components/scorecard/StrokePad';
-import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { type Routes, type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
-import { useCardFinish } from '@/hooks/useCardFinish';
+import { useCardAction } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { gapsIn, isOnBackNine } from '@/presenters/scorecard/progress';
-import { holeToResume } from '@/presenters/scorecard/resume';
-import { canSwitchFoursome } from '@/presenters/scorecard/seat';
+import { isOnBackNine } from '@/presenters/scorecard/progress';
+import { holeToScore, rememberCard, rememberHole } from '@/presenters/scorecard/resume';
+import { cardKey } from '@/presenters/scorecard/standing';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
-function WholeCard({ data }: { data: RoundData }): ReactElement {
+type OpenSheet = Routes['Card']['sheet'] | 'foursome' | 'start' | ScoreCell;
+
+function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet }): ReactElement {
   const navigation = useAppNavigation();
   const { store } = useSession();
   const scoring = useScoring(data);
-  const { seat, scores } = scoring;
-  const { round } = data;
-  const finish = useCardFinish(round.id);
-  const [cell, setCell] = useState<ScoreCell | null>(null);
-  const [switching, setSwitching] = useState(false);
-  const hole = holeToResume(store, round, seat, scores);
-  const [opensAtBackNine] = useState(() => isOnBackNine(round, seat, hole));
+  const { card, board, lines, scores } = scoring;
+  const { round, isAdmin } = data;
+  const [sheet, setSheet] = useState(opensWith);
+  const [opensAtBackNine] = useState(() =>
+    isOnBackNine(round, card, holeToScore(store, round, card, scores)),
+  );
   const table = useRef<ScrollView>(null);
   useLayoutEffect(() => {
     if (opensAtBackNine) table.current?.scrollTo({ y: BACK_NINE_TOP, animated: false });
   }, [opensAtBackNine]);
-  const action =
-    gapsIn(round, seat, scores).length === 0
-      ? { label: 'Finish card', onPress: finish }
-      : {
-          label: `Score hole ${hole}`,
-          onPress: () => navigation.replace('Score', { id: round.id }),
-        };
+  const close = (): void => {
+    setSheet(undefined);
+    if (opensWith) navigation.setParams({ sheet: undefined });
+  };
+  const goTo = (hole: number): void => {
+    rememberCard(store, round.id, card, hole);
+    rememberHole(store, round, card, scores, hole);
+    navigation.replace('Score', { id: round.id });
+  };
   return (
-    <CardFrame scoring={scoring} tab="Card" action={action}>
+    <CardFrame scoring={scoring} tab="Card" action={useCardAction(scoring)}>
       <View style={styles.body}>
         <Card flush style={styles.table}>
-          <CardNames scoring={scoring} />
+          <CardNames lines={lines} />
           <ScrollView ref={table} {...scrolling}>
-            <CardTable scoring={scoring} opensAtBackNine={opensAtBackNine} onOpen={setCell} />
+            <CardTable scoring={scoring} opensAtBackNine={opensAtBackNine} onOpen={setSheet} />
             <View style={styles.key}>
-              <Text variant="caption">
-                A dot is a stroke received. An amber score is not on the server yet.
-              </Text>
-              {canSwitchFoursome(data) && (
+              <Text variant="caption">{cardKey(round, board, lines)}</Text>
+              <Button
+                variant="outlined"
+                icon={mdiAccountMultiple}
+                label={card.canSwitch ? 'Switch foursome' : foursomeLabel(scoring)}
+                onPress={() => setSheet('foursome')}
+              />
+              {isAdmin && (
                 <Button
                   variant="outlined"
-                  icon={mdiAccountMultiple}
-                  label="Switch foursome"
-                  onPress={() => setSwitching(true)}
+                  icon={mdiKeyboardOutline}
+                  label={PAPER_CARD}
+                  onPress={() => setSheet('paper')}
                 />
               )}
             </View>
           </ScrollView>
         </Card>
         <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
-          <ScoringNotices scoring={scoring} />
+          <ScoringNotices scoring={scoring} onChangeStart={() => setSheet('start')} />
         </ScrollView>
       </View>
-      {cell && <StrokePad scoring={scoring} cell={cell} onClose={() => setCell(null)} />}
-      {switching && <SeatSheet scoring={scoring} onClose={() => setSwitching(false)} />}
+      {typeof sheet === 'object' && <StrokePad scoring={scoring} cell={sheet} onClose={close} />}
+      {sheet === 'foursome' && <FoursomeSheet scoring={scoring} onOpen={setSheet} onClose={close} />}
+      {sheet === 'start' && <StartSheet scoring={scoring} onClose={close} />}
+      {sheet === 'gaps' && card.access === 'score' && (
+        <GapsSheet scoring={scoring} onPick={goTo} onClose={close} />
+      )}
+      {sheet === 'paper' && isAdmin && (
+        <PaperSheet key={card.foursome.id} scoring={scoring} onClose={close} />
+      )}
     </CardFrame>
   );
 }
 
 export function CardScreen({ route }: ScreenProps<'Card'>): ReactElement {
-  return <RoundGate id={route.params.id}>{(data) => <WholeCard data={data} />}</RoundGate>;
+  return (
+    <RoundGate id={route.params.id}>
+      {(data) => <WholeCard data={data} opensWith={route.params.sheet} />}
+    </RoundGate>
+  );
 }
 
 const styles = StyleSheet.create({

@@ -9,27 +9,23 @@ import { RoundGate } from '@/components/round/RoundGate';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
-import { useSession, useView } from '@/hooks/session';
+import { useView } from '@/hooks/session';
+import { useCardAction } from '@/hooks/useCardFinish';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useOrder } from '@/hooks/useOrder';
 import { useScoring } from '@/hooks/useScoring';
 import { skinsLeft } from '@/presenters/results/outcome';
-import { gapsIn } from '@/presenters/scorecard/progress';
-import { holeToResume } from '@/presenters/scorecard/resume';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 
 function useNextStep(data: RoundData): Action | undefined {
   const { round } = data;
-  const { store } = useSession();
-  const { seat, scores } = useScoring(data);
+  const cardAction = useCardAction(useScoring(data));
   const navigation = useAppNavigation();
   const { id } = round;
   if (round.state === 'completed') {
     return { label: 'See the recap', onPress: () => navigation.navigate('Recap', { id }, { pop: true }) };
   }
-  if (!seat.canScore || gapsIn(round, seat, scores).length === 0) return undefined;
-  const label = `Score hole ${holeToResume(store, round, seat, scores)}`;
-  return { label, onPress: () => navigation.replace('Score', { id }) };
+  return cardAction;
 }
 
 function Leaderboard({ data }: { data: RoundData }): ReactElement {

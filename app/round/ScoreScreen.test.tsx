@@ -8,8 +8,7 @@ import { ScoreScreen } from './ScoreScreen';
 jest.useFakeTimers();
 jest.mock('@/services/session', () => ({}));
 
-// The browser tests run the web twin of LiveWords, so this runs the phone's.
-test('a stepper shows its number and counts as pending at once, and its name follows the paint', async () => {
+test('a stepper’s number, name and totals show together, and it counts as pending', async () => {
   const { store, round, ana, ben } = await club();
   const { id, confirm } = round([[ana, ben]]);
   confirm();
@@ -24,9 +23,7 @@ test('a stepper shows its number and counts as pending at once, and its name fol
   await act(() => jest.advanceTimersByTimeAsync(1000));
 
   fireEvent.press(screen.getByLabelText('Add a stroke for Ben'));
-  expect(within(screen.getByLabelText('Score for Ben: no score')).getByText('5')).toBeTruthy();
+  expect(within(screen.getByLabelText('Score for Ben: 5, bogey, pending')).getByText('5')).toBeTruthy();
   expect(screen.getByText(`${queued + 1} pending`)).toBeTruthy();
-
-  await act(() => jest.advanceTimersByTimeAsync(50));
-  expect(screen.getByLabelText('Score for Ben: 5, bogey, pending')).toBeTruthy();
+  expect(screen.getByText('5 · +1')).toBeTruthy();
 });

@@ -1,9 +1,10 @@
-import { useFocusEffect } from '@react-navigation/native';
 import { type ReactElement, useCallback, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
+import { AwardsSheet } from '@/components/scorecard/AwardsSheet';
 import { CardFrame } from '@/components/scorecard/CardFrame';
+import { foursomeLabel, FoursomeSheet } from '@/components/scorecard/FoursomeSheet';
 import { GapsSheet } from '@/components/scorecard/GapsSheet';
 import { HoleHeading, type HoleSheetName, HoleTools } from '@/components/scorecard/HoleHeading';
 import { useHoleLayout } from '@/components/scorecard/holeLayout';
@@ -12,108 +13,93 @@ import { HolePicker } from '@/components/scorecard/HolePicker';
 import { HoleSwipe } from '@/components/scorecard/HoleSwipe';
 import { PlayerLines } from '@/components/scorecard/PlayerLines';
 import { ScoringNotices } from '@/components/scorecard/ScoringNotices';
-import { seatLabel, SeatSheet } from '@/components/scorecard/SeatSheet';
+import { StakeLine } from '@/components/scorecard/StakeLine';
+import { StartSheet } from '@/components/scorecard/StartSheet';
 import { StrokePad } from '@/components/scorecard/StrokePad';
 import { WolfPick } from '@/components/scorecard/WolfPick';
-import { cellKey } from '@/contract/cells';
-import { usesPicks } from '@/golf/contest';
-import { wolfTurnsOf } from '@/golf/wolfPicks';
-import { redrawingAfterPaint } from '@/hooks/redraws';
-import type { ScreenProps } from '@/hooks/routes';
-import { useSession } from '@/hooks/session';
-import { useCardFinish } from '@/hooks/useCardFinish';
+import { holesOf } from '@/golf/contest';
+import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
+import { FINISH_CARD, useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
-import { endsCard, gapsIn, holeAfter, openingHole } from '@/presenters/scorecard/progress';
-import { holeToResume, rememberCard } from '@/presenters/scorecard/resume';
+import { useShownHole } from '@/hooks/useShownHole';
+import { leadingLine, printedHole } from '@/presenters/scorecard/lines';
+import { endsCard, gapsIn, holeAfter, isBegun } from '@/presenters/scorecard/progress';
 import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
-type OpenSheet = HoleSheetName | 'gaps' | { playerKey: string } | null;
+type OpenSheet = HoleSheetName | 'awards' | 'gaps' | 'start' | { playerKey: string } | null;
 
 function Hole({ data }: { data: RoundData }): ReactElement {
-  const { store } = useSession();
+  const navigation = useAppNavigation();
   const scoring = useScoring(data);
-  const { seat, scores, states, acts } = scoring;
+  const { card, lines, scores, acts } = scoring;
   const { round } = data;
-  const { holes, par, strokeIndex } = round.card;
-  const { foursome } = seat;
-  const hasWolf = usesPicks(round);
-  const layout = useHoleLayout(hasWolf);
+  const holes = holesOf(round);
+  const layout = useHoleLayout(round);
   const finish = useCardFinish(round.id);
   const [sheet, setSheet] = useState<OpenSheet>(null);
-  const [chosenHole, setHole] = useState(() => holeToResume(store, round, seat, scores));
-  // An admin can move the round to a 9-hole course meanwhile.
-  const hole = Math.min(chosenHole, holes);
+  const { hole, show, turn } = useShownHole(scoring);
 
-  // eslint-disable-next-line react-hooks/exhaustive-deps -- once for each hole, though the seat is rebuilt at every score
-  useFocusEffect(useCallback(() => rememberCard(store, round.id, seat, hole), [store, round.id, hole]));
-
-  const turn = useCallback((step: 1 | -1) => setHole((from) => holeAfter(from, step, holes)), [holes]);
   const onStep = useCallback(
-    (playerKey: string, step: 1 | -1) => redrawingAfterPaint(() => acts.step(playerKey, hole, step)),
+    (playerKey: string, step: 1 | -1) => acts.step(playerKey, hole, step),
     [acts, hole],
   );
   const openPad = useCallback((playerKey: string) => setSheet({ playerKey }), []);
   const close = (): void => setSheet(null);
   const goTo = (next: number): void => {
-    setHole(next);
+    show(next);
     close();
   };
 
-  const gaps = gapsIn(round, seat, scores);
   const nextStep = (): Action => {
-    const isLast = endsCard(round, seat, gaps, hole);
-    if (gaps.some((gap) => gap.hole === hole && gap.players.length > 0)) {
-      const keys = seat.players.map(({ playerKey }) => playerKey);
-      return { label: 'Par for the rest', onPress: () => acts.fillPars(keys, hole) && !isLast && turn(1) };
+    const gaps = gapsIn(round, card, scores);
+    const isLast = endsCard(round, card, gaps, hole);
+    if (gaps.some((gap) => gap.hole === hole && gap.balls.length > 0)) {
+      return { label: 'Par for the rest', onPress: () => acts.fillPars(hole) && !isLast && turn(1) };
     }
     if (!isLast) return { label: `On to hole ${holeAfter(hole, 1, holes)}`, onPress: () => turn(1) };
-    return { label: 'Finish card', onPress: gaps.length > 0 ? () => setSheet('gaps') : finish };
+    return { label: FINISH_CARD, onPress: gaps.length > 0 ? () => setSheet('gaps') : finish };
   };
 
-  const wolfTurn = hasWolf && wolfTurnsOf(round, scores, foursome).get(hole);
-  const tools = { seatLabel: seatLabel(scoring), onOpen: setSheet };
+  const tools = { foursomeLabel: foursomeLabel(scoring), onOpen: setSheet };
   const gap = { gap: layout.gap };
   return (
-    <CardFrame scoring={scoring} tab="Score" action={nextStep()}>
+    <CardFrame scoring={scoring} tab="Score" action={card.access === 'score' ? nextStep() : undefined}>
       <ScrollView contentContainerStyle={[styles.content, gap]}>
         <HoleSwipe onTurn={turn} style={gap}>
           <HoleHeading
             {...tools}
+            {...printedHole(round, leadingLine(lines), hole)}
             hole={hole}
-            par={par[hole - 1]}
-            strokeIndex={strokeIndex[hole - 1]}
             height={layout.heading}
             roomy={layout.roomy}
             onTurn={turn}
           />
-          {wolfTurn && (
-            <WolfPick
-              wolf={wolfTurn.wolf}
-              foursome={foursome}
-              hole={hole}
-              picked={scores.picks[foursome.id]?.[hole]}
-              unsaved={states.get(cellKey({ foursomeId: foursome.id, hole })) === 'unsaved'}
-              height={layout.wolf}
-              disabled={!seat.canScore}
-              onPick={acts.record}
-            />
-          )}
+          {layout.wolf > 0 && <WolfPick scoring={scoring} hole={hole} height={layout.wolf} />}
           <PlayerLines scoring={scoring} hole={hole} height={layout.row} onStep={onStep} onOpen={openPad} />
         </HoleSwipe>
+        {layout.stake > 0 && (
+          <StakeLine scoring={scoring} hole={hole} height={layout.stake} onOpen={setSheet} />
+        )}
         {layout.roomy && <HoleTools {...tools} />}
-        <ScoringNotices scoring={scoring} />
+        <ScoringNotices scoring={scoring} onChangeStart={() => setSheet('start')} />
       </ScrollView>
       {sheet === 'holes' && <HolePicker scoring={scoring} hole={hole} onPick={goTo} onClose={close} />}
-      {sheet === 'seat' && (
-        <SeatSheet
+      {sheet === 'foursome' && (
+        <FoursomeSheet
           scoring={scoring}
-          onSwitch={(next) => setHole(openingHole(round, next, scores))}
+          onOpen={(next) =>
+            next === 'paper' ? navigation.replace('Card', { id: round.id, sheet: next }) : setSheet(next)
+          }
           onClose={close}
         />
       )}
+      {sheet === 'start' && (
+        <StartSheet scoring={scoring} onSet={isBegun(card, scores) ? undefined : show} onClose={close} />
+      )}
+      {sheet === 'awards' && <AwardsSheet scoring={scoring} hole={hole} onClose={close} />}
       {sheet === 'log' && <HoleLogSheet scoring={scoring} hole={hole} onClose={close} />}
-      {sheet === 'gaps' && <GapsSheet gaps={gaps} onPick={goTo} onFinish={finish} onClose={close} />}
+      {sheet === 'gaps' && <GapsSheet scoring={scoring} onPick={goTo} onClose={close} />}
       {sheet && typeof sheet === 'object' && (
         <StrokePad scoring={scoring} cell={{ ...sheet, hole }} onClose={close} />
       )}

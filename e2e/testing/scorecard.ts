@@ -44,3 +44,10 @@ export async function pressPad(page, name, key) {
 }
 
 export const parsFor = (players, holes) => players.map((player) => [player, PAR.slice(0, holes)]);
+
+/** By name, in tee order. Empty until the round is complete. */
+export async function winnersOnServer(user, round) {
+  const { result, foursomes } = await user.get(`/rounds/${round.id}`);
+  const players = foursomes.flatMap(({ playerRefs }) => playerRefs);
+  return players.filter(({ playerKey }) => result?.winners.includes(playerKey)).map(({ name }) => name);
+}

@@ -18,6 +18,7 @@ const refOf = (player) => ({
   profileId: player.isGuest ? null : player.id,
   guestName: player.isGuest ? player.name : null,
   indexUsed: player.handicapIndex,
+  teeId: player.teeId,
 });
 
 /** Sets a scene through the API, as an outside client would. */

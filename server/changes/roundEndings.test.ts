@@ -154,3 +154,18 @@ test('a picked-up ball is a net double bogey, with or without its number', async
   );
   expect(await round.row(sam)).toMatchObject({ gross: 13, net: 12, pickedUpHoles: [1, 2] });
 });
+
+test('a guessed start gives way to earlier holes that its phone had not seen, and to a start that is set', async () => {
+  const { ben, cal, createRound } = await league(server);
+  const round = await createRound([[ben, cal]]);
+  const foursomeId = (await round.load()).foursomes[0].id;
+  const start = async (user, startHole, minutesAgo, guessed) => {
+    const body = { foursomeId, startHole, updatedAt: iso(NOW - minutesAgo * MINUTE), guessed };
+    return (await user.send(`${round.url}/start-hole`, body)).foursomes[0].startHole;
+  };
+  expect(await start(ben, 10, 60, true)).toBe(10);
+  await round.enter(ben, [score(ben, 10, 4, NOW - 60 * MINUTE)]);
+  expect(await start(cal, 13, 20, true)).toBe(10);
+  expect(await start(cal, 9, 10, false)).toBe(9);
+  expect(await start(ben, 10, 60, true)).toBe(9);
+});

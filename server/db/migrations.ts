@@ -70,6 +70,8 @@ const MIGRATIONS: Step[][] = [
     'alter table rounds add column tee_time text',
     indexRounds,
     upgradeRecords,
+    'alter table rounds add column cards_lapse_at text',
+    'create index rounds_with_open_cards on rounds (cards_lapse_at) where cards_lapse_at is not null',
     'create index rounds_by_owner on rounds (owner_id)',
     'create index rounds_by_tee_time on rounds (scope_id, tee_time, id)',
   ],

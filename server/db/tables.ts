@@ -46,6 +46,8 @@ export interface Tables {
     tee_time: string | null;
     version: number;
     entries_until: string;
+    /** When its last open card closes by itself. */
+    cards_lapse_at: string | null;
     record: string | null;
   };
   entries: { round_id: string; id: string; version: number; record: string };

@@ -1,5 +1,6 @@
 import { millisecondsInWeek } from 'date-fns/constants';
 import { sql } from 'kysely';
+import { cardsLapseAt } from '@/contract/apply/openCards';
 import { LIMITS } from '@/contract/limits';
 import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
@@ -95,17 +96,36 @@ export async function addRound({ db, now, nextVersion }: Write, round: Round): P
 }
 
 const updateRound = prepared(
-  (db, id: string, tee_time: string | null, version: number, entries_until: string, record: string | null) =>
-    db.updateTable('rounds').set({ tee_time, version, entries_until, record }).where('id', '=', id),
+  (
+    db,
+    id: string,
+    tee_time: string | null,
+    version: number,
+    entries_until: string,
+    cards_lapse_at: string | null,
+    record: string | null,
+  ) =>
+    db
+      .updateTable('rounds')
+      .set({ tee_time, version, entries_until, cards_lapse_at, record })
+      .where('id', '=', id),
 );
 
 export async function saveRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
   const version = nextVersion(roundScope(round));
-  await updateRound(db, round.id, round.teeTime, version, entriesUntil(round, now), JSON.stringify(round));
+  await updateRound(
+    db,
+    round.id,
+    round.teeTime,
+    version,
+    entriesUntil(round, now),
+    cardsLapseAt(round),
+    JSON.stringify(round),
+  );
 }
 
 export async function buryRound({ db, nextVersion }: Write, round: Round): Promise<void> {
-  await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null);
+  await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null, null);
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
 }
 

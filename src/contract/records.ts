@@ -78,6 +78,8 @@ export interface PlayerRef extends golf.Golfer {
 export interface Foursome extends golf.Foursome<PlayerRef> {
   /** When the starting hole was last changed. The latest change stands. */
   startSetAt?: string;
+  /** The starting hole that was set, while `startHole` is only a guess from the scores. */
+  plannedStart?: number;
 }
 
 export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings> {

@@ -17,7 +17,7 @@ export const screens = {
   Round: at<ById>('round/:id'),
   EditRound: at<ById>('round/:id/edit'),
   Score: at<ById>('round/:id/score'),
-  Card: at<ById>('round/:id/card'),
+  Card: at<ById & { sheet?: 'gaps' | 'paper' }>('round/:id/card'),
   Leaderboard: at<ById>('round/:id/leaderboard'),
   EndRound: at<ById>('round/:id/end'),
   /** `share` is set on the phone that finished the round, and opens the share sheet once. */

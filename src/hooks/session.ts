@@ -5,7 +5,6 @@ import type { Session, SessionState } from '@/services/session/Sessions';
 import type { LocalState } from '@/services/store/LocalStore';
 import type { View } from '@/services/store/view';
 import type { SyncStatus } from '@/services/sync/SyncLoop';
-import { redrawOnChange } from './redraws';
 
 /** Outlives a sign-out, so that screens on their way out can still draw. */
 export const SessionContext = createContext<Session | undefined>(undefined);
@@ -33,9 +32,7 @@ export function useSession(): Session {
 
 /** Redraws only when what `select` picks has changed, so it must not build a new object or list. */
 export function useLocal<T>(select: (state: LocalState) => T): T {
-  const { store } = useSession();
-  const subscribe = useCallback((redraw: () => void) => redrawOnChange(store, redraw), [store]);
-  return useSyncExternalStore(subscribe, () => select(store.state.getState()));
+  return useStore(useSession().store.state, select);
 }
 
 export function useView<T>(select: (view: View) => T): T {

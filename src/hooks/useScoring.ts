@@ -1,28 +1,44 @@
 import { selectionAsync } from 'expo-haptics';
 import { useCallback, useMemo, useState } from 'react';
 import { scoresOf } from '@/contract/cells';
-import type { Entry } from '@/contract/records';
+import type { Entry, PlayerRef } from '@/contract/records';
+import type { Leaderboard } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
 import { type CellState, cellStates } from '@/presenters/scorecard/cellStates';
-import { mayScore, type Seat, SEAT_KEY, type SeatChoice, seatIn } from '@/presenters/scorecard/seat';
-import { stepScore } from '@/presenters/scorecard/strokes';
-import { roundData, type RoundData } from '@/services/store/roundData';
-import { type CellValue, enter, fillPars } from '@/services/store/scoring';
+import { type CardLine, linesOf } from '@/presenters/scorecard/lines';
+import {
+  CARD_CHOICE_KEY,
+  type CardChoice,
+  type ScorersCard,
+  scorersCard,
+} from '@/presenters/scorecard/scorersCard';
+import { followStart, markOut, setStartHole } from '@/services/store/onCourse';
+import type { RoundData } from '@/services/store/roundData';
+import { type CellValue, enter, fillPars, stepScore } from '@/services/store/scoring';
 import { isScoringBlocked, scorersEntries } from '@/services/store/view';
 import { useLocal, useDeviceValue, useSession, useView } from './session';
 import { tryChange } from './useSubmit';
 
 /** Each returns whether it was recorded, and keeps its identity from one score to the next. */
 interface Acts {
-  record: (value: CellValue) => boolean;
+  /** Values on one hole. */
+  record: (...values: CellValue[]) => boolean;
+  /** Values from a paper card, whose order says nothing of where play began. */
+  copyIn: (values: CellValue[]) => boolean;
+  clear: (playerKey: string, hole: number) => boolean;
   step: (playerKey: string, hole: number, step: 1 | -1) => boolean;
-  fillPars: (playerKeys: string[], hole: number) => boolean;
+  fillPars: (hole: number) => boolean;
+  markOut: (player: PlayerRef, out: boolean) => boolean;
+  setStartHole: (hole: number) => boolean;
 }
 
 export interface Scoring {
   data: RoundData;
-  seat: Seat;
-  choose: (choice: Omit<SeatChoice, 'roundId'>) => void;
+  card: ScorersCard;
+  choose: (choice: Omit<CardChoice, 'roundId'>) => void;
+  /** The main game, as far as this foursome needs it. */
+  board: Leaderboard;
+  lines: CardLine[];
   /** These two include what is kept on the phone while scoring is blocked. */
   entries: Entry[];
   scores: Scores;
@@ -38,42 +54,56 @@ export interface Scoring {
 /** All that the Hole and Card tabs know of a round, and do to it. */
 export function useScoring(data: RoundData): Scoring {
   const { store } = useSession();
-  const { round } = data;
+  const { round, group, profileId, me, isAdmin } = data;
   const roundId = round.id;
-  const [noted, setNoted] = useDeviceValue<SeatChoice>(SEAT_KEY);
+  const [noted, setNoted] = useDeviceValue<CardChoice>(CARD_CHOICE_KEY);
   const choice = noted?.roundId === roundId ? noted : undefined;
   const entries = useView((view) => scorersEntries(view, roundId));
   const queue = useLocal((state) => state.queue);
   const unsavedIds = useLocal((state) => state.unsavedIds);
   const [turnedAway, setTurnedAway] = useState(false);
   const keeping = !!choice?.keeping || entries.length > data.entries.length;
+  const blocked = isScoringBlocked(round);
+  const card = useMemo(
+    () => scorersCard({ round, group, profileId, me, isAdmin }, choice),
+    [round, group, profileId, me, isAdmin, choice],
+  );
 
   const acts = useMemo((): Acts => {
-    const attempt = (change: () => void): boolean => {
-      const current = roundData(store.view, roundId);
-      if (!current || !mayScore(current)) return false;
-      if (isScoringBlocked(current.round) && !keeping) {
+    const follow = (entering?: number): void => followStart(store, roundId, card.foursome.id, entering);
+    const attempt = (...steps: (() => void)[]): boolean => {
+      if (blocked && !keeping) {
         setTurnedAway(true);
         return false;
       }
       void selectionAsync();
-      return tryChange(change);
+      return tryChange(() => steps.forEach((step) => step()));
     };
+    // The start goes first, since whose turn it is as Wolf depends on it.
+    const attemptOn = (hole: number, change: () => void): boolean => attempt(() => follow(hole), change);
+    const expectedKeys = card.expected.map(({ playerKey }) => playerKey);
     return {
-      record: (value) => attempt(() => enter(store, roundId, value)),
-      step: (playerKey, hole, step) => attempt(() => stepScore(store, roundId, { playerKey, hole }, step)),
-      fillPars: (playerKeys, hole) => attempt(() => fillPars(store, roundId, playerKeys, hole)),
+      record: (...values) => attemptOn(values[0].hole, () => enter(store, roundId, ...values)),
+      copyIn: (values) => attempt(() => enter(store, roundId, ...values)),
+      clear: (playerKey, hole) =>
+        attempt(() => enter(store, roundId, { playerKey, hole, strokes: null }), follow),
+      step: (playerKey, hole, step) =>
+        attemptOn(hole, () => stepScore(store, roundId, { playerKey, hole }, step)),
+      fillPars: (hole) => attemptOn(hole, () => fillPars(store, roundId, expectedKeys, hole)),
+      markOut: (player, out) => tryChange(() => markOut(store, roundId, player, out)),
+      setStartHole: (hole) => tryChange(() => setStartHole(store, roundId, card.foursome, hole)),
     };
-  }, [store, roundId, keeping]);
+  }, [store, roundId, card, blocked, keeping]);
 
   return {
     data,
-    seat: seatIn(data, choice),
+    card,
     choose: useCallback((next) => setNoted({ ...choice, ...next, roundId }), [setNoted, choice, roundId]),
+    ...useMemo(() => linesOf(data, card), [data, card]),
     entries,
     scores: scoresOf(round, entries),
     states: useMemo(() => cellStates(queue, unsavedIds, round), [queue, unsavedIds, round]),
-    blocked: isScoringBlocked(round),
+    blocked,
     keeping,
     turnedAway,
     acts,

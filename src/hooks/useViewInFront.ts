@@ -1,7 +1,6 @@
 import { useCallback, useRef, useSyncExternalStore } from 'react';
 import type { LocalState } from '@/services/store/LocalStore';
 import type { View } from '@/services/store/view';
-import { redrawOnChange } from './redraws';
 import { useAppNavigation } from './routes';
 import { useSession } from './session';
 
@@ -12,7 +11,7 @@ export function useLocalInFront<T>(select: (state: LocalState) => T): T {
   const seen = useRef(store.state.getState());
   const subscribe = useCallback(
     (listener: () => void) => {
-      const stops = [redrawOnChange(store, listener), navigation.addListener('focus', listener)];
+      const stops = [store.state.subscribe(listener), navigation.addListener('focus', listener)];
       return () => stops.forEach((stop) => stop());
     },
     [store, navigation],

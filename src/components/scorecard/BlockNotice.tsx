@@ -10,7 +10,7 @@ import { NoticeBar } from './NoticeBar';
 
 /** Says whose handicap holds up scoring, and offers whatever this user can do about it. */
 export function BlockNotice({ scoring }: { scoring: Scoring }): ReactElement {
-  const { data, seat, keeping, turnedAway, choose } = scoring;
+  const { data, card, keeping, turnedAway, choose } = scoring;
   const { round, me, isAdmin } = data;
   const submit = useSubmit();
   const offline = useSyncStatus(({ problem }) => problem !== null);
@@ -28,7 +28,7 @@ export function BlockNotice({ scoring }: { scoring: Scoring }): ReactElement {
       return confirming(`Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`, [me]);
     }
     const keep = { label: 'Keep scores on this phone', onPress: () => choose({ keeping: true }) };
-    return seat.canScore && offline && !keeping && keep;
+    return card.access === 'score' && offline && !keeping && keep;
   };
 
   const kept = keeping ? ' Scores on this phone do not count yet.' : '';

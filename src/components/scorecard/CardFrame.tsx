@@ -12,7 +12,7 @@ interface Props {
   scoring: Scoring;
   tab: 'Score' | 'Card';
   /** The footer's button for a user who is scoring a round still in play. */
-  action: PageAction;
+  action: PageAction | undefined;
   children: ReactNode;
 }
 
@@ -25,18 +25,18 @@ function useSteadyAction({ label, onPress }: PageAction): PageAction {
 }
 
 /** The page around the Hole and Card tabs. */
-export function CardFrame({ scoring: { data, seat }, tab, action, children }: Props): ReactElement {
+export function CardFrame({ scoring: { data, board, lines }, tab, action, children }: Props): ReactElement {
   const navigation = useAppNavigation();
   const { id, name, state } = data.round;
   const tabs = useMemo(() => <PlayTabs roundId={id} current={tab} />, [id, tab]);
   const recap = { label: 'See the recap', onPress: () => navigation.popTo('Recap', { id }) };
-  const board = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
-  const next = useSteadyAction(state === 'completed' ? recap : seat.canScore ? action : board);
+  const leaders = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
+  const next = useSteadyAction(state === 'completed' ? recap : (action ?? leaders));
   return (
     <GloveZone>
       <Page
         title={name}
-        subtitle={gameLine(data, seat)}
+        subtitle={gameLine(board, lines)}
         right={badge}
         tabs={tabs}
         scroll={false}

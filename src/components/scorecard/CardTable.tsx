@@ -1,28 +1,16 @@
-import { Fragment, memo, type ReactElement, type ReactNode } from 'react';
+import { Fragment, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { StackedName, Tap, Text } from '@/components/common';
+import { StackedName, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { cardSums } from '@/golf/card';
-import { strokesReceived } from '@/golf/handicap';
-import type { LeaderboardRow } from '@/golf/leaderboard';
-import { oneTo } from '@/golf/numbers';
+import { holesOf } from '@/golf/contest';
+import { parOn } from '@/golf/handicap';
 import { useIsPainted } from '@/hooks/useIsPainted';
 import type { Scoring } from '@/hooks/useScoring';
-import type { CellState } from '@/presenters/scorecard/cellStates';
-import { rowsOf } from '@/presenters/scorecard/standing';
-import { confined, sharedStyle, space, touchSize, useAppTheme } from '@/theme';
-import { ScoreMark } from './ScoreMark';
+import { type CardLine, cellOn, leadingLine } from '@/presenters/scorecard/lines';
+import { confined, sharedStyle, touchSize, useAppTheme } from '@/theme';
+import { CardCell } from './CardCell';
 import type { ScoreCell } from './StrokePad';
-
-interface CellProps extends ScoreCell {
-  name: string;
-  par: number;
-  strokes: number;
-  filled: number | null;
-  received: number;
-  state: CellState | undefined;
-  onOpen: (cell: ScoreCell) => void;
-}
 
 /** As many as a phone shows. The rest are drawn a moment later. */
 const FIRST_HOLES = 12;
@@ -30,37 +18,6 @@ const HOLE_HEIGHT = touchSize + 1;
 
 /** How far down the table the Out line is, with the back nine beneath it. */
 export const BACK_NINE_TOP = 9 * HOLE_HEIGHT;
-
-const STATE_WORDS = { unsaved: 'not saved', kept: 'not counting yet', pending: 'pending' };
-
-const Cell = memo(function Cell(props: CellProps): ReactElement {
-  const { playerKey, hole, name, par, strokes, filled, received, state, onOpen } = props;
-  const { colors } = useAppTheme();
-  const value = strokes || (filled ? `${filled}, filled in` : 'no score');
-  return (
-    <Tap
-      aria-label={`${name}, hole ${hole}: ${value}${state ? `, ${STATE_WORDS[state]}` : ''}`}
-      onPress={() => onOpen({ playerKey, hole })}
-      style={[
-        styles.cell,
-        state && { backgroundColor: state === 'unsaved' ? colors.errorContainer : colors.pending },
-      ]}
-    >
-      <ScoreMark
-        strokes={strokes || filled}
-        par={par}
-        size={32}
-        provisional={strokes ? !!state && state !== 'pending' : !!filled}
-      />
-      {oneTo(Math.max(0, received)).map((nth) => (
-        <View
-          key={nth}
-          style={[styles.dot, sharedStyle({ top: nth * 6, backgroundColor: colors.fairway })]}
-        />
-      ))}
-    </Tap>
-  );
-});
 
 interface LineProps {
   label: string;
@@ -93,73 +50,82 @@ const figure = (value: number | null, position: number): ReactElement => (
   </Text>
 );
 
-export function CardNames({ scoring: { data, seat } }: { scoring: Scoring }): ReactElement {
+export function CardNames({ lines }: { lines: CardLine[] }): ReactElement {
   return (
     <TextLine label="Hole" par="Par">
-      {seat.foursome.playerRefs.map(({ playerKey, name }) => (
-        <View key={playerKey} style={styles.value}>
-          <StackedName name={playerKey === data.me?.playerKey ? 'You' : name} centred />
+      {lines.map(({ ball, isOwn }) => (
+        <View key={ball.playerKey} style={styles.value}>
+          {ball.players.length > 1 ? (
+            <Text {...confined} variant="label" centred numberOfLines={3}>
+              {ball.name}
+            </Text>
+          ) : (
+            <StackedName name={isOwn ? 'You' : ball.name} centred />
+          )}
+          {ball.out && (
+            <Text {...confined} variant="caption" centred>
+              out
+            </Text>
+          )}
         </View>
       ))}
     </TextLine>
   );
 }
 
-interface Props extends Pick<CellProps, 'onOpen'> {
+interface Props {
   scoring: Scoring;
   opensAtBackNine: boolean;
+  onOpen: (cell: ScoreCell) => void;
 }
 
 /** Holes run down the page, since nine cells across would be too small for a thumb. */
 export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const { data, seat, scores, states } = scoring;
-  const { holes, par, strokeIndex } = data.round.card;
-  const rows = rowsOf(data, seat);
+  const { data, lines, scores, states } = scoring;
+  const holes = holesOf(data.round);
+  const hasTwoNines = holes.length > 9;
+  const { card } = leadingLine(lines).row;
   const isPainted = useIsPainted();
-  const drawn = oneTo(holes).filter(
-    (hole) => isPainted || (opensAtBackNine ? hole > 9 : hole <= FIRST_HOLES),
-  );
+  const drawn = isPainted ? holes : opensAtBackNine ? holes.slice(9) : holes.slice(0, FIRST_HOLES);
   const sumLine = (label: string, part: keyof ReturnType<typeof cardSums>): ReactElement => (
-    <TextLine label={label} par={cardSums(par)[part]}>
-      {rows.map((row) => cardSums(row.holeStrokes)[part] || null).map(figure)}
+    <TextLine label={label} par={cardSums(card.par)[part]}>
+      {lines.map(({ row }) => cardSums(row.holeStrokes)[part] || null).map(figure)}
     </TextLine>
   );
-  const cell = (
-    { playerKey, name, playingHandicap, filledHoles, holeStrokes }: LeaderboardRow,
-    hole: number,
-  ): ReactElement => (
-    <Cell
-      key={playerKey}
-      {...{ playerKey, hole, name, onOpen }}
-      par={par[hole - 1]}
-      strokes={scores.strokes[playerKey]?.[hole - 1] ?? 0}
-      filled={filledHoles.includes(hole) ? holeStrokes[hole - 1] : null}
-      received={strokesReceived(playingHandicap, strokeIndex[hole - 1], holes)}
-      state={states.get(cellKey({ playerKey, hole }))}
-    />
-  );
+  const cell = (line: CardLine, hole: number): ReactElement => {
+    const { playerKey, name } = line.ball;
+    const figures = cellOn(line, scores, hole);
+    return (
+      <CardCell
+        key={playerKey}
+        {...{ ...figures, playerKey, hole, name, onOpen }}
+        hasOwnPar={figures.par !== parOn(card, hole)}
+        state={states.get(cellKey({ playerKey, hole }))}
+      />
+    );
+  };
   return (
     <>
-      {drawn[0] > 1 && <View style={styles.frontNine} />}
+      {drawn[0] !== holes[0] && <View style={styles.frontNine} />}
       {drawn.map((hole) => (
         <Fragment key={hole}>
-          {hole === 10 && sumLine('Out', 'out')}
+          {hasTwoNines && hole === 10 && sumLine('Out', 'out')}
           <View style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
             <Text variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>
             <Text {...confined} variant="detail" centred tabular style={styles.par}>
-              {par[hole - 1]}
+              {parOn(card, hole)}
             </Text>
-            {rows.map((row) => cell(row, hole))}
+            {lines.map((line) => cell(line, hole))}
           </View>
-          {hole === 18 && sumLine('In', 'in')}
+          {hasTwoNines && hole === 18 && sumLine('In', 'in')}
         </Fragment>
       ))}
       {sumLine('Total', 'total')}
       <TextLine label="Net" par={null}>
-        {rows.map((row) => row.net).map(figure)}
+        {lines.map(({ row }) => row.net).map(figure)}
       </TextLine>
     </>
   );
@@ -173,13 +139,4 @@ const styles = StyleSheet.create({
   hole: { width: 52 },
   par: { width: 32 },
   value: { flex: 1, paddingHorizontal: 3 },
-  cell: { flex: 1, height: touchSize, alignItems: 'center', justifyContent: 'center', outlineOffset: -2 },
-  dot: {
-    position: 'absolute',
-    left: '50%',
-    marginLeft: 20,
-    width: space.xs,
-    height: space.xs,
-    borderRadius: 2,
-  },
 });

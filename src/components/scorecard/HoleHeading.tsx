@@ -4,12 +4,12 @@ import { StyleSheet, View } from 'react-native';
 import { Button, IconButton, Tap, Text } from '@/components/common';
 import { space } from '@/theme';
 
-export type HoleSheetName = 'holes' | 'seat' | 'log';
+export type HoleSheetName = 'holes' | 'foursome' | 'log';
 
 const LOG_LABEL = 'Who entered what';
 
 interface ToolProps {
-  seatLabel: string;
+  foursomeLabel: string;
   onOpen: (sheet: HoleSheetName) => void;
 }
 
@@ -24,7 +24,7 @@ interface Props extends ToolProps {
 }
 
 export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement {
-  const { hole, par, strokeIndex, height, roomy, seatLabel, onTurn, onOpen } = props;
+  const { hole, par, strokeIndex, height, roomy, foursomeLabel, onTurn, onOpen } = props;
   const arrow = {
     repeats: true,
     size: 40,
@@ -38,8 +38,8 @@ export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement
         <IconButton
           icon={mdiAccountMultiple}
           color="primary"
-          label={seatLabel}
-          onPress={() => onOpen('seat')}
+          label={foursomeLabel}
+          onPress={() => onOpen('foursome')}
         />
       )}
       <Tap onPress={() => onOpen('holes')} style={styles.titles}>
@@ -63,14 +63,14 @@ export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement
   );
 });
 
-export const HoleTools = memo(function HoleTools({ seatLabel, onOpen }: ToolProps): ReactElement {
+export const HoleTools = memo(function HoleTools({ foursomeLabel, onOpen }: ToolProps): ReactElement {
   return (
     <View style={styles.tools}>
       <Button
         variant="outlined"
         icon={mdiAccountMultiple}
-        label={seatLabel}
-        onPress={() => onOpen('seat')}
+        label={foursomeLabel}
+        onPress={() => onOpen('foursome')}
         style={styles.tool}
       />
       <Button

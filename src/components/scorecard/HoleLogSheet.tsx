@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, Sheet, Text } from '@/components/common';
-import { cellKey } from '@/contract/cells';
+import { cellHistories, cellKey } from '@/contract/cells';
 import { usesPicks } from '@/golf/contest';
 import type { Scoring } from '@/hooks/useScoring';
 import { CellLog } from './CellLog';
@@ -12,10 +12,18 @@ interface Props {
 }
 
 export function HoleLogSheet({ scoring, hole, onClose }: Props): ReactElement {
-  const { foursome } = scoring.seat;
-  const scores = foursome.playerRefs.map(({ playerKey, name }) => ({ name, cell: { playerKey, hole } }));
+  const { foursome, balls } = scoring.card;
+  const scores = balls.map(({ playerKey, name }) => ({ name, cell: { playerKey, hole } }));
   const pick = { name: 'The Wolf’s pick', cell: { foursomeId: foursome.id, hole } };
-  const cells = usesPicks(scoring.data.round) ? [...scores, pick] : scores;
+  const awards = scoring.data.round.awards
+    .flatMap((award) =>
+      foursome.playerRefs.map(({ playerKey, name }) => ({
+        name: `${award.name}: ${name}`,
+        cell: { awardId: award.id, holderKey: playerKey, hole },
+      })),
+    )
+    .filter(({ cell }) => cellHistories(scoring.entries).has(cellKey(cell)));
+  const cells = [...scores, ...(usesPicks(scoring.data.round) ? [pick] : []), ...awards];
   return (
     <Sheet title="Who entered what" subtitle={`Hole ${hole}`} onClose={onClose}>
       {cells.map(({ name, cell }) => (

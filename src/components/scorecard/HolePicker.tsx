@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Sheet } from '@/components/common';
 import { cellKey, valueIn } from '@/contract/cells';
-import { oneTo } from '@/golf/numbers';
+import { holesOf } from '@/golf/contest';
 import type { Scoring } from '@/hooks/useScoring';
 import { KeyGrid } from './KeyGrid';
 
@@ -13,9 +13,9 @@ interface Props {
 }
 
 export function HolePicker({ scoring, hole, onPick, onClose }: Props): ReactElement {
-  const { data, seat, scores, states } = scoring;
-  const keys = oneTo(data.round.card.holes).map((number) => {
-    const cells = seat.players.map(({ playerKey }) => ({ playerKey, hole: number }));
+  const { data, card, scores, states } = scoring;
+  const keys = holesOf(data.round).map((number) => {
+    const cells = card.expected.map(({ playerKey }) => ({ playerKey, hole: number }));
     const scored = cells.filter((cell) => valueIn(scores, cell)).length;
     const pending = cells.some((cell) => states.has(cellKey(cell)));
     const progress = scored === cells.length ? 'done' : `${scored} of ${cells.length}`;

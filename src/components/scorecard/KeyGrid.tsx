@@ -14,7 +14,7 @@ export interface Key {
 interface Props {
   keys: Key[];
   columns: number;
-  current: number;
+  current: number | null;
   onPress: (number: number) => void;
 }
 

@@ -31,13 +31,15 @@ const Stepper = memo(function Stepper({ playerKey, name, step, onStep }: Stepper
 interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
   shownName: string;
   totals: string;
-  award: string | null;
+  earnings: string | null;
+  /** Its par and stroke index, where its tees' differ from the heading's. */
+  ownHole: string | null;
   received: number;
 }
 
-/** One player on one hole. Its props are plain values, so a tap redraws only the line that changed. */
+/** One ball on one hole. Its props are plain values, so a tap redraws only the line that changed. */
 export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
-  const { shownName, totals, award, received, onStep, ...score } = props;
+  const { shownName, totals, earnings, ownHole, received, onStep, ...score } = props;
   const { playerKey, name, height, editable } = score;
   const { colors } = useAppTheme();
   const stepper = (step: 1 | -1): ReactElement =>
@@ -49,20 +51,25 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
           <Text variant="title" {...oneLine} style={styles.name}>
             {shownName}
           </Text>
-          {award && (
+          {earnings && (
             <Text
               variant="label"
               color="onChip"
               {...oneLine}
-              style={[styles.award, { backgroundColor: colors.chip }]}
+              style={[styles.earnings, { backgroundColor: colors.chip }]}
             >
-              {award}
+              {earnings}
             </Text>
           )}
         </View>
         <Text variant="detail" {...oneLine} adjustsFontSizeToFit style={styles.small}>
           {totals}
         </Text>
+        {ownHole && (
+          <Text variant="caption" color="onSurface" {...oneLine}>
+            {ownHole}
+          </Text>
+        )}
         <Text variant="label" color="primary" {...oneLine} style={styles.small}>
           {`${'●'.repeat(Math.max(0, received))} ${strokesLine(received)}`.trim()}
         </Text>
@@ -81,8 +88,8 @@ const styles = StyleSheet.create({
   player: { flex: 1, paddingRight: 2 },
   naming: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1, fontSize: 17 },
-  award: { flexShrink: 0, fontSize: 12, paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden' },
-  small: { fontSize: 13 },
+  earnings: { flexShrink: 0, fontSize: 12, paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden' },
+  small: { fontSize: 13, lineHeight: 17 },
   stepper: {
     width: STEPPER_SIZE,
     height: STEPPER_SIZE,

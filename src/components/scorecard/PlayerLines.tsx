@@ -1,8 +1,10 @@
-import type { ReactElement } from 'react';
-import { strokesReceived } from '@/golf/handicap';
-import { distinctName } from '@/golf/names';
+import { Fragment, type ReactElement } from 'react';
+import { Text } from '@/components/common';
+import { cellKey } from '@/contract/cells';
+import { isSame } from '@/contract/isSame';
 import type { Scoring } from '@/hooks/useScoring';
-import { holeAward, rowsOf, totalsLine } from '@/presenters/scorecard/standing';
+import { cellOn, leadingLine, printedHole } from '@/presenters/scorecard/lines';
+import { holeEarnings, shortName, totalsLine } from '@/presenters/scorecard/standing';
 import { PlayerLine } from './PlayerLine';
 
 interface Props {
@@ -13,28 +15,29 @@ interface Props {
   onOpen: (playerKey: string) => void;
 }
 
-export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement {
-  const { data, seat } = scoring;
-  const { round, me } = data;
-  const { strokeIndex, holes } = round.card;
-  return (
-    <>
-      {rowsOf(data, seat).map((row, _, rows) => {
-        const { playerKey, name } = row;
-        const others = rows.filter((other) => other !== row).map((other) => other.name);
-        return (
-          <PlayerLine
-            key={playerKey}
-            {...{ ...shared, round, hole, playerKey, name }}
-            shownName={playerKey === me?.playerKey ? 'You' : distinctName(name, others)}
-            totals={totalsLine(round, row)}
-            award={holeAward(round, row, hole)}
-            received={strokesReceived(row.playingHandicap, strokeIndex[hole - 1], holes)}
-            filled={row.filledHoles.includes(hole) ? row.holeStrokes[hole - 1] : null}
-            editable={seat.canScore && seat.players.some((player) => player.playerKey === playerKey)}
-          />
-        );
-      })}
-    </>
-  );
+export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement[] {
+  const { data, card, lines, scores, states } = scoring;
+  const { round } = data;
+  const heading = printedHole(round, leadingLine(lines), hole);
+  return lines.map((line) => {
+    const { ball, row } = line;
+    const { playerKey, name, out = false } = ball;
+    const cell = cellOn(line, scores, hole);
+    const own = printedHole(round, line, hole);
+    const isScoredHere = !card.leftOut.includes(playerKey) && (!out || cell.mark !== null);
+    return (
+      <Fragment key={playerKey}>
+        {ball.players.length > 1 && <Text variant="strong">{name}</Text>}
+        <PlayerLine
+          {...{ ...shared, ...cell, playerKey, name, out }}
+          shownName={shortName(line, lines)}
+          totals={totalsLine(round, row)}
+          earnings={holeEarnings(round, row, hole)}
+          ownHole={isSame(own, heading) ? null : `Par ${own.par} · SI ${own.strokeIndex}`}
+          state={states.get(cellKey({ playerKey, hole }))}
+          editable={card.access === 'score' && isScoredHere}
+        />
+      </Fragment>
+    );
+  });
 }

@@ -2,60 +2,55 @@ import { mdiCloudUploadOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, Tap, Text } from '@/components/common';
-import { LiveWords } from '@/components/sync/LiveWords';
-import { cellKey, scoresOf } from '@/contract/cells';
-import type { Round } from '@/contract/records';
 import { scoreName } from '@/golf/notation';
-import { useLocal } from '@/hooks/session';
-import { cellStates } from '@/presenters/scorecard/cellStates';
-import type { LocalState } from '@/services/store/LocalStore';
-import { scorersEntries } from '@/services/store/view';
+import type { CellState } from '@/presenters/scorecard/cellStates';
+import type { LineCell } from '@/presenters/scorecard/lines';
+import { MARK_WORDS } from '@/presenters/scorecard/wording';
 import { radius, useAppTheme } from '@/theme';
 import { ScoreMark } from './ScoreMark';
 
-export interface ScoreButtonProps {
-  round: Round;
+export interface ScoreButtonProps extends Omit<LineCell, 'received'> {
   playerKey: string;
   name: string;
-  hole: number;
+  state: CellState | undefined;
   /** That of its line. */
   height: number;
-  /** The net double bogey that stands for a hole missing from a completed round. */
-  filled: number | null;
+  out: boolean;
   editable: boolean;
   onOpen: (playerKey: string) => void;
 }
 
-/** The number between the steppers. A tap shows the number first; its mark and name follow with the rest of the screen. */
-export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): ReactElement {
-  const { round, playerKey, name, hole, height, filled, editable, onOpen } = props;
+/** Hidden rather than removed, since it comes and goes with every tap. */
+const PendingMark = memo(function PendingMark({ shown }: { shown: boolean }): ReactElement {
   const { colors } = useAppTheme();
-  const par = round.card.par[hole - 1];
-  const standIn = filled || (editable ? par : null);
-  const strokesIn = ({ view }: LocalState): number =>
-    scoresOf(round, scorersEntries(view, round.id)).strokes[playerKey]?.[hole - 1] ?? 0;
-  const strokes = useLocal(strokesIn);
-  const state = useLocal(({ queue, unsavedIds }) =>
-    cellStates(queue, unsavedIds, round).get(cellKey({ playerKey, hole })),
+  return (
+    <View style={[styles.pending, { backgroundColor: colors.pending }, !shown && styles.hidden]}>
+      <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
+    </View>
   );
+});
 
-  const describe = (): string => {
-    if (state === 'unsaved') return 'not saved';
-    if (!strokes) return filled ? 'filled in' : 'no score';
-    return state === 'kept' ? 'not counting' : scoreName(strokes, par);
-  };
-  const caption = describe();
-  const spoken = [strokes || filled, caption, state === 'pending' && 'pending'].filter(Boolean).join(', ');
+function captionOf({ strokes, mark, par, state, out }: ScoreButtonProps): string {
+  if (state === 'unsaved') return 'not saved';
+  if (!strokes || !mark) return out ? 'out' : 'no score';
+  if (state === 'kept') return 'not counting';
+  return MARK_WORDS[mark] ?? scoreName(strokes, par);
+}
+
+/** The number between the steppers. */
+export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): ReactElement {
+  const { playerKey, name, strokes, mark, par, state, height, editable, onOpen } = props;
+  const caption = captionOf(props);
+  const spoken = [strokes, caption, state === 'pending' && 'pending'].filter(Boolean).join(', ');
   return (
     <Tap aria-label={`Score for ${name}: ${spoken}`} onPress={() => onOpen(playerKey)} style={styles.score}>
       <ScoreMark
-        strokes={strokes || standIn}
+        strokes={strokes ?? (editable ? par : null)}
         par={par}
+        mark={mark}
         size={Math.min(56, height - 24)}
         provisional={!strokes || state === 'unsaved' || state === 'kept'}
-      >
-        <LiveWords read={(local) => String(strokesIn(local) || standIn || '')} />
-      </ScoreMark>
+      />
       <Text
         variant="caption"
         color={state === 'unsaved' ? 'error' : undefined}
@@ -65,12 +60,7 @@ export const ScoreButton = memo(function ScoreButton(props: ScoreButtonProps): R
       >
         {caption}
       </Text>
-      {/* Hidden rather than removed, since it comes and goes with every tap. */}
-      <View
-        style={[styles.pending, { backgroundColor: colors.pending }, state !== 'pending' && styles.hidden]}
-      >
-        <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
-      </View>
+      <PendingMark shown={state === 'pending'} />
     </Tap>
   );
 });

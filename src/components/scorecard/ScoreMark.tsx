@@ -1,6 +1,7 @@
-import { memo, type ReactElement, type ReactNode } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Text } from '@/components/common';
+import type { Mark } from '@/golf/formats/format';
 import { radius, sharedStyle, useAppTheme } from '@/theme';
 
 interface Props {
@@ -10,15 +11,17 @@ interface Props {
   size?: number;
   /** Faint and dashed: a number that nobody entered, or one that does not count. */
   provisional?: boolean;
-  /** Draws the number in place of `strokes`. */
-  children?: ReactNode;
+  /** A ball picked up is struck through, and a missing hole's net double bogey is provisional. */
+  mark?: Mark | null;
 }
 
 /** A score as it is marked on paper: ringed under par, boxed over par, and doubly so from two strokes. */
 export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
-  const { strokes, par, size = 30, provisional, children = strokes || '' } = props;
+  const { strokes, par, size = 30, mark } = props;
+  const provisional = props.provisional || mark === 'missing';
+  const pickedUp = mark === 'pickedUp';
   const { colors } = useAppTheme();
-  const toPar = strokes && !provisional ? strokes - par : 0;
+  const toPar = strokes && !provisional && !pickedUp ? strokes - par : 0;
   const ink = provisional ? 'faint' : toPar < 0 ? 'underPar' : 'onSurface';
   const line = size < 40 ? 1 : 2;
   const frame = provisional
@@ -38,9 +41,17 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
       centred
       tabular
       allowFontScaling={false}
-      style={sharedStyle({ ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line })}
+      style={[
+        sharedStyle({ ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line }),
+        pickedUp &&
+          sharedStyle({
+            backgroundColor: colors.surfaceVariant,
+            borderRadius: size / 4,
+            textDecorationLine: 'line-through',
+          }),
+      ]}
     >
-      {children}
+      {strokes || ''}
     </Text>
   );
   if (Math.abs(toPar) < 2) return number;

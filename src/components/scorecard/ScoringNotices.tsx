@@ -8,10 +8,22 @@ import { refusedChanges } from '@/services/store/backlog';
 import { BlockNotice } from './BlockNotice';
 import { NoticeBar } from './NoticeBar';
 
+const AFTER_THE_END = {
+  score: 'Tap a score to correct it, and the result follows.',
+  ask: 'Tap a score to ask an admin to correct it.',
+  watch: 'Only an admin can change a score.',
+};
+
+interface Props {
+  scoring: Scoring;
+  onChangeStart: () => void;
+}
+
 /** All that the scorer needs to know beyond the scores, the most urgent first. */
-export function ScoringNotices({ scoring }: { scoring: Scoring }): ReactElement {
-  const { data, seat, blocked } = scoring;
-  const { round, isAdmin } = data;
+export function ScoringNotices({ scoring, onChangeStart }: Props): ReactElement {
+  const { data, card, lines, blocked } = scoring;
+  const { round } = data;
+  const { foursome, access } = card;
   const navigation = useAppNavigation();
   const unsaved = useLocal(({ unsavedIds }) => unsavedIds.size > 0);
   const refusal = useLocal(
@@ -19,6 +31,7 @@ export function ScoringNotices({ scoring }: { scoring: Scoring }): ReactElement 
   );
   const review = { label: 'Review', onPress: () => navigation.navigate('Sync') };
   const completed = round.state === 'completed';
+  const hasJustMovedStart = !!foursome.plannedStart && lines.every(({ row }) => row.thru < 2);
   return (
     <>
       {unsaved && (
@@ -32,14 +45,20 @@ export function ScoringNotices({ scoring }: { scoring: Scoring }): ReactElement 
       {blocked && <BlockNotice scoring={scoring} />}
       <HeldScores data={data} />
       <OverrideNotice data={data} />
-      {completed && (
+      {round.void && <NoticeBar tone="warning" message="This round is void. Its scores count for nothing." />}
+      {!completed && access === 'score' && hasJustMovedStart && (
         <NoticeBar
           tone="info"
-          message={`This round is complete. ${isAdmin ? 'A correction updates the result.' : 'Only an admin can change a score.'}`}
+          message={`Starting on hole ${foursome.startHole}, not ${foursome.plannedStart}.`}
+          action={{ label: 'Change', onPress: onChangeStart }}
         />
       )}
-      {!completed && !seat.canScore && (
-        <NoticeBar tone="info" message="You are watching. Only this round’s players and admins can score." />
+      {completed && <NoticeBar tone="info" message={`This round is complete. ${AFTER_THE_END[access]}`} />}
+      {!completed && access === 'watch' && (
+        <NoticeBar
+          tone="info"
+          message="You are watching. Only this foursome’s players and admins can score."
+        />
       )}
     </>
   );

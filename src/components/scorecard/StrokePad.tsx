@@ -6,9 +6,10 @@ import { scoreName } from '@/golf/notation';
 import { oneTo } from '@/golf/numbers';
 import { MAX_STROKES } from '@/golf/types';
 import type { Scoring } from '@/hooks/useScoring';
-import { rowsOf } from '@/presenters/scorecard/standing';
+import { cellOn } from '@/presenters/scorecard/lines';
 import { space } from '@/theme';
 import { CellLog } from './CellLog';
+import { OutRows } from './FoursomeSheet';
 import { KeyGrid } from './KeyGrid';
 
 export interface ScoreCell {
@@ -24,45 +25,59 @@ interface Props {
 
 /** Any score in one more tap. For a user who cannot score, it shows only who entered what. */
 export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | null {
-  const { data, seat, scores, acts } = scoring;
-  const { card } = data.round;
+  const { card, lines, scores, acts } = scoring;
   const { playerKey, hole } = cell;
-  const row = rowsOf(data, seat).find((each) => each.playerKey === playerKey);
-  if (!row) return null;
-  const par = card.par[hole - 1];
-  const current = scores.strokes[playerKey]?.[hole - 1] ?? 0;
-  const pickedUp = netDoubleBogey(row.playingHandicap, card, hole);
+  const line = lines.find(({ ball }) => ball.playerKey === playerKey);
+  if (!line) return null;
+  const { ball, row } = line;
+  const { strokes, mark, par } = cellOn(line, scores, hole);
+  const worst = netDoubleBogey(row.playingHandicap, row.card, hole);
+  const hasKeys = card.access !== 'watch';
   const keys = oneTo(MAX_STROKES).map((number) => ({
     number,
     label: String(number),
     note: Math.abs(number - par) < 2 ? scoreName(number, par) : undefined,
   }));
-  const record = (strokes: number | null): void => {
-    acts.record({ ...cell, strokes });
+  const record = (value: { strokes: number; pickedUp?: true }): void => {
+    acts.record({ ...cell, ...value });
     onClose();
   };
-  const subtitle = seat.canScore ? `Par ${par} · Picking up counts as ${pickedUp}` : `Par ${par}`;
+  const clear = (): void => {
+    acts.clear(playerKey, hole);
+    onClose();
+  };
+  const subtitle = {
+    score: `Par ${par} · Picking up counts as ${worst}`,
+    ask: `Par ${par} · The round is over, so an admin must accept your correction`,
+    watch: `Par ${par}`,
+  }[card.access];
   return (
     // The log is above the keys, so that a new line in it moves none of them.
-    <Sheet title={`${row.name}, hole ${hole}`} subtitle={subtitle} onClose={onClose}>
+    <Sheet title={`${ball.name}, hole ${hole}`} subtitle={subtitle} onClose={onClose}>
       <View>
-        <CellLog scoring={scoring} cell={cell} limit={seat.canScore ? 3 : undefined} />
+        <CellLog scoring={scoring} cell={cell} limit={hasKeys ? 3 : undefined} />
       </View>
-      {seat.canScore && (
+      {ball.out && card.access === 'score' && <OutRows scoring={scoring} players={ball.players} />}
+      {hasKeys && (
         <>
-          <KeyGrid keys={keys} columns={5} current={current} onPress={record} />
+          <KeyGrid
+            keys={keys}
+            columns={5}
+            current={mark === 'holed' ? strokes : null}
+            onPress={(number) => record({ strokes: number })}
+          />
           <View style={styles.others}>
             <Button
               variant="outlined"
               label="Clear"
-              disabled={!current}
-              onPress={() => record(null)}
+              disabled={!mark || mark === 'missing'}
+              onPress={clear}
               style={styles.other}
             />
             <Button
               variant="outlined"
               label="Picked up"
-              onPress={() => record(pickedUp)}
+              onPress={() => record({ strokes: worst, pickedUp: true })}
               style={styles.other}
             />
           </View>

@@ -1,40 +1,35 @@
 import { mdiPaw } from '@mdi/js';
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, StackedName, Tap, Text } from '@/components/common';
-import type { Foursome, PlayerRef } from '@/contract/records';
-import type { CellValue } from '@/services/store/scoring';
-import { confined, radius, space, useAppTheme } from '@/theme';
+import { Icon, Text } from '@/components/common';
+import { cellKey } from '@/contract/cells';
+import { startOfPlay } from '@/contract/startOfPlay';
+import { wolfTurnsOf } from '@/golf/wolfPicks';
+import type { Scoring } from '@/hooks/useScoring';
+import { confined, space } from '@/theme';
+import { NameKey } from './NameKey';
 
 interface Props {
-  foursome: Foursome;
-  wolf: PlayerRef;
+  scoring: Scoring;
   hole: number;
-  /** Null is a lone Wolf, and undefined no pick. */
-  picked: string | null | undefined;
-  unsaved: boolean;
   height: number;
-  disabled: boolean;
-  onPick: (value: CellValue) => void;
 }
 
 /** Whose turn it is, and their choice of partner. */
-export const WolfPick = memo(function WolfPick(props: Props): ReactElement {
-  const { foursome, wolf, hole, picked, unsaved, height, disabled, onPick } = props;
-  const { colors } = useAppTheme();
-  const partners = foursome.playerRefs.filter((player) => player !== wolf);
-  const off = {
-    backgroundColor: colors.surface,
-    borderColor: picked === undefined ? colors.fairway : colors.outlineVariant,
-  };
-  const on = unsaved
-    ? { backgroundColor: colors.error, borderColor: colors.error }
-    : { backgroundColor: colors.primary, borderColor: colors.primary };
+export function WolfPick({ scoring, hole, height }: Props): ReactElement {
+  const { data, card, entries, scores, states, acts } = scoring;
+  const { foursome, access } = card;
+  // The turn is shown as it will stand once the pick is made, which may move the start.
+  const startHole =
+    access === 'score' ? startOfPlay(data.round, foursome, entries, hole) : foursome.startHole;
+  const turn = wolfTurnsOf(data.round, scores, { ...foursome, startHole }).get(hole);
+  if (!turn) return <View style={{ height }} />;
+  const cell = { foursomeId: foursome.id, hole };
   return (
-    <View role="radiogroup" aria-label={`${wolf.name} is the Wolf`} style={[styles.strip, { height }]}>
+    <View role="radiogroup" aria-label={`${turn.wolf.name} is the Wolf`} style={[styles.strip, { height }]}>
       <View style={styles.turn}>
         <Text variant="label" numberOfLines={1} {...confined}>
-          {wolf.name}
+          {turn.wolf.name}
         </Text>
         <View style={styles.role}>
           <Icon path={mdiPaw} size={14} color="fairway" />
@@ -43,39 +38,25 @@ export const WolfPick = memo(function WolfPick(props: Props): ReactElement {
           </Text>
         </View>
       </View>
-      {[...partners, { playerKey: null, name: 'Lone Wolf' }].map(({ playerKey, name }) => {
-        const checked = picked === playerKey;
-        return (
-          <Tap
-            key={playerKey}
-            role="radio"
-            aria-checked={checked}
-            aria-label={playerKey ? `Partner ${name}` : name}
-            disabled={disabled}
-            onPress={() => onPick({ foursomeId: foursome.id, hole, partnerKey: playerKey })}
-            style={[styles.option, checked ? on : off]}
-          >
-            <StackedName
-              name={name}
-              color={checked ? (unsaved ? 'onError' : 'onPrimary') : 'primary'}
-              centred
-            />
-          </Tap>
-        );
-      })}
+      {[...turn.others, null].map((partner) => (
+        <NameKey
+          key={partner?.playerKey ?? 'alone'}
+          role="radio"
+          name={partner?.name ?? 'Lone Wolf'}
+          aria-label={partner ? `Partner ${partner.name}` : 'Lone Wolf'}
+          checked={turn.partner === partner}
+          inviting={turn.partner === undefined}
+          unsaved={states.get(cellKey(cell)) === 'unsaved'}
+          disabled={access === 'watch'}
+          onPress={() => acts.record({ ...cell, partnerKey: partner?.playerKey ?? null })}
+        />
+      ))}
     </View>
   );
-});
+}
 
 const styles = StyleSheet.create({
   strip: { flexDirection: 'row', gap: space.xs },
   turn: { width: 66, justifyContent: 'center', paddingLeft: 2 },
   role: { flexDirection: 'row', alignItems: 'center', gap: 3 },
-  option: {
-    flex: 1,
-    justifyContent: 'center',
-    paddingHorizontal: 2,
-    borderWidth: 2,
-    borderRadius: radius.field,
-  },
 });

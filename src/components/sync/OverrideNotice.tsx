@@ -21,7 +21,7 @@ export function OverrideNotice({ data }: { data: RoundData }): ReactElement | nu
     <NoticeBar
       tone="warning"
       message={describeOverride(data, latest) + (older.length > 0 ? ` (${older.length} more)` : '')}
-      action={{ label: 'Put it back', onPress: putBack }}
+      action={!latest.lost.filledAt && { label: 'Put it back', onPress: putBack }}
       onDismiss={() => setDismissed([...dismissed, latest.standing.id].slice(-DISMISSALS_KEPT))}
     />
   );

@@ -11,7 +11,6 @@ import { useSyncStatus } from '@/hooks/session';
 import { useLocalInFront } from '@/hooks/useViewInFront';
 import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
 import type { LocalState } from '@/services/store/LocalStore';
-import { LiveWords } from './LiveWords';
 
 function standingOf({ unsavedIds, queue }: LocalState): {
   words: string;
@@ -24,8 +23,6 @@ function standingOf({ unsavedIds, queue }: LocalState): {
   return pending > 0 ? { words: `${pending} pending`, tone: 'warning' } : { words: 'Synced', tone: 'info' };
 }
 
-// Live, so that no frame shows a new score beside "Synced".
-const label = <LiveWords read={(state) => standingOf(state).words} />;
 /** Fits "9 pending", so that a tap moves nothing else in the header. */
 const LABEL_WIDTH = 66;
 
@@ -33,6 +30,7 @@ const LABEL_WIDTH = 66;
 export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean }): ReactElement | null {
   const navigation = useAppNavigation();
   const tone = useLocalInFront((state) => standingOf(state).tone);
+  const label = useLocalInFront((state) => standingOf(state).words);
   const offline = useSyncStatus(({ problem }) => problem !== null);
   if (quiet && tone === 'info') return null;
   const icons = {

@@ -21,7 +21,7 @@ import { batchSchema, ENTRY_LISTS, type EntryList, type EntryResult } from '../s
 import { lowered } from '../stamps';
 import { command } from './command';
 import { itemChecks } from './entryChecks';
-import { judgeLateEntries } from './lateEntries';
+import { isLate, judgeLateEntries } from './lateEntries';
 import { withCardOpen } from './openCards';
 import { completed } from './result';
 import type { Effects } from './types';
@@ -99,7 +99,7 @@ function statusReader(round: Round, stored: Entry[], added: Entry[]): (entry: En
 }
 
 function apply(context: ScorerContext, batch: Batch): Effects {
-  const { round: before, entries, isAdmin, now } = context;
+  const { round: before, entries, now } = context;
   if (sum(ENTRY_LISTS.map((list) => batch[list]?.length ?? 0)) > LIMITS.batchItems) {
     throw new Refusal('too_large', `Send at most ${LIMITS.batchItems} scores at a time.`);
   }
@@ -115,10 +115,9 @@ function apply(context: ScorerContext, batch: Batch): Effects {
   const stamped = [...cellHistories(fresh)].flatMap(([key, arrivals]) =>
     lowered(arrivals, cellHistories(entries).get(key) ?? [], now),
   );
-  const { newEntries, heldIds } =
-    before.state === 'completed' && !isAdmin
-      ? judgeLateEntries(context, stamped)
-      : { newEntries: stamped, heldIds: before.heldIds };
+  const { newEntries, heldIds } = isLate(context)
+    ? judgeLateEntries(context, stamped)
+    : { newEntries: stamped, heldIds: before.heldIds };
 
   const holding = heldIds === before.heldIds ? before : { ...before, heldIds };
   const round = withEntries(holding, context, newEntries, batch.cardOpen);

@@ -18,6 +18,10 @@ import type { RoundContext } from './who';
 
 const GRACE_MS = 48 * millisecondsInHour;
 
+/** Whether what this user enters now comes after the end, and so may be held for an admin. */
+export const isLate = ({ round, isAdmin }: Pick<RoundContext, 'round' | 'isAdmin'>): boolean =>
+  round.state === 'completed' && !isAdmin;
+
 /** Whether something that reaches a completed round was done before its end, and has come soon enough to be believed. */
 export function isInTime({ endedAt }: Round, madeAt: string, now: number): boolean {
   return endedAt === null || (madeAt <= endedAt && now <= Date.parse(endedAt) + GRACE_MS);

@@ -2,12 +2,13 @@ import { ballPlayedBy, hasScore } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { playingOrder } from '@/golf/order';
 import type { Scores } from '@/golf/types';
-import { scoresOf } from '../cells';
+import { enteredAt, scoresOf } from '../cells';
 import { foursomeOf, refNamed, withRefs } from '../players';
 import type { PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { outSchema, startHoleSchema } from '../schemas/round';
 import { noLaterThan } from '../stamps';
+import { firstScore } from '../startOfPlay';
 import { command } from './command';
 import { isInTime } from './lateEntries';
 import { settled } from './result';
@@ -79,14 +80,19 @@ export const setStartHole = command({
   schema: startHoleSchema,
   who: roundScorer,
   readsEntries: true,
-  apply(context, { foursomeId, startHole, updatedAt }) {
+  apply(context, { foursomeId, startHole, updatedAt, guessed }) {
     const { round: before, entries, now } = context;
     const foursome = before.foursomes.find(({ id }) => id === foursomeId);
     if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
     const startSetAt = stampFor(context, foursome.playerRefs, updatedAt);
     if (startSetAt < (foursome.startSetAt ?? '')) return {};
+    const first = guessed && firstScore(before, foursome, entries);
+    // A guess is worth nothing if it was made without seeing another scorer's earlier holes.
+    if (first && first.enteredBy !== context.actor.id && enteredAt(first) < startSetAt) return {};
+    const { plannedStart = foursome.startHole, ...others } = foursome;
+    const how = guessed ? plannedStart !== startHole && { plannedStart } : { startSetAt };
     const foursomes = before.foursomes.map((each) =>
-      each === foursome ? { ...each, startHole, startSetAt } : each,
+      each === foursome ? { ...others, startHole, ...how } : each,
     );
     const round = { ...before, foursomes };
     checkStartHoles(round);

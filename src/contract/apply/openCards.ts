@@ -16,9 +16,9 @@ const scorerKey = ({ enteredBy, deviceId = '' }: Author): string => `${enteredBy
 export const hasOpenCard = (round: Round, scorer: Author): boolean => scorerKey(scorer) in round.openCards;
 
 /** When the last open card lapses, or null with none. */
-export function cardsLapseAt({ openCards }: Round): number | null {
+export function cardsLapseAt({ openCards }: Round): string | null {
   const times = Object.values(openCards).map(Date.parse);
-  return times.length > 0 ? Math.max(...times) + CARD_OPEN_MS : null;
+  return times.length > 0 ? iso(Math.max(...times) + CARD_OPEN_MS) : null;
 }
 
 /** Closes the cards that have had no entry for ten minutes, and `finisher`'s. That may complete the round. */

@@ -104,7 +104,13 @@ export const outSchema = v.object({
   updatedAt: v.optional(time),
 });
 
-export const startHoleSchema = v.object({ foursomeId: uuid, startHole, updatedAt: v.optional(time) });
+export const startHoleSchema = v.object({
+  foursomeId: uuid,
+  startHole,
+  updatedAt: v.optional(time),
+  /** Read from the scores, with `updatedAt` as when play began. It gives way to a start that someone sets. */
+  guessed: v.optional(v.boolean()),
+});
 
 export const endingSchema = v.object({
   noShows: v.optional(v.pipe(v.array(uuid), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS)), []),

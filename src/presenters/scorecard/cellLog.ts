@@ -13,7 +13,9 @@ export interface LogLine {
 
 function deedOf(data: RoundData, entry: Entry): string {
   const value = valueName(data, entry, valueOf(entry));
-  if (!('strokes' in entry)) return `chose ${value}`;
+  if ('awardId' in entry) return entry.given ? 'gave it' : 'took it back';
+  if ('foursomeId' in entry) return `chose ${value}`;
+  if (entry.pickedUp) return `marked it ${value}`;
   if (entry.strokes === null) return 'cleared it';
   return entry.filledAt ? `filled in par, ${value}` : `entered ${value}`;
 }

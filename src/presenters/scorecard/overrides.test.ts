@@ -13,6 +13,16 @@ test.each([
     [score('c', 4), score('c', 5), score('a', 7), score('d', 6)],
     "Dee changed Ben's 7th from 5 to 6",
   ],
+  [
+    'a pick-up',
+    [score('c', 5), score('a', 7, { pickedUp: true })],
+    "Ana changed Ben's 7th from 5 to picked up",
+  ],
+  [
+    'a number over its par',
+    [score('c', 4, { filledAt: '2027' }), score('a', 7)],
+    "Ana changed Ben's 7th from a filled-in par to 7",
+  ],
   ['a cleared score', [score('c', 5), score('a', null)], "Ana changed Ben's 7th from 5 to no score"],
   [
     'the same account elsewhere',

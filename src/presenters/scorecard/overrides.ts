@@ -29,7 +29,7 @@ export function overridesOf(entries: Entry[], enteredBy: string, deviceId: strin
 export function describeOverride(data: RoundData, { lost, standing }: Override): string {
   const author = standing.enteredBy === data.profileId ? 'Your other phone' : authorName(data, standing);
   const [from, to] = [lost, standing].map((entry) => valueName(data, entry, valueOf(entry)));
-  return `${author} changed ${cellName(data, lost)} from ${from} to ${to}`;
+  return `${author} changed ${cellName(data, lost)} from ${lost.filledAt ? 'a filled-in par' : from} to ${to}`;
 }
 
 export function valueToRestore({ lost }: Override): CellValue {

@@ -1,9 +1,8 @@
 import { oneTo } from '@/golf/numbers';
-import { oneTo } from '@/golf/numbers';
 import { playingOrder } from '@/golf/order';
 import { times } from '@/golf/testing/contests';
-import { endsCard, gapsIn, isOnBackNine, openingHole } from './progress';
-import { seatIn } from './seat';
+import { endsCard, gapsIn, holeAfter, isPlayedOut, isOnBackNine, openingHole } from './progress';
+import { scorersCard } from './scorersCard';
 import { dataOf, entriesOf, entryBy } from './testing/rounds';
 
 const both = (card) => ({ a: card, b: card });
@@ -20,11 +19,11 @@ test.each([
   ['the 9th, after an unplanned start on the 10th', both([...times(8, 4), 0, ...times(9, 4)]), 1, 9, true],
 ])('whether the card ends on %s', (_, cards, startHole, hole, ends) => {
   const data = dataOf('a', entriesOf(cards), { foursomes: ['ab'], startHole });
-  const seat = seatIn(data, undefined);
-  expect(endsCard(data.round, seat, gapsIn(data.round, seat, data.scores), hole)).toBe(ends);
+  const card = scorersCard(data);
+  expect(endsCard(data.round, card, gapsIn(data.round, card, data.scores), hole)).toBe(ends);
 });
 
-describe('after an unplanned start on the 10th', () => {
+describe('after a start on the 10th', () => {
   function played(count, skipped) {
     const cells = playingOrder(oneTo(18), 10)
       .slice(0, count)
@@ -32,8 +31,8 @@ describe('after an unplanned start on the 10th', () => {
     const entries = cells
       .filter((cell) => !skipped(cell))
       .map((cell) => entryBy('a', { ...cell, strokes: 4 }));
-    const data = dataOf('a', entries, { foursomes: ['ab'] });
-    return [data.round, seatIn(data, undefined), data.scores];
+    const data = dataOf('a', entries, { foursomes: ['ab'], startHole: 10 });
+    return [data.round, scorersCard(data), data.scores];
   }
 
   test('a skipped hole does not pull the card back', () => {
@@ -41,8 +40,8 @@ describe('after an unplanned start on the 10th', () => {
   });
 
   test('the card ends on the 9th, though a score is missing on the 16th', () => {
-    const [round, seat, scores] = played(18, ({ playerKey, hole }) => playerKey === 'b' && hole === 16);
-    expect(endsCard(round, seat, gapsIn(round, seat, scores), 9)).toBe(true);
+    const [round, card, scores] = played(18, ({ playerKey, hole }) => playerKey === 'b' && hole === 16);
+    expect(endsCard(round, card, gapsIn(round, card, scores), 9)).toBe(true);
   });
 });
 
@@ -52,16 +51,16 @@ test('a card of Wolf that lacks only a pick opens on that hole', () => {
     .map((hole) => entryBy('a', { foursomeId: 'f1', hole, partnerKey: null }));
   const entries = entriesOf({ ...both(times(18, 4)), c: times(18, 4) });
   const data = dataOf('a', [...entries, ...picks], { format: 'wolf', foursomes: ['abc'] });
-  expect(openingHole(data.round, seatIn(data, undefined), data.scores)).toBe(4);
+  expect(openingHole(data.round, scorersCard(data), data.scores)).toBe(4);
 });
 
 test('gaps are those of the players whom this phone scores, and the Wolf’s missing picks', () => {
   const entries = entriesOf({ a: times(18, 4), b: [0, ...times(17, 4)] });
   const data = dataOf('a', entries, { format: 'wolf', foursomes: ['abc'] });
-  const gaps = gapsIn(data.round, seatIn(data, { roundId: 'r', leftOut: ['c'] }), data.scores);
+  const gaps = gapsIn(data.round, scorersCard(data, { roundId: 'r', leftOut: ['c'] }), data.scores);
   expect(gaps.slice(0, 2)).toMatchObject([
-    { hole: 1, players: [{ name: 'Ben' }], lacksPick: true },
-    { hole: 2, players: [], lacksPick: true },
+    { hole: 1, balls: [{ name: 'Ben' }], lacksPick: true },
+    { hole: 2, balls: [], lacksPick: true },
   ]);
 });
 
@@ -76,6 +75,27 @@ test.each([
 ])(
   'of %i holes from hole %i, whether hole %i shows the back nine is %s',
   (holes, startHole, hole, isBack) => {
-    expect(isOnBackNine({ card: { holes } }, { startHole }, hole)).toBe(isBack);
+    expect(isOnBackNine({ card: { holes } }, { foursome: { startHole } }, hole)).toBe(isBack);
   },
 );
+
+test('someone who is out leaves no gap', () => {
+  const entries = entriesOf({ a: times(18, 4), b: [4] });
+  const data = dataOf('a', entries, { foursomes: ['ab'], players: { b: { out: true } } });
+  expect(gapsIn(data.round, scorersCard(data), data.scores)).toEqual([]);
+});
+
+test.each([
+  [both([4, 0, ...times(16, 4)]), true],
+  [{ a: times(18, 4), b: times(17, 4) }, false],
+  [both([...times(17, 0), 4]), false],
+])('whether %j is played out', (cards, isOver) => {
+  const data = dataOf('a', entriesOf(cards), { foursomes: ['ab'] });
+  const card = scorersCard(data);
+  expect(isPlayedOut(data.round, card, gapsIn(data.round, card, data.scores))).toBe(isOver);
+});
+
+test('a back nine goes round from the 18th to the 10th', () => {
+  const back = oneTo(18).slice(9);
+  expect([holeAfter(18, 1, back), holeAfter(10, -1, back), holeAfter(12, 1, back)]).toEqual([10, 18, 13]);
+});

@@ -1,52 +1,93 @@
+import { hasOpenCard } from '@/contract/apply/openCards';
 import { scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
+import { holesOf } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import type { LocalStore } from '@/services/store/LocalStore';
 import { roundData } from '@/services/store/roundData';
+import { authorOf } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
 import { isBegun, isMidCard, openingHole } from './progress';
-import { type Seat, SEAT_KEY, type SeatChoice, seatIn } from './seat';
+import { CARD_CHOICE_KEY, type CardChoice, type ScorersCard, scorersCard } from './scorersCard';
 
-const OPEN_CARD_KEY = 'openCard';
+const LAST_CARD_KEY = 'openCard';
 /** Long enough for a rain delay or a flat battery, and over by the next morning. */
 const RECENT_MS = 4 * 60 * 60 * 1000;
 
-interface OpenCard {
+interface LastCard {
   roundId: string;
   at: number;
-  /** The hole on show, unless it is the starting one. */
-  turnedTo?: { foursomeId: string; hole: number };
+  turnedTo?: {
+    foursomeId: string;
+    hole: number;
+    /** The hole that was in play when the user left the Hole tab. */
+    leftOn?: number;
+  };
 }
 
-export function rememberCard(store: LocalStore, roundId: string, seat: Seat, hole: number): void {
-  const turnedTo = hole === seat.startHole ? undefined : { foursomeId: seat.foursome.id, hole };
-  store.setDeviceValue(OPEN_CARD_KEY, { roundId, at: store.now(), turnedTo } satisfies OpenCard);
+export function rememberCard(
+  store: LocalStore,
+  roundId: string,
+  { foursome }: ScorersCard,
+  hole: number,
+): void {
+  const turnedTo = hole === foursome.startHole ? undefined : { foursomeId: foursome.id, hole };
+  store.setDeviceValue(LAST_CARD_KEY, { roundId, at: store.now(), turnedTo } satisfies LastCard);
 }
 
 export function forgetCard(store: LocalStore): void {
-  if (store.state.getState().deviceValues[OPEN_CARD_KEY]) store.setDeviceValue(OPEN_CARD_KEY, undefined);
+  if (store.state.getState().deviceValues[LAST_CARD_KEY]) store.setDeviceValue(LAST_CARD_KEY, undefined);
 }
 
-function recentCard(store: LocalStore): OpenCard | undefined {
-  const card = store.state.getState().deviceValues[OPEN_CARD_KEY] as OpenCard | undefined;
-  return card && store.now() - card.at < RECENT_MS ? card : undefined;
+function recentCard(store: LocalStore): LastCard | undefined {
+  const last = store.state.getState().deviceValues[LAST_CARD_KEY] as LastCard | undefined;
+  return last && store.now() - last.at < RECENT_MS ? last : undefined;
 }
 
-/** Until a score shows where play is, only the hole that the user turned to does. */
-export function holeToResume(store: LocalStore, round: Round, seat: Seat, scores: Scores): number {
+/** For leaving the Hole tab. A card that was left for Home stays forgotten. */
+export function rememberHole(
+  store: LocalStore,
+  round: Round,
+  card: ScorersCard,
+  scores: Scores,
+  hole: number,
+): void {
+  const last = recentCard(store);
+  if (last?.roundId !== round.id) return;
+  const turnedTo = { foursomeId: card.foursome.id, hole, leftOn: openingHole(round, card, scores) };
+  store.setDeviceValue(LAST_CARD_KEY, { ...last, turnedTo } satisfies LastCard);
+}
+
+function turnOn(store: LocalStore, round: Round, { foursome }: ScorersCard): LastCard['turnedTo'] {
   const { roundId, turnedTo } = recentCard(store) ?? {};
-  const isThisCard = roundId === round.id && turnedTo?.foursomeId === seat.foursome.id;
-  return isThisCard && !isBegun(seat, scores) ? turnedTo.hole : openingHole(round, seat, scores);
+  const isThisCard = roundId === round.id && turnedTo?.foursomeId === foursome.id;
+  return isThisCard && holesOf(round).includes(turnedTo.hole) ? turnedTo : undefined;
 }
 
-/** The round whose card the user was in the middle of when the app closed. */
+/** The next hole to score. Until a score shows where play is, only the hole that the user turned to does. */
+export function holeToScore(store: LocalStore, round: Round, card: ScorersCard, scores: Scores): number {
+  const turnedTo = turnOn(store, round, card);
+  return turnedTo && !isBegun(card, scores) ? turnedTo.hole : openingHole(round, card, scores);
+}
+
+/** The Hole tab opens where it was left, unless play has moved on since. */
+export function holeToShow(store: LocalStore, round: Round, card: ScorersCard, scores: Scores): number {
+  const turnedTo = turnOn(store, round, card);
+  if (!turnedTo?.leftOn) return holeToScore(store, round, card, scores);
+  const inPlay = openingHole(round, card, scores);
+  return turnedTo.leftOn === inPlay ? turnedTo.hole : inPlay;
+}
+
+/** The round whose card the user was in the middle of, or had yet to finish, when the app closed. */
 export function roundToResume(store: LocalStore): string | undefined {
   const { view, deviceValues } = store.state.getState();
-  const card = recentCard(store);
-  const data = card && roundData(view, card.roundId);
+  const last = recentCard(store);
+  const data = last && roundData(view, last.roundId);
   if (!data) return undefined;
-  const choice = deviceValues[SEAT_KEY] as SeatChoice | undefined;
-  const scores = scoresOf(data.round, scorersEntries(view, card.roundId));
-  const seat = seatIn(data, choice?.roundId === card.roundId ? choice : undefined);
-  return seat.canScore && isMidCard(data.round, seat, scores) ? card.roundId : undefined;
+  const { round } = data;
+  const card = scorersCard(data, deviceValues[CARD_CHOICE_KEY] as CardChoice | undefined);
+  const isUnfinished =
+    hasOpenCard(round, authorOf(store)) ||
+    isMidCard(round, card, scoresOf(round, scorersEntries(view, round.id)));
+  return card.access === 'score' && isUnfinished ? round.id : undefined;
 }

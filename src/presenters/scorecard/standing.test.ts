@@ -1,5 +1,6 @@
-import { seatIn } from './seat';
-import { gameLine, holeAward, rowsOf, totalsLine } from './standing';
+import { linesOf } from './lines';
+import { scorersCard } from './scorersCard';
+import { gameLine, holeEarnings, totalsLine } from './standing';
 import { dataOf, entriesOf } from './testing/rounds';
 
 test.each([
@@ -9,9 +10,9 @@ test.each([
   ['bestBall', 'abcd', ['Won', 'Won', 'Lost', 'Lost'], '3 · −1'],
 ])('%s shows what a hole gave each player, and their totals', (format, keys, awards, totals) => {
   const data = dataOf('b', entriesOf({ a: [3], b: [5], c: [5], d: [5] }), { format, foursomes: [keys] });
-  const rows = rowsOf(data, seatIn(data, undefined));
-  expect(rows.map((row) => holeAward(data.round, row, 1))).toEqual(awards);
-  expect(holeAward(data.round, rows[0], 2)).toBeNull();
+  const rows = linesOf(data, scorersCard(data)).lines.map(({ row }) => row);
+  expect(rows.map((row) => holeEarnings(data.round, row, 1))).toEqual(awards);
+  expect(holeEarnings(data.round, rows[0], 2)).toBeNull();
   expect(totalsLine(data.round, rows[0])).toBe(totals);
 });
 
@@ -21,5 +22,6 @@ test.each([
   ['e', 'Best Ball · Ana: 1 UP'],
 ])('to %s the match is “%s”', (viewer, line) => {
   const data = dataOf(viewer, entriesOf({ a: [3], b: [5], c: [5], d: [5] }), { format: 'bestBall' });
-  expect(gameLine(data, seatIn(data, undefined))).toBe(line);
+  const { board, lines } = linesOf(data, scorersCard(data));
+  expect(gameLine(board, lines)).toBe(line);
 });

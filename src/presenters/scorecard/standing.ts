@@ -1,30 +1,38 @@
+import { isSame } from '@/contract/isSame';
 import type { Round } from '@/contract/records';
+import { holesOf } from '@/golf/contest';
 import { rulesOf } from '@/golf/formats';
-import { gameStatus, type LeaderboardRow } from '@/golf/leaderboard';
+import { gameStatus, type Leaderboard, type LeaderboardRow } from '@/golf/leaderboard';
+import { distinctName } from '@/golf/names';
 import { formatToPar } from '@/golf/notation';
-import { counted } from '@/golf/words';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
-import type { Seat } from './seat';
+import { counted, holesText } from '@/golf/words';
+import { type CardLine, leadingLine } from './lines';
 
 /** "Best Ball · 2 UP", from the viewer's side. In another foursome it names whose side that is. */
-export function gameLine(data: RoundData, { foursome }: Seat): string {
-  const { round, me } = data;
-  const own = foursome.playerRefs.find(({ playerKey }) => playerKey === me?.playerKey);
-  const { playerKey, name } = own ?? foursome.playerRefs[0];
-  const status = gameStatus(leaderboardOf(data), playerKey);
-  return `${rulesOf(round).name} · ${own ? '' : `${name}: `}${status}`;
+export function gameLine(board: Leaderboard, lines: CardLine[]): string {
+  const { row, isOwn } = leadingLine(lines);
+  return `${board.rules.name} · ${isOwn ? '' : `${row.name}: `}${gameStatus(board, row.playerKey)}`;
+}
+
+/** What fits beside the steppers: "You", "Ben", "Your team" or "Team 2". */
+export function shortName(line: CardLine, lines: CardLine[]): string {
+  const { ball, isOwn } = line;
+  const others = lines.filter((other) => other !== line).map((other) => other.ball.name);
+  if (ball.players.length === 1) return isOwn ? 'You' : distinctName(ball.name, others);
+  if (isOwn) return 'Your team';
+  return others.length > 0 ? `Team ${lines.indexOf(line) + 1}` : 'Team';
 }
 
 /** "36 · +8", with the player's points where each has their own. */
 export function totalsLine(round: Round, row: LeaderboardRow): string {
-  if (row.gross === null) return 'No score yet';
+  if (row.gross === null) return row.out ? 'Not playing' : 'No score yet';
   const { pointsLabel, teams, pointsText } = rulesOf(round);
   const totals = `${row.gross} · ${formatToPar(row.grossToPar ?? 0)}`;
   return pointsLabel && teams === 'none' ? `${totals} · ${pointsText(row.points)}` : totals;
 }
 
 /** What the hole gave a player, such as "5 pts", "2 skins" or "Won". Null where there is nothing to say. */
-export function holeAward(round: Round, row: LeaderboardRow, hole: number): string | null {
+export function holeEarnings(round: Round, row: LeaderboardRow, hole: number): string | null {
   const points = row.holePoints[hole - 1];
   if (points === null) return null;
   const { isMatch, paysBy, pointsText } = rulesOf(round);
@@ -37,8 +45,18 @@ export function strokesLine(received: number): string {
   return received > 0 ? counted(received, 'stroke') : `Gives ${-received} back`;
 }
 
-/** The foursome's rows of the leaderboard, in tee order. */
-export function rowsOf(data: RoundData, { foursome }: Seat): LeaderboardRow[] {
-  const rows = leaderboardOf(data).rows.filter(({ foursomeId }) => foursomeId === foursome.id);
-  return foursome.playerRefs.flatMap(({ playerKey }) => rows.filter((row) => row.playerKey === playerKey));
+/** Explains the marks that this card has. */
+export function cardKey(round: Round, board: Leaderboard, lines: CardLine[]): string {
+  const rows = lines.map(({ row }) => row);
+  const sentences = [
+    `A dot is a stroke received${board.rules.offLowPlayer ? ', off the low player' : ''}.`,
+    'An amber score is not on the server yet.',
+    rows.some(({ card }) => !isSame(card.par, rows[0].card.par)) &&
+      'A small figure is the par from that player’s tees.',
+    rows.some(({ pickedUpHoles }) => pickedUpHoles.length > 0) && 'A score struck through was picked up.',
+    rows.some(({ filledHoles }) => filledHoles.length > 0) &&
+      'A dashed score is net double bogey, for a hole not played.',
+    board.holes.length < holesOf(round).length && `The round was shortened to ${holesText(board.holes)}.`,
+  ];
+  return sentences.filter(Boolean).join(' ');
 }

@@ -1,13 +1,24 @@
-import type { Cell, valueIn } from '@/contract/cells';
+import { type Cell, PICKED_UP, type Value } from '@/contract/cells';
 import { playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
+import { ballsIn } from '@/golf/balls';
+import type { Mark } from '@/golf/formats/format';
 import { ordinal } from '@/golf/notation';
 import type { RoundData } from '@/services/store/roundData';
 
 type People = Pick<RoundData, 'round' | 'group' | 'profileId'>;
 
+export const MARK_WORDS: Record<Mark, string | null> = {
+  holed: null,
+  pickedUp: 'picked up',
+  missing: 'filled in',
+};
+
 function playerName({ round }: People, playerKey: string): string {
-  return playersOf(round).find((ref) => ref.playerKey === playerKey)?.name ?? 'A former player';
+  return (
+    [...playersOf(round), ...ballsIn(round)].find((ref) => ref.playerKey === playerKey)?.name ??
+    'A former player'
+  );
 }
 
 export function authorName({ round, group, profileId }: People, { enteredBy }: Entry): string {
@@ -21,14 +32,16 @@ export function authorName({ round, group, profileId }: People, { enteredBy }: E
 /** "Ben's 7th". */
 export function cellName(people: People, cell: Cell): string {
   const hole = ordinal(cell.hole);
-  return 'playerKey' in cell
-    ? `${playerName(people, cell.playerKey)}'s ${hole}`
-    : `the Wolf's pick on the ${hole}`;
+  if ('playerKey' in cell) return `${playerName(people, cell.playerKey)}'s ${hole}`;
+  if ('foursomeId' in cell) return `the Wolf's pick on the ${hole}`;
+  const award = people.round.awards.find(({ id }) => id === cell.awardId)?.name ?? 'award';
+  return `${playerName(people, cell.holderKey)}'s ${award} on the ${hole}`;
 }
 
-/** "5", "Ben" or "Lone Wolf". */
-export function valueName(people: People, cell: Cell, value: ReturnType<typeof valueIn>): string {
-  if ('playerKey' in cell) return String(value ?? 'no score');
+/** "5", "picked up", "Ben", "Lone Wolf" or, of an award, "given". */
+export function valueName(people: People, cell: Cell, value: Value): string {
+  if ('playerKey' in cell) return String(value === PICKED_UP ? MARK_WORDS.pickedUp : (value ?? 'no score'));
+  if ('awardId' in cell) return value ? 'given' : 'not given';
   if (value === undefined) return 'no pick';
   return value === null ? 'Lone Wolf' : playerName(people, String(value));
 }

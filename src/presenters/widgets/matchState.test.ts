@@ -37,3 +37,24 @@ test('there is none before a round, after it, for one left unfinished, or for a 
   mine.score(Array(9).fill(4));
   expect(matchState(store.view, SATURDAY)).toBeNull();
 });
+
+test.each([
+  ['stableford', {}, [[3], [4], [4], [4]], '4 points', 'Stableford'],
+  ['singles', {}, [[4], [3], [5], [4]], '1 UP', 'Singles'],
+  ['singles', { holePts: 2 }, [[4], [3], [5], [4]], '1 UP · 2 points', 'Singles'],
+  ['scramble', {}, [[3]], 'Net −2', 'Scramble'],
+  ['alternateShot', { match: true }, [[5], [], [4]], '1 DN', 'Alternate shot'],
+  ['bestNetBall', { teams: 'foursome', count: 2 }, [[3], [4], [6], [6]], 'Best net −3', 'Best Net Ball'],
+])('%s with %j', async (format, options, cards, status, name) => {
+  const { store, round, ana, ben, cal, dee } = await club();
+  round([[ana, ben, cal, dee]], { format, options }).score(...cards);
+  expect(matchState(store.view, SATURDAY)).toMatchObject({ status, detail: `${name} · thru 1` });
+});
+
+test('a void round has none', async () => {
+  const { store, round, ana } = await club();
+  const { id, score } = round([[ana]]);
+  score([4]);
+  store.submit('voidRound', id, { void: true });
+  expect(matchState(store.view, SATURDAY)).toBeNull();
+});

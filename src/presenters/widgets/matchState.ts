@@ -7,7 +7,8 @@ import { agendaOf, lapsesAt } from '../agenda/agenda';
 /** How the round that the user is playing stands for them, or null if they are not playing one. */
 export function matchState(view: View, now: number): MatchState | null {
   const inPlay = Object.values(view.rounds).filter(
-    (round) => round.state === 'live' && lapsesAt(round) > now && ownRef(round, view.profile.id),
+    (round) =>
+      round.state === 'live' && !round.void && lapsesAt(round) > now && ownRef(round, view.profile.id),
   );
   const [round] = agendaOf(inPlay).live;
   if (!round) return null;

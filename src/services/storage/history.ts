@@ -13,7 +13,14 @@ type Row = [person: number, gross: number | null, net: number | null, points: nu
 type Picks = [hole: number, person: number | null][];
 
 interface PackedRound extends Omit<Round, 'foursomes' | 'result'> {
-  foursomes: [id: string, startHole: number, refs: PackedRef[], picks: Picks, startSetAt?: string | null][];
+  foursomes: [
+    id: string,
+    startHole: number,
+    refs: PackedRef[],
+    picks: Picks,
+    startSetAt?: string | null,
+    plannedStart?: number | null,
+  ][];
   rows: Row[];
   winners: string[];
   restOfResult: Omit<Result, 'rows' | 'winners' | 'scores'>;
@@ -45,12 +52,13 @@ export function packHistory(rounds: CompletedRound[]): string {
       });
     return {
       ...rest,
-      foursomes: foursomes.map(({ id, startHole, playerRefs, startSetAt }) => [
+      foursomes: foursomes.map(({ id, startHole, playerRefs, startSetAt, plannedStart }) => [
         id,
         startHole,
         playerRefs.map(packRef),
         picksOf(id),
         startSetAt,
+        plannedStart,
       ]),
       rows: rows.map((row) => [personByKey.get(row.playerKey)!, row.gross, row.net, row.points, row.rank]),
       winners,
@@ -76,11 +84,17 @@ export function unpackHistory(stored: string): CompletedRound[] {
     };
     return {
       ...rest,
-      foursomes: foursomes.map(([id, startHole, refs, picks, startSetAt]) => {
+      foursomes: foursomes.map(([id, startHole, refs, picks, startSetAt, plannedStart]) => {
         for (const [hole, partner] of picks) {
           (scores.picks[id] ??= {})[hole] = partner === null ? null : people[partner].playerKey;
         }
-        return { id, startHole, ...(startSetAt && { startSetAt }), playerRefs: refs.map(refOf) };
+        return {
+          id,
+          startHole,
+          ...(startSetAt && { startSetAt }),
+          ...(plannedStart && { plannedStart }),
+          playerRefs: refs.map(refOf),
+        };
       }),
       result: { ...restOfResult, rows: rows.map(rowOf), winners, scores },
     };

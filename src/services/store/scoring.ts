@@ -1,10 +1,11 @@
-import { type Cell, cellHistories, cellKey, scoresOf, valueIn } from '@/contract/cells';
+import { type Cell, cellHistories, cellKey, scoresOf, strokesIn, valueIn } from '@/contract/cells';
 import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { EntryItem } from '@/contract/schemas/entries';
-import { stampToCorrect, stampToFill } from '@/contract/stamps';
+import { type Author, stampToCorrect, stampToFill } from '@/contract/stamps';
 import { ballsIn } from '@/golf/balls';
 import { teesOf } from '@/golf/contest';
+import { MAX_STROKES } from '@/golf/types';
 import { entryCommand } from './changes';
 import type { LocalStore } from './LocalStore';
 import { scorersEntries } from './view';
@@ -14,7 +15,7 @@ export type CellValue =
   | { foursomeId: string; hole: number; partnerKey: string | null }
   | { awardId: string; holderKey: string; hole: number; given: boolean };
 
-function roundIn(store: LocalStore, roundId: string): Round {
+export function roundIn(store: LocalStore, roundId: string): Round {
   const round = store.view.rounds[roundId];
   if (!round) throw new Refusal('not_found', 'That round was deleted.');
   return round;
@@ -24,13 +25,10 @@ function historyOf(store: LocalStore, roundId: string, cell: Cell): Entry[] {
   return cellHistories(scorersEntries(store.view, roundId)).get(cellKey(cell)) ?? [];
 }
 
-function stampAfter(store: LocalStore, history: Entry[]): string {
-  return stampToCorrect(
-    history,
-    { enteredBy: store.view.profile.id, deviceId: store.device.id },
-    store.now(),
-  );
-}
+export const authorOf = ({ view, device }: LocalStore): Author => ({
+  enteredBy: view.profile.id,
+  deviceId: device.id,
+});
 
 function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
   if (items.length === 0) return;
@@ -38,9 +36,30 @@ function submit(store: LocalStore, round: Round, items: EntryItem[]): void {
 }
 
 /** Records, corrects or clears a score, makes a Wolf pick or gives an award. Throws a `Refusal` if it is not allowed. */
-export function enter(store: LocalStore, roundId: string, value: CellValue): void {
-  const updatedAt = stampAfter(store, historyOf(store, roundId, value));
-  submit(store, roundIn(store, roundId), [{ ...value, id: store.device.newId(), updatedAt }]);
+export function enter(store: LocalStore, roundId: string, ...values: CellValue[]): void {
+  const now = store.now();
+  const items = values.map((value) => ({
+    ...value,
+    id: store.device.newId(),
+    updatedAt: stampToCorrect(historyOf(store, roundId, value), authorOf(store), now),
+  }));
+  submit(store, roundIn(store, roundId), items);
+}
+
+/** Adds or removes a stroke, starting from the ball's own par. It reads the store, so that fast taps all count. */
+export function stepScore(
+  store: LocalStore,
+  roundId: string,
+  cell: { playerKey: string; hole: number },
+  step: 1 | -1,
+): void {
+  const round = roundIn(store, roundId);
+  const par = (): number => {
+    const ball = ballsIn(round).find(({ playerKey }) => playerKey === cell.playerKey);
+    return teesOf(round, ball ?? {}).card.par[cell.hole - 1];
+  };
+  const strokes = (strokesIn(scoresOf(round, scorersEntries(store.view, roundId)), cell) ?? par()) + step;
+  if (strokes >= 1 && strokes <= MAX_STROKES) enter(store, roundId, { ...cell, strokes });
 }
 
 /** Each is stamped now, like a score. Stamped on arrival, it would beat the corrections made since. */
@@ -48,7 +67,7 @@ export function acceptHeld(store: LocalStore, roundId: string, held: Entry[]): v
   const accepted = new Map<string, Entry>();
   const reviews = held.map((entry) => {
     const history = historyOf(store, roundId, entry).concat(accepted.get(cellKey(entry)) ?? []);
-    const updatedAt = stampAfter(store, history);
+    const updatedAt = stampToCorrect(history, authorOf(store), store.now());
     accepted.set(cellKey(entry), { ...entry, updatedAt });
     return { entryId: entry.id, acceptAs: store.device.newId(), updatedAt };
   });

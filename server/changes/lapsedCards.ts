@@ -1,0 +1,37 @@
+import { withCardsClosed } from '@/contract/apply/openCards';
+import { scoresOf } from '@/contract/cells';
+import { type Context, isoTime } from '../context';
+import { loadEntries, loadRound, saveRound } from '../store/rounds';
+import { writing } from '../store/scopes';
+
+const LOOK_EVERY_MS = 15_000;
+
+/** Closes the cards that nobody finished, and so completes their rounds. Any number of processes may run it at once. */
+export async function closeLapsedCards(context: Context): Promise<void> {
+  const due = await context.db
+    .selectFrom('rounds')
+    .select(['id', 'scope_id'])
+    .where('cards_lapse_at', '<=', isoTime(context.now()))
+    .execute();
+  for (const { id, scope_id } of due) {
+    await writing(context, [scope_id], async (write) => {
+      // Read under the lock: a correction, or another process, may have come first.
+      const before = await loadRound(write.db, id);
+      if (!before) return;
+      const round = withCardsClosed(before, scoresOf(before, await loadEntries(write.db, id)), write.now);
+      if (round !== before) await saveRound(write, round);
+    });
+  }
+}
+
+/** Starts with the cards that lapsed while the server was down. Gives the function that stops it. */
+export function watchOpenCards(context: Context, log: (line: string) => void): () => Promise<void> {
+  const look = (): Promise<void> =>
+    closeLapsedCards(context).catch((error) => log(`Closing lapsed cards: ${Object(error).stack}`));
+  let looking = look();
+  const timer = setInterval(() => (looking = looking.then(look)), LOOK_EVERY_MS);
+  return () => {
+    clearInterval(timer);
+    return looking;
+  };
+}

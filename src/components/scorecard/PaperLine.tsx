@@ -1,0 +1,80 @@
+import type { ReactElement, Ref } from 'react';
+import { StyleSheet, type TextInput, View } from 'react-native';
+import { Card, Text, TextField } from '@/components/common';
+import { parOn } from '@/golf/handicap';
+import { sum } from '@/golf/numbers';
+import type { CardLine } from '@/presenters/scorecard/lines';
+import { readDigits } from '@/presenters/scorecard/paperCard';
+import { ScoreMark } from './ScoreMark';
+
+interface Props {
+  line: CardLine;
+  holes: readonly number[];
+  text: string;
+  autoFocus: boolean;
+  ref: Ref<TextInput>;
+  onChange: (text: string) => void;
+  onDone: () => void;
+}
+
+/** One ball's digits, and beneath them the card that they make, to check against the paper. */
+export function PaperLine({
+  line: { ball, row },
+  holes,
+  text,
+  onChange,
+  onDone,
+  ...input
+}: Props): ReactElement {
+  const { strokes, problem } = readDigits(text, holes.length);
+  const typedOn = (hole: number): number => strokes[holes.indexOf(hole)];
+  const shownOn = (hole: number): number => typedOn(hole) || (row.holeStrokes[hole - 1] ?? 0);
+  const nines = [holes.slice(0, 9), holes.slice(9)].filter((nine) => nine.length > 0);
+  return (
+    <Card>
+      <TextField
+        {...input}
+        label={ball.name}
+        value={text}
+        error={problem}
+        inputMode="decimal"
+        autoComplete="off"
+        submitBehavior="submit"
+        onChangeText={onChange}
+        onSubmitEditing={onDone}
+      />
+      {text !== '' && (
+        <>
+          {nines.map((nine) => (
+            <View key={nine[0]} style={styles.nine}>
+              {nine.map((hole) => (
+                <View key={hole} style={styles.hole}>
+                  <Text variant="caption" allowFontScaling={false}>
+                    {hole}
+                  </Text>
+                  <ScoreMark
+                    strokes={shownOn(hole)}
+                    par={parOn(row.card, hole)}
+                    size={24}
+                    provisional={!typedOn(hole)}
+                  />
+                </View>
+              ))}
+              <Text variant="label" centred tabular allowFontScaling={false} style={styles.sum}>
+                {sum(nine.map(shownOn))}
+              </Text>
+            </View>
+          ))}
+          <Text variant="label" style={styles.total}>{`Total ${sum(holes.map(shownOn))}`}</Text>
+        </>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  nine: { flexDirection: 'row', alignItems: 'flex-end' },
+  hole: { flex: 1, alignItems: 'center' },
+  sum: { width: 28, lineHeight: 24 },
+  total: { textAlign: 'right' },
+});

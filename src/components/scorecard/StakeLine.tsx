@@ -1,0 +1,70 @@
+import { mdiMedalOutline } from '@mdi/js';
+import { memo, type ReactElement, useDeferredValue } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Button, Text } from '@/components/common';
+import type { Round } from '@/contract/records';
+import { atStake, type OnHole } from '@/golf/atStake';
+import type { Scoring } from '@/hooks/useScoring';
+import { awardsOn } from '@/presenters/scorecard/awards';
+import { confined, space } from '@/theme';
+
+interface Props {
+  hole: number;
+  height: number;
+  onOpen: (sheet: 'awards') => void;
+}
+
+const Line = memo(function Line(
+  props: Props & OnHole & { contest: Round; viewerKey?: string },
+): ReactElement {
+  const { contest, scores, hole, height, viewerKey, onOpen } = props;
+  const offers = awardsOn(contest, scores, hole);
+  const given = offers
+    .flatMap(({ holders }) => holders)
+    .filter((holder) => props.foursome.playerRefs.includes(holder));
+  return (
+    <View style={[styles.line, { minHeight: height }]}>
+      <Text
+        {...confined}
+        variant="label"
+        color="primary"
+        centred={offers.length === 0}
+        numberOfLines={2}
+        aria-live="polite"
+        style={styles.words}
+      >
+        {atStake(props, viewerKey)}
+      </Text>
+      {offers.length > 0 && (
+        <Button
+          variant="tonal"
+          icon={mdiMedalOutline}
+          label={given.length > 0 ? `Awards · ${given.length}` : 'Awards'}
+          onPress={() => onOpen('awards')}
+          style={{ height }}
+        />
+      )}
+    </View>
+  );
+});
+
+/** What this hole is worth, and the way to its awards. It may play every game through, so a tap does not wait for it. */
+export function StakeLine({
+  scoring: { data, card, scores },
+  ...rest
+}: Props & { scoring: Scoring }): ReactElement {
+  return (
+    <Line
+      {...rest}
+      contest={data.round}
+      scores={useDeferredValue(scores)}
+      foursome={card.foursome}
+      viewerKey={data.me?.playerKey}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  line: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
+  words: { flex: 1 },
+});

@@ -1,0 +1,51 @@
+import { satOutAfterMark } from '@/contract/apply/onCourse';
+import { enteredAt, scoresOf } from '@/contract/cells';
+import type { Foursome, PlayerRef } from '@/contract/records';
+import { iso } from '@/contract/stamps';
+import { firstScore, startOfPlay } from '@/contract/startOfPlay';
+import type { LocalStore } from './LocalStore';
+import { roundIn } from './scoring';
+import { scorersEntries } from './view';
+
+/** Now, or just after the stamp that it must beat if this phone's clock is behind. */
+const stampAfter = (store: LocalStore, earlier: string | undefined): string =>
+  iso(Math.max(store.now(), earlier ? Date.parse(earlier) + 1 : 0));
+
+/** The holes that they miss are fixed here and now, however much is scored before the server hears. */
+export function markOut(store: LocalStore, roundId: string, ref: PlayerRef, out: boolean): void {
+  const round = roundIn(store, roundId);
+  const satOut = satOutAfterMark(round, scoresOf(round, scorersEntries(store.view, roundId)), ref, out);
+  store.submit('markOut', roundId, {
+    playerKey: ref.playerKey,
+    out,
+    satOut,
+    updatedAt: stampAfter(store, ref.markedAt),
+  });
+}
+
+export function setStartHole(
+  store: LocalStore,
+  roundId: string,
+  foursome: Foursome,
+  startHole: number,
+): void {
+  const updatedAt = stampAfter(store, foursome.startSetAt);
+  store.submit('setStartHole', roundId, { foursomeId: foursome.id, startHole, updatedAt });
+}
+
+/** Moves a foursome's start to where its scores say that it began. Call it before an entry on the hole `entering`. */
+export function followStart(store: LocalStore, roundId: string, foursomeId: string, entering?: number): void {
+  const round = roundIn(store, roundId);
+  const foursome = round.foursomes.find(({ id }) => id === foursomeId);
+  if (!foursome) return;
+  const entries = scorersEntries(store.view, roundId);
+  const startHole = startOfPlay(round, foursome, entries, entering);
+  if (startHole === foursome.startHole) return;
+  const first = firstScore(round, foursome, entries);
+  const updatedAt = first ? enteredAt(first) : stampAfter(store, foursome.startSetAt);
+  store.submit('setStartHole', roundId, { foursomeId, startHole, updatedAt, guessed: true });
+}
+
+export function finishCard(store: LocalStore, roundId: string): void {
+  if (!roundIn(store, roundId).result) store.submit('finishCard', roundId, { deviceId: store.device.id });
+}
