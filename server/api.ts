@@ -5,6 +5,7 @@ import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import { Refusal } from '@/contract/refusal';
 import { authenticator, type Session } from './auth/sessions';
 import type { Context } from './context';
+import { checkProtocol } from './protocol';
 import { routes } from './routes';
 
 declare module 'fastify' {
@@ -57,6 +58,7 @@ export async function serveApi(
         reply.header('cache-control', 'no-store').header('x-content-type-options', 'nosniff');
         // A reply that is streamed would otherwise have no type.
         reply.type('application/json; charset=utf-8');
+        checkProtocol(request);
         if (!route.open) request.session = await authenticate(request.headers.authorization);
         if (route.path === '/health') return;
         const calls = await countCall(request);

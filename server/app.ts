@@ -4,7 +4,7 @@ import { appleService } from './auth/apple';
 import { watchOpenCards } from './changes/lapsedCards';
 import type { Context } from './context';
 import type { Db } from './db/tables';
-import { BODY_MEGABYTES, describeError } from './errors';
+import { BODY_MEGABYTES, describeError, Mismatch } from './errors';
 import { healthCheck } from './health';
 import { createMailer } from './mail';
 import { servePages } from './pages';
@@ -40,7 +40,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
   function sendError(error: unknown, request: FastifyRequest, reply: FastifyReply): void {
     const { status, code, message } = describeError(error);
     // The route's pattern and the stack only: a URL, header, body or database detail may hold a secret.
-    if (status >= 500) log(`${request.method} ${request.routeOptions.url}: ${Object(error).stack}`);
+    if (status >= 500 && !(error instanceof Mismatch))
+      log(`${request.method} ${request.routeOptions.url}: ${Object(error).stack}`);
     reply.code(status).send({ code, message });
   }
 

@@ -1,3 +1,4 @@
+import { OUTDATED } from '@/contract/protocol';
 import { Refusal } from '@/contract/refusal';
 import { isDatabaseFailure, isDiskFull } from './db/failures';
 
@@ -5,6 +6,9 @@ export const BODY_MEGABYTES = 2;
 
 /** Something that the server depends on is down. The message is fit to show a golfer. */
 export class Outage extends Error {}
+
+/** The app and the server are of different releases. It is a 503, on which every release keeps its queue. */
+export class Mismatch extends Error {}
 
 interface ErrorReply {
   status: number;
@@ -21,6 +25,7 @@ function refusalFor(status: number): Refusal {
 
 export function describeError(error: unknown): ErrorReply {
   if (error instanceof Refusal) return error;
+  if (error instanceof Mismatch) return { status: 503, code: OUTDATED.code, message: error.message };
   if (error instanceof Outage) return { status: 503, code: 'unavailable', message: error.message };
   const { statusCode, code } = Object(error);
   // A phone that loses its signal in mid-reply is no fault of the server's.

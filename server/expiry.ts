@@ -1,4 +1,5 @@
 import { millisecondsInDay } from 'date-fns/constants';
+import { RECEIPT_DAYS } from '@/contract/protocol';
 import { SESSION_DAYS } from './auth/sessions';
 import { type Context, isoTime } from './context';
 import type { Db } from './db/tables';
@@ -28,7 +29,7 @@ async function trimChangeKeys(db: Db): Promise<void> {
   }
 }
 
-/** Deletes the sessions, reset links and idempotency keys that have had their time. */
+/** Deletes the sessions, reset links, journal and idempotency keys that have had their time. */
 export async function deleteExpired({ db, now }: Context): Promise<void> {
   const daysAgo = (days: number): string => isoTime(now() - days * millisecondsInDay);
   // Rows with no time start theirs here: new keys, which spares every write the work, and the first release's sessions.
@@ -47,4 +48,9 @@ export async function deleteExpired({ db, now }: Context): Promise<void> {
   await db.deleteFrom('password_resets').where('expires_at', '<=', daysAgo(0)).execute();
   await db.deleteFrom('applied_changes').where('applied_at', '<=', daysAgo(CHANGE_KEY_DAYS)).execute();
   await trimChangeKeys(db);
+  // A day after their receipts have lapsed, so that no clock takes one for lost.
+  await db
+    .deleteFrom('journal')
+    .where('place', '<', Date.parse(daysAgo(RECEIPT_DAYS + 1)) * 1000)
+    .execute();
 }

@@ -82,7 +82,12 @@ class Installation {
       body: isJson ? JSON.stringify(payload) : payload,
     });
     const body = await reply.text();
-    return { statusCode: reply.status, body, json: () => JSON.parse(body) };
+    return {
+      statusCode: reply.status,
+      headers: Object.fromEntries(reply.headers),
+      body,
+      json: () => JSON.parse(body),
+    };
   }
 
   client(token?: string) {

@@ -1,26 +1,24 @@
 import { asGuest } from '@/contract/apply/claims';
-import { withoutMember } from '@/contract/apply/groups';
+import { withoutMember, withPlayers } from '@/contract/apply/groups';
 import { withProfileChange } from '@/contract/apply/profile';
+import { isSame } from '@/contract/isSame';
+import { LIMITS } from '@/contract/limits';
 import { FORMER_PLAYER, ownRef, withRefs } from '@/contract/players';
 import type { Group, Profile } from '@/contract/records';
 import type { Context } from '../context';
-import { lockGroupsOf, saveGroup } from '../store/groups';
+import { journalled } from '../journal/journal';
+import { loadGroup, lockGroupsOf, saveGroup } from '../store/groups';
 import { buryRound, roundsNaming, saveRound, unfinishedRoundsIn } from '../store/rounds';
 import { userScope, type Write, writing } from '../store/scopes';
-import { saveProfile } from '../store/users';
+import { hasAccount } from '../store/users';
 
-/** Saves a profile, and carries the change to the user's groups and unfinished rounds. */
-export async function spreadProfile(write: Write, before: Profile, after: Profile): Promise<void> {
-  const { id, displayName: name } = after;
-  const renamed = name !== before.displayName;
-  if (!renamed && after.handicapIndex === before.handicapIndex) return;
-  await saveProfile(write, after);
-  const groups = (await lockGroupsOf(write, id)).filter((group) => group.memberIds.includes(id));
-  for (const group of groups) {
-    await saveGroup(write, withProfileChange(group, before, after), group);
-  }
-  if (!renamed) return;
-  for (const scopeId of [userScope(id), ...groups.map((group) => group.id)]) {
+const updateMember = journalled(
+  'updateMember',
+  async (write, scopeId, [before, after]: [Profile, Profile]) => {
+    const { id, displayName: name } = after;
+    const group = await loadGroup(write.db, scopeId);
+    if (group) await saveGroup(write, withProfileChange(group, before, after), group);
+    if (name === before.displayName) return;
     for (const round of await unfinishedRoundsIn(write.db, scopeId)) {
       if (!ownRef(round, id)) continue;
       await saveRound(
@@ -28,6 +26,16 @@ export async function spreadProfile(write: Write, before: Profile, after: Profil
         withRefs(round, (ref) => (ref.profileId === id ? { ...ref, name } : ref)),
       );
     }
+  },
+);
+
+/** Carries a change of profile to the user's groups and unfinished rounds. */
+export async function spreadProfile(write: Write, before: Profile, after: Profile): Promise<void> {
+  if (isSame(before, after)) return;
+  const { id } = after;
+  const groups = (await lockGroupsOf(write, id)).filter((group) => group.memberIds.includes(id));
+  for (const scopeId of [userScope(id), ...groups.map((group) => group.id)]) {
+    await updateMember(write, scopeId, [before, after]);
   }
 }
 
@@ -43,18 +51,53 @@ function withoutTrace(group: Group, userId: string): Group {
   };
 }
 
+/** Cuts a group's ties to an account. With a `name`, its player stays on as a name-only one. */
+const retireMember = journalled(
+  'retireMember',
+  async (write, groupId, { userId, name }: { userId: string; name?: string }) => {
+    const group = await loadGroup(write.db, groupId);
+    const member = group?.players.find(({ playerKey }) => playerKey === userId);
+    if (!group || !member) return;
+    const playerKey = group.claims.find(({ profileId }) => profileId === userId)?.guest.playerKey ?? userId;
+    const rest = withoutTrace(group, userId);
+    const named =
+      name &&
+      withPlayers({ ...rest, deletedIds: group.deletedIds }, [{ ...member, playerKey, kind: 'guest', name }]);
+    await saveGroup(write, named || rest, group);
+    for (const round of await roundsNaming(write.db, groupId, userId)) {
+      const ref = ownRef(round, userId);
+      if (ref) await saveRound(write, asGuest(round, ref.playerKey, name ?? FORMER_PLAYER));
+    }
+  },
+);
+
+/** A replay brings back a member, but not an account made since the backup. They can sign up again and claim the name. */
+export async function retireMembersWithoutAccounts(write: Write, scopeId: string): Promise<void> {
+  const { db } = write;
+  for (const { kind, playerKey: userId, name } of (await loadGroup(db, scopeId))?.players ?? []) {
+    if (kind !== 'member' || (await hasAccount(db, userId))) continue;
+    // A deleted account leaves its scope behind.
+    const deleted = await db
+      .selectFrom('scopes')
+      .select('id')
+      .where('id', '=', userScope(userId))
+      .executeTakeFirst();
+    await retireMember(write, scopeId, {
+      userId,
+      name: deleted ? undefined : [...name].slice(0, LIMITS.guestName).join(''),
+    });
+  }
+}
+
 /** Other people's results stay whole: in group rounds the user becomes a nameless guest. */
 export function deleteAccount(context: Context, userId: string): Promise<void> {
   return writing(context, [userScope(userId)], async (write) => {
     const { db } = write;
     for (const group of await lockGroupsOf(write, userId)) {
-      await saveGroup(write, withoutTrace(group, userId), group);
-      for (const round of await roundsNaming(db, group.id, userId)) {
-        const ref = ownRef(round, userId);
-        if (ref) await saveRound(write, asGuest(round, ref.playerKey, FORMER_PLAYER));
-      }
+      await retireMember(write, group.id, { userId });
     }
     for (const round of await roundsNaming(db, userScope(userId), userId)) await buryRound(write, round);
+    await db.deleteFrom('journal').where('scope_id', '=', userScope(userId)).execute();
     await db.deleteFrom('users').where('id', '=', userId).execute();
   });
 }

@@ -1,24 +1,20 @@
 import { noSuchRound, visibleRound } from '@/contract/access';
 import type { Effects, CommandContext } from '@/contract/apply/types';
 import { applyCommand, type Command, commandRules, recordsNamed } from '@/contract/commands';
+import { isSame } from '@/contract/isSame';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { notePlayed, saveCourse } from '../store/courses';
+import { journalled } from '../journal/journal';
+import { loadCourse, notePlayed, saveCourse } from '../store/courses';
 import { saveGroup } from '../store/groups';
-import {
-  addEntries,
-  addRound,
-  buryRound,
-  hasTombstone,
-  loadEntries,
-  saveRound,
-  scopeOfRound,
-} from '../store/rounds';
+import { saveRoundChange } from '../store/playerUpdates';
+import { addEntries, addRound, buryRound, hasTombstone, loadEntries, scopeOfRound } from '../store/rounds';
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
-import { loadProfile } from '../store/users';
+import { hasAccount, loadProfile, saveProfile } from '../store/users';
 import { spreadProfile } from './account';
 import { checkCourseChange } from './courses';
+import { COMMAND, type GivenCommand, keptOf } from './receipts';
 import { loadRecords } from './records';
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {
@@ -51,7 +47,7 @@ const rememberChange = prepared((db, user_id: string, key: string) =>
 );
 
 async function store(write: Write, before: CommandContext, effects: Effects): Promise<void> {
-  if (effects.profile) await spreadProfile(write, before.actor, effects.profile);
+  if (effects.profile && !isSame(effects.profile, before.actor)) await saveProfile(write, effects.profile);
   if (effects.course) {
     await checkCourseChange(write.db, before.course, effects.course);
     await saveCourse(write.db, effects.course);
@@ -69,7 +65,59 @@ async function store(write: Write, before: CommandContext, effects: Effects): Pr
   const { newEntries = [] } = effects;
   await addEntries(write, round, newEntries);
   // Saving a completed round again puts its entries back into sync.
-  if (effects.round || (round.result && newEntries.length > 0)) await saveRound(write, round);
+  if (effects.round || (round.result && newEntries.length > 0))
+    await saveRoundChange(write, round, before.round);
+}
+
+/** Gives the records as they now stand. A replay comes this way too, with the actor and course of its day. */
+async function applyGiven(
+  write: Write,
+  scopeId: string,
+  given: GivenCommand,
+): Promise<Effects & { wrote: boolean }> {
+  const { db, now } = write;
+  const { command, course } = given;
+  const { type, targetId } = command;
+  const { target, readsEntries } = commandRules[type];
+  const version = write.versionOf(scopeId);
+  if (target === 'course') await write.lock(courseScope(targetId));
+  const records = await loadRecords(db, recordsNamed(command));
+  const isBuried = type === 'createRound' && !records.round && (await hasTombstone(db, targetId));
+  const isElsewhere = type !== 'createRound' && records.round && roundScope(records.round) !== scopeId;
+  if (isBuried || isElsewhere) throw noSuchRound();
+  if (course && !records.course) await saveCourse(db, course);
+
+  const actor = target === 'profile' ? await loadProfile(db, targetId) : given.actor;
+  const before = {
+    actor,
+    now,
+    ...records,
+    course: target === 'course' ? (records.course ?? course) : course,
+    entries:
+      readsEntries && visibleRound(records.round, records.group, actor.id)
+        ? await loadEntries(db, targetId)
+        : [],
+  };
+  const effects = applyCommand(before, command);
+  await store(write, before, effects);
+  return {
+    ...effects,
+    profile: effects.profile ?? actor,
+    course: effects.course ?? records.course,
+    group: effects.group ?? records.group,
+    round: effects.deletedRoundId ? undefined : (effects.round ?? records.round),
+    wrote: write.versionOf(scopeId) > version,
+  };
+}
+
+const applyJournalled = journalled(COMMAND, applyGiven, keptOf);
+
+/** Notes a command's key, and gives whether its sender has used it before. */
+export async function isRepeat(db: Db, { actor, command, changeKey }: GivenCommand): Promise<boolean> {
+  if (!changeKey || !(await hasAccount(db, actor.id))) return false;
+  return (
+    (await rememberChange(db, actor.id, `${command.type} ${command.targetId} ${changeKey}`)).length === 0
+  );
 }
 
 /**
@@ -82,34 +130,16 @@ export async function runCommand(
   command: Command,
   changeKey?: string,
 ): Promise<Effects> {
-  const { type, targetId } = command;
-  return writing(context, await scopesToLock(context.db, userId, command), async (write) => {
-    const { db, now } = write;
+  const scopeIds = await scopesToLock(context.db, userId, command);
+  const scopeId = command.type === 'createGroup' ? command.targetId : scopeIds[0];
+  return writing(context, scopeIds, async (write) => {
+    const { db } = write;
+    const named = recordsNamed(command);
     const actor = await loadProfile(db, userId);
-    const records = await loadRecords(db, recordsNamed(command));
-    const standing = { profile: actor, ...records };
-    if (changeKey && (await rememberChange(db, userId, `${type} ${targetId} ${changeKey}`)).length === 0) {
-      return standing;
-    }
-    const isBuried = type === 'createRound' && !records.round && (await hasTombstone(db, targetId));
-    if (isBuried) throw noSuchRound();
-
-    const readsEntries =
-      commandRules[type].readsEntries && visibleRound(records.round, records.group, userId);
-    const before = {
-      actor,
-      now,
-      ...records,
-      entries: readsEntries ? await loadEntries(db, targetId) : [],
-    };
-    const effects = applyCommand(before, command);
-    await store(write, before, effects);
-    return {
-      profile: effects.profile ?? actor,
-      course: effects.course ?? records.course,
-      group: effects.group ?? records.group,
-      round: effects.deletedRoundId ? undefined : (effects.round ?? records.round),
-      results: effects.results,
-    };
+    const given = { command, actor, course: await loadCourse(db, named.courseId), changeKey };
+    if (await isRepeat(db, given)) return { profile: actor, ...(await loadRecords(db, named)) };
+    const outcome = await applyJournalled(write, scopeId, given);
+    await spreadProfile(write, actor, outcome.profile!);
+    return outcome;
   });
 }

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import { administeredGroup } from '@/contract/access';
-import type { claimGuest } from '@/contract/apply/claims';
+import { claimGuest, undoClaim } from '@/contract/apply/claims';
 import { withMember } from '@/contract/apply/groups';
-import type { Group } from '@/contract/records';
+import type { Group, Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { Context } from '../context';
 import { recordOf } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { journalled } from '../journal/journal';
 import { loadGroup, saveGroup, withdrawInvite } from '../store/groups';
 import { roundsNaming, saveRound } from '../store/rounds';
 import { userScope, writing } from '../store/scopes';
@@ -52,33 +53,45 @@ export async function invitingGroup(db: Db, code: string): Promise<Group> {
   );
 }
 
+const join = journalled('join', async (write, groupId, profile: Profile) => {
+  const before = await loadGroup(write.db, groupId);
+  if (!before) throw new Refusal('not_found', 'That group no longer exists.');
+  const group = withMember(before, profile);
+  await saveGroup(write, group, before);
+  return group;
+});
+
 export async function acceptInvite(context: Context, userId: string, code: string): Promise<Group> {
   const { id } = await invitingGroup(context.db, code);
   return writing(context, [userScope(userId), id], async (write) => {
-    // Read again under the lock: the group may have changed, or withdrawn the link.
-    const before = await invitingGroup(write.db, code);
-    const group = withMember(before, await loadProfile(write.db, userId));
-    await saveGroup(write, group, before);
-    return group;
+    // Read again under the lock: the group may have withdrawn the link.
+    const group = await invitingGroup(write.db, code);
+    return group.memberIds.includes(userId) ? group : join(write, id, await loadProfile(write.db, userId));
   });
 }
 
+const claimChanges = { claimGuest, undoClaim };
+
+export interface ClaimChange {
+  change: keyof typeof claimChanges;
+  userId: string;
+  playerKey: string;
+}
+
+const applyClaim = journalled('claim', async (write, groupId, { change, userId, playerKey }: ClaimChange) => {
+  const before = await loadGroup(write.db, groupId);
+  const { group, rounds } = claimChanges[change](
+    before,
+    await roundsNaming(write.db, groupId, playerKey),
+    userId,
+    playerKey,
+  );
+  await saveGroup(write, group, before);
+  for (const round of rounds) await saveRound(write, round);
+  return group;
+});
+
 /** Takes over a name-only player, or undoes that. */
-export function changeClaim(
-  context: Context,
-  change: typeof claimGuest,
-  { userId, groupId, playerKey }: { userId: string; groupId: string; playerKey: string },
-): Promise<Group> {
-  return writing(context, [groupId], async (write) => {
-    const before = await loadGroup(write.db, groupId);
-    const { group, rounds } = change(
-      before,
-      await roundsNaming(write.db, groupId, playerKey),
-      userId,
-      playerKey,
-    );
-    await saveGroup(write, group, before);
-    for (const round of rounds) await saveRound(write, round);
-    return group;
-  });
+export function changeClaim(context: Context, groupId: string, claim: ClaimChange): Promise<Group> {
+  return writing(context, [groupId], (write) => applyClaim(write, groupId, claim));
 }

@@ -1,10 +1,19 @@
 import { withCardsClosed } from '@/contract/apply/openCards';
 import { scoresOf } from '@/contract/cells';
 import { type Context, isoTime } from '../context';
+import { journalled } from '../journal/journal';
 import { loadEntries, loadRound, saveRound } from '../store/rounds';
 import { writing } from '../store/scopes';
 
 const LOOK_EVERY_MS = 15_000;
+
+const closeCards = journalled('closeCards', async (write, _scopeId, id: string) => {
+  // Read under the lock: a correction, or another process, may have come first.
+  const before = await loadRound(write.db, id);
+  if (!before) return;
+  const round = withCardsClosed(before, scoresOf(before, await loadEntries(write.db, id)), write.now);
+  if (round !== before) await saveRound(write, round);
+});
 
 /** Closes the cards that nobody finished, and so completes their rounds. Any number of processes may run it at once. */
 export async function closeLapsedCards(context: Context): Promise<void> {
@@ -14,13 +23,7 @@ export async function closeLapsedCards(context: Context): Promise<void> {
     .where('cards_lapse_at', '<=', isoTime(context.now()))
     .execute();
   for (const { id, scope_id } of due) {
-    await writing(context, [scope_id], async (write) => {
-      // Read under the lock: a correction, or another process, may have come first.
-      const before = await loadRound(write.db, id);
-      if (!before) return;
-      const round = withCardsClosed(before, scoresOf(before, await loadEntries(write.db, id)), write.now);
-      if (round !== before) await saveRound(write, round);
-    });
+    await writing(context, [scope_id], (write) => closeCards(write, scope_id, id));
   }
 }
 

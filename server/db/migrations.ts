@@ -74,6 +74,16 @@ const MIGRATIONS: Step[][] = [
     'create index rounds_with_open_cards on rounds (cards_lapse_at) where cards_lapse_at is not null',
     'create index rounds_by_owner on rounds (owner_id)',
     'create index rounds_by_tee_time on rounds (scope_id, tee_time, id)',
+    `create table journal (
+      id text primary key, scope_id text not null, follows integer not null, version integer not null,
+      place double precision not null, author_id text, shared_until text not null, sealed text not null, undo text)`,
+    'create index journal_by_version on journal (scope_id, version)',
+    'create index journal_by_age on journal (place)',
+    'create table seal_keys (key text primary key)',
+    `create table player_updates (
+      round_id text not null, player_key text not null, scope_id text not null, version integer not null,
+      primary key (round_id, player_key))`,
+    'create index player_updates_by_version on player_updates (scope_id, version)',
   ],
 ];
 

@@ -51,6 +51,21 @@ export interface Tables {
     record: string | null;
   };
   entries: { round_id: string; id: string; version: number; record: string };
+  /** Players who have changed since their round's own `version`. */
+  player_updates: { round_id: string; player_key: string; scope_id: string; version: number };
+  /** Recent changes, each of which took its scope from `follows` to `version`. See `server/journal`. */
+  journal: {
+    id: string;
+    scope_id: string;
+    follows: number;
+    version: number;
+    place: number;
+    author_id: string | null;
+    shared_until: string;
+    sealed: string;
+    undo: string | null;
+  };
+  seal_keys: { key: string };
   forecasts: {
     course_id: string;
     time: string;

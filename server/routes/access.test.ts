@@ -27,6 +27,8 @@ const ACCESS = {
   'POST /auth/logout': SIGNED_IN,
   'POST /auth/logout-others': SIGNED_IN,
   'GET /sync': SIGNED_IN,
+  'POST /receipts/missing': SIGNED_IN,
+  'POST /receipts': SIGNED_IN,
   'GET /me': SIGNED_IN,
   'POST /me': SIGNED_IN,
   'GET /me/stats': SIGNED_IN,

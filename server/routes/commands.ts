@@ -9,8 +9,9 @@ import type { Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
 import { checkAccess } from '../changes/records';
 import type { Context } from '../context';
+import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { loadGroup } from '../store/groups';
-import { decodeCursor } from '../sync/cursor';
+import { decodeCursor, lossOf } from '../sync/cursor';
 import { pull } from '../sync/pull';
 import { pathKey, queryText, type Route } from './route';
 
@@ -50,12 +51,17 @@ async function handle(context: Context, request: FastifyRequest, session: Sessio
   const { userId } = session;
   const command = await commandIn(context, request, userId, type);
   const since = queryText(request, 'since');
+  const forApp = namesProtocol(request);
   // An unreadable cursor is refused before anything is written.
-  if (since) decodeCursor(since, userId);
+  const cursor = decodeCursor(since ?? '', userId);
+  // After a restore, a change waits until its phone has handed back those that it builds on.
+  if (forApp && (await lossOf(context.db, cursor, session.latest)))
+    return { sync: await pull(context, session, since!, forApp) };
   const outcome = await runCommand(context, userId, command, changeKeyIn(request, command));
   if (since === undefined) return recordFor(userId, type, outcome);
 
-  const sync = await pull(context, session, since);
+  refuseRecordsToFirstRelease(request);
+  const sync = await pull(context, session, since, forApp);
   const { course, results } = outcome;
   if (course && commandRules[type].target === 'course') {
     sync.changes.courses = [...sync.changes.courses.filter(({ id }) => id !== course.id), course];

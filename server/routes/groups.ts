@@ -1,10 +1,16 @@
 import type { FastifyRequest } from 'fastify';
 import { administeredGroup, visibleGroup } from '@/contract/access';
-import { claimGuest, undoClaim } from '@/contract/apply/claims';
 import { playerChoiceSchema } from '@/contract/schemas/group';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import type { Session } from '../auth/sessions';
-import { acceptInvite, changeClaim, closeInvite, inviteCode, invitingGroup } from '../changes/joining';
+import {
+  acceptInvite,
+  changeClaim,
+  type ClaimChange,
+  closeInvite,
+  inviteCode,
+  invitingGroup,
+} from '../changes/joining';
 import type { Context } from '../context';
 import { groupsOf, loadGroup } from '../store/groups';
 import { pathKey, type Route } from './route';
@@ -13,7 +19,7 @@ const claimRoute = (
   path: string,
   summary: string,
   checkAccess: typeof visibleGroup,
-  change: typeof claimGuest,
+  change: ClaimChange['change'],
 ): Route => ({
   method: 'POST',
   path,
@@ -22,7 +28,7 @@ const claimRoute = (
   async handle(context, request, { userId }) {
     const group = checkAccess(await loadGroup(context.db, pathKey(request)), userId);
     const { playerKey } = parseOrRefuse(playerChoiceSchema, request.body);
-    return changeClaim(context, change, { userId, groupId: group.id, playerKey });
+    return changeClaim(context, group.id, { change, userId, playerKey });
   },
 });
 
@@ -70,6 +76,11 @@ export const groupRoutes: Route[] = [
     summary: 'Join a group',
     handle: (context, request, { userId }) => acceptInvite(context, userId, pathKey(request)),
   },
-  claimRoute('/groups/:id/claims', 'Take over a name-only player and their rounds', visibleGroup, claimGuest),
-  claimRoute('/groups/:id/claims/undo', 'Undo the taking over of a player', administeredGroup, undoClaim),
+  claimRoute(
+    '/groups/:id/claims',
+    'Take over a name-only player and their rounds',
+    visibleGroup,
+    'claimGuest',
+  ),
+  claimRoute('/groups/:id/claims/undo', 'Undo the taking over of a player', administeredGroup, 'undoClaim'),
 ];

@@ -1,13 +1,24 @@
 import type { FastifyReply, FastifyRequest } from 'fastify';
-import type { SyncPage } from '@/contract/records';
+import * as v from 'valibot';
+import { type AppSyncPage, RECEIPTS_PER_CALL } from '@/contract/protocol';
 import { Refusal } from '@/contract/refusal';
+import { parseOrRefuse } from '@/contract/schemas/parse';
 import type { Session } from '../auth/sessions';
 import type { Context } from '../context';
+import { missingIds, replay } from '../journal/replay';
+import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { hold } from '../sync/hold';
 import { isUpToDate, poll } from '../sync/pull';
 import { queryText, type Route } from './route';
 
 const LONGEST_WAIT_SECONDS = 30;
+
+const tokens = v.pipe(
+  v.array(v.pipe(v.string(), v.regex(/^[\w-]+$/))),
+  v.maxLength(RECEIPTS_PER_CALL, `Send at most ${RECEIPTS_PER_CALL} receipts at a time.`),
+);
+const idsSchema = v.object({ ids: tokens });
+const receiptsSchema = v.object({ receipts: tokens });
 
 function secondsToWait(request: FastifyRequest): number {
   const wait = queryText(request, 'wait') ?? '';
@@ -20,7 +31,8 @@ async function sync(
   request: FastifyRequest,
   session: Session,
   { raw: response }: FastifyReply,
-): Promise<SyncPage> {
+): Promise<AppSyncPage> {
+  refuseRecordsToFirstRelease(request);
   const { news } = context;
   const since = queryText(request, 'since') ?? '';
   const seconds = secondsToWait(request);
@@ -28,7 +40,7 @@ async function sync(
   const recheck = (): Promise<Session> => request.server.authenticate(request.headers.authorization);
   const waits = news && seconds > 0 && isQuiet(session);
   const current = waits ? await hold(session, { news, seconds, response, isQuiet, recheck }) : session;
-  return poll(context, current, since);
+  return poll(context, current, since, namesProtocol(request));
 }
 
 export const syncRoutes: Route[] = [
@@ -41,5 +53,20 @@ export const syncRoutes: Route[] = [
       wait: `Seconds to hold the call until something changes, ${LONGEST_WAIT_SECONDS} at most.`,
     },
     handle: sync,
+  },
+  {
+    method: 'POST',
+    path: '/receipts/missing',
+    summary: 'Which of these receipts’ changes the server lacks',
+    body: idsSchema,
+    handle: async ({ db }, { body }) => ({ ids: await missingIds(db, parseOrRefuse(idsSchema, body).ids) }),
+  },
+  {
+    method: 'POST',
+    path: '/receipts',
+    summary: 'Hand back changes that a restore lost',
+    body: receiptsSchema,
+    handle: (context, { body }, { userId }) =>
+      replay(context, userId, parseOrRefuse(receiptsSchema, body).receipts),
   },
 ];

@@ -4,6 +4,7 @@ import { Refusal } from '@/contract/refusal';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
 import type { Write } from './scopes';
+import { hasAccount } from './users';
 
 const selectGroup = prepared((db, id: string) =>
   db.selectFrom('groups').select('record').where('id', '=', id),
@@ -35,6 +36,8 @@ export async function lockGroupsOf(write: Write, userId: string): Promise<Group[
 }
 
 async function join(db: Db, groupId: string, userId: string): Promise<void> {
+  // A replay may name an account that the restore lost.
+  if (!(await hasAccount(db, userId))) return;
   const current = await joined(db, userId).select('id').where('active', '=', 1).execute();
   if (current.length >= LIMITS.groupsPerUser) {
     throw new Refusal('too_large', `You can be in at most ${LIMITS.groupsPerUser} groups. Leave one first.`);
@@ -69,6 +72,7 @@ const upsertGroup = prepared((db, id: string, version: number, record: string) =
 export async function saveGroup(write: Write, group: Group, before: Group | undefined): Promise<void> {
   if (group === before) return;
   const { db } = write;
+  await write.beforeSaving?.('groups', group.id);
   await upsertGroup(db, group.id, write.nextVersion(group.id), JSON.stringify(group));
   const [was, is] = [new Set(before?.memberIds), new Set(group.memberIds)];
   for (const userId of is) if (!was.has(userId)) await join(db, group.id, userId);

@@ -78,7 +78,8 @@ const insertRound = prepared(
 );
 
 /** Fails, and overwrites nothing, if another scope has just taken the id. */
-export async function addRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
+export async function addRound({ db, now, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
+  await beforeSaving?.('rounds', round.id);
   const scope = roundScope(round);
   if ((await selectLastAllowed(db, round.ownerId)).length > 0) {
     throw new Refusal('too_large', `One account can create at most ${LIMITS.roundsPerUser} rounds.`);
@@ -111,7 +112,8 @@ const updateRound = prepared(
       .where('id', '=', id),
 );
 
-export async function saveRound({ db, now, nextVersion }: Write, round: Round): Promise<void> {
+export async function saveRound({ db, now, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
+  await beforeSaving?.('rounds', round.id);
   const version = nextVersion(roundScope(round));
   await updateRound(
     db,
@@ -124,7 +126,8 @@ export async function saveRound({ db, now, nextVersion }: Write, round: Round): 
   );
 }
 
-export async function buryRound({ db, nextVersion }: Write, round: Round): Promise<void> {
+export async function buryRound({ db, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
+  await beforeSaving?.('rounds', round.id);
   await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null, null);
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
 }

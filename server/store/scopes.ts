@@ -11,6 +11,8 @@ export const courseScope = (courseId: string): string => `course:${courseId}`;
 export const roundScope = (round: Pick<Round, 'groupId' | 'ownerId'>): string =>
   round.groupId ?? userScope(round.ownerId);
 
+export type RecordTable = 'groups' | 'rounds';
+
 /** A transaction, with the counters of the scopes that it has locked. */
 export interface Write {
   db: Db;
@@ -19,6 +21,9 @@ export interface Write {
   lock: (scopeId: string) => Promise<void>;
   /** The version for one written row. */
   nextVersion: (scopeId: string) => number;
+  versionOf: (scopeId: string) => number;
+  /** Lets the journal see a record before it changes. */
+  beforeSaving?: (table: RecordTable, id: string) => Promise<void>;
 }
 
 const lockCounter = prepared((db, id: string) =>
@@ -45,11 +50,14 @@ async function runLocked<T>(db: Db, now: number, scopeIds: string[], work: Work<
     async lock(scopeId) {
       locked.set(scopeId, (await lockCounter(db, scopeId))[0].version);
     },
-    nextVersion(scopeId) {
+    versionOf(scopeId) {
       const version = raised.get(scopeId) ?? locked.get(scopeId);
       if (version === undefined) throw new Error(`Scope ${scopeId} was written without its lock.`);
-      raised.set(scopeId, version + 1);
-      return version + 1;
+      return version;
+    },
+    nextVersion(scopeId) {
+      raised.set(scopeId, write.versionOf(scopeId) + 1);
+      return write.versionOf(scopeId);
     },
   };
   for (const scopeId of scopeIds) await write.lock(scopeId);

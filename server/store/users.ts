@@ -12,6 +12,9 @@ export const signedOut = (): Refusal => new Refusal('signed_out', 'Sign in to ca
 
 const selectUser = prepared((db, id: string) => db.selectFrom('users').select('record').where('id', '=', id));
 
+export const hasAccount = async (db: Db, userId: string): Promise<boolean> =>
+  (await selectUser(db, userId)).length > 0;
+
 export async function loadProfile(db: Db, userId: string): Promise<Profile> {
   const profile = recordOf<Profile>(await selectUser(db, userId));
   if (!profile) throw signedOut();

@@ -55,15 +55,20 @@ export async function tagAt(db: Db, scopeId: string, version: number): Promise<s
 }
 
 /**
- * The scopes in which the cursor has seen a commit that this database lacks. One that was put back from a
- * copy lacks them even after new writes have taken its counters past the cursor.
+ * Undefined unless the database has been restored since the cursor was issued. Then it is the scopes in which the
+ * cursor has seen a commit that is gone, which shows even after new writes have taken the counters past it.
  */
-export async function lostScopes(db: Db, cursor: Cursor, latest: Cursor): Promise<string[]> {
+export async function lossOf(
+  db: Db,
+  cursor: Cursor | undefined,
+  latest: Cursor,
+): Promise<string[] | undefined> {
+  if (!cursor) return undefined;
   const lost: string[] = [];
   for (const { scopeId, version, tag } of cursor.positions) {
     const head = latest.positions.find((position) => position.scopeId === scopeId);
     if (tag !== (head?.version === version ? head.tag : await tagAt(db, scopeId, version)))
       lost.push(scopeId);
   }
-  return lost;
+  return lost.length > 0 || cursor.epoch !== latest.epoch ? lost : undefined;
 }

@@ -1,25 +1,50 @@
-import type { SyncPage } from '@/contract/records';
+import type { AppSyncPage } from '@/contract/protocol';
 import { loadSession, type Session } from '../auth/sessions';
 import { type Context, isoTime } from '../context';
+import type { Db } from '../db/tables';
 import { loadCourses } from '../store/courses';
 import { reading, userScope } from '../store/scopes';
-import { decodeCursor, encodeCursor, lostScopes, type Position, tagAt } from './cursor';
+import { decodeCursor, encodeCursor, lossOf, type Position, tagAt } from './cursor';
 import { noChanges, PageFiller } from './scopeChanges';
 
+function emptyPage({ now }: Context, cursor: string): AppSyncPage {
+  return { cursor, hasMore: false, serverTime: isoTime(now()), changes: noChanges() };
+}
+
+/** Leaves out the groups that the user has left, to which they have nothing more to send. */
+async function lostIdsOf(db: Db, userId: string, scopeIds: string[]): Promise<string[]> {
+  const left = await db
+    .selectFrom('memberships')
+    .select('scope_id')
+    .where('user_id', '=', userId)
+    .where('active', '=', 0)
+    .execute();
+  return scopeIds
+    .filter((id) => !left.some(({ scope_id }) => scope_id === id))
+    .map((id) => (id === userScope(userId) ? userId : id));
+}
+
 /** The next page of changes, read from one snapshot so that its counters and rows agree. */
-export function pull(context: Context, { tokenHash, userId }: Session, since: string): Promise<SyncPage> {
+export function pull(
+  context: Context,
+  { tokenHash, userId }: Session,
+  since: string,
+  forApp: boolean,
+): Promise<AppSyncPage> {
   const cursor = decodeCursor(since, userId);
   const serverTime = isoTime(context.now());
   return reading(context, async (db) => {
     const { latest } = await loadSession(db, tokenHash);
-    const lost = cursor ? await lostScopes(db, cursor, latest) : [];
-    const reset = !!cursor && (cursor.epoch !== latest.epoch || lost.length > 0);
+    const reset = await lossOf(db, cursor, latest);
+    const loss = reset && { reset: true as const, lostIds: await lostIdsOf(db, userId, reset) };
+    // The app hands back its receipts before it pulls afresh.
+    if (loss && forApp) return { ...emptyPage(context, since), ...loss };
     const known = new Map(reset ? [] : cursor?.positions.map((position) => [position.scopeId, position]));
     const own = userScope(userId);
     const groupHeads = latest.positions.filter(({ scopeId }) => scopeId !== own);
     const ownHead = latest.positions.filter(({ scopeId }) => scopeId === own);
 
-    const page = new PageFiller(db, serverTime);
+    const page = new PageFiller(db, serverTime, forApp ? userId : undefined);
     const positions: Position[] = [];
     for (const head of [...ownHead, ...groupHeads]) {
       const { scopeId } = head;
@@ -30,12 +55,13 @@ export function pull(context: Context, { tokenHash, userId }: Session, since: st
         continue;
       }
       await (scopeId === own ? page.addProfile(userId, after) : page.addGroup(scopeId, after));
+      await page.addPlayerUpdates(scopeId, after);
       const version = await page.addRounds(scopeId, after, head.version);
       const tag = version === head.version ? head.tag : await tagAt(db, scopeId, version);
       positions.push({ scopeId, version, tag });
     }
 
-    const { changes } = page;
+    const { changes, receipts, playerUpdates } = page;
     changes.courses = await loadCourses(db, [...new Set(changes.rounds.map(({ courseId }) => courseId))]);
     const reached = encodeCursor({ epoch: latest.epoch, positions }, userId);
     return {
@@ -44,7 +70,9 @@ export function pull(context: Context, { tokenHash, userId }: Session, since: st
       serverTime,
       changes,
       ...(reached !== since && { groupIds: groupHeads.map(({ scopeId }) => scopeId).sort() }),
-      ...(reset && { reset, lostIds: lost.map((scopeId) => (scopeId === own ? userId : scopeId)) }),
+      ...loss,
+      ...(receipts.length > 0 && { receipts }),
+      ...(playerUpdates.length > 0 && { playerUpdates }),
     };
   });
 }
@@ -53,7 +81,11 @@ export const isUpToDate = ({ latest, userId }: Session, since: string): boolean 
   since === encodeCursor(latest, userId);
 
 /** Like `pull`, but when nothing has changed the query that checked the token is the only one. */
-export function poll(context: Context, session: Session, since: string): SyncPage | Promise<SyncPage> {
-  if (!isUpToDate(session, since)) return pull(context, session, since);
-  return { cursor: since, hasMore: false, serverTime: isoTime(context.now()), changes: noChanges() };
+export function poll(
+  context: Context,
+  session: Session,
+  since: string,
+  forApp: boolean,
+): AppSyncPage | Promise<AppSyncPage> {
+  return isUpToDate(session, since) ? emptyPage(context, since) : pull(context, session, since, forApp);
 }

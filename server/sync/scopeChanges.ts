@@ -1,10 +1,14 @@
+import { playersOf } from '@/contract/players';
+import type { PlayerUpdate, Receipt } from '@/contract/protocol';
 import type { SyncChanges } from '@/contract/records';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { updatedPlayers } from '../store/playerUpdates';
 
 const PAGE_CHARACTERS = 1_000_000;
 const ROUNDS_PER_QUERY = 50;
 const ENTRIES_PER_QUERY = 2000;
+const RECEIPTS_PER_QUERY = 200;
 
 const selectProfile = prepared((db, id: string, after: number) =>
   db.selectFrom('users').select('record').where('id', '=', id).where('version', '>', after),
@@ -34,6 +38,19 @@ const selectEntries = prepared((db, scopeId: string, after: number, upTo: number
     .limit(ENTRIES_PER_QUERY),
 );
 
+const selectReceipts = prepared(
+  (db, scopeId: string, after: number, upTo: number, now: string, authorId: string) =>
+    db
+      .selectFrom('journal')
+      .select(['id', 'version', 'sealed'])
+      .where('scope_id', '=', scopeId)
+      .where('version', '>', after)
+      .where('version', '<=', upTo)
+      .where((row) => row('shared_until', '>', now).or('author_id', '=', authorId))
+      .orderBy('version')
+      .limit(RECEIPTS_PER_QUERY),
+);
+
 export function noChanges(): SyncChanges {
   return { groups: [], courses: [], rounds: [], entries: [], deletedRoundIds: [] };
 }
@@ -41,11 +58,15 @@ export function noChanges(): SyncChanges {
 /** Gathers one page of changes from a snapshot of the database. */
 export class PageFiller {
   readonly changes = noChanges();
+  readonly receipts: Receipt[] = [];
+  readonly playerUpdates: PlayerUpdate[] = [];
   private size = 0;
 
   constructor(
     private readonly db: Db,
     private readonly now: string,
+    /** Set for the app, which alone takes receipts and player updates. */
+    private readonly appUserId?: string,
   ) {}
 
   get isFull(): boolean {
@@ -65,18 +86,39 @@ export class PageFiller {
     }
   }
 
-  /** Adds rounds and entries in version order, and gives the version that the page has reached. */
+  async addPlayerUpdates(scopeId: string, after: number): Promise<void> {
+    for (const [round, keys] of after > 0 ? await updatedPlayers(this.db, scopeId, after) : []) {
+      const refs = playersOf(round).filter(({ playerKey }) => keys.has(playerKey));
+      if (this.appUserId) this.playerUpdates.push({ roundId: round.id, refs });
+      else this.changes.rounds.push(round);
+    }
+  }
+
+  /** Adds rounds, entries and receipts in version order, and gives the version that the page has reached. */
   async addRounds(scopeId: string, after: number, latest: number): Promise<number> {
     let reached = after;
     while (reached < latest) {
       // A list that was cut short says nothing of the versions beyond its end.
       const rounds = await selectRounds(this.db, scopeId, reached);
       const roundsEnd = rounds[ROUNDS_PER_QUERY - 1]?.version ?? latest;
-      const entries = await selectEntries(this.db, scopeId, reached, roundsEnd, this.now);
-      const end = entries[ENTRIES_PER_QUERY - 1]?.version ?? roundsEnd;
-      const rows = [...rounds.filter(({ version }) => version <= end), ...entries];
+      // A first pull is spared the receipts of its user's older scores.
+      const receipts = this.appUserId
+        ? await selectReceipts(
+            this.db,
+            scopeId,
+            reached,
+            roundsEnd,
+            this.now,
+            after > 0 ? this.appUserId : '',
+          )
+        : [];
+      const receiptsEnd = receipts[RECEIPTS_PER_QUERY - 1]?.version ?? roundsEnd;
+      const entries = await selectEntries(this.db, scopeId, reached, receiptsEnd, this.now);
+      const end = entries[ENTRIES_PER_QUERY - 1]?.version ?? receiptsEnd;
+      const rows = [...rounds, ...receipts, ...entries].filter(({ version }) => version <= end);
       for (const row of rows.sort((a, b) => a.version - b.version)) {
-        if (!('id' in row)) this.changes.entries.push(this.take(row.record));
+        if ('sealed' in row) this.addReceipt(row);
+        else if (!('id' in row)) this.changes.entries.push(this.take(row.record));
         else if (row.record !== null) this.changes.rounds.push(this.take(row.record));
         else this.changes.deletedRoundIds.push(this.take(JSON.stringify(row.id)));
         if (this.isFull) return row.version;
@@ -84,6 +126,11 @@ export class PageFiller {
       reached = end;
     }
     return reached;
+  }
+
+  private addReceipt({ id, sealed }: Receipt): void {
+    this.size += sealed.length;
+    this.receipts.push({ id, sealed });
   }
 
   private take<T>(json: string): T {

@@ -18,6 +18,8 @@ export async function scene(server: TestServer) {
   await ana.send(`/courses/${course.id}/tees`, spareTees);
 
   const bodies = {
+    'POST /receipts/missing': { ids: ['unknown'] },
+    'POST /receipts': { receipts: ['forged'] },
     'POST /me': { displayName: 'New name', handicapIndex: 12 },
     'POST /me/password': { currentPassword: 'wrong', newPassword: 'long enough' },
     'POST /me/delete': { password: PASSWORD },

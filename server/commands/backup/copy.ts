@@ -19,6 +19,9 @@ const COPIED: Record<Exclude<keyof Tables, 'meta' | 'disk_probes'>, true> = {
   played_courses: true,
   rounds: true,
   entries: true,
+  player_updates: true,
+  journal: true,
+  seal_keys: true,
   forecasts: true,
 };
 

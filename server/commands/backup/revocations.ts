@@ -49,6 +49,17 @@ async function keepLaterPasswords(replaced: Db, backup: Db): Promise<void> {
   }
 }
 
+/** A backup may be older than the key that sealed the phones' receipts. */
+async function keepSealKeys(replaced: Db, backup: Db): Promise<void> {
+  for (const { key } of await rowsOf(replaced, 'seal_keys')) {
+    await backup
+      .insertInto('seal_keys')
+      .values({ key })
+      .onConflict((conflict) => conflict.doNothing())
+      .execute();
+  }
+}
+
 async function deleteAccountsAgain(replaced: Db, backup: Db): Promise<void> {
   const scopes = await scopesIn(replaced);
   for (const { id } of await replaced.selectFrom('users').select('id').execute())
@@ -73,6 +84,7 @@ export async function revokeAgain(replaced: Db, backup: Db): Promise<void> {
   const steps = [
     ...REVOCABLE.map((secrets) => () => withdrawAgain(replaced, backup, secrets)),
     () => keepLaterPasswords(replaced, backup),
+    () => keepSealKeys(replaced, backup),
     () => deleteAccountsAgain(replaced, backup),
   ];
   const failures: unknown[] = [];

@@ -32,19 +32,15 @@ export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean })
   const tone = useLocalInFront((state) => standingOf(state).tone);
   const label = useLocalInFront((state) => standingOf(state).words);
   const offline = useSyncStatus(({ problem }) => problem !== null);
+  const outdated = useSyncStatus((status) => status.outdated);
+  const open = (): void => navigation.navigate('Sync');
+  if (outdated)
+    return <Pill tone="error" icon={mdiAlertCircleOutline} label="Update needed" onPress={open} />;
   if (quiet && tone === 'info') return null;
   const icons = {
     error: mdiAlertCircleOutline,
     warning: offline ? mdiCloudOffOutline : mdiCloudUploadOutline,
     info: mdiCloudCheckOutline,
   };
-  return (
-    <Pill
-      tone={tone}
-      icon={icons[tone]}
-      label={label}
-      minLabelWidth={LABEL_WIDTH}
-      onPress={() => navigation.navigate('Sync')}
-    />
-  );
+  return <Pill tone={tone} icon={icons[tone]} label={label} minLabelWidth={LABEL_WIDTH} onPress={open} />;
 });

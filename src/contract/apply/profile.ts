@@ -17,9 +17,10 @@ export const editProfile = command({
 
 /** A new name alone leaves an index that an admin has set. */
 export function withProfileChange(group: Group, before: Profile, after: Profile): Group {
+  const name = before.displayName === after.displayName ? {} : { name: after.displayName };
   const index = before.handicapIndex === after.handicapIndex ? {} : { handicapIndex: after.handicapIndex };
   const players = group.players.map((player) =>
-    player.playerKey === after.id ? { ...player, name: after.displayName, ...index } : player,
+    player.playerKey === after.id ? { ...player, ...name, ...index } : player,
   );
   return { ...group, players };
 }

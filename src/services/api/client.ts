@@ -1,4 +1,5 @@
 import axios, { type AxiosRequestConfig } from 'axios';
+import { PROTOCOL, PROTOCOL_HEADER } from '@/contract/protocol';
 import { gzipBody } from './gzipBody';
 
 /** The server itself said no. */
@@ -43,7 +44,7 @@ export function createApi(defaults: AxiosRequestConfig, token?: string): Api {
         validateStatus: null,
         ...defaults,
         ...request,
-        headers: { ...auth, ...request.headers },
+        headers: { [PROTOCOL_HEADER]: PROTOCOL, ...auth, ...request.headers },
       })
       .catch(() => undefined);
     // A wifi login page or a proxy answers with any status it likes, but not in JSON.

@@ -6,8 +6,10 @@ import {
   isCreate,
   parseCommand,
 } from '@/contract/commands';
+import { PROTOCOL, type Receipt } from '@/contract/protocol';
 import type { Course, Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
+import { ReceiptLog } from '../storage/ReceiptLog';
 import type { KeyValueStore } from '../storage/types';
 import { isPulled, type Snapshot, UserDisk } from '../storage/UserDisk';
 import { type Change, itemOf } from './changes';
@@ -43,6 +45,9 @@ export interface Update {
   answeredIds: string[];
   /** Added to the queue, or replacing the change with the same id. */
   changes: Change[];
+  receipts?: Receipt[];
+  /** The changes are all that is left of records which this snapshot drops, so they must reach the disk first. */
+  replacesRecords?: true;
 }
 
 /** One user's data on this device. Every change shows at once and is written straight after. */
@@ -52,6 +57,9 @@ export class LocalStore {
   snapshot: Snapshot;
   /** Milliseconds that the server's clock is ahead of this device's. */
   clockOffset = 0;
+  readonly receipts: ReceiptLog;
+  private unwrittenReceipts: Receipt[] = [];
+  private replacementIds: string[] = [];
   private writtenSnapshot: Snapshot;
   private readonly disk: UserDisk;
   private readonly queue: StoredQueue;
@@ -62,6 +70,7 @@ export class LocalStore {
     profile: Profile,
   ) {
     this.disk = new UserDisk(device.storage, profile);
+    this.receipts = new ReceiptLog(device.storage, `user/${profile.id}/receipts/`);
     this.queue = new StoredQueue(this.disk);
     this.writtenSnapshot = this.snapshot = { records: emptyRecords(profile), cursor: null };
     const view = project(this.snapshot.records, [], device.id);
@@ -91,6 +100,10 @@ export class LocalStore {
 
   get view(): View {
     return this.state.getState().view;
+  }
+
+  get holdsNewerChanges(): boolean {
+    return this.queue.holdsNewer;
   }
 
   /** The server's time, as best this device knows it. */
@@ -154,6 +167,9 @@ export class LocalStore {
       // Whoever has seen Home can count on it with no signal, so the first pull is stored before it is shown.
       const isFirstPull = !isPulled(this.snapshot);
       this.snapshot = update.snapshot;
+      this.unwrittenReceipts = this.unwrittenReceipts.concat(update.receipts ?? []);
+      if (update.replacesRecords)
+        this.replacementIds = this.replacementIds.concat(update.changes.map(({ id }) => id));
       this.queue.put(update.changes);
       this.queue.finish(update.answeredIds);
       if (!isFirstPull) this.publish();
@@ -183,6 +199,7 @@ export class LocalStore {
       id: itemOf({ command })?.id ?? this.device.newId(),
       sequence: Math.max(this.device.now(), last + 1) + position,
       madeAt: this.now(),
+      protocol: PROTOCOL,
       command,
       label: labelOf(command, this.view),
     };
@@ -218,6 +235,13 @@ export class LocalStore {
 
   private async writeAll(): Promise<void> {
     await this.writeQueue();
+    if (this.replacementIds.some((id) => this.queue.unsavedIds.has(id))) return;
+    this.replacementIds = [];
+    // Before the cursor, which would not bring them again. On a full phone they wait, and the records go on.
+    await this.receipts.add(this.unwrittenReceipts, this.now()).then(
+      () => (this.unwrittenReceipts = []),
+      () => undefined,
+    );
     if (this.snapshot === this.writtenSnapshot && !this.queue.hasFinished) return;
     await this.guarded(async () => {
       const { snapshot } = this;

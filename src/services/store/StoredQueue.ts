@@ -1,11 +1,21 @@
+import { PROTOCOL } from '@/contract/protocol';
+import { upgradedCommand } from '@/contract/upgrade';
 import type { UserDisk } from '../storage/UserDisk';
 import { type Change, inQueueOrder } from './changes';
+
+/** On each read, not once in a migration, since an open tab of an older release may still be adding to the queue. */
+const upgradedChange = (change: Change): Change =>
+  change.protocol === PROTOCOL
+    ? change
+    : { ...change, protocol: PROTOCOL, command: upgradedCommand(change.command) };
 
 /** The queue in memory and on disk. Memory leads; whatever the disk refuses is reported and tried again. */
 export class StoredQueue {
   changes: Change[] = [];
   /** Ids of changes that exist only in memory, because writing them failed. */
   unsavedIds: ReadonlySet<string> = new Set();
+  /** A newer release, in another tab, has queued changes that this one must leave alone. */
+  holdsNewer = false;
   private readonly unwritten = new Set<Change>();
   /** A run of taps must not write again what is still on its way to the disk. */
   private readonly underWay = new Map<Change, Promise<void>>();
@@ -59,7 +69,9 @@ export class StoredQueue {
   /** Takes in what is on disk, where another tab may have changed it, and keeps what is newer in memory. */
   async read(): Promise<void> {
     const written = new Set(this.changes.filter((change) => !this.unwritten.has(change)));
-    const stored = await this.disk.readQueue();
+    const all = await this.disk.readQueue();
+    const stored = all.filter(({ protocol = 1 }) => protocol <= PROTOCOL).map(upgradedChange);
+    this.holdsNewer = stored.length < all.length;
     const newer = this.changes.filter((change) => !written.has(change));
     const current = new Set(this.changes);
     const replaced = [...written].filter((change) => !current.has(change));

@@ -10,6 +10,8 @@ export interface Change {
   sequence: number;
   /** Milliseconds on the server's clock, as best the phone knows it. */
   madeAt: number;
+  /** That of the app which made it. Release 1.0 wrote none. */
+  protocol?: number;
   command: Command;
   /** Says what it is, even once its round is gone. */
   label: string;

@@ -1,5 +1,7 @@
 import { appended } from '@/contract/cells';
-import type { Course, Entry, Group, Profile, Round, SyncPage } from '@/contract/records';
+import { withRefs } from '@/contract/players';
+import type { AppSyncPage, PlayerUpdate } from '@/contract/protocol';
+import type { Course, Entry, Group, Profile, Round } from '@/contract/records';
 
 /** All that a phone knows for one user. A record keeps its identity until it changes. */
 export interface Records {
@@ -56,12 +58,21 @@ function withEntries(table: Records['entries'], arrivals: Entry[]): Records['ent
   return merged;
 }
 
-export function withPage(records: Records, { changes, groupIds }: SyncPage): Records {
+function updatedRounds({ rounds }: Records, updates: PlayerUpdate[]): Round[] {
+  return updates
+    .filter(({ roundId }) => rounds[roundId])
+    .map(({ roundId, refs }) => {
+      const byKey = new Map(refs.map((ref) => [ref.playerKey, ref]));
+      return withRefs(rounds[roundId], (ref) => byKey.get(ref.playerKey) ?? ref);
+    });
+}
+
+export function withPage(records: Records, { changes, groupIds, playerUpdates = [] }: AppSyncPage): Records {
   const merged: Records = {
     profile: changes.profile ?? records.profile,
     groups: including(records.groups, changes.groups),
     courses: including(records.courses, changes.courses),
-    rounds: including(records.rounds, changes.rounds),
+    rounds: including(records.rounds, [...updatedRounds(records, playerUpdates), ...changes.rounds]),
     entries: withEntries(records.entries, changes.entries),
   };
   const left = groupIds ? Object.keys(merged.groups).filter((id) => !groupIds.includes(id)) : [];

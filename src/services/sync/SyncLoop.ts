@@ -1,18 +1,22 @@
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { playersOf } from '@/contract/players';
-import { type Api, ServerRefusal } from '../api/client';
+import { LARGE_FIELD, OUTDATED } from '@/contract/protocol';
+import { type Api, ServerRefusal, Unreachable } from '../api/client';
 import type { LocalState, LocalStore } from '../store/LocalStore';
 import { exchange, isSignedOut } from './exchange';
 import { insisting } from './insist';
+import { fetchPage } from './link';
 import { nextRun } from './nextRun';
 import { HOLD_SECONDS, Pace } from './Pace';
-import { fetchPage, takeIn } from './pages';
+import { takeIn } from './pages';
 
 export interface SyncStatus {
   /** When the phone last had all that the server had, on the server's clock. */
   syncedAt: number | null;
   /** Why the last try failed. */
   problem: string | null;
+  /** The problem is that the app or the server needs an update. */
+  outdated?: boolean;
   /** Rounds brought so far by a first pull. */
   pulledRounds: number;
 }
@@ -21,8 +25,12 @@ export interface SyncStatus {
 const AFTER_CHANGE_MS = 200;
 const STORE_SYNC_TIME_EVERY_MS = 30_000;
 const HELD_POLL_TIMEOUT_MS = (HOLD_SECONDS + 4) * 1000;
-const PLAYERS_IN_A_CROWD = 33;
 const UNREACHABLE = 'The server cannot be reached.';
+
+function problemIn(error: unknown): Partial<SyncStatus> {
+  if (!(error instanceof ServerRefusal)) return { problem: UNREACHABLE, outdated: false };
+  return { problem: error.message, outdated: error.code === OUTDATED.code };
+}
 
 /** Decides when to talk to the server. */
 export class SyncLoop {
@@ -131,7 +139,7 @@ export class SyncLoop {
     this.dueAt = Infinity;
     this.runAgain = false;
     const abort = new AbortController();
-    const held = this.pace.mayHold && this.foreground && !this.canSend();
+    const held = this.pace.mayHold && !this.store.holdsNewerChanges && this.foreground && !this.canSend();
     const done = this.attempt(held, abort.signal).then((worked) => {
       this.running = undefined;
       // News may have freed scores that were waiting for a confirmation.
@@ -146,7 +154,7 @@ export class SyncLoop {
     const { store, api, status } = this;
     const link = {
       store,
-      api: insisting(api, { signal, onSilence: () => status.setState({ problem: UNREACHABLE }) }),
+      api: insisting(api, { signal, onSilence: () => status.setState(problemIn(new Unreachable())) }),
       onProgress: (pulledRounds: number) => status.setState({ pulledRounds }),
     };
     const { unsavedIds, storageFailed } = store.state.getState();
@@ -167,14 +175,13 @@ export class SyncLoop {
     } catch (error) {
       if (signal.aborted) return false;
       if (isSignedOut(error)) this.onSignedOut();
-      else if (!held)
-        status.setState({ problem: error instanceof ServerRefusal ? error.message : UNREACHABLE });
+      else if (!held) status.setState(problemIn(error));
       pace.failed(error);
       return false;
     }
     pace.succeeded(store.snapshot.cursor !== cursor);
     const syncedAt = store.now();
-    status.setState({ syncedAt, problem: null });
+    status.setState({ syncedAt, problem: null, outdated: false });
     const stored = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? 0;
     if (syncedAt - stored > STORE_SYNC_TIME_EVERY_MS) store.setDeviceValue('syncedAt', syncedAt);
     return true;
@@ -182,7 +189,7 @@ export class SyncLoop {
 
   private nextDelay(): number {
     const live = Object.values(this.store.view.rounds).filter(({ state }) => state === 'live');
-    const crowded = live.some((round) => playersOf(round).length >= PLAYERS_IN_A_CROWD);
+    const crowded = live.some((round) => playersOf(round).length >= LARGE_FIELD);
     return this.pace.nextDelay({ watching: this.watchers > 0, crowded, connected: this.connected });
   }
 }

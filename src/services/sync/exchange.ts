@@ -1,11 +1,12 @@
 import { commandRules } from '@/contract/commands';
-import type { SyncPage } from '@/contract/records';
+import { type AppSyncPage, OUTDATED } from '@/contract/protocol';
 import type { EntryResult } from '@/contract/schemas/entries';
 import { ServerRefusal, Unreachable } from '../api/client';
 import { isPulled } from '../storage/UserDisk';
 import { type Change, commandOf } from '../store/changes';
+import { type Link, received } from './link';
 import { nextRun } from './nextRun';
-import { type Answer, type Link, pull, received, takeIn } from './pages';
+import { type Answer, pull, takeIn } from './pages';
 
 export function isSignedOut(error: unknown): boolean {
   return error instanceof ServerRefusal && error.status === 401;
@@ -42,9 +43,10 @@ async function send(link: Link, run: Change[]): Promise<boolean> {
   const path = commandRules[type].path.replace(':id', targetId);
   const headers = type === 'enterScores' ? {} : { 'Idempotency-Key': run[0].id };
   try {
-    type Reply = { results?: EntryResult[]; sync?: SyncPage };
+    type Reply = { results?: EntryResult[]; sync?: AppSyncPage };
     const { results, sync } = await api.post<Reply>(path, body, { headers, params: { since } });
-    await takeIn(link, received(store, sync), since, answerFrom(run, results));
+    const page = received(store, sync);
+    await takeIn(link, page, since, page.reset ? undefined : answerFrom(run, results));
     return true;
   } catch (error) {
     if (!isFinal(error)) throw error;
@@ -87,4 +89,5 @@ export async function exchange(link: Link): Promise<void> {
     }
   }
   if (failures.length > 0) throw failures[0];
+  if (store.holdsNewerChanges) throw new ServerRefusal(503, OUTDATED.code, OUTDATED.message);
 }
