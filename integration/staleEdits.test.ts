@@ -104,6 +104,53 @@ describe('an edit made with no signal', () => {
   });
 });
 
+describe('two admins add the same latecomer', () => {
+  test.each([
+    ['to one foursome', (first) => first, {}],
+    ['to different foursomes', (_, second) => second, {}],
+    ['along with other changes', (first) => first, { name: 'May Medal', allowancePct: 90 }],
+  ])('%s: there is one player, with the scores of both phones', async (_, pick, more) => {
+    const { round, ana, group, anas, bens, edit, draw } = await twoAdmins();
+    const [zed, again] = [guest('Zed'), guest('zed')];
+    edit(bens, (_, first) => first.push(zed));
+    edit(anas, (details, ...foursomes) => Object.assign(details, more) && pick(...foursomes).push(again));
+    bens.score(round, zed, 1, 6);
+    anas.score(round, again, 2, 5);
+    await bens.sync();
+    await anas.sync();
+
+    expect(anas.queue).toEqual([]);
+    expect(await draw()).toEqual(['Ana Ben Cal Zed', 'Dee']);
+    expect((await round.row(zed)).gross).toBe(11);
+    expect((await ana.read(group.url)).players.filter(({ kind }) => kind === 'guest')).toHaveLength(1);
+  });
+
+  test('but one admin may add two of a name', async () => {
+    const { anas, edit, draw } = await twoAdmins();
+    for (const zed of [guest('Zed'), guest('Zed')]) edit(anas, (_, __, second) => second.push(zed));
+    await anas.sync();
+    expect(await draw()).toEqual(['Ana Ben Cal', 'Dee Zed Zed']);
+  });
+});
+
+test('two admins each add a side game, and both are played', async () => {
+  const { round, anas, bens, edit } = await twoAdmins();
+  edit(anas, ({ sideGames }) => sideGames.push({ id: 'a', format: 'skins' }));
+  edit(bens, ({ sideGames }) => sideGames.push({ id: 'b', format: 'stableford' }));
+  await bens.sync();
+  await anas.sync();
+  expect((await round.load()).sideGames.map(({ format }) => format)).toEqual(['stableford', 'skins']);
+});
+
+test('an edit that a new score rules out says why, and none of it is saved', async () => {
+  const { round, dee, anas, edit } = await twoAdmins();
+  await round.enter(dee, [score(dee, 1, 4)]);
+  await anas.sync();
+  const changes = { name: 'May Medal', nine: 'back' };
+  expect(() => edit(anas, (details) => Object.assign(details, changes))).toThrow('scores on hole 1');
+  expect(anas.queue).toEqual([]);
+});
+
 describe('the card of a latecomer added with no signal lands', () => {
   test.each([
     ['alone', {}],

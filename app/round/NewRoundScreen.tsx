@@ -5,14 +5,14 @@ import { GroupSheet } from '@/components/setup/GroupSheet';
 import { RoundForm } from '@/components/setup/RoundForm';
 import type { ScreenProps } from '@/hooks/routes';
 import { useNewRound } from '@/hooks/useNewRound';
-import { groupNameFrom } from '@/presenters/setup/suggestion';
+import { groupNameFor } from '@/presenters/setup/suggestion';
 
 export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): ReactElement {
   const round = useNewRound(route.params ?? {});
   const { plan, group, groups, source } = round;
   const [choosingGroup, setChoosingGroup] = useState(false);
 
-  const groupName = group?.name ?? groupNameFrom(plan.draft.name);
+  const groupName = group?.name ?? groupNameFor(plan.draft);
   const nameNote = groups.length > 0 ? 'Name' : `Also starts the group “${groupName}”`;
 
   function create() {

@@ -46,7 +46,7 @@ export function administeredRound(
 function matesOf(round: Round, profileId: string): Set<string> {
   const ownKey = ownRef(round, profileId)?.playerKey ?? profileId;
   const present = round.foursomes.map((foursome) => keysIn(round, foursome));
-  return new Set([...present, ...round.pastLineups].filter((keys) => keys.includes(ownKey)).flat());
+  return new Set([...present, ...round.pastFoursomes].filter((keys) => keys.includes(ownKey)).flat());
 }
 
 /** The players and balls that a user scores. Former mates count: a phone with no signal cannot know of a move. */

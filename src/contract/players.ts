@@ -17,9 +17,15 @@ export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
   return playersOf(round).find((ref) => ref.profileId === profileId);
 }
 
-/** A name taken over by an account answers to both its keys. */
+/** Every key that a player answers to, since a phone with no signal may know them by an older one. */
+export const keysOf = ({ playerKey, profileId, otherKeys = [] }: PlayerRef): string[] => [
+  playerKey,
+  ...(profileId ? [profileId] : []),
+  ...otherKeys,
+];
+
 export function refNamed(round: Round, key: string): PlayerRef | undefined {
-  return playersOf(round).find(({ playerKey, profileId }) => playerKey === key || profileId === key);
+  return playersOf(round).find((ref) => keysOf(ref).includes(key));
 }
 
 export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {

@@ -73,6 +73,10 @@ export interface PlayerRef extends golf.Golfer {
   awaitsAdmin?: true;
   /** When they were last marked out or back in. The latest mark stands. */
   markedAt?: string;
+  /** The admin who added them, if they joined after the round was made. */
+  addedBy?: string;
+  /** Further keys that they answer to, as when two admins each added them. */
+  otherKeys?: string[];
 }
 
 export interface Foursome extends golf.Foursome<PlayerRef> {
@@ -89,7 +93,7 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   courseName: string;
   foursomes: Foursome[];
   /** Player keys of foursomes since changed: former mates may still send each other's scores. */
-  pastLineups: string[][];
+  pastFoursomes: string[][];
   /** By scorer: when they last entered anything on a card that is full and that they have not finished. */
   openCards: Record<string, string>;
   /** The held entries that wait for an admin. */

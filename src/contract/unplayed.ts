@@ -7,7 +7,7 @@ type Given = keyof RoundDetails | 'id' | 'groupId' | 'ownerId' | 'courseName' | 
 export const UNPLAYED: Omit<Round, Given> = {
   state: 'upcoming',
   otherTees: {},
-  pastLineups: [],
+  pastFoursomes: [],
   openCards: {},
   heldIds: [],
   dismissedIds: [],

@@ -40,8 +40,8 @@ function withDetails(round: Round, result: Result): Result {
   return { ...result, details, sideGames: [], ...(today.skins && { skins: { carried: 0, unwon } }) };
 }
 
-export function upgradedRound(stored: Round): Round {
-  const round: Round = { ...getDefaults(roundSettingsSchema), ...UNPLAYED, ...stored };
+export function upgradedRound({ pastLineups, ...stored }: Round & { pastLineups?: string[][] }): Round {
+  const round: Round = { ...getDefaults(roundSettingsSchema), ...UNPLAYED, ...stored, ...(pastLineups && { pastFoursomes: pastLineups }) };
   return round.result && !round.result.details
     ? { ...round, result: withDetails(round, round.result) }
     : round;

@@ -1,5 +1,5 @@
 import { execFileSync } from 'node:child_process';
-import { nextName, nextTeeTime } from './series';
+import { nextName, nextTeeTime, seriesName } from './series';
 
 test.each([
   ['Saturday League 12', 'Saturday League 13'],
@@ -18,6 +18,18 @@ test.each([
   ['Skins ', 'Skins 2'],
 ])('after %s comes %s', (name, next) => expect(nextName(name)).toBe(next));
 
+test.each([
+  ['Tuesday League 1', 'Tuesday League'],
+  ['Office Cup - Week 3', 'Office Cup'],
+  ['Week 1: Tuesday League', 'Tuesday League'],
+  ['Summer League (Round 1 of 12)', 'Summer League'],
+  ['1st Annual Outing', 'Annual Outing'],
+  ['Ladies Night 1', 'Ladies Night'],
+  ['Spring Open 2026', 'Spring Open 2026'],
+  ['周末联赛 1', '周末联赛'],
+  ...['Week 1', 'Wk. 1', 'Round #1', 'Week 1 of 10', 'Week One', 'Match 1', 'Golf Day 1', '2027', ''].map((name) => [name, null]),
+])('%j is of the series %j', (name, series) => expect(seriesName(name)).toBe(series));
+
 describe('the next tee time', () => {
   const may = (day, hour = 8) => new Date(2026, 4, day, hour, 30);
 
@@ -27,6 +39,10 @@ describe('the next tee time', () => {
     ['is never in the past', [may(2)], may(23, 9), may(30)],
     ['follows a round already planned', [may(2), may(9)], may(6), may(16)],
     ['ignores one moved round', [may(2), may(9, 9), may(17, 14)], may(18), may(23, 9)],
+    ['ignores a round booked far ahead', [may(2), may(97, 14)], may(6), may(9)],
+    ['is this week though the only round is far ahead', [may(93)], may(6), may(9)],
+    ['follows a run of booked weeks', [may(9), may(16), may(23), may(97)], may(6), may(30)],
+    ['is not today once today has its round', [may(2), may(9)], may(9, 7), may(16)],
     ['is unknown with no history', [], may(6), null],
   ])('%s', (_, earlier, now, next) => expect(nextTeeTime(earlier, now)).toEqual(next));
 

@@ -1,5 +1,6 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
+import { isSameDay } from 'date-fns/isSameDay';
 import { ordinal } from './notation';
 import { MONTH } from './words';
 
@@ -24,9 +25,8 @@ const NOT_COUNTERS = new RegExp(
 const STARTS_WITH_LABEL = new RegExp(`^${LABEL}`, 'i');
 const ENDS_IN_LABEL = new RegExp(`${LABEL}\\s*$`, 'i');
 
-/** "Saturday League 12" gives "Saturday League 13", and a name with no counter gains a 2. */
-export function nextName(lastName: string): string {
-  const name = lastName.trim();
+/** The number that counts the series: its text, its digits and any "st" or "th". */
+function counterIn(name: string): RegExpExecArray | undefined {
   // Blanked to the same length, so that a place in one text is the same place in the other.
   const counters = name.replace(NOT_COUNTERS, (text) =>
     STARTS_WITH_LABEL.test(text) ? text : ' '.repeat(text.length),
@@ -35,12 +35,35 @@ export function nextName(lastName: string): string {
     ({ index }) => !/\d/.test(counters[index - 1] ?? ''),
   );
   const labelled = numbers.filter(({ index }) => ENDS_IN_LABEL.test(name.slice(0, index)));
-  const counter = labelled.pop() ?? numbers.pop();
+  return labelled.pop() ?? numbers.pop();
+}
+
+const TOTAL = /^\s*(?:of|\/)\s*(\d+)/i;
+const COUNTED_AS = /(?:\b(?:week|wk|round|rd|day|no)\.?|#)\s*$/i;
+const GENERIC = new RegExp(`(?:${LABEL}|\\b(?:golf|tournament|the|first|one))\\b`, 'gi');
+
+/** "Office Cup - Week 3" gives "Office Cup". Null where no name is left, as of "Week 1". */
+export function seriesName(roundName: string): string | null {
+  const counter = counterIn(roundName);
+  const parts = counter
+    ? [
+        roundName.slice(0, counter.index).replace(COUNTED_AS, ''),
+        roundName.slice(counter.index + counter[0].length).replace(TOTAL, ''),
+      ]
+    : [roundName];
+  const name = parts.map((part) => part.replace(/^[\s,:)–—-]+|[\s,:(–—-]+$/g, '')).join(' ').trim();
+  return name.replace(GENERIC, '').search(/\p{L}/u) < 0 ? null : name;
+}
+
+/** "Saturday League 12" gives "Saturday League 13", and a name with no counter gains a 2. */
+export function nextName(lastName: string): string {
+  const name = lastName.trim();
+  const counter = counterIn(name);
   if (!counter) return `${name} 2`;
 
   const [text, digits, suffix] = counter;
   const after = name.slice(counter.index + text.length);
-  const total = /^\s*(?:of|\/)\s*(\d+)/i.exec(after)?.[1];
+  const total = TOTAL.exec(after)?.[1];
   const next = Number(digits) === Number(total) ? 1 : Number(digits) + 1;
   const written = suffix
     ? ordinal(next)
@@ -51,21 +74,21 @@ export function nextName(lastName: string): string {
 const ROUNDS_OF_HABIT = 5;
 
 /**
- * The first usual weekday, at that day's last local time, after both now and the latest round. The usual weekday
- * is the commonest of the last few rounds, so one moved round changes nothing. Null with no history.
+ * The first usual weekday after now that has no round yet, at that day's last local time. The usual weekday is the
+ * commonest of the last few rounds, so neither one moved round nor one booked far ahead changes it. Null with no rounds.
  */
-export function nextTeeTime(earlierTeeTimes: readonly (Date | string)[], now: Date): Date | null {
-  const latestFirst = earlierTeeTimes
-    .map((teeTime) => new Date(teeTime))
-    .sort((a, b) => b.getTime() - a.getTime())
-    .slice(0, ROUNDS_OF_HABIT);
+export function nextTeeTime(teeTimes: readonly (Date | string)[], now: Date): Date | null {
+  const latestFirst = teeTimes.map((teeTime) => new Date(teeTime)).sort((a, b) => b.getTime() - a.getTime());
   if (latestFirst.length === 0) return null;
 
-  const onSameDay = (date: Date): number =>
-    latestFirst.filter((other) => other.getDay() === date.getDay()).length;
-  const usual = latestFirst.reduce((best, date) => (onSameDay(date) > onSameDay(best) ? date : best));
-  const after = now > latestFirst[0] ? now : latestFirst[0];
+  const nextWeek = addWeeks(now, 1);
+  const soFar = latestFirst.filter((date) => date <= nextWeek).slice(0, ROUNDS_OF_HABIT);
+  const habit = soFar.length > 0 ? soFar : latestFirst.slice(-1);
+  const onSameDay = (date: Date): number => habit.filter((other) => other.getDay() === date.getDay()).length;
+  const usual = habit.reduce((best, date) => (onSameDay(date) > onSameDay(best) ? date : best));
   // Calendar weeks, not multiples of 168 hours, keep the local time when the clocks change.
-  const weeks = differenceInCalendarWeeks(after, usual);
-  return addWeeks(usual, addWeeks(usual, weeks) > after ? weeks : weeks + 1);
+  for (let weeks = differenceInCalendarWeeks(now, usual); ; weeks++) {
+    const next = addWeeks(usual, weeks);
+    if (next > now && !latestFirst.some((date) => isSameDay(date, next))) return next;
+  }
 }

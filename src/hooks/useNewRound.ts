@@ -3,10 +3,12 @@ import type { Group } from '@/contract/records';
 import type { Draft } from '@/presenters/setup/draft';
 import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import {
-  groupNameFrom,
+  groupNameFor,
   groupsRunBy,
   roundsOfGroup,
+  roundsSoFar,
   suggestedDraft,
+  withComingDate,
   type Origin,
 } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
@@ -67,18 +69,20 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   );
 
   const [now] = useState(() => new Date());
+  const resumed = (draft: KeptDraft): KeptDraft => ({ ...draft, changes: withComingDate(draft.changes, now) });
   const [kept, setKept] = useState(() => {
     const asked = groupWith(rounds[copyOf ?? '']?.groupId ?? groupId);
     const earlier = drafts.find((each) => (copyOf ? each.copyOf === copyOf : !asked || isFor(each, asked)));
-    return earlier ?? freshDraft(asked ?? groups[0], copyOf);
+    return earlier ? resumed(earlier) : freshDraft(asked ?? groups[0], copyOf);
   });
-  const [resumedId] = useState(stored.includes(kept) && kept.roundId);
+  const [resumedId] = useState(stored.find(({ roundId }) => roundId === kept.roundId)?.roundId);
 
   const origin = useMemo((): Origin => {
     // Leaves out the round itself, so that the form stands still while the next screen slides in.
     const history = roundsOfGroup(rounds, kept.groupId, kept.roundId);
-    return { group: allGroups[kept.groupId], history, source: rounds[kept.copyOf ?? ''] ?? history[0] };
-  }, [allGroups, rounds, kept.groupId, kept.roundId, kept.copyOf]);
+    return { group: allGroups[kept.groupId], history, source: rounds[kept.copyOf ?? ''] ?? roundsSoFar(history, now)[0] };
+  }, [allGroups, rounds, kept.groupId, kept.roundId, kept.copyOf, now]);
+  const history = useMemo(() => roundsSoFar(origin.history, now), [origin, now]);
   const plan = useMemo(() => {
     const draft = suggestedDraft({ rounds, profile }, origin, kept.changes, now);
     return planOf(draft, { profile, courses, group: origin.group });
@@ -88,6 +92,7 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   const others = drafts.filter((each) => !isFor(each, ownGroup));
   return {
     ...origin,
+    history,
     plan,
     groups,
     resumed: resumedId === kept.roundId,
@@ -99,7 +104,8 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
     chooseGroup(group) {
       if (isFor(kept, group)) return;
       const { foursomes, newGuests, players, ...settings } = kept.changes;
-      setKept(drafts.find((each) => isFor(each, group)) ?? { ...freshDraft(group), changes: settings });
+      const earlier = drafts.find((each) => isFor(each, group));
+      setKept(earlier ? resumed(earlier) : { ...freshDraft(group), changes: settings });
     },
     startAgain() {
       setKept(freshDraft(ownGroup, copyOf));
@@ -107,7 +113,7 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
     },
     create() {
       const { roundId: id, groupId, makesGroup } = kept;
-      const name = groupNameFrom(plan.draft.name);
+      const name = groupNameFor(plan.draft);
       if (makesGroup && !submit('createGroup', groupId, { id: groupId, name })) return undefined;
       if (!submit('createRound', id, { id, groupId, ...detailsOf(plan, newId) })) return undefined;
       store(others);

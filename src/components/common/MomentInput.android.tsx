@@ -3,11 +3,12 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { format } from 'date-fns/format';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { clockText } from '@/presenters/agenda/times';
 import { Button } from './Button';
 import type { MomentProps } from './moment';
 
 export function MomentInput({ part, label, onChange, ...dates }: MomentProps): ReactElement {
-  const shown = format(dates.value, part === 'date' ? 'EEE d MMM yyyy' : 'H:mm');
+  const shown = part === 'date' ? format(dates.value, 'EEE d MMM yyyy') : clockText(dates.value);
   return (
     <Button
       variant="outlined"

@@ -5,6 +5,7 @@ import { netDoubleBogey } from '@/golf/handicap';
 import type { Scores } from '@/golf/types';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
+import { keysOf } from '../players';
 import type { PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import {
@@ -20,18 +21,18 @@ import {
 import { parseOrRefuse } from '../schemas/parse';
 import type { ScorerContext } from './who';
 
-const ballsByRound = new WeakMap<Round, Map<string | null, Ball<PlayerRef>>>();
+const ballsByRound = new WeakMap<Round, Map<string, Ball<PlayerRef>>>();
 
-/** A ball answers to its own key, and to the key and the profile id of each of its players. */
-function ballsByKey(round: Round): Map<string | null, Ball<PlayerRef>> {
+/** A ball answers to its own key, and to every key of each of its players. */
+function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
   if (!ballsByRound.has(round)) {
-    const keysOf = (ball: Ball<PlayerRef>): (string | null)[] => [
+    const keysOfBall = (ball: Ball<PlayerRef>): string[] => [
       ball.playerKey,
-      ...ball.players.flatMap(({ playerKey, profileId }) => [playerKey, profileId]),
+      ...ball.players.flatMap(keysOf),
     ];
     ballsByRound.set(
       round,
-      new Map(ballsIn(round).flatMap((ball) => keysOf(ball).map((key) => [key, ball]))),
+      new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball]))),
     );
   }
   return ballsByRound.get(round)!;
@@ -77,12 +78,13 @@ function checkPick(given: unknown, { round, scorable }: ScorerContext, scores: S
   const wolf = wolfTurnsOf(round, scores, foursome).get(item.hole)?.wolf;
   // A phone with no signal may not know who has been marked out, and so whose turn it seems to be.
   const isTurnCertain = !foursome.playerRefs.some(({ satOut }) => satOut?.length);
-  const picksThemselves = isTurnCertain && item.partnerKey === wolf?.playerKey;
-  if (item.partnerKey !== null && (picksThemselves || !keys.includes(item.partnerKey))) {
+  const partner = foursome.playerRefs.find((ref) => keysOf(ref).includes(item.partnerKey ?? ''));
+  const picksThemselves = isTurnCertain && partner?.playerKey === wolf?.playerKey;
+  if (item.partnerKey !== null && (picksThemselves || !partner)) {
     const who = wolf ? `${wolf.name} is the Wolf, and` : 'The Wolf';
     throw new Refusal('invalid', `${who} needs another of the foursome as partner.`);
   }
-  return item;
+  return { ...item, partnerKey: partner?.playerKey ?? null };
 }
 
 function checkAward(given: unknown, context: ScorerContext): AwardItem {
@@ -92,7 +94,7 @@ function checkAward(given: unknown, context: ScorerContext): AwardItem {
   if (!isOfferedOn(award, item.hole))
     throw new Refusal('invalid', `${award.name} is not given on hole ${item.hole}.`);
   const { players } = scorableBall(context, item.holderKey);
-  const holder = players.find(({ playerKey, profileId }) => [playerKey, profileId].includes(item.holderKey));
+  const holder = players.find((ref) => keysOf(ref).includes(item.holderKey));
   if (!holder) throw new Refusal('invalid', 'An award goes to one of a team’s players.');
   return { ...item, holderKey: holder.playerKey };
 }

@@ -38,7 +38,7 @@ function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext):
 /** What the input leaves out stays as it was. A handicap that an admin changes is confirmed. */
 function refFrom(input: PlayerRefInput, known: PlayerRef | undefined, context: CommandContext): PlayerRef {
   const { courseHandicap = null } = input;
-  const listed = known ?? { ...newRef(input, context), ...(courseHandicap !== null && { courseHandicap }) };
+  const listed = known ?? { ...newRef(input, context), ...(context.round && { addedBy: context.actor.id }), ...(courseHandicap !== null && { courseHandicap }) };
   const ref = isListedAs(listed, input) ? listed : confirmedByAdmin(listed, input);
   const { teeId = ref.teeId } = input;
   return (teeId ?? undefined) === ref.teeId ? ref : { ...ref, teeId: teeId ?? undefined };
@@ -70,12 +70,12 @@ export function foursomesFrom(
   });
 }
 
-/** The round's past line-ups, and those that this change breaks up. */
-export function pastLineupsAfter(before: Round, round: Round): string[][] {
+/** The round's past foursomes, and those that this change breaks up. */
+export function pastFoursomesAfter(before: Round, round: Round): string[][] {
   const kept = new Set(round.foursomes.map((foursome) => keysIn(round, foursome).join()));
   const changed = before.foursomes
     .map((foursome) => keysIn(before, foursome))
     .filter((keys) => !kept.has(keys.join()));
-  const past = new Map([...before.pastLineups, ...changed].map((keys) => [keys.join(), keys]));
+  const past = new Map([...before.pastFoursomes, ...changed].map((keys) => [keys.join(), keys]));
   return [...past.values()].slice(-LIMITS.playersPerRound);
 }

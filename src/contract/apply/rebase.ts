@@ -97,6 +97,16 @@ function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
   });
 }
 
+/** What the editor added to a list, changed in it or took from it, done to the list as it is now. */
+function rebasedList<Item extends { id: string }>(edit: Item[], base: Item[], current: Item[]): Item[] {
+  if (isSame(base, current)) return edit;
+  const find = (list: Item[], { id }: Item): Item | undefined => list.find((item) => item.id === id);
+  const merged = current.flatMap((item) =>
+    isSame(find(edit, item), find(base, item)) ? item : (find(edit, item) ?? []),
+  );
+  return [...merged, ...edit.filter((item) => !find(base, item) && !find(current, item))];
+}
+
 /** What an edit of `base` means for a round that is by now `current`: only what the editor changed. */
 export function rebased(edit: RoundDetails, base: RoundDetails, current: RoundDetails): RoundDetails {
   const changed = SETTINGS.filter((setting) => !isSame(edit[setting], base[setting])).flatMap(
@@ -105,6 +115,8 @@ export function rebased(edit: RoundDetails, base: RoundDetails, current: RoundDe
   return {
     ...current,
     ...Object.fromEntries(changed.map((setting) => [setting, edit[setting]])),
+    sideGames: rebasedList(edit.sideGames, base.sideGames, current.sideGames),
+    awards: rebasedList(edit.awards, base.awards, current.awards),
     foursomes: rebasedDraw(edit.foursomes, base.foursomes, current.foursomes),
   };
 }

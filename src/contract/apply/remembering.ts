@@ -1,12 +1,14 @@
 import { isSame } from '../isSame';
 import { personKey, playersOf } from '../players';
-import type { Group, PlayerRef, Round, UsualPlayer } from '../records';
+import type { Course, Group, PlayerRef, Round, UsualPlayer } from '../records';
 import { withPlayers } from './groups';
 
-function learnt(usual: UsualPlayer, was: PlayerRef | undefined, ref: PlayerRef, round: Round): UsualPlayer {
+function learnt(usual: UsualPlayer, was: PlayerRef | undefined, ref: PlayerRef, round: Round, course?: Course): UsualPlayer {
   const hasNewIndex = !was || (ref.confirmed && (was.awaitsAdmin || was.indexUsed !== ref.indexUsed));
   const ownTees = ref.teeId ? round.otherTees[ref.teeId] : undefined;
-  const hasNewTees = ref.teeId !== was?.teeId;
+  // Their usual tees are kept through a round on a course without them, or one in which everyone plays from them.
+  const couldHaveUsual = course?.tees.some(({ id, name }) => name === usual.teeName && id !== round.teeId);
+  const hasNewTees = ref.teeId !== was?.teeId || (!was && couldHaveUsual);
   return {
     ...usual,
     ...(hasNewIndex && { handicapIndex: ref.indexUsed }),
@@ -19,6 +21,7 @@ export function remembering(
   group: Group | undefined,
   before: Round | undefined,
   round: Round,
+  course?: Course,
 ): Group | undefined {
   if (!group) return undefined;
   const usual = new Map(group.players.map((player) => [player.playerKey, player]));
@@ -28,7 +31,7 @@ export function remembering(
     const was = earlier.get(playerKey);
     const known = usual.get(personKey(ref));
     // A correction of the past says nothing of today.
-    if (known) return round.result ? [] : learnt(known, was, ref, round);
+    if (known) return round.result ? [] : learnt(known, was, ref, round, course);
     if (was || group.deletedIds?.includes(playerKey)) return [];
     return learnt({ playerKey, kind, name, handicapIndex: null }, was, ref, round);
   });

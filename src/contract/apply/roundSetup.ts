@@ -10,7 +10,8 @@ import { arrivalsSchema, nothingSchema, type RoundDetails, roundEditSchema } fro
 import { roundToCreateSchema } from '../schemas/pastCards';
 import { UNPLAYED } from '../unplayed';
 import { command } from './command';
-import { foursomesFrom, pastLineupsAfter } from './field';
+import { foursomesFrom, pastFoursomesAfter } from './field';
+import { withLatecomersMatched } from './latecomers';
 import { satOutAfterMark } from './onCourse';
 import { withPastCards } from './pastCards';
 import { detailsAfter, detailsIn, withArrivals } from './rebase';
@@ -61,7 +62,7 @@ function rearranged(context: RoundContext, details: RoundDetails, refreshCard?: 
   checkRound(changed);
   const round = {
     ...withLatecomers(changed, before, scores),
-    pastLineups: pastLineupsAfter(before, changed),
+    pastFoursomes: pastFoursomesAfter(before, changed),
   };
   return { round: settled(before, round, scores, now), group: remembering(group, before, round) };
 }
@@ -86,7 +87,7 @@ export const createRound = command({
     const drawn = arranged(context, { id, groupId, ownerId: actor.id, ...UNPLAYED }, details);
     checkRound(drawn);
     const round = cards ? withPastCards(drawn, cards, context.now) : drawn;
-    return { round, group: remembering(group, undefined, round) };
+    return { round, group: remembering(group, undefined, round, context.course) };
   },
 });
 
@@ -98,7 +99,10 @@ export const editRound = command({
   who: roundAdmin,
   names: ({ courseId }) => ({ courseId }),
   readsEntries: true,
-  apply: (context, edit) => rearranged(context, detailsAfter(edit, context.round), edit.refreshCard),
+  apply(found, given) {
+    const [context, edit] = withLatecomersMatched(found, given);
+    return rearranged(context, detailsAfter(edit, context.round), edit.refreshCard);
+  },
 });
 
 export const addPlayers = command({
@@ -108,10 +112,12 @@ export const addPlayers = command({
   schema: arrivalsSchema,
   who: roundAdmin,
   readsEntries: true,
-  apply(context, arrivals) {
+  apply(found, given) {
+    const [context, arrivals] = withLatecomersMatched(found, given);
     const details = detailsIn(context.round);
     const foursomes = withArrivals(details.foursomes, arrivals.foursomes);
-    return foursomes === details.foursomes ? {} : rearranged(context, { ...details, foursomes });
+    const isRepeat = foursomes === details.foursomes && context.round === found.round;
+    return isRepeat ? {} : rearranged(context, { ...details, foursomes });
   },
 });
 

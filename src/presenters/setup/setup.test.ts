@@ -10,7 +10,7 @@ import { planOf } from './plan';
 import { usualFirst } from './roster';
 import { keysIn, patched, placed, refitted, startHoles } from './foursomes';
 import { guestProblem, soloGames } from './solo';
-import { groupNameFrom, groupsRunBy, suggestedDraft } from './suggestion';
+import { groupNameFor, groupsRunBy, suggestedDraft } from './suggestion';
 
 const profile = { id: 'ana', displayName: 'Ana Lee', handicapIndex: 12.4, createdAt: '' };
 const guests = ['Ben', 'Cal', 'Dee'].map((name) => ({ playerKey: name, name, handicapIndex: 18 }));
@@ -45,9 +45,8 @@ describe('the suggested tournament', () => {
 
   test.each([
     ['Tuesday League 1', 'Tuesday League'],
-    ['Office Cup - Week 3', 'Office Cup'],
-    ['2027', '2027'],
-  ])('%s starts the group %s', (round, name) => expect(groupNameFrom(round)).toBe(name));
+    ['Week 1', 'Saturday Golf'],
+  ])('%s starts the group %s', (name, group) => expect(groupNameFor(suggest({}, { name }))).toBe(group));
 });
 
 describe('a draft made earlier', () => {

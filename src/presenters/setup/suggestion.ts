@@ -2,9 +2,10 @@ import { addDays } from 'date-fns/addDays';
 import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
+import { startOfDay } from 'date-fns/startOfDay';
 import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
-import { nextName, nextTeeTime } from '@/golf/series';
+import { nextName, nextTeeTime, seriesName } from '@/golf/series';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '@/services/store/records';
 import { blankDraft, draftToRepeat, type Draft, type Venue } from './draft';
@@ -55,6 +56,8 @@ function firstTeeTime(now: Date): Date {
   return soon.getHours() > DAYLIGHT.to ? set(addDays(soon, 1), MORNING) : soon;
 }
 
+const weekdayGolf = (teeTime: string): string => `${format(teeTime, 'EEEE')} Golf`;
+
 function firstDraft(
   records: Pick<Records, 'rounds' | 'profile'>,
   group: Group | undefined,
@@ -66,7 +69,7 @@ function firstDraft(
     indexUsed: null,
     hasAccount: kind === 'member',
   }));
-  const name = `${group?.name ?? `${format(teeTime, 'EEEE')} Golf`} 1`;
+  const name = `${group?.name ?? weekdayGolf(teeTime)} 1`;
   const blank = blankDraft({ name, teeTime, ...lastVenue(records) });
   return { ...blank, foursomes: refitted([], blank, players) };
 }
@@ -91,6 +94,29 @@ export interface Origin {
   source: Round | undefined;
 }
 
+const usualTeeTime = (history: readonly Round[], now: Date): string =>
+  (nextTeeTime(history.map((round) => round.teeTime), now) ?? firstTeeTime(now)).toISOString();
+
+/** Latest first: the rounds that the next one follows, which leaves out any booked beyond it. */
+export function roundsSoFar(history: readonly Round[], now: Date): Round[] {
+  const next = usualTeeTime(history, now);
+  const soFar = history.filter(({ teeTime, state }) => teeTime < next || state !== 'upcoming');
+  return soFar.length > 0 ? soFar : history.slice(-1);
+}
+
+/** A group whose last two nines on this course were different ones alternates them. */
+function nextNine(source: Round, soFar: readonly Round[]): Round['nine'] {
+  const [last, before] = soFar.filter((round) => round.nine && round.courseId === source.courseId && !round.void);
+  return source.nine && before && before.nine !== last.nine ? before.nine : source.nine;
+}
+
+/** A draft whose day has passed moves on to the same time of a coming week. */
+export function withComingDate(changes: Partial<Draft>, now: Date): Partial<Draft> {
+  const { teeTime } = changes;
+  if (!teeTime || new Date(teeTime) >= startOfDay(now)) return changes;
+  return { ...changes, teeTime: nextTeeTime([teeTime], now)!.toISOString() };
+}
+
 /** The next tournament as the group usually plays it, with the organiser's own changes on top. */
 export function suggestedDraft(
   records: Pick<Records, 'rounds' | 'profile'>,
@@ -98,10 +124,9 @@ export function suggestedDraft(
   changes: Partial<Draft>,
   now: Date,
 ): Draft {
-  const teeTimes = recentOf(history).map((round) => round.teeTime);
-  const teeTime = changes.teeTime ?? (nextTeeTime(teeTimes, now) ?? firstTeeTime(now)).toISOString();
+  const teeTime = changes.teeTime ?? usualTeeTime(history, now);
   const usual = source
-    ? { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime }
+    ? { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime, nine: nextNine(source, roundsSoFar(history, now)) }
     : firstDraft(records, group, teeTime);
   return {
     ...usual,
@@ -110,6 +135,6 @@ export function suggestedDraft(
   };
 }
 
-/** "Tuesday League 1" makes the group "Tuesday League". */
-export const groupNameFrom = (roundName: string): string =>
-  roundName.trim().replace(/[\s,–-]+(?:(?:week|round|day) |#)?\d+$/i, '');
+/** "Tuesday League 1" starts the group "Tuesday League", and "Week 1" on a Friday starts "Friday Golf". */
+export const groupNameFor = ({ groupName, name, teeTime }: Draft): string =>
+  groupName?.trim() || (seriesName(name) ?? weekdayGolf(teeTime));

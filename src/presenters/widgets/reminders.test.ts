@@ -1,6 +1,8 @@
 import { remindersFor } from './reminders';
 import { club, HOUR, SATURDAY } from './testing/club';
 
+jest.mock('@/services/device/clock', () => ({ uses24HourClock: () => true }));
+
 const THURSDAY = SATURDAY - 48 * HOUR;
 
 test('reminders go by the user’s own foursome, and ask for a confirmation only until it is given', async () => {

@@ -2,6 +2,8 @@ import { contentAt } from '@/services/device/widgetContent';
 import { club, HOUR, SATURDAY } from './testing/club';
 import { widgetTimeline } from './widgetTimeline';
 
+jest.mock('@/services/device/clock', () => ({ uses24HourClock: () => true }));
+
 test('the widget shows the next round and the top three, and moves on by itself', async () => {
   const { store, round, ana, ben, cal, dee } = await club();
   round([[ana, ben, cal, dee]], { at: SATURDAY - 168 * HOUR }).score(

@@ -1,0 +1,3 @@
+import { getCalendars } from 'expo-localization';
+
+export const uses24HourClock = (): boolean => getCalendars()[0].uses24hourClock !== false;
