@@ -41,7 +41,12 @@ function withDetails(round: Round, result: Result): Result {
 }
 
 export function upgradedRound({ pastLineups, ...stored }: Round & { pastLineups?: string[][] }): Round {
-  const round: Round = { ...getDefaults(roundSettingsSchema), ...UNPLAYED, ...stored, ...(pastLineups && { pastFoursomes: pastLineups }) };
+  const round: Round = {
+    ...getDefaults(roundSettingsSchema),
+    ...UNPLAYED,
+    ...stored,
+    ...(pastLineups && { pastFoursomes: pastLineups }),
+  };
   return round.result && !round.result.details
     ? { ...round, result: withDetails(round, round.result) }
     : round;

@@ -27,9 +27,13 @@ export function parseIndex(text: string): { index: number | null } | { problem: 
   return { index };
 }
 
-/** NaN unless the text is a plain number, which may have a decimal comma or end in a percent sign. */
+/** NaN unless the text is a plain number, which may have a decimal comma and a percent or currency sign. */
 export function parseNumber(text: string): number {
-  const plain = text.normalize('NFKC').replace(/%\s*$/, '').trim().replace(/^[−–]/, '-');
+  const plain = text
+    .normalize('NFKC')
+    .replace(/[%\p{Sc}]/u, '')
+    .trim()
+    .replace(/^[−–]/, '-');
   // Three digits after a comma or a point may be thousands.
   return /^[+-]?(?=[.,]?\d)\d*([.,]\d{0,2})?$/.test(plain) ? Number(plain.replace(',', '.')) : NaN;
 }
@@ -42,6 +46,9 @@ export function formatIndex(index: number | null): string {
 }
 
 export const formatHandicap = (handicap: number): string => (handicap < 0 ? `+${-handicap}` : `${handicap}`);
+
+/** "5" or "2.50". The app knows no currency. */
+export const formatMoney = (cents: number): string => (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
 
 export function formatToPar(toPar: number): string {
   if (toPar === 0) return 'E';

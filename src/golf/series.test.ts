@@ -27,7 +27,9 @@ test.each([
   ['Ladies Night 1', 'Ladies Night'],
   ['Spring Open 2026', 'Spring Open 2026'],
   ['周末联赛 1', '周末联赛'],
-  ...['Week 1', 'Wk. 1', 'Round #1', 'Week 1 of 10', 'Week One', 'Match 1', 'Golf Day 1', '2027', ''].map((name) => [name, null]),
+  ...['Week 1', 'Wk. 1', 'Round #1', 'Week 1 of 10', 'Week One', 'Match 1', 'Golf Day 1', '2027', ''].map(
+    (name) => [name, null],
+  ),
 ])('%j is of the series %j', (name, series) => expect(seriesName(name)).toBe(series));
 
 describe('the next tee time', () => {

@@ -51,7 +51,10 @@ export function seriesName(roundName: string): string | null {
         roundName.slice(counter.index + counter[0].length).replace(TOTAL, ''),
       ]
     : [roundName];
-  const name = parts.map((part) => part.replace(/^[\s,:)–—-]+|[\s,:(–—-]+$/g, '')).join(' ').trim();
+  const name = parts
+    .map((part) => part.replace(/^[\s,:)–—-]+|[\s,:(–—-]+$/g, ''))
+    .join(' ')
+    .trim();
   return name.replace(GENERIC, '').search(/\p{L}/u) < 0 ? null : name;
 }
 

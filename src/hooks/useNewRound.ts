@@ -69,7 +69,10 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   );
 
   const [now] = useState(() => new Date());
-  const resumed = (draft: KeptDraft): KeptDraft => ({ ...draft, changes: withComingDate(draft.changes, now) });
+  const resumed = (draft: KeptDraft): KeptDraft => ({
+    ...draft,
+    changes: withComingDate(draft.changes, now),
+  });
   const [kept, setKept] = useState(() => {
     const asked = groupWith(rounds[copyOf ?? '']?.groupId ?? groupId);
     const earlier = drafts.find((each) => (copyOf ? each.copyOf === copyOf : !asked || isFor(each, asked)));
@@ -80,7 +83,11 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   const origin = useMemo((): Origin => {
     // Leaves out the round itself, so that the form stands still while the next screen slides in.
     const history = roundsOfGroup(rounds, kept.groupId, kept.roundId);
-    return { group: allGroups[kept.groupId], history, source: rounds[kept.copyOf ?? ''] ?? roundsSoFar(history, now)[0] };
+    return {
+      group: allGroups[kept.groupId],
+      history,
+      source: rounds[kept.copyOf ?? ''] ?? roundsSoFar(history, now)[0],
+    };
   }, [allGroups, rounds, kept.groupId, kept.roundId, kept.copyOf, now]);
   const history = useMemo(() => roundsSoFar(origin.history, now), [origin, now]);
   const plan = useMemo(() => {

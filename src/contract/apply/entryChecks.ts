@@ -26,10 +26,7 @@ const ballsByRound = new WeakMap<Round, Map<string, Ball<PlayerRef>>>();
 /** A ball answers to its own key, and to every key of each of its players. */
 function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
   if (!ballsByRound.has(round)) {
-    const keysOfBall = (ball: Ball<PlayerRef>): string[] => [
-      ball.playerKey,
-      ...ball.players.flatMap(keysOf),
-    ];
+    const keysOfBall = (ball: Ball<PlayerRef>): string[] => [ball.playerKey, ...ball.players.flatMap(keysOf)];
     ballsByRound.set(
       round,
       new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball]))),

@@ -38,7 +38,11 @@ function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext):
 /** What the input leaves out stays as it was. A handicap that an admin changes is confirmed. */
 function refFrom(input: PlayerRefInput, known: PlayerRef | undefined, context: CommandContext): PlayerRef {
   const { courseHandicap = null } = input;
-  const listed = known ?? { ...newRef(input, context), ...(context.round && { addedBy: context.actor.id }), ...(courseHandicap !== null && { courseHandicap }) };
+  const listed = known ?? {
+    ...newRef(input, context),
+    ...(context.round && { addedBy: context.actor.id }),
+    ...(courseHandicap !== null && { courseHandicap }),
+  };
   const ref = isListedAs(listed, input) ? listed : confirmedByAdmin(listed, input);
   const { teeId = ref.teeId } = input;
   return (teeId ?? undefined) === ref.teeId ? ref : { ...ref, teeId: teeId ?? undefined };

@@ -6,11 +6,18 @@ import type { RoundContext } from './who';
 
 type Drawn = Pick<RoundDetails, 'foursomes'>;
 
-const refsIn = (drawn?: Drawn): PlayerRefInput[] => drawn?.foursomes.flatMap(({ playerRefs }) => playerRefs) ?? [];
+const refsIn = (drawn?: Drawn): PlayerRefInput[] =>
+  drawn?.foursomes.flatMap(({ playerRefs }) => playerRefs) ?? [];
 
 /** The round, with each name that another admin added unseen answering to the key that this change gives it too. */
-function withOtherKeys({ round, actor }: RoundContext, given: PlayerRefInput[], seen: PlayerRefInput[]): Round {
-  const known = new Set(playersOf(round).flatMap(({ playerKey, otherKeys = [] }) => [playerKey, ...otherKeys]));
+function withOtherKeys(
+  { round, actor }: RoundContext,
+  given: PlayerRefInput[],
+  seen: PlayerRefInput[],
+): Round {
+  const known = new Set(
+    playersOf(round).flatMap(({ playerKey, otherKeys = [] }) => [playerKey, ...otherKeys]),
+  );
   const seenKeys = new Set(seen.map(({ playerKey }) => playerKey));
   const givenKeys = new Set(given.map(({ playerKey }) => playerKey));
   const newKeys = new Map<string, string>();
@@ -46,8 +53,14 @@ export function withLatecomersMatched<Change extends Drawn & { base?: RoundDetai
     ...drawn,
     foursomes: drawn.foursomes.map((each) => ({
       ...each,
-      playerRefs: each.playerRefs.map((ref) => ({ ...ref, playerKey: firstKeys.get(ref.playerKey) ?? ref.playerKey })),
+      playerRefs: each.playerRefs.map((ref) => ({
+        ...ref,
+        playerKey: firstKeys.get(ref.playerKey) ?? ref.playerKey,
+      })),
     })),
   });
-  return [{ ...context, round }, { ...rekeyed(change), base: change.base && rekeyed(change.base) }];
+  return [
+    { ...context, round },
+    { ...rekeyed(change), base: change.base && rekeyed(change.base) },
+  ];
 }

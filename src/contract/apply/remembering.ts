@@ -3,7 +3,13 @@ import { personKey, playersOf } from '../players';
 import type { Course, Group, PlayerRef, Round, UsualPlayer } from '../records';
 import { withPlayers } from './groups';
 
-function learnt(usual: UsualPlayer, was: PlayerRef | undefined, ref: PlayerRef, round: Round, course?: Course): UsualPlayer {
+function learnt(
+  usual: UsualPlayer,
+  was: PlayerRef | undefined,
+  ref: PlayerRef,
+  round: Round,
+  course?: Course,
+): UsualPlayer {
   const hasNewIndex = !was || (ref.confirmed && (was.awaitsAdmin || was.indexUsed !== ref.indexUsed));
   const ownTees = ref.teeId ? round.otherTees[ref.teeId] : undefined;
   // Their usual tees are kept through a round on a course without them, or one in which everyone plays from them.

@@ -95,7 +95,12 @@ export interface Origin {
 }
 
 const usualTeeTime = (history: readonly Round[], now: Date): string =>
-  (nextTeeTime(history.map((round) => round.teeTime), now) ?? firstTeeTime(now)).toISOString();
+  (
+    nextTeeTime(
+      history.map((round) => round.teeTime),
+      now,
+    ) ?? firstTeeTime(now)
+  ).toISOString();
 
 /** Latest first: the rounds that the next one follows, which leaves out any booked beyond it. */
 export function roundsSoFar(history: readonly Round[], now: Date): Round[] {
@@ -106,7 +111,9 @@ export function roundsSoFar(history: readonly Round[], now: Date): Round[] {
 
 /** A group whose last two nines on this course were different ones alternates them. */
 function nextNine(source: Round, soFar: readonly Round[]): Round['nine'] {
-  const [last, before] = soFar.filter((round) => round.nine && round.courseId === source.courseId && !round.void);
+  const [last, before] = soFar.filter(
+    (round) => round.nine && round.courseId === source.courseId && !round.void,
+  );
   return source.nine && before && before.nine !== last.nine ? before.nine : source.nine;
 }
 
@@ -126,7 +133,12 @@ export function suggestedDraft(
 ): Draft {
   const teeTime = changes.teeTime ?? usualTeeTime(history, now);
   const usual = source
-    ? { ...draftToRepeat(source), name: unusedNextName(source.name, history), teeTime, nine: nextNine(source, roundsSoFar(history, now)) }
+    ? {
+        ...draftToRepeat(source),
+        name: unusedNextName(source.name, history),
+        teeTime,
+        nine: nextNine(source, roundsSoFar(history, now)),
+      }
     : firstDraft(records, group, teeTime);
   return {
     ...usual,
