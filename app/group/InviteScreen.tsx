@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, confirm, Message, Notice, Page, Progress, Text, toast } from '@/components/common';
 import { Claims } from '@/components/invite/Claims';
 import { QrCode } from '@/components/invite/QrCode';
-import { InviteContact } from '@/components/phone/InviteContact';
+import { InviteContact } from '@/components/phone';
 import { teeTimeText } from '@/components/round/wording';
 import type { Group, Round } from '@/contract/records';
 import type { ScreenProps } from '@/hooks/routes';

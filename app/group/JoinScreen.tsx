@@ -4,7 +4,7 @@ import { SignInForm } from '@/components/account/SignInForm';
 import { type Action, Message, Page, Progress } from '@/components/common';
 import { NameChooser } from '@/components/invite/NameChooser';
 import { OpenInApp } from '@/components/invite/OpenInApp';
-import { ServerGate } from '@/components/phone/servers';
+import { ServerGate } from '@/components/phone';
 import type { Group } from '@/contract/records';
 import { type Routes, type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useReadySession, useSession, useView } from '@/hooks/session';

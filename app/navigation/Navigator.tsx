@@ -7,7 +7,7 @@ import {
 import { useEffect, useMemo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard, LayerHost } from '@/components/common';
-import { ReminderWatch } from '@/components/phone/ReminderWatch';
+import { ReminderWatch } from '@/components/phone';
 import { screens, type Routes } from '@/contract/screens';
 import { useResume } from '@/hooks/useResume';
 import { useAppTheme } from '@/theme';

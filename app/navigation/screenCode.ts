@@ -43,6 +43,7 @@ export function loadScreensAhead(): () => void {
   let steps: [waitMs: number, load: () => unknown][] = [
     [FIRST_PAINT_MS, fetchLaterScreens],
     [START_UP_MS, () => require('@/contract/commands')],
+    [BETWEEN_SCREENS_MS, () => Object.values(require('@/components/common'))],
   ];
   for (const name of Object.keys(screens)) steps.push([BETWEEN_SCREENS_MS, () => screenNamed(name as Name)]);
 

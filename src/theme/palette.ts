@@ -41,6 +41,7 @@ export const lightPalette = {
   /** What lies either side of the phone-width column on a desktop. */
   surround: '#dfe8e1',
   backdrop: '#0a140e80',
+  pressed: 'rgba(128, 150, 136, 0.35)',
   shadow: '#0a281626',
 };
 
@@ -83,5 +84,6 @@ export const darkPalette: Palette = {
   onNearHill: '#e3e9e4',
   surround: '#070b09',
   backdrop: '#000000a6',
+  pressed: 'rgba(128, 150, 136, 0.35)',
   shadow: '#00000059',
 };

@@ -1,20 +1,9 @@
-import { useLayoutEffect, type ReactElement, type ReactNode } from 'react';
+import { useLayoutEffect, type ReactElement } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Portal } from 'react-native-paper';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { Backdrop, type LayerProps } from './Backdrop';
-import { useHasOpenLayer, useIsCovered } from './openLayers';
-
-/** Goes round each screen. Its layers are drawn here, where the screen's session and navigation are still at hand. */
-export function LayerHost({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <Portal.Host>
-      <View collapsable={false} aria-hidden={useHasOpenLayer()} style={styles.fill}>
-        {children}
-      </View>
-    </Portal.Host>
-  );
-}
+import { useIsCovered } from './openLayers';
 
 /**
  * Holds a sheet or dialog above the screen. It is a plain view: iOS can freeze when a native Modal opens over

@@ -4,8 +4,6 @@ import { Backdrop, type LayerProps } from './Backdrop';
 import { DoubleTapShield } from './DoubleTapShield';
 import { useIsCovered } from './openLayers';
 
-export { Fragment as LayerHost } from 'react';
-
 /** In a browser a Modal is part of the page. Unlike Paper's Portal, it holds the keyboard's focus and heeds Escape. */
 export function Layer({ label, ...backdrop }: LayerProps): ReactElement {
   return (

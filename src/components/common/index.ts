@@ -12,7 +12,7 @@ export { Form } from './Form';
 export { Heading } from './Heading';
 export { Icon } from './Icon';
 export { IconButton } from './IconButton';
-export { LayerHost } from './Layer';
+export { LayerHost } from './LayerHost';
 export { Message } from './Message';
 export { MoreOptions } from './MoreOptions';
 export { Notice } from './Notice';

@@ -1,7 +1,7 @@
 import { mdiAccountGroup, mdiPlus } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Button, Card, Message, Row } from '@/components/common';
-import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
+import { OpenLinkButton } from '@/components/phone';
 import { usualPlayers } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { Heading, Message, Notice } from '@/components/common';
-import { OpenLinkButton } from '@/components/phone/OpenLinkButton';
+import { OpenLinkButton } from '@/components/phone';
 import { RoundList } from '@/components/round/RoundList';
 import { RoundTile } from '@/components/round/RoundTile';
 import { counted } from '@/golf/words';

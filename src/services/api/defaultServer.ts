@@ -1,6 +1,10 @@
+import { Platform } from 'react-native';
 import { parseServer } from './serverAddress';
 
-const builtIn = parseServer(process.env.EXPO_PUBLIC_API_URL ?? '');
-
 /** Set, and checked, when the phone app is built. Without it, the app asks for a server. */
-export const defaultServer: string | undefined = 'server' in builtIn ? builtIn.server : undefined;
+function builtInServer(): string | undefined {
+  const parsed = parseServer(process.env.EXPO_PUBLIC_API_URL ?? '');
+  return 'server' in parsed ? parsed.server : undefined;
+}
+
+export const defaultServer = Platform.OS === 'web' ? location.origin : builtInServer();

@@ -1,3 +1,0 @@
-export { ChooseServer } from './ChooseServer';
-export { ServerGate } from './ServerGate';
-export { ServerRow } from './ServerRow';

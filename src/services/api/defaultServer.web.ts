@@ -1,1 +1,0 @@
-export const defaultServer: string | undefined = location.origin;

@@ -1,2 +1,0 @@
-// A browser has no keychain.
-export { deviceStore as secrets } from '../storage/deviceStore';
