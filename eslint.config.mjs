@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { hermesRules } from './scripts/hermesRules.mjs';
 
 const tests = [
   '**/*.test.*',
@@ -49,6 +50,7 @@ export default tseslint.config(
     languageOptions: { globals: globals.node },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
+  { files: ['index.ts', 'app/**', 'src/**'], ignores: [...tests, '**/*.web.*'], ...hermesRules },
   layer(['src/golf/**'], folder([...aboveServices, 'theme', 'services', 'contract']), platform),
   layer(['src/contract/**'], folder([...aboveServices, 'theme', 'services']), platform),
   layer(['src/services/**', 'src/theme/**'], folder(aboveServices)),
