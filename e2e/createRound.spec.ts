@@ -98,7 +98,7 @@ test('the draft is still there after the app is closed, and can be discarded', a
   await page.goto('/');
   await button(page, 'New tournament').tap();
   await expect(page.getByRole('heading', { name: 'Captain’s Day' })).toBeVisible();
-  await expect(button(page, 'Sam, 7.5')).toBeAttached();
+  await expect(button(page, 'Sam, Index 7.5')).toBeAttached();
 
   await button(page, 'Start again').tap();
   await button(page, 'Discard').tap();
@@ -140,7 +140,7 @@ test('an old tournament is played again under the next free name', async ({ seed
   await players[4].post(`/groups/${last.groupId}/removals`, { playerKey: players[4].id });
 
   const page = await phone(admin, `/round/new?copyOf=${old.id}`);
-  await expect(button(foursome(page, 1), 'Dee, 7.0, tees off 1st')).toBeVisible();
+  await expect(button(foursome(page, 1), 'Dee, Index 7.0, tees off 1st')).toBeVisible();
   await button(page, 'Create').tap();
   const round = await onServer(admin, isNext);
   expect([round.format, namesIn(round)]).toEqual(['wolf', [['Dee', 'Cal', 'Ben']]]);
@@ -217,6 +217,8 @@ test('a format that does not fit says why, and a wrong percentage is shown at it
   await button(page, 'Done').tap();
   await tile(page, 'Ben').tap();
   await button(page, 'Take out').tap();
+  await expect(foursome(page, 1).getByRole('button', { name: /Index/ })).toHaveText([/You/, /Cal/, /Dee/]);
+  await button(page, 'Even up').tap();
   await button(page, /between foursomes/).tap();
   await page.getByRole('switch', { name: /Shotgun start/ }).tap();
   await button(page, 'Done').tap();

@@ -21,7 +21,7 @@ test('acceptance 5: a fourth guest cannot be added, and a blank name is rejected
   await expect(button(page, 'Add guest')).toBeEnabled();
 });
 
-test('a past round of Niners starts with no signal, on the last course', async ({ seed, phone }) => {
+test('a past back nine of Wolf starts with no signal, on the last course', async ({ seed, phone }) => {
   const ana = await seed.user('Ana', 10);
   const { teeId } = await seed.round(ana, [[ana]], { group: null });
   const page = await phone(ana, '/round/track', { timezoneId: 'UTC' });
@@ -29,15 +29,25 @@ test('a past round of Niners starts with no signal, on the last course', async (
   await page.context().setOffline(true);
 
   await page.getByLabel('Date').fill('2025-05-10');
-  for (const name of ['Ben', 'Cal']) await addGuest(page, name);
+  await page.getByRole('radio', { name: 'Back 9' }).tap();
+  await addGuest(page, 'Ben');
+  await page.getByLabel('Guest’s first name').fill('Cal');
+  await page.getByLabel('Handicap index').fill('18,2');
+  await page.keyboard.press('Enter');
   await expect(page.getByRole('radio', { name: /Best Ball/ })).toHaveCount(0);
-  await page.getByRole('radio', { name: /Niners/ }).tap();
+  await page.getByRole('radio', { name: /^Wolf/ }).tap();
   await button(page, 'Start').tap();
   await expect(page).toHaveURL(/\/score$/);
 
   await page.context().setOffline(false);
-  const round = await onServer(ana, ({ format }) => format === 'niners');
-  expect(round).toMatchObject({ groupId: null, teeId, teeTime: expect.stringMatching(/^2025-05-10/) });
+  const round = await onServer(ana, ({ format }) => format === 'wolf');
+  expect(round).toMatchObject({
+    groupId: null,
+    teeId,
+    nine: 'back',
+    teeTime: expect.stringMatching(/^2025-05-10/),
+  });
+  expect(round.foursomes[0].playerRefs.map(({ indexUsed }) => indexUsed)).toEqual([10, null, 18.2]);
   expect(namesIn(round)).toEqual([['Ana', 'Ben', 'Cal']]);
 });
 

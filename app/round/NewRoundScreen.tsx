@@ -33,6 +33,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
       action={{ label: 'Create', onPress: create }}
       nameNote={source ? undefined : nameNote}
+      makesGroup={!group}
       notice={
         round.resumed && (
           <Notice

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Heading, Page, type PageAction, Text } from '@/components/common';
 import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
+import { NewCardOffer } from '@/components/round/NewCardOffer';
 import { Outstanding } from '@/components/round/Outstanding';
 import { DeleteRound, RoundActions } from '@/components/round/RoundActions';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -10,6 +11,7 @@ import { RoundSummary } from '@/components/round/RoundSummary';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { unconfirmedPlayers } from '@/contract/players';
+import { rulesOf } from '@/golf/formats';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import type { RoundData } from '@/services/store/roundData';
@@ -35,7 +37,7 @@ function useNextStep(data: RoundData): PageAction {
   return opening(me || isAdmin ? 'Score' : 'Leaderboard');
 }
 
-function Hub({ data }: { data: RoundData }): ReactElement {
+function RoundPage({ data }: { data: RoundData }): ReactElement {
   const { round, group, me, isAdmin } = data;
   const findMyName = group && <FindMyName group={group} />;
   const isOnlooker = !me && !isAdmin;
@@ -52,13 +54,16 @@ function Hub({ data }: { data: RoundData }): ReactElement {
         above={
           <>
             <HeldScores data={data} />
-            <RoundSummary round={round} />
+            {!round.result && <NewCardOffer data={data} />}
+            <RoundSummary data={data} />
             <RoundActions data={data} />
             {round.state === 'upcoming' && <HomeScreenHint />}
             {isOnlooker && findMyName}
             <Outstanding round={round} />
             <Heading title="Handicaps">
-              <Text variant="detail">Index → course → playing</Text>
+              <Text variant="detail">
+                {rulesOf(round).teamWeights ? 'Index → course' : 'Index → course → playing'}
+              </Text>
             </Heading>
           </>
         }
@@ -74,5 +79,5 @@ function Hub({ data }: { data: RoundData }): ReactElement {
 }
 
 export function RoundScreen({ route }: ScreenProps<'Round'>): ReactElement {
-  return <RoundGate id={route.params.id}>{(data) => <Hub data={data} />}</RoundGate>;
+  return <RoundGate id={route.params.id}>{(data) => <RoundPage data={data} />}</RoundGate>;
 }

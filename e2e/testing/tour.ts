@@ -67,11 +67,24 @@ export const adminStops = ({
   Invite: [[`${group}/invite`]],
   PastScores: [[`${group}/past-scores`]],
   NewRound: [
-    ['/round/new', /between foursomes$/, 'Close', /^Royal/, 'Close', /% handicap/, 'Close', /^Jo, /],
+    [
+      '/round/new',
+      /between foursomes$/,
+      'Close',
+      /^Royal/,
+      'Close',
+      /% handicap/,
+      'Options and stake',
+      'Close',
+      /^Jo, /,
+    ],
   ],
   EditRound: [[`${upcoming}/edit`, 'Players', 'Close', 'Paste list']],
   TrackRound: [['/round/track']],
-  Round: [[upcoming, /^Maximiliana.*: /, 'Close', /^Change index for Max/]],
+  Round: [
+    [live, 'Add a side game or award', 'Awards'],
+    [upcoming, /^Maximiliana.*: /, 'Close', /^Change index for Max/],
+  ],
   Score: [
     [`${live}/score`, /^Hole 12/, 'Close', /^Scoring for/, 'Close', /^Score for Chris/],
     [`${wolf}/score`, 'Previous hole', 'Who entered what'],

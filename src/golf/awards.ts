@@ -6,7 +6,7 @@ export interface AwardWon {
   holderKey: string;
 }
 
-export const isOfferedOn = ({ holes }: Award, hole: number): boolean =>
+export const isOfferedOn = ({ holes }: Pick<Award, 'holes'>, hole: number): boolean =>
   holes.length === 0 || holes.includes(hole);
 
 const latestFirst = (a: AwardGiven, b: AwardGiven): number =>

@@ -72,6 +72,9 @@ export const gamesOf = (contest: Games): Game[] => [mainGameOf(contest), ...cont
 export const usesPicks = (contest: Games): boolean =>
   gamesOf(contest).some((game) => rulesOf(game).usesPicks);
 
+export const usesHouseRules = (contest: Games): boolean =>
+  gamesOf(contest).some((game) => rulesOf(game).usesHouseRules);
+
 /** A game's rules beside this main game: where that has one ball a team, every game is between the teams. */
 export function rulesIn(main: GameChoice, game: GameChoice): Rules {
   const rules = rulesOf(game);

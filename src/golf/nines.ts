@@ -2,6 +2,8 @@ import { STANDARD_SLOPE } from './handicap';
 import { roundedQuotient, sum } from './numbers';
 import type { Card, Nine, Rating } from './types';
 
+export const NINE_NAMES: Record<Nine, string> = { front: 'Front 9', back: 'Back 9' };
+
 export const unratedFor = (par: readonly number[]): Rating & { unrated: true } => ({
   rating: sum(par),
   slope: STANDARD_SLOPE,

@@ -1,9 +1,12 @@
-import { oneTo } from './numbers';
-import { flatCard } from './testing/contests';
+import { contestOf, flatCard } from './testing/contests';
 import { workingSteps } from './workingSteps';
 
-const fromIndex = (indexUsed, card, allowance) =>
-  workingSteps({ indexUsed }, card, allowance, oneTo(card.holes));
+function workingOfFirst(format, keys, changes) {
+  const contest = contestOf(format, [keys], changes);
+  return workingSteps(contest, contest.foursomes[0].playerRefs[0]);
+}
+const fromIndex = (a, card, allowancePct) =>
+  workingOfFirst('stroke', 'a', { indexes: { a }, card, allowancePct });
 const values = (...given) => fromIndex(...given).steps.map(({ value }) => value);
 
 test('both roundings are shown with the player’s own numbers', () => {
@@ -20,14 +23,25 @@ test('a figure just under a half is not shown as one', () => {
 });
 
 test('strokes given for a back nine stand in for the index, and fall on holes 10 to 18', () => {
-  const { steps, strokes } = workingSteps(
-    { indexUsed: 20, courseHandicap: 4 },
-    flatCard(9),
-    75,
-    oneTo(18).slice(9),
-  );
+  const { steps, strokes } = workingOfFirst('stroke', 'a', {
+    players: { a: { indexUsed: 20, courseHandicap: 4 } },
+    nine: 'back',
+    allowancePct: 75,
+  });
   expect(steps.map(({ value }) => value)).toEqual(['4', '3']);
   expect(strokes).toBe('Gets a stroke on holes 10–12.');
+});
+
+test('a team’s handicap is worked out from each player’s', () => {
+  const { steps } = workingOfFirst('scramble', 'abcd', { indexes: { a: 18, b: 4, c: 27, d: 10 } });
+  expect(steps.at(-1)).toMatchObject({ title: 'Team handicap', value: '8' });
+  expect(steps.at(-1).detail).toContain('(25% of 4 + 20% of 10 + 15% of 18 + 10% of 27) × 100% = 8.4');
+});
+
+test('in a match, the strokes are those left after the low player’s', () => {
+  const { steps, strokes } = workingOfFirst('singles', 'ab', { indexes: { a: 6, b: 4 } });
+  expect(steps.map(({ value }) => value)).toEqual(['6.0', '6', '6', '2']);
+  expect(strokes).toBe('Gets a stroke on holes 1 and 2.');
 });
 
 test('nine holes halve the index', () => {

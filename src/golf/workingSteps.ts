@@ -1,13 +1,9 @@
-import {
-  courseHandicapOf,
-  type Handicap,
-  handicapWorking,
-  playingHandicap,
-  STANDARD_SLOPE,
-  strokesOn,
-} from './handicap';
+import { type Contest, type Game, holesOf, mainGameOf, playedCardOf, rulesIn } from './contest';
+import { type Entrant, entrantsOf } from './entrants';
+import { courseHandicapOf, type Handicap, handicapWorking, STANDARD_SLOPE, strokesOn } from './handicap';
 import { formatHandicap, formatIndex } from './notation';
-import type { Card } from './types';
+import { sum } from './numbers';
+import type { Card, Golfer } from './types';
 import { counted, holesText } from './words';
 
 export interface WorkingStep {
@@ -43,7 +39,7 @@ function stepsFromIndex(index: number, card: Card): WorkingStep[] {
     100,
   );
   const forNine = { title: 'For nine holes', detail: 'Half of the index', value: formatIndex(indexForHoles) };
-  const sum = `${signed(indexForHoles.toFixed(1))} × ${slope} ÷ ${STANDARD_SLOPE} + (${rating.toFixed(1)} − ${par})`;
+  const figures = `${signed(indexForHoles.toFixed(1))} × ${slope} ÷ ${STANDARD_SLOPE} + (${rating.toFixed(1)} − ${par})`;
   return [
     {
       title: 'Handicap index',
@@ -53,7 +49,7 @@ function stepsFromIndex(index: number, card: Card): WorkingStep[] {
     ...(card.holes === 9 ? [forNine] : []),
     {
       title: 'Course handicap',
-      detail: `Index × slope ÷ ${STANDARD_SLOPE} + (rating − par)\n${sum} = ${unrounded(exactCourseHandicap)}`,
+      detail: `Index × slope ÷ ${STANDARD_SLOPE} + (rating − par)\n${figures} = ${unrounded(exactCourseHandicap)}`,
       value: formatHandicap(courseHandicap),
     },
   ];
@@ -65,22 +61,48 @@ function stepsToCourseHandicap({ indexUsed, courseHandicap = null }: Handicap, c
   return [{ title: 'Course handicap', detail, value: formatHandicap(courseHandicap) }];
 }
 
-/** The way to a playing handicap, with one player's own numbers, and where the strokes fall. */
+function playingStep(contest: Contest, game: Game, { present, playingHandicap }: Entrant): WorkingStep {
+  const value = formatHandicap(playingHandicap);
+  const lowestFirst = present
+    .map((each) => courseHandicapOf(each, playedCardOf(contest, each)))
+    .sort((a, b) => a - b);
+  const weights = rulesIn(contest, game).teamWeights?.find(({ length }) => length === present.length);
+  const allowed = (total: number): string =>
+    `× ${game.allowancePct}% = ${unrounded((total * game.allowancePct) / 100 || 0)}`;
+  if (weights) {
+    const shares = lowestFirst.map((handicap, nth) => `${weights[nth]}% of ${unrounded(handicap)}`);
+    const total = sum(lowestFirst.map((handicap, nth) => (handicap * weights[nth]) / 100));
+    const detail = `A share of each course handicap × allowance\n(${shares.join(' + ')}) ${allowed(total)}`;
+    return { title: 'Team handicap', detail, value };
+  }
+  const hasNone = (present[0].courseHandicap ?? present[0].indexUsed) === null;
+  const detail = hasNone
+    ? 'A player with no index plays off 0, whatever the tees.'
+    : `Course handicap × allowance\n${unrounded(lowestFirst[0])} ${allowed(lowestFirst[0])}`;
+  return { title: 'Playing handicap', detail, value };
+}
+
+function offLowStep({ playingHandicap, gameHandicap }: Entrant): WorkingStep {
+  const detail = `Less the lowest playing handicap, ${formatHandicap(playingHandicap - gameHandicap)}`;
+  return { title: 'Strokes in this game', detail, value: String(gameHandicap) };
+}
+
+/** The way to a player's strokes in one game, with their own numbers, and where the strokes fall. */
 export function workingSteps(
-  player: Handicap,
-  card: Card,
-  allowancePct: number,
-  holes: readonly number[],
+  contest: Contest,
+  player: Golfer,
+  game: Game = mainGameOf(contest),
 ): { steps: WorkingStep[]; strokes: string } {
-  const steps = stepsToCourseHandicap(player, card);
-  const course = courseHandicapOf(player, card);
-  const playing = playingHandicap(player, card, allowancePct);
-  const detail =
-    steps.length === 0
-      ? 'A player with no index plays off 0, whatever the tees.'
-      : `Course handicap × allowance\n${unrounded(course)} × ${allowancePct}% = ${unrounded((course * allowancePct) / 100 || 0)}`;
+  const rules = rulesIn(contest, game);
+  const entrant = entrantsOf(contest, game, rules)
+    .flat()
+    .find(({ playerKeys }) => playerKeys.includes(player.playerKey))!;
   return {
-    steps: [...steps, { title: 'Playing handicap', detail, value: formatHandicap(playing) }],
-    strokes: strokesText(playing, card, holes),
+    steps: [
+      ...stepsToCourseHandicap(player, playedCardOf(contest, player)),
+      playingStep(contest, game, entrant),
+      ...(rules.offLowPlayer ? [offLowStep(entrant)] : []),
+    ],
+    strokes: strokesText(entrant.gameHandicap, entrant.card, holesOf(contest)),
   };
 }

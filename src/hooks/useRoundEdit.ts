@@ -1,7 +1,8 @@
 import { useMemo, useState } from 'react';
 import type { Round } from '@/contract/records';
+import type { Refusal } from '@/contract/refusal';
 import { draftToEdit, type Draft } from '@/presenters/setup/draft';
-import { submitEdit } from '@/presenters/setup/edit';
+import { asSeen, roundAfter, submitEdit } from '@/presenters/setup/edit';
 import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import { roundsOfGroup } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
@@ -15,34 +16,47 @@ interface RoundEdit {
   history: Round[];
   isChanged: boolean;
   change: (changes: Partial<Draft>) => void;
+  /** The round as saving would leave it, or why it cannot be saved. */
+  tryOut: (more?: Partial<Draft>) => Round | Refusal;
   /** Says whether it was saved. */
-  save: () => boolean;
+  save: (more?: Partial<Draft>) => boolean;
 }
 
 /** Holds only what the organiser changed, so that the rest keeps up with the round. */
-export function useRoundEdit({ round, group, scores }: RoundData): RoundEdit {
+export function useRoundEdit({ round, group, scores }: RoundData, first: Partial<Draft> = {}): RoundEdit {
   const { store } = useSession();
   const profile = useView((view) => view.profile);
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
-  const [changes, setChanges] = useState<Partial<Draft>>({});
-  // A draw stops keeping up once it is changed, so it is compared with the one that it was changed from.
-  const [changedFrom, setChangedFrom] = useState<Round['foursomes']>();
-  const seen = { ...round, foursomes: changedFrom ?? round.foursomes };
+  const [changes, setChanges] = useState(first);
+  // A part stops keeping up once it is changed, so it is compared with what it was changed from.
+  const [changedFrom, setChangedFrom] = useState<Partial<Round>>({});
   const { id, groupId } = round;
   const history = useMemo(() => roundsOfGroup(rounds, groupId, id), [rounds, groupId, id]);
-  const plan = useMemo(
-    () => planOf({ ...draftToEdit(round), ...changes }, { profile, courses, group, round, scores }),
-    [changes, profile, courses, group, round, scores],
+  const setting = useMemo(
+    () => ({ profile, courses, group, round, scores }),
+    [profile, courses, group, round, scores],
   );
+  const plan = useMemo(
+    () => planOf({ ...draftToEdit(setting.round), ...changes }, setting),
+    [changes, setting],
+  );
+
+  function asked(more?: Partial<Draft>) {
+    const final = more ? planOf({ ...plan.draft, ...more }, setting) : plan;
+    return { ...detailsOf(final, newId), refreshCard: final.draft.refreshCard };
+  }
+
   return {
     plan,
     history,
     isChanged: Object.keys(changes).length > 0,
     change(more) {
-      if (more.foursomes) setChangedFrom(seen.foursomes);
+      const parts = Object.entries(round).filter(([part]) => part in more);
+      setChangedFrom({ ...Object.fromEntries(parts), ...changedFrom });
       setChanges({ ...changes, ...more });
     },
-    save: () => tryChange(() => submitEdit(store, seen, detailsOf(plan, newId))),
+    tryOut: (more) => roundAfter(store.view, asSeen(round, changedFrom), asked(more)),
+    save: (more) => tryChange(() => submitEdit(store, asSeen(round, changedFrom), asked(more))),
   };
 }

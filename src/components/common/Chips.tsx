@@ -6,6 +6,26 @@ import { Cluster } from './Cluster';
 import { Tap } from './Tap';
 import { Text } from './Text';
 
+interface ChipProps {
+  role: 'radio' | 'checkbox';
+  label: string;
+  checked: boolean;
+  onPress: () => void;
+}
+
+export function Chip({ label, checked, ...tap }: ChipProps): ReactElement {
+  const { colors } = useAppTheme();
+  const on = { backgroundColor: colors.primary, borderColor: colors.primary };
+  const off = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
+  return (
+    <Tap {...tap} aria-checked={checked} style={[styles.chip, checked ? on : off]}>
+      <Text variant="label" color={checked ? 'onPrimary' : 'primary'} centred>
+        {label}
+      </Text>
+    </Tap>
+  );
+}
+
 /** One choice out of a few. */
 export function Chips<Value extends string | number>({
   label,
@@ -13,27 +33,17 @@ export function Chips<Value extends string | number>({
   value,
   onChange,
 }: ChoiceProps<Value>): ReactElement {
-  const { colors } = useAppTheme();
-  const on = { backgroundColor: colors.primary, borderColor: colors.primary };
-  const off = { backgroundColor: colors.surface, borderColor: colors.outlineVariant };
   return (
     <Cluster role="radiogroup" aria-label={label}>
-      {options.map((option) => {
-        const checked = option.value === value;
-        return (
-          <Tap
-            key={option.value}
-            role="radio"
-            aria-checked={checked}
-            onPress={() => onChange(option.value)}
-            style={[styles.chip, checked ? on : off]}
-          >
-            <Text variant="label" color={checked ? 'onPrimary' : 'primary'} centred>
-              {option.label}
-            </Text>
-          </Tap>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={option.value}
+          role="radio"
+          label={option.label}
+          checked={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </Cluster>
   );
 }

@@ -1,61 +1,55 @@
-import { mdiCheckCircle, mdiClockOutline, mdiPencilOutline } from '@mdi/js';
+import { mdiAccountOffOutline, mdiCheckCircle, mdiClockOutline, mdiPencilOutline } from '@mdi/js';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, Tap, Text } from '@/components/common';
 import type { PlayerRef } from '@/contract/records';
-import { handicapWorking } from '@/golf/handicap';
-import { formatHandicap, formatIndex } from '@/golf/notation';
-import type { Card } from '@/golf/types';
-import { space, useAppTheme } from '@/theme';
+import type { HandicapLine } from '@/presenters/setup/handicaps';
+import { type ColorName, space, useAppTheme } from '@/theme';
 
 type Handler = (player: PlayerRef) => void;
 
-interface Props {
-  player: PlayerRef;
-  card: Card;
-  allowancePct: number;
+interface Props extends HandicapLine {
   isMe: boolean;
   onExplain: Handler;
   onEdit?: Handler;
   onConfirm?: Handler;
 }
 
-function statusOf({ kind, confirmed, awaitsAdmin }: PlayerRef): string {
+function statusOf({ confirmed, awaitsAdmin }: PlayerRef): string {
   if (awaitsAdmin) return 'Changed, waits for an admin';
-  if (!confirmed) return 'Not confirmed';
-  return kind === 'guest' ? 'Guest' : 'Confirmed';
+  return confirmed ? 'Confirmed' : 'Not confirmed';
+}
+
+function markOf({ out, confirmed }: PlayerRef): { path: string; color: ColorName } {
+  if (out) return { path: mdiAccountOffOutline, color: 'faint' };
+  return confirmed
+    ? { path: mdiCheckCircle, color: 'fairway' }
+    : { path: mdiClockOutline, color: 'onPending' };
 }
 
 export const HandicapRow = memo(function HandicapRow(props: Props) {
-  const { player, card, allowancePct, isMe, onExplain, onEdit, onConfirm } = props;
+  const { player, from, figure, spoken, note, isMe, onExplain, onEdit, onConfirm } = props;
   const { colors } = useAppTheme();
-  const { name, confirmed, indexUsed } = player;
-  const working = handicapWorking(indexUsed, card, allowancePct);
-  const [course, playing] = [working.courseHandicap, working.playingHandicap].map(formatHandicap);
-  const index = formatIndex(indexUsed);
+  const { name } = player;
   const status = statusOf(player);
-  const spoken = index ? `index ${index}, course handicap ${course}` : 'no index';
   return (
     <View style={[styles.row, isMe && { backgroundColor: colors.highlight }]}>
       <Tap
-        aria-label={`${name}: ${spoken}, playing handicap ${playing}. ${status}`}
+        aria-label={[`${name}: ${spoken}`, status, note].filter(Boolean).join('. ')}
         onPress={() => onExplain(player)}
         style={styles.player}
       >
-        <Icon
-          path={confirmed ? mdiCheckCircle : mdiClockOutline}
-          size={22}
-          color={confirmed ? 'fairway' : 'onPending'}
-        />
+        <Icon {...markOf(player)} size={22} />
         <View style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {name}
-            {(isMe || player.kind === 'guest') && <Text variant="detail">{isMe ? ' you' : ' guest'}</Text>}
+            {isMe && <Text variant="detail"> you</Text>}
           </Text>
           <Text variant="detail" tabular>
-            {index ? `${index} → ${course} → ` : 'No index → '}
-            <Text variant="strong">{playing}</Text>
+            {`${from} → `}
+            <Text variant="strong">{figure}</Text>
           </Text>
+          {note !== '' && <Text variant="caption">{note}</Text>}
           {player.awaitsAdmin && (
             <Text variant="caption" color="onPending">
               {status}

@@ -1,23 +1,22 @@
 import type { ReactElement } from 'react';
 import { Card, Notice, Row, Sheet, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
-import { holesOf, playedCardOf } from '@/golf/contest';
+import { type Game, teesOf } from '@/golf/contest';
 import type { Golfer } from '@/golf/types';
 import { workingSteps } from '@/golf/workingSteps';
 
 interface Props {
   round: Round;
-  player: Pick<Golfer, 'name' | 'indexUsed' | 'courseHandicap' | 'teeId'>;
+  player: Golfer;
   onClose: () => void;
 }
 
-export function WorkingSteps({ round, player }: Omit<Props, 'onClose'>): ReactElement {
-  const { steps, strokes } = workingSteps(
-    player,
-    playedCardOf(round, player),
-    round.allowancePct,
-    holesOf(round),
-  );
+export function WorkingSteps({
+  round,
+  player,
+  game,
+}: Omit<Props, 'onClose'> & { game?: Game }): ReactElement {
+  const { steps, strokes } = workingSteps(round, player, game);
   return (
     <>
       <Card flush>
@@ -44,7 +43,7 @@ export function HandicapWorking({ round, player, onClose }: Props): ReactElement
   return (
     <Sheet
       title={`Playing handicap for ${player.name}`}
-      subtitle={`${round.courseName} · ${round.teeName}`}
+      subtitle={`${round.courseName} · ${teesOf(round, player).teeName}`}
       onClose={onClose}
     >
       <WorkingSteps round={round} player={player} />

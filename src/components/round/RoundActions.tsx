@@ -26,11 +26,9 @@ export function RoundActions({ data: { round, scores, isAdmin } }: { data: Round
   const actions: Action[] = [];
   const offer = (label: string, icon: string, onPress: () => void) => actions.push({ label, icon, onPress });
 
-  if (isAdmin && state !== 'completed') {
-    if (groupId)
-      offer('Invite', mdiAccountPlus, () => navigation.navigate('Invite', { id: groupId, roundId: id }));
-    offer('Edit', mdiPencilOutline, () => navigation.navigate('EditRound', { id }));
-  }
+  if (isAdmin && groupId && state !== 'completed')
+    offer('Invite', mdiAccountPlus, () => navigation.navigate('Invite', { id: groupId, roundId: id }));
+  if (isAdmin) offer('Edit', mdiPencilOutline, () => navigation.navigate('EditRound', { id }));
   if (isAdmin && state === 'upcoming') offer('Start round', mdiPlay, () => submit('startRound', id, {}));
   if (isAdmin && state === 'live') {
     offer('End round', mdiFlagCheckered, () => navigation.navigate('EndRound', { id }));

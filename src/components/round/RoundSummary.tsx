@@ -1,28 +1,49 @@
-import { mdiCalendarClock, mdiGolf, mdiTrophyOutline } from '@mdi/js';
+import { mdiCalendarClock, mdiGolf, mdiShareVariant } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, Row } from '@/components/common';
+import { Card, Row, toast } from '@/components/common';
 import { WeatherLine } from '@/components/round/WeatherLine';
 import { teeTimeText } from '@/components/round/wording';
-import { gameWording } from '@/components/setup/wording';
+import { RowButton } from '@/components/setup/RowButton';
 import { playersOf } from '@/contract/players';
-import type { Round } from '@/contract/records';
-import { coursePar } from '@/golf/card';
+import { playedCardOf } from '@/golf/contest';
+import { isShotgun } from '@/golf/draw';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
-import { teeFigures } from '@/presenters/course/listing';
+import { cardFigures } from '@/presenters/course/listing';
+import { teeSheetText, venueText } from '@/presenters/setup/teeSheet';
+import { shareText } from '@/services/device/share';
+import type { RoundData } from '@/services/store/roundData';
+import { RoundGames } from './RoundGames';
 
 /** When, where and what is played. */
-export function RoundSummary({ round }: { round: Round }): ReactElement {
+export function RoundSummary({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
-  const { card } = round;
+  const { round } = data;
   const players = counted(playersOf(round).length, 'player');
+  const field = round.foursomes.length > 1 ? `${players} in ${round.foursomes.length} foursomes` : players;
+  const share = () =>
+    shareText(teeSheetText(round)).then(
+      (how) => how === 'copied' && toast('Tee sheet copied'),
+      (error: Error) => toast(error.message),
+    );
   return (
     <Card flush>
       <Row
         icon={mdiCalendarClock}
         title={teeTimeText(round.teeTime)}
-        subtitle={round.foursomes.length > 1 ? `${players} in ${round.foursomes.length} foursomes` : players}
+        subtitle={isShotgun(round) ? `Shotgun start · ${field}` : field}
+        control={
+          round.groupId &&
+          !round.result && (
+            <RowButton
+              icon={mdiShareVariant}
+              label="Tee sheet"
+              aria-label="Share tee sheet"
+              onPress={() => void share()}
+            />
+          )
+        }
       />
       {round.state === 'upcoming' && (
         <View style={styles.weather}>
@@ -31,11 +52,11 @@ export function RoundSummary({ round }: { round: Round }): ReactElement {
       )}
       <Row
         icon={mdiGolf}
-        title={`${round.courseName} · ${round.teeName}`}
-        subtitle={`Par ${coursePar(card)} · ${teeFigures(card)}`}
+        title={venueText(round)}
+        subtitle={cardFigures(playedCardOf(round, {}))}
         onPress={() => navigation.navigate('Course', { id: round.courseId })}
       />
-      <Row icon={mdiTrophyOutline} {...gameWording(round)} />
+      <RoundGames data={data} />
     </Card>
   );
 }

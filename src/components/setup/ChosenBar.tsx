@@ -6,6 +6,8 @@ import { space } from '@/theme';
 
 interface Props {
   name: string;
+  /** The course has other tees that they could play from. */
+  offersTees: boolean;
   onIndex: () => void;
   /** Left out for a player who must stay. */
   onTakeOut?: () => void;
@@ -13,7 +15,7 @@ interface Props {
 }
 
 /** What can be done with the player who was tapped. */
-export function ChosenBar({ name, onIndex, onTakeOut, onClose }: Props): ReactElement {
+export function ChosenBar({ name, offersTees, onIndex, onTakeOut, onClose }: Props): ReactElement {
   return (
     <Card feature aria-label={`${name} is chosen`} style={styles.bar}>
       <View role="status" style={styles.words}>
@@ -24,7 +26,12 @@ export function ChosenBar({ name, onIndex, onTakeOut, onClose }: Props): ReactEl
           Tap a new place
         </Text>
       </View>
-      <Button variant="onFeature" label="Index" onPress={onIndex} style={styles.button} />
+      <Button
+        variant="onFeature"
+        label={offersTees ? 'Index\nor tees' : 'Index'}
+        onPress={onIndex}
+        style={styles.button}
+      />
       {onTakeOut && <Button variant="onFeature" label="Take out" onPress={onTakeOut} style={styles.button} />}
       <IconButton icon={mdiClose} color="onFeature" label="Cancel" onPress={onClose} />
     </Card>

@@ -1,4 +1,4 @@
-import { mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
+import { mdiEqual, mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text, toast } from '@/components/common';
@@ -6,6 +6,8 @@ import { personKey } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
 import { rulesOf } from '@/golf/formats';
+import { evenedUp } from '@/presenters/setup/plan';
+import { isUneven } from '@/presenters/setup/warnings';
 import type { Candidate } from '@/presenters/setup/roster';
 import { redrawn } from '@/presenters/setup/foursomes';
 import { space } from '@/theme';
@@ -35,6 +37,14 @@ export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Roun
       <Text variant="caption" style={styles.hint}>
         {drawHint(draft)}
       </Text>
+      {isUneven(plan) && (
+        <Button
+          variant="tonal"
+          icon={mdiEqual}
+          label="Even up"
+          onPress={() => onChange({ foursomes: evenedUp(plan) })}
+        />
+      )}
       {canMix && <Button variant="outlined" icon={mdiScaleBalance} label="Balance" onPress={balance} />}
       {canMix && <Button variant="outlined" icon={mdiShuffleVariant} label="Shuffle" onPress={shuffle} />}
     </View>
@@ -42,6 +52,12 @@ export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Roun
 }
 
 const styles = StyleSheet.create({
-  tools: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  hint: { flex: 1 },
+  tools: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'flex-end',
+    alignItems: 'center',
+    gap: space.sm,
+  },
+  hint: { flex: 1, minWidth: 64 },
 });

@@ -2,24 +2,18 @@ import { mdiAlertOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Card, Icon, ToggleRow } from '@/components/common';
 import { formats, type FormatId } from '@/golf/formats';
-
-export interface FormatOption {
-  id: FormatId;
-  /** Takes the place of the format's own. */
-  summary?: string;
-  /** Why it does not fit the field. */
-  misfit?: string | null;
-}
+import type { FormatChoice } from '@/presenters/setup/games';
 
 interface Props {
-  options: FormatOption[];
+  options: FormatChoice[];
+  label?: string;
   value: FormatId;
   onChange: (format: FormatId) => void;
 }
 
-export function FormatList({ options, value, onChange }: Props): ReactElement {
+export function FormatList({ options, label = 'Format', value, onChange }: Props): ReactElement {
   return (
-    <Card flush aria-label="Format">
+    <Card flush aria-label={label}>
       {options.map(({ id, summary = formats[id].summary, misfit }) => (
         <ToggleRow
           key={id}

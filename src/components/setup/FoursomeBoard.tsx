@@ -131,6 +131,7 @@ export function FoursomeBoard({
       {chosen && (
         <ChosenBar
           name={chosen.name}
+          offersTees={Object.keys(plan.tees).length > 1}
           onIndex={() => {
             setChosenKey(undefined);
             onPressIndex(chosen);

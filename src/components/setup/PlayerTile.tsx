@@ -1,7 +1,7 @@
 import { mdiDragVertical } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Icon, StackedName, Tap, Text } from '@/components/common';
+import { Icon, Tap, Text } from '@/components/common';
 import type { Place } from '@/presenters/setup/foursomes';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { board, lifting } from './boardLayout';
@@ -11,8 +11,8 @@ import type { DragHandlers } from './usePlayerDrag';
 
 export interface TileWording {
   name: string;
-  index: string;
-  spokenIndex: string;
+  /** Their handicap and tees. */
+  detail: string;
   /** Their pair or place in the tee order, where the format has one. */
   mark?: { short: string; spoken: string };
 }
@@ -23,7 +23,9 @@ interface Props extends Place, TileWording {
   onPress: (place: Place) => void;
 }
 
-export function TileFace({ name, index, mark }: TileWording): ReactElement {
+const LONG_NAME = 11;
+
+export function TileFace({ name, detail, mark }: TileWording): ReactElement {
   return (
     <>
       <Icon path={mdiDragVertical} size={18} color="faint" />
@@ -32,18 +34,19 @@ export function TileFace({ name, index, mark }: TileWording): ReactElement {
           {mark.short}
         </Text>
       )}
-      {name.length > (mark ? 7 : 9) ? (
-        <View style={tileStyles.name}>
-          <StackedName name={name} />
-        </View>
-      ) : (
-        <Text {...confined} variant="strong" numberOfLines={1} style={tileStyles.name}>
+      <View style={tileStyles.name}>
+        <Text
+          {...confined}
+          variant={name.length > LONG_NAME ? 'label' : 'strong'}
+          numberOfLines={1}
+          style={tileStyles.nameLine}
+        >
           {name}
         </Text>
-      )}
-      <Text variant="detail" {...confined}>
-        {index}
-      </Text>
+        <Text {...confined} variant="caption" numberOfLines={1} style={tileStyles.detailLine}>
+          {detail}
+        </Text>
+      </View>
     </>
   );
 }
@@ -56,7 +59,7 @@ export const PlayerTile = memo(function PlayerTile(props: Props) {
   return (
     <Liftable place={place} drag={drag} style={[tileStyles.place, look === 'lifted' && tileStyles.lifted]}>
       <Tap
-        aria-label={[wording.name, wording.spokenIndex, wording.mark?.spoken].filter(Boolean).join(', ')}
+        aria-label={[wording.name, wording.detail, wording.mark?.spoken].filter(Boolean).join(', ')}
         aria-pressed={look === 'chosen'}
         onPress={() => drag.isDragging() || onPress(place)}
         style={[
@@ -80,11 +83,13 @@ export const tileStyles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: space.xs,
-    paddingRight: space.sm,
+    paddingRight: space.xs,
     borderWidth: 2,
     borderRadius: radius.chip,
   },
   lifted: { opacity: 0.3 },
   name: { flex: 1 },
+  nameLine: { lineHeight: 19 },
+  detailLine: { lineHeight: 15 },
   grip: { position: 'absolute', top: -2, bottom: -2, left: -2, width: lifting.gripWidth },
 });

@@ -16,7 +16,7 @@ import { keysIn } from '@/presenters/setup/foursomes';
 import { newId } from '@/services/ids';
 import { space } from '@/theme';
 import type { FormSheetProps } from './form';
-import { indexWording } from './wording';
+import { playerDetail } from './wording';
 
 interface Props extends FormSheetProps {
   recent: Round[];
@@ -150,9 +150,9 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
           <PlayerRow
             playerKey={player.playerKey}
             name={player.name}
-            index={indexWording(player)}
+            index={playerDetail(plan, player)}
             plays={playing.includes(player.playerKey)}
-            hasScores={player.hasScores}
+            hasScores={player.hasScores && playing.includes(player.playerKey)}
             onToggle={toggle}
           />
         )}

@@ -3,35 +3,45 @@ import { useCallback, useMemo, useRef, useState, type ReactElement, type ReactNo
 import type { ScrollView } from 'react-native';
 import { Button, Heading, IconButton, Notice, Page, toast, type PageAction } from '@/components/common';
 import type { Round } from '@/contract/records';
+import { gamesOf, MAIN_GAME } from '@/golf/contest';
+import { rulesOf } from '@/golf/formats';
 import { counted } from '@/golf/words';
 import { type Draft, withPlayer } from '@/presenters/setup/draft';
-import type { Candidate } from '@/presenters/setup/roster';
+import { firstProblem } from '@/presenters/setup/plan';
 import { recentOf } from '@/presenters/setup/suggestion';
 import { DrawTools } from './DrawTools';
-import type { FormProps, SheetName } from './form';
+import { ExtrasSheet } from './ExtrasSheet';
+import type { FormProps, OpenSheet } from './form';
 import { FoursomeBoard } from './FoursomeBoard';
 import { GameSheet } from './GameSheet';
-import { IndexSheet } from './IndexSheet';
+import { HandicapSheet } from './HandicapSheet';
 import { NameSheet } from './NameSheet';
 import { PasteSheet } from './PasteSheet';
 import { PlayersSheet } from './PlayersSheet';
+import { ScratchWarning } from './ScratchWarning';
 import { SettingsCard } from './SettingsCard';
 import { StartHoleSheet } from './StartHoleSheet';
 import { TimeSheet } from './TimeSheet';
 import { titleOf } from './wording';
 
-/** A sheet by its name, or by what it is opened on. */
-type Open = SheetName | { nth: number } | { player: Candidate } | { list: string };
-
-/** Where each problem is mended, unless that is on the page itself. */
-const sheetFor: Partial<Record<keyof Draft, SheetName>> = {
-  name: 'name',
-  teeTime: 'time',
-  teeIntervalMinutes: 'time',
-  courseId: 'course',
-  allowancePct: 'game',
-  houseRules: 'game',
-};
+/** Where the problem at this path is mended, unless that is on the page itself. */
+function sheetFor(draft: Draft, path: string): OpenSheet | undefined {
+  const [part, nth] = path.split('.');
+  const ofGame = (gameId = MAIN_GAME): OpenSheet => (gameId === MAIN_GAME ? 'game' : { extra: { gameId } });
+  const sheets: Partial<Record<string, OpenSheet>> = {
+    name: 'name',
+    teeTime: 'time',
+    teeIntervalMinutes: 'time',
+    courseId: 'course',
+    allowancePct: 'game',
+    options: 'game',
+    stake: 'game',
+    houseRules: ofGame(gamesOf(draft).find((game) => rulesOf(game).usesHouseRules)?.id),
+    sideGames: ofGame(draft.sideGames[Number(nth)]?.id),
+    awards: { extra: 'awards' },
+  };
+  return sheets[part];
+}
 
 interface Props extends FormProps {
   subtitle: string;
@@ -41,6 +51,8 @@ interface Props extends FormProps {
   history: Round[];
   /** Gives the name a row with this beneath it, for a tournament whose name is only a guess. */
   nameNote?: string;
+  /** A group is made along with the round, and is named with it. */
+  makesGroup?: boolean;
   notice?: ReactNode;
   firstRow?: ReactNode;
   children?: ReactNode;
@@ -50,22 +62,22 @@ interface Props extends FormProps {
 export function RoundForm({ plan, onChange, subtitle, action, history, ...extras }: Props): ReactElement {
   const { draft, problems } = plan;
   const listRef = useRef<ScrollView>(null);
-  const [open, setOpen] = useState<Open>();
+  const [open, setOpen] = useState<OpenSheet>();
   const onPressStart = useCallback((nth: number) => setOpen({ nth }), []);
   const sheet = { plan, onChange, onClose: () => setOpen(undefined) };
   const recent = useMemo(() => recentOf(history), [history]);
 
   function finish() {
-    const [field, problem] = Object.entries(problems).find(([, message]) => message) ?? [];
+    const [path = '', problem] = firstProblem(plan) ?? [];
     if (!problem) return action.onPress();
     listRef.current?.scrollTo({ y: 0 });
-    const mendedIn = sheetFor[field?.split('.')[0] as keyof Draft];
+    const mendedIn = sheetFor(draft, path);
     if (mendedIn) setOpen(mendedIn);
     else toast(problem);
   }
 
-  function saveIndex({ playerKey }: Candidate, index: number | null) {
-    onChange({ players: withPlayer(draft.players, playerKey, { indexUsed: index }) });
+  function closeWith(changes?: Partial<Draft>) {
+    if (changes) onChange(changes);
     setOpen(undefined);
   }
 
@@ -82,6 +94,7 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
         onPressIndex={(player) => setOpen({ player })}
       >
         {extras.notice}
+        {!plan.saved && <ScratchWarning plan={plan} onMend={(player) => setOpen({ player })} />}
         <SettingsCard
           {...{ plan, onChange }}
           nameNote={extras.nameNote}
@@ -108,19 +121,23 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
         <DrawTools {...{ plan, onChange, recent }} />
       </FoursomeBoard>
 
-      {open === 'name' && <NameSheet {...sheet} />}
+      {open === 'name' && <NameSheet {...sheet} namesGroup={extras.makesGroup} />}
       {open === 'time' && <TimeSheet {...sheet} />}
-      {open === 'game' && <GameSheet {...sheet} />}
+      {open === 'game' && <GameSheet {...sheet} recent={recent} />}
       {open === 'players' && <PlayersSheet {...sheet} recent={recent} onList={(list) => setOpen({ list })} />}
       {open === 'paste' && <PasteSheet {...sheet} />}
       {typeof open === 'object' && (
         <>
           {'list' in open && <PasteSheet {...sheet} firstText={open.list} />}
+          {'extra' in open && <ExtrasSheet {...sheet} {...open} recent={recent} onDone={closeWith} />}
           {'nth' in open && <StartHoleSheet {...sheet} nth={open.nth} />}
           {'player' in open && (
-            <IndexSheet
+            <HandicapSheet
+              plan={plan}
               player={open.player}
-              onSave={(index) => saveIndex(open.player, index)}
+              onSave={(changed) =>
+                closeWith({ players: withPlayer(draft.players, open.player.playerKey, changed) })
+              }
               onClose={sheet.onClose}
             />
           )}

@@ -1,10 +1,12 @@
-import { clockText } from '@/components/round/wording';
-import type { Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw';
-import { formats, type GameChoice, rulesOf } from '@/golf/formats';
-import { formatIndex, ordinal } from '@/golf/notation';
+import { type GameChoice, rulesOf } from '@/golf/formats';
+import { distinctName } from '@/golf/names';
+import { ordinal } from '@/golf/notation';
+import { FOURSOME_SIZE } from '@/golf/types';
 import { counted } from '@/golf/words';
+import { clockText } from '@/presenters/agenda/times';
 import type { Draft } from '@/presenters/setup/draft';
+import { handicapText } from '@/presenters/setup/handicaps';
 import type { Plan } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
 import type { CardWording } from './FoursomeCard';
@@ -12,50 +14,55 @@ import type { TileWording } from './PlayerTile';
 
 export const titleOf = ({ name }: Draft): string => name.trim() || 'No name yet';
 
-/** The title and subtitle of the row that says what is played. */
-export function gameWording({
-  format,
-  allowancePct,
-  houseRules,
-}: Pick<Round, 'format' | 'allowancePct' | 'houseRules'>): { title: string; subtitle: string } {
-  const { name, summary } = formats[format];
-  return {
-    title: `${name} · ${allowancePct}% handicap`,
-    subtitle:
-      rulesOf({ format }).usesHouseRules && houseRules
-        ? `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`
-        : summary,
-  };
+export function spacingText({ draft, startHoles }: Plan): string {
+  if (draft.teeIntervalMinutes > 0) return `${counted(draft.teeIntervalMinutes, 'minute')} between foursomes`;
+  return draft.shotgun || new Set(startHoles).size > 1 ? 'Shotgun start' : 'One time for all foursomes';
 }
 
-export function indexWording({ indexUsed, hasAccount }: Candidate, none = '–'): string {
-  if (indexUsed !== null) return formatIndex(indexUsed);
-  return hasAccount ? none : 'guest';
+/** "Index 12.4", and "· Red" for a player with their own tees. */
+export const playerDetail = ({ tees }: Plan, player: Candidate): string =>
+  [handicapText(player), ...(player.teeId ? [tees[player.teeId].teeName] : [])].join(' · ');
+
+function markOf(game: GameChoice, position: number, size: number): TileWording['mark'] {
+  const { teams, isMatch, usesPicks } = rulesOf(game);
+  const lettered = (kind: string, isFirst: boolean) => ({
+    short: isFirst ? 'A' : 'B',
+    spoken: `${kind} ${isFirst ? 'A' : 'B'}`,
+  });
+  if (teams === 'pairs') return lettered('pair', position < 2);
+  if (isMatch) return lettered('match', size < FOURSOME_SIZE || position % 2 === 0);
+  return usesPicks ? { short: String(position + 1), spoken: `tees off ${ordinal(position + 1)}` } : undefined;
 }
 
-function markOf(game: GameChoice, position: number): TileWording['mark'] {
-  const pair = position < 2 ? 'A' : 'B';
-  if (rulesOf(game).teams === 'pairs') return { short: pair, spoken: `pair ${pair}` };
-  if (!rulesOf(game).usesPicks) return undefined;
-  return { short: String(position + 1), spoken: `tees off ${ordinal(position + 1)}` };
-}
+/** The game that the order of players matters to: the main one, or else the first such side game. */
+const orderedGame = (draft: Draft): GameChoice =>
+  [draft, ...draft.sideGames].find((game) => markOf(game, 0, FOURSOME_SIZE)) ?? draft;
 
 /** What the marks on the tiles mean, or else how to move a player. */
-export function drawHint(game: GameChoice): string {
-  if (rulesOf(game).teams === 'pairs') return 'Each row is a pair.';
-  return rulesOf(game).usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
+export function drawHint(draft: Draft): string {
+  const { teams, isMatch, usesPicks } = rulesOf(orderedGame(draft));
+  if (teams === 'pairs') return 'Each row is a pair.';
+  if (isMatch) return 'A plays A, and B plays B.';
+  return usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
 }
 
-export function cardsOf({ draft, draw, startHoles, problems }: Plan, profileId: string): CardWording[] {
+export function cardsOf(plan: Plan, profileId: string): CardWording[] {
+  const { draft, draw, startHoles, problems } = plan;
+  const game = orderedGame(draft);
   const interval = problems.teeIntervalMinutes ? 0 : draft.teeIntervalMinutes;
   return draw.map((players, nth) => ({
     teeTime: clockText(foursomeTeeTime(draft.teeTime, nth, interval)),
     startHole: startHoles[nth],
     tiles: players.map((player, position) => ({
-      name: player.profileId === profileId ? 'You' : player.name,
-      index: indexWording(player),
-      spokenIndex: indexWording(player, 'no index'),
-      mark: markOf(draft, position),
+      name:
+        player.profileId === profileId
+          ? 'You'
+          : distinctName(
+              player.name,
+              players.filter((other) => other !== player).map(({ name }) => name),
+            ),
+      detail: playerDetail(plan, player),
+      mark: markOf(game, position, players.length),
     })),
   }));
 }

@@ -1,5 +1,4 @@
-import { gamesOf, holesOf, usesPicks } from '@/golf/contest';
-import { rulesOf } from '@/golf/formats';
+import { holesOf, usesHouseRules, usesPicks } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import { administeredGroup, administeredRound } from '../access';
 import { scoresOf } from '../cells';
@@ -35,7 +34,7 @@ function arranged(
   const drawn: Round = {
     ...start,
     ...details,
-    houseRules: gamesOf(details).some((game) => rulesOf(game).usesHouseRules) ? details.houseRules : null,
+    houseRules: usesHouseRules(details) ? details.houseRules : null,
     courseName: venue.courseName,
     teeName,
     card,

@@ -3,6 +3,7 @@ import { playableTees } from '@/contract/teeCards';
 import { coursePar } from '@/golf/card';
 import { inNameOrder, matchesSearch } from '@/golf/names';
 import { oldestFirst } from '@/golf/stats/playedRound';
+import type { Card } from '@/golf/types';
 
 /** The tees of the latest round on each course, by course id, with the latest course first. */
 export function lastTees(rounds: readonly Round[]): Map<string, string> {
@@ -56,6 +57,10 @@ export function listCourses(
 
 export const courseSummary = (course: Course): string =>
   `${course.town} · ${course.holes} holes · Par ${coursePar(course)}`;
+
+/** "Par 72 · 71.2 / 128". */
+export const cardFigures = (card: Card): string =>
+  `Par ${coursePar(card)} · ${teeFigures(card.unrated ? {} : card)}`;
 
 /** "71.2 / 128". */
 export const teeFigures = ({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): string =>

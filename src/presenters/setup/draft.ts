@@ -38,18 +38,23 @@ export interface Draft extends Omit<RoundSettings, keyof Venue>, Venue {
   newGuests: Record<string, string>;
   /** By player key: only what is set for this round. Otherwise everyone has their latest index and usual tees. */
   players: Record<string, DraftPlayer>;
+  /** The pars of the card on which the awards' holes were chosen. */
+  awardPars?: number[];
   /** Of the group that is made along with the round, where the organiser has typed one. */
   groupName?: string;
   /** The round being edited takes its course's corrected card. */
   refreshCard?: boolean;
 }
 
+/** What is played until something else is chosen. */
+export const PLAIN_GAME = { format: 'stroke', options: {} } as const;
+
 const DEFAULT_HOUSE_RULES = { holeWinPts: 2, birdiePts: 1 };
 
 /** Stroke play with nobody in it, and every other setting at its default. */
 export const blankDraft = (given: Pick<Draft, 'name' | 'teeTime' | keyof Venue>): Draft => ({
   ...(getDefaults(roundSettingsSchema) as unknown as RoundSettings),
-  format: 'stroke',
+  ...PLAIN_GAME,
   houseRules: DEFAULT_HOUSE_RULES,
   foursomes: [],
   shotgun: false,
@@ -67,6 +72,7 @@ const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string): Draft => ({
     ...((startHole !== holesOf(round)[0] || isShotgun(round) || round.state === 'live') && { startHole }),
     playerKeys: playerRefs.map(keyOf),
   })),
+  awardPars: round.card.par,
   shotgun: isShotgun(round),
   newGuests: {},
   players: {},

@@ -1,6 +1,7 @@
 import { detailsIn, withArrivals, without } from '@/contract/apply/rebase';
 import { applyCommand, parseCommand } from '@/contract/commands';
 import { isSame } from '@/contract/isSame';
+import { playersOf, withRefs } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { parseOrRefuse } from '@/contract/schemas/parse';
@@ -24,6 +25,12 @@ export function roundAfter(view: View, seen: Round, asked: RoundDetailsInput & R
     if (error instanceof Refusal) return error;
     throw error;
   }
+}
+
+/** The round as its editor has seen it: as it is now, but for the parts that they have `changedFrom`. */
+export function asSeen(round: Round, changedFrom: Partial<Round>): Round {
+  const today = new Map(playersOf(round).map((ref) => [ref.playerKey, ref]));
+  return withRefs({ ...round, ...changedFrom }, (ref) => today.get(ref.playerKey) ?? ref);
 }
 
 /** A player with no tees or strokes of their own has null in an edit, and nothing in a round. */

@@ -9,9 +9,13 @@ import {
   TOO_MANY_PLAYERS,
 } from '@/contract/schemas/round';
 import { playableTees, teeCardOf, teeCardsIn } from '@/contract/teeCards';
-import { gamesOf, holesOf, type TeeCard } from '@/golf/contest';
+import { holesOf, type TeeCard, usesHouseRules } from '@/golf/contest';
 import { type GameChoice, rulesOf } from '@/golf/formats';
 import { fieldProblem, foursomeProblem, gameProblem, optionProblem } from '@/golf/gameFit';
+import { cardForNine } from '@/golf/nines';
+import { formatMoney } from '@/golf/notation';
+import type { Award, Card } from '@/golf/types';
+import { awardsMoved } from './awards';
 import type { Draft, DraftFoursome } from './draft';
 import { keysIn, patched, refitted, sizesOf, startHoles } from './foursomes';
 import { asRefInput, rosterOf, type Candidate, type Setting } from './roster';
@@ -30,6 +34,8 @@ export interface Plan {
   draw: Candidate[][];
   /** By id: the tees that can be played from. Empty until a course is chosen. */
   tees: Record<string, TeeCard>;
+  /** Of the whole course from the round's tees, once they are chosen. */
+  card: Card | undefined;
   /** The numbers of the holes played. */
   holes: readonly number[];
   startHoles: number[];
@@ -37,6 +43,8 @@ export interface Plan {
   saved: boolean;
   /** Play has begun, or is over. */
   live: boolean;
+  /** Those that the group has kept from earlier rounds. */
+  groupAwards: Award[];
   problems: Problems;
 }
 
@@ -68,14 +76,15 @@ export const evenedUp = (
 ): DraftFoursome[] => refitted(from, game, playersFor(plan, keysIn(from)));
 
 function settingsOf(draft: Draft): RoundSettings {
-  const usesHouseRules = gamesOf(draft).some((game) => rulesOf(game).usesHouseRules);
   return settingsIn({
     ...draft,
     courseId: draft.courseId ?? '',
     teeId: draft.teeId ?? '',
-    houseRules: usesHouseRules ? draft.houseRules : null,
+    houseRules: usesHouseRules(draft) ? draft.houseRules : null,
   });
 }
+
+const STAKE_PROBLEM = `Enter a stake such as 5 or 2.50, up to ${formatMoney(LIMITS.stakeCents)}.`;
 
 function problemsOf(draft: Draft, hasVenue: boolean, holeCount: number): Problems {
   const { teeId, ...found } = fieldProblems(roundSettingsSchema, settingsOf(draft));
@@ -86,8 +95,10 @@ function problemsOf(draft: Draft, hasVenue: boolean, holeCount: number): Problem
     `sideGames.${nth}.options`,
     gameProblem(draft, game, holeCount, sizes) ?? undefined,
   ]);
+  const stakes = Object.keys(found).filter((path) => path.endsWith('stake.cents'));
   return {
     ...found,
+    ...Object.fromEntries(stakes.map((path) => [path, STAKE_PROBLEM])),
     teeTime: found.teeTime && 'Choose a date and a tee time.',
     courseId: hasVenue ? undefined : 'Choose a course first.',
     options: optionProblem(draft, holeCount) ?? undefined,
@@ -101,6 +112,13 @@ export const problemAt = (problems: Problems, ...paths: string[]): string | unde
   Object.entries(problems).find(
     ([key, problem]) => problem && paths.some((path) => `${key}.`.startsWith(`${path}.`)),
   )?.[1];
+
+/** The path and the message of the first thing to mend, if there is one. */
+export const firstProblem = ({ problems }: Plan): [string, string | undefined] | undefined =>
+  Object.entries(problems).find(([, problem]) => problem);
+
+/** The card of the holes played, from the round's tees. */
+export const playedCard = ({ card, draft }: Plan): Card | undefined => card && cardForNine(card, draft.nine);
 
 function teesFor({ courseId, refreshCard }: Draft, { round, courses }: PlanSetting): Plan['tees'] {
   const course: Course | undefined = courses[courseId ?? ''];
@@ -135,16 +153,25 @@ export function planOf(given: Draft, setting: PlanSetting): Plan {
   const roster = rosterOf(setting, given, { tees, holes });
   const saved = !!round;
   const foursomes = foursomesToday({ draft: given, roster, saved }, setting);
-  const draft = { ...given, nine, foursomes, shotgun: given.shotgun && given.teeIntervalMinutes === 0 };
+  const draft = {
+    ...given,
+    nine,
+    foursomes,
+    awards: awardsMoved(given.awards, given.awardPars, chosen?.card.par),
+    awardPars: chosen?.card.par,
+    shotgun: given.shotgun && given.teeIntervalMinutes === 0,
+  };
   return {
     draft,
     roster,
     draw: foursomes.map(({ playerKeys }) => playerKeys.map((key) => roster.get(key)!)),
     tees,
+    card: chosen?.card,
     holes,
     startHoles: startHoles(foursomes, holes, draft.shotgun),
     saved,
     live: saved && round.state !== 'upcoming',
+    groupAwards: setting.group?.awards ?? [],
     problems: problemsOf(draft, !!chosen, holes.length),
   };
 }

@@ -9,7 +9,6 @@ import { readTyped, withJoiners } from './newcomers';
 import { planOf } from './plan';
 import { usualFirst } from './roster';
 import { keysIn, patched, placed, refitted, startHoles } from './foursomes';
-import { guestProblem, soloGames } from './solo';
 import { groupNameFor, groupsRunBy, suggestedDraft } from './suggestion';
 
 const profile = { id: 'ana', displayName: 'Ana Lee', handicapIndex: 12.4, createdAt: '' };
@@ -39,7 +38,12 @@ describe('the suggested tournament', () => {
     [['Cup 1', 'Cup 2', 'Cup 3'], 'Cup 4'],
     [['Day 1 of 2', 'Day 2 of 2'], 'Day 2 of 2'],
   ])('playing the first of %j again gives %s', (names, name) => {
-    const history = names.map((each) => ({ name: each, teeTime: NOON.toISOString(), foursomes: [] }));
+    const history = names.map((each) => ({
+      name: each,
+      teeTime: NOON.toISOString(),
+      foursomes: [],
+      card: {},
+    }));
     expect(suggest({ history, source: history[0] }).name).toBe(name);
   });
 
@@ -192,19 +196,4 @@ test('the group that played last is offered first, and one that the user does no
   }));
   const found = groupsRunBy({ groups, rounds: { ...rounds }, profile: { id: 'me' } } as never);
   expect(found.map(({ id }) => id)).toEqual(['office', 'league', 'idle']);
-});
-
-describe('a solo round', () => {
-  test('offers the games that its players can play', () => {
-    expect([['Ben'], ['Ben', 'Cal'], ['Ben', 'Cal', 'Dee']].map(soloGames)).toEqual([
-      ['stroke'],
-      ['stroke', 'niners', 'sixes'],
-      ['stroke', 'bestBall'],
-    ]);
-  });
-
-  test('takes no guest twice', () => {
-    expect(guestProblem('ben ', ['Ben'])).toBe('Ben is already playing. Add an initial.');
-    expect(guestProblem('Cal', ['Ben'])).toBeUndefined();
-  });
 });

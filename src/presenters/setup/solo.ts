@@ -1,56 +1,81 @@
 import { format as formatDate } from 'date-fns/format';
 import type { CommandBody } from '@/contract/commands';
-import type { Profile } from '@/contract/records';
 import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
-import type { FormatId } from '@/golf/formats';
-import { foursomeProblem } from '@/golf/gameFit';
+import { FORMAT_IDS, rulesOf } from '@/golf/formats';
+import { matchesOf, sidesOf } from '@/golf/formats/sides';
 import { foldText } from '@/golf/names';
-import type { Venue } from './draft';
-import { asRefInput } from './roster';
+import { parseIndex } from '@/golf/notation';
+import type { Records } from '@/services/store/records';
+import { blankDraft, type Draft, PLAIN_GAME, withPlayer } from './draft';
+import { keysIn } from './foursomes';
+import type { FormatChoice } from './games';
+import { detailsOf, type Plan } from './plan';
+import { lastVenue } from './suggestion';
 
-const SOLO_GAMES: FormatId[] = ['stroke', 'niners', 'sixes', 'bestBall'];
+export const soloDraft = (records: Pick<Records, 'rounds' | 'profile'>, now: Date): Draft => ({
+  ...blankDraft({
+    name: 'Round',
+    teeTime: now.toISOString(),
+    ...lastVenue(records, (round) => !round.groupId),
+  }),
+  foursomes: [{ playerKeys: [records.profile.id] }],
+});
 
-export interface SoloDraft extends Venue {
-  id: string;
-  teeTime: Date;
-  format: FormatId;
-  guests: readonly string[];
-  /** A guest's name that is not added yet. */
-  typedName: string;
+/** The games that the user and these guests can play, each with someone or par to beat. */
+export function soloGames(guests: readonly string[]): FormatChoice[] {
+  const names = ['You', ...guests];
+  return FORMAT_IDS.flatMap((id) => {
+    const rules = rulesOf({ format: id });
+    const needsOpponents = rules.acrossField || (rules.teams !== 'none' && !rules.teamWeights);
+    if (!rules.sizes.includes(names.length) || (needsOpponents && sidesOf(rules, names).length < 2))
+      return [];
+    const matches = matchesOf(rules, names).map((sides) =>
+      sides.map((side) => side.join(' and ')).join(' against '),
+    );
+    return { id, summary: rules.isMatch ? `${matches.join(', and ')}.` : undefined };
+  });
 }
 
-export const soloGames = (guests: readonly string[]): FormatId[] =>
-  SOLO_GAMES.filter((format) => foursomeProblem({ format }, [guests.length + 1]) === null);
+/** The chosen game stands while it fits the players. */
+export const withFittingGame = (draft: Draft): Draft =>
+  soloGames(Object.values(draft.newGuests)).some(({ id }) => id === draft.format)
+    ? draft
+    : { ...draft, ...PLAIN_GAME };
 
-/** The chosen game while it fits the players, else stroke play. */
-export const gameOf = ({ format, guests }: SoloDraft): FormatId =>
-  soloGames(guests).includes(format) ? format : 'stroke';
-
-/** Why this name cannot join these guests, if it cannot. */
-export function guestProblem(name: string, guests: readonly string[]): string | undefined {
-  const twin = guests.find((guest) => foldText(guest) === foldText(name));
-  return fieldProblems(guestName, name)[''] ?? (twin && `${twin} is already playing. Add an initial.`);
+export interface TypedGuest {
+  name: string;
+  index: string;
 }
 
-export function soloRound(
-  draft: SoloDraft,
-  { id: profileId, displayName, handicapIndex }: Profile,
-  newId: () => string,
-): CommandBody<'createRound'> {
-  const { id, courseId, teeId, guests, teeTime } = draft;
-  const players = [
-    { playerKey: profileId, profileId, name: displayName, indexUsed: handicapIndex },
-    ...guests.map((name) => ({ playerKey: newId(), profileId: null, name, indexUsed: null })),
-  ];
+/** The draft with this guest in it, or what is wrong with what was typed. */
+export function withGuest(
+  draft: Draft,
+  typed: TypedGuest,
+  key: string,
+): Draft | { problems: Partial<TypedGuest> } {
+  const twin = Object.values(draft.newGuests).find((guest) => foldText(guest) === foldText(typed.name));
+  const name =
+    fieldProblems(guestName, typed.name)[''] ?? (twin && `${twin} is already playing. Add an initial.`);
+  const read = parseIndex(typed.index);
+  if (name || 'problem' in read)
+    return { problems: { name, index: 'problem' in read ? read.problem : undefined } };
   return {
-    id,
-    courseId: courseId ?? '',
-    teeId: teeId ?? '',
-    format: gameOf(draft),
-    groupId: null,
-    name: `${formatDate(teeTime, 'EEEE')} round`,
-    teeTime: teeTime.toISOString(),
-    foursomes: [{ id: newId(), playerRefs: players.map(asRefInput) }],
+    ...draft,
+    foursomes: [{ playerKeys: [...keysIn(draft.foursomes), key] }],
+    newGuests: { ...draft.newGuests, [key]: typed.name.trim() },
+    players: withPlayer(draft.players, key, { indexUsed: read.index }),
   };
 }
+
+export const withoutGuest = ({ foursomes, newGuests }: Draft, key: string): Partial<Draft> => ({
+  foursomes: [{ playerKeys: keysIn(foursomes).filter((other) => other !== key) }],
+  newGuests: Object.fromEntries(Object.entries(newGuests).filter(([other]) => other !== key)),
+});
+
+export const soloRound = (id: string, plan: Plan, newId: () => string): CommandBody<'createRound'> => ({
+  ...detailsOf(plan, newId),
+  id,
+  groupId: null,
+  name: `${formatDate(plan.draft.teeTime, 'EEEE')} round`,
+});
