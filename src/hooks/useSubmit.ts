@@ -1,8 +1,8 @@
 import { useCallback } from 'react';
-import { toast } from '@/components/common';
 import type { CommandBody, CommandType } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
 import { useSession } from './session';
+import { toast } from './useToast';
 
 /** Runs a local change and shows why if it is refused. Returns whether it was made. */
 export function tryChange(change: () => void): boolean {

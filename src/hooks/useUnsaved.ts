@@ -1,8 +1,8 @@
 import { usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { confirm } from '@/components/common';
 import { useAppNavigation } from './routes';
+import { confirm } from './useQuestion';
 
 interface Unsaved {
   /** Runs `close` at once if there is nothing to lose, else once the user agrees. */

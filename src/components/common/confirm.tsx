@@ -1,34 +1,11 @@
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { create } from 'zustand';
+import { useQuestion } from '@/hooks/useQuestion';
 import { radius, space, useAppTheme } from '@/theme';
 import { Button } from './Button';
 import { Cluster } from './Cluster';
 import { Layer } from './Layer';
 import { Text } from './Text';
-
-interface Question {
-  title: string;
-  message?: string;
-  /** Names the deed, such as "Delete round". */
-  confirmLabel: string;
-  cancelLabel?: string;
-  danger?: boolean;
-}
-
-const useQuestion = create<{ open?: Question & { answer: (agreed: boolean) => void } }>(() => ({}));
-
-/** Asks before a step that is hard to undo. A newer question answers an open one with no. */
-export function confirm(question: Question): Promise<boolean> {
-  useQuestion.getState().open?.answer(false);
-  return new Promise((resolve) => {
-    const answer = (agreed: boolean) => {
-      useQuestion.setState({ open: undefined });
-      resolve(agreed);
-    };
-    useQuestion.setState({ open: { ...question, answer } });
-  });
-}
 
 export function OpenQuestion(): ReactElement | null {
   const { colors } = useAppTheme();

@@ -1,30 +1,11 @@
 import type { ReactElement } from 'react';
-import { AccessibilityInfo, StyleSheet, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { create } from 'zustand';
+import { hideToast, useToast } from '@/hooks/useToast';
 import { radius, space, useAppTheme } from '@/theme';
-import type { Action } from './Button';
 import { footerHeight } from './PageFooter';
 import { Tap } from './Tap';
 import { Text } from './Text';
-
-interface Toast {
-  message: string;
-  action?: Pick<Action, 'label' | 'onPress'>;
-}
-
-const useToast = create<{ shown?: Toast }>(() => ({}));
-let timer: ReturnType<typeof setTimeout> | undefined;
-const hide = () => useToast.setState({ shown: undefined });
-
-/** Says something briefly above the footer, in place of the last toast. Taps pass through all but its action. */
-export function toast(message: string, action?: Toast['action']): void {
-  useToast.setState({ shown: { message, action } });
-  // Timed here, since the toast is drawn afresh whenever a sheet opens or closes.
-  clearTimeout(timer);
-  timer = setTimeout(hide, action ? 8000 : 4000);
-  AccessibilityInfo.announceForAccessibility(message);
-}
 
 export function ShownToast(): ReactElement {
   const { colors } = useAppTheme();
@@ -45,7 +26,7 @@ export function ShownToast(): ReactElement {
             <Tap
               style={styles.action}
               onPress={() => {
-                hide();
+                hideToast();
                 action.onPress();
               }}
             >
