@@ -2,6 +2,7 @@ import js from '@eslint/js';
 import reactHooks from 'eslint-plugin-react-hooks';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import noImportCycles from './scripts/noImportCycles.mjs';
 import { hermesRules } from './scripts/hermesRules.mjs';
 
 const tests = [
@@ -17,7 +18,7 @@ const tests = [
 const folder = (names) => ({
   regex: `^(@/|(\\.\\./)+(src/)?)(${names.join('|')})(/|$)`,
   message:
-    'Imports run one way: app → components and hooks → presenters → services → contract → golf; server → contract.',
+    'Imports run one way: app → components → hooks → presenters → services → contract → golf; server → contract.',
 });
 const platform = {
   regex: '^(react|expo|@react|@expo|axios|zustand|idb-keyval|fastify|kysely|node:)',
@@ -37,7 +38,11 @@ export default tseslint.config(
   {
     files: ['**/*.{ts,tsx}'],
     ignores: tests,
-    rules: { '@typescript-eslint/explicit-module-boundary-types': 'error' },
+    plugins: { local: { rules: { 'no-import-cycles': noImportCycles } } },
+    rules: {
+      '@typescript-eslint/explicit-module-boundary-types': 'error',
+      'local/no-import-cycles': 'error',
+    },
   },
   { rules: { '@typescript-eslint/no-unused-vars': ['error', { ignoreRestSiblings: true }] } },
   {
@@ -55,7 +60,8 @@ export default tseslint.config(
   layer(['src/contract/**'], folder([...aboveServices, 'theme', 'services']), platform),
   layer(['src/services/**', 'src/theme/**'], folder(aboveServices)),
   layer(['src/presenters/**'], folder(['app', 'server', 'components', 'hooks'])),
-  layer(['src/components/**', 'src/hooks/**'], folder(['app', 'server'])),
+  layer(['src/hooks/**'], folder(['app', 'server', 'components'])),
+  layer(['src/components/**'], folder(['app', 'server'])),
   layer(['app/**'], folder(['server'])),
   layer(['server/**'], folder(['components', 'hooks', 'theme', 'presenters', 'services'])),
 );
