@@ -1,6 +1,7 @@
 import fc from 'fast-check';
-import { serverForTests } from '../server/testing/fixtures';
-import { history, playOut } from './testing/histories';
+import { NOW, serverForTests } from '../server/testing/fixtures';
+import { startTestServer } from '../server/testing/server';
+import { history, historyWithRestores, playOut } from './testing/histories';
 
 const server = serverForTests();
 const numRuns = Number(process.env.HISTORIES ?? 200);
@@ -13,5 +14,23 @@ test(
       fc.asyncProperty(history, (steps) => playOut(server, steps)),
       { numRuns, seed, endOnFailure: true },
     ),
+  numRuns * 3000,
+);
+
+/** A database of its own keeps each backup small. */
+async function playOutAlone(steps) {
+  const clock = { now: NOW };
+  const own = { clock, ...(await startTestServer({ now: () => clock.now })) };
+  await playOut(own, steps).finally(own.close);
+}
+
+test(
+  `in ${Math.ceil(numRuns / 4)} more with restores, every result and entry also comes back as it was`,
+  () =>
+    fc.assert(fc.asyncProperty(historyWithRestores, playOutAlone), {
+      numRuns: Math.ceil(numRuns / 4),
+      seed,
+      endOnFailure: true,
+    }),
   numRuns * 3000,
 );

@@ -7,8 +7,10 @@ import { submitEdit } from '@/presenters/setup/edit';
 import { itemOf } from '@/services/store/changes';
 import { acceptHeld, enter } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
+import { pull } from '@/services/sync/pages';
 import { card, courseBody, createGroup, DAY, HOUR, keyOf, roundBody } from '../../server/testing/fixtures';
 import { Phone, settle } from './Phone';
+import { backUpInMemory, everythingOf } from './restores';
 
 // Play crowds on to the last holes, so that phones collide and rounds complete.
 const hole = fc.integer({ min: 8, max: 9 });
@@ -45,6 +47,26 @@ export const history = fc.record({
     { minLength: 15, maxLength: 60, size: 'max' },
   ),
 });
+
+/** The same, with a backup taken somewhere and restored once or twice later on. */
+export const historyWithRestores = fc
+  .tuple(
+    history,
+    fc.array(fc.record({ at: fc.nat(60), phone: small, settles: fc.boolean() }), {
+      minLength: 2,
+      maxLength: 3,
+    }),
+  )
+  .map(([plan, events]) => {
+    const steps = [...plan.steps];
+    const inOrder = events
+      .map((event) => ({ ...event, at: event.at % (steps.length + 1) }))
+      .sort((a, b) => a.at - b.at);
+    inOrder.forEach((event, nth) =>
+      steps.splice(event.at + nth, 0, { ...event, kind: nth === 0 ? 'backUp' : 'restore' }),
+    );
+    return { ...plan, steps };
+  });
 
 /** Any other refusal is a fault, and would leave a history with little in it to check. */
 const FAIR_REFUSAL =
@@ -115,6 +137,8 @@ export async function playOut(server, plan) {
   const made = [];
   const reviewed = new Set();
   const sent = [];
+  let goBack;
+  let entriesBeforeRestore;
   const deeds = adminDeeds(scene, reviewed);
 
   const foursomeOf = (phone) =>
@@ -169,6 +193,17 @@ export async function playOut(server, plan) {
     },
     skew: (phone, { ms }) => (phone.skew = ms),
     wait: (_, { ms }) => (server.clock.now += ms),
+    backUp: async () => (goBack = await backUpInMemory(server)),
+    // One phone has seen everything. Unless the server `settles`, play goes on before that phone is heard from.
+    async restore(witness, { settles }) {
+      await pull(witness);
+      const before = await everythingOf(admin);
+      entriesBeforeRestore ??= before.entries[0].entries;
+      await goBack();
+      if (!settles) return;
+      for (const phone of fleet) await pull(phone);
+      expect(await everythingOf(admin)).toEqual(before);
+    },
     admin: (_, { deed }) => tap(fleet[0], deeds[deed]),
   };
   for (const details of plan.steps) {
@@ -177,9 +212,10 @@ export async function playOut(server, plan) {
   }
 
   await admin.send(`${url}/confirmations`, everyone);
-  for (const phone of [...fleet, ...fleet]) await phone.sync();
+  for (const phone of [...fleet, ...fleet, ...(goBack ? fleet : [])]) await phone.sync();
   const round = await admin.read(url);
   const { entries } = await admin.read(`${url}/entries`);
+  if (goBack) expect(entries.slice(0, entriesBeforeRestore.length)).toEqual(entriesBeforeRestore);
   await expectPhonesToMatch(fleet, round, entries);
   expectEveryEntryAccountedFor(made, reviewed, round, entries);
 }
@@ -215,7 +251,7 @@ function expectEveryEntryAccountedFor(made, reviewed, round, entries) {
     expect(valueOf(entry)).toBe(valueOf(item));
     const cell = cellHistories(entries).get(cellKey(entry));
     const fate = {
-      stands: (valueIn(scores, entry) ?? null) === valueOf(entry),
+      stands: valueIn(scores, entry) === valueOf(entry),
       replaced: cell.some((other) => byStamp(other, entry) > 0),
       held: round.heldIds.includes(entry.id) || reviewed.has(entry.id),
     };

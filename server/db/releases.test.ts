@@ -1,18 +1,6 @@
-import { Kysely } from 'kysely';
-import { clusterUrl, createPostgresDatabase, loadDump } from '../testing/database';
+import { openDump } from '../testing/database';
 import { NOW, score } from '../testing/fixtures';
 import { startTestServer } from '../testing/server';
-import { migrate } from './migrations';
-import { postgresDialect } from './postgres';
-import { sqliteDialect } from './sqlite';
-
-async function openDump(name) {
-  const dialect = clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:');
-  const db = new Kysely({ dialect });
-  await loadDump(db, name);
-  await migrate(db);
-  return db;
-}
 
 // What Ana's phone held when the fixture was written.
 const TOKEN = 'CT2NZ4T18BtFh4jMcRlbfLCqQ_-3XCaf';

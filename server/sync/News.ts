@@ -1,5 +1,6 @@
-/** So few that a write which arrives meanwhile hardly waits. Under load, news gathers behind them. */
-const WAKES_PER_TURN = 20;
+/** Polls are woken a few at a time, when nothing else is being done. So under load news gathers, and writes do not wait. */
+const WAKES_PER_TURN = 10;
+const TURN_MS = { idle: 0.3, longestPutOff: 50 };
 
 type Wake = () => void;
 
@@ -10,6 +11,7 @@ export class News {
   closed = false;
   private readonly listeners = new Map<string, Set<Wake>>();
   private readonly due = new Set<Wake>();
+  private wokeAt = -Infinity;
   private turn?: NodeJS.Immediate;
 
   /** Returns the function that stops listening. */
@@ -32,7 +34,7 @@ export class News {
 
   wake(scopeIds: Iterable<string> = this.listeners.keys()): void {
     for (const id of scopeIds) for (const wake of this.listeners.get(id) ?? []) this.due.add(wake);
-    if (this.due.size > 0) this.turn ??= setImmediate(() => this.wakeSome());
+    if (this.due.size > 0) this.turn ??= setImmediate(() => this.wakeSome(0));
   }
 
   close(): void {
@@ -40,13 +42,17 @@ export class News {
     this.wake();
   }
 
-  private wakeSome(): void {
-    let woken = 0;
-    for (const wake of this.due) {
-      if (woken++ === WAKES_PER_TURN) break;
-      this.due.delete(wake);
-      wake();
+  private wakeSome(lastTurnAt: number): void {
+    const now = performance.now();
+    if (this.closed || now - lastTurnAt < TURN_MS.idle || now - this.wokeAt > TURN_MS.longestPutOff) {
+      this.wokeAt = now;
+      let woken = 0;
+      for (const wake of this.due) {
+        if (woken++ === WAKES_PER_TURN) break;
+        this.due.delete(wake);
+        wake();
+      }
     }
-    this.turn = this.due.size > 0 ? setImmediate(() => this.wakeSome()) : undefined;
+    this.turn = this.due.size > 0 ? setImmediate(() => this.wakeSome(now)) : undefined;
   }
 }

@@ -27,7 +27,7 @@ export async function hold(
   const timer = setTimeout(end, seconds * 1000);
   response.once('close', end);
   try {
-    while (!news.closed) {
+    while (!news.closed && !response.destroyed) {
       // Listening starts before each look, so no commit falls between the two.
       const woken = new Promise<void>((resolve) => (wake = resolve));
       const current = await recheck();

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { sql } from 'kysely';
+import { Kysely, sql } from 'kysely';
 import pg from 'pg';
+import { migrate } from '../db/migrations';
 import { connect } from '../db/open';
 import { postgresDialect } from '../db/postgres';
 import { sqliteDialect } from '../db/sqlite';
@@ -22,12 +23,23 @@ export async function createPostgresDatabase(url = clusterUrl) {
   return new URL(name, url).href;
 }
 
+const freshDialect = async () =>
+  clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:');
+
 export async function freshDatabase() {
-  return connect(clusterUrl ? postgresDialect(await createPostgresDatabase()) : sqliteDialect(':memory:'));
+  return connect(await freshDialect());
 }
 
 /** Fills a database that has no tables from one of `db/fixtures`. */
 export async function loadDump(db, name: string) {
   const [, ...statements] = readFileSync(`server/db/fixtures/${name}`, 'utf8').trim().split('\n');
   for (const statement of statements) await sql.raw(statement).execute(db);
+}
+
+/** A released database, brought up to date. */
+export async function openDump(name: string) {
+  const db = new Kysely({ dialect: await freshDialect() });
+  await loadDump(db, name);
+  await migrate(db);
+  return db;
 }

@@ -78,7 +78,10 @@ export class SyncLoop {
     const regained = connected && !this.connected;
     this.connected = connected;
     if (regained) void this.syncNow();
-    else if (!connected) this.status.setState({ problem: 'No connection.' });
+    if (connected) return;
+    this.endHold();
+    this.pace.forgetLine();
+    this.status.setState({ problem: 'No connection.' });
   }
 
   setForeground(foreground: boolean): void {
