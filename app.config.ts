@@ -5,6 +5,7 @@ import { description, version } from './package.json';
 import { withLinks } from './plugins/links';
 import { withNativeFeatures } from './plugins/nativeFeatures';
 import { privacyManifests } from './plugins/privacyManifest';
+import { withStorageLimit } from './plugins/storageLimit';
 import { darkPalette, lightPalette } from './src/theme/palette';
 
 const appId = 'org.golftracker.app';
@@ -61,4 +62,4 @@ const config: ExpoConfig = {
   ],
 };
 
-export default withLinks(withNativeFeatures(config));
+export default withLinks(withNativeFeatures(withStorageLimit(config)));

@@ -2,7 +2,9 @@ import { randomUUID } from 'node:crypto';
 import { UserDisk } from '@/services/storage/UserDisk';
 import { byId, emptyRecords } from '@/services/store/records';
 import { card, DAY, guest, holes, MINUTE, serverForTests } from '../server/testing/fixtures';
+import { androidDisk } from './testing/androidDisk';
 import { MemoryStorage } from './testing/memoryStorage';
+import { pastRoundsLike } from './testing/pastRounds';
 import { Phone, settle } from './testing/Phone';
 import { twoPhones } from './testing/scene';
 
@@ -89,39 +91,7 @@ test('500 rounds of 144 players and a live one fit Android’s limits', async ()
   const template = await played.load();
   const { entries } = await ana.read(`${played.url}/entries`);
 
-  let seed = 1;
-  const random = (below) => (seed = (seed * 48271) % 2147483647) % below;
-  const refs = template.foursomes.flatMap(({ playerRefs }) => playerRefs);
-  const shuffled = (list) =>
-    list
-      .map((item) => [random(1e6), item])
-      .sort(([a], [b]) => a - b)
-      .map(([, item]) => item);
-  const history = holes(500).map(() => {
-    const drawn = shuffled(refs).map((ref) => ({ ...ref, indexUsed: random(360) / 10 }));
-    const strokes = Object.fromEntries(
-      refs.map(({ playerKey }) => [playerKey, holes().map(() => 3 + random(6))]),
-    );
-    return {
-      ...template,
-      id: randomUUID(),
-      foursomes: holes(36).map((n) => ({
-        id: randomUUID(),
-        startHole: 1,
-        playerRefs: drawn.slice(n * 4 - 4, n * 4),
-      })),
-      result: {
-        ...template.result,
-        rows: shuffled(template.result.rows).map((row, i) => ({
-          ...row,
-          gross: 75 + random(40),
-          net: 65 + random(20),
-          rank: i + 1,
-        })),
-        scores: { strokes, picks: {} },
-      },
-    };
-  });
+  const history = pastRoundsLike(template, 500);
   const live = { ...template, state: 'live', endedAt: null, result: null };
   const records = {
     ...emptyRecords(ana.profile),
@@ -129,7 +99,7 @@ test('500 rounds of 144 players and a live one fit Android’s limits', async ()
     entries: { [live.id]: entries },
   };
 
-  const storage = new MemoryStorage();
+  const storage = new MemoryStorage(androidDisk());
   await new UserDisk(storage.open(), ana.profile).writeSnapshot({ records, cursor: 'c' }, 'first');
   expect(storage.bytes).toBeLessThan(4.5 * 1024 * 1024);
   const { rounds, entries: logs } = (await new UserDisk(storage.open(), ana.profile).readSnapshot()).records;

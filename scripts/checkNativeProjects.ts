@@ -41,6 +41,7 @@ const generated: Record<string, RegExp[]> = {
   'ios/ExpoWidgetsTarget/ExpoWidgetsTarget.entitlements': [/<string>group\./],
   'ios/ExpoWidgetsTarget/index.swift': [/NextRound\(\)/, /WidgetLiveActivity\(\)/],
   'ios/Podfile': [/target ["']ExpoWidgetsTarget["']/],
+  'android/gradle.properties': [/AsyncStorage_db_size_in_MB=256/],
   [`${ANDROID}/AndroidManifest.xml`]: [
     /READ_CONTACTS"\/>/,
     /CAMERA"\/>/,

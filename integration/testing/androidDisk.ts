@@ -29,5 +29,11 @@ export function androidDisk(megabytes = 6) {
     set: (key, value) => void write.run(key, value),
     delete: (key) => void remove.run(key),
     keys: () => list.all() as string[],
+    /** Uses up the room with what the app cannot remove. */
+    fill() {
+      expect(() => {
+        for (let nth = 0; ; nth++) write.run(`other/${nth}`, 'x'.repeat(200));
+      }).toThrow('disk is full');
+    },
   };
 }

@@ -125,6 +125,11 @@ export class Phone {
     });
   }
 
+  /** Waits until the server has taken every change. */
+  synced() {
+    return this.seeNo(/^(\d+ (pending|refused)|Not saved)$/);
+  }
+
   /** Waits for a text or a named view, and gives its name with its props. */
   async see(name) {
     const view = await eventually(() => this.find(name, hasWords));

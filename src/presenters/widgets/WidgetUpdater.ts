@@ -104,7 +104,7 @@ export class WidgetUpdater {
     return Promise.all([
       match,
       this.notices(local.deviceValues[REMINDERS_KEY] ? remindersFor(local.view, now) : []),
-      this.widget(widgetTimeline(local.view, now)),
+      this.widget(widgetTimeline(local.view, now, local.trimmed)),
     ]);
   }
 }

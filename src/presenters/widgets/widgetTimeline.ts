@@ -24,7 +24,7 @@ function seasonOf({ groups }: Records, { played }: Agenda, next?: Round): Partia
 }
 
 /** What the widget shows now and as each next round passes, so that it stays right while the app is shut. */
-export function widgetTimeline(records: Records, now: number): WidgetEntry[] {
+export function widgetTimeline(records: Records, now: number, trimmed = false): WidgetEntry[] {
   const agenda = agendaOf(Object.values(records.rounds));
   const timeline: WidgetEntry[] = [];
   let from: number | undefined;
@@ -35,7 +35,7 @@ export function widgetTimeline(records: Records, now: number): WidgetEntry[] {
       details: [teeTimeText(ownTeeTime(next, records.profile.id)), next.courseName],
       path: `/round/${next.id}`,
     };
-    const season = seasonOf(records, agenda, next);
+    const season = trimmed ? {} : seasonOf(records, agenda, next);
     timeline.push({
       from,
       content: { ...BLANK_WIDGET, heading: 'Next round', title: 'Nothing planned', ...round, ...season },

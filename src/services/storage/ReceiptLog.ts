@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { type Receipt, RECEIPT_DAYS } from '@/contract/protocol';
 import type { KeyValueStore } from './types';
 
-/** Android stores 6 MB in all. */
+/** Small, since a full phone does not give receipts up. */
 export const RECEIPT_CHARACTERS = { inAll: 750_000, perKey: 24_000 };
 const OPEN = 'open';
 

@@ -5,6 +5,7 @@ import {
   decodeList,
   encodeList,
   gather,
+  isEntriesKey,
   isRecordKey,
   keysThatCanWait,
   type Layout,
@@ -18,6 +19,8 @@ export interface Snapshot {
   cursor: string | null;
   /** The first pull has got only this far. */
   partial?: true;
+  /** Past rounds were left out for want of room, so nothing may be totalled over them until they are pulled again. */
+  trimmed?: true;
 }
 
 export const isPulled = ({ cursor, partial }: Snapshot): boolean => cursor !== null && !partial;
@@ -30,6 +33,9 @@ interface Head extends Omit<Snapshot, 'records'> {
 const sameItems = (a: unknown[], b: unknown[] | undefined): boolean =>
   a.length === b?.length && a.every((item, position) => item === b[position]);
 
+/** In the words of Android's SQLite, of iOS's file system and of browsers. */
+const OUT_OF_ROOM = /disk is full|no space|out of space|quota/i;
+
 /** Changes and device values, which the server cannot give back. */
 export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)\//.test(key);
 
@@ -37,6 +43,8 @@ export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)
 export class UserDisk {
   /** True while past rounds are still unread. No snapshot may be written until they are read. */
   lacksHistory = false;
+  /** Set when a write fails for want of room, and cleared by whoever makes some. */
+  isFull = false;
   private layout: Layout = new Map();
   private revision: string | undefined;
   private readonly prefix: string;
@@ -67,6 +75,7 @@ export class UserDisk {
       records: gather(this.layout, this.profile),
       cursor: head?.cursor ?? null,
       partial: head?.partial,
+      trimmed: head?.trimmed,
     };
   }
 
@@ -77,16 +86,18 @@ export class UserDisk {
   /** Writes only the keys whose records changed. Cut short, it leaves the old cursor, so the pull is repeated. */
   async writeSnapshot({ records, ...reached }: Snapshot, revision: string): Promise<void> {
     const layout = layOut(records);
+    const unwanted = [...this.layout.keys()].filter((stored) => !layout.has(stored));
+    if (reached.trimmed && unwanted.length > 0) {
+      await this.markTrimmed(revision);
+      await this.removeLists(unwanted.splice(0));
+    }
     for (const [key, list] of layout) {
       if (sameItems(list, this.layout.get(key))) continue;
-      await this.store.set(this.prefix + key, encodeList(key, list));
+      await this.write(key, encodeList(key, list));
       this.layout.set(key, list);
     }
-    for (const key of [...this.layout.keys()].filter((stored) => !layout.has(stored))) {
-      await this.store.remove(this.prefix + key);
-      this.layout.delete(key);
-    }
-    await this.store.set(`${this.prefix}head`, JSON.stringify({ ...reached, revision } satisfies Head));
+    await this.removeLists(unwanted);
+    await this.write('head', JSON.stringify({ ...reached, revision } satisfies Head));
     this.revision = revision;
   }
 
@@ -96,7 +107,7 @@ export class UserDisk {
   }
 
   writeChange(change: Change): Promise<void> {
-    return this.store.set(`${this.prefix}queue/${change.id}`, JSON.stringify(change));
+    return this.write(`queue/${change.id}`, JSON.stringify(change));
   }
 
   removeChange(id: string): Promise<void> {
@@ -109,13 +120,37 @@ export class UserDisk {
   }
 
   writeDeviceValue(name: string, value: unknown): Promise<void> {
-    const key = `${this.prefix}note/${name}`;
-    return value === undefined ? this.store.remove(key) : this.store.set(key, JSON.stringify(value));
+    const key = `note/${name}`;
+    return value === undefined
+      ? this.store.remove(this.prefix + key)
+      : this.write(key, JSON.stringify(value));
   }
 
   async erase(): Promise<void> {
     await this.store.remove(`${this.prefix}head`);
     await Promise.all((await this.ownKeys()).map((key) => this.store.remove(this.prefix + key)));
+  }
+
+  private write(key: string, value: string): Promise<void> {
+    return this.store.set(this.prefix + key, value).catch((error: unknown) => {
+      this.isFull ||= OUT_OF_ROOM.test(String(error));
+      throw error;
+    });
+  }
+
+  /** Comes before any round is removed. With no room even for the mark, the cursor goes, to the same effect. */
+  private async markTrimmed(revision: string): Promise<void> {
+    const head: Head = { cursor: null, ...(await this.readHead()), trimmed: true, revision };
+    await this.write('head', JSON.stringify(head)).catch(() => this.store.remove(`${this.prefix}head`));
+    this.revision = revision;
+  }
+
+  /** A round goes before its entries, so that it is never left with only some of its scores. */
+  private async removeLists(keys: string[]): Promise<void> {
+    for (const key of keys.sort((a, b) => Number(isEntriesKey(a)) - Number(isEntriesKey(b)))) {
+      await this.store.remove(this.prefix + key);
+      this.layout.delete(key);
+    }
   }
 
   private async readHead(): Promise<Head | null> {

@@ -3,7 +3,7 @@ import type { PlayerRef, Round } from '@/contract/records';
 import type { Result, ResultRow } from '@/golf/result';
 import type { Scores } from '@/golf/types';
 
-// Past rounds name the same people week after week, and Android stores 6 MB in all. So each person is written
+// Past rounds name the same people week after week, and a phone may be short of room. So each person is written
 // once, a card is one hex digit a hole, and the whole is deflated.
 
 type Person = Omit<PlayerRef, 'indexUsed'>;

@@ -6,6 +6,8 @@ import { type CompletedRound, packHistory, unpackHistory } from './history';
 export type Layout = Map<string, unknown[]>;
 
 const ENTRIES_PER_KEY = 250;
+/** Past rounds share 16 keys, and 256 once they hold more foursomes than this. */
+const FOURSOMES_IN_16_KEYS = 25_000;
 
 /** No key grows with the whole history, so a change rewrites little and none nears Android's 2 MB. */
 export function layOut(records: Records): Layout {
@@ -19,8 +21,12 @@ export function layOut(records: Records): Layout {
   add(layout, 'profile', records.profile);
   for (const course of Object.values(records.courses)) add(layout, 'courses', course);
   for (const group of Object.values(records.groups)) add(layout, `group/${group.id}`, group);
-  for (const round of Object.values(records.rounds)) {
-    if (round.result && !records.entries[round.id]) add(history, `history/${round.id[0]}`, round);
+  const rounds = Object.values(records.rounds);
+  const digits =
+    rounds.reduce((sum, { foursomes }) => sum + foursomes.length, 0) > FOURSOMES_IN_16_KEYS ? 2 : 1;
+  for (const round of rounds) {
+    if (round.result && !records.entries[round.id])
+      add(history, `history/${round.id.slice(0, digits)}`, round);
     else add(layout, `round/${round.id}`, round);
   }
   for (const [roundId, entries] of Object.entries(records.entries)) {
@@ -34,6 +40,8 @@ export function layOut(records: Records): Layout {
 }
 
 const kindOf = (key: string): string => key.split('/')[0];
+
+export const isEntriesKey = (key: string): boolean => kindOf(key) === 'entries';
 
 export function isRecordKey(key: string): boolean {
   return ['profile', 'courses', 'group', 'round', 'entries', 'history'].includes(kindOf(key));

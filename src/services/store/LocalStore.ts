@@ -16,6 +16,7 @@ import { type Change, itemOf } from './changes';
 import { labelOf } from './labels';
 import { emptyRecords, including } from './records';
 import { StoredQueue } from './StoredQueue';
+import { DAYS_STORED, trimmedTo } from './trimming';
 import { project, type View, withRun } from './view';
 
 export interface Device {
@@ -31,6 +32,8 @@ export interface LocalState {
   pulled: boolean;
   /** True from opening until the first `refresh`, which brings in past rounds. */
   lacksHistory: boolean;
+  /** The app started from storage that had no room for past rounds, and has yet to pull them again. */
+  trimmed: boolean;
   queue: Change[];
   /** Changes that the device's storage refused: they are lost if the app closes before they are sent. */
   unsavedIds: ReadonlySet<string>;
@@ -60,9 +63,10 @@ export class LocalStore {
   readonly receipts: ReceiptLog;
   private unwrittenReceipts: Receipt[] = [];
   private replacementIds: string[] = [];
-  private writtenSnapshot: Snapshot;
+  private writtenSnapshot: Snapshot | undefined;
   private readonly disk: UserDisk;
   private readonly queue: StoredQueue;
+  private readonly daysStored = [...DAYS_STORED];
   private lastTurn: Promise<unknown> = Promise.resolve();
 
   private constructor(
@@ -79,6 +83,7 @@ export class LocalStore {
       view,
       pulled: false,
       lacksHistory: false,
+      trimmed: false,
       queue: changes,
       unsavedIds,
       storageFailed: false,
@@ -173,7 +178,7 @@ export class LocalStore {
       this.queue.put(update.changes);
       this.queue.finish(update.answeredIds);
       if (!isFirstPull) this.publish();
-      await this.writeAll();
+      await this.writeMakingRoom();
       if (isFirstPull) this.publish();
       return true;
     });
@@ -209,14 +214,15 @@ export class LocalStore {
     if (changes.length === 0) return;
     this.queue.put(changes);
     // The write starts before the screen redraws, since the app may be killed at any moment.
-    void this.writeQueue();
+    void this.writeQueue().then(() => (this.disk.isFull ? this.flush() : undefined));
     this.publish(view);
   }
 
   private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
     const { changes: queue, unsavedIds } = this.queue;
     const { lacksHistory } = this.disk;
-    this.state.setState({ view, queue, unsavedIds, lacksHistory, pulled: isPulled(this.snapshot) });
+    const { trimmed = false } = this.snapshot;
+    this.state.setState({ view, queue, unsavedIds, lacksHistory, trimmed, pulled: isPulled(this.snapshot) });
   }
 
   private async readDisk(hurried = false): Promise<void> {
@@ -233,6 +239,18 @@ export class LocalStore {
     if (unsavedIds !== this.state.getState().unsavedIds) this.state.setState({ unsavedIds });
   }
 
+  /** On a full phone, what the server can give back makes room for what it cannot. Memory keeps it all. */
+  private async writeMakingRoom(): Promise<void> {
+    await this.writeAll();
+    while (this.disk.isFull && this.daysStored.length > 1) {
+      this.daysStored.shift();
+      this.disk.isFull = false;
+      this.writtenSnapshot = undefined;
+      await this.writeAll();
+      await this.writeQueue();
+    }
+  }
+
   private async writeAll(): Promise<void> {
     await this.writeQueue();
     if (this.replacementIds.some((id) => this.queue.unsavedIds.has(id))) return;
@@ -245,7 +263,8 @@ export class LocalStore {
     if (this.snapshot === this.writtenSnapshot && !this.queue.hasFinished) return;
     await this.guarded(async () => {
       const { snapshot } = this;
-      await this.disk.writeSnapshot(snapshot, this.device.newId());
+      const stored = trimmedTo(this.daysStored[0], snapshot, this.queue.changes, this.now());
+      await this.disk.writeSnapshot(stored, this.device.newId());
       this.writtenSnapshot = snapshot;
       await this.queue.removeFinished();
     });

@@ -1,4 +1,4 @@
-import { appended } from '@/contract/cells';
+import { appended, cellKey } from '@/contract/cells';
 import { withRefs } from '@/contract/players';
 import type { AppSyncPage, PlayerUpdate } from '@/contract/protocol';
 import type { Course, Entry, Group, Profile, Round } from '@/contract/records';
@@ -81,22 +81,29 @@ export function withPage(records: Records, { changes, groupIds, playerUpdates = 
 
 const LOGS_KEPT = { rounds: 3, entries: 3000 };
 
+/** What an admin needs to decide on held entries: they and the others for the same scores. */
+function aroundHeld(entries: Entry[], { heldIds }: Round): Entry[] {
+  const cells = new Set(entries.filter(({ id }) => heldIds.includes(id)).map(cellKey));
+  const kept = entries.filter((entry) => cells.has(cellKey(entry)));
+  return kept.length < entries.length ? kept : entries;
+}
+
 /** Keeps who entered what only for the last few completed rounds. The server has the rest. */
 export function withOldEntriesDropped(records: Records, queuedRoundIds: Set<string>): Records {
   const finished = Object.keys(records.entries)
     .map((id) => records.rounds[id])
-    .filter((round) => round?.endedAt && round.heldIds.length === 0 && !queuedRoundIds.has(round.id))
+    .filter((round) => round?.endedAt && !queuedRoundIds.has(round.id))
     .sort((a, b) => (a.endedAt! < b.endedAt! ? 1 : -1));
   let total = 0;
   const old = finished.filter(({ id }, position) => {
     total += records.entries[id].length;
     return position >= LOGS_KEPT.rounds || (position > 0 && total > LOGS_KEPT.entries);
   });
-  return {
-    ...records,
-    entries: excluding(
-      records.entries,
-      old.map(({ id }) => id),
-    ),
-  };
+  let { entries } = records;
+  for (const round of old) {
+    const kept = aroundHeld(entries[round.id], round);
+    if (kept.length === 0) entries = excluding(entries, [round.id]);
+    else if (kept !== entries[round.id]) entries = { ...entries, [round.id]: kept };
+  }
+  return { ...records, entries };
 }

@@ -3,6 +3,7 @@ import type { AppSyncPage } from '@/contract/protocol';
 import { isPulled } from '../storage/UserDisk';
 import type { Change } from '../store/changes';
 import { type Records, withOldEntriesDropped, withPage } from '../store/records';
+import { withoutUnknownRounds } from '../store/trimming';
 import { fetchPage, type Link, targetsOf } from './link';
 import { recover } from './restore';
 
@@ -37,24 +38,27 @@ export async function takeIn(
 ): Promise<void> {
   if (page.reset) return recover(link);
   const { answeredIds, refused } = page.hasMore ? NO_ANSWER : answer;
-  if (page.cursor === since && answer === NO_ANSWER) return;
+  if (page.cursor === since && answer === NO_ANSWER && !link.store.snapshot.trimmed) return;
   const stored = await link.store.update((snapshot, queue) => {
-    const { records: before, cursor } = snapshot;
+    const { records: before, cursor, trimmed } = snapshot;
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;
-    const merged = withPage(before, page);
-    const records = page.hasMore ? merged : withOldEntriesDropped(merged, targetsOf(queue));
+    let merged = withPage(before, page);
+    if (trimmed) merged = withoutUnknownRounds(merged, before, queue);
+    const records = withOldEntriesDropped(merged, targetsOf(queue));
     const changes = [...worthRetrying(queue, before, records), ...refused];
     const partial = page.hasMore && !isPulled(snapshot);
     if (partial) link.onProgress?.(Object.keys(records.rounds).length);
     return {
-      snapshot: { records, cursor: page.cursor, ...(partial && { partial }) },
+      snapshot: { records, cursor: page.cursor, trimmed, ...(partial && { partial }) },
       answeredIds,
       changes,
       receipts: page.receipts,
     };
   });
   if (stored && page.hasMore) await takeIn(link, await fetchPage(link, page.cursor), page.cursor, answer);
+  // Pulls the rounds that were left out. The reply to a change does not, so that the queue goes first.
+  else if (link.store.snapshot.trimmed && answer === NO_ANSWER) await recover(link);
 }
 
 export async function pull(link: Link): Promise<void> {
