@@ -20,7 +20,7 @@ const HEADINGS = [
   ['foursome', /^((tee|start) ?)?time$/],
   ['foursome', /^(team|flight)( (no|number|name))?$/],
   ['start', /^(start(ing)? (hole|tee)|hole|start)$/],
-  ['status', /\b(status|playing|play|attending|coming|rsvp|response|available|confirmed)\b|^in( out)?$/],
+  ['status', /\b(status|playing|play|attending|coming|rsvp|response|available|confirmed)\b/],
   ['total', /^((total|gross)( (gross|score))?|tot|score|strokes)$/],
   ['date', /^(date( played)?|week|round)$/],
 ] as const;

@@ -42,28 +42,24 @@ export function parWarning(course: Course, nine: Nine | null, pars: Pars = []): 
   return `The sheet’s par is not ${course.name}’s on ${holesText(holes)}. Check the course${nine ? ' and the nine' : ''}.`;
 }
 
-const cardsText = (cards: { key: string; strokes: Pars }[]): string =>
-  cards
-    .filter(({ strokes }) => strokes.some(Boolean))
-    .map(({ key, strokes }) => `${key} ${strokes.map((each) => each ?? 0)}`)
-    .sort()
-    .join();
+/** A picked-up hole's number follows the handicap, so only its mark is compared. */
+const cardText = (holes: readonly number[], { strokes, pickedUp }: Omit<PastCard, 'playerKey'>): string =>
+  holes.map((hole, nth) => (pickedUp.includes(hole) ? 'x' : strokes[nth] || '')).join();
 
-/** The round that already has these very cards. Two or more cards are proof enough, whatever names they now have. */
+const fieldText = (cards: string[]): string => cards.filter((card) => /\w/.test(card)).sort().join(' ');
+
+/** The round that already has these very cards. Two or more are proof enough, whatever names they now have. */
 export function roundWith(players: readonly PastPlayer[], rounds: readonly Round[]): Round | undefined {
-  const isAlone = players.length === 1;
-  const wanted = cardsText(
-    players.map(({ known, strokes }) => ({ key: isAlone ? `${known?.playerKey}` : '', strokes })),
-  );
   return rounds.find((round) => {
-    const { result } = round;
-    if (!result || round.void || wanted === '' || playersOf(round).length < players.length) return false;
-    const keys = new Map(playersOf(round).map((ref) => [ref.playerKey, isAlone ? personKey(ref) : '']));
-    const cards = ballsIn(round).flatMap((ball) => {
-      const strokes = holesOf(round).map((hole) => result.scores.strokes[ball.playerKey]?.[hole - 1]);
-      return ball.players.map(({ playerKey }) => ({ key: keys.get(playerKey)!, strokes }));
+    const [scores, holes, refs] = [round.result?.scores, holesOf(round), playersOf(round)];
+    if (!scores || round.void || holes.length !== players[0]?.strokes.length) return false;
+    if (refs.length < players.length) return false;
+    if (players.length === 1 && !refs.some((ref) => personKey(ref) === players[0].known?.playerKey)) return false;
+    const stored = ballsIn(round).flatMap(({ playerKey, players: team }) => {
+      const strokes = holes.map((hole) => scores.strokes[playerKey]?.[hole - 1]);
+      return team.map(() => cardText(holes, { strokes, pickedUp: scores.pickedUp?.[playerKey] ?? [] }));
     });
-    return cardsText(cards) === wanted;
+    return fieldText(stored) === fieldText(players.map((player) => cardText(holes, player)));
   });
 }
 
@@ -80,10 +76,8 @@ export function pastRound(
   players: readonly PastPlayer[],
   isTaken: (id: string) => boolean,
 ): CommandBody<'createRound'> {
-  let id = namedId(
-    details.groupId + cardsText(players.map(({ strokes }) => ({ key: '', strokes }))),
-    NAMESPACE,
-  );
+  const holes = holesOf({ nine: details.nine ?? null, card: { holes: 18 } });
+  let id = namedId(details.groupId + fieldText(players.map((player) => cardText(holes, player))), NAMESPACE);
   // A round that was voided keeps its id.
   while (isTaken(id)) id = namedId('again', id);
 
