@@ -19,8 +19,9 @@ test('a new account makes a 144-player sheet a tournament in eight taps', async 
   const taps = await countTaps(page);
   await button(page, 'New tournament').tap();
   await button(page, /Choose a course/).tap();
-  await button(page, /Alder Creek/).tap();
-  await button(page, /^White/).or(page.getByRole('radio', { name: /^White/ })).tap();
+  await page.getByRole('searchbox').tap();
+ await page.keyboard.type('alder');
+ await button(page, /Alder Creek/).tap();
   await button(page, 'Paste list').tap();
   await expect(page.getByLabel('List of players')).toBeFocused();
   await page.keyboard.insertText(asPasted(OUTING));
@@ -83,6 +84,8 @@ test('past scores come from a workbook with no signal, and a round’s own CSV m
   await choice(page, 'Strokes').click();
   await expect(row(page, 'Zoë Marsh')).toContainText('New · 12 strokes');
   await button(page, 'Save 2 cards').click();
+ await expect(shown(page, 'a total disagrees for Zoë Marsh')).toBeVisible();
+ await button(page, 'Save').click();
   await expect(page).toHaveURL(/recap/);
   await expect(shown(page, 'Zoë Marsh')).toBeVisible();
 

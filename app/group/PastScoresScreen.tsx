@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Message, Page, toast } from '@/components/common';
+import { confirm, Message, Page, toast } from '@/components/common';
 import { PastRoundDetails } from '@/components/group/PastRoundDetails';
 import { PastePreview } from '@/components/paste/PastePreview';
 import { may } from '@/contract/commands';
@@ -10,7 +10,7 @@ import { usePastScores } from '@/hooks/usePastScores';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { SCORE_ROLES } from '@/presenters/paste/columns';
 import { countWording } from '@/presenters/paste/wording';
-import { saveWording } from '@/presenters/pastScores/pastRound';
+import { cautions, saveWording } from '@/presenters/pastScores/pastRound';
 
 const TITLE = 'Bring past scores';
 const SOURCE = {
@@ -26,11 +26,14 @@ function PastScoresPage({ group }: { group: Group }): ReactElement {
   const [picking, setPicking] = useState(false);
   useUnsaved(list.text.trim() !== '' && !saved, 'Discard this sheet?');
 
-  function finish(): void {
+  async function finish(): Promise<void> {
     const problem = problems.holes ?? problems.date;
     if (!saved && problem) return toast(problem);
     if (!saved && !scores.course) return setPicking(true);
-    const id = saved?.id ?? scores.save();
+    const message = saved ? '' : cautions(list.rows, problems.par);
+ const question = { title: 'Save it as it is?', message, confirmLabel: 'Save', cancelLabel: 'Check first' };
+ if (message && !(await confirm(question))) return;
+ const id = saved?.id ?? scores.save();
     // This screen stays beneath, for the next round of the same file.
     if (id) navigation.navigate('Recap', { id });
   }
@@ -42,7 +45,7 @@ function PastScoresPage({ group }: { group: Group }): ReactElement {
       subtitle={countWording(list.rows) ?? group.name}
       action={{
         label: saved ? 'Open the round' : saveWording(players),
-        onPress: finish,
+        onPress: () => void finish(),
         disabled: players.length === 0,
       }}
     >

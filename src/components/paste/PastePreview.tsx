@@ -30,7 +30,8 @@ interface Props {
 export function PastePreview({ list, source, roles, isPast, children }: Props): ReactElement {
   const { table, surnamesFirst, skipped, rows } = list;
   const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
-  const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
+  const open = rows.filter(({ isOpen }) => isOpen).map(({ key }) => key);
+ const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
   const header = (
     <>
       <PasteSource {...source} list={list} />
@@ -51,6 +52,9 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
         />
       )}
       {children}
+      {open.length > 1 && (
+        <Notice tone="warning" message={`${open.length} names are like those of the group’s players. Say who is who below.`} actions={[{ label: 'They are all new', onPress: () => list.answer(open, { who: null }) }]} />
+      )}
       {tees.length > 0 &&
         list.unlistedTees
           .slice(0, TEES_ASKED)

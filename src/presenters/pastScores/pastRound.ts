@@ -7,10 +7,11 @@ import { ballsIn } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { foldText } from '@/golf/names';
 import { FOURSOME_SIZE, type Nine, NINES } from '@/golf/types';
-import { counted, holesText } from '@/golf/words';
+import { counted, firstFew, holesText, listed } from '@/golf/words';
 import { listedFoursomes } from '../paste/foursomes';
 import type { PreviewRow } from '../paste/preview';
 import { asRefInput } from '../setup/roster';
+import { NO_SCORES } from './scoreSheet';
 
 export type PastPlayer = PreviewRow & Omit<PastCard, 'playerKey'> & { teeId?: string };
 
@@ -61,6 +62,14 @@ export function roundWith(players: readonly PastPlayer[], rounds: readonly Round
     });
     return fieldText(stored) === fieldText(players.map((player) => cardText(holes, player)));
   });
+}
+
+/** What the organiser should know before saving, since a long sheet hides it and a saved round can only be voided. */
+export function cautions(rows: readonly PreviewRow[], parProblem: string | undefined): string {
+  const namesWhere = (test: (row: PreviewRow) => unknown): string => listed(firstFew(rows.filter(test).map(({ name }) => name), 3));
+  const leftOut = namesWhere(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES);
+  const toCheck = namesWhere(({ ticked, warning }) => ticked && warning);
+  return [leftOut && `Left out: ${leftOut}.`, toCheck && `A hole is missing or a total disagrees for ${toCheck}.`, parProblem].filter(Boolean).join(' ');
 }
 
 export const saveWording = (players: readonly PastPlayer[]): string =>

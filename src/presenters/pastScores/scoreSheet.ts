@@ -20,7 +20,8 @@ export interface HoleColumn {
   column: number;
 }
 
-const NO_SCORE = /^(|[-–—/*0x]|n[/.]?[ar]|p\.?u|dnf)\.?$/i;
+export const NO_SCORES = 'Has no scores';
+const UNSCORED = /^(|[-–—/*0x]|n[/.]?[ar]|p\.?u|dnf)\.?$/i;
 
 const strokesIn = (cell = ''): number | null =>
   /^\d+$/.test(cell) && Number(cell) >= 1 && Number(cell) <= MAX_STROKES ? Number(cell) : null;
@@ -86,18 +87,20 @@ function wrongTotal(
 function checked(entry: Entry, table: Table, roles: readonly Role[], holes: HoleColumn[]): Entry {
   const { cells = [] } = entry;
   const unscored = holes.filter(({ column }) => strokesIn(cells[column]) === null);
-  const unread = unscored.find(({ column }) => !NO_SCORE.test(cells[column] ?? ''));
+  const unread = unscored.find(({ column }) => !UNSCORED.test(cells[column] ?? ''));
   if (unread) {
     return {
       ...entry,
       doubt: `Hole ${unread.hole} has ${quoted(cells[unread.column])}, and a score is from 1 to ${MAX_STROKES}`,
     };
   }
-  if (unscored.length === holes.length) return { ...entry, doubt: entry.doubt ?? 'Has no scores' };
+  if (unscored.length === holes.length) return { ...entry, doubt: entry.doubt ?? NO_SCORES };
   const gaps =
     unscored.length > 0 &&
     `No score on ${holesText(unscored.map(({ hole }) => hole))}: counted as net double bogey`;
-  return { ...entry, warning: gaps || wrongTotal(table, roles, holes, cells) };
+  const strokes = strokesOn(holes, cells);
+ const note = `${strokes.map((each) => each ?? '–').join(' ')}${gaps ? '' : ` = ${sum(strokes as number[])}`}`;
+ return { ...entry, note, warning: gaps || wrongTotal(table, roles, holes, cells) };
 }
 
 /** Beside scores, a plain "Handicap" is in strokes, and nine or eighteen unheaded columns of scores are the holes. */

@@ -85,6 +85,11 @@ describe('known players', () => {
     ]);
   });
 
+  test('saying which of several is the known one settles the rest', () => {
+    const rows = preview('Dave Ross\nDave Hill', [['Dave']], { 'Dave Hill #1': { who: 'Dave', ticked: true } });
+    expect(namesOf(ticked(rows))).toEqual(['Dave Ross', 'Dave']);
+  });
+
   test('a longer or turned name changes nobody’s index until told', () => {
     const { text, known } = cases.find((each) => each.known);
     expect(preview(text, known).map(({ doubt, known }) => known ?? doubt)).toEqual([

@@ -60,7 +60,8 @@ export function previewRows(
   const timesNamed = countsOf(names.map(foldText));
   const timesMeant = countsOf(matches.flatMap(({ players }) => players));
   const odd = oddities(entries);
-  const seated = new Set<Candidate>();
+  const placed = new Set<Candidate>();
+ const chosen = new Set(keys.map((key) => answers[key]?.who));
 
   return entries.map((entry, nth) => {
     const answer = answers[keys[nth]] ?? {};
@@ -68,7 +69,8 @@ export function previewRows(
     const move = Math.abs((entry.index ?? NaN) - (players[0]?.indexUsed ?? NaN));
     const isPlainlyShort = kind === 'short' && timesMeant.get(players[0]) === 1 && !(move > USUAL_MOVE);
     const isSure = players.length === 1 && (kind === 'same' || isPlainlyShort);
-    const free = players.filter((player) => !seated.has(player));
+    const isFree = (player: Candidate) => isSure || player.playerKey === answer.who || !chosen.has(player.playerKey);
+ const free = players.filter((player) => !placed.has(player) && isFree(player));
     const choices = isSure ? [] : free.slice(0, MOST_CHOICES);
     const isOpen = !isSure && free.length > 0 && answer.who === undefined && !answer.ticked;
     const known =
@@ -87,7 +89,7 @@ export function previewRows(
         : undefined) ??
       (known || answer.isCorrected ? undefined : odd[nth]);
     const ticked = answer.ticked ?? !doubt;
-    if (ticked && known) seated.add(known);
+    if (ticked && known) placed.add(known);
     const name = known?.name ?? (ticked ? claimName(names[nth], takenNames) : names[nth]);
     const note =
       entry.note ?? (foldText(name) === foldText(entry.name) ? undefined : `Listed as ${quoted(entry.name)}`);
