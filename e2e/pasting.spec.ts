@@ -20,8 +20,8 @@ test('a new account makes a 144-player sheet a tournament in eight taps', async 
   await button(page, 'New tournament').tap();
   await button(page, /Choose a course/).tap();
   await page.getByRole('searchbox').tap();
- await page.keyboard.type('alder');
- await button(page, /Alder Creek/).tap();
+  await page.keyboard.type('alder');
+  await button(page, /Alder Creek/).tap();
   await button(page, 'Paste list').tap();
   await expect(page.getByLabel('List of players')).toBeFocused();
   await page.keyboard.insertText(asPasted(OUTING));
@@ -32,17 +32,33 @@ test('a new account makes a 144-player sheet a tournament in eight taps', async 
 
   const round = await onServer(ana, (each) => refsOf(each).every(({ confirmed }) => confirmed));
   const drawn = round.foursomes.flatMap(({ playerRefs }, nth) =>
-    playerRefs.map(({ name, teeId, indexUsed }) => [nth + 1, name, teeId === tees[1].id ? 'Red' : 'White', indexUsed]),
+    playerRefs.map(({ name, teeId, indexUsed }) => [
+      nth + 1,
+      name,
+      teeId === tees[1].id ? 'Red' : 'White',
+      indexUsed,
+    ]),
   );
-  expect(drawn).toEqual(OUTING.slice(1).map(([nth, first, last, , tee, index]) => [nth, `${first} ${last}`, tee, index]));
+  expect(drawn).toEqual(
+    OUTING.slice(1).map(([nth, first, last, , tee, index]) => [nth, `${first} ${last}`, tee, index]),
+  );
 });
 
 test('a chat is corrected in its preview, and those who are out leave the round', async ({ seed, phone }) => {
   const { admin, last } = await league(seed);
   const page = await phone(admin, '/round/new');
   await button(page, 'Paste list').tap();
-  const messages = ['Ben Cho: In, 22.0', 'Cal: Sorry, away', 'Dee: Yes +1', 'Zed Ito: Maybe', '+44 7700 900123: in', 'Fay: 😂'];
-  await page.getByLabel('List of players').fill(messages.map((each) => `[07/01/2027, 18:02:11] ${each}`).join('\n'));
+  const messages = [
+    'Ben Cho: In, 22.0',
+    'Cal: Sorry, away',
+    'Dee: Yes +1',
+    'Zed Ito: Maybe',
+    '+44 7700 900123: in',
+    'Fay: 😂',
+  ];
+  await page
+    .getByLabel('List of players')
+    .fill(messages.map((each) => `[07/01/2027, 18:02:11] ${each}`).join('\n'));
   await expect(shown(page, '1 ticked, 5 left out, 1 to check')).toBeVisible();
   expect(await faultsOf(page)).toEqual([]);
 
@@ -63,7 +79,11 @@ test('a chat is corrected in its preview, and those who are out leave the round'
   expect([namesIn(round).flat().length, indexes.Cal, indexes['Zed Ito']]).toEqual([16, undefined, undefined]);
 });
 
-test('past scores come from a workbook with no signal, and a round’s own CSV makes no second round', async ({ seed, phone, server }) => {
+test('past scores come from a workbook with no signal, and a round’s own CSV makes no second round', async ({
+  seed,
+  phone,
+  server,
+}) => {
   const { admin, last } = await league(seed);
   const page = await phone(admin, `/group/${last.groupId}`);
   await installed(page);
@@ -84,15 +104,22 @@ test('past scores come from a workbook with no signal, and a round’s own CSV m
   await choice(page, 'Strokes').click();
   await expect(row(page, 'Zoë Marsh')).toContainText('New · 12 strokes');
   await button(page, 'Save 2 cards').click();
- await expect(shown(page, 'a total disagrees for Zoë Marsh')).toBeVisible();
- await button(page, 'Save').click();
+  await expect(shown(page, 'a total disagrees for Zoë Marsh')).toBeVisible();
+  await button(page, 'Save').click();
   await expect(page).toHaveURL(/recap/);
   await expect(shown(page, 'Zoë Marsh')).toBeVisible();
 
   await page.context().setOffline(false);
   const round = await onServer(admin, ({ state }) => state === 'completed');
-  expect(round).toMatchObject({ name: week[0][0], nine: 'back', teeTime: expect.stringMatching(/^2025-05-13/) });
-  expect(round.result.rows).toMatchObject([{ gross: 48, net: 36 }, { gross: 43, net: 37 }]);
+  expect(round).toMatchObject({
+    name: week[0][0],
+    nine: 'back',
+    teeTime: expect.stringMatching(/^2025-05-13/),
+  });
+  expect(round.result.rows).toMatchObject([
+    { gross: 48, net: 36 },
+    { gross: 43, net: 37 },
+  ]);
 
   const headers = { authorization: `Bearer ${admin.token}` };
   const csv = await fetch(`${server.url}/rounds/${round.id}/results.csv`, { headers });
@@ -104,13 +131,22 @@ test('past scores come from a workbook with no signal, and a round’s own CSV m
   await expect(page).toHaveURL(new RegExp(`${round.id}/recap`));
 });
 
-test('a pasted card fills in its tees, and more can be added with their own pars and no rating', async ({ seed, phone }) => {
+test('a pasted card fills in its tees, and more can be added with their own pars and no rating', async ({
+  seed,
+  phone,
+}) => {
   const ana = await seed.user('Ana');
   const page = await phone(ana, '/course/new');
   const womensPar = PAR.with(4, 5);
   await field(page, 'Course name').fill('Heron Park');
   await field(page, 'Town').fill('Eastwick');
-  const card = [['White 70.6/128 Back 35.5/130'], ['Red (L) 71.0/122'], ['Par', ...PAR], ['SI', ...STROKE_INDEX], ['Ladies par', ...womensPar]];
+  const card = [
+    ['White 70.6/128 Back 35.5/130'],
+    ['Red (L) 71.0/122'],
+    ['Par', ...PAR],
+    ['SI', ...STROKE_INDEX],
+    ['Ladies par', ...womensPar],
+  ];
   await field(page, 'Paste the card').fill(asPasted(card));
   await button(page, 'Save course').click();
 
@@ -123,7 +159,8 @@ test('a pasted card fills in its tees, and more can be added with their own pars
   expect(await faultsOf(page)).toEqual([]);
   await button(page, 'Save tees').click();
 
-  const tees = async () => (await ana.get('/courses')).courses[0]?.tees.map(({ id, courseId, ...tee }) => tee);
+  const tees = async () =>
+    (await ana.get('/courses')).courses[0]?.tees.map(({ id, courseId, ...tee }) => tee);
   await expect.poll(tees).toEqual([
     { name: 'White', rating: 70.6, slope: 128, back: { rating: 35.5, slope: 130 } },
     { name: 'Red', rating: 71, slope: 122, par: womensPar, strokeIndex: STROKE_INDEX },

@@ -31,9 +31,14 @@ function PastScoresPage({ group }: { group: Group }): ReactElement {
     if (!saved && problem) return toast(problem);
     if (!saved && !scores.course) return setPicking(true);
     const message = saved ? '' : cautions(list.rows, problems.par);
- const question = { title: 'Save it as it is?', message, confirmLabel: 'Save', cancelLabel: 'Check first' };
- if (message && !(await confirm(question))) return;
- const id = saved?.id ?? scores.save();
+    const question = {
+      title: 'Save it as it is?',
+      message,
+      confirmLabel: 'Save',
+      cancelLabel: 'Check first',
+    };
+    if (message && !(await confirm(question))) return;
+    const id = saved?.id ?? scores.save();
     // This screen stays beneath, for the next round of the same file.
     if (id) navigation.navigate('Recap', { id });
   }

@@ -21,5 +21,7 @@ export const asPasted = (rows) => rows.map((cells) => cells.join('\t')).join('\n
 export async function openFile(page, name, content) {
   const chooser = page.waitForEvent('filechooser');
   await button(page, 'Open an Excel or CSV file').click();
-  await (await chooser).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+  await (
+    await chooser
+  ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }

@@ -31,7 +31,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
   const { table, surnamesFirst, skipped, rows } = list;
   const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
   const open = rows.filter(({ isOpen }) => isOpen).map(({ key }) => key);
- const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
+  const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
   const header = (
     <>
       <PasteSource {...source} list={list} />
@@ -53,7 +53,11 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
       )}
       {children}
       {open.length > 1 && (
-        <Notice tone="warning" message={`${open.length} names are like those of the group’s players. Say who is who below.`} actions={[{ label: 'They are all new', onPress: () => list.answer(open, { who: null }) }]} />
+        <Notice
+          tone="warning"
+          message={`${open.length} names are like those of the group’s players. Say who is who below.`}
+          actions={[{ label: 'They are all new', onPress: () => list.answer(open, { who: null }) }]}
+        />
       )}
       {tees.length > 0 &&
         list.unlistedTees

@@ -4,6 +4,7 @@ const MAX_PASTE_LENGTH = 200_000;
 export const TOO_LONG = 'That is too much text to read. Copy only the rows that you need.';
 const MAX_LINES = 3_000;
 const MAX_LINE_LENGTH = 5_000;
+const MAX_CELLS = 400;
 
 /** In the order tried: a comma is the likeliest to be something other than a delimiter. */
 export const DELIMITERS = ['\t', '|', ';', ','];
@@ -17,7 +18,9 @@ export interface Row {
 export function isTooLong(text: string): boolean {
   if (text.length > MAX_PASTE_LENGTH) return true;
   const lines = text.split(/\r\n?|\n/);
-  return lines.length > MAX_LINES || lines.some((line) => line.length > MAX_LINE_LENGTH);
+  const isTooWide = (line: string) =>
+    line.length > MAX_LINE_LENGTH || line.split(/[\t|;,]+/).length > MAX_CELLS;
+  return lines.length > MAX_LINES || lines.some(isTooWide);
 }
 
 /** One kind of line ending and of space, plain digits and punctuation, and no invisible marks or code fences. */

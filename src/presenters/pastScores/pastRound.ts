@@ -47,7 +47,11 @@ export function parWarning(course: Course, nine: Nine | null, pars: Pars = []): 
 const cardText = (holes: readonly number[], { strokes, pickedUp }: Omit<PastCard, 'playerKey'>): string =>
   holes.map((hole, nth) => (pickedUp.includes(hole) ? 'x' : strokes[nth] || '')).join();
 
-const fieldText = (cards: string[]): string => cards.filter((card) => /\w/.test(card)).sort().join(' ');
+const fieldText = (cards: string[]): string =>
+  cards
+    .filter((card) => /\w/.test(card))
+    .sort()
+    .join(' ');
 
 /** The round that already has these very cards. Two or more are proof enough, whatever names they now have. */
 export function roundWith(players: readonly PastPlayer[], rounds: readonly Round[]): Round | undefined {
@@ -55,7 +59,8 @@ export function roundWith(players: readonly PastPlayer[], rounds: readonly Round
     const [scores, holes, refs] = [round.result?.scores, holesOf(round), playersOf(round)];
     if (!scores || round.void || holes.length !== players[0]?.strokes.length) return false;
     if (refs.length < players.length) return false;
-    if (players.length === 1 && !refs.some((ref) => personKey(ref) === players[0].known?.playerKey)) return false;
+    if (players.length === 1 && !refs.some((ref) => personKey(ref) === players[0].known?.playerKey))
+      return false;
     const stored = ballsIn(round).flatMap(({ playerKey, players: team }) => {
       const strokes = holes.map((hole) => scores.strokes[playerKey]?.[hole - 1]);
       return team.map(() => cardText(holes, { strokes, pickedUp: scores.pickedUp?.[playerKey] ?? [] }));
@@ -66,10 +71,22 @@ export function roundWith(players: readonly PastPlayer[], rounds: readonly Round
 
 /** What the organiser should know before saving, since a long sheet hides it and a saved round can only be voided. */
 export function cautions(rows: readonly PreviewRow[], parProblem: string | undefined): string {
-  const namesWhere = (test: (row: PreviewRow) => unknown): string => listed(firstFew(rows.filter(test).map(({ name }) => name), 3));
+  const namesWhere = (test: (row: PreviewRow) => unknown): string =>
+    listed(
+      firstFew(
+        rows.filter(test).map(({ name }) => name),
+        3,
+      ),
+    );
   const leftOut = namesWhere(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES);
   const toCheck = namesWhere(({ ticked, warning }) => ticked && warning);
-  return [leftOut && `Left out: ${leftOut}.`, toCheck && `A hole is missing or a total disagrees for ${toCheck}.`, parProblem].filter(Boolean).join(' ');
+  return [
+    leftOut && `Left out: ${leftOut}.`,
+    toCheck && `A hole is missing or a total disagrees for ${toCheck}.`,
+    parProblem,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 export const saveWording = (players: readonly PastPlayer[]): string =>

@@ -149,12 +149,17 @@ test('the app’s own CSV reads back to the same cards and nets, and is known fo
   expect(roundWith(read(csv).players, [{ ...round, void: true }])).toBeUndefined();
 });
 
-test.each(['2027-05-13', 'Week 3, Thu 13th May 2027', 'May 13, 2027', '13/05/27', '5/13/2027', '13-May-27', '46520'])(
-  '%s is 13 May',
-  (text) => {
-    expect(dayIn(text)).toEqual(new Date(2027, 4, 13, 12));
-  },
-);
+test.each([
+  '2027-05-13',
+  'Week 3, Thu 13th May 2027',
+  'May 13, 2027',
+  '13/05/27',
+  '5/13/2027',
+  '13-May-27',
+  '46520',
+])('%s is 13 May', (text) => {
+  expect(dayIn(text)).toEqual(new Date(2027, 4, 13, 12));
+});
 
 test.each(['4/5/2027', '13 May 18:00', 'Week 3', '2027-02-30'])('%s is not guessed at', (text) => {
   expect(dayIn(text)).toBeUndefined();

@@ -99,8 +99,8 @@ function checked(entry: Entry, table: Table, roles: readonly Role[], holes: Hole
     unscored.length > 0 &&
     `No score on ${holesText(unscored.map(({ hole }) => hole))}: counted as net double bogey`;
   const strokes = strokesOn(holes, cells);
- const note = `${strokes.map((each) => each ?? '–').join(' ')}${gaps ? '' : ` = ${sum(strokes as number[])}`}`;
- return { ...entry, note, warning: gaps || wrongTotal(table, roles, holes, cells) };
+  const note = `${strokes.map((each) => each ?? '–').join(' ')}${gaps ? '' : ` = ${sum(strokes as number[])}`}`;
+  return { ...entry, note, warning: gaps || wrongTotal(table, roles, holes, cells) };
 }
 
 /** Beside scores, a plain "Handicap" is in strokes, and nine or eighteen unheaded columns of scores are the holes. */

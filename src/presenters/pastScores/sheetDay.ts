@@ -12,8 +12,8 @@ function dayOf(year: string, month: string, day: string): Date | undefined {
 /** The day that a title or a cell names. There is none for 4/5/2027, which could be in April or in May. */
 export function dayIn(text: string): Date | undefined {
   // A spreadsheet counts days from the end of 1899, and shows that count in a cell with no date format.
- if (/^[45]\d{4}(\.\d+)?$/.test(text)) return new Date(1899, 11, 30 + parseInt(text, 10), NOON);
- const find = (pattern: string): string[] | undefined =>
+  if (/^[45]\d{4}(\.\d+)?$/.test(text)) return new Date(1899, 11, 30 + parseInt(text, 10), NOON);
+  const find = (pattern: string): string[] | undefined =>
     new RegExp(`\\b${pattern}\\b`, 'i').exec(text)?.slice(1);
   const day = '(\\d\\d?)(?:st|nd|rd|th)?';
   const yearFirst = find('(20\\d\\d)[-/.](\\d\\d?)[-/.](\\d\\d?)');

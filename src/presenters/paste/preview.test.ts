@@ -86,7 +86,9 @@ describe('known players', () => {
   });
 
   test('saying which of several is the known one settles the rest', () => {
-    const rows = preview('Dave Ross\nDave Hill', [['Dave']], { 'Dave Hill #1': { who: 'Dave', ticked: true } });
+    const rows = preview('Dave Ross\nDave Hill', [['Dave']], {
+      'Dave Hill #1': { who: 'Dave', ticked: true },
+    });
     expect(namesOf(ticked(rows))).toEqual(['Dave Ross', 'Dave']);
   });
 

@@ -61,7 +61,7 @@ export function previewRows(
   const timesMeant = countsOf(matches.flatMap(({ players }) => players));
   const odd = oddities(entries);
   const placed = new Set<Candidate>();
- const chosen = new Set(keys.map((key) => answers[key]?.who));
+  const chosen = new Set(keys.map((key) => answers[key]?.who));
 
   return entries.map((entry, nth) => {
     const answer = answers[keys[nth]] ?? {};
@@ -69,8 +69,9 @@ export function previewRows(
     const move = Math.abs((entry.index ?? NaN) - (players[0]?.indexUsed ?? NaN));
     const isPlainlyShort = kind === 'short' && timesMeant.get(players[0]) === 1 && !(move > USUAL_MOVE);
     const isSure = players.length === 1 && (kind === 'same' || isPlainlyShort);
-    const isFree = (player: Candidate) => isSure || player.playerKey === answer.who || !chosen.has(player.playerKey);
- const free = players.filter((player) => !placed.has(player) && isFree(player));
+    const isFree = (player: Candidate) =>
+      isSure || player.playerKey === answer.who || !chosen.has(player.playerKey);
+    const free = players.filter((player) => !placed.has(player) && isFree(player));
     const choices = isSure ? [] : free.slice(0, MOST_CHOICES);
     const isOpen = !isSure && free.length > 0 && answer.who === undefined && !answer.ticked;
     const known =

@@ -9,7 +9,9 @@ jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
 jest.mock('./files', () => ({ bytesOf: jest.fn() }));
 
 function pick(name, bytes, size = bytes.length) {
-  jest.mocked(getDocumentAsync).mockResolvedValue({ canceled: false, assets: [{ name, size, uri: 'file:///a', lastModified: 0 }] });
+  jest
+    .mocked(getDocumentAsync)
+    .mockResolvedValue({ canceled: false, assets: [{ name, size, uri: 'file:///a', lastModified: 0 }] });
   jest.mocked(bytesOf).mockResolvedValue(bytes);
   return pickSpreadsheet();
 }
@@ -27,7 +29,7 @@ test('a large sheet needs no Worker', async () => {
 });
 
 test('what is no workbook is refused', async () => {
- await expect(readWorkbook(strToU8('Ana'))).rejects.toThrow(/damaged, locked or too large/);
+  await expect(readWorkbook(strToU8('Ana'))).rejects.toThrow(/damaged, locked or too large/);
 });
 
 test('a CSV file is one sheet, and cancelling gives none', async () => {

@@ -5,7 +5,9 @@ const RELATIONS = `${SCHEMAS}/officeDocument/2006/relationships`;
 
 function cellXml(cell, at) {
   if (typeof cell === 'string') return `<c r="${at}" t="inlineStr"><is><t>${cell}</t></is></c>`;
-  return typeof cell === 'number' ? `<c r="${at}"><v>${cell}</v></c>` : `<c r="${at}" s="1"><v>${cell.days}</v></c>`;
+  return typeof cell === 'number'
+    ? `<c r="${at}"><v>${cell}</v></c>`
+    : `<c r="${at}" s="1"><v>${cell.days}</v></c>`;
 }
 
 const rowXml = (cells, nth) =>
@@ -20,7 +22,8 @@ export function workbookOf(sheets: Record<string, unknown[][]>) {
     'xl/styles.xml': '<styleSheet><cellXfs><xf numFmtId="0"/><xf numFmtId="22"/></cellXfs></styleSheet>',
   };
   Object.values(sheets).forEach((rows, nth) => {
-    parts[`xl/worksheets/sheet${nth}.xml`] = `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
+    parts[`xl/worksheets/sheet${nth}.xml`] =
+      `<worksheet><sheetData>${rows.map(rowXml).join('')}</sheetData></worksheet>`;
   });
   return zipSync(Object.fromEntries(Object.entries(parts).map(([path, xml]) => [path, strToU8(xml)])));
 }
