@@ -47,6 +47,8 @@ test('reset-password signs the account out, lifts its lock and prints a password
 test('forecasts loads a file all or nothing, and a later file replaces its values', async () => {
   const server = await (await install()).start();
   const { ana, createRound } = await league(server);
+  const secondCopy = await ana.send('/courses', courseBody());
+  await ana.send(`/courses/${secondCopy.id}/delete`);
   const teeTime = iso(Date.now() + 48 * HOUR);
   const round = await createRound([[ana]], { teeTime });
   const forecast = () => ana.read(`${round.url}/forecast`);

@@ -39,7 +39,12 @@ function readText(file: string): string {
 
 export async function loadForecasts(db: Db, file: string, options: ReadingOptions): Promise<string> {
   const courses = recordsOf<Course>(await db.selectFrom('courses').select('record').execute());
-  const forecasts = readForecasts(readText(file), courses, options);
+  const played = await db.selectFrom('played_courses').select('course_id').distinct().execute();
+  // A second copy that was deleted unplayed must not make the name unclear.
+  const inUse = courses.filter(
+    ({ id, deleted }) => !deleted || played.some(({ course_id }) => course_id === id),
+  );
+  const forecasts = readForecasts(readText(file), inUse, options);
   await saveForecasts(db, forecasts);
   const courseCount = new Set(forecasts.map((forecast) => forecast.course_id)).size;
   return `Loaded ${counted(forecasts.length, 'forecast')} for ${counted(courseCount, 'course')}.`;
