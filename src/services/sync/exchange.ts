@@ -47,7 +47,7 @@ async function send(link: Link, run: Change[]): Promise<boolean> {
     const { results, sync } = await api.post<Reply>(path, body, { headers, params: { since } });
     const page = received(store, sync);
     await takeIn(link, page, since, page.reset ? undefined : answerFrom(run, results));
-    return true;
+    return !store.snapshot.trimmed;
   } catch (error) {
     if (!isFinal(error)) throw error;
     const { code, message } = error;
