@@ -4,6 +4,7 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 import noImportCycles from './scripts/noImportCycles.mjs';
 import { hermesRules } from './scripts/hermesRules.mjs';
+import { safariRules } from './scripts/safariRules.mjs';
 
 const tests = [
   '**/*.test.*',
@@ -56,6 +57,7 @@ export default tseslint.config(
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },
   { files: ['index.ts', 'app/**', 'src/**'], ignores: [...tests, '**/*.web.*'], ...hermesRules },
+  { files: ['index.ts', 'app/**', 'src/**'], ignores: tests, ...safariRules },
   layer(['src/golf/**'], folder([...aboveServices, 'theme', 'services', 'contract']), platform),
   layer(['src/contract/**'], folder([...aboveServices, 'theme', 'services']), platform),
   layer(['src/services/**', 'src/theme/**'], folder(aboveServices)),

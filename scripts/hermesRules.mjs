@@ -7,10 +7,13 @@ const intlEditions = ['es2018', 'es2020', 'es2021', 'es2022', 'es2023', 'es2025'
 const newIn = (edition) => es.configs[`flat/no-new-in-${edition}`].rules;
 const lacking = (selector, message) => ({ selector, message });
 
+export const afterEs2023 = Object.assign({}, ...editions.map(newIn));
+
 export const hermesRules = {
   plugins: { 'es-x': es },
   rules: {
-    ...Object.assign({}, ...editions.map(newIn), ...intlEditions.map((year) => newIn(`${year}-intl-api`))),
+    ...afterEs2023,
+    ...Object.assign({}, ...intlEditions.map((year) => newIn(`${year}-intl-api`))),
     'es-x/no-array-prototype-tosorted': ['error', { aggressive: true }],
     'es-x/no-intl-numberformat-prototype-formattoparts': ['error', { aggressive: true }],
     'es-x/no-intl-datetimeformat-prototype-formatrange': ['error', { aggressive: true }],

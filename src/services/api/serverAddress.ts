@@ -12,6 +12,7 @@ export function parseServer(text: string): { server: string } | { problem: strin
   const hasScheme = /^https?:/i.test(typed);
   const address = hasScheme ? typed : `https://${typed}`;
   // Look-alike letters, or a name before an @, would pass one server off as another.
+  // eslint-disable-next-line no-restricted-properties -- only a phone chooses its server
   const url = URL.canParse(address) && /^[!-~]+$/.test(typed) ? new URL(address) : undefined;
   if (!url || url.username || url.password || (!hasScheme && typed.includes('://'))) {
     return { problem: 'Enter the server’s address, such as golf.example.com.' };
