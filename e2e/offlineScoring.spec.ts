@@ -27,7 +27,8 @@ async function onFirstTee(phone, seed) {
 }
 
 async function tokenOf(page) {
-  return (await page.waitForRequest(/\/sync/)).headers().authorization;
+  const [request] = await Promise.all([page.waitForRequest(/wait=/), page.reload()]);
+  return request.headers().authorization;
 }
 
 test('acceptance 4: three holes scored offline are pending, outlast a reload, then show on a second phone', async ({
@@ -239,6 +240,7 @@ test('scores outlast an expired session, and another user of the phone neither s
   await expectOnServer({});
 
   await expire(anasToken);
+  await page.reload();
   await signIn(page, ben);
   await expectOnServer({ Cal: 5 });
 });

@@ -259,6 +259,19 @@ describe('a phone that hands its receipts back late', () => {
   });
 });
 
+test('a replay that faults keeps no score from the server', async () => {
+  const { round, ben, bens } = await twoPhones(server);
+  const goBack = await backUpInMemory(server);
+  bens.score(round, ben, 1, 5);
+  await bens.sync();
+  bens.score(round, ben, 2, 4);
+
+  await goBack();
+  bens.line.intercept = ({ url }) => url === '/receipts' && { status: 500, body: { code: 'internal', message: 'A fault.' } };
+  await expectSettled(bens);
+  expect((await round.row(ben)).gross).toBe(9);
+});
+
 describe('a receipt', () => {
   test('does nothing if it is altered, someone else’s own, over 30 days old, or handed back twice', async () => {
     const { round, ana, ben, bens } = await twoPhones(server);

@@ -1,6 +1,6 @@
 import { safeParse } from 'valibot';
 import type { Effects } from '@/contract/apply/types';
-import type { Command } from '@/contract/commands';
+import { type Command, isCreate } from '@/contract/commands';
 import { playersOf } from '@/contract/players';
 import { LARGE_FIELD } from '@/contract/protocol';
 import type { Course, Profile } from '@/contract/records';
@@ -34,7 +34,7 @@ export function keptOf(
 ): Kept<GivenCommand> | undefined {
   const { command, actor, changeKey } = given;
   // One that changed nothing may yet have to, once what a restore lost is back. Its key says that it is no repeat.
-  if (!wrote && !changeKey) return undefined;
+  if (!wrote && (!changeKey || isCreate(command.type))) return undefined;
   if (command.type !== 'enterScores') return { args: given };
   const newIds = new Set(newEntries.map(({ id }) => id));
   const body = { ...command.body };

@@ -35,6 +35,7 @@ Neither contacts nor pictures are stored or sent to the server.</p>
 <h2>Deleting your account</h2>
 <p>Open Settings, in the app or <a href="/account">on the web</a>, and choose “Delete account”. Your profile, sign-in
 details and own rounds are deleted at once. Your groups keep their results, with you as “Former player”, and the
-courses that you added stay. Backups hold older data until whoever runs the server deletes them.</p>
+courses that you added stay. Recent changes stay for a month, encrypted, on the server and on your groups’ phones.
+Backups hold older data until whoever runs the server deletes them.</p>
 </main>
 </html>`;

@@ -9,6 +9,7 @@ import { missingIds, replay } from '../journal/replay';
 import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { hold } from '../sync/hold';
 import { isUpToDate, poll } from '../sync/pull';
+import { pageAfterHold } from '../sync/sharedPages';
 import { queryText, type Route } from './route';
 
 const LONGEST_WAIT_SECONDS = 30;
@@ -38,9 +39,10 @@ async function sync(
   const seconds = secondsToWait(request);
   const isQuiet = (current: Session): boolean => isUpToDate(current, since);
   const recheck = (): Promise<Session> => request.server.authenticate(request.headers.authorization);
-  const waits = news && seconds > 0 && isQuiet(session);
-  const current = waits ? await hold(session, { news, seconds, response, isQuiet, recheck }) : session;
-  return poll(context, current, since, namesProtocol(request));
+  const forApp = namesProtocol(request);
+  if (!news || seconds === 0 || !isQuiet(session)) return poll(context, session, since, forApp);
+  const current = await hold(session, { news, seconds, response, isQuiet, recheck });
+  return pageAfterHold(context, session.latest, current, forApp);
 }
 
 export const syncRoutes: Route[] = [

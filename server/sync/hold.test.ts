@@ -6,7 +6,7 @@ const server = serverForTests();
 /** A poll that the server is by now holding, since a short one made after it has run out. */
 async function heldPoll(user) {
   const { cursor } = await user.read('/sync');
-  const poll = { answered: false, reply: user.get(`/sync?since=${cursor}&wait=30`) };
+  const poll = { cursor, answered: false, reply: user.get(`/sync?since=${cursor}&wait=30`) };
   void poll.reply.then(() => (poll.answered = true));
   expect(await user.read(`/sync?since=${cursor}&wait=0.05`)).toMatchObject({ cursor, hasMore: false });
   expect(poll.answered).toBe(false);
@@ -32,6 +32,15 @@ test('more polls than the database has connections are held, and all hear of one
   const polls = await Promise.all(Array.from({ length: 50 }, () => heldPoll(ben)));
   await round.enter(ana, [score(ana, 1, 3)]);
   for (const { reply } of polls) expect((await reply).body.changes.entries).toHaveLength(1);
+});
+
+test('members woken by one score each get the page that they would have asked for', async () => {
+  const { ana, ben, cal, createRound } = await league(server);
+  await createGroup(cal);
+  const round = await createRound([[ana, ben]]);
+  const polls = new Map([[cal, await heldPoll(cal)], [ben, await heldPoll(ben)]]);
+  await round.enter(ana, [score(ana, 1, 3)]);
+  for (const [user, { cursor, reply }] of polls) expect((await reply).body).toEqual(await user.read(`/sync?since=${cursor}`));
 });
 
 test('a group joined on another device is news', async () => {

@@ -7,7 +7,7 @@ import { reading, userScope } from '../store/scopes';
 import { decodeCursor, encodeCursor, lossOf, type Position, tagAt } from './cursor';
 import { noChanges, PageFiller } from './scopeChanges';
 
-function emptyPage({ now }: Context, cursor: string): AppSyncPage {
+export function emptyPage({ now }: Context, cursor: string): AppSyncPage {
   return { cursor, hasMore: false, serverTime: isoTime(now()), changes: noChanges() };
 }
 

@@ -1,5 +1,5 @@
-import { type AppSyncPage, type Receipt } from '@/contract/protocol';
-import { Unreachable } from '../api/client';
+import type { AppSyncPage, Receipt } from '@/contract/protocol';
+import { ServerRefusal, Unreachable } from '../api/client';
 import type { Change } from '../store/changes';
 import { emptyRecords, withOldEntriesDropped, withPage } from '../store/records';
 import { leftovers } from './leftovers';
@@ -43,7 +43,10 @@ export async function recover(link: Link): Promise<void> {
   const { store } = link;
   const lostCursor = store.snapshot.cursor;
   const held = await store.receipts.all();
-  await handBack(link, held);
+  await handBack(link, held).catch((error: unknown) => {
+    // A replay that faults would fault again, and must not keep this phone's scores from the server for good.
+    if (!(error instanceof ServerRefusal && error.status === 500)) throw error;
+  });
   // Asked only now, since a replay may have put this user out of a group again.
   const { lostIds = [] } = await fetchPage(link, lostCursor);
   const pages = await everyPage(link);
