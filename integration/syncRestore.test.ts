@@ -267,7 +267,8 @@ test('a replay that faults keeps no score from the server', async () => {
   bens.score(round, ben, 2, 4);
 
   await goBack();
-  bens.line.intercept = ({ url }) => url === '/receipts' && { status: 500, body: { code: 'internal', message: 'A fault.' } };
+  bens.line.intercept = ({ url }) =>
+    url === '/receipts' && { status: 500, body: { code: 'internal', message: 'A fault.' } };
   await expectSettled(bens);
   expect((await round.row(ben)).gross).toBe(9);
 });

@@ -38,9 +38,13 @@ test('members woken by one score each get the page that they would have asked fo
   const { ana, ben, cal, createRound } = await league(server);
   await createGroup(cal);
   const round = await createRound([[ana, ben]]);
-  const polls = new Map([[cal, await heldPoll(cal)], [ben, await heldPoll(ben)]]);
+  const polls = new Map([
+    [cal, await heldPoll(cal)],
+    [ben, await heldPoll(ben)],
+  ]);
   await round.enter(ana, [score(ana, 1, 3)]);
-  for (const [user, { cursor, reply }] of polls) expect((await reply).body).toEqual(await user.read(`/sync?since=${cursor}`));
+  for (const [user, { cursor, reply }] of polls)
+    expect((await reply).body).toEqual(await user.read(`/sync?since=${cursor}`));
 });
 
 test('a group joined on another device is news', async () => {

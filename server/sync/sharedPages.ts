@@ -15,14 +15,20 @@ function newsName(before: Cursor, { latest, userId }: Session): string | undefin
   const own = userScope(userId);
   const tags = new Map(before.positions.map(({ scopeId, tag }) => [scopeId, tag]));
   const moved = latest.positions.filter(({ scopeId, tag }) => tags.get(scopeId) !== tag);
-  const isSameReader = tags.has(own) && tags.size === latest.positions.length && before.epoch === latest.epoch;
+  const isSameReader =
+    tags.has(own) && tags.size === latest.positions.length && before.epoch === latest.epoch;
   if (!isSameReader || moved.length !== 1) return undefined;
   const [{ scopeId, tag }] = moved;
   return scopeId !== own && tags.has(scopeId) ? `${scopeId} ${tags.get(scopeId)} ${tag}` : undefined;
 }
 
 /** The page for a poll that was held at `before`. The members whom one score wakes share one reading of it. */
-export async function pageAfterHold(context: Context, before: Cursor, session: Session, forApp: boolean): Promise<AppSyncPage> {
+export async function pageAfterHold(
+  context: Context,
+  before: Cursor,
+  session: Session,
+  forApp: boolean,
+): Promise<AppSyncPage> {
   const { latest, userId } = session;
   const read = async (): Promise<AppSyncPage> => poll(context, session, encodeCursor(before, userId), forApp);
   const name = newsName(before, session);
@@ -30,7 +36,13 @@ export async function pageAfterHold(context: Context, before: Cursor, session: S
   const [key, cursor] = [`${name} ${forApp}`, encodeCursor(latest, userId)];
   if (!pagesByNews.has(key)) {
     const reading = read();
-    pagesByNews.set(key, reading.then((page) => (page.cursor === cursor && !page.reset ? page : undefined), () => undefined));
+    pagesByNews.set(
+      key,
+      reading.then(
+        (page) => (page.cursor === cursor && !page.reset ? page : undefined),
+        () => undefined,
+      ),
+    );
     setTimeout(() => pagesByNews.delete(key), SHARED_FOR_MS).unref();
     return reading;
   }

@@ -21,8 +21,8 @@ export interface SyncStatus {
   pulledRounds: number;
 }
 
-/** Lets a run of taps paint, and travel together. */
-const AFTER_CHANGE_MS = 200;
+/** Lets the tap paint first. Taps made while a request is out travel together in the next. */
+const AFTER_CHANGE_MS = 100;
 const STORE_SYNC_TIME_EVERY_MS = 30_000;
 const HELD_POLL_TIMEOUT_MS = (HOLD_SECONDS + 4) * 1000;
 const UNREACHABLE = 'The server cannot be reached.';
