@@ -60,6 +60,9 @@ export async function serveApi(
         reply.type('application/json; charset=utf-8');
         checkProtocol(request);
         if (!route.open) request.session = await authenticate(request.headers.authorization);
+        if (request.session?.roundIds && !route.byLink) {
+          throw new Refusal('not_allowed', 'A link cannot do that. Sign in with an account.');
+        }
         if (route.path === '/health') return;
         const calls = await countCall(request);
         if (calls.isAllowed || !calls.isExceeded) return;

@@ -7,6 +7,7 @@ import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { signedOut } from '../store/users';
 import type { Cursor } from '../sync/cursor';
+import { linkHolder } from './linkHolders';
 
 export interface Session {
   tokenHash: string;
@@ -14,6 +15,8 @@ export interface Session {
   usedAt: string | null;
   /** Where the user's scopes stood when the token was checked. */
   latest: Cursor;
+  /** Set for the holder of a link, who reads these rounds and nothing else of their scope. */
+  roundIds?: string[];
 }
 
 export interface SignedIn {
@@ -73,14 +76,12 @@ async function loadSessions(db: Db, tokenHashes: string[]): Promise<Sessions> {
   return sessions;
 }
 
-function sessionIn(sessions: Sessions, tokenHash: string): Session {
-  const session = sessions.get(tokenHash);
-  if (!session) throw signedOut();
-  return session;
+async function linkSession(db: Db, tokenHash: string, now: number): Promise<Session> {
+  return { tokenHash, usedAt: null, ...(await linkHolder(db, tokenHash, now)) };
 }
 
-export async function loadSession(db: Db, tokenHash: string): Promise<Session> {
-  return sessionIn(await loadSessions(db, [tokenHash]), tokenHash);
+export async function loadSession(db: Db, tokenHash: string, now: number): Promise<Session> {
+  return (await loadSessions(db, [tokenHash])).get(tokenHash) ?? linkSession(db, tokenHash, now);
 }
 
 /** Notes the use once a day, so that reading does not cost a write. */
@@ -114,7 +115,8 @@ export function authenticator(context: Context): (authorization?: string) => Pro
     }
     const tokenHash = sha256(token);
     waiting.tokenHashes.push(tokenHash);
-    return keptAlive(context, sessionIn(await waiting.sessions, tokenHash));
+    const session = (await waiting.sessions).get(tokenHash);
+    return session ? keptAlive(context, session) : linkSession(context.db, tokenHash, context.now());
   };
 }
 

@@ -11,7 +11,7 @@ import { saveGroup } from '../store/groups';
 import { saveRoundChange } from '../store/playerUpdates';
 import { addEntries, addRound, buryRound, hasTombstone, loadEntries, scopeOfRound } from '../store/rounds';
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
-import { hasAccount, loadProfile, saveProfile } from '../store/users';
+import { hasAccount, loadActor, loadProfile, saveProfile } from '../store/users';
 import { spreadProfile } from './account';
 import { checkCourseChange } from './courses';
 import { COMMAND, type GivenCommand, keptOf } from './receipts';
@@ -135,7 +135,7 @@ export async function runCommand(
   return writing(context, scopeIds, async (write) => {
     const { db } = write;
     const named = recordsNamed(command);
-    const actor = await loadProfile(db, userId);
+    const actor = await loadActor(db, userId);
     const given = { command, actor, course: await loadCourse(db, named.courseId), changeKey };
     if (await isRepeat(db, given)) return { profile: actor, ...(await loadRecords(db, named)) };
     const outcome = await applyJournalled(write, scopeId, given);

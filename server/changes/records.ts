@@ -5,7 +5,7 @@ import type { Db } from '../db/tables';
 import { loadCourse } from '../store/courses';
 import { loadGroup } from '../store/groups';
 import { loadRound } from '../store/rounds';
-import { loadProfile } from '../store/users';
+import { loadActor } from '../store/users';
 
 export type Records = Pick<CommandContext, 'course' | 'group' | 'round'>;
 
@@ -19,5 +19,5 @@ export async function loadRecords(db: Db, ids: RecordIds): Promise<Records> {
 export async function checkAccess(db: Db, userId: string, type: CommandType, id: string): Promise<void> {
   const { target, who } = commandRules[type];
   const records = await loadRecords(db, { [`${target}Id`]: id });
-  who({ actor: await loadProfile(db, userId), now: 0, entries: [], ...records });
+  who({ actor: await loadActor(db, userId), now: 0, entries: [], ...records });
 }

@@ -79,6 +79,10 @@ const MIGRATIONS: Step[][] = [
       place double precision not null, author_id text, shared_until text not null, sealed text not null, undo text)`,
     'create index journal_by_version on journal (scope_id, version)',
     'create index journal_by_age on journal (place)',
+    `create table links (
+      token_hash text primary key, token text not null, scope_id text not null, target_id text not null,
+      foursome_id text, created_at text not null, withdrawn integer not null)`,
+    'create index links_by_target on links (target_id)',
     'create table seal_keys (key text primary key)',
     `create table player_updates (
       round_id text not null, player_key text not null, scope_id text not null, version integer not null,

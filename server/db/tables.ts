@@ -33,6 +33,16 @@ export interface Tables {
   disk_probes: { filler: string };
   groups: { id: string; version: number; record: string };
   invites: { code: string; group_id: string };
+  /** Scoring links, and with no foursome watch links. A withdrawn one stays, so that no restore revives it. */
+  links: {
+    token_hash: string;
+    token: string;
+    scope_id: string;
+    target_id: string;
+    foursome_id: string | null;
+    created_at: string;
+    withdrawn: 0 | 1;
+  };
   courses: { id: string; created_by: string | null; record: string };
   /** Folded name and town: `words` keeps the spaces, `letters` has only the one between the two. */
   course_names: { id: string; words: string; letters: string };

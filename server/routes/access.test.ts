@@ -4,13 +4,15 @@ import { routes } from '.';
 
 const server = serverForTests();
 
-const CALLERS = ['signedOut', 'outsider', 'removed', 'member', 'mate', 'admin'];
+const CALLERS = ['signedOut', 'outsider', 'removed', 'member', 'mate', 'admin', 'watchLink', 'scoringLink'];
 const all = (status) => CALLERS.map(() => status);
-const SIGNED_IN = [401, 200, 200, 200, 200, 200];
-const MEMBERS = [401, 404, 404, 200, 200, 200];
-const SCORERS = [401, 404, 404, 403, 200, 200];
-const AUTHOR = [401, 403, 403, 403, 403, 200];
-const ADMINS = [401, 404, 404, 403, 403, 200];
+const SIGNED_IN = [401, 200, 200, 200, 200, 200, 403, 403];
+const ANY_TOKEN = [401, 200, 200, 200, 200, 200, 200, 200];
+const MEMBERS = [401, 404, 404, 200, 200, 200, 403, 403];
+const WATCHERS = [401, 404, 404, 200, 200, 200, 200, 200];
+const SCORERS = [401, 404, 404, 403, 200, 200, 403, 200];
+const AUTHOR = [401, 403, 403, 403, 403, 200, 403, 403];
+const ADMINS = [401, 404, 404, 403, 403, 200, 403, 403];
 
 const ACCESS = {
   'GET /health': all(200),
@@ -26,13 +28,13 @@ const ACCESS = {
   'POST /auth/reset': all(400),
   'POST /auth/logout': SIGNED_IN,
   'POST /auth/logout-others': SIGNED_IN,
-  'GET /sync': SIGNED_IN,
-  'POST /receipts/missing': SIGNED_IN,
-  'POST /receipts': SIGNED_IN,
+  'GET /sync': ANY_TOKEN,
+  'POST /receipts/missing': ANY_TOKEN,
+  'POST /receipts': ANY_TOKEN,
   'GET /me': SIGNED_IN,
   'POST /me': SIGNED_IN,
   'GET /me/stats': SIGNED_IN,
-  'POST /me/password': [401, 403, 403, 403, 403, 403],
+  'POST /me/password': [401, 403, 403, 403, 403, 403, 403, 403],
   'POST /me/delete': SIGNED_IN,
   'GET /courses': SIGNED_IN,
   'POST /courses': SIGNED_IN,
@@ -56,11 +58,11 @@ const ACCESS = {
   'POST /invites/:code/accept': SIGNED_IN,
   'GET /rounds': SIGNED_IN,
   'POST /rounds': ADMINS,
-  'GET /rounds/:id': MEMBERS,
-  'GET /rounds/:id/leaderboard': MEMBERS,
-  'GET /rounds/:id/results.csv': MEMBERS,
-  'GET /rounds/:id/forecast': MEMBERS,
-  'GET /rounds/:id/entries': MEMBERS,
+  'GET /rounds/:id': WATCHERS,
+  'GET /rounds/:id/leaderboard': WATCHERS,
+  'GET /rounds/:id/results.csv': WATCHERS,
+  'GET /rounds/:id/forecast': WATCHERS,
+  'GET /rounds/:id/entries': WATCHERS,
   'POST /rounds/:id': ADMINS,
   'POST /rounds/:id/players': ADMINS,
   'POST /rounds/:id/delete': ADMINS,
@@ -74,6 +76,8 @@ const ACCESS = {
   'POST /rounds/:id/start-hole': SCORERS,
   'POST /rounds/:id/scores': SCORERS,
   'POST /rounds/:id/finish': SCORERS,
+  'POST /rounds/:id/links': ADMINS,
+  'POST /rounds/:id/links/withdraw': ADMINS,
   'POST /rounds/:id/held': ADMINS,
   'POST /rounds/:id/reviews': ADMINS,
   'POST /rounds/:id/reviews/undo': ADMINS,
@@ -96,6 +100,8 @@ test.each(Object.entries(ACCESS))('%s answers %j', async (route, expected) => {
     if (['outsider', 'removed'].includes(name) && !route.includes('/invites/:code')) {
       expect(text).not.toMatch(/Saturday|"Ben"/);
     }
+    if (name.endsWith('Link') && !route.includes('/invites/:code'))
+      expect(text).not.toMatch(/Swingers|"(Ana|Dee|Sam)"/);
     if (reply.status === 200 && method === 'POST') current = await scene(server);
   }
   expect(statuses).toEqual(expected);

@@ -2,6 +2,7 @@ import type { FastifyRequest } from 'fastify';
 import { is } from 'valibot';
 import { administeredGroup, canSeeRound } from '@/contract/access';
 import type { Effects } from '@/contract/apply/types';
+import { roundScorer } from '@/contract/apply/who';
 import { type Command, commandRules, type CommandType, parseCommand } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
 import { uuid } from '@/contract/schemas/fields';
@@ -75,5 +76,6 @@ export const commandRoutes = (Object.keys(commandRules) as CommandType[]).map((t
   summary: commandRules[type].label,
   body: commandRules[type].schema,
   query: { since: 'A sync cursor, or empty. The reply then holds `sync` in place of the record.' },
+  byLink: commandRules[type].who === roundScorer,
   handle: (context, request, session) => handle(context, request, session, type),
 }));

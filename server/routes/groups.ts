@@ -13,7 +13,7 @@ import {
 } from '../changes/joining';
 import type { Context } from '../context';
 import { groupsOf, loadGroup } from '../store/groups';
-import { pathKey, type Route } from './route';
+import { pathKey, publicOrigin, type Route } from './route';
 
 const claimRoute = (
   path: string,
@@ -34,7 +34,7 @@ const claimRoute = (
 
 async function invite(context: Context, request: FastifyRequest, { userId }: Session): Promise<object> {
   const code = await inviteCode(context, userId, pathKey(request));
-  return { code, url: `${context.publicUrl ?? `${request.protocol}://${request.host}`}/join/${code}` };
+  return { code, url: `${publicOrigin(context, request)}/join/${code}` };
 }
 
 export const groupRoutes: Route[] = [

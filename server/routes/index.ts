@@ -3,6 +3,7 @@ import { accountRoutes } from './account';
 import { commandRoutes } from './commands';
 import { courseRoutes } from './courses';
 import { groupRoutes } from './groups';
+import { linkRoutes } from './links';
 import { roundRoutes } from './rounds';
 import type { Route } from './route';
 import { syncRoutes } from './sync';
@@ -32,5 +33,6 @@ export const routes: Route[] = [
   ...courseRoutes,
   ...groupRoutes,
   ...roundRoutes,
+  ...linkRoutes,
   ...commandRoutes,
 ];

@@ -18,9 +18,11 @@ const aboutRound = (
   method: 'GET',
   path,
   summary,
-  async handle(context, request, { userId }) {
+  byLink: true,
+  async handle(context, request, { userId, roundIds }) {
     const { round, group } = await loadRecords(context.db, { roundId: pathKey(request) });
-    return answer(context, visibleRound(round, group, userId), request);
+    const isLinked = round && roundIds?.includes(round.id);
+    return answer(context, isLinked ? round : visibleRound(round, group, userId), request);
   },
 });
 

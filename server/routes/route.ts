@@ -11,6 +11,8 @@ interface Described {
   body?: GenericSchema;
   /** Query parameters, each with what it means. */
   query?: Record<string, string>;
+  /** The holder of a link may call it too, so it must keep them to their rounds. */
+  byLink?: boolean;
 }
 
 /** A route needs a session unless it says that it is open. What `handle` gives is the JSON reply. */
@@ -28,6 +30,10 @@ export function pathKey(request: FastifyRequest): string {
   const [given = ''] = Object.values(request.params as Record<string, string>);
   return /^[\da-f-]{1,36}$/i.test(given) ? given.toLowerCase() : 'unknown';
 }
+
+/** Where the links that people share point. */
+export const publicOrigin = ({ publicUrl }: Context, { protocol, host }: FastifyRequest): string =>
+  publicUrl ?? `${protocol}://${host}`;
 
 export function queryText(request: FastifyRequest, name: string): string | undefined {
   const given = (request.query as Record<string, string | string[] | undefined>)[name];

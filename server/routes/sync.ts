@@ -54,6 +54,7 @@ export const syncRoutes: Route[] = [
       since: 'The cursor of the last reply. Leave it out the first time.',
       wait: `Seconds to hold the call until something changes, ${LONGEST_WAIT_SECONDS} at most.`,
     },
+    byLink: true,
     handle: sync,
   },
   {
@@ -61,6 +62,7 @@ export const syncRoutes: Route[] = [
     path: '/receipts/missing',
     summary: 'Which of these receipts’ changes the server lacks',
     body: idsSchema,
+    byLink: true,
     handle: async ({ db }, { body }) => ({ ids: await missingIds(db, parseOrRefuse(idsSchema, body).ids) }),
   },
   {
@@ -68,6 +70,7 @@ export const syncRoutes: Route[] = [
     path: '/receipts',
     summary: 'Hand back changes that a restore lost',
     body: receiptsSchema,
+    byLink: true,
     handle: (context, { body }, { userId }) =>
       replay(context, userId, parseOrRefuse(receiptsSchema, body).receipts),
   },

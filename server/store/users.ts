@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { holderProfile, linkHeldBy } from '@/contract/links';
 import type { Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { type Context, isoTime } from '../context';
@@ -20,6 +21,10 @@ export async function loadProfile(db: Db, userId: string): Promise<Profile> {
   if (!profile) throw signedOut();
   return profile;
 }
+
+/** Whoever gives a command: an account, or the holder of a link. */
+export const loadActor = async (db: Db, id: string): Promise<Profile> =>
+  linkHeldBy(id) ? holderProfile(id) : loadProfile(db, id);
 
 export function userByEmail(db: Db, email: string): Promise<Tables['users'] | undefined> {
   return db.selectFrom('users').selectAll().where('email', '=', email).executeTakeFirst();

@@ -16,7 +16,7 @@ export interface Cursor {
 }
 
 const OWN = 'me';
-const CURSOR_FORM = /^[\w-]{1,36}(\.(me|[\da-f-]{36})_\d{1,9}_[\da-f]{8}){0,500}$/;
+const CURSOR_FORM = /^[\w-]{1,36}(\.(me|(user:)?[\da-f-]{36})_\d{1,9}_[\da-f]{8}){0,500}$/;
 
 export function encodeCursor({ epoch, positions }: Cursor, userId: string): string {
   const own = userScope(userId);

@@ -1,3 +1,4 @@
+import { holderProfile } from '@/contract/links';
 import type { AppSyncPage } from '@/contract/protocol';
 import { loadSession, type Session } from '../auth/sessions';
 import { type Context, isoTime } from '../context';
@@ -21,7 +22,7 @@ async function lostIdsOf(db: Db, userId: string, scopeIds: string[]): Promise<st
     .execute();
   return scopeIds
     .filter((id) => !left.some(({ scope_id }) => scope_id === id))
-    .map((id) => (id === userScope(userId) ? userId : id));
+    .map((id) => id.replace(userScope(''), ''));
 }
 
 /** The next page of changes, read from one snapshot so that its counters and rows agree. */
@@ -34,7 +35,7 @@ export function pull(
   const cursor = decodeCursor(since, userId);
   const serverTime = isoTime(context.now());
   return reading(context, async (db) => {
-    const { latest } = await loadSession(db, tokenHash);
+    const { latest, roundIds } = await loadSession(db, tokenHash, context.now());
     const reset = await lossOf(db, cursor, latest);
     const loss = reset && { reset: true as const, lostIds: await lostIdsOf(db, userId, reset) };
     // The app hands back its receipts before it pulls afresh.
@@ -44,7 +45,8 @@ export function pull(
     const groupHeads = latest.positions.filter(({ scopeId }) => scopeId !== own);
     const ownHead = latest.positions.filter(({ scopeId }) => scopeId === own);
 
-    const page = new PageFiller(db, serverTime, forApp ? userId : undefined);
+    const page = new PageFiller(db, serverTime, forApp ? userId : undefined, roundIds);
+    if (roundIds && known.size === 0) page.changes.profile = holderProfile(userId);
     const positions: Position[] = [];
     for (const head of [...ownHead, ...groupHeads]) {
       const { scopeId } = head;
@@ -54,7 +56,7 @@ export function pull(
         if (before) positions.push(before);
         continue;
       }
-      await (scopeId === own ? page.addProfile(userId, after) : page.addGroup(scopeId, after));
+      if (!roundIds) await (scopeId === own ? page.addProfile(userId, after) : page.addGroup(scopeId, after));
       await page.addPlayerUpdates(scopeId, after);
       const version = await page.addRounds(scopeId, after, head.version);
       const tag = version === head.version ? head.tag : await tagAt(db, scopeId, version);
@@ -62,14 +64,15 @@ export function pull(
     }
 
     const { changes, receipts, playerUpdates } = page;
-    changes.courses = await loadCourses(db, [...new Set(changes.rounds.map(({ courseId }) => courseId))]);
+    if (!roundIds)
+      changes.courses = await loadCourses(db, [...new Set(changes.rounds.map(({ courseId }) => courseId))]);
     const reached = encodeCursor({ epoch: latest.epoch, positions }, userId);
     return {
       cursor: reached,
       hasMore: reached !== encodeCursor(latest, userId),
       serverTime,
       changes,
-      ...(reached !== since && { groupIds: groupHeads.map(({ scopeId }) => scopeId).sort() }),
+      ...(reached !== since && !roundIds && { groupIds: groupHeads.map(({ scopeId }) => scopeId).sort() }),
       ...loss,
       ...(receipts.length > 0 && { receipts }),
       ...(playerUpdates.length > 0 && { playerUpdates }),

@@ -9,6 +9,7 @@ const PAGE_CHARACTERS = 1_000_000;
 const ROUNDS_PER_QUERY = 50;
 const ENTRIES_PER_QUERY = 2000;
 const RECEIPTS_PER_QUERY = 200;
+const END_OF_TIME = '9999';
 
 const selectProfile = prepared((db, id: string, after: number) =>
   db.selectFrom('users').select('record').where('id', '=', id).where('version', '>', after),
@@ -16,16 +17,15 @@ const selectProfile = prepared((db, id: string, after: number) =>
 const selectGroup = prepared((db, id: string, after: number) =>
   db.selectFrom('groups').select('record').where('id', '=', id).where('version', '>', after),
 );
-const selectRounds = prepared((db, scopeId: string, after: number) =>
+const roundsAfter = (db: Db, scopeId: string, after: number) =>
   db
     .selectFrom('rounds')
     .select(['id', 'version', 'record'])
     .where('scope_id', '=', scopeId)
     .where('version', '>', after)
     .orderBy('version')
-    .limit(ROUNDS_PER_QUERY),
-);
-const selectEntries = prepared((db, scopeId: string, after: number, upTo: number, now: string) =>
+    .limit(ROUNDS_PER_QUERY);
+const entriesAfter = (db: Db, scopeId: string, after: number, upTo: number, now: string) =>
   db
     .selectFrom('rounds')
     .innerJoin('entries', 'round_id', 'rounds.id')
@@ -35,8 +35,20 @@ const selectEntries = prepared((db, scopeId: string, after: number, upTo: number
     .where('entries.version', '>', after)
     .where('entries.version', '<=', upTo)
     .orderBy('entries.version')
-    .limit(ENTRIES_PER_QUERY),
-);
+    .limit(ENTRIES_PER_QUERY);
+
+const WHOLE_SCOPE = { rounds: prepared(roundsAfter), entries: prepared(entriesAfter) };
+
+const only = (roundIds: string[]): typeof WHOLE_SCOPE => ({
+  rounds: (...args) =>
+    roundsAfter(...args)
+      .where('id', 'in', roundIds)
+      .execute(),
+  entries: (...args) =>
+    entriesAfter(...args)
+      .where('rounds.id', 'in', roundIds)
+      .execute(),
+});
 
 const selectReceipts = prepared(
   (db, scopeId: string, after: number, upTo: number, now: string, authorId: string) =>
@@ -67,6 +79,8 @@ export class PageFiller {
     private readonly now: string,
     /** Set for the app, which alone takes receipts and player updates. */
     private readonly appUserId?: string,
+    /** Set for the holder of a link, who gets only these rounds, and only their own receipts. */
+    private readonly roundIds?: string[],
   ) {}
 
   get isFull(): boolean {
@@ -88,6 +102,7 @@ export class PageFiller {
 
   async addPlayerUpdates(scopeId: string, after: number): Promise<void> {
     for (const [round, keys] of after > 0 ? await updatedPlayers(this.db, scopeId, after) : []) {
+      if (this.roundIds?.includes(round.id) === false) continue;
       const refs = playersOf(round).filter(({ playerKey }) => keys.has(playerKey));
       if (this.appUserId) this.playerUpdates.push({ roundId: round.id, refs });
       else this.changes.rounds.push(round);
@@ -96,10 +111,11 @@ export class PageFiller {
 
   /** Adds rounds, entries and receipts in version order, and gives the version that the page has reached. */
   async addRounds(scopeId: string, after: number, latest: number): Promise<number> {
+    const select = this.roundIds ? only(this.roundIds) : WHOLE_SCOPE;
     let reached = after;
     while (reached < latest) {
       // A list that was cut short says nothing of the versions beyond its end.
-      const rounds = await selectRounds(this.db, scopeId, reached);
+      const rounds = await select.rounds(this.db, scopeId, reached);
       const roundsEnd = rounds[ROUNDS_PER_QUERY - 1]?.version ?? latest;
       // A first pull is spared the receipts of its user's older scores.
       const receipts = this.appUserId
@@ -108,12 +124,12 @@ export class PageFiller {
             scopeId,
             reached,
             roundsEnd,
-            this.now,
+            this.roundIds ? END_OF_TIME : this.now,
             after > 0 ? this.appUserId : '',
           )
         : [];
       const receiptsEnd = receipts[RECEIPTS_PER_QUERY - 1]?.version ?? roundsEnd;
-      const entries = await selectEntries(this.db, scopeId, reached, receiptsEnd, this.now);
+      const entries = await select.entries(this.db, scopeId, reached, receiptsEnd, this.now);
       const end = entries[ENTRIES_PER_QUERY - 1]?.version ?? receiptsEnd;
       const rows = [...rounds, ...receipts, ...entries].filter(({ version }) => version <= end);
       for (const row of rows.sort((a, b) => a.version - b.version)) {

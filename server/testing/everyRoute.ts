@@ -17,7 +17,14 @@ export async function scene(server: TestServer) {
   const [spareTees] = courseBody().tees;
   await ana.send(`/courses/${course.id}/tees`, spareTees);
 
+  const linked = async (body) => server.client((await ana.send(`${live.url}/links`, body)).token);
+  const [watchLink, scoringLink] = [
+    await linked({}),
+    await linked({ foursomeId: live.body.foursomes[0].id }),
+  ];
+
   const bodies = {
+    'POST /rounds/:id/links': { foursomeId: live.body.foursomes[0].id },
     'POST /receipts/missing': { ids: ['unknown'] },
     'POST /receipts': { receipts: ['forged'] },
     'POST /me': { displayName: 'New name', handicapIndex: 12 },
@@ -64,7 +71,16 @@ export async function scene(server: TestServer) {
   }
 
   return {
-    callers: { signedOut: server.client(), outsider, removed, member: dee, mate: cal, admin: ana },
+    callers: {
+      signedOut: server.client(),
+      outsider,
+      removed,
+      member: dee,
+      mate: cal,
+      admin: ana,
+      watchLink,
+      scoringLink,
+    },
     goodCall,
   };
 }

@@ -119,3 +119,13 @@ export async function league(server: TestServer) {
 
   return { ana, ben, cal, dee, group, course, createRound };
 }
+
+/** The holder of a round's watch link, or of the scoring link of its `nth` foursome. */
+export async function linkHolder(server: TestServer, admin: User, round, nth?: number) {
+  const { url, token } = await admin.send(`${round.url}/links`, {
+    foursomeId: round.body.foursomes[nth]?.id,
+  });
+  const client = server.client(token);
+  const { profile } = (await client.read('/sync')).changes;
+  return { id: profile.id, profile, url, token, ...client };
+}

@@ -1,3 +1,4 @@
+import { linkedFoursomeId, linkHeldBy } from './links';
 import { keysIn, ownRef } from './players';
 import type { Group, Round } from './records';
 import { Refusal } from './refusal';
@@ -21,6 +22,7 @@ export function administeredGroup(group: Group | undefined, profileId: string): 
 }
 
 export function canSeeRound(round: Round, group: Group | undefined, profileId: string): boolean {
+  if (linkHeldBy(profileId)?.targetId === round.id) return true;
   return round.groupId === null ? round.ownerId === profileId : !!group?.memberIds.includes(profileId);
 }
 
@@ -43,9 +45,10 @@ export function administeredRound(
   throw adminsOnly();
 }
 
+/** The holder of a scoring link goes by the foursome's own id. */
 function matesOf(round: Round, profileId: string): Set<string> {
-  const ownKey = ownRef(round, profileId)?.playerKey ?? profileId;
-  const present = round.foursomes.map((foursome) => keysIn(round, foursome));
+  const ownKey = linkedFoursomeId(round, profileId) ?? ownRef(round, profileId)?.playerKey ?? profileId;
+  const present = round.foursomes.map((foursome) => [...keysIn(round, foursome), foursome.id]);
   return new Set([...present, ...round.pastFoursomes].filter((keys) => keys.includes(ownKey)).flat());
 }
 

@@ -92,7 +92,7 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   ownerId: string;
   courseName: string;
   foursomes: Foursome[];
-  /** Player keys of foursomes since changed: former mates may still send each other's scores. */
+  /** The player keys and id of each foursome since changed: its players and its link may still send their scores. */
   pastFoursomes: string[][];
   /** By scorer: when they last entered anything on a card that is full and that they have not finished. */
   openCards: Record<string, string>;

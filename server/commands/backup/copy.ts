@@ -14,6 +14,7 @@ const COPIED: Record<Exclude<keyof Tables, 'meta' | 'disk_probes'>, true> = {
   applied_changes: true,
   groups: true,
   invites: true,
+  links: true,
   courses: true,
   course_names: true,
   played_courses: true,

@@ -1,6 +1,7 @@
 import { sql } from 'kysely';
 import { deleteAccount } from '../../changes/account';
 import type { Db, Tables } from '../../db/tables';
+import { type LinkRow, saveLinks } from '../../store/links';
 import { userScope } from '../../store/scopes';
 
 type Row = Record<string, string>;
@@ -19,9 +20,9 @@ async function scopesIn(db: Db): Promise<Set<string>> {
 }
 
 /** The database may be another release's, which need not have the table. */
-async function rowsOf(db: Db, table: keyof Tables): Promise<Row[]> {
+async function rowsOf<Each = Row>(db: Db, table: keyof Tables): Promise<Each[]> {
   const exists = (await db.introspection.getTables()).some(({ name }) => name === table);
-  return exists ? (await sql<Row>`select * from ${sql.table(table)}`.execute(db)).rows : [];
+  return exists ? (await sql<Each>`select * from ${sql.table(table)}`.execute(db)).rows : [];
 }
 
 async function withdrawAgain(
@@ -60,6 +61,11 @@ async function keepSealKeys(replaced: Db, backup: Db): Promise<void> {
   }
 }
 
+/** Codes printed since the backup still work, and withdrawn ones still do not. */
+async function keepLinks(replaced: Db, backup: Db): Promise<void> {
+  await saveLinks(backup, await rowsOf<LinkRow>(replaced, 'links'));
+}
+
 async function deleteAccountsAgain(replaced: Db, backup: Db): Promise<void> {
   const scopes = await scopesIn(replaced);
   for (const { id } of await replaced.selectFrom('users').select('id').execute())
@@ -84,6 +90,7 @@ export async function revokeAgain(replaced: Db, backup: Db): Promise<void> {
   const steps = [
     ...REVOCABLE.map((secrets) => () => withdrawAgain(replaced, backup, secrets)),
     () => keepLaterPasswords(replaced, backup),
+    () => keepLinks(replaced, backup),
     () => keepSealKeys(replaced, backup),
     () => deleteAccountsAgain(replaced, backup),
   ];

@@ -76,10 +76,9 @@ export function foursomesFrom(
 
 /** The round's past foursomes, and those that this change breaks up. */
 export function pastFoursomesAfter(before: Round, round: Round): string[][] {
-  const kept = new Set(round.foursomes.map((foursome) => keysIn(round, foursome).join()));
-  const changed = before.foursomes
-    .map((foursome) => keysIn(before, foursome))
-    .filter((keys) => !kept.has(keys.join()));
+  const lineups = (of: Round): string[][] => of.foursomes.map((each) => [...keysIn(of, each), each.id]);
+  const kept = new Set(lineups(round).map((keys) => keys.join()));
+  const changed = lineups(before).filter((keys) => !kept.has(keys.join()));
   const past = new Map([...before.pastFoursomes, ...changed].map((keys) => [keys.join(), keys]));
   return [...past.values()].slice(-LIMITS.playersPerRound);
 }

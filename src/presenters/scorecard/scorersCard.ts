@@ -1,5 +1,6 @@
 import { scorableKeys } from '@/contract/access';
 import { isLate } from '@/contract/apply/lateEntries';
+import { linkedFoursomeId } from '@/contract/links';
 import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import { type Ball, ballsOf } from '@/golf/balls';
@@ -44,7 +45,9 @@ export function scorersCard(viewer: Viewer, choice?: CardChoice): ScorersCard {
   );
   const canSwitch = round.foursomes.length > 1 && scorable.length !== 1;
   const chosen = canSwitch && round.foursomes.find(({ id }) => id === foursomeId);
-  const foursome = chosen || (me && foursomeOf(round, me.playerKey)) || scorable[0] || round.foursomes[0];
+  const linkedId = linkedFoursomeId(round, profileId);
+  const home = me ? foursomeOf(round, me.playerKey) : round.foursomes.find(({ id }) => id === linkedId);
+  const foursome = chosen || home || scorable[0] || round.foursomes[0];
   const balls = ballsOf(round, foursome);
   const own = balls.filter(({ playerKey }) => !leftOut.includes(playerKey));
   return {

@@ -1,4 +1,5 @@
 import { type Cell, PICKED_UP, type Value } from '@/contract/cells';
+import { linkedFoursomeId, linkHeldBy } from '@/contract/links';
 import { playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
 import { ballsIn } from '@/golf/balls';
@@ -22,11 +23,16 @@ function playerName({ round }: People, playerKey: string): string {
 }
 
 export function authorName({ round, group, profileId }: People, { enteredBy }: Entry): string {
+  const linkedId = linkedFoursomeId(round, enteredBy);
+  if (linkedId) {
+    const number = round.foursomes.findIndex(({ id }) => id === linkedId) + 1;
+    return number > 0 ? `Foursome ${number}'s link` : 'A scoring link';
+  }
   if (enteredBy === profileId) return 'You';
   const author =
     playersOf(round).find((ref) => ref.profileId === enteredBy) ??
     group?.players.find(({ playerKey }) => playerKey === enteredBy);
-  return author?.name ?? 'A former member';
+  return author?.name ?? (linkHeldBy(profileId) ? 'An admin' : 'A former member');
 }
 
 /** "Ben's 7th". */

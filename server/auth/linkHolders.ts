@@ -1,0 +1,41 @@
+import { hash } from 'node:crypto';
+import { hasLapsed, holderIdOf, LINK_ENDED } from '@/contract/links';
+import { Refusal } from '@/contract/refusal';
+import { prepared } from '../db/prepared';
+import type { Db } from '../db/tables';
+import { roundsReachedBy } from '../store/links';
+import { signedOut } from '../store/users';
+import type { Cursor } from '../sync/cursor';
+
+interface Holder {
+  userId: string;
+  roundIds: string[];
+  latest: Cursor;
+}
+
+const selectLink = prepared((db, tokenHash: string) =>
+  db
+    .selectFrom('links')
+    .innerJoin('scopes', 'scopes.id', 'scope_id')
+    .select(['target_id', 'foursome_id', 'withdrawn', 'scope_id', 'version', 'tag'])
+    .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
+    .where('token_hash', '=', tokenHash),
+);
+
+/** Who has this link, and what it opens. */
+export async function linkHolder(db: Db, tokenHash: string, now: number): Promise<Holder> {
+  const [link] = await selectLink(db, tokenHash);
+  if (!link) throw signedOut();
+  const rounds = link.withdrawn ? [] : await roundsReachedBy(db, link);
+  if (hasLapsed(rounds, now)) throw new Refusal('signed_out', LINK_ENDED);
+  const roundIds = rounds.map(({ id }) => id).sort();
+  return {
+    userId: holderIdOf({ targetId: link.target_id, foursomeId: link.foursome_id }),
+    roundIds,
+    latest: {
+      // A round that comes into reach may be older than the cursor, so another reach makes the phone pull afresh.
+      epoch: `${link.epoch}-${hash('sha256', roundIds.join()).slice(0, 8)}`,
+      positions: [{ scopeId: link.scope_id, version: link.version, tag: link.tag }],
+    },
+  };
+}
