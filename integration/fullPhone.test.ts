@@ -83,6 +83,13 @@ test.each([
   expect(roundCount(phone)).toBe(rounds);
 });
 
+async function expectWholeRounds(phone, past) {
+  await phone.restart();
+  const kept = past.filter((round) => phone.round(round));
+  for (const round of kept) expect(phone.round(round).entries).toHaveLength(16 * 17);
+  expect(kept.length === past.length || stateOf(phone).trimmed || !stateOf(phone).pulled).toBe(true);
+}
+
 test('killed at any write while making room, a phone has each round whole or knows that it lacks some', async () => {
   const scene = await season({ players: 16, weeks: 3, megabytes: 0.5 });
   const { past, today, ben, four } = scene;
@@ -93,13 +100,25 @@ test('killed at any write while making room, a phone has each round whole or kno
     for (const hole of holes(5)) for (const player of four) phone.score(today, player, hole, 4);
     phone.life.writesLeft = writes;
     await settle();
-    await phone.restart();
-
-    const kept = past.filter((round) => phone.round(round));
-    for (const round of kept) expect(phone.round(round).entries).toHaveLength(16 * 17);
-    expect(kept.length === past.length || stateOf(phone).trimmed || !stateOf(phone).pulled).toBe(true);
+    await expectWholeRounds(phone, past);
     isDone = phone.queue.length === 20;
   }
+});
+
+test('so it has when killed while they come back, and then it stores them all again', async () => {
+  const scene = await season({ players: 16, weeks: 3, megabytes: 0.5 });
+  const { phone, past } = scene;
+  const disk = phone.storage.data;
+  await phone.sync();
+  disk.fill();
+  await expectRoomForACard(scene);
+  for (const key of disk.keys()) if (key.startsWith('other/')) disk.delete(key);
+  for (let writes = 0; stateOf(phone).trimmed; writes++) {
+    phone.life.writesLeft = writes;
+    await phone.sync();
+    await expectWholeRounds(phone, past);
+  }
+  expect(roundCount(phone)).toBe(4);
 });
 
 test('news of a round that was left out does not show it with scores missing', async () => {

@@ -108,6 +108,20 @@ test('500 rounds of 144 players and a live one fit Android’s limits', async ()
   expect(logs[live.id]).toHaveLength(144 * 18);
 });
 
+test('a very long history moves to more keys, and loses no round', async () => {
+  const profile = { id: randomUUID() };
+  const foursomes = holes(36).map((nth) => ({ id: String(nth), startHole: 1, playerRefs: [] }));
+  const result = { rows: [], winners: [], scores: { strokes: {}, picks: {} } };
+  const rounds = holes(800).map(() => ({ id: randomUUID(), foursomes, result }));
+  const storage = new MemoryStorage();
+  const disk = new UserDisk(storage.open(), profile);
+  for (const list of [rounds.slice(0, 600), rounds]) {
+    await disk.writeSnapshot({ records: { ...emptyRecords(profile), rounds: byId(list) }, cursor: 'c' }, 'r');
+  }
+  expect(storage.data.size).toBeGreaterThan(100);
+  expect((await new UserDisk(storage.open(), profile).readSnapshot()).records.rounds).toEqual(byId(rounds));
+});
+
 test('the round in play opens ahead of past ones, and a sync in that moment loses none of them', async () => {
   const { ana, ben, createRound, round } = await twoPhones(server);
   const past = await createRound([[ana, ben]]);

@@ -11,7 +11,6 @@ import { NewRoundScreen } from './NewRoundScreen';
 jest.useFakeTimers();
 jest.mock('@/services/session', () => ({}));
 jest.mock('@/services/ids', () => ({ newId: jest.requireActual('node:crypto').randomUUID }));
-jest.mock('react-native-worklets', () => jest.requireActual('react-native-worklets/src/mock'));
 
 // The browser tests run the web twins of the drag, so this runs the phone's.
 test('a player is lifted, dropped on another and created there', async () => {

@@ -21,6 +21,13 @@ export function layOut(records: Records): Layout {
   add(layout, 'profile', records.profile);
   for (const course of Object.values(records.courses)) add(layout, 'courses', course);
   for (const group of Object.values(records.groups)) add(layout, `group/${group.id}`, group);
+  // Entries are written before their round, so that it is never stored with only some of its scores.
+  for (const [roundId, entries] of Object.entries(records.entries)) {
+    for (let start = 0; start < entries.length; start += ENTRIES_PER_KEY) {
+      const part = String(start / ENTRIES_PER_KEY).padStart(3, '0');
+      layout.set(`entries/${roundId}/${part}`, entries.slice(start, start + ENTRIES_PER_KEY));
+    }
+  }
   const rounds = Object.values(records.rounds);
   const digits =
     rounds.reduce((sum, { foursomes }) => sum + foursomes.length, 0) > FOURSOMES_IN_16_KEYS ? 2 : 1;
@@ -28,12 +35,6 @@ export function layOut(records: Records): Layout {
     if (round.result && !records.entries[round.id])
       add(history, `history/${round.id.slice(0, digits)}`, round);
     else add(layout, `round/${round.id}`, round);
-  }
-  for (const [roundId, entries] of Object.entries(records.entries)) {
-    for (let start = 0; start < entries.length; start += ENTRIES_PER_KEY) {
-      const part = String(start / ENTRIES_PER_KEY).padStart(3, '0');
-      layout.set(`entries/${roundId}/${part}`, entries.slice(start, start + ENTRIES_PER_KEY));
-    }
   }
   // History is written last: a round leaving it must first be safe under its own key.
   return new Map([...layout, ...history]);
