@@ -1,63 +1,56 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { CardList, Heading, Message, Notice, Page, Text } from '@/components/common';
+import { CardList, Heading, Message, Notice, Page, Row } from '@/components/common';
+import { type Ending, EndingChoice } from '@/components/results/EndingChoice';
 import { OfflineNotice } from '@/components/results/OfflineNotice';
-import { UnfinishedRow } from '@/components/results/UnfinishedRow';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
+import { useNow } from '@/hooks/useNow';
 import { useSubmit } from '@/hooks/useSubmit';
-import { hasNoShows, hasOtherPhones, unfinishedIn } from '@/presenters/results/ending';
-import type { RoundData } from '@/services/store/roundData';
+import { progressOf } from '@/presenters/results/ending';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
-function Ending({ data: { round, scores, profileId } }: { data: RoundData }): ReactElement {
+function EndRound({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
   const submit = useSubmit();
-  const [ticked, setTicked] = useState<Record<string, boolean>>({});
-  const gaps = useMemo(() => unfinishedIn(round, scores), [round, scores]);
-  const isOver = round.state === 'completed';
-  const title = isOver ? 'Remove no-shows' : 'End round';
+  const now = useNow();
+  const [ending, setEnding] = useState<Ending>('whole');
+  const foursomes = useMemo(() => progressOf(data, now), [data, now]);
+  const { id, name, groupId } = data.round;
 
   function end(): void {
-    // A player whose scores have arrived since the tick is no longer a no-show.
-    const noShows = gaps.flatMap(({ key, noShows = [] }) => (ticked[key] ? noShows : []));
-    if (submit('endRound', round.id, { noShows }))
-      navigation.replace('Recap', { id: round.id, ...(!isOver && { share: true }) });
+    const isVoid = ending === 'void';
+    if (isVoid && !submit('voidRound', id, { void: true })) return;
+    if (submit('endRound', id, { shorten: ending === 'shortened' }))
+      navigation.replace('Recap', { id, ...(!isVoid && { share: true }) });
   }
 
   const header = (
     <>
-      {hasOtherPhones(round, profileId) && (
-        <>
-          <OfflineNotice />
-          <Notice
-            tone="warning"
-            title="Other phones may still be out"
-            message="Scores entered with no signal still fill empty holes when they arrive, and may change the result. They no longer count for a player whom you remove."
-          />
-        </>
-      )}
-      <Heading title={gaps.length > 0 ? 'Still missing' : 'Every score is in'} />
-      <Text variant="detail">
-        A hole with no score counts as net double bogey: par, plus two, plus any strokes received. Once the
-        round has ended, only admins can change a score.
-      </Text>
+      {groupId !== null && <OfflineNotice />}
+      <EndingChoice data={data} ending={ending} onChange={setEnding} />
+      <Heading
+        title={foursomes.some(({ gaps }) => gaps.length > 0) ? 'Still missing' : 'Every score is in'}
+      />
     </>
+  );
+  const footer = groupId !== null && (
+    <Notice
+      title="Other phones may still be out"
+      message="Scores entered with no signal still fill empty holes if they arrive within 48 hours, and may change the result."
+    />
   );
   return (
     <Page
-      title={title}
-      subtitle={round.name}
+      title="End round"
+      subtitle={name}
       right={<SyncBadge quiet />}
-      action={{ label: title, onPress: end }}
+      action={{ label: 'End round', onPress: end }}
       scroll={false}
     >
-      <CardList items={gaps} keyOf={({ key }) => key} header={header}>
-        {(gap) => (
-          <UnfinishedRow
-            gap={gap}
-            removed={!!ticked[gap.key]}
-            onChange={(removed) => setTicked({ ...ticked, [gap.key]: removed })}
-          />
+      <CardList items={foursomes} keyOf={(foursome) => foursome.id} header={header} footer={footer}>
+        {({ title, lastHeard, gaps }) => (
+          <Row title={`${title}: ${lastHeard}`} subtitle={gaps.join('\n') || 'Every score is in'} />
         )}
       </CardList>
     </Page>
@@ -87,8 +80,8 @@ export function EndRoundScreen({ route }: ScreenProps<'EndRound'>): ReactElement
   return (
     <RoundGate id={route.params.id}>
       {(data) =>
-        data.isAdmin && (data.round.state === 'live' || hasNoShows(data.round, data.scores)) ? (
-          <Ending data={data} />
+        data.round.state === 'live' && mayIn(data, 'endRound') ? (
+          <EndRound data={data} />
         ) : (
           <CannotEnd data={data} />
         )

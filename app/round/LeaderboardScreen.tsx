@@ -2,9 +2,10 @@ import { mdiFlagCheckered } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Button, Notice, Page, type Action } from '@/components/common';
 import { OfflineNotice } from '@/components/results/OfflineNotice';
-import { OrderChoice } from '@/components/results/OrderChoice';
 import { StandingList } from '@/components/results/StandingList';
+import { TableChoice } from '@/components/results/TableChoice';
 import { PlayTabs } from '@/components/round/PlayTabs';
+import { VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -12,10 +13,10 @@ import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useCardAction } from '@/hooks/useCardFinish';
 import { useDataAge } from '@/hooks/useDataAge';
-import { useOrder } from '@/hooks/useOrder';
 import { useScoring } from '@/hooks/useScoring';
-import { skinsLeft } from '@/presenters/results/outcome';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { useTable } from '@/hooks/useTable';
+import { skinsLeft, waitingText } from '@/presenters/results/outcome';
+import { leaderboardOf, mayIn, type RoundData } from '@/services/store/roundData';
 
 function useNextStep(data: RoundData): Action | undefined {
   const { round } = data;
@@ -29,12 +30,13 @@ function useNextStep(data: RoundData): Action | undefined {
 }
 
 function Leaderboard({ data }: { data: RoundData }): ReactElement {
-  const { round, isAdmin } = data;
+  const { round } = data;
   const navigation = useAppNavigation();
-  const [order, setOrder] = useOrder(round);
+  const [table, setTable] = useTable(round);
   const { age } = useDataAge();
   const hasKept = useView(({ keptEntries }) => round.id in keptEntries);
-  const skins = order === 'format' && skinsLeft(leaderboardOf(data));
+  const board = leaderboardOf(data, table.game);
+  const state = table.order === 'format' ? [skinsLeft(board), waitingText(board)].filter(Boolean) : [];
   return (
     <Page
       title={round.name}
@@ -46,22 +48,26 @@ function Leaderboard({ data }: { data: RoundData }): ReactElement {
     >
       <StandingList
         data={data}
-        order={order}
+        table={table}
         linesInView={12}
         above={
           <>
-            <OrderChoice round={round} order={order} onChange={setOrder} />
+            <TableChoice round={round} table={table} onChange={setTable} />
             {round.groupId !== null && <OfflineNotice />}
+            <VoidNotice data={data} />
             <OverrideNotice data={data} />
             {hasKept && (
               <Notice message="Scores kept on this phone count once every handicap is confirmed." />
             )}
-            {skins && <Notice message={skins} />}
+            {round.heldIds.length > 0 && (
+              <Notice tone="warning" message="Provisional: late scores wait for an admin." />
+            )}
+            {state.length > 0 && <Notice message={state.join('. ')} />}
           </>
         }
         below={
-          isAdmin &&
-          round.state === 'live' && (
+          round.state === 'live' &&
+          mayIn(data, 'endRound') && (
             <Button
               variant="outlined"
               icon={mdiFlagCheckered}

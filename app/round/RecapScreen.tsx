@@ -1,17 +1,18 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Message, Page } from '@/components/common';
-import { OrderChoice } from '@/components/results/OrderChoice';
 import { RecapActions } from '@/components/results/RecapActions';
 import { ShareRecap, shareRecapText } from '@/components/results/ShareRecap';
 import { StandingList } from '@/components/results/StandingList';
+import { TableChoice } from '@/components/results/TableChoice';
 import { Winners } from '@/components/results/Winners';
+import { RoundCorrections, VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
 import { summaryText } from '@/components/round/wording';
-import { HeldScores } from '@/components/sync/HeldScores';
+import { DismissedScores, HeldScores } from '@/components/sync/HeldScores';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import type { ScreenProps } from '@/hooks/routes';
-import { useOrder } from '@/hooks/useOrder';
+import { useTable } from '@/hooks/useTable';
 import { hasShareSheet } from '@/services/device/share';
 import type { RoundData } from '@/services/store/roundData';
 
@@ -19,7 +20,7 @@ type Props = ScreenProps<'Recap'>;
 
 function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactElement {
   const { round } = data;
-  const [order, setOrder] = useOrder(round);
+  const [table, setTable] = useTable(round);
   const [sharing, setSharing] = useState(false);
 
   // Read from an address, the parameter is text, so neither a reload nor a link opens the share sheet.
@@ -43,15 +44,22 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
     >
       <StandingList
         data={data}
-        order={order}
+        table={table}
         linesInView={8}
         above={
           <>
+            <VoidNotice data={data} />
             <HeldScores data={data} />
             <OverrideNotice data={data} />
-            <Winners data={data} />
+            <Winners data={data} game={table.game} />
             <RecapActions data={data} />
-            <OrderChoice round={round} order={order} onChange={setOrder} />
+            <TableChoice round={round} table={table} onChange={setTable} />
+          </>
+        }
+        below={
+          <>
+            <DismissedScores data={data} />
+            <RoundCorrections data={data} />
           </>
         }
       />

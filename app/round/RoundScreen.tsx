@@ -4,7 +4,8 @@ import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
 import { NewCardOffer } from '@/components/round/NewCardOffer';
 import { Outstanding } from '@/components/round/Outstanding';
-import { DeleteRound, RoundActions } from '@/components/round/RoundActions';
+import { RoundActions } from '@/components/round/RoundActions';
+import { RoundCorrections, VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
 import { RoundPlayers } from '@/components/round/RoundPlayers';
 import { RoundSummary } from '@/components/round/RoundSummary';
@@ -53,6 +54,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
         data={data}
         above={
           <>
+            <VoidNotice data={data} />
             <HeldScores data={data} />
             {!round.result && <NewCardOffer data={data} />}
             <RoundSummary data={data} />
@@ -70,7 +72,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
         below={
           <>
             {!isOnlooker && findMyName}
-            <DeleteRound data={data} />
+            <RoundCorrections data={data} />
           </>
         }
       />

@@ -2,7 +2,7 @@ import { expect } from '@playwright/test';
 
 /** Expects the whole table, top to bottom, as a screen reader hears it. */
 export async function expectLines(page, lines) {
-  const rows = page.getByRole('button', { name: /, (handicap|no score yet)/ });
+  const rows = page.getByRole('button', { name: /, (handicap|no score yet|did not play|out$)/ });
   await expect(rows).toHaveCount(lines.length);
   for (const [nth, line] of lines.entries()) await expect(rows.nth(nth)).toHaveAccessibleName(line);
 }

@@ -16,17 +16,20 @@ export interface Side extends Place {
 /** The sides of a game. Matches stay together in tee order, unranked; other sides rank against the field. */
 export function sidesBy(contest: Contest, { rows, rules }: Leaderboard): Side[] {
   const rowByKey = new Map(rows.map((row) => [row.playerKey, row]));
+  // A player alone against the field is ranked from their first score.
+  const countsByHole =
+    !!rules.pointsLabel && (rules.isMatch || (rules.teams !== 'none' && !rules.teamWeights));
   const sides = contest.foursomes.flatMap(({ playerRefs }, nth) =>
     sidesOf(rules, playerRefs).map((side): Side => {
       const players = side.map(({ playerKey }) => rowByKey.get(playerKey)!);
       const lead = players.find(({ rank }) => rank !== null) ?? players[0];
-      const hasCounted =
-        contest.result || !rules.pointsLabel || lead.holePoints.some((points) => points !== null);
+      const isCounted =
+        contest.state === 'completed' || !countsByHole || lead.holePoints.some((points) => points !== null);
       return {
         players,
         lead,
         foursome: nth + 1,
-        hasBegun: lead.rank !== null && !!hasCounted,
+        hasBegun: lead.rank !== null && isCounted,
         rank: null,
         tied: false,
       };

@@ -3,6 +3,7 @@ import { Heading, Message, Notice } from '@/components/common';
 import { OpenLinkButton } from '@/components/phone';
 import { RoundList } from '@/components/round/RoundList';
 import { RoundTile } from '@/components/round/RoundTile';
+import { RecentHeldDecisions } from '@/components/sync/HeldDecisions';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
@@ -55,7 +56,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
           key={id}
           tone="warning"
           title={`${counted(heldIds.length, 'late score')} to review`}
-          message={`The result of ${name} stands until you decide.`}
+          message={`The result of ${name} is provisional until you decide.`}
           actions={[
             {
               label: 'Review',
@@ -65,6 +66,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
           ]}
         />
       ))}
+      <RecentHeldDecisions />
       {agenda.live.length > 0 && <Heading title="Live now" />}
       {agenda.live.slice(0, LIVE_ON_TOP).map(({ id }) => (
         <RoundTile key={id} roundId={id} />

@@ -13,6 +13,9 @@ interface Props {
   rows: HoleRow[];
 }
 
+/** A longer label, as most names are, takes a line of its own. */
+const LONGEST_BESIDE = 6;
+
 /** Nine holes of a card. */
 export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
   const { colors } = useAppTheme();
@@ -27,6 +30,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
       <View role="table" aria-label={title}>
         {[heading, ...rows].map((row, place) => {
           const isHeading = row === heading;
+          const isLong = row.label.length > LONGEST_BESIDE;
           const role = isHeading ? 'columnheader' : 'cell';
           const ground = isHeading ? colors.surfaceVariant : row.kind === 'points' ? colors.chip : undefined;
           const look = {
@@ -35,14 +39,23 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
             ...confined,
           } as const;
           return (
-            <View key={place} role="row" style={[styles.row, { backgroundColor: ground }]}>
-              <Text {...look} role={isHeading ? role : 'rowheader'} numberOfLines={1} style={styles.label}>
+            <View
+              key={place}
+              role="row"
+              style={[styles.row, isLong && styles.twoLines, { backgroundColor: ground }]}
+            >
+              <Text
+                {...look}
+                role={isHeading ? role : 'rowheader'}
+                style={isLong ? styles.longLabel : styles.label}
+              >
                 {row.label}
               </Text>
-              {row.cells.map(({ text, strokes }, nth) =>
+              {isLong && <View style={styles.label} />}
+              {row.cells.map(({ text, strokes, mark }, nth) =>
                 strokes ? (
                   <View key={nth} role={role} style={styles.cell}>
-                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} />
+                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} mark={mark} />
                   </View>
                 ) : (
                   <Text key={nth} {...look} role={role} centred style={styles.cell}>
@@ -62,8 +75,17 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  row: { flexDirection: 'row', alignItems: 'center', minHeight: 30, paddingHorizontal: space.sm },
-  label: { width: 50 },
+  row: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignContent: 'center',
+    alignItems: 'center',
+    minHeight: 30,
+    paddingHorizontal: space.sm,
+  },
+  label: { width: 54 },
+  longLabel: { width: '100%' },
+  twoLines: { paddingVertical: space.xs },
   cell: { flex: 1, alignItems: 'center' },
   total: { width: 36, textAlign: 'right' },
 });

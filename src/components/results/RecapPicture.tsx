@@ -3,8 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common';
 import { summaryText } from '@/components/round/wording';
 import { counted } from '@/golf/words';
-import { FILLED_NOTE, hasFilledHoles } from '@/presenters/results/outcome';
-import { ordersOf, shortened, standingsOf } from '@/presenters/results/standings';
+import { FILLED_NOTE, hasFilledHoles, shortened, standingsOf } from '@/presenters/results/standings';
+import { tablesOf } from '@/presenters/results/tables';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { radius, space, useAppTheme } from '@/theme';
 import { StandingHeadings } from './StandingHeadings';
@@ -19,9 +19,9 @@ export function RecapPicture({ data, ref }: { data: RoundData; ref: Ref<View> })
   const { colors } = useAppTheme();
   const { round, me } = data;
   const board = leaderboardOf(data);
-  const { lines, ...table } = standingsOf(round, board, ordersOf(round)[0].value);
+  const { lines, ...table } = standingsOf(round, board, tablesOf(round)[0].order);
   const shown = shortened({ lines, ...table }, MOST_PLAYERS, me?.playerKey);
-  const more = board.rows.length - shown.flatMap(({ players }) => players).length;
+  const more = board.rows.length - shown.flatMap(({ playerKeys }) => playerKeys).length;
   return (
     <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colors.surround }]}>
       <View>

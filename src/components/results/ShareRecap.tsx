@@ -1,18 +1,25 @@
-import { mdiImageOutline, mdiText } from '@mdi/js';
+import { mdiImageOutline, mdiTable, mdiText } from '@mdi/js';
 import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Button, Notice, scrolling, Sheet, toast } from '@/components/common';
 import { summaryText } from '@/components/round/wording';
+import { gamesOf } from '@/golf/contest';
+import { resultsCsv } from '@/golf/resultsCsv';
 import { useAttempt } from '@/hooks/useAttempt';
-import { recapText } from '@/presenters/results/outcome';
+import { recapText } from '@/presenters/results/recapText';
+import { saveFile } from '@/services/device/files';
 import { hasShareSheet, shareImage, shareText } from '@/services/device/share';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 import { RecapPicture } from './RecapPicture';
 
 export function shareRecapText(data: RoundData): ReturnType<typeof shareText> {
-  const { round } = data;
-  return shareText(recapText(`${round.name}\n${summaryText(round)}`, round, leaderboardOf(data)));
+  const { round, scores } = data;
+  const heading = [round.name, summaryText(round), round.heldIds.length > 0 && 'Provisional']
+    .filter(Boolean)
+    .join('\n');
+  const boards = gamesOf(round).map((game) => leaderboardOf(data, game));
+  return shareText(recapText(heading, round, scores, boards));
 }
 
 /** Shows the picture before it goes, and offers it or the whole result as text. */
@@ -28,6 +35,8 @@ export function ShareRecap({ data, onClose }: { data: RoundData; onClose: () => 
   async function sendText(): Promise<void> {
     if ((await shareRecapText(data)) === 'copied') toast('Results copied');
   }
+  const saveSheet = (): Promise<void> =>
+    saveFile(data.round.name, 'csv', resultsCsv(data.round, data.scores));
 
   return (
     <Sheet title="Share the results" scroll={false} onClose={onClose}>
@@ -48,6 +57,7 @@ export function ShareRecap({ data, onClose }: { data: RoundData; onClose: () => 
           label={hasShareSheet() ? 'Share text' : 'Copy text'}
           onPress={() => void text.run(sendText)}
         />
+        <Button variant="text" icon={mdiTable} label="Save as CSV" onPress={() => void text.run(saveSheet)} />
       </View>
     </Sheet>
   );

@@ -1,15 +1,16 @@
 import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Card, PagedList, Text } from '@/components/common';
-import { FILLED_NOTE, hasFilledHoles } from '@/presenters/results/outcome';
-import { holds, standingsOf, type Order } from '@/presenters/results/standings';
+import { FILLED_NOTE, hasFilledHoles, holds, standingsOf } from '@/presenters/results/standings';
+import type { Table } from '@/presenters/results/tables';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { PlayerSheet } from './PlayerSheet';
+import { RoundExtras } from './RoundExtras';
 import { StandingHeadings } from './StandingHeadings';
 import { StandingRow } from './StandingRow';
 
 interface Props {
   data: RoundData;
-  order: Order;
+  table: Table;
   above: ReactNode;
   below?: ReactNode;
   /** How many lines fit under `above` on a tall phone. */
@@ -17,12 +18,16 @@ interface Props {
 }
 
 /** The body of a page that ranks the field. A line opens that player's card. */
-export function StandingList({ data, order, above, below, linesInView }: Props): ReactElement {
+export function StandingList({
+  data,
+  table: { game, order },
+  above,
+  below,
+  linesInView,
+}: Props): ReactElement {
   const [opened, setOpened] = useState<string[]>();
-  const { lines, ...table } = useMemo(
-    () => standingsOf(data.round, leaderboardOf(data), order),
-    [data, order],
-  );
+  const board = leaderboardOf(data, game);
+  const { lines, ...table } = useMemo(() => standingsOf(data.round, board, order), [data, board, order]);
   const viewerKey = data.me?.playerKey;
   const shared = { ...table, viewerKey, onOpen: setOpened };
   const ownFarDown = lines.slice(linesInView).find((line) => holds(line, viewerKey));
@@ -44,6 +49,7 @@ export function StandingList({ data, order, above, below, linesInView }: Props):
         footer={
           <>
             {hasFilledHoles(lines) && <Text variant="detail">{FILLED_NOTE}</Text>}
+            <RoundExtras data={data} />
             {below}
           </>
         }
@@ -57,7 +63,9 @@ export function StandingList({ data, order, above, below, linesInView }: Props):
           </Card>
         )}
       </PagedList>
-      {opened && <PlayerSheet data={data} playerKeys={opened} onClose={() => setOpened(undefined)} />}
+      {opened && (
+        <PlayerSheet data={data} board={board} playerKeys={opened} onClose={() => setOpened(undefined)} />
+      )}
     </>
   );
 }

@@ -23,7 +23,7 @@ const nameOf = (player: LinePlayer, viewerKey?: string): string =>
 /** Such as "T2, You, handicap 12, Thru 14, Gross 64, Net −1". */
 function spoken({ line, headings, viewerKey }: Props): string {
   if (line.players.every(({ figures }) => figures[0] === BLANK)) {
-    return `${line.players.map((player) => nameOf(player, viewerKey)).join(', ')}, no score yet`;
+    return `${line.players.map((player) => nameOf(player, viewerKey)).join(', ')}, ${line.note ?? 'no score yet'}`;
   }
   const players = line.players.flatMap((player) => [
     nameOf(player, viewerKey),
@@ -31,7 +31,14 @@ function spoken({ line, headings, viewerKey }: Props): string {
     ...player.figures.map((figure, nth) => `${headings[nth]} ${figure}`),
     player.filled > 0 && `${counted(player.filled, 'hole')} at net double bogey`,
   ]);
-  const parts = [line.rank, ...players, `${headings[2]} ${line.result}`, line.aside, line.winner && 'winner'];
+  const parts = [
+    line.rank,
+    ...players,
+    `${headings[2]} ${line.result}`,
+    line.aside,
+    line.note,
+    line.winner && 'winner',
+  ];
   return parts.filter(Boolean).join(', ');
 }
 
@@ -95,8 +102,12 @@ function Cells(props: Props): ReactElement {
         style={[isMatch ? columns.matchResult : columns.result, columns.right]}
       >
         {line.result}
-        {line.aside && <Text {...confined} variant="caption">{`\n${line.aside}`}</Text>}
       </Text>
+      {(line.aside ?? line.note) && (
+        <Text {...confined} variant="caption" style={[styles.under, columns.right]}>
+          {[line.note, line.aside].filter(Boolean).join(' · ')}
+        </Text>
+      )}
     </>
   );
 }
@@ -122,7 +133,7 @@ function Standing(props: Props): ReactElement {
       {onOpen ? (
         <Tap
           aria-label={spoken(props)}
-          onPress={() => onOpen(line.players.map(({ playerKey }) => playerKey))}
+          onPress={() => onOpen(line.playerKeys)}
           style={[look, styles.tappable]}
         >
           <Cells {...props} />
@@ -143,7 +154,8 @@ export const StandingRow = memo(
 );
 
 const styles = StyleSheet.create({
-  ruled: { borderTopWidth: 1 },
+  ruled: { borderTopWidth: 1, flexWrap: 'wrap', alignContent: 'center' },
+  under: { width: '100%' },
   tappable: { minHeight: 47, outlineOffset: -2 },
   match: { paddingHorizontal: 14, paddingVertical: 6 },
   rank: { minWidth: 36, paddingRight: 6 },

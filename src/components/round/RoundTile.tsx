@@ -14,7 +14,7 @@ const FEWEST_CHIPS = 3;
 const MOST_CHIPS = 6;
 
 function screenFor({ round, me }: RoundData): 'Round' | 'Score' | 'Leaderboard' | 'Recap' {
-  if (round.state === 'live') return me ? 'Score' : 'Leaderboard';
+  if (round.state === 'live' && !round.void) return me ? 'Score' : 'Leaderboard';
   return round.state === 'completed' ? 'Recap' : 'Round';
 }
 
@@ -25,8 +25,8 @@ export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string 
   if (!data) return null;
   const { round, isAdmin } = data;
   const leaders = round.state === 'upcoming' ? [] : leadersOf(data);
-  const winners = round.result?.winners.length ?? 0;
-  const held = isAdmin ? round.heldIds.length : 0;
+  const winners = leaders.filter(({ winner }) => winner).length;
+  const held = round.heldIds.length;
   return (
     <Card onPress={() => navigation.navigate(screenFor(data), { id: roundId })}>
       <View style={styles.top}>
@@ -36,8 +36,8 @@ export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string 
           </Text>
           <Text variant="detail">{summaryText(round)}</Text>
         </View>
-        {round.state === 'live' && <Pill label="Live" />}
-        {held > 0 && <Pill tone="warning" label={`${held} held`} />}
+        {round.void ? <Pill tone="warning" label="Void" /> : round.state === 'live' && <Pill label="Live" />}
+        {held > 0 && <Pill tone="warning" label={isAdmin ? `${held} held` : 'Provisional'} />}
       </View>
       {leaders.length > 0 ? (
         <RankedChips entries={leaders} limit={Math.min(MOST_CHIPS, Math.max(FEWEST_CHIPS, winners))} />

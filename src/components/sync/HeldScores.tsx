@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/common';
+import { acceptingAll } from '@/contract/apply/reviews';
 import type { Entry } from '@/contract/records';
+import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
-import { describeAllHeld, describeHeld, heldEntries } from '@/presenters/scorecard/held';
-import type { RoundData } from '@/services/store/roundData';
+import { describeAllHeld, describeHeld, heldEntries, isOutdated } from '@/presenters/scorecard/held';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
+import { HeldDecisions } from './HeldDecisions';
 
 /** More would push the result off the screen. */
 const MOST_LISTED = 2;
@@ -21,13 +24,29 @@ export function HeldScores({ data, named }: Props): ReactElement {
   const { store } = useSession();
   const submit = useSubmit();
   const [showsEach, setShowsEach] = useState(false);
-  const { round, isAdmin, profileId } = data;
-  const held = heldEntries(data).filter(({ enteredBy }) => isAdmin || enteredBy === profileId);
-  const accept = (entries: Entry[]): boolean => tryChange(() => acceptHeld(store, round.id, entries));
-  const dismiss = ({ id }: Entry): boolean => submit('reviewHeld', round.id, { entryId: id, acceptAs: null });
+  const { round, profileId } = data;
+  const reviews = round.heldIds.length > 0 && mayIn(data, 'reviewHeld');
+  const held = heldEntries(data).filter(({ enteredBy }) => reviews || enteredBy === profileId);
+  const accept = (entries: Entry[]): boolean =>
+    submit('reviewManyHeld', round.id, { reviews: acceptingAll(round, entries) });
+  const overrule = (entry: Entry): boolean => tryChange(() => acceptHeld(store, round.id, [entry]));
+  const dismiss = (entries: Entry[]): boolean =>
+    submit('reviewManyHeld', round.id, {
+      reviews: entries.map(({ id }) => ({ entryId: id, acceptAs: null })),
+    });
   const title = (what: string): string =>
-    (isAdmin ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');
+    (reviews ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');
   const areMany = held.length > MOST_LISTED;
+  const forAll = [
+    { label: 'Accept all', onPress: () => accept(held) },
+    { label: 'Dismiss all', onPress: () => dismiss(held) },
+  ];
+  const forOne = (entry: Entry) => [
+    isOutdated(data, entry)
+      ? { label: 'Use it anyway', onPress: () => overrule(entry) }
+      : { label: 'Accept', onPress: () => accept([entry]) },
+    { label: 'Dismiss', onPress: () => dismiss([entry]) },
+  ];
   return (
     <>
       {areMany && (
@@ -36,7 +55,7 @@ export function HeldScores({ data, named }: Props): ReactElement {
           title={title(`${held.length} held scores`)}
           message={describeAllHeld(data, held)}
           actions={[
-            ...(isAdmin ? [{ label: 'Accept all', onPress: () => accept(held) }] : []),
+            ...(reviews ? forAll : []),
             ...(showsEach ? [] : [{ label: 'Show each', onPress: () => setShowsEach(true) }]),
           ]}
         />
@@ -48,16 +67,19 @@ export function HeldScores({ data, named }: Props): ReactElement {
             tone="warning"
             title={title('Held score')}
             message={describeHeld(data, entry)}
-            actions={
-              isAdmin
-                ? [
-                    { label: 'Accept', onPress: () => accept([entry]) },
-                    { label: 'Dismiss', onPress: () => dismiss(entry) },
-                  ]
-                : []
-            }
+            actions={reviews ? forOne(entry) : []}
           />
         ))}
+      {round.result && <HeldDecisions data={data} named={named} />}
     </>
   );
+}
+
+/** Lets an admin take back a dismissal. */
+export function DismissedScores({ data }: Props): ReactElement | null {
+  const submit = useSubmit();
+  const { id, dismissedIds, result } = data.round;
+  if (!result || dismissedIds.length === 0 || !mayIn(data, 'undoDismissals')) return null;
+  const undo = { label: 'Undo', onPress: () => submit('undoDismissals', id, { entryIds: dismissedIds }) };
+  return <Notice message={`${counted(dismissedIds.length, 'held score')} dismissed.`} actions={[undo]} />;
 }

@@ -1,12 +1,13 @@
 import fc from 'fast-check';
-import { FORMAT_IDS, formats, rulesOf } from '.';
 import { ballsIn } from '../balls';
 import { gameProblem, optionProblem } from '../gameFit';
 import { buildLeaderboard } from '../leaderboard';
 import { oneTo, sum } from '../numbers';
 import { resultOf } from '../scoreGame';
 import { sidesBy } from '../sides';
+import { balancesOf } from '../stakes';
 import { byPlayer, contestOf, times } from '../testing/contests';
+import { FORMAT_IDS, formats, rulesOf } from '.';
 
 /** Every format with every combination of its options that can be played. */
 const GAMES = FORMAT_IDS.flatMap((format) =>
@@ -125,6 +126,14 @@ describe.each(GAMES)('$format $options', (game) => {
         expect(boards.at(-1)).toEqual(buildLeaderboard(structuredClone(contest), scores, boards[0].game));
       },
     );
+  });
+
+  test('payments sum to zero, in whole cents', () => {
+    holds(days(game, true), fc.integer({ min: 1, max: 9999 }), ({ contest, scores }, cents) => {
+      const staked = { ...contest, state: 'completed', stake: { cents, places: [50, 33, 17] } };
+      const balances = [...balancesOf(staked, [buildLeaderboard(staked, scores)]).values()];
+      expect([sum(balances), balances.every(Number.isInteger)]).toEqual([0, true]);
+    });
   });
 
   test('it scores as a side game as it would alone', () => {

@@ -12,7 +12,7 @@ export interface Agenda {
   live: Round[];
   /** Soonest first. */
   upcoming: Round[];
-  /** Latest first. */
+  /** Latest first, void ones too. */
   played: Round[];
 }
 
@@ -22,7 +22,8 @@ const soonestFirst = (a: Round, b: Round): number =>
 
 export function agendaOf(rounds: readonly Round[]): Agenda {
   const inOrder = [...rounds].sort(soonestFirst);
-  const inState = (state: Round['state']): Round[] => inOrder.filter((round) => round.state === state);
+  const inState = (state: Round['state']): Round[] =>
+    inOrder.filter((round) => (round.void ? 'completed' : round.state) === state);
   return {
     live: inState('live').reverse(),
     upcoming: inState('upcoming'),

@@ -1,41 +1,61 @@
-import { listNames, playersOf } from '@/contract/players';
-import type { Round } from '@/contract/records';
-import { hasScored } from '@/golf/balls';
-import { missingHoles } from '@/golf/progress';
+import { enteredAt } from '@/contract/cells';
+import { keysIn } from '@/contract/players';
+import type { Entry, Foursome, Round } from '@/contract/records';
+import { ballsOf, hasScore } from '@/golf/balls';
+import { holesOf } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import { missingPicks } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
+import type { RoundData } from '@/services/store/roundData';
+import { ageText } from './age';
 
-/** Something that is not in yet, and what ending the round makes of it. */
-export interface Unfinished {
-  key: string;
-  who: string;
-  detail: string;
-  /** The players to take out, for no-shows who can be removed. */
-  noShows?: string[];
+/** How far a foursome has got, for an admin about to end the round. */
+export interface FoursomeProgress {
+  id: string;
+  title: string;
+  lastHeard: string;
+  /** One line for each thing that is not in. */
+  gaps: string[];
+}
+
+function gapsOf(round: Round, scores: Scores, foursome: Foursome): string[] {
+  const holes = holesOf(round);
+  const balls = ballsOf(round, foursome).map((ball) => ({
+    ...ball,
+    missing: holes.filter((hole) => !hasScore(scores, ball.playerKey, hole)),
+  }));
+  const gaps = balls
+    .filter(({ missing }) => missing.length > 0)
+    .map(({ name, out, missing }) => {
+      const lack = missing.length === holes.length ? 'no scores' : `missing ${holesText(missing)}`;
+      return `${name}: ${out ? 'out, ' : ''}${lack}`;
+    });
+  const picks = balls.every(({ missing }) => missing.length === holes.length)
+    ? []
+    : missingPicks(round, scores, foursome);
+  return picks.length > 0 ? [...gaps, `No Wolf pick, and so no points, on ${holesText(picks)}`] : gaps;
+}
+
+/** By ball: when its latest score was entered. */
+function latestScores(entries: Entry[]): Map<string, number> {
+  const latest = new Map<string, number>();
+  for (const entry of entries) {
+    if ('playerKey' in entry)
+      latest.set(entry.playerKey, Math.max(latest.get(entry.playerKey) ?? 0, Date.parse(enteredAt(entry))));
+  }
+  return latest;
 }
 
 /** In tee order. */
-export function unfinishedIn(round: Round, scores: Scores): Unfinished[] {
-  return round.foursomes.flatMap((foursome): Unfinished[] => {
-    const { id, playerRefs } = foursome;
-    const gaps = missingHoles({ ...round, foursomes: [foursome] }, scores).map(
-      ({ ball, holes }): Unfinished => {
-        const about = { key: ball.playerKey, who: ball.name };
-        if (hasScored(scores, ball.playerKey)) return { ...about, detail: `Missing ${holesText(holes)}` };
-        return { ...about, detail: 'No scores', noShows: ball.players.map(({ playerKey }) => playerKey) };
-      },
-    );
-    const picks = missingPicks(round, scores, foursome);
-    if (picks.length === 0) return gaps;
-    const detail = `No Wolf pick, and so no points, on ${holesText(picks)}`;
-    return [...gaps, { key: id, who: listNames(playerRefs), detail }];
+export function progressOf({ round, scores, entries }: RoundData, now: number): FoursomeProgress[] {
+  const latest = latestScores(entries);
+  return round.foursomes.map((foursome, nth) => {
+    const heardAt = Math.max(...keysIn(round, foursome).map((key) => latest.get(key) ?? 0));
+    return {
+      id: foursome.id,
+      title: `Foursome ${nth + 1}`,
+      lastHeard: heardAt > 0 ? `last heard from ${ageText(Math.max(0, now - heardAt))}` : 'not heard from',
+      gaps: gapsOf(round, scores, foursome),
+    };
   });
 }
-
-export const hasNoShows = (round: Round, scores: Scores): boolean =>
-  round.state === 'completed' && unfinishedIn(round, scores).some(({ noShows }) => noShows);
-
-/** Whether someone else could be holding scores that have not arrived. */
-export const hasOtherPhones = (round: Round, profileId: string): boolean =>
-  playersOf(round).some((ref) => ref.profileId !== null && ref.profileId !== profileId);

@@ -1,4 +1,7 @@
-import type { Contest } from '@/golf/contest';
+import { ballPlayedBy, ballsOf } from '@/golf/balls';
+import { type Contest, teesOf } from '@/golf/contest';
+import type { Mark } from '@/golf/formats/format';
+import { matchesOf } from '@/golf/formats/sides';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { formatPoints } from '@/golf/notation';
 import { oneTo, sum } from '@/golf/numbers';
@@ -9,6 +12,7 @@ export interface HoleCell {
   text: string;
   /** Set for a score that was really made, which takes its birdie or bogey mark. */
   strokes?: number;
+  mark?: Mark;
 }
 
 export interface HoleRow {
@@ -30,7 +34,7 @@ function lowestNets(rows: LeaderboardRow[], holes: number): Values {
   });
 }
 
-/** A player's or a pair's card over some holes, with the net scores that they played against and what they won. */
+/** A player's or a side's card over some holes, with the net scores that they played against and what they won. */
 export function holeByHole(
   contest: Contest,
   scores: Scores,
@@ -38,7 +42,7 @@ export function holeByHole(
   players: LeaderboardRow[],
   holes: number[],
 ): HoleRow[] {
-  const { pointsLabel, isMatch, usesPicks } = board.rules;
+  const { pointsLabel, isMatch, usesPicks, acrossField } = board.rules;
   const [first] = players;
   const foursome = contest.foursomes.find(({ id }) => id === first.foursomeId)!;
 
@@ -49,23 +53,34 @@ export function holeByHole(
     return { label, kind, cells, total: known.length > 0 ? formatPoints(sum(known)) : '' };
   }
 
-  function ownRows({ name, holeStrokes, holeNets, filledHoles }: LeaderboardRow): HoleRow[] {
+  function ownRows({ name, holeStrokes, holeNets, filledHoles, pickedUpHoles }: LeaderboardRow): HoleRow[] {
     const gross = numbers(players.length > 1 ? name : 'Score', 'plain', holeStrokes);
-    const cells = gross.cells.map(({ text }, nth) =>
+    const cells = gross.cells.map(({ text }, nth): HoleCell =>
       filledHoles.includes(holes[nth])
         ? { text: `${text}*` }
-        : { text, strokes: holeStrokes[holes[nth] - 1] ?? undefined },
+        : {
+            text,
+            strokes: holeStrokes[holes[nth] - 1] ?? undefined,
+            mark: pickedUpHoles.includes(holes[nth]) ? 'pickedUp' : 'holed',
+          },
     );
     return [{ ...gross, cells }, numbers('Net', 'plain', holeNets)];
   }
 
   function rivalRows(): HoleRow[] {
-    const others = board.rows.filter((row) => !players.includes(row));
-    const mates = foursome.playerRefs.flatMap(({ playerKey }) =>
-      others.filter((row) => row.playerKey === playerKey),
-    );
-    if (!board.skins || mates.length === others.length) {
-      return mates.map((row) => numbers(row.name, 'quiet', row.holeNets));
+    const isRival = (row: LeaderboardRow): boolean => players.every(({ ballKey }) => ballKey !== row.ballKey);
+    const others = board.rows.filter(isRival);
+    if (!acrossField || contest.foursomes.length === 1) {
+      const balls = ballsOf(contest, foursome).map(({ playerKey, name }) => ({
+        ...board.rows.find((row) => row.ballKey === playerKey)!,
+        name,
+      }));
+      const ownMatch =
+        isMatch &&
+        matchesOf(board.rules, balls)
+          .map((sides) => sides.flat())
+          .find((match) => !match.every(isRival));
+      return (ownMatch || balls).filter(isRival).map((row) => numbers(row.name, 'quiet', row.holeNets));
     }
     return [{ ...numbers('Field', 'quiet', lowestNets(others, contest.card.holes)), total: '' }];
   }
@@ -76,9 +91,10 @@ export function holeByHole(
     return partner?.playerKey === first.playerKey ? 'P' : '';
   }
 
+  const { par, strokeIndex } = teesOf(contest, ballPlayedBy(contest, first.playerKey)!).card;
   const card = [
-    numbers('Par', 'quiet', contest.card.par),
-    { ...numbers('Index', 'quiet', contest.card.strokeIndex), total: '' },
+    numbers('Par', 'quiet', par),
+    { ...numbers('Index', 'quiet', strokeIndex), total: '' },
     ...players.flatMap(ownRows),
   ];
   if (!pointsLabel) return card;
@@ -86,20 +102,21 @@ export function holeByHole(
     ? [{ label: 'Wolf', kind: 'plain', cells: holes.map((hole) => ({ text: wolfSide(hole) })), total: '' }]
     : [];
   const points = isMatch
-    ? { ...numbers(pointsLabel, 'points', first.holePoints, (won) => MATCH_RESULTS[won + 1]), total: '' }
+    ? { ...numbers('Match', 'points', first.holePoints, (won) => MATCH_RESULTS[won + 1]), total: '' }
     : numbers(pointsLabel, 'points', first.holePoints);
   return [...card, ...wolf, points, ...rivalRows()];
 }
 
 /** What the rows of `holeByHole` mean, where that is not plain. */
 export function holeKey(contest: Contest, board: Leaderboard): string[] {
-  const { pointsLabel, isMatch, usesPicks } = board.rules;
+  const { pointsLabel, isMatch, usesPicks, acrossField } = board.rules;
   const rivals =
-    board.skins && contest.foursomes.length > 1
+    acrossField && contest.foursomes.length > 1
       ? 'Field is the lowest net score of everyone else.'
       : 'The last rows are the net scores of the others in the foursome.';
   return [
     isMatch && 'W won, L lost, ½ halved.',
+    board.rules.offLowPlayer && 'These nets are after strokes off the low player.',
     usesPicks && 'W the Wolf, L a lone Wolf, P the Wolf’s partner.',
     pointsLabel && board.rows.length > 1 && rivals,
   ].filter((note) => typeof note === 'string');

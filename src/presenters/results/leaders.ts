@@ -1,7 +1,7 @@
-import { playersOf } from '@/contract/players';
-import { rulesOf } from '@/golf/formats';
+import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { formatPoints, formatToPar } from '@/golf/notation';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { crownedIn } from './crowned';
 
 export interface Leader {
   name: string;
@@ -11,27 +11,24 @@ export interface Leader {
 
 const matchOutcome = (points: number): string => (points === 1 ? 'won' : points === 0 ? 'lost' : 'halved');
 
-/** Those who have scored, in rank order. A completed round is read from its stored result, not worked out. */
-export function leadersOf(data: RoundData): Leader[] {
-  const { round, me } = data;
-  const { pointsLabel, showsMatchStatus } = rulesOf(round);
-  const names = new Map(playersOf(round).map(({ playerKey, name }) => [playerKey, name]));
-  if (me) names.set(me.playerKey, 'You');
+function scoreOf(row: LeaderboardRow, { rules }: Leaderboard, isOver: boolean): string {
+  if (rules.showsMatchStatus) return isOver ? matchOutcome(row.points) : (row.matchStatus ?? '');
+  if (rules.pointsLabel) return formatPoints(row.points);
+  return isOver ? String(row.net) : formatToPar(row.netToPar!);
+}
 
-  if (round.result) {
-    const { rows, winners } = round.result;
-    const pointsText = showsMatchStatus ? matchOutcome : formatPoints;
-    return rows.map(({ playerKey, net, points }) => ({
-      name: names.get(playerKey) ?? '',
-      score: pointsLabel ? pointsText(points) : String(net),
-      winner: winners.includes(playerKey),
-    }));
+/** The players, or one-ball teams, that have scored, in rank order. */
+export function leadersOf(data: RoundData): Leader[] {
+  const board = leaderboardOf(data);
+  const crowned = crownedIn(board);
+  const byBall = new Map<string, Leader>();
+  for (const row of board.rows.filter(({ rank }) => rank !== null)) {
+    const names = [byBall.get(row.ballKey)?.name, row.playerKey === data.me?.playerKey ? 'You' : row.name];
+    byBall.set(row.ballKey, {
+      name: names.filter(Boolean).join(' & '),
+      score: scoreOf(row, board, !!data.round.result),
+      winner: crowned.has(row.playerKey),
+    });
   }
-  return leaderboardOf(data).rows.flatMap(({ playerKey, netToPar, points, matchStatus }) => {
-    if (netToPar === null) return [];
-    const score = pointsLabel
-      ? (showsMatchStatus && matchStatus) || formatPoints(points)
-      : formatToPar(netToPar);
-    return { name: names.get(playerKey) ?? '', score, winner: false };
-  });
+  return [...byBall.values()];
 }

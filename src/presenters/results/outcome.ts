@@ -1,20 +1,21 @@
 import type { Contest } from '@/golf/contest';
-import type { Leaderboard } from '@/golf/leaderboard';
+import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { sidesBy } from '@/golf/sides';
-import { counted, listed } from '@/golf/words';
-import { type Line, namesOn, ordersOf, type Standings, standingsOf } from './standings';
+import { counted, firstFew, listed } from '@/golf/words';
+import { countbackText, deadHeatOf } from './crowned';
+import { namesOn } from './standings';
+import { gameLabel } from './tables';
 
 export interface Outcome {
   title: string;
-  /** Every winner, with partners joined. */
+  /** The winners, with partners joined, or why there are none. */
   names: string;
   /** Null where separate matches were won by different margins. */
   score: string | null;
-  /** The low net and gross, and any skins that nobody won. */
-  notes: string[];
+  isWon: boolean;
 }
 
-export const FILLED_NOTE = '* Holes with no score count as net double bogey.';
+const MOST_NAMED = 3;
 
 /** "2 skins carried" or "1 skin unwon", or null with none. */
 export function skinsLeft({ skins }: Leaderboard): string | null {
@@ -22,60 +23,55 @@ export function skinsLeft({ skins }: Leaderboard): string | null {
   return skins?.unwon ? `${counted(skins.unwon, 'skin')} unwon` : null;
 }
 
-function lowest({ rows }: Leaderboard, total: 'net' | 'gross'): string {
-  const low = rows.filter((row) => row[`${total}Rank`] === 1);
-  const who = low.length > 3 ? counted(low.length, 'player') : listed(low.map(({ name }) => name));
-  return `Low ${total}: ${who}, ${low[0][total]}`;
+/** "Provisional: waiting for Ana and Ben", or null where no hole can change hands. */
+export function waitingText({ rows, waitingFor }: Leaderboard): string | null {
+  const names = rows.filter(({ playerKey }) => waitingFor.includes(playerKey)).map(({ name }) => name);
+  return names.length > 0 ? `Provisional: waiting for ${listed(firstFew(names, MOST_NAMED))}` : null;
 }
 
-/** Who won a completed round. */
+function scoreOf(row: LeaderboardRow, board: Leaderboard): string {
+  const { pointsLabel, isMatch, status } = board.rules;
+  const total = `${board.game.allowancePct === 0 ? 'Gross' : 'Net'} ${row.net}`;
+  const score = pointsLabel ? status({ ...row, matchStatus: isMatch ? row.matchStatus : null }, null) : total;
+  return row.countback ? `${score}, ${countbackText(row.countback, board)}` : score;
+}
+
+const unwon = (title: string, names: string): Outcome => ({ title, names, score: null, isWon: false });
+
+/** Who won one game of a completed round. */
 export function outcomeOf(contest: Contest, board: Leaderboard): Outcome {
-  const { teams, isMatch, pointsLabel, status } = board.rules;
-  const sides = teams !== 'none' ? sidesBy(contest, board) : board.rows.map((row) => ({ players: [row] }));
-  const winning = sides.filter(({ players }) => players[0].rank === 1);
-  const scores = new Set(
-    winning.map(({ players: [row] }) =>
-      pointsLabel
-        ? status({ ...row, matchStatus: isMatch ? row.matchStatus : null }, null)
-        : `Net ${row.net}`,
-    ),
-  );
-  const hasField = board.rows.length > 1;
-  const notes = [
-    hasField && pointsLabel && lowest(board, 'net'),
-    hasField && lowest(board, 'gross'),
-    skinsLeft(board),
-  ];
-  const several = winning.length > 1 && !isMatch ? 'Joint winners' : 'Winners';
+  if (contest.void) return unwon('Void', 'This round counts for nothing');
+  if (board.winners.length === 0) return unwon('No result', 'Nobody scored');
+  const deadHeat = deadHeatOf(board);
+  if (deadHeat) return unwon('Result', deadHeat);
+
+  const winning = sidesBy(contest, board).filter(({ lead }) => lead.rank === 1);
+  const scores = new Set(winning.map(({ lead }) => scoreOf(lead, board)));
+  const names = winning.map(({ players }) => namesOn({ players: players.filter(({ rank }) => rank === 1) }));
+  const several = winning.length > 1 && !board.rules.isMatch ? 'Joint winners' : 'Winners';
   return {
-    title: board.winners.length > 1 ? several : hasField ? 'Winner' : 'Round complete',
-    names: listed(winning.map(namesOn)),
+    title: board.winners.length > 1 ? several : board.rows.length > 1 ? 'Winner' : 'Round complete',
+    names: listed(firstFew(names, MOST_NAMED)),
     score: scores.size === 1 ? [...scores][0] : null,
-    notes: notes.filter((note) => typeof note === 'string'),
+    isWon: true,
   };
 }
 
-export const hasFilledHoles = (lines: Line[]): boolean =>
-  lines.some(({ players }) => players.some(({ filled }) => filled > 0));
+export const outcomeLine = (label: string, { names, score }: Outcome): string =>
+  `${label}: ${names}${score ? ` (${score})` : ''}`;
 
-function tableText(title: string, { lines }: Standings, showsTotal: boolean): string {
-  const texts = lines.map(({ rank, opens, players, result }) => {
-    const names = players.map(({ name, filled }) => (filled > 0 ? `${name}*` : name)).join(' & ');
-    const score = showsTotal ? `${players[0].figures[1]} (${result})` : result;
-    return `${opens ? `${opens}\n` : ''}${rank && `${rank}. `}${names}: ${score}`;
-  });
-  return [title, ...texts].join('\n');
+/** "Gross Skins: Ana (3 skins)". */
+export const sideGameLine = (contest: Contest, board: Leaderboard): string =>
+  outcomeLine(gameLabel(contest, board.game), outcomeOf(contest, board));
+
+export function shortenedText({ result }: Contest): string | null {
+  return result?.holes ? `Shortened to ${counted(result.holes.length, 'hole')}` : null;
 }
 
-/** The whole result as a message: the winners, then everyone in each order. */
-export function recapText(heading: string, contest: Contest, board: Leaderboard): string {
-  const { title, names, score } = outcomeOf(contest, board);
-  const tables = ordersOf(contest).map(({ value, label }) =>
-    tableText(label, standingsOf(contest, board, value), value !== 'format'),
-  );
-  const isFilled = board.rows.some((row) => row.filledHoles.length > 0);
-  const winners = `${title}: ${names}${score ? ` (${score})` : ''}`;
-  return [heading, winners, skinsLeft(board), ...tables, isFilled && FILLED_NOTE]
-    .filter(Boolean)
-    .join('\n\n');
+/** "Low gross: Ana, 74", or null with no field to be lowest of. */
+export function lowestText({ rows }: Leaderboard, total: 'net' | 'gross'): string | null {
+  const low = rows.filter((row) => row[`${total}Rank`] === 1);
+  if (rows.length < 2 || low.length === 0) return null;
+  const who = low.length > 4 ? counted(low.length, 'player') : listed(low.map(({ name }) => name));
+  return `Low ${total}: ${who}, ${listed([...new Set(low.map((row) => row[total]!))])}`;
 }

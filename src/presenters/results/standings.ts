@@ -1,8 +1,8 @@
 import type { Contest } from '@/golf/contest';
-import { rulesOf } from '@/golf/formats';
 import { type Leaderboard, type LeaderboardRow, rowsBy } from '@/golf/leaderboard';
 import { formatHandicap, formatPoints, formatRank, formatToPar } from '@/golf/notation';
-import { sidesBy } from '@/golf/sides';
+import { type Side, sidesBy } from '@/golf/sides';
+import { countbackText, crownedIn } from './crowned';
 
 export type Order = 'format' | 'net' | 'gross';
 
@@ -16,16 +16,20 @@ export interface LinePlayer {
   filled: number;
 }
 
-/** A player or a pair, as plain text, so that two lines are easily compared. */
+/** A player or a side, as plain text, so that two lines are easily compared. */
 export interface Line {
   key: string;
   /** Empty in a match. */
   rank: string;
+  playerKeys: string[];
+  /** A team with one ball is listed as one. */
   players: LinePlayer[];
   /** Under the last heading: what the order goes by. */
   result: string;
-  /** A pair's match within its foursome, where the field decides the result. */
+  /** How a side's match stands, where the result is something else. */
   aside: string | null;
+  /** Such as "out", or why a tie was won. */
+  note: string | null;
   /** Names the match that this line opens. */
   opens: string | null;
   underPar: boolean;
@@ -44,6 +48,7 @@ interface Column {
 }
 
 export const BLANK = '–';
+export const FILLED_NOTE = '* Holes with no score count as net double bogey.';
 
 const column = (
   heading: string,
@@ -57,80 +62,90 @@ const NET = column('Net', (row) => row.net);
 const NET_TO_PAR = column('Net', (row) => row.netToPar, formatToPar);
 const GROSS_TO_PAR = column('Gross', (row) => row.grossToPar, formatToPar);
 
-function columnsFor(contest: Contest, order: Order): Column[] {
-  const isOver = contest.state === 'completed';
+function columnsFor({ state }: Contest, { rules }: Leaderboard, order: Order): Column[] {
+  const isOver = state === 'completed';
   if (order === 'format') {
-    const { pointsLabel, isMatch } = rulesOf(contest);
-    const result: Column = isMatch
-      ? { heading: pointsLabel!, text: (row) => row.matchStatus ?? BLANK }
-      : column(pointsLabel!, (row) => row.points, formatPoints);
+    const heading = rules.pointsLabel!;
+    const result: Column = rules.showsMatchStatus
+      ? { heading, text: (row) => row.matchStatus ?? BLANK }
+      : column(heading, (row) => row.points, formatPoints);
     return isOver ? [GROSS, NET, result] : [THRU, NET_TO_PAR, result];
   }
   const [total, other, toPar] = order === 'net' ? [NET, GROSS, NET_TO_PAR] : [GROSS, NET, GROSS_TO_PAR];
   return isOver ? [other, total, { ...toPar, heading: 'To par' }] : [THRU, other, toPar];
 }
 
-/** The orders that a round can be shown in, starting with the one that decides it. */
-export function ordersOf(contest: Contest): { value: Order; label: string }[] {
-  const { pointsLabel } = rulesOf(contest);
-  return [
-    ...(pointsLabel ? [{ value: 'format' as const, label: pointsLabel }] : []),
-    { value: 'net', label: 'Net' },
-    { value: 'gross', label: 'Gross' },
-  ];
+/** By the game's own points the lines are its sides. By net or gross they are its balls. */
+function sidesIn(contest: Contest, board: Leaderboard, order: Order): Side[] {
+  if (order === 'format') return sidesBy(contest, board);
+  const teams = board.rules.teamWeights ? board.rules.teams : 'none';
+  return sidesBy(contest, {
+    ...board,
+    rows: rowsBy(board, order),
+    rules: { ...board.rules, teams, isMatch: false, pointsLabel: null },
+  });
+}
+
+function noteOn(
+  { players, lead }: Side,
+  { state }: Contest,
+  board: Leaderboard,
+  order: Order,
+): string | null {
+  if (state === 'completed' && lead.rank === null) return 'did not play';
+  if (state !== 'completed' && players.every(({ out }) => out)) return 'out';
+  const decides = order === (board.rules.pointsLabel ? 'format' : 'net');
+  if (!decides) return null;
+  if (lead.countback) return countbackText(lead.countback, board);
+  return lead.matchParts && `${lead.matchParts} · Overall: ${lead.matchStatus}`;
 }
 
 export function standingsOf(contest: Contest, board: Leaderboard, order: Order): Standings {
-  const { teams, isMatch } = board.rules;
-  const columns = columnsFor(contest, order);
-  const headings = columns.map(({ heading }) => heading);
-  const winners = new Set(board.winners);
+  const { rules } = board;
+  const columns = columnsFor(contest, board, order);
+  const crowned = crownedIn(board);
+  const isMatch = order === 'format' && rules.isMatch;
+  const sides = sidesIn(contest, board, order);
 
-  const lineOf = (rows: LeaderboardRow[], rank: string): Line => ({
-    key: rows.map((row) => row.playerKey).join(),
-    rank,
-    players: rows.map((row) => ({
-      playerKey: row.playerKey,
-      name: row.name,
-      handicap: formatHandicap(row.playingHandicap),
-      figures: [columns[0].text(row), columns[1].text(row)],
-      filled: row.filledHoles.length,
-    })),
-    result: columns[2].text(rows[0]),
-    aside: null,
-    opens: null,
-    underPar: order !== 'format' && (rows[0][`${order}ToPar`] ?? 0) < 0,
-    winner: winners.has(rows[0].playerKey),
+  const playerOf = (row: LeaderboardRow): LinePlayer => ({
+    playerKey: row.playerKey,
+    name: row.name,
+    handicap: formatHandicap(row.playingHandicap),
+    figures: [columns[0].text(row), columns[1].text(row)],
+    filled: row.filledHoles.length,
   });
 
-  if (order !== 'format' || teams === 'none') {
-    const rows = order === 'format' ? board.rows : rowsBy(board, order);
+  const lines = sides.map((side, nth): Line => {
+    const { players, lead, hasBegun } = side;
+    const playerKeys = players.map(({ playerKey }) => playerKey);
     return {
-      headings,
-      isMatch: false,
-      lines: rows.map((row) => lineOf([row], formatRank(row.rank, row.tied))),
-    };
-  }
-
-  const sides = sidesBy(contest, board);
-  const lines = sides.map(({ players, rank, tied, foursome, hasBegun }, nth): Line => {
-    const line = lineOf(players, isMatch ? '' : formatRank(rank, tied));
-    const opensMatch = isMatch && sides.length > 2 && sides[nth - 1]?.foursome !== foursome;
-    return {
-      ...line,
-      result: hasBegun ? line.result : BLANK,
-      aside: hasBegun && !isMatch ? players[0].matchStatus : null,
-      opens: opensMatch ? `Match ${foursome}` : null,
+      key: playerKeys.join(),
+      rank: isMatch ? '' : formatRank(side.rank, side.tied),
+      playerKeys,
+      players: rules.teamWeights
+        ? [{ ...playerOf(lead), playerKey: lead.ballKey, name: namesOn(side) }]
+        : players.map(playerOf),
+      result: hasBegun ? columns[2].text(lead) : BLANK,
+      aside:
+        hasBegun && order === 'format' && !rules.showsMatchStatus && !lead.matchParts
+          ? lead.matchStatus
+          : null,
+      note: noteOn(side, contest, board, order),
+      opens: isMatch && sides.length > 2 && nth % 2 === 0 ? `Match ${nth / 2 + 1}` : null,
+      underPar: order !== 'format' && (lead[`${order}ToPar`] ?? 0) < 0,
+      winner: crowned.has(lead.playerKey),
     };
   });
-  return { headings, isMatch, lines };
+  return { headings: columns.map(({ heading }) => heading), isMatch, lines };
 }
 
-export const holds = (line: Line, playerKey: string | undefined): boolean =>
-  line.players.some((player) => player.playerKey === playerKey);
+export const holds = (line: Line, playerKey = ''): boolean => line.playerKeys.includes(playerKey);
 
 export const namesOn = (line: { players: { name: string }[] }): string =>
   line.players.map(({ name }) => name).join(' & ');
+
+export const hasFilledHoles = (lines: Line[]): boolean =>
+  lines.some(({ players }) => players.some(({ filled }) => filled > 0));
 
 /** The first lines of a long table, and the viewer's own line, or match, wherever it stands. */
 export function shortened({ lines, isMatch }: Standings, mostPlayers: number, viewerKey?: string): Line[] {

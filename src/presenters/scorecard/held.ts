@@ -20,6 +20,15 @@ export function heldEntries({ round, entries }: RoundData): Entry[] {
     .sort((a, b) => a.hole - b.hole || byStamp(a, b));
 }
 
+const standingFor = ({ entries }: RoundData, entry: Entry): Entry | undefined =>
+  standingEntry(cellHistories(entries).get(cellKey(entry)));
+
+/** Whether the card has a value that was entered later, which accepting this one leaves standing. */
+export function isOutdated(data: RoundData, entry: Entry): boolean {
+  const standing = standingFor(data, entry);
+  return !!standing && byStamp(standing, entry) > 0;
+}
+
 export function describeHeld(data: RoundData, entry: Entry): string {
   const what = `${valueName(data, entry, valueOf(entry))} for ${cellName(data, entry)}`;
   const deed =
@@ -27,16 +36,45 @@ export function describeHeld(data: RoundData, entry: Entry): string {
       ? `entered ${what} during the round, and it arrived late`
       : `entered ${what} after the round ended`;
   const standing = valueName(data, entry, valueIn(data.scores, entry));
-  const wasFilled = standingEntry(cellHistories(data.entries).get(cellKey(entry)))?.filledAt;
-  return `${authorName(data, entry)} ${deed}. The card has ${standing}${wasFilled ? ', from “Par for the rest”' : ''}.`;
+  const filled = standingFor(data, entry)?.filledAt ? ', from “Par for the rest”' : '';
+  return `${authorName(data, entry)} ${deed}. The card has ${standing}${isOutdated(data, entry) ? ', entered later' : filled}.`;
 }
 
 export function describeAllHeld(data: RoundData, held: Entry[]): string {
   const authors = listed([...new Set(held.map((entry) => authorName(data, entry)))]);
   const holes = holesText([...new Set(held.map(({ hole }) => hole))]);
-  const replaced = new Set(held.filter((entry) => valueIn(data.scores, entry) !== undefined).map(cellKey))
-    .size;
-  const effect =
-    replaced > 0 ? `would replace ${counted(replaced, 'score')} on the card` : 'only fill empty holes';
+  const rivals = held.filter((entry) => valueIn(data.scores, entry) !== undefined);
+  const replaced = new Set(rivals.filter((entry) => !isOutdated(data, entry)).map(cellKey)).size;
+  const harmless =
+    rivals.length > 0 ? 'replace nothing: the card’s scores were entered later' : 'only fill empty holes';
+  const effect = replaced > 0 ? `would replace ${counted(replaced, 'score')} on the card` : harmless;
   return `${authors} sent ${holes} after the round ended. These ${effect}.`;
+}
+
+/** The user's own held entries that were dismissed, and the entries that accept the others. */
+export function decisionsFor({ round, entries, profileId }: RoundData): Entry[] {
+  const dismissed = new Set(round.dismissedIds);
+  return entries.filter(
+    ({ id, enteredBy, accepts }) => enteredBy === profileId && (accepts || dismissed.has(id)),
+  );
+}
+
+/** "An admin dismissed your 5 for Ben's 7th." */
+export function describeDecisions(data: RoundData, decisions: Entry[]): string {
+  const describe = (deed: string, entries: Entry[]): string[] => {
+    if (entries.length !== 1)
+      return entries.length > 0 ? [`${deed} ${entries.length} of your held scores`] : [];
+    return [
+      `${deed} your ${valueName(data, entries[0], valueOf(entries[0]))} for ${cellName(data, entries[0])}`,
+    ];
+  };
+  const accepted = describe(
+    'accepted',
+    decisions.filter(({ accepts }) => accepts),
+  );
+  const dismissed = describe(
+    'dismissed',
+    decisions.filter(({ accepts }) => !accepts),
+  );
+  return `An admin ${[...accepted, ...dismissed].join(', and ')}.`;
 }

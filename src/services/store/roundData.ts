@@ -1,7 +1,9 @@
 import { isRoundAdmin } from '@/contract/access';
 import { scoresOf } from '@/contract/cells';
+import { type CommandType, may } from '@/contract/commands';
 import { ownRef } from '@/contract/players';
-import type { Entry, Group, PlayerRef, Round } from '@/contract/records';
+import type { Entry, Group, PlayerRef, Profile, Round } from '@/contract/records';
+import { type Game, mainGameOf } from '@/golf/contest';
 import { buildLeaderboard, type Leaderboard } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
 import { NO_ENTRIES } from './records';
@@ -14,6 +16,7 @@ export interface RoundData {
   entries: Entry[];
   /** Those that count: any kept on this phone while scoring is blocked are left out. */
   scores: Scores;
+  profile: Profile;
   profileId: string;
   /** The user's own place in the round, if they are playing. */
   me: PlayerRef | undefined;
@@ -42,14 +45,22 @@ export function roundData(view: View, roundId: string): RoundData | undefined {
     group,
     entries,
     scores: scoresOf(round, entries),
+    profile: view.profile,
     profileId,
     me: ownRef(round, profileId),
     isAdmin: isRoundAdmin(round, group, profileId),
   }));
 }
 
-const boardByData = new WeakMap<RoundData, Leaderboard>();
+const boardsByData = new WeakMap<RoundData, Map<string, Leaderboard>>();
 
-export function leaderboardOf(data: RoundData): Leaderboard {
-  return within(boardByData, data, () => buildLeaderboard(data.round, data.scores));
+/** Of the main game, unless another is given. A side game costs nothing until it is asked for. */
+export function leaderboardOf(data: RoundData, game: Game = mainGameOf(data.round)): Leaderboard {
+  const boards = within(boardsByData, data, () => new Map<string, Leaderboard>());
+  if (!boards.has(game.id)) boards.set(game.id, buildLeaderboard(data.round, data.scores, game));
+  return boards.get(game.id)!;
 }
+
+/** Whether this user may give a command to the round as it stands. */
+export const mayIn = ({ profile, round, group, entries }: RoundData, type: CommandType): boolean =>
+  may(type, { actor: profile, round, group, entries });

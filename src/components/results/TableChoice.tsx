@@ -1,25 +1,25 @@
 import { mdiInformationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { Chips, IconButton } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
-import { ordersOf, type Order } from '@/presenters/results/standings';
+import { type Table, tablesOf } from '@/presenters/results/tables';
 
 interface Props {
   round: Round;
-  order: Order;
-  onChange: (order: Order) => void;
+  table: Table;
+  onChange: (value: string) => void;
 }
 
-/** Chooses how the field is ranked, beside the way to the round's own page. */
-export function OrderChoice({ round, order, onChange }: Props): ReactElement {
+/** Chooses a game, or how the field is ranked, beside the way to the round's own page. */
+export function TableChoice({ round, table, onChange }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
     <View style={styles.row}>
-      <View style={styles.chips}>
-        <Chips label="Rank by" options={ordersOf(round)} value={order} onChange={onChange} />
-      </View>
+      <ScrollView horizontal style={styles.chips}>
+        <Chips label="Rank by" options={tablesOf(round)} value={table.value} onChange={onChange} />
+      </ScrollView>
       <IconButton
         icon={mdiInformationOutline}
         color="primary"
