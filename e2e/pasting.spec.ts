@@ -3,7 +3,7 @@ import { workbookOf } from '../src/services/device/testing/workbook';
 import { button, expect, installed, PAR, shown, STROKE_INDEX, tab, test } from './testing';
 import { faultsOf } from './testing/audit';
 import { countTaps, league, namesIn, onServer } from './testing/setup';
-import { asPasted, openFile, OUTING } from './testing/sheets';
+import { asPasted, openFile, OUTING, pasteIntoFirstTournament } from './testing/sheets';
 
 const row = (page, name) => page.getByRole('checkbox', { name: new RegExp(`^${name}`) });
 const choice = (page, name) => page.getByRole('radio', { name, exact: true });
@@ -17,14 +17,7 @@ test('a new account makes a 144-player sheet a tournament in eight taps', async 
   const page = await phone(ana);
 
   const taps = await countTaps(page);
-  await button(page, 'New tournament').tap();
-  await button(page, /Choose a course/).tap();
-  await page.getByRole('searchbox').tap();
-  await page.keyboard.type('alder');
-  await button(page, /Alder Creek/).tap();
-  await button(page, 'Paste list').tap();
-  await expect(page.getByLabel('List of players')).toBeFocused();
-  await page.keyboard.insertText(asPasted(OUTING));
+  await pasteIntoFirstTournament(page, asPasted(OUTING));
   await button(page, 'Add 144 players').tap();
   await button(page, 'Create').tap();
   await button(page, 'Confirm all').tap();

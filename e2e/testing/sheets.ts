@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { button } from './phone';
 
 const FIRST = 'Ana Ben Cal Dee Eli Fay Gus Hal Ivy Jo Kit Lou'.split(' ');
@@ -24,4 +25,16 @@ export async function openFile(page, name, content) {
   await (
     await chooser
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
+}
+
+/** From a new account's Home, in five taps. */
+export async function pasteIntoFirstTournament(page, text) {
+  await button(page, 'New tournament').tap();
+  await button(page, /Choose a course/).tap();
+  await page.getByRole('searchbox').tap();
+  await page.keyboard.type('alder');
+  await button(page, /Alder Creek/).tap();
+  await button(page, 'Paste list').tap();
+  await expect(page.getByLabel('List of players')).toBeFocused();
+  await page.keyboard.insertText(text);
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useEffect, useMemo, useState } from 'react';
 import { type PlayerList, type ReadAs, readPlayerList, type Role } from '@/golf/paste';
 import { type Answer, inOrderOfNeed, type PreviewRow, previewRows } from '@/presenters/paste/preview';
 import { matchTees, type NamedTees, teeKey, type TeeMatch } from '@/presenters/paste/tees';
@@ -9,6 +9,15 @@ import { useSteadyCallback } from './useSteadyCallback';
 function isAnotherList(before: string, next: string): boolean {
   const lines = new Set(next.split('\n'));
   return next === '' || before.split('\n').filter((line) => !lines.has(line)).length > 2;
+}
+
+/** A first reading costs five times a later one, so one is made while the organiser is still reaching for Paste. */
+function useWarmReader(): void {
+  useEffect(() => {
+    const sample = 'Group\tName\tE-mail\tTees\tHCP\n1\tZoë O’Neil\ta@b\tRed\t4.1\n1\tAl Lee\ta@b\tRed\t8\n2\tBo\ta@b\tRed\t9';
+    const timer = setTimeout(() => previewRows(readPlayerList(sample).entries, []), 200);
+    return () => clearTimeout(timer);
+  }, []);
 }
 
 interface Setting {
@@ -45,7 +54,8 @@ export function usePastedList({ roster, tees, firstText = '', read = readPlayerL
   const [answers, setAnswers] = useState<Record<string, Answer>>();
   const [chosenTees, setChosenTees] = useState<Record<string, string>>({});
 
-  const list = useMemo(() => read(text, choice), [read, text, choice]);
+  useWarmReader();
+ const list = useMemo(() => read(text, choice), [read, text, choice]);
   const unanswered = useMemo(() => previewRows(list.entries, roster), [list, roster]);
   const answered = useMemo(
     () => answers && previewRows(list.entries, roster, answers),

@@ -39,7 +39,7 @@ export function readTees(card: string): PastedTee[] {
       .map(foldText)
       .findLast((line) => /^((wo)?men|ladies)\D*$/.test(line));
     if (heading) isWomensPart = WOMEN.test(heading);
-    const own = lines.map((line) => nameIn(line, rating)).findLast(Boolean);
+    const own = lines.map((line) => nameIn(line, rating)).findLast((name) => /^\S+( \S+){0,2}$/.test(name));
     const name = own ?? last.name;
     const isWomens =
       WOMEN.test(before) || (!/\bm(ens?|ale)?\b/.test(before) && (own ? isWomensPart : last.isWomens));

@@ -81,10 +81,11 @@ export function readChat(chat: string): Reading | undefined {
   for (const message of messages) {
     const { sender, text } = message;
     const [before, answer] = [answers.get(sender), answerIn(message, messages.at(-1)!)];
-    // There are too many ways to pull out to know them all, so anything but one word or a question may be one.
+    // There are too many ways to pull out to know them all, so all but a pleasantry or a question may be one.
+    const isPleasantry = wordsOf(text).length === 1 && !leadingName(undecorated(text));
     const weight = text.endsWith('?') ? 'note' : 'doubt';
     if (!before || saysYes(text) || soundsDoubtful(text)) answers.set(sender, answer);
-    else if (wordsOf(text).length > 1 && !before.doubt) before[weight] = `Said yes, then ${quoted(text)}`;
+    else if (!isPleasantry && !before.doubt) before[weight] = `Said yes, then ${quoted(text)}`;
   }
   const others = [...answers.values()].filter(({ name }) => !isListed(name));
   const said = messages.map(({ sender, text }) => (isListed(sender) ? `${sender}: ${text}` : text));

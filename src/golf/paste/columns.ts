@@ -39,13 +39,12 @@ export interface Table {
 
 const isNumber = (cell: string): boolean => /^[+-]?\d\d?([.,]\d+)?$/.test(cell);
 const holdsNames = (cells: string[]): boolean =>
-  mostly(cells, (cell) => leadingName(cell)[1] && !/@/.test(cell));
+  mostly(cells, (cell) => !/@/.test(cell) && leadingName(cell)[1]);
 const isNaming = (role: Role): boolean => ['name', 'first', 'last'].includes(role);
 /** Row numbers and foursomes count up from 0 or 1. */
 const countsUp = (cells: string[]): boolean =>
   [...new Set(cells)].every((cell, nth) => +cell - nth === Math.min(+cells[0], 1));
-const rankOf = (heading: string): number =>
-  HEADINGS.findIndex(([, pattern]) => pattern.test(foldText(heading)));
+const rankOf = (folded: string): number => HEADINGS.findIndex(([, pattern]) => pattern.test(folded));
 
 /** 7 for "7", "H7" or "Hole 7", and NaN for any other heading. */
 export const holeHeaded = (heading: string): number => Number(/^(?:h|hole|#)? ?(1?\d)$/i.exec(heading)?.[1]);
@@ -54,7 +53,7 @@ function rolesByHeading(headings: string[]): Role[] {
   const holes = headings.map(holeHeaded);
   const steps = holes.filter(Boolean).map((hole, nth, all) => all[nth + 1] - hole);
   const hasHoles = steps.length > 6 && steps.filter((step) => step !== (steps[0] || 1)).length < 3;
-  const ranks = hasHoles || !headings.some(isNumber) ? headings.map(rankOf) : [];
+  const ranks = hasHoles || !headings.some(isNumber) ? headings.map(foldText).map(rankOf) : [];
   return ranks.map((rank, nth) => {
     if (hasHoles && holes.indexOf(holes[nth]) === nth) return 'hole';
     const role = HEADINGS[rank]?.[0] ?? 'unused';
@@ -70,15 +69,16 @@ function roleByContent(nth: number, heading: string, columns: string[][], taken:
   if ((role === 'start' || !heading) && holds(/^\d\d?:\d\d|^group/i)) return 'foursome';
   if (isNaming(role) && holds(/^(\d+|y|n|yes|no)$/i)) return 'unused';
   if (role === 'status' && holds(/^\d\d/)) return 'unused';
-  if (role !== 'start' && (role !== 'unused' || rankOf(heading) >= 0)) return role;
+  if (role !== 'start' && (role !== 'unused' || rankOf(foldText(heading)) >= 0)) return role;
   if (holds(/^(y|n|x|yes|no|in|out|true|false|confirmed|withdrawn|\p{So}.?)$/iu)) return 'status';
+  if (heading && taken.some(isNaming)) return role;
   if (!heading && holds(/^(black|blue|white|yellow|gold|red|green)$/i)) return 'tees';
   if (holdsNames(cells)) {
-    const isGrid = columns.filter(holdsNames).length > 2 && (holds(/ /) || columns.every(holdsNames));
-    if (!taken.some(isNaming) || (!heading && isGrid)) return 'name';
+    const isAcross = columns.filter(holdsNames).length > 2 && (holds(/ /) || columns.every(holdsNames));
+    if (!taken.some(isNaming) || isAcross) return 'name';
     const followsFirstNames =
       taken[nth - 1] === 'name' && !mostly(columns[nth - 1], (cell) => / /.test(cell));
-    if (!heading && followsFirstNames) return 'last';
+    if (followsFirstNames) return 'last';
   }
   // Whole numbers could be anything, unless they are the only ones and are not all round sums.
   const numbers = columns.filter((each) => mostly(each, isNumber) && !countsUp(each));
@@ -101,6 +101,13 @@ function guessedRoles(headings: string[], rows: string[][]): Role[] {
   return named.map((role) => (role === 'index' && count(/index/) > count(/name|first/) ? 'unused' : role));
 }
 
+/** Commas and semicolons also part the names of a typed list, and a tab may only indent one. */
+function isGrid(rows: string[][], delimiter: string, text: string): boolean {
+  const isTyped = !mostly(rows, (cells) => cells.some(isNumber)) || /, |\p{L} [(+]?\d/u.test(text);
+  if (rows.length < 2 || (isTyped && ',;'.includes(delimiter))) return false;
+  return mostly(rows, (cells) => cells.filter(foldText).length > 1);
+}
+
 /** sheet = {title} [headings] {row}. Undefined if the text is not one. */
 export function readTable(text: string): Table | undefined {
   for (const delimiter of DELIMITERS.filter((each) => text.includes(each))) {
@@ -113,11 +120,7 @@ export function readTable(text: string): Table | undefined {
     const header = known.indexOf(Math.max(1, ...known));
     const rows = all.slice(header + 1);
     const split = rows.filter((cells) => cells.length > 1);
-    // Commas and semicolons also part the names of a typed list, and a comma may be a decimal one.
-    const isTyped = !mostly(split, (cells) => cells.some(isNumber)) || /, |\p{L} [(+]?\d/u.test(text);
-    const isGrid = split.length > 1 && mostly(split, (cells) => cells.filter(Boolean).length > 1);
-    const isSheet = header >= 0 || (isGrid && !(isTyped && ',;'.includes(delimiter)));
-    if (!isSheet || split.length * 2 < rows.length) continue;
+    if (split.length * 2 < rows.length || (header < 0 && !isGrid(split, delimiter, text))) continue;
 
     const width = Math.min(MAX_COLUMNS, Math.max(...all.map((cells) => cells.length)));
     const headings = Array.from({ length: width }, (_, nth) => all[header]?.[nth] ?? '');

@@ -28,7 +28,7 @@ export interface Reading {
 }
 
 const NAME =
-  /^(?:player|guest|golfer) \d+(?![.,]?\d)|^["“]?\p{L}(?:[\p{L}\p{M}\ufffd'’‘"“”. ]|[-–](?=\p{L})|\B\d)*/iu;
+  /^(?:[Pp]layer|[Gg]uest|[Gg]olfer) \d+(?![.,]?\d)|^["“]?\p{L}(?:[\p{L}\p{M}\ufffd'’‘"“”. ]|[-–](?=\p{L})|\B\d)*/u;
 const LABEL = `((?:(?:${HANDICAP}|index|idx|whs|hi|plays|off)\\b[.:= ]*)*)`;
 const FIGURE = '((?:[+\\-−]|plus )?\\d+(?:[.,]\\d+)?|scr(?:atch)?)(?![\\w:/%])';
 const INDEX = new RegExp(`^${LABEL}${FIGURE} ?${LABEL}`, 'i');
@@ -38,7 +38,7 @@ const DECORATION =
 const PAYMENT =
   /\b(paid|owes) [£$€]?\d[\d.]*|[£$€] ?\d[\d.]*|\b\d[\d.]* ?([£$€](?!\d)|quid|euros?)| \d+ paid/gi;
 const ASIDE =
-  /\b((un)?paid|guest|organi[sz]er|captain|cart|buggy|walking|n\/a|nh|tb[ad]|no (handicap|hcp|index))\b|\+?\d[\d -]{7,}/gi;
+  /\b((un)?paid|guest|organi[sz]er|captain|cart|buggy|walking|n\/a|nh|tb[ad]|no (handicap|hcp|index))\b|[+(]?\d[\d ()-]{8,}/gi;
 const TEES = /\b(black|blue|white|yellow|gold|red|green)( tees?)?\b/i;
 
 export const undecorated = (text: string): string =>
@@ -57,8 +57,9 @@ export function leadingName(text: string): string {
 
 /** "Smith, John 12" as "John Smith 12". Null for any other shape. */
 export function firstNameFirst(text: string): string | null {
+  if (!text.includes(',')) return null;
   const [last, rest = '', ...more] = undecorated(text).split(/, ?(?=\p{L})| and | & /u);
-  const first = text.includes(',') && more.length === 0 && leadingName(last) === last && leadingName(rest);
+  const first = more.length === 0 && leadingName(last) === last && leadingName(rest);
   return first ? `${first} ${last}${rest.slice(first.length)}` : null;
 }
 

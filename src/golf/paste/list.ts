@@ -79,16 +79,18 @@ export function readList(pasted: string, surnamesFirst?: boolean): Reading & { s
     const label = isHeading(start.replace(/:$/, '')) ? start : '';
     const rest = text.slice(label.length);
     const isMail = MAIL_HEADER.test(text) || SIGN_OFF.test(text) || (section === SIGNATURE && !isItem);
-    const isTitle = /:\W*$/.test(text) || (!isItem && isHeading(rest) && !/,.* and /.test(rest));
+    const hasColon = /:\W*$/.test(text);
+    const isTitle = hasColon || (!isItem && isHeading(rest) && !/,.* and /.test(rest));
     const found = isMail || isTitle ? [] : readNames((isTurned && firstNameFirst(rest)) || rest);
     if (found.length === 0 || !leadingName(undecorated(rest))) skipped.push(text);
 
     const { doubt = label ? undefined : aside, foursome } = label ? sectionUnder(label, true) : section;
     entries.push(...found.map((entry) => ({ ...entry, foursome, doubt: entry.doubt ?? doubt })));
 
-    const isLabel = /:\W*$/.test(text) || (isTitle && !isMail && wordsOf(text).length < 7);
+    const followsPlayers = entries.some((entry) => !entry.doubt);
+    const isLabel = hasColon || (isTitle && !isMail && (followsPlayers || wordsOf(text).length < 7));
     if (SIGN_OFF.test(text) && entries.length > 0) section = SIGNATURE;
-    else if (isLabel) section = sectionUnder(text, !entries.every((entry) => entry.doubt));
+    else if (isLabel) section = sectionUnder(text, followsPlayers);
   }
   const heeded = heeding([...skipped, ...named.filter((text) => /^\S+( \p{Ll}\S*){2}/u.test(text))], entries);
   return { entries: heeded, skipped, surnamesFirst: named.some(isOneName) ? isTurned : undefined };

@@ -7,7 +7,7 @@ const DOUBTFUL = `out no nope nah not cant cannot wont dont isnt unable sorry ap
   pass miss maybe maybes might possibly probably hopefully unsure tentative tbc if only instead away holiday vacation
   injured sick reserve reserves sub subs standby waitlist waitlisted waiting withdrawn withdrew withdraw wd dns dq
   cancel cancelled canceled declined drop dropped dropping pull pulled absent unavailable unconfirmed pending invited
-  alternate alternates bail skip replaces swap`;
+  alternate alternates bail skip replaces swap regrets deposit deposits payments`;
 const YES =
   'yes yep yeah yup aye sure in playing play confirmed available attending coming going definitely accepted';
 const AROUND_YES = `i im am ill count me too also as well for this week please pls thanks still all is are
@@ -20,7 +20,7 @@ const OTHERS = `the and or but of at on off with from by you your we us our my i
   see just now next last today tomorrow ok okay lol plus thank cheers regards sent name player guest guests members tba
   tbd spare total par hole round note notes paid unpaid owes handicap hcp hcap hdcp hc index idx scr scratch nh omitted
   vacant empty free space spaces add venue format holes date time start meet great sounds same haha lovely delivered room
-  poll option booking reserved attendees participants entrants`;
+  poll option booking reserved attendees participants entrants afternoon evening brilliant nice cool perfect`;
 
 const setOf = (...lists: string[]): ReadonlySet<string> => new Set(lists.join(' ').split(/\s+/));
 const WORDS = {

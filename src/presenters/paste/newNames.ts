@@ -26,15 +26,17 @@ export function claimName(name: string, taken: Set<string>): string {
 
 /** For each entry, why its name would be an odd one for a new player. */
 export function oddities(entries: readonly Entry[]): (string | undefined)[] {
-  const isCasual = entries.filter(({ name }) => hasSmallWord(name)).length * 2 > entries.length;
+  // A phone capitalises the first name by itself, so the others show how the list was typed.
+  const typed = entries.slice(1).filter(({ cells, doubt }) => !cells && !doubt);
+  const isCasual = typed.filter(({ name }) => hasSmallWord(name)).length * 2 >= typed.length;
   return entries.map(({ name, index, cells }) => {
     if (name.includes('\ufffd')) return 'A letter is lost. Correct it, or save the file as “CSV UTF-8”';
     if (STAND_IN.test(name)) return undefined;
-    if (/[^\p{L}\p{M}\s'’‘"“”.,–-]|['’]s\b|^(mrs?|ms|dr)\.?$/iu.test(name) || leadingName(name) === '')
+    if (/[^\p{L}\p{M}\s'’‘"“”.,–-]|['’]s\b|^(Mrs?|Ms|Dr)\.?$/u.test(name) || leadingName(name) === '')
       return 'May not be a name';
     if (cells || index !== null) return undefined;
     if (name.replace(PARTICLES, '').replace(/\S+\./g, '').trim().split(/ +/).length > 3)
       return 'May be several names';
-    return name.includes(' ') && hasSmallWord(name) && !isCasual ? 'May not be a name' : undefined;
+    return hasSmallWord(name) && !isCasual ? 'May not be a name' : undefined;
   });
 }
