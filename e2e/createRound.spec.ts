@@ -1,6 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { button, expect, installed, shown, test } from './testing';
 import { countTaps, doubleTap, foursome, league, namesIn, onServer, tile } from './testing/setup';
+import { pasteIntoFirstTournament } from './testing/sheets';
 
 const isNext = ({ name }) => name === 'Saturday League 13';
 const isReady = (round) =>
@@ -62,14 +63,10 @@ test('a new account sets up 12 players in eight taps and one paste', async ({ se
   const page = await phone(ana);
 
   const taps = await countTaps(page);
-  await button(page, 'New tournament').tap();
-  await button(page, /Choose a course/).tap();
-  await page.getByRole('searchbox').tap();
-  await page.keyboard.type('alder');
-  await button(page, /Alder Creek/).tap();
-  await button(page, 'Paste list').tap();
-  await expect(page.getByLabel('List of players')).toBeFocused();
-  await page.keyboard.insertText('Ana\nBen 18\nCal +1.2\nDee\nEli\nFay\nGus\nHal\nIvy\nJo\nKit\nLou 22,5');
+  await pasteIntoFirstTournament(
+    page,
+    'Ana\nBen 18\nCal +1.2\nDee\nEli\nFay\nGus\nHal\nIvy\nJo\nKit\nLou 22,5',
+  );
   await button(page, 'Add 12 players').tap();
   await createAndConfirm(page);
   expect(await taps()).toBe(8);

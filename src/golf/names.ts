@@ -15,8 +15,8 @@ const PLAIN_LETTERS: Record<string, string> = {
 
 /** Text as it is compared: lower-case words of any script, without accents or punctuation. */
 export function foldText(text: string): string {
- // Most names are plain, and a pasted field of them is folded several times over.
- if (/^[a-z\d]+( [a-z\d]+)*$/i.test(text)) return text.toLowerCase();
+  // Most names are plain, and a pasted field of them is folded several times over.
+  if (/^[a-z\d]+( [a-z\d]+)*$/i.test(text)) return text.toLowerCase();
   return text
     .replace(/['’‘`´ʼʻ]/g, '')
     .normalize('NFKD')

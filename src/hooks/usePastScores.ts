@@ -130,7 +130,9 @@ export function usePastScores(group: Group): PastScores {
         players,
         (id) => id in rounds,
       );
-      return submit('createRound', body.id, body) ? body.id : undefined;
+      if (!submit('createRound', body.id, body)) return undefined;
+      setEdits({ ...edits, [source]: {} });
+      return body.id;
     },
   };
 }

@@ -14,7 +14,8 @@ function isAnotherList(before: string, next: string): boolean {
 /** A first reading costs five times a later one, so one is made while the organiser is still reaching for Paste. */
 function useWarmReader(): void {
   useEffect(() => {
-    const sample = 'Group\tName\tE-mail\tTees\tHCP\n1\tZoë O’Neil\ta@b\tRed\t4.1\n1\tAl Lee\ta@b\tRed\t8\n2\tBo\ta@b\tRed\t9';
+    const sample =
+      'Group\tName\tE-mail\tTees\tHCP\n1\tZoë O’Neil\ta@b\tRed\t4.1\n1\tAl Lee\ta@b\tRed\t8\n2\tBo\ta@b\tRed\t9';
     const timer = setTimeout(() => previewRows(readPlayerList(sample).entries, []), 200);
     return () => clearTimeout(timer);
   }, []);
@@ -55,7 +56,7 @@ export function usePastedList({ roster, tees, firstText = '', read = readPlayerL
   const [chosenTees, setChosenTees] = useState<Record<string, string>>({});
 
   useWarmReader();
- const list = useMemo(() => read(text, choice), [read, text, choice]);
+  const list = useMemo(() => read(text, choice), [read, text, choice]);
   const unanswered = useMemo(() => previewRows(list.entries, roster), [list, roster]);
   const answered = useMemo(
     () => answers && previewRows(list.entries, roster, answers),

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { MoreOptions, TextField, ToggleRow } from '@/components/common';
+import { NINE_NAMES } from '@/golf/nines';
 import { type Nine, NINES } from '@/golf/types';
 import type { Inputs } from '@/hooks/useInputs';
 import { type CardDraft, cardDraftProblems } from '@/presenters/course/cardDraft';
@@ -12,7 +13,6 @@ const FIGURES = [
   { field: 'rating', label: 'Rating', hint: 'Such as 71.2', inputMode: 'decimal' },
   { field: 'slope', label: 'Slope', hint: 'Such as 128', inputMode: 'numeric' },
 ] as const;
-const NINE_NAMES = { front: 'Front 9', back: 'Back 9' };
 
 interface Props {
   tee: TeeDraft;

@@ -3,12 +3,11 @@ import type { ReactElement } from 'react';
 import { Card, Chips, DateTimeField, Notice, Text, TextField } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { Question } from '@/components/paste/Question';
+import { NINE_NAMES } from '@/golf/nines';
+import { NINES } from '@/golf/types';
 import type { PastScores } from '@/hooks/usePastScores';
 
-const NINES = [
-  { value: 'front', label: 'Front 9' },
-  { value: 'back', label: 'Back 9' },
-] as const;
+const NINE_OPTIONS = NINES.map((value) => ({ value, label: NINE_NAMES[value] }));
 
 interface Props {
   scores: PastScores;
@@ -30,7 +29,12 @@ export function PastRoundDetails({ scores, ...picker }: Props): ReactElement {
         />
       )}
       {problems.holes && <Notice tone="error" message={problems.holes} />}
-      {saved && <Notice message={`These cards are saved, as ${saved.name}.`} />}
+      {saved && (
+        <Notice
+          message={`These cards are saved, as ${saved.name}.`}
+          actions={[{ label: 'Clear for another sheet', onPress: () => scores.list.setText('') }]}
+        />
+      )}
       {!saved && !problems.holes && (
         <>
           <TextField label="Round name" value={scores.name} onChangeText={(name) => change({ name })} />
@@ -51,7 +55,12 @@ export function PastRoundDetails({ scores, ...picker }: Props): ReactElement {
             <CourseChoice venue={scores.venue} onChange={scores.setVenue} {...picker} />
           </Card>
           {scores.nine && (
-            <Chips label="Holes" options={NINES} value={scores.nine} onChange={(nine) => change({ nine })} />
+            <Chips
+              label="Holes"
+              options={NINE_OPTIONS}
+              value={scores.nine}
+              onChange={(nine) => change({ nine })}
+            />
           )}
           {problems.par && <Notice tone="warning" message={problems.par} />}
           <Text variant="detail">

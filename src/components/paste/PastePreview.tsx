@@ -32,7 +32,7 @@ interface Props {
 export function PastePreview({ list, source, roles, isPast, children }: Props): ReactElement {
   const { table, surnamesFirst, skipped, rows } = list;
   const drawn = useDeferredValue(rows.length > FIRST_ROWS) ? rows : rows.slice(0, FIRST_ROWS);
- const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
+  const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
   const open = rows.filter(({ isOpen }) => isOpen).map(({ key }) => key);
   const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
   const header = (
@@ -103,7 +103,12 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
     <Notice message={`No players were found. ${advice}`} />
   );
   return (
-    <CardList items={drawn} footer={drawn.length === rows.length && footer} keyOf={({ key }) => key} {...{ header, empty }}>
+    <CardList
+      items={drawn}
+      footer={drawn.length === rows.length && footer}
+      keyOf={({ key }) => key}
+      {...{ header, empty }}
+    >
       {(row) => <PreviewLine row={row} isPast={isPast} onAnswer={list.answer} />}
     </CardList>
   );

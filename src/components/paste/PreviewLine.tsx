@@ -62,7 +62,7 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
               label={`Who is ${row.written}?`}
               options={[...people, { value: NEW, label: 'Someone new' }]}
               value={row.isOpen ? null : (row.known?.playerKey ?? NEW)}
-              onChange={(who) => answer({ who: who === NEW ? null : who, ticked: true })}
+              onChange={(who) => answer({ who: who === NEW ? null : who })}
             />
           )}
           {offered !== undefined && (

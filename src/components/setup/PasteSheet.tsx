@@ -2,17 +2,16 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Card, Notice, Sheet, ToggleRow } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { PastePreview } from '@/components/paste/PastePreview';
-import { counted, firstFew, listed } from '@/golf/words';
+import { counted } from '@/golf/words';
 import { usePastedList } from '@/hooks/usePastedList';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { LIST_ROLES } from '@/presenters/paste/columns';
 import { crowdedWording, listedFoursomes } from '@/presenters/paste/foursomes';
-import { countWording } from '@/presenters/paste/wording';
+import { countWording, someNames } from '@/presenters/paste/wording';
 import { withJoiners } from '@/presenters/setup/newcomers';
 import { newId } from '@/services/ids';
 import type { FormSheetProps } from './form';
 
-const SHOWN_NAMES = 4;
 const SOURCE = {
   label: 'List of players',
   hint: 'From a chat, an e-mail or a spreadsheet. An index may follow each name.',
@@ -43,18 +42,11 @@ export function PasteSheet({ plan, firstText, onChange, onClose }: Props): React
   const removable = field.filter((player) => !ticked.has(player) && !player.hasScores);
   const unticked = removable.filter((player) => named.has(player));
   const unnamed = removable.filter((player) => !named.has(player));
-  const namesOf = (players: typeof field): string =>
-    listed(
-      firstFew(
-        players.map(({ name }) => name),
-        SHOWN_NAMES,
-      ),
-    );
 
   function add(): void {
     const leaving = onlyThese ? removable : unticked;
     const staying = field.filter((player) => !leaving.includes(player)).map(({ playerKey }) => playerKey);
-    onChange(withJoiners(plan, plan.draft.foursomes, staying, joiners, newId));
+    onChange(withJoiners(plan, plan.draft.foursomes, staying, joiners, newId, onlyThese && !plan.saved));
     onClose();
   }
 
@@ -87,14 +79,14 @@ export function PasteSheet({ plan, firstText, onChange, onClose }: Props): React
         {unticked.length > 0 && (
           <Notice
             tone="warning"
-            message={`Unless ticked, ${namesOf(unticked)} will be taken out of this round.`}
+            message={`Unless ticked, ${someNames(unticked)} will be taken out of this round.`}
           />
         )}
         {joiners.length > 0 && unnamed.length > 0 && (
           <Card flush>
             <ToggleRow
               title="Only these play"
-              subtitle={`Takes out ${namesOf(unnamed)}.`}
+              subtitle={`Takes out ${someNames(unnamed)}.`}
               value={onlyThese}
               onChange={setOnlyThese}
             />

@@ -30,10 +30,10 @@ function entryOf(name: string, index: string, strokes: string): Entry {
   const indexed = NO_NUMBER.test(index)
     ? entry
     : { ...entry, ...indexFrom(rounded.replace(/^[-−]/, '+'), true) };
-  const [, sign, size] = /^([+\-−]?)(\d\d?)$/.exec(strokes.replace(/^scr(atch)?$/i, '0')) ?? [];
+  const [, sign, size] = /^([+\-−](?=1?\d$))?([0-7]?\d)$/.exec(strokes.replace(/^scr(atch)?$/i, '0')) ?? [];
   if (size) return { ...indexed, courseHandicap: (sign ? -size : +size) || 0 };
   if (NO_NUMBER.test(strokes)) return indexed;
-  return { ...indexed, doubt: `${quoted(strokes)} is not a whole number of strokes` };
+  return { ...indexed, doubt: `${quoted(strokes)} is not a handicap in whole strokes` };
 }
 
 /** A player a row, or several where the sheet has several columns of names. */

@@ -7,9 +7,10 @@ import { ballsIn } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { foldText } from '@/golf/names';
 import { FOURSOME_SIZE, type Nine, NINES } from '@/golf/types';
-import { counted, firstFew, holesText, listed } from '@/golf/words';
+import { counted, holesText } from '@/golf/words';
 import { listedFoursomes } from '../paste/foursomes';
 import type { PreviewRow } from '../paste/preview';
+import { someNames } from '../paste/wording';
 import { asRefInput } from '../setup/roster';
 import { NO_SCORES } from './scoreSheet';
 
@@ -71,15 +72,8 @@ export function roundWith(players: readonly PastPlayer[], rounds: readonly Round
 
 /** What the organiser should know before saving, since a long sheet hides it and a saved round can only be voided. */
 export function cautions(rows: readonly PreviewRow[], parProblem: string | undefined): string {
-  const namesWhere = (test: (row: PreviewRow) => unknown): string =>
-    listed(
-      firstFew(
-        rows.filter(test).map(({ name }) => name),
-        3,
-      ),
-    );
-  const leftOut = namesWhere(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES);
-  const toCheck = namesWhere(({ ticked, warning }) => ticked && warning);
+  const leftOut = someNames(rows.filter(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES));
+  const toCheck = someNames(rows.filter(({ ticked, warning }) => ticked && warning));
   return [
     leftOut && `Left out: ${leftOut}.`,
     toCheck && `A hole is missing or a total disagrees for ${toCheck}.`,

@@ -77,18 +77,13 @@ export function previewRows(
     const known =
       free.find(({ playerKey }) => (answer.who === undefined ? isSure : playerKey === answer.who)) ?? null;
 
-    const doubt =
-      (answer.isCorrected || (known && entry.doubt === MAY_BE_TITLE) ? undefined : entry.doubt) ??
-      (timesNamed.get(foldText(names[nth]))! > 1
-        ? 'Listed twice. Tick one, or both if they are two people'
-        : undefined) ??
-      (isOpen
-        ? `Is this ${listed(
-            choices.map(({ name }) => name),
-            'or',
-          )}?`
-        : undefined) ??
-      (known || answer.isCorrected ? undefined : odd[nth]);
+    const choiceNames = choices.map(({ name }) => name);
+    const doubt = [
+      !answer.isCorrected && !(known && entry.doubt === MAY_BE_TITLE) && entry.doubt,
+      timesNamed.get(foldText(names[nth]))! > 1 && 'Listed twice. Tick one, or both if they are two people',
+      isOpen && `Is this ${listed(choiceNames, 'or')}?`,
+      !known && !answer.isCorrected && odd[nth],
+    ].find((reason) => typeof reason === 'string');
     const ticked = answer.ticked ?? !doubt;
     if (ticked && known) placed.add(known);
     const name = known?.name ?? (ticked ? claimName(names[nth], takenNames) : names[nth]);

@@ -1,4 +1,5 @@
 import { formatHandicap, formatIndex } from '@/golf/notation';
+import { firstFew, listed } from '@/golf/words';
 import { isToCheck, type PreviewRow } from './preview';
 
 function indexWording({ known, index, courseHandicap }: PreviewRow, isPast: boolean): string {
@@ -21,6 +22,12 @@ export function rowWording(row: PreviewRow, isPast = false): string {
   ]
     .filter(Boolean)
     .join(' · ');
+}
+
+/** "Ana, Ben, Cal, Dee and 3 more". */
+export function someNames(players: readonly { name: string }[]): string {
+  const names = players.map(({ name }) => name);
+  return listed(firstFew(names, 4));
 }
 
 export function countWording(rows: readonly PreviewRow[]): string | undefined {

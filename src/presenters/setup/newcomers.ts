@@ -5,7 +5,7 @@ import { parseIndex } from '@/golf/notation';
 import { type Entry, readEntry } from '@/golf/paste';
 import { listedFoursomes } from '../paste/foursomes';
 import { type Draft, type DraftFoursome, withPlayer } from './draft';
-import { foursomesFor, type Plan } from './plan';
+import { evenedUp, foursomesFor, type Plan } from './plan';
 import type { Candidate } from './roster';
 import { keysIn } from './foursomes';
 
@@ -41,7 +41,7 @@ export function readTyped(
 
 /**
  * The changes that place `joiners` beside those `staying`, starting from the foursomes `from`. Joiners who come in
- * foursomes keep them, unless the round is under way.
+ * foursomes keep them, unless the round is under way. `evensUp` lets the rest be moved into even foursomes.
  */
 export function withJoiners(
   plan: Plan,
@@ -49,6 +49,7 @@ export function withJoiners(
   staying: readonly string[],
   joiners: readonly Joiner[],
   newId: () => string,
+  evensUp = false,
 ): Partial<Draft> {
   const newGuests = { ...plan.draft.newGuests };
   let { players } = plan.draft;
@@ -70,5 +71,13 @@ export function withJoiners(
   }));
   const rest = new Set([...staying, ...keyed.map(({ playerKey }) => playerKey)]);
   for (const key of keysIn(drawn)) rest.delete(key);
-  return { newGuests, players, foursomes: [...drawn, ...foursomesFor(plan, from, [...rest])] };
+  const others = foursomesFor(plan, from, [...rest]);
+  // A start from the 1st and the 10th is no shotgun.
+  const isShotgun = new Set(drawn.flatMap(({ startHole }) => startHole ?? [])).size > 2;
+  return {
+    newGuests,
+    players,
+    foursomes: [...drawn, ...(evensUp ? evenedUp(plan, others) : others)],
+    ...(isShotgun && { shotgun: true, teeIntervalMinutes: 0 }),
+  };
 }

@@ -175,6 +175,14 @@ describe('adding players', () => {
     expect(after.startHoles).toEqual([1, 4, 1]);
   });
 
+  test('a sheet’s strokes and starting holes make a shotgun', () => {
+    const before = plan();
+    const joiners = pasted('Name,Hole,Playing Handicap\nBen,1A,20\nKit,1B,+1\nLou,2,0\nMax,3,', before);
+    const after = plan(withJoiners(before, [], [], joiners, randomUUID));
+    expect(after.draw.map(([{ courseHandicap }]) => courseHandicap)).toEqual([20, -1, 0, null]);
+    expect([after.draft.shotgun, ...after.startHoles]).toEqual([true, 1, 1, 2, 3]);
+  });
+
   test('usual players are listed first', () => {
     const recent = [{ foursomes: [{ playerRefs: [{ playerKey: 'Dee' }, { playerKey: 'Cal' }] }] }];
     expect(usualFirst(plan().roster.values(), recent).map(({ name }) => name)).toEqual([
