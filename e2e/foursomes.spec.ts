@@ -25,7 +25,8 @@ test('a finger swaps, moves and reorders players', async ({ seed, phone }) => {
     [ana, ben, cal, dee],
     [eli, fay],
   ]);
-  const page = await phone(ana, '/round/new');
+  // Tall enough that no place lies at the edge, where a drag scrolls the list.
+  const page = await phone(ana, '/round/new', { viewport: { width: 430, height: 932 } });
   const touch = await finger(page);
 
   await touch.down(await gripOf(tile(page, 'Ben')));

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ballsIn } from '@/golf/balls';
 import { submitEdit } from '@/presenters/setup/edit';
 import {
   card,
@@ -17,11 +18,17 @@ import { Phone } from './testing/Phone';
 const server = serverForTests();
 
 /** Ana and Ben are admins, and have pulled a round of Ana, Ben and Cal, followed by Dee. */
-async function twoAdmins() {
+async function twoAdmins(details = {}, withDee = []) {
   const club = await league(server);
   const { ana, ben, cal, dee, group } = club;
   await ana.send(`${group.url}/admins`, { playerKey: ben.id });
-  const round = await club.createRound([[ana, ben, cal], [dee]]);
+  const round = await club.createRound(
+    [
+      [ana, ben, cal],
+      [dee, ...withDee],
+    ],
+    details,
+  );
   const [anas, bens] = [await Phone.signedIn(server, ana), await Phone.signedIn(server, ben)];
   /** `change` alters a copy of the round as that phone has it. */
   function edit(phone, change) {
@@ -125,6 +132,20 @@ describe('two admins add the same latecomer', () => {
     expect((await ana.read(group.url)).players.filter(({ kind }) => kind === 'guest')).toHaveLength(1);
   });
 
+  test('as a team with one ball: it has the scores of both phones', async () => {
+    const { round, anas, bens, edit, draw } = await twoAdmins({ format: 'scramble' }, [guest('Eli')]);
+    for (const [nth, phone] of [bens, anas].entries()) {
+      edit(phone, ({ foursomes }) =>
+        foursomes.push({ id: randomUUID(), playerRefs: [guest('Yan'), guest('Zed')] }),
+      );
+      phone.score(round, ballsIn(phone.round(round).round).at(-1), nth + 1, 4);
+    }
+    await bens.sync();
+    await anas.sync();
+    expect(await draw()).toEqual(['Ana Ben Cal', 'Dee Eli', 'Yan Zed']);
+    expect((await round.board()).rows[0].gross).toBe(8);
+  });
+
   test('but one admin may add two of a name', async () => {
     const { anas, edit, draw } = await twoAdmins();
     for (const zed of [guest('Zed'), guest('Zed')]) edit(anas, (_, __, second) => second.push(zed));
@@ -182,6 +203,7 @@ describe('the card of a latecomer added with no signal lands', () => {
     const zed = guest('Zed');
     edit(anas, (details, first) => {
       details.nine = 'back';
+      for (const foursome of details.foursomes) foursome.startHole = 10;
       first[1] = zed;
     });
     anas.score(round, zed, 10, 6);
@@ -189,6 +211,7 @@ describe('the card of a latecomer added with no signal lands', () => {
     await anas.sync();
     expect(anas.refusals).toEqual([expect.stringContaining('scores on hole 1')]);
     expect(await draw()).toEqual(['Ana Zed Cal', 'Dee']);
+    expect((await round.load()).foursomes).toMatchObject([{ startHole: 1 }, { startHole: 1 }]);
     expect((await round.row(zed)).gross).toBe(6);
   });
 });

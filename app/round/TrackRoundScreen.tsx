@@ -8,6 +8,7 @@ import { SoloPlayers } from '@/components/setup/SoloPlayers';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSoloRound } from '@/hooks/useSoloRound';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { withMainGame } from '@/presenters/setup/games';
 import { playedCard, problemAt } from '@/presenters/setup/plan';
 import { soloGames } from '@/presenters/setup/solo';
 
@@ -61,7 +62,7 @@ export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): Rea
           plan={plan}
           game={draft}
           onChange={change}
-          onGame={(terms) => change({ format: draft.format, options: draft.options, ...terms })}
+          onGame={(terms) => change(withMainGame(plan, draft.foursomes, terms))}
         />
       </MoreOptions>
     </Page>

@@ -10,6 +10,7 @@ export class Device extends EventEmitter {
   online = true;
   appState = 'active';
   launchLink = null;
+  uses24hourClock = true;
   /** Each request as it left the phone: `{ method, url, headers, body }`. */
   requests = [];
 

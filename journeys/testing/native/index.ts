@@ -51,6 +51,8 @@ export const nativePackages = (app) => ({
   'expo-file-system': fileSystem(app),
   'expo-haptics': { selectionAsync: app.method(() => undefined) },
   'expo-linking': expoLinking(app),
+  // Follows LocalizationModule.kt and LocalizationModule.swift.
+  'expo-localization': { getCalendars: () => [{ uses24hourClock: app.device.uses24hourClock }] },
   'expo-network': network(app),
   'expo-notifications': notifications(app),
   'expo-secure-store': secureStore(app),

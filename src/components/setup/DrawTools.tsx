@@ -1,4 +1,4 @@
-import { mdiEqual, mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
+import { mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text, toast } from '@/components/common';
@@ -34,16 +34,17 @@ export function DrawTools({ plan, recent, onChange }: FormProps & { recent: Roun
 
   return (
     <View style={styles.tools}>
-      <Text variant="caption" style={styles.hint}>
-        {drawHint(draft)}
-      </Text>
-      {isUneven(plan) && (
+      {isUneven(plan) ? (
         <Button
           variant="tonal"
-          icon={mdiEqual}
+          style={styles.evenUp}
           label="Even up"
           onPress={() => onChange({ foursomes: evenedUp(plan) })}
         />
+      ) : (
+        <Text variant="caption" style={styles.hint}>
+          {drawHint(draft)}
+        </Text>
       )}
       {canMix && <Button variant="outlined" icon={mdiScaleBalance} label="Balance" onPress={balance} />}
       {canMix && <Button variant="outlined" icon={mdiShuffleVariant} label="Shuffle" onPress={shuffle} />}
@@ -60,4 +61,5 @@ const styles = StyleSheet.create({
     gap: space.sm,
   },
   hint: { flex: 1, minWidth: 64 },
+  evenUp: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -2,11 +2,11 @@ import { mdiMedalOutline, mdiPlusCircleOutline, mdiTrophyOutline, mdiTrophyVaria
 import type { ReactElement } from 'react';
 import { Row } from '@/components/common';
 import type { RoundSettings } from '@/contract/schemas/round';
-import { rulesOf } from '@/golf/formats';
+import { formats, rulesOf } from '@/golf/formats';
 import { gameName } from '@/golf/gameName';
 import { counted } from '@/golf/words';
 import type { GameTerms } from '@/presenters/setup/games';
-import { gameWording } from '@/presenters/setup/gameWording';
+import { termsText } from '@/presenters/setup/gameWording';
 import { problemAt, type Problems } from '@/presenters/setup/plan';
 import type { Extra } from './form';
 import { RowButton } from './RowButton';
@@ -27,9 +27,13 @@ export function GameRows({ round, problems = {}, onOpenMain, onOpenExtra }: Prop
 
   function wordingOf(game: GameTerms, ...paths: string[]) {
     const problem = problemAt(problems, ...paths, ...(rulesOf(game).usesHouseRules ? ['houseRules'] : []));
-    return problem
-      ? { title: gameName(game), subtitle: problem, danger: true }
-      : gameWording(game, houseRules);
+    // The form explains each game where it is chosen. Players meet it here.
+    const summary = !onOpenMain && game === round ? `\n${formats[game.format].summary}` : '';
+    return {
+      title: gameName(game),
+      subtitle: problem ?? termsText(game, houseRules) + summary,
+      danger: !!problem,
+    };
   }
 
   return (

@@ -27,4 +27,4 @@ export function NineChoice({ plan: { draft, card }, onChange }: FormProps): Reac
   );
 }
 
-const styles = StyleSheet.create({ nines: { paddingLeft: 14, paddingBottom: space.xs } });
+const styles = StyleSheet.create({ nines: { paddingLeft: 14, paddingBottom: space.sm } });

@@ -1,5 +1,6 @@
+import { ballsOf } from '@/golf/balls';
 import { foldText } from '@/golf/names';
-import { playersOf, withRefs } from '../players';
+import { keysOf, playersOf, withRefs } from '../players';
 import type { PlayerRef, Round } from '../records';
 import type { PlayerRefInput, RoundDetails } from '../schemas/round';
 import type { RoundContext } from './who';
@@ -9,31 +10,46 @@ type Drawn = Pick<RoundDetails, 'foursomes'>;
 const refsIn = (drawn?: Drawn): PlayerRefInput[] =>
   drawn?.foursomes.flatMap(({ playerRefs }) => playerRefs) ?? [];
 
-/** The round, with each name that another admin added unseen answering to the key that this change gives it too. */
-function withOtherKeys(
+const comparable = (name: string): string => foldText(name) || name;
+
+/** By the key that the change gives them: those whom another admin has added, unseen, by the same name. */
+function twinsIn(
   { round, actor }: RoundContext,
   given: PlayerRefInput[],
   seen: PlayerRefInput[],
-): Round {
-  const known = new Set(
-    playersOf(round).flatMap(({ playerKey, otherKeys = [] }) => [playerKey, ...otherKeys]),
+): Map<string, PlayerRef> {
+  const known = new Set([...playersOf(round).flatMap(keysOf), ...seen.map(({ playerKey }) => playerKey)]);
+  const inSight = new Set([...given, ...seen].map(({ playerKey }) => playerKey));
+  const unseen = new Map(
+    playersOf(round)
+      .filter(
+        (ref) => ref.addedBy && ref.addedBy !== actor.id && !keysOf(ref).some((key) => inSight.has(key)),
+      )
+      .map((ref) => [comparable(ref.name), ref]),
   );
-  const seenKeys = new Set(seen.map(({ playerKey }) => playerKey));
-  const givenKeys = new Set(given.map(({ playerKey }) => playerKey));
-  const newKeys = new Map<string, string>();
+  const twins = new Map<string, PlayerRef>();
   for (const ref of given) {
-    if (ref.kind === 'guest' && !known.has(ref.playerKey) && !seenKeys.has(ref.playerKey))
-      newKeys.set(foldText(ref.guestName) || ref.guestName, ref.playerKey);
+    if (ref.kind !== 'guest' || known.has(ref.playerKey)) continue;
+    const name = comparable(ref.guestName);
+    if (unseen.has(name)) twins.set(ref.playerKey, unseen.get(name)!);
+    unseen.delete(name);
   }
-  if (newKeys.size === 0) return round;
-  return withRefs(round, (ref): PlayerRef => {
-    const { playerKey, addedBy = actor.id, otherKeys = [] } = ref;
-    const name = foldText(ref.name) || ref.name;
-    const newKey = newKeys.get(name);
-    const isInSight = [playerKey, ...otherKeys].some((key) => seenKeys.has(key) || givenKeys.has(key));
-    if (!newKey || addedBy === actor.id || isInSight) return ref;
-    newKeys.delete(name);
-    return { ...ref, otherKeys: [...otherKeys, newKey] };
+  return twins;
+}
+
+/** Each twin answers to their second key, and the first of a whole team of twins to that team's too. */
+function withOtherKeys(round: Round, twins: Map<string, PlayerRef>, { foursomes }: Drawn): Round {
+  if (twins.size === 0) return round;
+  const teams = foursomes
+    .filter(({ id }) => !round.foursomes.some((each) => each.id === id))
+    .filter(({ playerRefs }) => playerRefs.every(({ playerKey }) => twins.has(playerKey)))
+    .flatMap((each) =>
+      ballsOf(round, { ...each, playerRefs: each.playerRefs.map(({ playerKey }) => twins.get(playerKey)!) }),
+    );
+  const owners = [...twins, ...teams.map(({ playerKey, players }) => [playerKey, players[0]] as const)];
+  return withRefs(round, (ref) => {
+    const keys = owners.filter(([key, owner]) => owner === ref && key !== ref.playerKey).map(([key]) => key);
+    return keys.length > 0 ? { ...ref, otherKeys: [...(ref.otherKeys ?? []), ...keys] } : ref;
   });
 }
 
@@ -45,7 +61,7 @@ export function withLatecomersMatched<Change extends Drawn & { base?: RoundDetai
   context: RoundContext,
   change: Change,
 ): [RoundContext, Change] {
-  const round = withOtherKeys(context, refsIn(change), refsIn(change.base));
+  const round = withOtherKeys(context.round, twinsIn(context, refsIn(change), refsIn(change.base)), change);
   const firstKeys = new Map(
     playersOf(round).flatMap(({ playerKey, otherKeys = [] }) => otherKeys.map((key) => [key, playerKey])),
   );

@@ -8,6 +8,7 @@ import {
   drawFoursomes,
   foursomeTeeTime,
   movePlayer,
+  patchFoursomes,
   refitFoursomes,
   shuffleFoursomes,
   swapPlayers,
@@ -61,6 +62,18 @@ test.each([
 ])('refitting: %s', (_, format, earlier, today, expected) => {
   expect(written(refitFoursomes({ format }, keysOf(drawOf(earlier)), field(today)))).toBe(expected);
 });
+
+test.each(['a', 'b', 'c', 'd'])(
+  'a stand-in added after %s left a four of singles parts neither match',
+  (gone) => {
+    const game = { format: 'singles' };
+    const staying = 'abcd'.replace(gone, '');
+    const short = patchFoursomes(game, [[...'abcd']], field(staying));
+    const [[p, q, r, s]] = keysOf(patchFoursomes(game, keysOf(short), field(`${staying}x`)));
+    const matches = [p + r, q + s].map((match) => [...match.replace('x', gone)].sort().join(''));
+    expect(matches.sort()).toEqual(['ac', 'bd']);
+  },
+);
 
 test('balancing evens foursomes, and pairs where there are pairs', () => {
   const totals = (teams) => teams.map((team) => sum(team.map((player) => player.indexUsed)));

@@ -1,5 +1,5 @@
 import { type GameChoice, rulesOf } from '../formats';
-import { pairsOf } from '../formats/sides';
+import { sidesOf } from '../formats/sides';
 import { swapPlayers } from './edit';
 import { cutInto, foursomeSizes } from './sizes';
 
@@ -47,12 +47,21 @@ function placesIn<Player extends DrawPlayer>(
   return earlier.map((keys) => keys.map((key) => byKey.get(key)));
 }
 
-/** Whole pairs go first, so that closing a gap does not split one. */
-const closeGaps = <Player>(game: GameChoice, row: (Player | undefined)[]): Player[] =>
-  (rulesOf(game).teams === 'pairs' ? pairsOf(row) : [row])
-    .map((side) => side.filter((player) => player !== undefined))
+/** Closes a foursome's gaps without parting a pair, or the two players of a match. */
+function closeGaps<Player>(game: GameChoice, row: (Player | undefined)[]): Player[] {
+  const rules = rulesOf(game);
+  const present = (some: (Player | undefined)[]): Player[] => some.filter((player) => player !== undefined);
+  if (rules.isMatch && rules.teams === 'none' && present(row).length === 3) {
+    // Opponents are two places apart, and stay so when the row is turned until its gap comes last.
+    const next = row.indexOf(undefined) + 1;
+    return present([...row.slice(next), ...row.slice(0, next)]);
+  }
+  const sides = rules.teams === 'none' ? [row] : sidesOf(rules, row);
+  return sides
+    .map(present)
     .sort((a, b) => b.length - a.length)
     .flat();
+}
 
 /**
  * Gives an earlier draw, as player keys, today's players and moves nobody. Newcomers take the places of those who

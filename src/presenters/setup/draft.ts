@@ -63,13 +63,13 @@ export const blankDraft = (given: Pick<Draft, 'name' | 'teeTime' | keyof Venue>)
   ...given,
 });
 
-const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string): Draft => ({
+const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string, isBegun = false): Draft => ({
   ...settingsIn(round),
   houseRules: round.houseRules ?? DEFAULT_HOUSE_RULES,
   foursomes: round.foursomes.map(({ id, startHole, playerRefs }) => ({
     id,
     // The first hole played was nobody's choice, so it follows a change of nine.
-    ...((startHole !== holesOf(round)[0] || isShotgun(round) || round.state === 'live') && { startHole }),
+    ...((startHole !== holesOf(round)[0] || isShotgun(round) || isBegun) && { startHole }),
     playerKeys: playerRefs.map(keyOf),
   })),
   awardPars: round.card.par,
@@ -78,7 +78,8 @@ const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string): Draft => ({
   players: {},
 });
 
-export const draftToEdit = (round: Round): Draft => draftFrom(round, (ref) => ref.playerKey);
+export const draftToEdit = (round: Round): Draft =>
+  draftFrom(round, (ref) => ref.playerKey, round.state !== 'upcoming');
 
 /** The same set-up for another day. The group remembers indexes and tees, so only strokes come from the round. */
 export function draftToRepeat(round: Round): Draft {

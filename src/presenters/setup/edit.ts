@@ -47,15 +47,18 @@ function submitStep(store: LocalStore, id: string, base: RoundDetails, edit: Rou
 }
 
 /** `base` with only the edit's name, times and draw. */
-function withDrawOf(
-  { name, teeTime, teeIntervalMinutes, foursomes }: RoundDetails,
-  base: RoundDetails,
-): RoundDetails {
+function withDrawOf(edit: RoundDetails, base: RoundDetails): RoundDetails {
+  const { name, teeTime, teeIntervalMinutes, foursomes } = edit;
+  // Starting holes on another nine go with the change of nine.
+  const starts = new Map(
+    edit.nine === base.nine ? [] : base.foursomes.map(({ id, startHole }) => [id, startHole]),
+  );
   const listed = new Map(
     base.foursomes.flatMap(({ playerRefs }) => playerRefs).map((ref) => [ref.playerKey, ref]),
   );
   const draw = foursomes.map((each) => ({
     ...each,
+    startHole: starts.get(each.id) ?? each.startHole,
     playerRefs: each.playerRefs.map((ref) => listed.get(ref.playerKey) ?? ref),
   }));
   return { ...base, name, teeTime, teeIntervalMinutes, foursomes: draw };

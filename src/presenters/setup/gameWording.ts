@@ -1,5 +1,4 @@
 import { formats, type GameChoice, rulesOf } from '@/golf/formats';
-import { gameName } from '@/golf/gameName';
 import { formatMoney } from '@/golf/notation';
 import type { HouseRules } from '@/golf/types';
 import { counted } from '@/golf/words';
@@ -14,25 +13,18 @@ function optionTexts({ format, options = {} }: GameChoice): string[] {
   });
 }
 
-/** What is not standard about a game: "Ties: countback · 5 a player". Empty if nothing is. */
+/** What is not standard about a game: "Ties: countback · Stake 5 a player". Empty if nothing is. */
 export const choicesText = (game: GameTerms): string =>
   [...optionTexts(game), ...(game.stake ? [`Stake ${formatMoney(game.stake.cents)} a player`] : [])].join(
     ' · ',
   );
 
-/** The title and subtitle of the row that says how a game is played. */
-export function gameWording(
-  game: GameTerms,
-  houseRules: HouseRules | null,
-): { title: string; subtitle: string } {
+/** "95% handicap · Ties: countback". */
+export function termsText(game: GameTerms, houseRules: HouseRules | null): string {
   const housePoints =
     rulesOf(game).usesHouseRules &&
     houseRules &&
     `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`;
-  return {
-    title: game.allowancePct === 0 ? gameName(game) : `${gameName(game)} · ${game.allowancePct}% handicap`,
-    subtitle:
-      [housePoints, choicesText(game)].filter(Boolean).join(' · ') ||
-      (game.allowancePct === 0 ? 'Nobody gets strokes.' : formats[game.format].summary),
-  };
+  const allowance = game.allowancePct === 0 ? 'Nobody gets strokes' : `${game.allowancePct}% handicap`;
+  return [allowance, housePoints, choicesText(game)].filter(Boolean).join(' · ');
 }

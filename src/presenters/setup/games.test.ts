@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { FORMAT_IDS } from '@/golf/formats';
 import { optionProblem } from '@/golf/gameFit';
 import { formatChoices, offeredOptions, sideGameOffers, withMainGame, withOption } from './games';
-import { gameWording } from './gameWording';
+import { termsText } from './gameWording';
 import { soloDraft, soloGames, withGuest } from './solo';
 import { club, JANUARY, namesIn } from './testing/club';
 
@@ -68,10 +68,9 @@ test.each([
 test('a game’s row says what is not standard, and a mistyped stake is named', async () => {
   const { next } = await club();
   const options = { strokes: 'full', nassau: { front: 1, back: 1, overall: 2 } };
-  expect(gameWording({ format: 'singles', options, allowancePct: 90, stake: { cents: 250 } }, null)).toEqual({
-    title: 'Singles · 90% handicap',
-    subtitle: 'Strokes: full handicaps · Nassau: 1-1-2 · Stake 2.50 a player',
-  });
+  expect(termsText({ format: 'singles', options, allowancePct: 90, stake: { cents: 250 } }, null)).toBe(
+    '90% handicap · Strokes: full handicaps · Nassau: 1-1-2 · Stake 2.50 a player',
+  );
   expect(next({ stake: { cents: NaN } }).problems['stake.cents']).toBe(
     'Enter a stake such as 5 or 2.50, up to 10000.',
   );

@@ -44,11 +44,13 @@ export function withMainGame(
   from: Draft['foursomes'],
   terms: Partial<GameTerms>,
 ): Partial<Draft> {
-  if (plan.live || !terms.options) return terms;
-  const game = { ...plan.draft, ...terms };
+  if (!terms.options) return terms;
+  // Options belong to their format, so that is kept with them even if the round's changes meanwhile.
+  const game = { format: plan.draft.format, ...terms };
+  if (plan.live) return game;
   const needsRedraw = foursomeProblem(game, sizesOf(from)) && !fieldProblem(game, keysIn(from).length);
   const foursomes = needsRedraw ? evenedUp(plan, from, game) : from;
-  return isSame(foursomes, plan.draft.foursomes) ? terms : { ...terms, foursomes };
+  return isSame(foursomes, plan.draft.foursomes) ? game : { ...game, foursomes };
 }
 
 /** The game's options with this one set. Going back to its standard value drops those that depended on it. */

@@ -64,7 +64,8 @@ export function foursomesFor(
   playerKeys: readonly string[],
 ): DraftFoursome[] {
   const players = playersFor(plan, playerKeys);
-  const isOutgrown = players.length > from.length * rulesOf(plan.draft).sizes.at(-1)!;
+  const room = Math.max(keysIn(from).length, from.length * rulesOf(plan.draft).sizes.at(-1)!);
+  const isOutgrown = players.length > room;
   return (isOutgrown && !plan.saved ? refitted : patched)(from, plan.draft, players);
 }
 
