@@ -1,56 +1,14 @@
 import { type GameChoice, rulesOf } from '../formats';
 import { pairsOf } from '../formats/sides';
 import { mean } from '../numbers';
-import { type DrawPlayer, hasScorer } from './fill';
+import type { DrawPlayer } from './fill';
 import { cutInto } from './sizes';
+import { scorerCost, swappedToCheapest } from './swaps';
 
-/** Outweighs any unevenness or repeat. */
-const NO_SCORER_COST = 1e6;
-/** A swap must gain this much, which ends the search once the gains are too small to notice. */
-const LEAST_GAIN = 0.001;
-
-/** Swaps players, within and between foursomes, until no one swap lowers the total cost. */
-function improve<Player extends DrawPlayer>(
-  start: Player[][],
+const improve = <Player extends DrawPlayer>(
+  draw: Player[][],
   costOf: (foursome: Player[]) => number,
-): Player[][] {
-  const draw = start.map((foursome) => [...foursome]);
-  const cost = (nth: number): number => costOf(draw[nth]) + (hasScorer(draw[nth]) ? 0 : NO_SCORER_COST);
-  const costs = draw.map((_, nth) => cost(nth));
-
-  const swapIfBetter = (a: number, i: number, b: number, j: number): boolean => {
-    const one = draw[a][i];
-    const other = draw[b][j];
-    draw[a][i] = other;
-    draw[b][j] = one;
-    const costA = cost(a);
-    const costB = cost(b);
-    if (costA + costB < costs[a] + costs[b] - LEAST_GAIN) {
-      costs[a] = costA;
-      costs[b] = costB;
-      return true;
-    }
-    draw[a][i] = one;
-    draw[b][j] = other;
-    return false;
-  };
-
-  const places = draw.flatMap((foursome, nth) => foursome.map((_, position) => ({ nth, position })));
-  for (let improved = true; improved;) {
-    improved = false;
-    for (let first = 0; first < places.length; first++) {
-      for (let second = first + 1; second < places.length; second++) {
-        const a = places[first];
-        const b = places[second];
-        // No swap gives a scorer to two foursomes that have none between them.
-        const least = Math.min(costs[a.nth], costs[b.nth]) >= NO_SCORER_COST ? 2 * NO_SCORER_COST : 0;
-        if (costs[a.nth] + costs[b.nth] - least <= LEAST_GAIN) continue;
-        if (swapIfBetter(a.nth, a.position, b.nth, b.position)) improved = true;
-      }
-    }
-  }
-  return draw;
-}
+): Player[][] => swappedToCheapest(draw, (foursome) => costOf(foursome) + scorerCost(foursome));
 
 /** Evens the mean index of the foursomes, or of the pairs where the format has them. Sizes stay as they are. */
 export function balanceFoursomes<Player extends DrawPlayer>(game: GameChoice, draw: Player[][]): Player[][] {
@@ -65,14 +23,20 @@ export function balanceFoursomes<Player extends DrawPlayer>(game: GameChoice, dr
   return improve(draw, rulesOf(game).teams === 'pairs' ? betweenPairs : unevenness);
 }
 
-/** Scores a team by how often and how lately its players were together: a round counts half as much as the next. */
-function familiarity(recentTeams: string[][][]): (team: DrawPlayer[]) => number {
+/** What a round counts for, by how many rounds ago it was. */
+type Weight = (roundsAgo: number) => number;
+
+const halving: Weight = (roundsAgo) => 0.5 ** roundsAgo;
+
+/** Scores a team by how much its players were together in these rounds, which come latest first. */
+export function familiarity(recentTeams: string[][][], weight: Weight): (team: DrawPlayer[]) => number {
   const met = new Map<string, Map<string, number>>();
   recentTeams.forEach((teams, roundsAgo) => {
+    const counts = weight(roundsAgo);
     for (const team of teams) {
       for (const key of team) {
         const others = met.get(key) ?? new Map<string, number>();
-        for (const other of team) others.set(other, (others.get(other) ?? 0) + 0.5 ** roundsAgo);
+        for (const other of team) others.set(other, (others.get(other) ?? 0) + counts);
         met.set(key, others);
       }
     }
@@ -93,14 +57,18 @@ export function shuffleFoursomes<Player extends DrawPlayer>(
   draw: Player[][],
   recent: string[][][],
   random: () => number,
+  weight = halving,
 ): Player[][] {
   const shuffled = draw
     .flat()
     .map((player) => ({ player, lot: random() }))
     .sort((a, b) => a.lot - b.lot)
     .map(({ player }) => player);
-  const asFoursome = familiarity(recent);
-  const asPartners = familiarity(recent.map((foursomes) => foursomes.flatMap(pairsOf)));
+  const asFoursome = familiarity(recent, weight);
+  const asPartners = familiarity(
+    recent.map((foursomes) => foursomes.flatMap(pairsOf)),
+    weight,
+  );
   const withPairs = (foursome: Player[]): number =>
     pairsOf(foursome).reduce((total, side) => total + asPartners(side), asFoursome(foursome));
   const sizes = draw.map((foursome) => foursome.length);

@@ -45,9 +45,3 @@ export const times = (count, strokes) => Array(count).fill(strokes);
 /** One field of each row, by player. */
 export const byPlayer = (board, field) =>
   Object.fromEntries(board.rows.map((row) => [row.playerKey, row[field]]));
-
-/** The same fractions from 0 to 1 for the same seed. */
-export function seededRandom(seed) {
-  let state = seed;
-  return () => (state = (Math.imul(state, 1664525) + 1013904223) >>> 0) / 2 ** 32;
-}

@@ -1,5 +1,5 @@
 import { oneTo } from '@/golf/numbers';
-import { seededRandom } from '@/golf/testing/contests';
+import { seededRandom } from '@/golf/seededRandom';
 import { readDigits } from './paperCard';
 
 test.each([
