@@ -17,7 +17,7 @@ test('a group is made with no signal, gains a guest, and reaches the server late
   await page.getByLabel('Name', { exact: true }).fill('Gus');
   await page.getByLabel('Handicap index').fill('+2,2');
   await button(page, 'Save').click();
-  await expect(page.getByRole('main')).toContainText(/Ana \(you\)Admin12\.4.*GusGuest, no account\+2\.2/);
+  await expect(page.getByRole('main')).toContainText(/Ana \(you\)Admin12\.4.*GusNo account\+2\.2/);
 
   await page.context().setOffline(false);
   await expect

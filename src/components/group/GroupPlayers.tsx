@@ -11,7 +11,7 @@ import { GuestSheet } from './GuestSheet';
 import { MemberSheet } from './MemberSheet';
 
 function roleOf({ kind, playerKey }: UsualPlayer, { adminIds }: Group): string {
-  if (kind === 'guest') return 'Guest, no account';
+  if (kind === 'guest') return 'No account';
   return adminIds.includes(playerKey) ? 'Admin' : 'Member';
 }
 
