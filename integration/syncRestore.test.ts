@@ -299,6 +299,22 @@ describe('a receipt', () => {
     expect((await ana.read('/sync')).cursor).toBe(cursor);
   });
 
+  test('cannot be given another score or time, though its scores can be read', async () => {
+    const { round, ben, bens, entries } = await twoPhones(server);
+    const goBack = await backUpInMemory(server);
+    await round.enter(ben, cards([ben]));
+    await bens.sync();
+    const { sealed } = (await bens.store.receipts.all()).at(-1);
+
+    await goBack();
+    await ben.send('/receipts', {
+      receipts: [sealed.replace('"strokes":5', '"strokes":1'), sealed.replace('2027-05', '2027-04')],
+    });
+    expect(await entries()).toEqual([]);
+    await ben.send('/receipts', { receipts: [sealed] });
+    expect(await entries()).toHaveLength(18);
+  });
+
   test('is kept on a phone only within a size and an age', async () => {
     const { bens } = await twoPhones(server);
     const { receipts } = bens.store;

@@ -5,7 +5,8 @@ import { Mismatch } from './errors';
 
 const SERVER_TOO_OLD =
   'The server is older than this app. Ask whoever runs it to update it. Your scores are safe.';
-const REOPEN = 'This app has been updated. Close all its tabs and open it again. Your scores are safe.';
+const REOPEN =
+  'This app has been updated. Reload it, then close all its tabs and open it again. Your scores are safe.';
 const AXIOS_ACCEPT = 'application/json, text/plain, */*';
 
 /** Whether the caller named this server's protocol, and so wants receipts and player updates. */

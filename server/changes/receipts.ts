@@ -10,6 +10,8 @@ import type { Change, Kept } from '../journal/journal';
 export const COMMAND = 'command';
 /** Longer than a daily backup is old. A new phone is spared the receipts of older scores. */
 const SCORES_SHARED_DAYS = 2;
+/** Outside these sizes a readable batch saves little on the wire, and it takes more room on a phone. */
+const PLAIN_BATCH = { from: 5, to: 100 };
 
 /** A command, with what it met outside its own scope. */
 export interface GivenCommand {
@@ -45,5 +47,6 @@ export function keptOf(
     });
   }
   const sharedDays = playersOf(round!).length < LARGE_FIELD ? SCORES_SHARED_DAYS : 0;
-  return { args: { actor, command: { ...command, body } }, authorId: actor.id, sharedDays };
+  const plainArg = newIds.size >= PLAIN_BATCH.from && newIds.size <= PLAIN_BATCH.to ? 'command' : undefined;
+  return { args: { actor, command: { ...command, body } }, authorId: actor.id, sharedDays, plainArg };
 }

@@ -4,7 +4,7 @@ import { RECEIPT_DAYS } from '@/contract/protocol';
 import { isoTime } from '../context';
 import { prepared } from '../db/prepared';
 import type { Write } from '../store/scopes';
-import { seal, sealKeys } from './seals';
+import { plainPart, seal, sealKeys, unseal } from './seals';
 import { type Undo, withUndo } from './undo';
 
 /** All that is needed to make a change to one scope again. Sealed, it is the receipt that phones keep. */
@@ -21,10 +21,12 @@ export interface Change<Args = unknown> {
   authorId?: string;
   /** For how long the other phones of the scope get it too, if not for as long as it is kept. */
   sharedDays?: number;
+  /** An argument that is left readable, since the same page repeats it and gzip then all but removes it. */
+  plainArg?: string;
 }
 
 type Apply<Args, Outcome> = (write: Write, scopeId: string, args: Args) => Promise<Outcome>;
-export type Kept<Args> = Pick<Change<Args>, 'args' | 'authorId' | 'sharedDays'>;
+export type Kept<Args> = Pick<Change<Args>, 'args' | 'authorId' | 'sharedDays' | 'plainArg'>;
 
 const kinds = new Map<string, Apply<never, unknown>>();
 
@@ -54,6 +56,21 @@ const insertChange = prepared(
       .values({ id, scope_id, follows, version, place, author_id, shared_until, sealed, undo }),
 );
 
+function receiptFor(keys: Buffer[], change: Change): string {
+  const { args, plainArg } = change;
+  if (!plainArg) return seal(keys, change);
+  const { [plainArg]: plain, ...secret } = args as Record<string, unknown>;
+  return seal(keys, { ...change, args: secret }, JSON.stringify({ [plainArg]: plain }));
+}
+
+/** Undefined unless this server gave the receipt. */
+export function changeIn(keys: Buffer[], receipt: string): Change | undefined {
+  const change = unseal<Change<object>>(keys, receipt);
+  return change?.plainArg
+    ? { ...change, args: { ...change.args, ...JSON.parse(plainPart(receipt)) } }
+    : change;
+}
+
 /** `undo` is null for a change that could not be applied. Gives the version that the next change follows. */
 export async function addToJournal(
   write: Write,
@@ -75,7 +92,7 @@ export async function addToJournal(
     place,
     authorId,
     sharedUntil,
-    seal(keys, change),
+    receiptFor(keys, change),
     sealedUndo,
   );
   return version;

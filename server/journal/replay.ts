@@ -6,7 +6,7 @@ import { commandIn, givenIn } from '../changes/receipts';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { userScope, type Write, writing } from '../store/scopes';
-import { type Change, journalled } from './journal';
+import { type Change, changeIn, journalled } from './journal';
 import { type Applied, JournalTail } from './JournalTail';
 import { sealKeys, unseal } from './seals';
 import type { Undo } from './undo';
@@ -36,7 +36,7 @@ async function tailFrom(write: Write, scopeId: string, place: number): Promise<A
   );
   const keys = await sealKeys(write.db);
   return rows.slice(gap + 1).map(({ sealed, follows, version, undo }) => ({
-    change: unseal<Change>(keys, sealed)!,
+    change: changeIn(keys, sealed)!,
     follows,
     version,
     undo: undo === null ? null : undo ? unseal<Undo[]>(keys, undo)! : [],
@@ -116,7 +116,7 @@ export async function replay(context: Context, userId: string, receipts: string[
   const keys = await sealKeys(context.db);
   const oldest = context.now() - RECEIPT_DAYS * millisecondsInDay;
   const byScope = new Map<string, Map<string, Change>>();
-  for (const change of receipts.flatMap((sealed) => unseal<Change>(keys, sealed) ?? [])) {
+  for (const change of receipts.flatMap((sealed) => changeIn(keys, sealed) ?? [])) {
     const { id, scopeId, at } = change;
     const isAnothers = scopeId.startsWith(userScope('')) && scopeId !== userScope(userId);
     if (at > oldest && !isAnothers) byScope.set(scopeId, (byScope.get(scopeId) ?? new Map()).set(id, change));

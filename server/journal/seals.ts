@@ -20,23 +20,27 @@ export async function sealKeys(db: Db): Promise<Buffer[]> {
   return [key];
 }
 
-/** Text that only this server can read, and that nobody else can make or alter. */
-export function seal([key]: Buffer[], value: object): string {
+/** Text that nobody else can make or alter, and of which they can read only `plain`. */
+export function seal([key]: Buffer[], value: object, plain = ''): string {
   const iv = randomBytes(IV_END);
-  const cipher = createCipheriv(CIPHER, key, iv);
+  const cipher = createCipheriv(CIPHER, key, iv).setAAD(Buffer.from(plain));
   const body = [cipher.update(deflateRawSync(JSON.stringify(value))), cipher.final()];
-  return Buffer.concat([iv, cipher.getAuthTag(), ...body]).toString('base64url');
+  return Buffer.concat([iv, cipher.getAuthTag(), ...body]).toString('base64url') + plain;
 }
+
+/** The JSON object that follows the encrypted part, if any. */
+export const plainPart = (sealed: string): string => sealed.replace(/^[\w-]*/, '');
 
 /** Undefined unless one of these keys sealed it. */
 export function unseal<T>(keys: Buffer[], sealed: string): T | undefined {
-  const bytes = Buffer.from(sealed, 'base64url');
+  const plain = plainPart(sealed);
+  const bytes = Buffer.from(sealed.slice(0, sealed.length - plain.length), 'base64url');
   for (const key of keys) {
     try {
       const decipher = createDecipheriv(CIPHER, key, bytes.subarray(0, IV_END), {
         authTagLength: TAG_END - IV_END,
       });
-      decipher.setAuthTag(bytes.subarray(IV_END, TAG_END));
+      decipher.setAAD(Buffer.from(plain)).setAuthTag(bytes.subarray(IV_END, TAG_END));
       const packed = Buffer.concat([decipher.update(bytes.subarray(TAG_END)), decipher.final()]);
       return JSON.parse(String(inflateRawSync(packed)));
     } catch {

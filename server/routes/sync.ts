@@ -15,7 +15,7 @@ import { queryText, type Route } from './route';
 const LONGEST_WAIT_SECONDS = 30;
 
 const tokens = v.pipe(
-  v.array(v.pipe(v.string(), v.regex(/^[\w-]+$/))),
+  v.array(v.pipe(v.string(), v.regex(/^[!-~]+$/))),
   v.maxLength(RECEIPTS_PER_CALL, `Send at most ${RECEIPTS_PER_CALL} receipts at a time.`),
 );
 const idsSchema = v.object({ ids: tokens });

@@ -16,7 +16,7 @@ export const LARGE_FIELD = 33;
 export const RECEIPT_DAYS = 30;
 export const RECEIPTS_PER_CALL = 5000;
 
-/** A change that the server has made, sealed so that a phone can neither read nor alter it. */
+/** A change that the server has made, sealed so that a phone cannot alter it. */
 export interface Receipt {
   id: string;
   sealed: string;

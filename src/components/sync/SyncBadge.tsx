@@ -34,7 +34,7 @@ export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean })
   const offline = useSyncStatus(({ problem }) => problem !== null);
   const outdated = useSyncStatus((status) => status.outdated);
   const open = (): void => navigation.navigate('Sync');
-  if (outdated)
+  if (outdated && tone !== 'error')
     return <Pill tone="error" icon={mdiAlertCircleOutline} label="Update needed" onPress={open} />;
   if (quiet && tone === 'info') return null;
   const icons = {
