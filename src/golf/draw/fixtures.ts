@@ -46,7 +46,7 @@ function scheduled(opponents: number[][], random: () => number): Week[] {
       // The chain came back round. Stir the weeks, and let this fixture take the place of another.
       tradeWeeks(home, oneOf(weeks, random), freeWeek(home));
       week = freeWeek(home);
-      if (week[away] !== FREE) waiting.push([week[away], away]);
+      if (week[away] !== FREE) waiting.push([away, week[away]]);
     }
     book(week, home, away);
   }
