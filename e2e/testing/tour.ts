@@ -76,7 +76,7 @@ export const adminStops = ({
       /% handicap/,
       'Options and stake',
       'Close',
-      /^Jo, /,
+      /^You, /,
     ],
   ],
   EditRound: [[`${upcoming}/edit`, 'Players', 'Close', 'Paste list']],
