@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { FastifyRequest } from 'fastify';
 import { playedRounds } from '@/contract/history';
 import {
@@ -21,6 +22,7 @@ import { deleteAccount } from '../changes/account';
 import type { Context } from '../context';
 import { roundsVisibleTo } from '../store/roundLists';
 import { loadProfile } from '../store/users';
+import * as replies from './replies';
 import type { Route } from './route';
 
 async function deleteOwnAccount(context: Context, request: FastifyRequest, session: Session): Promise<void> {
@@ -35,6 +37,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/register',
     summary: 'Create an account',
+    reply: replies.signedIn,
     open: true,
     body: registrationSchema,
     handle: (context, { body }) => register(context, parseOrRefuse(registrationSchema, body)),
@@ -43,6 +46,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/login',
     summary: 'Sign in with an e-mail address and password',
+    reply: replies.signedIn,
     open: true,
     body: signInSchema,
     handle: (context, { body, ip }) => signIn(context, parseOrRefuse(signInSchema, body), ip),
@@ -51,6 +55,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/apple',
     summary: 'Sign in with Apple',
+    reply: replies.signedIn,
     open: true,
     body: appleSignInSchema,
     handle: (context, { body, host }) =>
@@ -60,6 +65,7 @@ export const accountRoutes: Route[] = [
     method: 'GET',
     path: '/auth/apple',
     summary: 'The apps whose Apple sign-in this server accepts',
+    reply: v.object({ clientIds: v.array(v.string()) }),
     open: true,
     handle: ({ apple }) => ({ clientIds: apple?.clientIds ?? [] }),
   },
@@ -67,6 +73,7 @@ export const accountRoutes: Route[] = [
     method: 'GET',
     path: '/auth/forgot',
     summary: 'Whether reset links are mailed, and whom to ask for one',
+    reply: replies.passwordHelp,
     open: true,
     handle: ({ mailer, operatorContact }): PasswordHelp => ({ sendsMail: !!mailer, operatorContact }),
   },
@@ -74,6 +81,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/forgot',
     summary: 'Mail a link that resets a password',
+    reply: replies.nothing,
     open: true,
     body: forgottenPasswordSchema,
     handle: (context, { body, ip }) =>
@@ -83,6 +91,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/reset',
     summary: 'Set a new password with a reset link’s token, and sign in',
+    reply: replies.signedIn,
     open: true,
     body: passwordResetSchema,
     handle: (context, { body }) => resetPassword(context, parseOrRefuse(passwordResetSchema, body)),
@@ -91,24 +100,28 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/auth/logout-others',
     summary: 'Revoke all your other tokens',
+    reply: replies.nothing,
     handle: ({ db }, _request, session) => endOtherSessions(db, session),
   },
   {
     method: 'POST',
     path: '/auth/logout',
     summary: 'Revoke this token',
+    reply: replies.nothing,
     handle: ({ db }, _request, session) => endSession(db, session),
   },
   {
     method: 'GET',
     path: '/me',
     summary: 'Your profile',
+    reply: replies.profile,
     handle: ({ db }, _request, { userId }) => loadProfile(db, userId),
   },
   {
     method: 'GET',
     path: '/me/stats',
     summary: 'Your estimated index, records and trends',
+    reply: replies.stats,
     handle: async ({ db }, _request, { userId }) =>
       playerStats(playedRounds(await roundsVisibleTo(db, userId), userId)),
   },
@@ -116,6 +129,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/me/password',
     summary: 'Change your password, and sign out everywhere else',
+    reply: replies.nothing,
     body: passwordChangeSchema,
     handle: (context, { body, ip }, session) =>
       changePassword(context, session, parseOrRefuse(passwordChangeSchema, body), ip),
@@ -124,6 +138,7 @@ export const accountRoutes: Route[] = [
     method: 'POST',
     path: '/me/delete',
     summary: 'Delete your account',
+    reply: replies.nothing,
     body: ownerProofSchema,
     handle: deleteOwnAccount,
   },

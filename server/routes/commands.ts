@@ -1,5 +1,5 @@
 import type { FastifyRequest } from 'fastify';
-import { is } from 'valibot';
+import * as v from 'valibot';
 import { administeredGroup, canSeeRound } from '@/contract/access';
 import type { Effects } from '@/contract/apply/types';
 import { roundScorer } from '@/contract/apply/who';
@@ -14,6 +14,7 @@ import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { loadGroup } from '../store/groups';
 import { decodeCursor, lossOf } from '../sync/cursor';
 import { pull } from '../sync/pull';
+import * as replies from './replies';
 import { pathKey, queryText, type Route } from './route';
 
 async function commandIn({ db }: Context, request: FastifyRequest, userId: string, type: CommandType) {
@@ -23,7 +24,7 @@ async function commandIn({ db }: Context, request: FastifyRequest, userId: strin
     return parseCommand(type, targetId, body);
   } catch (invalid) {
     const { groupId } = Object(body);
-    if (type === 'createRound' && is(uuid, groupId)) {
+    if (type === 'createRound' && v.is(uuid, groupId)) {
       administeredGroup(await loadGroup(db, groupId.toLowerCase()), userId);
     }
     await checkAccess(db, userId, type, pathKey(request));
@@ -70,11 +71,20 @@ async function handle(context: Context, request: FastifyRequest, session: Sessio
   return { results, sync };
 }
 
+const results = v.array(replies.entryResult);
+const withSync = v.object({ results: v.optional(results), sync: replies.syncPage });
+
+function replyTo(type: CommandType): v.GenericSchema {
+  if (type === 'enterScores') return v.union([v.object({ results }), withSync]);
+  return v.union([replies[commandRules[type].target], replies.nothing, withSync]);
+}
+
 export const commandRoutes = (Object.keys(commandRules) as CommandType[]).map((type): Route => ({
   method: 'POST',
   path: commandRules[type].path,
   summary: commandRules[type].label,
   body: commandRules[type].schema,
+  reply: replyTo(type),
   query: { since: 'A sync cursor, or empty. The reply then holds `sync` in place of the record.' },
   byLink: commandRules[type].who === roundScorer,
   handle: (context, request, session) => handle(context, request, session, type),

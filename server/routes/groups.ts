@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { FastifyRequest } from 'fastify';
 import { administeredGroup, visibleGroup } from '@/contract/access';
 import { playerChoiceSchema } from '@/contract/schemas/group';
@@ -13,6 +14,7 @@ import {
 } from '../changes/joining';
 import type { Context } from '../context';
 import { groupsOf, loadGroup } from '../store/groups';
+import * as replies from './replies';
 import { pathKey, publicOrigin, type Route } from './route';
 
 const claimRoute = (
@@ -25,6 +27,7 @@ const claimRoute = (
   path,
   summary,
   body: playerChoiceSchema,
+  reply: replies.group,
   async handle(context, request, { userId }) {
     const group = checkAccess(await loadGroup(context.db, pathKey(request)), userId);
     const { playerKey } = parseOrRefuse(playerChoiceSchema, request.body);
@@ -42,12 +45,14 @@ export const groupRoutes: Route[] = [
     method: 'GET',
     path: '/groups',
     summary: 'Your groups',
+    reply: v.object({ groups: v.array(replies.group) }),
     handle: async ({ db }, _request, { userId }) => ({ groups: await groupsOf(db, userId) }),
   },
   {
     method: 'GET',
     path: '/groups/:id',
     summary: 'One group',
+    reply: replies.group,
     handle: async ({ db }, request, { userId }) =>
       visibleGroup(await loadGroup(db, pathKey(request)), userId),
   },
@@ -55,18 +60,21 @@ export const groupRoutes: Route[] = [
     method: 'POST',
     path: '/groups/:id/invites',
     summary: 'The group’s invite link',
+    reply: v.object({ code: v.string(), url: v.string() }),
     handle: invite,
   },
   {
     method: 'POST',
     path: '/groups/:id/invites/withdraw',
     summary: 'Withdraw the group’s invite link',
+    reply: replies.nothing,
     handle: (context, request, { userId }) => closeInvite(context, userId, pathKey(request)),
   },
   {
     method: 'GET',
     path: '/invites/:code',
     summary: 'The name of the group that a link leads to',
+    reply: v.object({ groupName: v.string() }),
     open: true,
     handle: async ({ db }, request) => ({ groupName: (await invitingGroup(db, pathKey(request))).name }),
   },
@@ -74,6 +82,7 @@ export const groupRoutes: Route[] = [
     method: 'POST',
     path: '/invites/:code/accept',
     summary: 'Join a group',
+    reply: replies.group,
     handle: (context, request, { userId }) => acceptInvite(context, userId, pathKey(request)),
   },
   claimRoute(

@@ -1,3 +1,4 @@
+import * as v from 'valibot';
 import type { Context } from '../context';
 import { accountRoutes } from './account';
 import { commandRoutes } from './commands';
@@ -13,11 +14,14 @@ async function health({ checkHealth }: Context): Promise<object> {
   return { status: 'ok' };
 }
 
+let description: object | undefined;
+
 export const routes: Route[] = [
   {
     method: 'GET',
     path: '/health',
     summary: 'Whether the server can store a score',
+    reply: v.object({ status: v.literal('ok') }),
     open: true,
     handle: health,
   },
@@ -25,8 +29,9 @@ export const routes: Route[] = [
     method: 'GET',
     path: '/openapi.json',
     summary: 'This description',
+    reply: v.record(v.string(), v.unknown()),
     open: true,
-    handle: async () => (await import('./openapi')).describeApi(routes),
+    handle: async () => (description ??= (await import('./openapi')).describeApi(routes)),
   },
   ...syncRoutes,
   ...accountRoutes,

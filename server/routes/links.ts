@@ -12,6 +12,7 @@ import type { Context } from '../context';
 import type { LinkRow } from '../store/links';
 import { scopeOfRound } from '../store/rounds';
 import { roundScope, type Write, writing } from '../store/scopes';
+import * as replies from './replies';
 import { pathKey, publicOrigin, type Route } from './route';
 
 const linkSchema = v.object({ foursomeId: v.nullish(uuid) });
@@ -45,6 +46,7 @@ export const linkRoutes: Route[] = [
     method: 'POST',
     path: '/rounds/:id/links',
     summary: 'The link that scores a foursome, or that watches the round',
+    reply: replies.link,
     body: linkSchema,
     handle: (context, request, session) =>
       asRoundAdmin(context, request, session, async (write, round) => {
@@ -63,6 +65,7 @@ export const linkRoutes: Route[] = [
     method: 'POST',
     path: '/rounds/:id/links/withdraw',
     summary: 'Withdraw all of the round’s links',
+    reply: replies.nothing,
     handle: (context, request, session) =>
       asRoundAdmin(context, request, session, (write, round) =>
         withdrawLinks(write, roundScope(round), round.id),

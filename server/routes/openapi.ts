@@ -1,7 +1,8 @@
-import { toJsonSchema } from '@valibot/to-json-schema';
+import { type ConversionConfig, toJsonSchema, toJsonSchemaDefs } from '@valibot/to-json-schema';
 import * as v from 'valibot';
-import { batchSchema, pickItemSchema, scoreItemSchema } from '@/contract/schemas/entries';
+import { awardItemSchema, batchSchema, pickItemSchema, scoreItemSchema } from '@/contract/schemas/entries';
 import { name, version } from '../../package.json';
+import * as replies from './replies';
 import type { Route } from './route';
 
 const errorSchema = v.object({ code: v.string(), message: v.string() });
@@ -11,24 +12,29 @@ const goodBatchSchema = v.object({
   ...batchSchema.entries,
   scores: v.optional(v.array(scoreItemSchema)),
   wolfPicks: v.optional(v.array(pickItemSchema)),
+  awards: v.optional(v.array(awardItemSchema)),
 });
 
-function jsonContent(source: v.GenericSchema): object {
-  const { $schema, ...schema } = toJsonSchema(source === batchSchema ? goodBatchSchema : source, {
-    target: 'draft-2020-12',
-    typeMode: 'input',
-    errorMode: 'ignore',
-  });
-  return { 'application/json': { schema } };
+const definitions = { ...replies };
+
+const CONVERSION: ConversionConfig = {
+  target: 'draft-2020-12',
+  typeMode: 'input',
+  errorMode: 'ignore',
+  overrideRef: ({ referenceId }) => `#/components/schemas/${referenceId}`,
+};
+
+function contentOf(source: v.GenericSchema, type = 'application/json'): object {
+  const described = source === batchSchema ? goodBatchSchema : source;
+  const { $schema, $defs, ...schema } = toJsonSchema(described, { ...CONVERSION, definitions });
+  return { [type]: { schema } };
 }
 
 const PATH_KEY = /:(\w+)/g;
 
-function operation({ path, summary, open, body, query = {} }: Route): object {
+function operation({ path, summary, open, body, reply, query = {} }: Route): object {
   const schema = { type: 'string' };
-  const content = path.endsWith('.csv')
-    ? { 'text/csv': { schema } }
-    : { 'application/json': { schema: { type: 'object' } } };
+  const content = contentOf(reply, path.endsWith('.csv') ? 'text/csv' : undefined);
   return {
     summary,
     ...(open && { security: [] }),
@@ -36,7 +42,7 @@ function operation({ path, summary, open, body, query = {} }: Route): object {
       ...[...path.matchAll(PATH_KEY)].map(([, name]) => ({ name, in: 'path', required: true, schema })),
       ...Object.entries(query).map(([name, description]) => ({ name, in: 'query', description, schema })),
     ],
-    ...(body && { requestBody: { content: jsonContent(body) } }),
+    ...(body && { requestBody: { content: contentOf(body) } }),
     responses: {
       200: { description: 'Done', content },
       default: { $ref: '#/components/responses/Error' },
@@ -55,8 +61,9 @@ export function describeApi(routes: Route[]): object {
     security: [{ token: [] }],
     paths,
     components: {
+      schemas: toJsonSchemaDefs(definitions, CONVERSION),
       securitySchemes: { token: { type: 'http', scheme: 'bearer' } },
-      responses: { Error: { description: 'A refusal or a failure', content: jsonContent(errorSchema) } },
+      responses: { Error: { description: 'A refusal or a failure', content: contentOf(errorSchema) } },
     },
   };
 }

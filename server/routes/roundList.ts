@@ -6,6 +6,7 @@ import type { Session } from '../auth/sessions';
 import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { type Place, roundTexts, visiblePlaces } from '../store/roundLists';
+import * as replies from './replies';
 import type { Route } from './route';
 
 const LARGEST_PAGE = 500;
@@ -52,6 +53,7 @@ export const roundListRoute: Route = {
   method: 'GET',
   path: '/rounds',
   summary: 'Your solo rounds and your groups’ rounds, latest first',
+  reply: v.object({ rounds: v.array(replies.round), next: v.optional(v.string()) }),
   query: {
     limit: `The size of a page, up to ${LARGEST_PAGE}. Leave it out for every round.`,
     after: 'The `next` of the page before.',

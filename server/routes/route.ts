@@ -9,6 +9,8 @@ interface Described {
   path: string;
   summary: string;
   body?: GenericSchema;
+  /** Describes what a good call is answered with. */
+  reply: GenericSchema;
   /** Query parameters, each with what it means. */
   query?: Record<string, string>;
   /** The holder of a link may call it too, so it must keep them to their rounds. */

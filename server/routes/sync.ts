@@ -10,6 +10,7 @@ import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { hold } from '../sync/hold';
 import { isUpToDate, poll } from '../sync/pull';
 import { pageAfterHold } from '../sync/sharedPages';
+import * as replies from './replies';
 import { queryText, type Route } from './route';
 
 const LONGEST_WAIT_SECONDS = 30;
@@ -50,6 +51,7 @@ export const syncRoutes: Route[] = [
     method: 'GET',
     path: '/sync',
     summary: 'A page of what has changed',
+    reply: replies.syncPage,
     query: {
       since: 'The cursor of the last reply. Leave it out the first time.',
       wait: `Seconds to hold the call until something changes, ${LONGEST_WAIT_SECONDS} at most.`,
@@ -61,6 +63,7 @@ export const syncRoutes: Route[] = [
     method: 'POST',
     path: '/receipts/missing',
     summary: 'Which of these receipts’ changes the server lacks',
+    reply: idsSchema,
     body: idsSchema,
     byLink: true,
     handle: async ({ db }, { body }) => ({ ids: await missingIds(db, parseOrRefuse(idsSchema, body).ids) }),
@@ -69,6 +72,7 @@ export const syncRoutes: Route[] = [
     method: 'POST',
     path: '/receipts',
     summary: 'Hand back changes that a restore lost',
+    reply: replies.nothing,
     body: receiptsSchema,
     byLink: true,
     handle: (context, { body }, { userId }) =>

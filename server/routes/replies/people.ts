@@ -1,0 +1,44 @@
+import * as v from 'valibot';
+import type { Claim, Group, Profile, UsualPlayer } from '@/contract/records';
+import type { PasswordHelp } from '@/contract/schemas/account';
+import type { SignedIn } from '../../auth/sessions';
+import { award } from './games';
+import { moment, number, numberOrNull, shapeOf, text, texts } from './shape';
+
+export const profile = shapeOf<Profile>()({
+  id: text,
+  displayName: text,
+  handicapIndex: numberOrNull,
+  createdAt: moment,
+});
+
+export const signedIn = shapeOf<SignedIn>()({ token: text, profile });
+
+export const passwordHelp = shapeOf<PasswordHelp>()({
+  sendsMail: v.boolean(),
+  operatorContact: v.optional(text),
+});
+
+export const playerKind = v.picklist(['member', 'guest']);
+
+export const usualPlayer = shapeOf<UsualPlayer>()({
+  playerKey: text,
+  kind: playerKind,
+  name: text,
+  handicapIndex: numberOrNull,
+  teeName: v.optional(text),
+});
+
+const claim = shapeOf<Claim>()({ guest: usualPlayer, profileId: text });
+
+export const group = shapeOf<Group>()({
+  id: text,
+  name: text,
+  adminIds: texts,
+  memberIds: texts,
+  seasonYear: number,
+  players: v.array(usualPlayer),
+  claims: v.array(claim),
+  deletedIds: v.optional(texts),
+  awards: v.optional(v.array(award)),
+});
