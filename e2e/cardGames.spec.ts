@@ -72,7 +72,7 @@ for (const { lines, birdies, status, stake, won, ...game } of games) {
       if (hole <= 2) await minus(page, birdies).tap();
       if (hole === 8)
         for (const words of [status, stake ?? status]) await expect(shown(page, words)).toBeVisible();
-      await button(page, 'Par for the rest').tap();
+      await button(page, /^Par for the rest|^On to hole/).tap();
     }
     await button(page, 'Finish card').tap();
     await expect(page).toHaveURL(/\/recap/);

@@ -1,4 +1,4 @@
-import { type ReactElement, useCallback, useState } from 'react';
+import { type ReactElement, useCallback, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import type { Action } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
@@ -32,13 +32,16 @@ type OpenSheet = HoleSheetName | 'awards' | 'gaps' | 'start' | { playerKey: stri
 function Hole({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
   const scoring = useScoring(data);
-  const { card, lines, scores, acts } = scoring;
+  const { card, lines, scores, turnedAway, acts } = scoring;
   const { round } = data;
   const holes = holesOf(round);
   const layout = useHoleLayout(round);
   const finish = useCardFinish(round.id);
   const [sheet, setSheet] = useState<OpenSheet>(null);
   const { hole, show, turn } = useShownHole(scoring);
+  const body = useRef<ScrollView>(null);
+  // On a short screen, the reason that a tap did nothing lies below the fold.
+  useEffect(() => void (turnedAway && body.current?.scrollToEnd()), [turnedAway]);
 
   const onStep = useCallback(
     (playerKey: string, step: 1 | -1) => acts.step(playerKey, hole, step),
@@ -65,18 +68,18 @@ function Hole({ data }: { data: RoundData }): ReactElement {
   const gap = { gap: layout.gap };
   return (
     <CardFrame scoring={scoring} tab="Score" action={card.access === 'score' ? nextStep() : undefined}>
-      <ScrollView contentContainerStyle={[styles.content, gap]}>
+      <ScrollView ref={body} contentContainerStyle={[styles.content, gap]}>
         <HoleSwipe onTurn={turn} style={gap}>
           <HoleHeading
             {...tools}
             {...printedHole(round, leadingLine(lines), hole)}
             hole={hole}
             height={layout.heading}
-            roomy={layout.roomy}
+            roomy={layout.roomy} narrow={layout.narrow}
             onTurn={turn}
           />
           {layout.wolf > 0 && <WolfPick scoring={scoring} hole={hole} height={layout.wolf} />}
-          <PlayerLines scoring={scoring} hole={hole} height={layout.row} onStep={onStep} onOpen={openPad} />
+          <PlayerLines scoring={scoring} hole={hole} height={layout.row} narrow={layout.narrow} onStep={onStep} onOpen={openPad} />
         </HoleSwipe>
         {layout.stake > 0 && (
           <StakeLine scoring={scoring} hole={hole} height={layout.stake} onOpen={setSheet} />

@@ -6,8 +6,8 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 
 /** The server, built unless `fromSource`, on a free loopback port and a database of its own. */
-export async function startServer({ fromSource = false, settings = {} } = {}) {
-  const program = fromSource ? ['--import', 'tsx', 'server/cli.ts'] : ['dist/server/cli.mjs'];
+export async function startServer({ fromSource = false, settings = {}, root = '.' } = {}) {
+  const program = fromSource ? ['--import', 'tsx', 'server/cli.ts'] : [join(root, 'dist/server/cli.mjs')];
   const dataDir = mkdtempSync(join(tmpdir(), 'golf-e2e-'));
   const env = { PATH: process.env.PATH, HOST: '127.0.0.1', DATA_DIR: dataDir, ...settings };
 

@@ -20,11 +20,12 @@ interface Props extends ToolProps {
   height: number;
   /** Without the room for `HoleTools`, the heading carries them as icons. */
   roomy: boolean;
+  narrow: boolean;
   onTurn: (step: 1 | -1) => void;
 }
 
 export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement {
-  const { hole, par, strokeIndex, height, roomy, foursomeLabel, onTurn, onOpen } = props;
+  const { hole, par, strokeIndex, height, roomy, narrow, foursomeLabel, onTurn, onOpen } = props;
   const arrow = {
     repeats: true,
     size: 40,
@@ -52,7 +53,7 @@ export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement
           numberOfLines={1}
           maxFontSizeMultiplier={1.1}
         >
-          {`Par ${par} · Stroke index ${strokeIndex}`}
+          {`Par ${par} · ${narrow && !roomy ? 'SI' : 'Stroke index'} ${strokeIndex}`}
         </Text>
       </Tap>
       {!roomy && (

@@ -39,7 +39,7 @@ export function PaperLine({
         error={problem}
         inputMode="decimal"
         autoComplete="off"
-        submitBehavior="submit"
+        submitBehavior="submit" blurOnSubmit={false}
         onChangeText={onChange}
         onSubmitEditing={onDone}
       />

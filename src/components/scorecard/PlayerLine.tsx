@@ -35,17 +35,19 @@ interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
   /** Its par and stroke index, where its tees' differ from the heading's. */
   ownHole: string | null;
   received: number;
+  /** The line takes the page's gutters too. */
+  narrow: boolean;
 }
 
 /** One ball on one hole. Its props are plain values, so a tap redraws only the line that changed. */
 export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
-  const { shownName, totals, earnings, ownHole, received, onStep, ...score } = props;
+  const { shownName, totals, earnings, ownHole, received, narrow, onStep, ...score } = props;
   const { playerKey, name, height, editable } = score;
   const { colors } = useAppTheme();
   const stepper = (step: 1 | -1): ReactElement =>
     editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <View style={styles.stepper} />;
   return (
-    <Card flush aria-label={name} style={[styles.line, { height }]}>
+    <Card flush aria-label={name} style={[styles.line, narrow && styles.wide, { height }]}>
       <View style={styles.player}>
         <View style={styles.naming}>
           <Text variant="title" {...oneLine} style={styles.name}>
@@ -85,6 +87,7 @@ const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 const styles = StyleSheet.create({
   line: { flexDirection: 'row', alignItems: 'center', paddingLeft: 10, paddingRight: 6 },
+  wide: { marginHorizontal: -space.md, paddingLeft: 6, paddingRight: 2 },
   player: { flex: 1, paddingRight: 2 },
   naming: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1, fontSize: 17 },

@@ -11,6 +11,7 @@ interface Props {
   scoring: Scoring;
   hole: number;
   height: number;
+  narrow: boolean;
   onStep: (playerKey: string, step: 1 | -1) => void;
   onOpen: (playerKey: string) => void;
 }

@@ -1,6 +1,7 @@
+import { mdiCloseThick } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Text } from '@/components/common';
+import { Icon, Text } from '@/components/common';
 import type { Mark } from '@/golf/formats/format';
 import { radius, sharedStyle, useAppTheme } from '@/theme';
 
@@ -11,7 +12,7 @@ interface Props {
   size?: number;
   /** Faint and dashed: a number that nobody entered, or one that does not count. */
   provisional?: boolean;
-  /** A ball picked up is struck through, and a missing hole's net double bogey is provisional. */
+  /** A ball picked up is shaded and has a cross, and a missing hole's net double bogey is provisional. */
   mark?: Mark | null;
 }
 
@@ -47,18 +48,19 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
           sharedStyle({
             backgroundColor: colors.surfaceVariant,
             borderRadius: size / 4,
-            textDecorationLine: 'line-through',
+            
           }),
       ]}
     >
       {strokes || ''}
     </Text>
   );
-  if (Math.abs(toPar) < 2) return number;
+  if (Math.abs(toPar) < 2 && !pickedUp) return number;
   return (
     <View>
       {number}
-      <View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
+{pickedUp ? (<View style={sharedStyle({ position: 'absolute', top: line, left: line })}><Icon path={mdiCloseThick} size={size / 3} color="onSurface" /></View>) : (
+<View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />)}
     </View>
   );
 });

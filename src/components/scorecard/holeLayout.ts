@@ -10,6 +10,7 @@ export const STEPPER_SIZE = 72;
 
 /** The page's header, tabs and footer. */
 const FRAME_HEIGHT = 196;
+const NARROW_UNDER = 370;
 const ROW = { least: STEPPER_SIZE + 4, comfortable: 84, most: 100 };
 
 const sizes = {
@@ -19,9 +20,9 @@ const sizes = {
 
 type Sizes = typeof sizes.roomy;
 /** A part that the round does not have is 0 high. */
-export type HoleLayout = Omit<Sizes, 'awards'> & { row: number };
+export type HoleLayout = Omit<Sizes, 'awards'> & { row: number; narrow: boolean };
 
-function fitted({ awards, ...size }: Sizes, body: number, round: Round): HoleLayout {
+function fitted({ awards, ...size }: Sizes, body: number, round: Round): Omit<HoleLayout, 'narrow'> {
   const wolf = usesPicks(round) ? size.wolf : 0;
   const stake = round.awards.length > 0 ? awards : hasStakes(round) ? size.stake : 0;
   const others = sum([size.heading, wolf, stake, size.tools].map((height) => height && height + size.gap));
@@ -31,8 +32,9 @@ function fitted({ awards, ...size }: Sizes, body: number, round: Round): HoleLay
 /** Depends on no score or hole and leaves room for a notice, so that nothing that arrives moves a button. */
 export function useHoleLayout(round: Round): HoleLayout {
   const { top, bottom } = useSafeAreaInsets();
-  const body = useWindowDimensions().height - top - bottom - FRAME_HEIGHT;
+  const { width, height } = useWindowDimensions();
+  const body = height - top - bottom - FRAME_HEIGHT;
   const roomy = fitted(sizes.roomy, body, round);
   const fit = roomy.row >= ROW.comfortable ? roomy : fitted(sizes.tight, body, round);
-  return { ...fit, row: Math.min(ROW.most, Math.max(ROW.least, fit.row)) };
+  return { ...fit, narrow: width < NARROW_UNDER, row: Math.min(ROW.most, Math.max(ROW.least, fit.row)) };
 }

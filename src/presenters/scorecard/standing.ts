@@ -53,7 +53,7 @@ export function cardKey(round: Round, board: Leaderboard, lines: CardLine[]): st
     'An amber score is not on the server yet.',
     rows.some(({ card }) => !isSame(card.par, rows[0].card.par)) &&
       'A small figure is the par from that player’s tees.',
-    rows.some(({ pickedUpHoles }) => pickedUpHoles.length > 0) && 'A score struck through was picked up.',
+    rows.some(({ pickedUpHoles }) => pickedUpHoles.length > 0) && 'A score with a cross was picked up.',
     rows.some(({ filledHoles }) => filledHoles.length > 0) &&
       'A dashed score is net double bogey, for a hole not played.',
     board.holes.length < holesOf(round).length && `The round was shortened to ${holesText(board.holes)}.`,
