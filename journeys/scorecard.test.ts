@@ -4,7 +4,9 @@ import { eventually, guest, PAR, phone, seed } from './testing';
 test('a back nine from mixed tees is scored with no signal, and the last card is typed from paper', async () => {
   const [ana, ben] = await Promise.all([seed.user('Ana'), seed.user('Ben')]);
   const red = { id: randomUUID(), name: 'Red', par: PAR.with(15, 5) };
-  const course = await seed.course(ana, { tees: [{ id: randomUUID(), name: 'White', rating: 72, slope: 113 }, red] });
+  const course = await seed.course(ana, {
+    tees: [{ id: randomUUID(), name: 'White', rating: 72, slope: 113 }, red],
+  });
   const round = await seed.round(ana, [[ben, { ...guest('Bea'), teeId: red.id }, guest('Cal')], [ana]], {
     course,
     nine: 'back',
@@ -16,11 +18,20 @@ test('a back nine from mixed tees is scored with no signal, and the last card is
   const hand = await phone(ben, `/round/${round.id}/score`);
   await hand.see(/^Hole 10/);
   await hand.setOffline(true);
-  for (const name of ['Scoring for all 3', 'Mark out: Cal', 'Done', /^Hole 10/, 'Hole 16']) await hand.press(name);
+  for (const name of ['Scoring for all 3', 'Mark out: Cal', 'Done', /^Hole 10/, 'Hole 16'])
+    await hand.press(name);
   await hand.press('Remove a stroke for Bea');
   await hand.see('Score for Bea: 4, birdie, pending');
   await hand.see('Starting on hole 16, not 10.');
-  for (const name of ['Score for Ben: no score', 'Picked up', 'Awards', 'Sandy: Bea', 'Done', 'On to hole 17']) await hand.press(name);
+  for (const name of [
+    'Score for Ben: no score',
+    'Picked up',
+    'Awards',
+    'Sandy: Bea',
+    'Done',
+    'On to hole 17',
+  ])
+    await hand.press(name);
   for (const hole of [17, 18, 10, 11, 12, 13, 14, 15]) {
     await hand.see(new RegExp(`^Hole ${hole}`));
     if (hole === 18) await hand.see('2 skins on this hole');
@@ -32,7 +43,10 @@ test('a back nine from mixed tees is scored with no signal, and the last card is
   await hand.press('Finish card');
   await hand.setOffline(false);
   await hand.see('Synced');
-  expect(await onServer()).toMatchObject({ state: 'live', foursomes: [{ startHole: 16 }, { startHole: 10 }] });
+  expect(await onServer()).toMatchObject({
+    state: 'live',
+    foursomes: [{ startHole: 16 }, { startHole: 10 }],
+  });
 
   const admin = await phone(ana, `/round/${round.id}/card`);
   await admin.press('Type in a paper card');

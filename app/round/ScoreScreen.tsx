@@ -75,11 +75,19 @@ function Hole({ data }: { data: RoundData }): ReactElement {
             {...printedHole(round, leadingLine(lines), hole)}
             hole={hole}
             height={layout.heading}
-            roomy={layout.roomy} narrow={layout.narrow}
+            roomy={layout.roomy}
+            narrow={layout.narrow}
             onTurn={turn}
           />
           {layout.wolf > 0 && <WolfPick scoring={scoring} hole={hole} height={layout.wolf} />}
-          <PlayerLines scoring={scoring} hole={hole} height={layout.row} narrow={layout.narrow} onStep={onStep} onOpen={openPad} />
+          <PlayerLines
+            scoring={scoring}
+            hole={hole}
+            height={layout.row}
+            narrow={layout.narrow}
+            onStep={onStep}
+            onOpen={openPad}
+          />
         </HoleSwipe>
         {layout.stake > 0 && (
           <StakeLine scoring={scoring} hole={hole} height={layout.stake} onOpen={setSheet} />

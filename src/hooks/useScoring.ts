@@ -2,6 +2,7 @@ import { selectionAsync } from 'expo-haptics';
 import { useCallback, useMemo, useState } from 'react';
 import { scoresOf } from '@/contract/cells';
 import type { Entry, PlayerRef } from '@/contract/records';
+import { hasScore } from '@/golf/balls';
 import type { Leaderboard } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
 import { type CellState, cellStates } from '@/presenters/scorecard/cellStates';
@@ -14,7 +15,7 @@ import {
 } from '@/presenters/scorecard/scorersCard';
 import { followStart, markOut, setStartHole } from '@/services/store/onCourse';
 import type { RoundData } from '@/services/store/roundData';
-import { type CellValue, enter, fillPars, stepScore } from '@/services/store/scoring';
+import { type CellValue, enter, fillPars, scorersScores, stepScore } from '@/services/store/scoring';
 import { isScoringBlocked, scorersEntries } from '@/services/store/view';
 import { useLocal, useDeviceValue, useSession, useView } from './session';
 import { tryChange } from './useSubmit';
@@ -87,8 +88,13 @@ export function useScoring(data: RoundData): Scoring {
       copyIn: (values) => attempt(() => enter(store, roundId, ...values)),
       clear: (playerKey, hole) =>
         attempt(() => enter(store, roundId, { playerKey, hole, strokes: null }), follow),
-      step: (playerKey, hole, step) =>
-        attemptOn(hole, () => stepScore(store, roundId, { playerKey, hole }, step)),
+      step(playerKey, hole, step) {
+        const change = (): void => stepScore(store, roundId, { playerKey, hole }, step);
+        // A correction says nothing new of where play began.
+        return hasScore(scorersScores(store, roundId), playerKey, hole)
+          ? attempt(change)
+          : attemptOn(hole, change);
+      },
       fillPars: (hole) => attemptOn(hole, () => fillPars(store, roundId, expectedKeys, hole)),
       markOut: (player, out) => tryChange(() => markOut(store, roundId, player, out)),
       setStartHole: (hole) => tryChange(() => setStartHole(store, roundId, card.foursome, hole)),

@@ -39,7 +39,8 @@ export function PaperLine({
         error={problem}
         inputMode="decimal"
         autoComplete="off"
-        submitBehavior="submit" blurOnSubmit={false}
+        submitBehavior="submit"
+        blurOnSubmit={false}
         onChangeText={onChange}
         onSubmitEditing={onDone}
       />

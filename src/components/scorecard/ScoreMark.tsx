@@ -48,7 +48,6 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
           sharedStyle({
             backgroundColor: colors.surfaceVariant,
             borderRadius: size / 4,
-            
           }),
       ]}
     >
@@ -59,8 +58,13 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
   return (
     <View>
       {number}
-{pickedUp ? (<View style={sharedStyle({ position: 'absolute', top: line, left: line })}><Icon path={mdiCloseThick} size={size / 3} color="onSurface" /></View>) : (
-<View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />)}
+      {pickedUp ? (
+        <View style={sharedStyle({ position: 'absolute', top: line, left: line })}>
+          <Icon path={mdiCloseThick} size={size / 3} color="onSurface" />
+        </View>
+      ) : (
+        <View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
+      )}
     </View>
   );
 });

@@ -1,5 +1,5 @@
 import { mdiMedalOutline } from '@mdi/js';
-import { memo, type ReactElement, useDeferredValue } from 'react';
+import { memo, type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
@@ -48,16 +48,24 @@ const Line = memo(function Line(
   );
 });
 
-/** What this hole is worth, and the way to its awards. It may play every game through, so a tap does not wait for it. */
+const SETTLE_MS = 120;
+
+/** What this hole is worth, and the way to its awards. That may play every game through, so it waits for the taps to end. */
 export function StakeLine({
   scoring: { data, card, scores },
   ...rest
 }: Props & { scoring: Scoring }): ReactElement {
+  const { hole } = rest;
+  const [settled, settle] = useState({ scores, hole });
+  useEffect(() => {
+    const timer = setTimeout(() => settle({ scores, hole }), SETTLE_MS);
+    return () => clearTimeout(timer);
+  }, [scores, hole]);
   return (
     <Line
       {...rest}
       contest={data.round}
-      scores={useDeferredValue(scores)}
+      scores={settled.hole === hole ? settled.scores : scores}
       foursome={card.foursome}
       viewerKey={data.me?.playerKey}
     />

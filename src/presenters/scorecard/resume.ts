@@ -1,12 +1,10 @@
 import { hasOpenCard } from '@/contract/apply/openCards';
-import { scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
 import { holesOf } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import type { LocalStore } from '@/services/store/LocalStore';
 import { roundData } from '@/services/store/roundData';
-import { authorOf } from '@/services/store/scoring';
-import { scorersEntries } from '@/services/store/view';
+import { authorOf, scorersScores } from '@/services/store/scoring';
 import { isBegun, isMidCard, openingHole } from './progress';
 import { CARD_CHOICE_KEY, type CardChoice, type ScorersCard, scorersCard } from './scorersCard';
 
@@ -87,7 +85,6 @@ export function roundToResume(store: LocalStore): string | undefined {
   const { round } = data;
   const card = scorersCard(data, deviceValues[CARD_CHOICE_KEY] as CardChoice | undefined);
   const isUnfinished =
-    hasOpenCard(round, authorOf(store)) ||
-    isMidCard(round, card, scoresOf(round, scorersEntries(view, round.id)));
+    hasOpenCard(round, authorOf(store)) || isMidCard(round, card, scorersScores(store, round.id));
   return card.access === 'score' && isUnfinished ? round.id : undefined;
 }

@@ -1,10 +1,10 @@
 import { satOutAfterMark } from '@/contract/apply/onCourse';
-import { enteredAt, scoresOf } from '@/contract/cells';
+import { enteredAt } from '@/contract/cells';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import { iso } from '@/contract/stamps';
 import { firstScore, startOfPlay } from '@/contract/startOfPlay';
 import type { LocalStore } from './LocalStore';
-import { roundIn } from './scoring';
+import { roundIn, scorersScores } from './scoring';
 import { scorersEntries } from './view';
 
 /** Now, or just after the stamp that it must beat if this phone's clock is behind. */
@@ -14,7 +14,7 @@ const stampAfter = (store: LocalStore, earlier: string | undefined): string =>
 /** The holes that they miss are fixed here and now, however much is scored before the server hears. */
 export function markOut(store: LocalStore, roundId: string, ref: PlayerRef, out: boolean): void {
   const round = roundIn(store, roundId);
-  const satOut = satOutAfterMark(round, scoresOf(round, scorersEntries(store.view, roundId)), ref, out);
+  const satOut = satOutAfterMark(round, scorersScores(store, roundId), ref, out);
   store.submit('markOut', roundId, {
     playerKey: ref.playerKey,
     out,

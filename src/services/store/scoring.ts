@@ -5,7 +5,7 @@ import type { EntryItem } from '@/contract/schemas/entries';
 import { type Author, stampToCorrect, stampToFill } from '@/contract/stamps';
 import { ballsIn } from '@/golf/balls';
 import { teesOf } from '@/golf/contest';
-import { MAX_STROKES } from '@/golf/types';
+import { MAX_STROKES, type Scores } from '@/golf/types';
 import { entryCommand } from './changes';
 import type { LocalStore } from './LocalStore';
 import { scorersEntries } from './view';
@@ -20,6 +20,10 @@ export function roundIn(store: LocalStore, roundId: string): Round {
   if (!round) throw new Refusal('not_found', 'That round was deleted.');
   return round;
 }
+
+/** With those kept on the phone while scoring is blocked. */
+export const scorersScores = (store: LocalStore, roundId: string): Scores =>
+  scoresOf(roundIn(store, roundId), scorersEntries(store.view, roundId));
 
 function historyOf(store: LocalStore, roundId: string, cell: Cell): Entry[] {
   return cellHistories(scorersEntries(store.view, roundId)).get(cellKey(cell)) ?? [];
@@ -58,7 +62,7 @@ export function stepScore(
     const ball = ballsIn(round).find(({ playerKey }) => playerKey === cell.playerKey);
     return teesOf(round, ball ?? {}).card.par[cell.hole - 1];
   };
-  const strokes = (strokesIn(scoresOf(round, scorersEntries(store.view, roundId)), cell) ?? par()) + step;
+  const strokes = (strokesIn(scorersScores(store, roundId), cell) ?? par()) + step;
   if (strokes >= 1 && strokes <= MAX_STROKES) enter(store, roundId, { ...cell, strokes });
 }
 
@@ -77,7 +81,7 @@ export function acceptHeld(store: LocalStore, roundId: string, held: Entry[]): v
 /** "Par for the rest": their own par for those of these balls that have no score on the hole. */
 export function fillPars(store: LocalStore, roundId: string, playerKeys: string[], hole: number): void {
   const round = roundIn(store, roundId);
-  const scores = scoresOf(round, scorersEntries(store.view, roundId));
+  const scores = scorersScores(store, roundId);
   const empty = ballsIn(round).filter(
     ({ playerKey }) => playerKeys.includes(playerKey) && !valueIn(scores, { playerKey, hole }),
   );
