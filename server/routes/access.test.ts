@@ -4,15 +4,26 @@ import { routes } from '.';
 
 const server = serverForTests();
 
-const CALLERS = ['signedOut', 'outsider', 'removed', 'member', 'mate', 'admin', 'watchLink', 'scoringLink'];
+const CALLERS = [
+  'signedOut',
+  'outsider',
+  'removed',
+  'member',
+  'mate',
+  'admin',
+  'watchLink',
+  'scoringLink',
+  'tripLink',
+];
 const all = (status) => CALLERS.map(() => status);
-const SIGNED_IN = [401, 200, 200, 200, 200, 200, 403, 403];
-const ANY_TOKEN = [401, 200, 200, 200, 200, 200, 200, 200];
-const MEMBERS = [401, 404, 404, 200, 200, 200, 403, 403];
-const WATCHERS = [401, 404, 404, 200, 200, 200, 200, 200];
-const SCORERS = [401, 404, 404, 403, 200, 200, 403, 200];
-const AUTHOR = [401, 403, 403, 403, 403, 200, 403, 403];
-const ADMINS = [401, 404, 404, 403, 403, 200, 403, 403];
+const SIGNED_IN = [401, 200, 200, 200, 200, 200, 403, 403, 403];
+const ANY_TOKEN = [401, 200, 200, 200, 200, 200, 200, 200, 200];
+const MEMBERS = [401, 404, 404, 200, 200, 200, 403, 403, 403];
+const WATCHERS = [401, 404, 404, 200, 200, 200, 200, 200, 200];
+const TRIP_WATCHERS = [401, 404, 404, 200, 200, 200, 404, 404, 200];
+const SCORERS = [401, 404, 404, 403, 200, 200, 403, 200, 404];
+const AUTHOR = [401, 403, 403, 403, 403, 200, 403, 403, 403];
+const ADMINS = [401, 404, 404, 403, 403, 200, 403, 403, 403];
 
 const ACCESS = {
   'GET /health': all(200),
@@ -34,7 +45,7 @@ const ACCESS = {
   'GET /me': SIGNED_IN,
   'POST /me': SIGNED_IN,
   'GET /me/stats': SIGNED_IN,
-  'POST /me/password': [401, 403, 403, 403, 403, 403, 403, 403],
+  'POST /me/password': [401, 403, 403, 403, 403, 403, 403, 403, 403],
   'POST /me/delete': SIGNED_IN,
   'GET /courses': SIGNED_IN,
   'POST /courses': SIGNED_IN,
@@ -56,6 +67,14 @@ const ACCESS = {
   'POST /groups/:id/claims': MEMBERS,
   'POST /groups/:id/claims/undo': ADMINS,
   'POST /invites/:code/accept': SIGNED_IN,
+  'POST /groups/:id/trips': ADMINS,
+  'POST /groups/:id/trips/edit': ADMINS,
+  'POST /groups/:id/trips/delete': ADMINS,
+  'POST /trips': ADMINS,
+  'GET /trips/:id': TRIP_WATCHERS,
+  'GET /trips/:id/leaderboard': TRIP_WATCHERS,
+  'POST /trips/:id/links': ADMINS,
+  'POST /trips/:id/links/withdraw': ADMINS,
   'GET /rounds': SIGNED_IN,
   'POST /rounds': ADMINS,
   'GET /rounds/:id': WATCHERS,

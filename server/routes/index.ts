@@ -8,6 +8,7 @@ import { linkRoutes } from './links';
 import { roundRoutes } from './rounds';
 import type { Route } from './route';
 import { syncRoutes } from './sync';
+import { tripRoutes } from './trips';
 
 async function health({ checkHealth }: Context): Promise<object> {
   await checkHealth?.();
@@ -39,5 +40,6 @@ export const routes: Route[] = [
   ...groupRoutes,
   ...roundRoutes,
   ...linkRoutes,
+  ...tripRoutes,
   ...commandRoutes,
 ];

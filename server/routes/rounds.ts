@@ -1,6 +1,6 @@
 import * as v from 'valibot';
 import type { FastifyRequest } from 'fastify';
-import { visibleRound } from '@/contract/access';
+import { noSuchRound, visibleRound } from '@/contract/access';
 import type { Round } from '@/contract/records';
 import { loadRecords } from '../changes/records';
 import type { Context } from '../context';
@@ -26,6 +26,8 @@ const aboutRound = (
   async handle(context, request, { userId, roundIds }) {
     const { round, group } = await loadRecords(context.db, { roundId: pathKey(request) });
     const isLinked = round && roundIds?.includes(round.id);
+    // A trip's id is its maker's choice, so a link's target alone proves nothing.
+    if (roundIds && !isLinked) throw noSuchRound();
     return answer(context, isLinked ? round : visibleRound(round, group, userId), request);
   },
 });

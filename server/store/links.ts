@@ -1,7 +1,10 @@
 import type { Round } from '@/contract/records';
+import { tripIn } from '@/contract/trips';
 import type { Db, Tables } from '../db/tables';
+import { loadGroup } from './groups';
 import { loadRound } from './rounds';
 import { roundScope } from './scopes';
+import { loadTripRounds } from './trips';
 
 export type LinkRow = Tables['links'];
 
@@ -11,7 +14,9 @@ export async function roundsReachedBy(
   link: Pick<LinkRow, 'target_id' | 'scope_id'>,
 ): Promise<Round[]> {
   const round = await loadRound(db, link.target_id);
-  return round && roundScope(round) === link.scope_id ? [round] : [];
+  if (round && roundScope(round) === link.scope_id) return [round];
+  const trip = tripIn(await loadGroup(db, link.scope_id), link.target_id);
+  return trip ? loadTripRounds(db, trip) : [];
 }
 
 /** Once withdrawn, a link stays so, in whatever order a restore and its replay bring word of it. */

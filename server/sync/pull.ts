@@ -1,4 +1,4 @@
-import { holderProfile } from '@/contract/links';
+import { holderProfile, linkHeldBy } from '@/contract/links';
 import type { AppSyncPage } from '@/contract/protocol';
 import { loadSession, type Session } from '../auth/sessions';
 import { type Context, isoTime } from '../context';
@@ -56,7 +56,8 @@ export function pull(
         if (before) positions.push(before);
         continue;
       }
-      if (!roundIds) await (scopeId === own ? page.addProfile(userId, after) : page.addGroup(scopeId, after));
+      if (roundIds) await page.addTrip(scopeId, after, linkHeldBy(userId)!.targetId);
+      else await (scopeId === own ? page.addProfile(userId, after) : page.addGroup(scopeId, after));
       await page.addPlayerUpdates(scopeId, after);
       const version = await page.addRounds(scopeId, after, head.version);
       const tag = version === head.version ? head.tag : await tagAt(db, scopeId, version);

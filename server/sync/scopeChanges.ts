@@ -1,6 +1,7 @@
 import { playersOf } from '@/contract/players';
 import type { PlayerUpdate, Receipt } from '@/contract/protocol';
 import type { SyncChanges } from '@/contract/records';
+import { groupWithOnly, tripIn } from '@/contract/trips';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { updatedPlayers } from '../store/playerUpdates';
@@ -97,6 +98,14 @@ export class PageFiller {
   async addGroup(groupId: string, after: number): Promise<void> {
     for (const { record } of await selectGroup(this.db, groupId, after)) {
       this.changes.groups.push(this.take(record));
+    }
+  }
+
+  /** In place of the group, for the holder of a link: the trip that it watches, if it watches one. */
+  async addTrip(groupId: string, after: number, targetId: string): Promise<void> {
+    for (const { record } of await selectGroup(this.db, groupId, after)) {
+      const trip = tripIn(JSON.parse(record), targetId);
+      if (trip) this.changes.groups.push(groupWithOnly(trip));
     }
   }
 

@@ -23,7 +23,28 @@ export async function scene(server: TestServer) {
     await linked({ foursomeId: live.body.foursomes[0].id }),
   ];
 
+  const teams = [ben, cal].map(({ id }, nth) => ({
+    id: randomUUID(),
+    name: `Team ${nth + 1}`,
+    playerKeys: [id],
+  }));
+  const trip = {
+    id: randomUUID(),
+    groupId: group.id,
+    name: 'Saturday away',
+    roundIds: [live.id],
+    standing: 'net',
+    bestOf: 2,
+    teams,
+  };
+  await ana.send('/trips', trip);
+  const tripLink = server.client((await ana.send(`/trips/${trip.id}/links`)).token);
+
   const bodies = {
+    'POST /trips': { ...trip, id: randomUUID() },
+    'POST /groups/:id/trips': { ...trip, id: randomUUID() },
+    'POST /groups/:id/trips/edit': { ...trip, name: 'New name', base: trip },
+    'POST /groups/:id/trips/delete': { id: trip.id },
     'POST /rounds/:id/links': { foursomeId: live.body.foursomes[0].id },
     'POST /receipts/missing': { ids: ['unknown'] },
     'POST /receipts': { receipts: ['forged'] },
@@ -60,9 +81,13 @@ export async function scene(server: TestServer) {
   function goodCall(route: string) {
     const [method, path] = route.split(' ');
     const round = path.endsWith('/delete') ? upcoming : live;
-    const key = { courses: course.id, groups: group.id, rounds: round.id, invites: group.code }[
-      path.split('/')[1]
-    ];
+    const key = {
+      courses: course.id,
+      groups: group.id,
+      rounds: round.id,
+      trips: trip.id,
+      invites: group.code,
+    }[path.split('/')[1]];
     return {
       method,
       url: path.replace(/:\w+/, key),
@@ -80,6 +105,7 @@ export async function scene(server: TestServer) {
       admin: ana,
       watchLink,
       scoringLink,
+      tripLink,
     },
     goodCall,
   };

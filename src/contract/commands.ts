@@ -10,6 +10,7 @@ import { editProfile } from './apply/profile';
 import { reviewHeld, reviewManyHeld, undoDismissals } from './apply/reviews';
 import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSetup';
 import { endRound, reopenRound, revertRound, startRound, voidRound } from './apply/roundState';
+import { createTrip, deleteTrip, editTrip } from './apply/trips';
 import type { CommandContext, Effects } from './apply/types';
 import { Refusal } from './refusal';
 import { parseOrRefuse } from './schemas/parse';
@@ -28,6 +29,9 @@ export const commandRules = {
   saveGuests,
   addAdmin,
   removePlayer,
+  createTrip,
+  editTrip,
+  deleteTrip,
   createRound,
   editRound,
   addPlayers,

@@ -13,6 +13,12 @@ export function personKey(ref: Pick<PlayerRef, 'playerKey' | 'profileId'>): stri
   return ref.profileId ?? ref.playerKey;
 }
 
+/** A `personKey` that was noted earlier, as it is now: an account may since have taken over the name. */
+export const keyToday =
+  (group: Group | undefined) =>
+  (key: string): string =>
+    group?.claims.find(({ guest }) => guest.playerKey === key)?.profileId ?? key;
+
 export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
   return playersOf(round).find((ref) => ref.profileId === profileId);
 }

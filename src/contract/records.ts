@@ -1,4 +1,5 @@
 import type { Contest } from '@/golf/contest';
+import type { TripRules } from '@/golf/trip/types';
 import type * as golf from '@/golf/types';
 import type { RoundSettings } from './schemas/round';
 
@@ -26,6 +27,15 @@ export interface Claim {
   profileId: string;
 }
 
+/** Some of a group's rounds, added up. */
+export interface Trip extends TripRules {
+  id: string;
+  groupId: string;
+  name: string;
+  /** One that is deleted, void or not yet on the server stays listed, and counts for nothing. */
+  roundIds: string[];
+}
+
 export interface Group {
   id: string;
   name: string;
@@ -39,6 +49,7 @@ export interface Group {
   deletedIds?: string[];
   /** Those of its latest round that had any. */
   awards?: golf.Award[];
+  trips?: Trip[];
 }
 
 /** Unrated tees have no rating or slope. Tees with no pars or stroke indexes of their own have the course's. */

@@ -7,3 +7,4 @@ export * from './rounds';
 export { nothing } from './shape';
 export * from './stats';
 export * from './sync';
+export * from './trips';

@@ -4,6 +4,7 @@ import type { PasswordHelp } from '@/contract/schemas/account';
 import type { SignedIn } from '../../auth/sessions';
 import { award } from './games';
 import { moment, number, numberOrNull, shapeOf, text, texts } from './shape';
+import { trip } from './trips';
 
 export const profile = shapeOf<Profile>()({
   id: text,
@@ -41,4 +42,5 @@ export const group = shapeOf<Group>()({
   claims: v.array(claim),
   deletedIds: v.optional(texts),
   awards: v.optional(v.array(award)),
+  trips: v.optional(v.array(trip)),
 });

@@ -74,6 +74,8 @@ export interface Rules {
   teamWeights?: readonly (readonly number[])[];
   /** Each side plays one other, in its own foursome. */
   isMatch: boolean;
+  /** The points that the two sides of a match over this many holes share. */
+  matchWorth(holeCount: number): number;
   /** Its points say only who leads a match, so the match status is shown in their place. */
   showsMatchStatus: boolean;
   /** Each hole is contested by the whole field. */
@@ -119,6 +121,7 @@ const BY_NET: Omit<Rules, 'name'> = {
   sizes: [1, 2, 3, 4],
   teams: 'none',
   isMatch: false,
+  matchWorth: () => 0,
   showsMatchStatus: false,
   acrossField: false,
   offLowPlayer: false,

@@ -98,6 +98,11 @@ export function matchPlay(options: MatchOptions): Partial<Rules> {
   const showsMatchStatus = !options.nassau && !isByHole(options);
   return {
     isMatch: true,
+    matchWorth(holeCount) {
+      const { nassau, holePts = 0, totalPts = 0 } = options;
+      if (nassau) return sum(Object.values(nassau));
+      return showsMatchStatus ? 1 : holePts * holeCount + totalPts;
+    },
     showsMatchStatus,
     offLowPlayer: options.strokes === 'low',
     pointsLabel: showsMatchStatus ? 'Match' : 'Points',
