@@ -121,6 +121,14 @@ test.each([7000, 20_000, 44_000, 46_000, 300_000])(
   },
 );
 
+test('a poll that hangs is repeated at a new address, which a browser does not queue behind it', async () => {
+  const { bens, requestsIn } = await running();
+  bens.line.slow = Infinity;
+  void loop.syncNow();
+  expect(await requestsIn(7000)).toBe(3);
+  expect(new Set(bens.line.requests.map(({ url }) => url)).size).toBe(3);
+});
+
 test('a slow line that works gets a full queue through at the first try', async () => {
   const { round, four, bens, pass, entries } = await running();
   bens.line.slow = 20_000;

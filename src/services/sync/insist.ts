@@ -16,7 +16,7 @@ interface Watch {
  * repeat, replaced every few seconds, finds a signal that has returned. The first answer is taken.
  */
 function insist<Reply>(
-  call: (options: AxiosRequestConfig) => Promise<Reply>,
+  call: (options: AxiosRequestConfig, repeat?: number) => Promise<Reply>,
   { signal, onSilence }: Watch,
   sendingMs = 0,
 ): Promise<Reply> {
@@ -42,7 +42,7 @@ function insist<Reply>(
         if (unanswered === abort) unanswered = undefined;
         awaitSilence();
       };
-      call({ signal: abort.signal, timeout: 0, onDownloadProgress }).then(resolve, onFailure);
+      call({ signal: abort.signal, timeout: 0, onDownloadProgress }, tries.size - 1 || undefined).then(resolve, onFailure);
       return abort;
     }
 
@@ -72,7 +72,8 @@ function insist<Reply>(
 /** Only for calls that are safe to repeat. */
 export function insisting(api: Api, watch: Watch): Api {
   return {
-    get: (path, options) => insist((own) => api.get(path, { ...options, ...own }), watch),
+    // A browser makes a GET wait for an unanswered one to the same address, so each repeat has its own.
+    get: (path, options) => insist((own, repeat) => api.get(path, { ...options, ...own, params: { ...options?.params, repeat } }), watch),
     post: (path, body = {}, options) =>
       insist(
         (own) => api.post(path, body, { ...options, ...own }),
