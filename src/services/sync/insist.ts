@@ -42,7 +42,10 @@ function insist<Reply>(
         if (unanswered === abort) unanswered = undefined;
         awaitSilence();
       };
-      call({ signal: abort.signal, timeout: 0, onDownloadProgress }, tries.size - 1 || undefined).then(resolve, onFailure);
+      call({ signal: abort.signal, timeout: 0, onDownloadProgress }, tries.size - 1 || undefined).then(
+        resolve,
+        onFailure,
+      );
       return abort;
     }
 
@@ -73,7 +76,11 @@ function insist<Reply>(
 export function insisting(api: Api, watch: Watch): Api {
   return {
     // A browser makes a GET wait for an unanswered one to the same address, so each repeat has its own.
-    get: (path, options) => insist((own, repeat) => api.get(path, { ...options, ...own, params: { ...options?.params, repeat } }), watch),
+    get: (path, options) =>
+      insist(
+        (own, repeat) => api.get(path, { ...options, ...own, params: { ...options?.params, repeat } }),
+        watch,
+      ),
     post: (path, body = {}, options) =>
       insist(
         (own) => api.post(path, body, { ...options, ...own }),
