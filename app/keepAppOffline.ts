@@ -7,4 +7,5 @@ export function keepAppOffline(): void {
   window.addEventListener('load', () => void navigator.serviceWorker.register('/sw.js'));
   // Unasked, a browser that is short of space clears a site's storage, unsent scores and all. Not all can be asked.
   sessions.state.subscribe(({ phase }) => phase === 'signedIn' && void navigator.storage?.persist?.());
+  sessions.links.kept.state.subscribe(() => void navigator.storage?.persist?.());
 }

@@ -1,7 +1,6 @@
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { Message, Page, Progress } from '@/components/common';
-import type { Routes } from '@/hooks/routes';
-import { fetchLaterScreens, isFirstScreen, useLaterScreens } from './screenCode';
+import { fetchLaterScreens, useLaterScreens } from './screenCode';
 
 function Fetching(): ReactElement {
   const failed = useLaterScreens((state) => state.failed);
@@ -25,7 +24,7 @@ function Fetching(): ReactElement {
 }
 
 /** Stands in for a screen whose code a browser has still to fetch. */
-export function AwaitCode({ name, children }: { name: keyof Routes; children: ReactNode }): ReactNode {
-  const isAtHand = useLaterScreens(({ later }) => later !== undefined || isFirstScreen(name));
+export function AwaitCode({ hasCode, children }: { hasCode: () => boolean; children: ReactNode }): ReactNode {
+  const isAtHand = useLaterScreens(({ later }) => later !== undefined || hasCode());
   return isAtHand ? children : <Fetching />;
 }

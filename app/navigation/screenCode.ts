@@ -5,7 +5,8 @@ import { create } from 'zustand';
 import { screens, type Routes } from '@/contract/screens';
 import type { ScreenProps } from '@/hooks/routes';
 
-type Name = keyof Routes;
+/** A link has a navigator in place of a screen. */
+type Name = Exclude<keyof Routes, 'ScoringLink' | 'WatchLink'>;
 type First = typeof import('./firstScreens');
 type Later = typeof import('./laterScreens');
 /** Fails to compile when a route has no screen, or one that takes other parameters. */
@@ -18,9 +19,7 @@ export const useLaterScreens = create<{ later?: typeof first; failed?: boolean }
   later: Platform.OS === 'web' ? undefined : require('./laterScreens'),
 }));
 
-export const isFirstScreen = (name: Name): boolean => name in first;
-
-export const screenNamed = (name: Name): ComponentType =>
+export const screenNamed = (name: keyof typeof first): ComponentType | undefined =>
   (first[name] ?? useLaterScreens.getState().later?.[name]) as ComponentType;
 
 export async function fetchLaterScreens(): Promise<void> {

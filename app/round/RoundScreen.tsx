@@ -1,5 +1,6 @@
+import { mdiQrcode } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { Heading, Page, type PageAction, Text } from '@/components/common';
+import { Button, Heading, Page, type PageAction, Text } from '@/components/common';
 import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
 import { NewCardOffer } from '@/components/round/NewCardOffer';
@@ -18,6 +19,8 @@ import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import type { RoundData } from '@/services/store/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
+/** From this many foursomes, links and printing are offered above the players. A smaller game finds them at the foot. */
+const OUTING = 5;
 
 function useNextStep(data: RoundData): PageAction {
   const { round, me, isAdmin } = data;
@@ -42,6 +45,16 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
   const { round, group, me, isAdmin } = data;
   const findMyName = group && <FindMyName group={group} />;
   const isOnlooker = !me && !isAdmin;
+  const navigation = useAppNavigation();
+  const runsOuting = isAdmin && round.foursomes.length >= OUTING;
+  const links = (
+    <Button
+      variant="outlined"
+      icon={mdiQrcode}
+      label="Links and printing"
+      onPress={() => navigation.navigate('Links', { id: round.id })}
+    />
+  );
   return (
     <Page
       title={round.name}
@@ -59,6 +72,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
             {!round.result && <NewCardOffer data={data} />}
             <RoundSummary data={data} />
             <RoundActions data={data} />
+            {runsOuting && links}
             {round.state === 'upcoming' && <HomeScreenHint />}
             {isOnlooker && findMyName}
             <Outstanding round={round} />
@@ -72,6 +86,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
         below={
           <>
             {!isOnlooker && findMyName}
+            {!runsOuting && links}
             <RoundCorrections data={data} />
           </>
         }

@@ -45,7 +45,11 @@ export async function longNamedClub(seed) {
   const upcoming = await round('bestNetBall', 3, 0, { confirmed: false });
   const { code } = await admin.post(`/groups/${group.id}/invites`);
   const paths = { group: `/group/${group.id}`, course: `/course/${course.id}`, join: `/join/${code}` };
-  return { admin, paths: { ...paths, played, match, wolf, live, upcoming } };
+  const linkTo = async (body) =>
+    (await admin.post(`${live.replace('round', 'rounds')}/links`, body)).url.replace(/.*?\/\/[^/]+/, '');
+  const [{ id: foursomeId }] = (await admin.get(live.replace('round', 'rounds'))).foursomes;
+  const links = { scoringLink: await linkTo({ foursomeId }), watchLink: await linkTo({}) };
+  return { admin, paths: { ...paths, ...links, played, match, wolf, live, upcoming } };
 }
 
 /** An address, then the buttons or tabs to press there. Each press leads to another view to look at. */
@@ -91,6 +95,8 @@ export const adminStops = ({
   ],
   Card: [[`${live}/card`]],
   Leaderboard: [[`${live}/leaderboard`, /You, handicap/]],
+  Clubhouse: [[`${match}/clubhouse`]],
+  Links: [[`${upcoming}/links`, /^Foursome 1/]],
   EndRound: [[`${live}/end`]],
   Recap: [
     [`${played}/recap`, 'Share'],
@@ -111,10 +117,12 @@ export const offlineStops = ({ group, live }): Stop[] => [
 ];
 
 /** What someone with no account sees. */
-export const visitorStops = ({ join }): Record<string, Stop[]> => ({
+export const visitorStops = ({ join, scoringLink, watchLink }): Record<string, Stop[]> => ({
   SignIn: [['/', 'Sign in', 'Forgot password?']],
   ResetPassword: [['/account/reset/gone', 'Save and sign in']],
   Join: [[join], ['/join/gone']],
+  ScoringLink: [[scoringLink, 'Home', 'Foursomes and handicaps']],
+  WatchLink: [[watchLink], ['/watch/gone']],
 });
 
 /** What someone with no groups or rounds sees. */

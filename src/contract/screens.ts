@@ -1,4 +1,6 @@
 type ById = { id: string };
+/** In a browser the token is the address's fragment, and never a parameter. */
+type ByLink = { name: string; token?: string; server?: string };
 
 const at = <Params = undefined>(path: string) => ({ path }) as { path: string; params: Params };
 
@@ -19,6 +21,10 @@ export const screens = {
   Score: at<ById>('round/:id/score'),
   Card: at<ById & { sheet?: 'gaps' | 'paper' }>('round/:id/card'),
   Leaderboard: at<ById>('round/:id/leaderboard'),
+  Clubhouse: at<ById>('round/:id/clubhouse'),
+  Links: at<ById>('round/:id/links'),
+  ScoringLink: at<ByLink>('score/:name'),
+  WatchLink: at<ByLink>('watch/:name'),
   EndRound: at<ById>('round/:id/end'),
   /** `share` is set on the phone that finished the round, and opens the share sheet once. */
   Recap: at<ById & { share?: true }>('round/:id/recap'),

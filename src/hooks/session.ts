@@ -1,5 +1,6 @@
 import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useStore } from 'zustand';
+import { linkHeldBy, type LinkTarget } from '@/contract/links';
 import { sessions } from '@/services/session';
 import type { Session, SessionState } from '@/services/session/Sessions';
 import type { LocalState } from '@/services/store/LocalStore';
@@ -8,6 +9,9 @@ import type { SyncStatus } from '@/services/sync/SyncLoop';
 
 /** Outlives a sign-out, so that screens on their way out can still draw. */
 export const SessionContext = createContext<Session | undefined>(undefined);
+
+/** Goes from a link's screens to the app's own. */
+export const LeaveLinkContext = createContext((): void => undefined);
 
 export function useSessionState(): SessionState {
   return useStore(sessions.state);
@@ -28,6 +32,11 @@ export function useSession(): Session {
   const session = useContext(SessionContext);
   if (!session) throw new Error('This screen needs a signed-in user.');
   return session;
+}
+
+/** The link by which this screen was opened, or undefined in an account. */
+export function useHeldLink(): LinkTarget | undefined {
+  return linkHeldBy(useContext(SessionContext)?.store.view.profile.id ?? '');
 }
 
 /** Redraws only when what `select` picks has changed, so it must not build a new object or list. */

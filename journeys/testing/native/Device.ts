@@ -33,6 +33,8 @@ export class Device extends EventEmitter {
   clipboard = '';
   /** The texts and file addresses given to the share sheet. */
   shared = [];
+  /** The pages given to the print dialog, as HTML. */
+  printed = [];
   /** The links handed to other apps. */
   opened = [];
   notices = [];

@@ -1,7 +1,7 @@
 import { Dimensions } from 'react-native';
 import safeArea from 'react-native-safe-area-context/jest/mock';
 import { androidWidgets, appIcons, iosWidgets, notifications } from './homeScreen';
-import { clipboard, contacts, fileSharing, share, viewShot } from './sharing';
+import { clipboard, contacts, fileSharing, printing, share, viewShot } from './sharing';
 import { asyncStorage, documentPicker, fileSystem, secureStore } from './storage';
 import { appleAuthentication, appState, backHandler, crypto, expoLinking, linking, network } from './system';
 import { camera, dateTimePicker, modal } from './views';
@@ -50,11 +50,16 @@ export const nativePackages = (app) => ({
   'expo-document-picker': documentPicker(app),
   'expo-file-system': fileSystem(app),
   'expo-haptics': { selectionAsync: app.method(() => undefined) },
+  'expo-keep-awake': { useKeepAwake() {} },
   'expo-linking': expoLinking(app),
   // Follows LocalizationModule.kt and LocalizationModule.swift.
-  'expo-localization': { getCalendars: () => [{ uses24hourClock: app.device.uses24hourClock }] },
+  'expo-localization': {
+    getLocales: () => [{ regionCode: 'GB' }],
+    getCalendars: () => [{ uses24hourClock: app.device.uses24hourClock }],
+  },
   'expo-network': network(app),
   'expo-notifications': notifications(app),
+  'expo-print': printing(app),
   'expo-secure-store': secureStore(app),
   'expo-sharing': fileSharing(app),
   'expo-widgets': iosWidgets(app),

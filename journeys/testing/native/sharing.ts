@@ -16,6 +16,15 @@ export const fileSharing = ({ device, method }) => ({
   }),
 });
 
+/** Follows expo-print's PrintModule.kt and ExpoPrintWithPrinter.swift, as when the user closes the dialog. */
+export const printing = ({ device, method }) => ({
+  printAsync: method(({ html }) => {
+    device.printed.push(html);
+    if (Platform.OS === 'ios')
+      throw Object.assign(new Error('Printing did not complete'), { code: 'ERR_PRINT_INCOMPLETE' });
+  }),
+});
+
 /** Follows view-shot's ViewShot.java, which answers with an address, and RNViewShot.mm, with a bare path. */
 export const viewShot = ({ method }) => ({
   captureRef: method((view) => {

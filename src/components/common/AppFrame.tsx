@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
+import { useIsWholeWindow } from '@/hooks/useWholeWindow';
 import { columnWidth, darkTheme, lightTheme } from '@/theme';
 import { CrashGuard } from './CrashGuard';
 import { DoubleTapShield } from './DoubleTapShield';
@@ -9,10 +10,13 @@ import { Overlays } from './Overlays';
 /** Gives the app its theme, its phone-width column, and a place for dialogs and toasts. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
+  const isNarrow = !useIsWholeWindow();
   return (
     <PaperProvider theme={theme}>
       <View style={[styles.window, { backgroundColor: theme.colors.surround }]}>
-        <View style={[styles.column, { backgroundColor: theme.colors.background }]}>
+        <View
+          style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}
+        >
           <CrashGuard>{children}</CrashGuard>
           <Overlays />
         </View>
@@ -24,5 +28,6 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
 
 const styles = StyleSheet.create({
   window: { flex: 1, alignItems: 'center' },
-  column: { flex: 1, width: '100%', maxWidth: columnWidth },
+  column: { flex: 1, width: '100%' },
+  narrow: { maxWidth: columnWidth },
 });

@@ -19,14 +19,18 @@ interface Props extends HeaderProps {
   shortcuts?: boolean;
 }
 
+export function usePageTitle(title: string): void {
+  useFocusEffect(
+    useCallback(() => {
+      if (Platform.OS === 'web') document.title = `${title} · Golf Tracker`;
+    }, [title]),
+  );
+}
+
 export function Page(props: Props): ReactElement {
   const { children, tabs, scroll = true, scrollRef, action, shortcuts = true, ...header } = props;
   const { top } = useSafeAreaInsets();
-  useFocusEffect(
-    useCallback(() => {
-      if (Platform.OS === 'web') document.title = `${header.title} · Golf Tracker`;
-    }, [header.title]),
-  );
+  usePageTitle(header.title);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
       <View role="banner">

@@ -37,16 +37,19 @@ function NextStep({ label, busy, disabled, ...rest }: PageAction): ReactElement 
 
 const Shortcuts = memo(function Shortcuts() {
   const navigation = useAppNavigation();
+  const hasStats = navigation.getState().routeNames.includes('Stats');
   const look = { size: 28, color: 'onNearHill', style: styles.shortcut } as const;
   return (
     <View role="navigation" style={styles.shortcuts}>
       <IconButton {...look} icon={mdiHome} label="Home" onPress={() => navigation.popTo('Home')} />
-      <IconButton
-        {...look}
-        icon={mdiChartLine}
-        label="Stats"
-        onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
-      />
+      {hasStats && (
+        <IconButton
+          {...look}
+          icon={mdiChartLine}
+          label="Stats"
+          onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
+        />
+      )}
     </View>
   );
 });

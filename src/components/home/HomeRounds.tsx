@@ -1,5 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
 import { Heading, Message, Notice } from '@/components/common';
+import { KeptLinkRows } from '@/components/links/KeptLinkRows';
 import { OpenLinkButton } from '@/components/phone';
 import { RoundList } from '@/components/round/RoundList';
 import { RoundTile } from '@/components/round/RoundTile';
@@ -38,6 +39,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
   if (!hasRounds && groups.length === 0) {
     const welcome = (
       <>
+        <KeptLinkRows />
         <Message
           title="Ready to play?"
           message="Bring your regular players together, or keep score of a round on your own."
@@ -51,6 +53,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
 
   const header = (
     <>
+      <KeptLinkRows />
       {awaitingReview(agenda, groups, profileId).map(({ id, name, heldIds }) => (
         <Notice
           key={id}

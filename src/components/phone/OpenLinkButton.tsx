@@ -24,7 +24,8 @@ function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {
     else passes({ link: problem });
   }
 
-  const submit = (): void => openLinkIn(typed.link, 'That is not a link to a group. Paste the whole of it.');
+  const submit = (): void =>
+    openLinkIn(typed.link, 'That is not a link from this app. Paste the whole of it.');
 
   async function paste(): Promise<void> {
     openLinkIn(await getStringAsync(), 'No link was pasted. Copy the one that you were sent, and try again.');

@@ -3,6 +3,7 @@ import type { ReactNode } from 'react';
 const Nothing = (): null => null;
 
 export const InviteContact = Nothing;
+export const LinkResume = Nothing;
 export const OpenLinkButton = Nothing;
 export const PhoneSettings = Nothing;
 export const ReminderWatch = Nothing;

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { Tabs } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
+import { useHeldLink } from '@/hooks/session';
 
 const options = [
   { value: 'Score', label: 'Hole' },
@@ -13,8 +14,10 @@ interface Props {
   current: (typeof options)[number]['value'];
 }
 
-export function PlayTabs({ roundId, current }: Props): ReactElement {
+export function PlayTabs({ roundId, current }: Props): ReactElement | null {
   const navigation = useAppNavigation();
+  const link = useHeldLink();
+  if (link && !link.foursomeId) return null;
   return (
     <Tabs
       label="Round"

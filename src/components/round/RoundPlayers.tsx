@@ -16,7 +16,7 @@ import { HandicapRow } from './HandicapRow';
 interface Props {
   data: RoundData;
   above: ReactElement;
-  below: ReactElement;
+  below?: ReactElement;
 }
 
 /** The foursomes with every handicap, the user's own first, as the page's scrolling list. */

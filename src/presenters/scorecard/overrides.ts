@@ -1,4 +1,5 @@
 import { cellHistories, standingEntry, valueOf } from '@/contract/cells';
+import { linkHeldBy } from '@/contract/links';
 import type { Entry } from '@/contract/records';
 import { sameAuthor } from '@/contract/stamps';
 import type { RoundData } from '@/services/store/roundData';
@@ -27,7 +28,8 @@ export function overridesOf(entries: Entry[], enteredBy: string, deviceId: strin
 
 /** "Ana changed Ben's 7th from 5 to 6". */
 export function describeOverride(data: RoundData, { lost, standing }: Override): string {
-  const author = standing.enteredBy === data.profileId ? 'Your other phone' : authorName(data, standing);
+  const twin = linkHeldBy(data.profileId) ? 'Another phone with this link' : 'Your other phone';
+  const author = standing.enteredBy === data.profileId ? twin : authorName(data, standing);
   const [from, to] = [lost, standing].map((entry) => valueName(data, entry, valueOf(entry)));
   return `${author} changed ${cellName(data, lost)} from ${lost.filledAt ? 'a filled-in par' : from} to ${to}`;
 }

@@ -11,6 +11,9 @@ import { clockText, teeTimeText } from '../agenda/times';
 export const venueText = ({ courseName, teeName, nine }: Round): string =>
   [courseName, teeName, ...(nine ? [NINE_NAMES[nine]] : [])].join(' · ');
 
+export const gamesText = (round: Round): string =>
+  [...gamesOf(round).map(gameName), ...round.awards.map(({ name }) => name)].join(' · ');
+
 /** When the nth foursome starts, and where if not everyone starts on the first hole played. */
 export function startText(round: Round, nth: number): string {
   const time = clockText(foursomeTeeTime(round.teeTime, nth, round.teeIntervalMinutes));
@@ -37,7 +40,7 @@ export function teeSheetText(round: Round): string {
     round.name,
     `${teeTimeText(round.teeTime)}${isShotgun(round) ? ' · Shotgun start' : ''}`,
     venueText(round),
-    [...gamesOf(round).map(gameName), ...round.awards.map(({ name }) => name)].join(' · '),
+    gamesText(round),
     '',
     ...round.foursomes.map((foursome, nth) => `${startText(round, nth)} – ${playersText(round, foursome)}`),
   ].join('\n');

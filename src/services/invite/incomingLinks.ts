@@ -8,7 +8,8 @@ export type LinkSource = Pick<LinkingOptions<object>, 'prefixes' | 'getInitialUR
 /** The phone keeps its last link for as long as the process lives, and would open it again with each new window. */
 function taken(url: string): string {
   clearInitialURL();
-  return /^https?:/i.test(url) && sharedPathIn(url) ? appLinkFor(url) : url;
+  const mayBeShared = /^https?:/i.test(url) || url.startsWith(APP_SCHEME);
+  return mayBeShared && sharedPathIn(url) ? appLinkFor(url) : url;
 }
 
 /** The links that open the app: its own, and a server's verified web links, which are turned into its own. */

@@ -27,6 +27,14 @@ test.each([
 });
 
 test.each([
+  `${server}/score/ab12#0f3c`,
+  `Team 4: ${server}/score/ab12#0f3c.`,
+  appLinkFor(`${server}/score/ab12#0f3c`),
+])('the token in %j reaches the app', (text) =>
+  expect(read(text)).toEqual({ path: 'score/ab12', server, token: '0f3c' }),
+);
+
+test.each([
   '',
   'join us!',
   server,

@@ -2,7 +2,7 @@ import { APP_SCHEME, SHARED_LINKS } from '@/contract/appLinks';
 
 const SERVER = String.raw`(?:https?://)?[^\s/<>()*"“”‘’]{1,300}/`;
 const LINK = new RegExp(
-  String.raw`(?:^|[^\w/.-])(${APP_SCHEME}:/+|${SERVER})((?:${SHARED_LINKS.join('|')})(?:/[\w-]+)+)/?(\?[\w%=&.:/-]*\w)?`,
+  String.raw`(?:^|[^\w/.-])(${APP_SCHEME}:/+|${SERVER})((?:${SHARED_LINKS.join('|')})(?:/[\w-]+)+)/?(\?[\w%=&.:/-]*\w)?(?:#(\w+))?`,
   'i',
 );
 
@@ -11,10 +11,11 @@ const LINK = new RegExp(
  * stand in a longer message. The server is as it was written, and is still to be checked.
  */
 export function sharedPathIn(text: string): string | undefined {
-  const [, start, path, search] = LINK.exec(text) ?? [];
+  const [, start, path, search, token] = LINK.exec(text) ?? [];
   if (!path) return undefined;
   const query = new URLSearchParams(search);
   if (!start.toLowerCase().startsWith(`${APP_SCHEME}:/`)) query.set('server', start.slice(0, -1));
+  if (token) query.set('token', token);
   return `${path}?${query}`;
 }
 

@@ -45,8 +45,13 @@ export class Servers {
     if (choice.known.length > (stored.known?.length ?? 0)) await this.save(choice).catch(console.warn);
   }
 
-  async choose(server: string): Promise<void> {
-    const choice = { known: [...new Set([...this.state.getState().known, server])], chosen: server };
+  choose(server: string): Promise<void> {
+    return this.add(server, server);
+  }
+
+  /** Gives a server its part of the storage. */
+  async add(server: string, chosen = this.chosen): Promise<void> {
+    const choice = { known: [...new Set([...this.state.getState().known, server])], chosen };
     await this.save(choice);
     this.state.setState(choice);
   }

@@ -1,21 +1,15 @@
-import type { AxiosRequestConfig } from 'axios';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { type Api, createApi, Unreachable } from '../api/client';
 import { serverName } from '../api/serverAddress';
 import { upgradeStore } from '../storage/format';
-import { type Device, LocalStore } from '../store/LocalStore';
+import { LocalStore } from '../store/LocalStore';
 import { SyncLoop } from '../sync/SyncLoop';
-import { deviceKeyIn } from './deviceKey';
-import { type Credentials, type Secrets, Servers } from './Servers';
+import { deviceKeyIn, deviceOn } from './deviceKey';
+import { LinkSessions } from './LinkSessions';
+import type { Platform, Session } from './platform';
+import { type Credentials, Servers } from './Servers';
 
-/** The signed-in user's store, their line to the server, and the loop that joins the two. */
-export interface Session {
-  store: LocalStore;
-  api: Api;
-  sync: SyncLoop;
-  /** False for an account made with Apple. */
-  hasPassword: boolean;
-}
+export type { Session };
 
 export type SessionState =
   | { phase: 'starting' }
@@ -23,27 +17,17 @@ export type SessionState =
   | { phase: 'signedOut'; expired: boolean; holdsUnsaved: boolean }
   | { phase: 'signedIn'; session: Session };
 
-export interface Platform extends Omit<Device, 'id'> {
-  secrets: Secrets;
-  /** Its `baseURL` is the server to use until another is chosen. */
-  http: AxiosRequestConfig;
-  /** Lets the first screen be drawn before past rounds are unpacked. */
-  nextFrame?: () => Promise<unknown>;
-  /** Returns the function that stops following. */
-  followDevice: (loop: SyncLoop) => () => void;
-}
-
-const DEVICE_KEY = 'device';
-
 export class Sessions {
   readonly state: StoreApi<SessionState> = createStore<SessionState>(() => ({ phase: 'starting' }));
   readonly servers: Servers;
+  readonly links: LinkSessions;
   private current?: { session: Session; server: string; token: string; stops: ((() => void) | undefined)[] };
   /** By server and profile id: the stores of signed-out users who have changes that the storage refused. */
   private readonly unsaved = new Map<string, LocalStore>();
 
   constructor(private readonly platform: Platform) {
     this.servers = new Servers(platform.storage, platform.secrets, platform.http.baseURL);
+    this.links = new LinkSessions(platform, this.servers);
   }
 
   /** For the calls that need no account. */
@@ -59,6 +43,7 @@ export class Sessions {
   async resume(): Promise<void> {
     try {
       await this.servers.load();
+      this.links.resume().catch(console.warn);
       const server = this.servers.chosen;
       if (!server) return this.showSignedOut(false);
       const [credentials] = await Promise.all([
@@ -131,26 +116,18 @@ export class Sessions {
     );
   }
 
-  private async deviceId(): Promise<string> {
-    const { storage, newId } = this.platform;
-    const stored = await storage.get(DEVICE_KEY);
-    if (stored) return stored;
-    const id = newId().slice(0, 8);
-    await storage.set(DEVICE_KEY, id);
-    return id;
-  }
-
   private async open(server: string, { token, profile, hasPassword }: Credentials): Promise<void> {
-    const { newId, now, followDevice } = this.platform;
     const storage = this.servers.storageOf(server);
     const kept = this.unsaved.get(`${server} ${profile.id}`);
     this.unsaved.delete(`${server} ${profile.id}`);
-    const store =
-      kept ?? (await LocalStore.open({ id: await this.deviceId(), storage, newId, now }, profile));
+    const store = kept ?? (await LocalStore.open(await deviceOn(storage, this.platform), profile));
     const api = this.apiOf(server, token);
     const sync = new SyncLoop(store, api, () => void this.close(true));
     const session = { store, api, sync, hasPassword };
-    const stops = [followDevice(sync), storage.tabs?.onWrite(() => void this.followOtherTab(server, token))];
+    const stops = [
+      this.platform.followDevice(sync),
+      storage.tabs?.onWrite(() => void this.followOtherTab(server, token)),
+    ];
     this.current = { session, server, token, stops };
     this.state.setState({ phase: 'signedIn', session }, true);
     if (!kept && !store.state.getState().lacksHistory) return;

@@ -41,6 +41,7 @@ export class SyncLoop {
   private runAgain = false;
   private readonly pace = new Pace();
   private watchers = 0;
+  private restsUnwatched = false;
   private foreground = true;
   private connected = true;
   private stopped = false;
@@ -74,6 +75,11 @@ export class SyncLoop {
     return () => void this.watchers--;
   }
 
+  /** From now on it asks for news only while a round is watched. It still sends its queue. */
+  restWhileUnwatched(): void {
+    this.restsUnwatched = true;
+  }
+
   setConnected(connected: boolean): void {
     const regained = connected && !this.connected;
     this.connected = connected;
@@ -87,7 +93,7 @@ export class SyncLoop {
   setForeground(foreground: boolean): void {
     if (foreground === this.foreground) return;
     this.foreground = foreground;
-    if (this.connected && (foreground || this.hasUnsent())) void this.syncNow();
+    if (this.connected && (this.wantsNews || this.hasUnsent())) void this.syncNow();
     else this.endHold();
   }
 
@@ -97,6 +103,10 @@ export class SyncLoop {
     for (const unsubscribe of this.unsubscribe) unsubscribe();
     this.running?.abort.abort();
     await this.running?.done;
+  }
+
+  private get wantsNews(): boolean {
+    return this.foreground && (this.watchers > 0 || !this.restsUnwatched);
   }
 
   private hasUnsent(): boolean {
@@ -123,7 +133,7 @@ export class SyncLoop {
       this.dueAt = Infinity;
       this.endHold();
       if (this.running) this.runAgain = true;
-      else if (this.foreground || this.hasUnsent()) void this.run();
+      else if (this.wantsNews || this.hasUnsent()) void this.run();
     }, delay);
   }
 
@@ -142,7 +152,7 @@ export class SyncLoop {
     this.dueAt = Infinity;
     this.runAgain = false;
     const abort = new AbortController();
-    const held = this.pace.mayHold && !this.store.holdsNewerChanges && this.foreground && !this.canSend();
+    const held = this.pace.mayHold && !this.store.holdsNewerChanges && this.wantsNews && !this.canSend();
     const done = this.attempt(held, abort.signal).then((worked) => {
       this.running = undefined;
       // News may have freed scores that were waiting for a confirmation.

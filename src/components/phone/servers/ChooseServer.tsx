@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { Heading, Page, Text, TextField } from '@/components/common';
+import { KeptLinkRows } from '@/components/links/KeptLinkRows';
 import { OpenLinkButton } from '../OpenLinkButton';
 import { useServerField } from './useServerField';
 
@@ -9,6 +10,7 @@ export function ChooseServer(): ReactElement {
   return (
     <Page title="Choose your server" back={false} shortcuts={false} action={action}>
       <Text color="onSurfaceVariant">Your group keeps its tournaments on a server of its own.</Text>
+      <KeptLinkRows />
       <Heading title="With an invite" />
       <OpenLinkButton variant="outlined" />
       <Heading title="Without one" />

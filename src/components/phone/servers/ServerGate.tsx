@@ -12,20 +12,24 @@ import { LeavingNotice } from './LeavingNotice';
 interface Props {
   /** As the link gives it. A link that names none is for the chosen server. */
   server: string | undefined;
+  /** The link needs no account, so the chosen server stays as it is. */
+  onlyVisits?: boolean;
   children: ReactNode;
 }
 
 /** Holds back a shared link's screen until its server is the chosen one. No call goes there before the user agrees. */
-export function ServerGate({ server, children }: Props): ReactNode {
+export function ServerGate({ server, onlyVisits, children }: Props): ReactNode {
   const navigation = useAppNavigation();
   const start = useReadySession() ? 'Home' : 'SignIn';
-  const { chosen } = useServers();
+  const { chosen, known } = useServers();
   const { run, busy, problem } = useAttempt();
   const link = server ? parseServer(server) : { problem: 'It does not say which server it is for.' };
-  const isForChosen = server ? 'server' in link && link.server === chosen : chosen !== undefined;
+  const agreed = onlyVisits ? known : [chosen];
+  const isAgreed = server ? 'server' in link && agreed.includes(link.server) : chosen !== undefined;
   // While the switch is under way, the session is still the last server's.
-  if (isForChosen && !busy) return children;
+  if (isAgreed && !busy) return children;
 
+  const agree = (to: string) => (onlyVisits ? sessions.servers.add(to) : sessions.chooseServer(to));
   const cancel = { label: 'Cancel', onPress: () => navigation.reset({ routes: [{ name: start }] }) };
   return (
     <Page title="Open a link" back={false} shortcuts={false}>
@@ -33,14 +37,14 @@ export function ServerGate({ server, children }: Props): ReactNode {
         <Message tone="error" title="This link cannot be opened" message={link.problem} actions={[cancel]} />
       ) : (
         <>
-          <LeavingNotice />
+          {!onlyVisits && <LeavingNotice />}
           {problem && <Notice tone="error" message={problem} />}
           <Message
             icon={mdiServerOutline}
             title={`This link is for ${serverName(link.server)}`}
-            message="Each server has its own accounts. Continue only if you trust whoever sent the link."
+            message={`${onlyVisits ? 'It needs no account' : 'Each server has its own accounts'}. Continue only if you trust whoever sent the link.`}
             actions={[
-              { label: 'Continue', busy, onPress: () => void run(() => sessions.chooseServer(link.server)) },
+              { label: 'Continue', busy, onPress: () => void run(() => agree(link.server)) },
               { ...cancel, disabled: busy },
             ]}
           />
