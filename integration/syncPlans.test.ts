@@ -78,7 +78,7 @@ describe('while a phone is offline, the admin', () => {
     ]);
   });
 
-  test('removes the player from the group: its rounds go, and the scores wait for a new invite', async () => {
+  test('removes the player from the group: its rounds go, and the scores wait until they are let back', async () => {
     const { round, group, ana, ben, bens } = await twoPhones(server);
     bens.score(round, ben, 1, 5);
     await ana.send(`${group.url}/removals`, { playerKey: ben.id });
@@ -86,6 +86,7 @@ describe('while a phone is offline, the admin', () => {
     expect([bens.store.view.groups, bens.store.view.rounds]).toEqual([{}, {}]);
 
     const { code } = await ana.send(`${group.url}/invites`);
+    await ana.send(`${group.url}/removals/undo`, { playerKey: ben.id });
     await ben.send(`/invites/${code}/accept`);
     await bens.sync();
     expect((await round.row(ben)).gross).toBe(5);

@@ -14,7 +14,7 @@ import { PASSWORD } from '../testing/server';
 
 const server = serverForTests();
 
-test('a new name reaches groups and unfinished rounds, and a new index changes no round', async () => {
+test('a new name reaches groups and unfinished rounds, and a new index changes no confirmed handicap', async () => {
   const { ana, ben, group, createRound } = await league(server);
   const [past, next] = [await createRound([[ben]]), await createRound([[ben]])];
   await past.enter(ben, card(ben, 5));
@@ -33,9 +33,10 @@ describe('deleting an account', () => {
     const { ana, group, course, createRound } = await league(server);
     const zed = await server.signUp('Zebedee');
     await zed.send(`/invites/${group.code}/accept`);
-    const nickname = guest('Zeb');
+    const nickname = guest('Zed');
     const [own, claimed] = [await createRound([[ana, zed]]), await createRound([[ana, nickname]])];
     await own.enter(zed, [...card(ana, 5), ...card(zed, 4)]);
+    await ana.send(`${claimed.url}/start`);
     await zed.send(`${group.url}/claims`, { playerKey: nickname.playerKey });
     const solo = await zed.send('/rounds', roundBody(course, null, [[zed]]));
     await zed.send(`/rounds/${solo.id}/scores`, { scores: card(zed, 4) });

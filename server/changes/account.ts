@@ -1,10 +1,11 @@
-import { asGuest } from '@/contract/apply/claims';
+import { roundsFollowing } from '@/contract/apply/following';
 import { withoutMember, withPlayers } from '@/contract/apply/groups';
+import { reidentified } from '@/contract/apply/identity';
 import { withProfileChange } from '@/contract/apply/profile';
 import { isSame } from '@/contract/isSame';
 import { LIMITS } from '@/contract/limits';
-import { FORMER_PLAYER, ownRef, withRefs } from '@/contract/players';
-import type { Group, Profile } from '@/contract/records';
+import { asUsualPlayer } from '@/contract/players';
+import type { Group, Profile, UsualPlayer } from '@/contract/records';
 import type { Context } from '../context';
 import { journalled } from '../journal/journal';
 import { loadGroup, lockGroupsOf, saveGroup } from '../store/groups';
@@ -12,20 +13,24 @@ import { buryRound, roundsNaming, saveRound, unfinishedRoundsIn } from '../store
 import { userScope, type Write, writing } from '../store/scopes';
 import { hasAccount } from '../store/users';
 
+/** Carries a change in a list of players to a scope's unfinished rounds. */
+export async function spreadToRounds(
+  write: Write,
+  scopeId: string,
+  before: UsualPlayer[],
+  after: UsualPlayer[],
+): Promise<void> {
+  if (isSame(before, after.slice(0, before.length))) return;
+  const rounds = await unfinishedRoundsIn(write.db, scopeId);
+  for (const round of roundsFollowing(before, after, rounds)) await saveRound(write, round);
+}
+
 const updateMember = journalled(
   'updateMember',
   async (write, scopeId, [before, after]: [Profile, Profile]) => {
-    const { id, displayName: name } = after;
     const group = await loadGroup(write.db, scopeId);
     if (group) await saveGroup(write, withProfileChange(group, before, after), group);
-    if (name === before.displayName) return;
-    for (const round of await unfinishedRoundsIn(write.db, scopeId)) {
-      if (!ownRef(round, id)) continue;
-      await saveRound(
-        write,
-        withRefs(round, (ref) => (ref.profileId === id ? { ...ref, name } : ref)),
-      );
-    }
+    await spreadToRounds(write, scopeId, [asUsualPlayer(before)], [asUsualPlayer(after)]);
   },
 );
 
@@ -39,14 +44,14 @@ export async function spreadProfile(write: Write, before: Profile, after: Profil
   }
 }
 
-/** The member of longest standing takes over from a last admin. */
+/** The member of longest standing takes over from a last admin. A claim stays, since it may have been a false one. */
 function withoutTrace(group: Group, userId: string): Group {
   const rest = withoutMember(group, userId);
   return {
     ...rest,
     adminIds: rest.adminIds.length > 0 ? rest.adminIds : rest.memberIds.slice(0, 1),
     players: group.players.filter(({ playerKey }) => playerKey !== userId),
-    claims: group.claims.filter(({ profileId }) => profileId !== userId),
+    removedIds: group.removedIds?.filter((id) => id !== userId),
     deletedIds: [...(group.deletedIds ?? []), userId],
   };
 }
@@ -58,15 +63,15 @@ const retireMember = journalled(
     const group = await loadGroup(write.db, groupId);
     const member = group?.players.find(({ playerKey }) => playerKey === userId);
     if (!group || !member) return;
-    const playerKey = group.claims.find(({ profileId }) => profileId === userId)?.guest.playerKey ?? userId;
     const rest = withoutTrace(group, userId);
-    const named =
-      name &&
-      withPlayers({ ...rest, deletedIds: group.deletedIds }, [{ ...member, playerKey, kind: 'guest', name }]);
-    await saveGroup(write, named || rest, group);
+    const after = name
+      ? withPlayers({ ...rest, deletedIds: group.deletedIds }, [{ ...member, kind: 'guest', name }])
+      : rest;
+    await saveGroup(write, after, group);
+    if (!name) await spreadToRounds(write, groupId, [member], []);
     for (const round of await roundsNaming(write.db, groupId, userId)) {
-      const ref = ownRef(round, userId);
-      if (ref) await saveRound(write, asGuest(round, ref.playerKey, name ?? FORMER_PLAYER));
+      const nameless = reidentified(round, after, [userId]);
+      if (!isSame(nameless, round)) await saveRound(write, nameless);
     }
   },
 );

@@ -1,7 +1,8 @@
 import { noSuchRound, visibleRound } from '@/contract/access';
 import type { Effects, CommandContext } from '@/contract/apply/types';
-import { applyCommand, type Command, commandRules, recordsNamed } from '@/contract/commands';
+import { applyCommand, type Command, commandRules, isCreate, recordsNamed } from '@/contract/commands';
 import { isSame } from '@/contract/isSame';
+import { usualPlayers } from '@/contract/players';
 import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
@@ -9,13 +10,22 @@ import { journalled } from '../journal/journal';
 import { loadCourse, notePlayed, saveCourse } from '../store/courses';
 import { saveGroup } from '../store/groups';
 import { saveRoundChange } from '../store/playerUpdates';
-import { addEntries, addRound, buryRound, hasTombstone, loadEntries, scopeOfRound } from '../store/rounds';
+import {
+  addEntries,
+  addRound,
+  buryRound,
+  hasTombstone,
+  loadEntries,
+  loadRound,
+  scopeOfRound,
+} from '../store/rounds';
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
 import { hasAccount, loadActor, loadProfile, saveProfile } from '../store/users';
-import { spreadProfile } from './account';
+import { spreadProfile, spreadToRounds } from './account';
 import { checkCourseChange } from './courses';
 import { COMMAND, type GivenCommand, keptOf } from './receipts';
 import { loadRecords } from './records';
+import { moveIntoGroup } from './soloRounds';
 
 async function scopesToLock(db: Db, userId: string, command: Command): Promise<string[]> {
   const own = userScope(userId);
@@ -59,6 +69,7 @@ async function store(write: Write, before: CommandContext, effects: Effects): Pr
   }
   if (effects.group) await saveGroup(write, effects.group, before.group);
   if (!before.round) return effects.round && addRound(write, effects.round);
+  if (effects.round?.groupId && !before.round.groupId) return moveIntoGroup(write, effects.round);
   if (effects.deletedRoundId) return buryRound(write, before.round);
 
   const round = effects.round ?? before.round;
@@ -83,7 +94,7 @@ async function applyGiven(
   if (target === 'course') await write.lock(courseScope(targetId));
   const records = await loadRecords(db, recordsNamed(command));
   const isBuried = type === 'createRound' && !records.round && (await hasTombstone(db, targetId));
-  const isElsewhere = type !== 'createRound' && records.round && roundScope(records.round) !== scopeId;
+  const isElsewhere = !isCreate(type) && records.round && roundScope(records.round) !== scopeId;
   if (isBuried || isElsewhere) throw noSuchRound();
   if (course && !records.course) await saveCourse(db, course);
 
@@ -92,6 +103,7 @@ async function applyGiven(
     actor,
     now,
     ...records,
+    round: records.round?.groupId ? records.round : (given.solo ?? records.round),
     course: target === 'course' ? (records.course ?? course) : course,
     entries:
       readsEntries && visibleRound(records.round, records.group, actor.id)
@@ -100,6 +112,9 @@ async function applyGiven(
   };
   const effects = applyCommand(before, command);
   await store(write, before, effects);
+  if (target === 'group' && records.group && effects.group) {
+    await spreadToRounds(write, scopeId, usualPlayers(records.group), usualPlayers(effects.group));
+  }
   return {
     ...effects,
     profile: effects.profile ?? actor,
@@ -136,7 +151,8 @@ export async function runCommand(
     const { db } = write;
     const named = recordsNamed(command);
     const actor = await loadActor(db, userId);
-    const given = { command, actor, course: await loadCourse(db, named.courseId), changeKey };
+    const solo = command.type === 'createGroup' ? await loadRound(db, named.roundId) : undefined;
+    const given = { command, actor, course: await loadCourse(db, named.courseId), solo, changeKey };
     if (await isRepeat(db, given)) return { profile: actor, ...(await loadRecords(db, named)) };
     const outcome = await applyJournalled(write, scopeId, given);
     await spreadProfile(write, actor, outcome.profile!);

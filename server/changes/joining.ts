@@ -1,7 +1,9 @@
 import { randomBytes } from 'node:crypto';
 import { administeredGroup } from '@/contract/access';
-import { claimGuest, undoClaim } from '@/contract/apply/claims';
+import { claimGuest, mergeGuests, undoClaim } from '@/contract/apply/claims';
 import { withMember } from '@/contract/apply/groups';
+import { isSame } from '@/contract/isSame';
+import { keyToday } from '@/contract/players';
 import type { Group, Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { Context } from '../context';
@@ -70,28 +72,34 @@ export async function acceptInvite(context: Context, userId: string, code: strin
   });
 }
 
-const claimChanges = { claimGuest, undoClaim };
+const claimChanges = { claimGuest, mergeGuests, undoClaim };
 
 export interface ClaimChange {
   change: keyof typeof claimChanges;
   userId: string;
   playerKey: string;
+  intoKey?: string;
 }
 
-const applyClaim = journalled('claim', async (write, groupId, { change, userId, playerKey }: ClaimChange) => {
-  const before = await loadGroup(write.db, groupId);
-  const { group, rounds } = claimChanges[change](
-    before,
-    await roundsNaming(write.db, groupId, playerKey),
-    userId,
-    playerKey,
-  );
-  await saveGroup(write, group, before);
-  for (const round of rounds) await saveRound(write, round);
-  return group;
-});
+const applyClaim = journalled(
+  'claim',
+  async (write, groupId, { change, userId, playerKey, intoKey }: ClaimChange) => {
+    const { db, now } = write;
+    const before = await loadGroup(db, groupId);
+    const played = await roundsNaming(db, groupId, keyToday(before)(playerKey));
+    const { group, rounds } = claimChanges[change](
+      { group: before, rounds: played, actorId: userId, now },
+      playerKey,
+      intoKey,
+    );
+    await saveGroup(write, group, before);
+    for (const round of rounds.filter((each, nth) => !isSame(each, played[nth])))
+      await saveRound(write, round);
+    return group;
+  },
+);
 
-/** Takes over a name-only player, or undoes that. */
+/** Takes over a name-only player, undoes that, or merges two. */
 export function changeClaim(context: Context, groupId: string, claim: ClaimChange): Promise<Group> {
   return writing(context, [groupId], (write) => applyClaim(write, groupId, claim));
 }

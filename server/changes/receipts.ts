@@ -3,7 +3,7 @@ import type { Effects } from '@/contract/apply/types';
 import { type Command, isCreate } from '@/contract/commands';
 import { playersOf } from '@/contract/players';
 import { LARGE_FIELD } from '@/contract/protocol';
-import type { Course, Profile } from '@/contract/records';
+import type { Course, Profile, Round } from '@/contract/records';
 import { awardItemSchema, ENTRY_LISTS, pickItemSchema, scoreItemSchema } from '@/contract/schemas/entries';
 import type { Change, Kept } from '../journal/journal';
 
@@ -19,6 +19,8 @@ export interface GivenCommand {
   actor: Profile;
   /** As it stood, so that a replayed round gets the card that it was played with. */
   course?: Course;
+  /** The solo round that it moves into a group. */
+  solo?: Round;
   changeKey?: string;
 }
 

@@ -11,7 +11,7 @@ export type Records = Pick<CommandContext, 'course' | 'group' | 'round'>;
 
 export async function loadRecords(db: Db, ids: RecordIds): Promise<Records> {
   const round = await loadRound(db, ids.roundId);
-  const group = await loadGroup(db, round ? round.groupId : ids.groupId);
+  const group = await loadGroup(db, round?.groupId ?? ids.groupId);
   return { round, group, course: await loadCourse(db, ids.courseId) };
 }
 

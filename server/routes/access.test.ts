@@ -46,6 +46,7 @@ const ACCESS = {
   'POST /me': SIGNED_IN,
   'GET /me/stats': SIGNED_IN,
   'POST /me/password': [401, 403, 403, 403, 403, 403, 403, 403, 403],
+  'GET /me/past-cards': SIGNED_IN,
   'POST /me/delete': SIGNED_IN,
   'GET /courses': SIGNED_IN,
   'POST /courses': SIGNED_IN,
@@ -61,12 +62,15 @@ const ACCESS = {
   'POST /groups/:id': ADMINS,
   'POST /groups/:id/guests': ADMINS,
   'POST /groups/:id/admins': ADMINS,
+  'POST /groups/:id/admins/undo': ADMINS,
   'POST /groups/:id/removals': ADMINS,
+  'POST /groups/:id/removals/undo': ADMINS,
+  'POST /groups/:id/merges': ADMINS,
   'POST /groups/:id/invites': ADMINS,
   'POST /groups/:id/invites/withdraw': ADMINS,
   'POST /groups/:id/claims': MEMBERS,
   'POST /groups/:id/claims/undo': ADMINS,
-  'POST /invites/:code/accept': SIGNED_IN,
+  'POST /invites/:code/accept': [401, 200, 403, 200, 200, 200, 403, 403, 403],
   'POST /groups/:id/trips': ADMINS,
   'POST /groups/:id/trips/edit': ADMINS,
   'POST /groups/:id/trips/delete': ADMINS,
@@ -134,7 +138,7 @@ test('who may act is checked before the body', async () => {
     const broken = { groupId: body.groupId, name: 7, noShows: 7 };
     const statusFor = async (name) => (await callers[name].post(url, broken)).status;
     expect([route, await statusFor('signedOut'), await statusFor('outsider')]).toEqual([route, 401, 404]);
-    if (expected === ADMINS && !/removals|confirmations/.test(route)) {
+    if (expected === ADMINS && !/removals$|confirmations/.test(route)) {
       expect([route, await statusFor('member')]).toEqual([route, 403]);
     }
   }

@@ -20,7 +20,7 @@ import { mailResetLink, resetPassword } from '../auth/resets';
 import { endOtherSessions, endSession, type Session } from '../auth/sessions';
 import { deleteAccount } from '../changes/account';
 import type { Context } from '../context';
-import { roundsVisibleTo } from '../store/roundLists';
+import { roundsLeftBy, roundsVisibleTo } from '../store/roundLists';
 import { loadProfile } from '../store/users';
 import * as replies from './replies';
 import type { Route } from './route';
@@ -123,7 +123,18 @@ export const accountRoutes: Route[] = [
     summary: 'Your estimated index, records and trends',
     reply: replies.stats,
     handle: async ({ db }, _request, { userId }) =>
-      playerStats(playedRounds(await roundsVisibleTo(db, userId), userId)),
+      playerStats(
+        playedRounds([...(await roundsVisibleTo(db, userId)), ...(await roundsLeftBy(db, userId))], userId),
+      ),
+  },
+  {
+    method: 'GET',
+    path: '/me/past-cards',
+    summary: 'Your own totals in the rounds of groups that you have left',
+    reply: v.object({ cards: v.array(replies.playedRound) }),
+    handle: async ({ db }, _request, { userId }) => ({
+      cards: playedRounds(await roundsLeftBy(db, userId), userId),
+    }),
   },
   {
     method: 'POST',

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import type { FastifyRequest } from 'fastify';
 import { administeredGroup, visibleGroup } from '@/contract/access';
-import { playerChoiceSchema } from '@/contract/schemas/group';
+import { mergeSchema, playerChoiceSchema } from '@/contract/schemas/group';
 import { parseOrRefuse } from '@/contract/schemas/parse';
 import type { Session } from '../auth/sessions';
 import {
@@ -22,16 +22,16 @@ const claimRoute = (
   summary: string,
   checkAccess: typeof visibleGroup,
   change: ClaimChange['change'],
+  body: typeof playerChoiceSchema | typeof mergeSchema = playerChoiceSchema,
 ): Route => ({
   method: 'POST',
   path,
   summary,
-  body: playerChoiceSchema,
+  body,
   reply: replies.group,
   async handle(context, request, { userId }) {
     const group = checkAccess(await loadGroup(context.db, pathKey(request)), userId);
-    const { playerKey } = parseOrRefuse(playerChoiceSchema, request.body);
-    return changeClaim(context, group.id, { change, userId, playerKey });
+    return changeClaim(context, group.id, { change, userId, ...parseOrRefuse(body, request.body) });
   },
 });
 
@@ -92,4 +92,11 @@ export const groupRoutes: Route[] = [
     'claimGuest',
   ),
   claimRoute('/groups/:id/claims/undo', 'Undo the taking over of a player', administeredGroup, 'undoClaim'),
+  claimRoute(
+    '/groups/:id/merges',
+    'Merge two name-only players who are one person',
+    administeredGroup,
+    'mergeGuests',
+    mergeSchema,
+  ),
 ];

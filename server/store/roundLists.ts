@@ -31,7 +31,7 @@ export function visiblePlaces(db: Db, userId: string, after?: Place, limit?: num
 }
 
 /** These rounds as JSON, a few at a time. Other calls are answered in between. */
-export async function* roundTexts(db: Db, places: Place[]): AsyncGenerator<string[]> {
+export async function* roundTexts(db: Db, places: Pick<Place, 'id'>[]): AsyncGenerator<string[]> {
   for (let start = 0; start < places.length; start += ROUNDS_AT_A_TIME) {
     if (start > 0) await setImmediate();
     const ids = places.slice(start, start + ROUNDS_AT_A_TIME).map(({ id }) => id);
@@ -41,10 +41,26 @@ export async function* roundTexts(db: Db, places: Place[]): AsyncGenerator<strin
   }
 }
 
-export async function roundsVisibleTo(db: Db, userId: string): Promise<Round[]> {
+async function loadAll(db: Db, places: Pick<Place, 'id'>[]): Promise<Round[]> {
   const rounds: Round[] = [];
-  for await (const texts of roundTexts(db, await visiblePlaces(db, userId))) {
+  for await (const texts of roundTexts(db, places)) {
     for (const text of texts) rounds.push(JSON.parse(text));
   }
   return rounds;
+}
+
+export async function roundsVisibleTo(db: Db, userId: string): Promise<Round[]> {
+  return loadAll(db, await visiblePlaces(db, userId));
+}
+
+/** Those that name a user in groups that they have left. They may be told only their own part in them. */
+export async function roundsLeftBy(db: Db, userId: string): Promise<Round[]> {
+  const rounds = db
+    .selectFrom('memberships')
+    .innerJoin('rounds', 'rounds.scope_id', 'memberships.scope_id')
+    .select('id')
+    .where('user_id', '=', userId)
+    .where('active', '=', 0)
+    .where('record', 'like', `%${userId}%`);
+  return loadAll(db, await rounds.execute());
 }

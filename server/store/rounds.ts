@@ -22,7 +22,7 @@ const selectScope = prepared((db, id: string) =>
   db.selectFrom('rounds').select('scope_id').where('id', '=', id),
 );
 
-/** A round's scope never changes, and outlives the round. */
+/** A round's scope outlives it, and changes only when a solo round moves into a group. */
 export async function scopeOfRound(db: Db, id: string): Promise<string | undefined> {
   return (await selectScope(db, id))[0]?.scope_id;
 }

@@ -14,6 +14,8 @@ export async function scene(server: TestServer) {
   const [live, upcoming] = [await createRound([[ben, cal, removed]]), await createRound([[sam]])];
   await ana.send(`${live.url}/start`);
   await ana.send(`${group.url}/removals`, { playerKey: removed.id });
+  const samuel = { playerKey: randomUUID(), name: 'Samuel' };
+  await ana.send(`${group.url}/guests`, { guests: [samuel] });
   const [spareTees] = courseBody().tees;
   await ana.send(`/courses/${course.id}/tees`, spareTees);
 
@@ -61,6 +63,9 @@ export async function scene(server: TestServer) {
     'POST /groups/:id/guests': { guests: [{ playerKey: randomUUID(), name: 'Tom', handicapIndex: 3 }] },
     'POST /groups/:id/admins': { playerKey: ben.id },
     'POST /groups/:id/removals': { playerKey: ben.id },
+    'POST /groups/:id/admins/undo': { playerKey: ben.id },
+    'POST /groups/:id/removals/undo': { playerKey: removed.id },
+    'POST /groups/:id/merges': { playerKey: sam.playerKey, intoKey: samuel.playerKey },
     'POST /groups/:id/claims': { playerKey: sam.playerKey },
     'POST /groups/:id/claims/undo': { playerKey: sam.playerKey },
     'POST /rounds': roundBody(course, group.id, [[ben, guest('Tom', 5)]]),

@@ -3,7 +3,9 @@ import type { CommandRule, RecordIds } from './apply/command';
 import { confirmHandicaps } from './apply/confirmations';
 import { addTee, createCourse, deleteCourse, deleteTee, editCourse, editTee } from './apply/courses';
 import { enterScores } from './apply/entries';
-import { addAdmin, createGroup, editGroup, removePlayer, saveGuests } from './apply/groups';
+import { createGroup } from './apply/founding';
+import { editGroup, saveGuests } from './apply/groups';
+import { addAdmin, letBack, removeAdmin, removePlayer } from './apply/members';
 import { markOut, setStartHole } from './apply/onCourse';
 import { finishCard } from './apply/openCards';
 import { editProfile } from './apply/profile';
@@ -28,10 +30,12 @@ export const commandRules = {
   editGroup,
   saveGuests,
   addAdmin,
+  removeAdmin,
   removePlayer,
   createTrip,
   editTrip,
   deleteTrip,
+  letBack,
   createRound,
   editRound,
   addPlayers,
@@ -65,7 +69,7 @@ export function isCreate(type: CommandType): boolean {
   return commandRules[type].target !== 'profile' && !commandRules[type].path.includes(':id');
 }
 
-/** The records that a command names. Where its round exists, that round's own group replaces `groupId`. */
+/** The records that a command names. Where its round is a group's, that group replaces `groupId`. */
 export function recordsNamed({ type, targetId, body }: Command): RecordIds {
   const { target, names } = ruleOf(type);
   return { ...names?.(body), ...(target !== 'profile' && { [`${target}Id`]: targetId }) };

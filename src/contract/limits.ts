@@ -3,6 +3,7 @@ export const LIMITS = {
   entriesPerRound: 50_000,
   playersPerRound: 288,
   playersPerGroup: 1000,
+  mergesPerGroup: 2000,
   groupsPerUser: 100,
   roundsPerUser: 10_000,
   coursesPerUser: 5000,

@@ -9,26 +9,32 @@ export function playersOf(round: Pick<Round, 'foursomes'>): PlayerRef[] {
 }
 
 /** The key that a person goes by across rounds, and in their group's usual players. */
-export function personKey(ref: Pick<PlayerRef, 'playerKey' | 'profileId'>): string {
-  return ref.profileId ?? ref.playerKey;
+export function personKey(ref: Pick<PlayerRef, 'playerKey' | 'profileId' | 'usualKey'>): string {
+  return ref.profileId ?? ref.usualKey ?? ref.playerKey;
 }
 
-/** A `personKey` that was noted earlier, as it is now: an account may since have taken over the name. */
-export const keyToday =
-  (group: Group | undefined) =>
-  (key: string): string =>
-    group?.claims.find(({ guest }) => guest.playerKey === key)?.profileId ?? key;
+const successorsByGroup = new WeakMap<Group, Map<string, string>>();
+
+/** Gives the `personKey` of whoever once went by a key, which a claim or a merge may have changed. */
+export function keyToday(group: Group | undefined): (key: string) => string {
+  if (!group) return (key) => key;
+  const successors =
+    successorsByGroup.get(group) ??
+    new Map([
+      ...Object.entries(group.merges ?? {}),
+      ...group.claims.map(({ guest, profileId }) => [guest.playerKey, profileId] as const),
+    ]);
+  successorsByGroup.set(group, successors);
+  const today = (key: string): string => (successors.has(key) ? today(successors.get(key)!) : key);
+  return today;
+}
 
 export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
   return playersOf(round).find((ref) => ref.profileId === profileId);
 }
 
 /** Every key that a player answers to, since a phone with no signal may know them by an older one. */
-export const keysOf = ({ playerKey, profileId, otherKeys = [] }: PlayerRef): string[] => [
-  playerKey,
-  ...(profileId ? [profileId] : []),
-  ...otherKeys,
-];
+export const keysOf = (ref: PlayerRef): string[] => [ref.playerKey, personKey(ref), ...(ref.otherKeys ?? [])];
 
 export function refNamed(round: Round, key: string): PlayerRef | undefined {
   return playersOf(round).find((ref) => keysOf(ref).includes(key));
@@ -55,18 +61,45 @@ export function withRefs(round: Round, change: (ref: PlayerRef) => PlayerRef): R
   return { ...round, foursomes };
 }
 
-export function guestRef(playerKey: string, name: string, indexUsed: number | null): PlayerRef {
-  return { playerKey, kind: 'guest', profileId: null, guestName: name, name, indexUsed, confirmed: true };
+export function guestRef(
+  playerKey: string,
+  name: string,
+  indexUsed: number | null,
+  usualKey = playerKey,
+): PlayerRef {
+  return {
+    playerKey,
+    kind: 'guest',
+    profileId: null,
+    guestName: name,
+    name,
+    indexUsed,
+    confirmed: true,
+    ...(usualKey !== playerKey && { usualKey }),
+  };
 }
 
 export function asUsualPlayer({ id, displayName, handicapIndex }: Profile): UsualPlayer {
   return { playerKey: id, kind: 'member', name: displayName, handicapIndex };
 }
 
-/** Guests and today's members. */
+/** Today's members and name-only players. */
 export function usualPlayers(group: Group): UsualPlayer[] {
-  const memberIds = new Set(group.memberIds);
-  return group.players.filter((player) => player.kind === 'guest' || memberIds.has(player.playerKey));
+  const [memberIds, deletedIds] = [new Set(group.memberIds), new Set(group.deletedIds)];
+  return group.players.filter(({ kind, playerKey }) =>
+    kind === 'guest' ? !deletedIds.has(playerKey) : memberIds.has(playerKey),
+  );
+}
+
+/** Those who deleted their accounts. Each is nameless until an admin names them. */
+export function formerPlayers(group: Group): UsualPlayer[] {
+  const named = new Map(group.players.map((player) => [player.playerKey, player]));
+  return (group.deletedIds ?? [])
+    .filter((id) => keyToday(group)(id) === id)
+    .map(
+      (playerKey) =>
+        named.get(playerKey) ?? { playerKey, kind: 'guest', name: FORMER_PLAYER, handicapIndex: null },
+    );
 }
 
 export function listNames(players: { name: string }[]): string {

@@ -25,6 +25,11 @@ export interface UsualPlayer {
 export interface Claim {
   guest: UsualPlayer;
   profileId: string;
+  at?: string;
+  /** By round id: the name's index in each round that was unfinished. */
+  indexes?: Record<string, number | null>;
+  /** So the member took the name's. */
+  hadNoIndex?: true;
 }
 
 /** Some of a group's rounds, added up. */
@@ -47,6 +52,10 @@ export interface Group {
   claims: Claim[];
   /** Of members who deleted their accounts, and whom a round made offline may still name. */
   deletedIds?: string[];
+  /** Of those whom an admin removed. No invite admits them until an admin lets them back. */
+  removedIds?: string[];
+  /** By the key of each name-only player who was merged into another: that other's. */
+  merges?: Record<string, string>;
   /** Those of its latest round that had any. */
   awards?: golf.Award[];
   trips?: Trip[];
@@ -82,6 +91,10 @@ export interface PlayerRef extends golf.Golfer {
   confirmed: boolean;
   /** The player changed their own index, so only an admin can confirm it. */
   awaitsAdmin?: true;
+  /** A new index of theirs, which came after this one was confirmed. An admin may take it. */
+  offeredIndex?: number;
+  /** The name-only player whom they now are, after a merge or the deletion of an account. */
+  usualKey?: string;
   /** When they were last marked out or back in. The latest mark stands. */
   markedAt?: string;
   /** The admin who added them, if they joined after the round was made. */
@@ -97,6 +110,15 @@ export interface Foursome extends golf.Foursome<PlayerRef> {
   plannedStart?: number;
 }
 
+/** Someone whom a removal from the group took out of an upcoming round. A score for them gives them their place again. */
+export interface Leaver {
+  ref: PlayerRef;
+  foursomeId: string;
+  startHole: number;
+  /** The foursome's player keys, as they were. */
+  order: string[];
+}
+
 export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings> {
   id: string;
   groupId: string | null;
@@ -105,6 +127,7 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   foursomes: Foursome[];
   /** The player keys and id of each foursome since changed: its players and its link may still send their scores. */
   pastFoursomes: string[][];
+  leavers?: Leaver[];
   /** By scorer: when they last entered anything on a card that is full and that they have not finished. */
   openCards: Record<string, string>;
   /** The held entries that wait for an admin. */

@@ -3,8 +3,8 @@ import type { Claim, Group, Profile, UsualPlayer } from '@/contract/records';
 import type { PasswordHelp } from '@/contract/schemas/account';
 import type { SignedIn } from '../../auth/sessions';
 import { award } from './games';
-import { moment, number, numberOrNull, shapeOf, text, texts } from './shape';
 import { trip } from './trips';
+import { flag, moment, number, numberOrNull, shapeOf, text, texts } from './shape';
 
 export const profile = shapeOf<Profile>()({
   id: text,
@@ -30,7 +30,13 @@ export const usualPlayer = shapeOf<UsualPlayer>()({
   teeName: v.optional(text),
 });
 
-const claim = shapeOf<Claim>()({ guest: usualPlayer, profileId: text });
+const claim = shapeOf<Claim>()({
+  guest: usualPlayer,
+  profileId: text,
+  at: v.optional(moment),
+  indexes: v.optional(v.record(text, numberOrNull)),
+  hadNoIndex: flag,
+});
 
 export const group = shapeOf<Group>()({
   id: text,
@@ -41,6 +47,8 @@ export const group = shapeOf<Group>()({
   players: v.array(usualPlayer),
   claims: v.array(claim),
   deletedIds: v.optional(texts),
+  removedIds: v.optional(texts),
+  merges: v.optional(v.record(text, text)),
   awards: v.optional(v.array(award)),
   trips: v.optional(v.array(trip)),
 });

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import type { Foursome, PlayerRef, Round } from '@/contract/records';
+import type { Foursome, Leaver, PlayerRef, Round } from '@/contract/records';
 import type { TeeCard } from '@/golf/contest';
 import type { LeaderboardRow } from '@/golf/leaderboard';
 import { type HouseRules, NINES } from '@/golf/types';
@@ -19,6 +19,8 @@ export const playerRef = shapeOf<PlayerRef>()({
   teeId: v.nullish(text),
   confirmed: v.boolean(),
   awaitsAdmin: flag,
+  offeredIndex: v.optional(number),
+  usualKey: v.optional(text),
   out: v.optional(v.boolean()),
   satOut: v.optional(numbers),
   markedAt: v.optional(moment),
@@ -34,6 +36,7 @@ export const foursome = shapeOf<Foursome>()({
   playerRefs: v.array(playerRef),
 });
 
+const leaver = shapeOf<Leaver>()({ ref: playerRef, foursomeId: text, startHole: number, order: texts });
 const teeCard = shapeOf<TeeCard>()({ teeName: text, card });
 const state = v.picklist(['upcoming', 'live', 'completed']);
 
@@ -55,6 +58,7 @@ export const round = shapeOf<Round>()({
   awards: v.array(award),
   foursomes: v.array(foursome),
   pastFoursomes: v.array(texts),
+  leavers: v.optional(v.array(leaver)),
   state,
   openCards: v.record(text, moment),
   heldIds: texts,

@@ -1,5 +1,4 @@
 import type { InferOutput } from 'valibot';
-import { sum } from '@/golf/numbers';
 import { isFullyScored } from '@/golf/progress';
 import {
   byStamp,
@@ -19,6 +18,7 @@ import type { Entry, Round } from '../records';
 import { Refusal } from '../refusal';
 import { batchSchema, ENTRY_LISTS, type EntryList, type EntryResult } from '../schemas/entries';
 import { lowered } from '../stamps';
+import { asBegun } from './begunOffline';
 import { command } from './command';
 import { itemChecks } from './entryChecks';
 import { isLate, judgeLateEntries } from './lateEntries';
@@ -31,6 +31,8 @@ type Batch = InferOutput<typeof batchSchema>;
 
 const isEntry = (each: Entry | EntryResult): each is Entry => 'roundId' in each;
 
+const itemsIn = (batch: Batch): unknown[] => ENTRY_LISTS.flatMap((list) => batch[list] ?? []);
+
 function idOf(given: unknown): string {
   const { id } = Object(given) as { id?: unknown };
   return typeof id === 'string' ? id : '';
@@ -38,9 +40,7 @@ function idOf(given: unknown): string {
 
 /** The stored entries whose ids a batch uses again. */
 function resentIn(batch: Batch, entries: Entry[]): Map<string, Entry> {
-  const ids = new Set(
-    ENTRY_LISTS.flatMap((list) => batch[list] ?? []).map((given) => idOf(given).toLowerCase()),
-  );
+  const ids = new Set(itemsIn(batch).map((given) => idOf(given).toLowerCase()));
   return new Map(entries.filter(({ id }) => ids.has(id)).map((entry) => [entry.id, entry]));
 }
 
@@ -98,11 +98,13 @@ function statusReader(round: Round, stored: Entry[], added: Entry[]): (entry: En
   };
 }
 
-function apply(context: ScorerContext, batch: Batch): Effects {
-  const { round: before, entries, now } = context;
-  if (sum(ENTRY_LISTS.map((list) => batch[list]?.length ?? 0)) > LIMITS.batchItems) {
+function apply(found: ScorerContext, batch: Batch): Effects {
+  const items = itemsIn(batch);
+  if (items.length > LIMITS.batchItems) {
     throw new Refusal('too_large', `Send at most ${LIMITS.batchItems} scores at a time.`);
   }
+  const context = asBegun(found, items);
+  const { round: before, entries, now } = context;
   const block = before.state !== 'completed' && confirmationBlock(before);
   if (block) throw new Refusal('unconfirmed', block);
 
@@ -123,7 +125,11 @@ function apply(context: ScorerContext, batch: Batch): Effects {
   const round = withEntries(holding, context, newEntries, batch.cardOpen);
   const statusOf = statusReader(round, entries, newEntries);
   const results = admitted.map((each) => (isEntry(each) ? statusOf(each) : each));
-  return { newEntries: [...newEntries].sort(byStamp), results, round: round === before ? undefined : round };
+  return {
+    newEntries: [...newEntries].sort(byStamp),
+    results,
+    round: round === found.round ? undefined : round,
+  };
 }
 
 export const enterScores = command({

@@ -1,5 +1,5 @@
 import { LIMITS } from '../limits';
-import { asUsualPlayer, FORMER_PLAYER, guestRef, keysIn, playersOf } from '../players';
+import { asUsualPlayer, FORMER_PLAYER, guestRef, keysIn, keyToday, playersOf } from '../players';
 import type { Foursome, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { type PlayerRefInput, type RoundDetails, TOO_MANY_PLAYERS } from '../schemas/round';
@@ -9,30 +9,39 @@ import type { CommandContext } from './types';
 
 function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext): PlayerRef {
   const { playerKey } = input;
-  const profileId =
-    input.kind === 'member'
-      ? input.profileId
-      : (group?.claims.find(({ guest }) => guest.playerKey === playerKey)?.profileId ?? null);
+  if (input.kind === 'member' && playerKey !== input.profileId) {
+    throw new Refusal('invalid', 'A member’s key is their profile id.');
+  }
+  const key = keyToday(group)(playerKey);
   const eligible = group?.players ?? [asUsualPlayer(actor)];
-  const usual = eligible.find((player) => player.playerKey === (profileId ?? playerKey));
+  const usual = eligible.find((player) => player.playerKey === key);
   const indexUsed = input.indexUsed === undefined ? (usual?.handicapIndex ?? null) : input.indexUsed;
 
-  if (input.kind === 'guest' && profileId === null) {
-    if (usual?.kind === 'member') throw new Refusal('invalid', 'A guest cannot have a member’s key.');
-    return guestRef(playerKey, input.guestName, indexUsed);
+  if (input.kind === 'guest' && usual?.kind === 'member' && key === playerKey) {
+    throw new Refusal('invalid', 'A guest cannot have a member’s key.');
   }
-  if (group?.deletedIds?.includes(playerKey)) return guestRef(playerKey, FORMER_PLAYER, indexUsed);
+  if (usual?.kind !== 'member' && group?.deletedIds?.some((id) => id === playerKey || id === key)) {
+    return guestRef(playerKey, usual?.name ?? FORMER_PLAYER, indexUsed, key);
+  }
+  if (usual?.kind !== 'member' && input.kind === 'guest') {
+    return guestRef(playerKey, usual && key !== playerKey ? usual.name : input.guestName, indexUsed, key);
+  }
   if (usual?.kind !== 'member') {
     const message = group
       ? 'Every member in a round must belong to its group.'
       : 'A solo round is you and your guests.';
     throw new Refusal('invalid', message);
   }
-  if (input.kind === 'member' && playerKey !== profileId) {
-    throw new Refusal('invalid', 'A member’s key is their profile id.');
-  }
   const confirmed = !group || (round?.state ?? 'upcoming') !== 'upcoming';
-  return { playerKey, kind: 'member', profileId, guestName: null, name: usual.name, indexUsed, confirmed };
+  return {
+    playerKey,
+    kind: 'member',
+    profileId: key,
+    guestName: null,
+    name: usual.name,
+    indexUsed,
+    confirmed,
+  };
 }
 
 /** What the input leaves out stays as it was. A handicap that an admin changes is confirmed. */

@@ -1,13 +1,12 @@
 import type { InferOutput } from 'valibot';
-import { administeredGroup } from '../access';
 import { isSame } from '../isSame';
 import { LIMITS } from '../limits';
-import { asUsualPlayer } from '../players';
+import { asUsualPlayer, keyToday } from '../players';
 import type { Group, Profile, UsualPlayer } from '../records';
 import { Refusal } from '../refusal';
-import { groupDetailsSchema, guestListSchema, newGroupSchema, playerChoiceSchema } from '../schemas/group';
+import { groupDetailsSchema, guestListSchema } from '../schemas/group';
 import { command } from './command';
-import { anyone, groupAdmin, groupMember } from './who';
+import { groupAdmin } from './who';
 
 type GuestList = InferOutput<typeof guestListSchema>;
 
@@ -25,6 +24,12 @@ export function withPlayers(group: Group, players: UsualPlayer[]): Group {
 
 export function withMember(group: Group, profile: Profile): Group {
   if (group.memberIds.includes(profile.id)) return group;
+  if (group.removedIds?.includes(profile.id)) {
+    throw new Refusal(
+      'not_allowed',
+      'An admin removed you from this group. Ask one of them to let you back.',
+    );
+  }
   return { ...withPlayers(group, [asUsualPlayer(profile)]), memberIds: [...group.memberIds, profile.id] };
 }
 
@@ -33,40 +38,16 @@ export function withoutMember(group: Group, profileId: string): Group {
   return { ...group, adminIds: others(group.adminIds), memberIds: others(group.memberIds) };
 }
 
-function withGuests(group: Group, { guests }: GuestList): Group {
-  const accountKeys = new Set([
-    ...group.players.filter(({ kind }) => kind === 'member').map(({ playerKey }) => playerKey),
-    ...group.claims.map(({ guest }) => guest.playerKey),
-  ]);
-  const nameOnly = guests.filter(({ playerKey }) => !accountKeys.has(playerKey));
+export function withGuests(group: Group, { guests }: GuestList): Group {
   const known = new Map(group.players.map((player) => [player.playerKey, player]));
+  const nameOnly = guests.filter(
+    ({ playerKey }) => known.get(playerKey)?.kind !== 'member' && keyToday(group)(playerKey) === playerKey,
+  );
   return withPlayers(
     group,
     nameOnly.map((guest) => ({ ...known.get(guest.playerKey), ...guest, kind: 'guest' })),
   );
 }
-
-export const createGroup = command({
-  label: 'Create the group',
-  target: 'group',
-  path: '/groups',
-  schema: newGroupSchema,
-  who: anyone,
-  apply({ actor, group, now }, body) {
-    if (group?.adminIds.includes(actor.id)) return {};
-    if (group) throw new Refusal('taken', 'Another group already has that id.');
-    const empty: Group = {
-      id: body.id,
-      name: body.name,
-      adminIds: [actor.id],
-      memberIds: [],
-      seasonYear: new Date(now).getUTCFullYear(),
-      players: [],
-      claims: [],
-    };
-    return { group: withGuests(withMember(empty, actor), body) };
-  },
-});
 
 export const editGroup = command({
   label: 'Change the group',
@@ -86,41 +67,4 @@ export const saveGuests = command({
   schema: guestListSchema,
   who: groupAdmin,
   apply: ({ group }, body) => ({ group: withGuests(group, body) }),
-});
-
-export const addAdmin = command({
-  label: 'Name an admin',
-  target: 'group',
-  path: '/groups/:id/admins',
-  schema: playerChoiceSchema,
-  who: groupAdmin,
-  apply({ group }, { playerKey }) {
-    if (group.adminIds.includes(playerKey)) return {};
-    if (!group.memberIds.includes(playerKey)) {
-      throw new Refusal('invalid', 'Only a member with an account can be an admin.');
-    }
-    return { group: { ...group, adminIds: [...group.adminIds, playerKey] } };
-  },
-});
-
-/** Removes a member or a guest. Anyone may remove themselves, which is leaving. */
-export const removePlayer = command({
-  label: 'Remove a player',
-  target: 'group',
-  path: '/groups/:id/removals',
-  schema: playerChoiceSchema,
-  who: groupMember,
-  // Leaving a group would shut out the scores still on their way to it.
-  waitsForAll: true,
-  apply({ group, actor }, { playerKey }) {
-    if (playerKey !== actor.id) administeredGroup(group, actor.id);
-    const rest = withoutMember(group, playerKey);
-    if (rest.adminIds.length === 0 && rest.memberIds.length > 0) {
-      throw new Refusal('wrong_state', 'A group always keeps an admin. Make someone else an admin first.');
-    }
-    const players = group.players.filter(
-      (player) => player.kind === 'member' || player.playerKey !== playerKey,
-    );
-    return { group: { ...rest, players } };
-  },
 });

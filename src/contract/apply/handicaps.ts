@@ -9,7 +9,7 @@ export function isListedAs(ref: PlayerRef, figures: Partial<Handicap>): boolean 
 }
 
 export function confirmedByAdmin(listed: PlayerRef, figures: Partial<Handicap>): PlayerRef {
-  const { awaitsAdmin, courseHandicap: strokes = null, ...ref } = listed;
+  const { awaitsAdmin, offeredIndex, courseHandicap: strokes = null, ...ref } = listed;
   const { indexUsed = ref.indexUsed, courseHandicap = strokes } = figures;
   return { ...ref, indexUsed, ...(courseHandicap !== null && { courseHandicap }), confirmed: true };
 }

@@ -11,6 +11,7 @@ import { noLaterThan } from '../stamps';
 import { firstScore } from '../startOfPlay';
 import { command } from './command';
 import { isInTime } from './lateEntries';
+import { leaversNamed } from './leavers';
 import { settled } from './result';
 import { checkStartHoles } from './roundChecks';
 import { roundScorer, type ScorerContext } from './who';
@@ -50,6 +51,7 @@ export const markOut = command({
   apply(context, { playerKey, out, satOut, updatedAt }) {
     const { round, entries, now } = context;
     const ref = refNamed(round, playerKey);
+    if (!ref && leaversNamed(round, new Set([playerKey])).length > 0) return {};
     if (!ref) throw new Refusal('invalid', 'That player is not in this round.');
     const markedAt = stampFor(context, [ref], updatedAt);
     if (markedAt < (ref.markedAt ?? '')) return {};

@@ -38,8 +38,8 @@ export function remembering(
     const known = usual.get(personKey(ref));
     // A correction of the past says nothing of today.
     if (known) return round.result ? [] : learnt(known, was, ref, round, course);
-    if (was || group.deletedIds?.includes(playerKey)) return [];
-    return learnt({ playerKey, kind, name, handicapIndex: null }, was, ref, round);
+    if (was || group.deletedIds?.includes(personKey(ref))) return [];
+    return learnt({ playerKey: personKey(ref), kind, name, handicapIndex: null }, was, ref, round);
   });
   const updated = withPlayers(group, players);
   const hasNewAwards =

@@ -11,7 +11,12 @@ const guests = v.pipe(
   v.maxLength(LIMITS.playersPerGroup, `A group has at most ${LIMITS.playersPerGroup} players.`),
 );
 
-export const newGroupSchema = v.object({ id: uuid, name: groupName, guests: v.optional(guests, []) });
+export const newGroupSchema = v.object({
+  id: uuid,
+  name: groupName,
+  guests: v.optional(guests, []),
+  roundId: v.optional(uuid),
+});
 
 export const groupDetailsSchema = v.object({
   name: v.optional(groupName),
@@ -21,3 +26,5 @@ export const groupDetailsSchema = v.object({
 export const guestListSchema = v.object({ guests });
 
 export const playerChoiceSchema = v.object({ playerKey: uuid });
+
+export const mergeSchema = v.object({ playerKey: uuid, intoKey: uuid });

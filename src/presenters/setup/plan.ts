@@ -1,4 +1,5 @@
 import { LIMITS } from '@/contract/limits';
+import { keyToday } from '@/contract/players';
 import type { Course } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import {
@@ -130,14 +131,13 @@ function teesFor({ courseId, refreshCard }: Draft, { round, courses }: PlanSetti
   return { ...listed, ...kept, ...(refreshCard && listed) };
 }
 
-/** Since the draft was made, a guest may have been claimed by an account, and anyone may have left the group. */
+/** Since the draft was made, a guest may have been claimed or merged, and anyone may have left the group. */
 function foursomesToday(field: Field, { group }: Setting): DraftFoursome[] {
   const { draft, roster } = field;
-  const claimants = new Map(group?.claims.map(({ guest, profileId }) => [guest.playerKey, profileId]));
   const listed = new Set(keysIn(draft.foursomes));
   const today = (key: string): string => {
-    const claimant = roster.has(key) ? undefined : claimants.get(key);
-    return claimant && !listed.has(claimant) ? claimant : key;
+    const successor = roster.has(key) ? key : keyToday(group)(key);
+    return listed.has(successor) ? key : successor;
   };
   const renamed = draft.foursomes.map((each) => ({ ...each, playerKeys: each.playerKeys.map(today) }));
   const playing = keysIn(renamed).filter((key) => roster.has(key));

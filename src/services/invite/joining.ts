@@ -1,4 +1,4 @@
-import { ownRef, playersOf } from '@/contract/players';
+import { ownRef, personKey, playersOf } from '@/contract/players';
 import type { Group, Round, UsualPlayer } from '@/contract/records';
 import { foldText, inNameOrder } from '@/golf/names';
 import { oldestFirst } from '@/golf/stats/playedRound';
@@ -34,7 +34,7 @@ export function claimableGuests(group: Group, rounds: readonly Round[], profileI
   const met = new Set<string>();
   for (const round of rounds.filter(({ groupId }) => groupId === group.id)) {
     const isShared = ownRef(round, profileId) !== undefined;
-    for (const { playerKey } of playersOf(round)) {
+    for (const playerKey of playersOf(round).map(personKey)) {
       counts.set(playerKey, (counts.get(playerKey) ?? 0) + 1);
       if (isShared) met.add(playerKey);
     }

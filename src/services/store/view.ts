@@ -1,8 +1,9 @@
+import { roundsFollowing } from '@/contract/apply/following';
 import { withProfileChange } from '@/contract/apply/profile';
 import type { Effects, CommandContext } from '@/contract/apply/types';
 import { appended } from '@/contract/cells';
 import { applyCommand, type Command, isCreate, recordsNamed } from '@/contract/commands';
-import { confirmationBlock } from '@/contract/players';
+import { asUsualPlayer, confirmationBlock, usualPlayers } from '@/contract/players';
 import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { type Change, commandOf, itemOf, runsOf } from './changes';
@@ -31,14 +32,27 @@ export function contextOf(view: View, command: Command, now: number): CommandCon
     now,
     round,
     course: view.courses[courseId],
-    group: view.groups[round ? (round.groupId ?? '') : groupId],
+    group: view.groups[round?.groupId ?? groupId],
     entries: view.entries[roundId] ?? NO_ENTRIES,
   };
 }
 
+/** The rounds that a change of profile, or one made to a group itself, reaches. */
+function roundsReached(view: View, { profile, group }: Effects, targetId: string): Round[] {
+  if (profile)
+    return roundsFollowing(
+      [asUsualPlayer(view.profile)],
+      [asUsualPlayer(profile)],
+      Object.values(view.rounds),
+    );
+  if (group?.id !== targetId || !view.groups[targetId]) return [];
+  const rounds = Object.values(view.rounds).filter(({ groupId }) => groupId === targetId);
+  return roundsFollowing(usualPlayers(view.groups[targetId]), usualPlayers(group), rounds);
+}
+
 function withEffects(view: View, effects: Effects, targetId: string): View {
   const { profile, course, group, round, newEntries, deletedRoundId } = effects;
-  let next = { ...view };
+  let next = { ...view, rounds: including(view.rounds, roundsReached(view, effects, targetId)) };
   if (profile) {
     const groups = Object.values(view.groups).map((each) => withProfileChange(each, view.profile, profile));
     next = { ...next, profile, groups: byId(groups) };
