@@ -1,5 +1,6 @@
 import { mdiAccountCircle, mdiCloudSyncOutline, mdiLockOutline } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
+import { DownloadDataRow } from '@/components/account/DownloadDataRow';
 import { LeaveAccount } from '@/components/account/LeaveAccount';
 import { NameAndIndexSheet } from '@/components/account/NameAndIndexSheet';
 import { PasswordSheet } from '@/components/account/PasswordSheet';
@@ -41,6 +42,7 @@ export function SettingsScreen({ navigation }: ScreenProps<'Settings'>): ReactEl
           subtitle="What this phone has still to send"
           onPress={() => navigation.navigate('Sync')}
         />
+        <DownloadDataRow />
       </Card>
       <PhoneSettings />
       <ServerRow />

@@ -6,6 +6,7 @@ import { IndexCard } from '@/components/stats/IndexCard';
 import { PersonalRecords } from '@/components/stats/PersonalRecords';
 import { Trends } from '@/components/stats/Trends';
 import { playedRounds } from '@/contract/history';
+import { seasonEarnings } from '@/contract/season';
 import { playerStats, ROUNDS_FOR_INDEX } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
@@ -15,10 +16,11 @@ import { useViewInFront } from '@/hooks/useViewInFront';
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement {
   const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView(({ profile }) => profile.id);
-  const stats = useMemo(
-    () => playerStats(playedRounds(Object.values(rounds), profileId)),
-    [rounds, profileId],
-  );
+  const groups = useView((view) => view.groups);
+  const stats = useMemo(() => {
+    const all = Object.values(rounds);
+    return playerStats(playedRounds(all, profileId), seasonEarnings(Object.values(groups), all, profileId));
+  }, [rounds, groups, profileId]);
   return (
     <Page
       title="Stats"

@@ -1,6 +1,13 @@
 import { noSuchRound, visibleRound } from '@/contract/access';
 import type { Effects, CommandContext } from '@/contract/apply/types';
-import { applyCommand, type Command, commandRules, isCreate, recordsNamed } from '@/contract/commands';
+import {
+  applyCommand,
+  type Command,
+  commandRules,
+  isCreate,
+  keysToLookUp,
+  recordsNamed,
+} from '@/contract/commands';
 import { isSame } from '@/contract/isSame';
 import { usualPlayers } from '@/contract/players';
 import type { Context } from '../context';
@@ -8,6 +15,7 @@ import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { journalled } from '../journal/journal';
 import { loadCourse, notePlayed, saveCourse } from '../store/courses';
+import { roundsBehindIndexes } from '../store/groupRounds';
 import { saveGroup } from '../store/groups';
 import { saveRoundChange } from '../store/playerUpdates';
 import {
@@ -99,7 +107,10 @@ async function applyGiven(
   if (course && !records.course) await saveCourse(db, course);
 
   const actor = target === 'profile' ? await loadProfile(db, targetId) : given.actor;
+  const isAdmin = records.group?.adminIds.includes(actor.id);
+  const history = await roundsBehindIndexes(db, records.group, isAdmin ? keysToLookUp(command, records) : []);
   const before = {
+    history: () => history,
     actor,
     now,
     ...records,

@@ -1,4 +1,4 @@
-import { groupSeasonRace } from '@/contract/history';
+import { groupSeason } from '@/contract/season';
 import { playersOf } from '@/contract/players';
 import { startTestServer } from '../testing/server';
 import { DEMO_PASSWORD } from './league';
@@ -19,7 +19,7 @@ test.each(['2027-01-04T12:00:00Z', '2027-08-21T03:00:00Z'])('the demo league is 
     expect(Date.parse(round.endedAt)).toBeLessThan(today);
     for (const { net } of round.result.rows) expect(Math.abs(net - 73)).toBeLessThan(15);
   }
-  expect(groupSeasonRace(await admin.read(`/groups/${demo.groupId}`), rounds)).toHaveLength(12);
+  expect(groupSeason(await admin.read(`/groups/${demo.groupId}`), rounds).rows).toHaveLength(12);
 
   const live = await admin.read(`/rounds/${demo.liveRoundId}/leaderboard`);
   expect(new Set(live.rows.map((row) => row.thru))).toEqual(new Set([10, 11, 12]));

@@ -12,6 +12,7 @@ import {
   signInSchema,
 } from '@/contract/schemas/account';
 import { parseOrRefuse } from '@/contract/schemas/parse';
+import { seasonEarnings } from '@/contract/season';
 import { playerStats } from '@/golf/stats';
 import { signInWithApple } from '../auth/apple';
 import { changePassword, register, signIn } from '../auth/passwords';
@@ -20,6 +21,7 @@ import { mailResetLink, resetPassword } from '../auth/resets';
 import { endOtherSessions, endSession, type Session } from '../auth/sessions';
 import { deleteAccount } from '../changes/account';
 import type { Context } from '../context';
+import { groupsOf } from '../store/groups';
 import { roundsLeftBy, roundsVisibleTo } from '../store/roundLists';
 import { loadProfile } from '../store/users';
 import * as replies from './replies';
@@ -30,6 +32,14 @@ async function deleteOwnAccount(context: Context, request: FastifyRequest, sessi
   await confirmOwner(context, session, proof, request);
   if ('identityToken' in proof) await context.apple?.revoke(proof);
   await deleteAccount(context, session.userId);
+}
+
+async function ownStats({ db }: Context, _request: FastifyRequest, { userId }: Session): Promise<object> {
+  const rounds = await roundsVisibleTo(db, userId);
+  return playerStats(
+    playedRounds([...rounds, ...(await roundsLeftBy(db, userId))], userId),
+    seasonEarnings(await groupsOf(db, userId), rounds, userId),
+  );
 }
 
 export const accountRoutes: Route[] = [
@@ -122,10 +132,7 @@ export const accountRoutes: Route[] = [
     path: '/me/stats',
     summary: 'Your estimated index, records and trends',
     reply: replies.stats,
-    handle: async ({ db }, _request, { userId }) =>
-      playerStats(
-        playedRounds([...(await roundsVisibleTo(db, userId)), ...(await roundsLeftBy(db, userId))], userId),
-      ),
+    handle: ownStats,
   },
   {
     method: 'GET',

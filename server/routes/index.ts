@@ -4,7 +4,9 @@ import { accountRoutes } from './account';
 import { commandRoutes } from './commands';
 import { courseRoutes } from './courses';
 import { groupRoutes } from './groups';
+import { leagueRoutes } from './league';
 import { linkRoutes } from './links';
+import { ownDataRoute } from './ownData';
 import { roundRoutes } from './rounds';
 import type { Route } from './route';
 import { syncRoutes } from './sync';
@@ -36,8 +38,10 @@ export const routes: Route[] = [
   },
   ...syncRoutes,
   ...accountRoutes,
+  ownDataRoute,
   ...courseRoutes,
   ...groupRoutes,
+  ...leagueRoutes,
   ...roundRoutes,
   ...linkRoutes,
   ...tripRoutes,

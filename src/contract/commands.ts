@@ -1,10 +1,11 @@
 import type { GenericSchema, InferInput } from 'valibot';
+import { answerRound, substitute } from './apply/attendance';
 import type { CommandRule, RecordIds } from './apply/command';
 import { confirmHandicaps } from './apply/confirmations';
 import { addTee, createCourse, deleteCourse, deleteTee, editCourse, editTee } from './apply/courses';
 import { enterScores } from './apply/entries';
 import { createGroup } from './apply/founding';
-import { editGroup, saveGuests } from './apply/groups';
+import { editGroup, fixIndex, saveGuests } from './apply/groups';
 import { addAdmin, letBack, removeAdmin, removePlayer } from './apply/members';
 import { markOut, setStartHole } from './apply/onCourse';
 import { finishCard } from './apply/openCards';
@@ -14,6 +15,7 @@ import { addPlayers, createRound, deleteRound, editRound } from './apply/roundSe
 import { endRound, reopenRound, revertRound, startRound, voidRound } from './apply/roundState';
 import { createTrip, deleteTrip, editTrip } from './apply/trips';
 import type { CommandContext, Effects } from './apply/types';
+import { keyToday, refNamed } from './players';
 import { Refusal } from './refusal';
 import { parseOrRefuse } from './schemas/parse';
 
@@ -28,6 +30,7 @@ export const commandRules = {
   deleteTee,
   createGroup,
   editGroup,
+  fixIndex,
   saveGuests,
   addAdmin,
   removeAdmin,
@@ -39,6 +42,8 @@ export const commandRules = {
   createRound,
   editRound,
   addPlayers,
+  answerRound,
+  substitute,
   deleteRound,
   confirmHandicaps,
   startRound,
@@ -73,6 +78,16 @@ export function isCreate(type: CommandType): boolean {
 export function recordsNamed({ type, targetId, body }: Command): RecordIds {
   const { target, names } = ruleOf(type);
   return { ...names?.(body), ...(target !== 'profile' && { [`${target}Id`]: targetId }) };
+}
+
+/** The people whom a command brings into a round with no index given, so that the group's is looked up. */
+export function keysToLookUp(
+  { type, body }: Command,
+  { group, round }: Pick<CommandContext, 'group' | 'round'>,
+): string[] {
+  return (ruleOf(type).lists?.(body) ?? [])
+    .filter(({ playerKey, indexUsed }) => indexUsed === undefined && !(round && refNamed(round, playerKey)))
+    .map(({ playerKey }) => keyToday(group)(playerKey));
 }
 
 /** Checks a body and gives it back clean, with its defaults filled in. */

@@ -1,8 +1,7 @@
 import { holesOf, playedCardOf } from '@/golf/contest';
-import { type PlayedRound, seasonPoints, seasonRace, type SeasonRow } from '@/golf/stats';
-import { oldestFirst } from '@/golf/stats/playedRound';
-import { ownRef, personKey, playersOf } from './players';
-import type { Group, Round } from './records';
+import type { PlayedRound } from '@/golf/stats';
+import { ownRef } from './players';
+import type { Round } from './records';
 
 /** A user's part in each completed round that they played: the input of `playerStats`. */
 export function playedRounds(rounds: readonly Round[], profileId: string): PlayedRound[] {
@@ -22,29 +21,6 @@ export function playedRounds(rounds: readonly Round[], profileId: string): Playe
       gross: row.gross,
       net: row.net,
       scoredEveryHole: isWhole && !pickedUp?.[row.playerKey]?.length,
-      seasonPoints: round.groupId === null ? null : seasonPoints(result.rows, row.rank),
     };
   });
-}
-
-/** The race of the group's season year, from any rounds. Rows go by `personKey`, and by today's names. */
-export function groupSeasonRace(group: Group, rounds: readonly Round[]): SeasonRow[] {
-  const names = new Map(group.players.map(({ playerKey, name }) => [playerKey, name]));
-  const season = rounds.filter(
-    (round) =>
-      round.groupId === group.id &&
-      round.result &&
-      !round.void &&
-      new Date(round.teeTime).getFullYear() === group.seasonYear,
-  );
-  return seasonRace(
-    oldestFirst(season).map((round) => {
-      const ranks = new Map(round.result?.rows.map(({ playerKey, rank }) => [playerKey, rank]));
-      return playersOf(round).map((ref) => ({
-        playerKey: personKey(ref),
-        name: names.get(personKey(ref)) ?? ref.name,
-        rank: ranks.get(ref.playerKey) ?? null,
-      }));
-    }),
-  );
 }

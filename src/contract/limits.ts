@@ -29,5 +29,7 @@ export const LIMITS = {
   maxPassword: 200,
   housePoints: 100,
   teeIntervalMinutes: 60,
+  handicapCards: 40,
+  bestRounds: 999,
   forecastDays: 10,
 } as const;

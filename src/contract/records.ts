@@ -1,7 +1,9 @@
 import type { Contest } from '@/golf/contest';
 import type { TripRules } from '@/golf/trip/types';
+import type { HandicapRules } from '@/golf/league/groupIndex';
+import type { SeasonRules } from '@/golf/stats/seasonRace';
 import type * as golf from '@/golf/types';
-import type { RoundSettings } from './schemas/round';
+import type { PointsTo, RoundSettings } from './schemas/round';
 
 export interface Profile {
   id: string;
@@ -17,6 +19,8 @@ export interface UsualPlayer {
   name: string;
   /** The latest known: from the player's profile, or as an admin last set it. */
   handicapIndex: number | null;
+  /** An admin's figure, which stands in for the group's own index until it is lifted. */
+  fixedIndex?: number;
   /** The tees that they last played from, where these were not the round's. */
   teeName?: string;
 }
@@ -59,6 +63,9 @@ export interface Group {
   /** Those of its latest round that had any. */
   awards?: golf.Award[];
   trips?: Trip[];
+  /** Set while it keeps its own handicaps, and null once an admin has turned them down. */
+  handicaps?: HandicapRules | null;
+  season?: SeasonRules | null;
 }
 
 /** Unrated tees have no rating or slope. Tees with no pars or stroke indexes of their own have the course's. */
@@ -101,6 +108,16 @@ export interface PlayerRef extends golf.Golfer {
   addedBy?: string;
   /** Further keys that they answer to, as when two admins each added them. */
   otherKeys?: string[];
+  /** The group's own index for them, if it had one when they were listed. */
+  groupIndex?: number;
+  /** Whose place they have, and whose season their points go to. */
+  substitute?: { forKey: string; pointsTo: PointsTo };
+}
+
+/** In or Out. */
+export interface Answer {
+  playing: boolean;
+  at: string;
 }
 
 export interface Foursome extends golf.Foursome<PlayerRef> {
@@ -137,6 +154,10 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   endedAt: string | null;
   /** The final cards of a round that was reopened, since phones may have let its entries go. */
   reopenedWith?: golf.Scores;
+  /** By person, of those who were not in the draw. */
+  answers?: Record<string, Answer>;
+  /** The foursomes by person, before anyone left them for being out. The next round starts from these. */
+  firstDraw?: string[][];
 }
 
 interface EntryStamp {

@@ -1,5 +1,5 @@
 import { roundedQuotient, sum } from './numbers';
-import { type Card, type Golfer, MAX_STROKES } from './types';
+import { type Card, type Golfer, MAX_STROKES, type Rating } from './types';
 
 export const MIN_INDEX = -10;
 export const MAX_INDEX = 54;
@@ -66,6 +66,16 @@ export const courseHandicapOf = ({ indexUsed, courseHandicap }: Handicap, card: 
 
 export const playingHandicap = (player: Handicap, card: Card, allowancePct: number): number =>
   withAllowance([courseHandicapOf(player, card)], allowancePct);
+
+export const differential = (gross: number, { rating, slope }: Rating): number =>
+  (STANDARD_SLOPE / slope) * (gross - rating);
+
+/** A mean of differentials, to a tenth and kept in range. */
+export function indexFrom(exact: number): number {
+  // Whole billionths shed the error of decimal fractions, so that an exact half rounds up.
+  const tenths = roundedQuotient(Math.round(exact * 1e9), 1e8);
+  return Math.max(MIN_INDEX, Math.min(MAX_INDEX, tenths / 10));
+}
 
 /** Negative where a plus player gives a stroke back, which starts at the highest stroke index. */
 export const strokesReceived = (handicap: number, strokeIndex: number, holes: number): number =>

@@ -4,6 +4,10 @@ export const MAX_STROKES = 15;
 export const NINES = ['front', 'back'] as const;
 export type Nine = (typeof NINES)[number];
 
+/** Who is drawn together: those who have played together least, the players who have met least, or the pairs who have. */
+export const ROTATIONS = ['company', 'opponents', 'pairs'] as const;
+export type Rotation = (typeof ROTATIONS)[number];
+
 export interface Rating {
   rating: number;
   slope: number;

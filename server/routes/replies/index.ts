@@ -2,6 +2,7 @@
 export * from './courses';
 export * from './entries';
 export * from './games';
+export * from './league';
 export * from './people';
 export * from './rounds';
 export { nothing } from './shape';

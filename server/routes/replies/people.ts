@@ -1,6 +1,8 @@
 import * as v from 'valibot';
 import type { Claim, Group, Profile, UsualPlayer } from '@/contract/records';
 import type { PasswordHelp } from '@/contract/schemas/account';
+import type { HandicapRules } from '@/golf/league/groupIndex';
+import { SEASON_POINTS, type SeasonRules } from '@/golf/stats';
 import type { SignedIn } from '../../auth/sessions';
 import { award } from './games';
 import { trip } from './trips';
@@ -27,6 +29,7 @@ export const usualPlayer = shapeOf<UsualPlayer>()({
   kind: playerKind,
   name: text,
   handicapIndex: numberOrNull,
+  fixedIndex: v.optional(number),
   teeName: v.optional(text),
 });
 
@@ -51,4 +54,6 @@ export const group = shapeOf<Group>()({
   merges: v.optional(v.record(text, text)),
   awards: v.optional(v.array(award)),
   trips: v.optional(v.array(trip)),
+  handicaps: v.nullish(shapeOf<HandicapRules>()({ best: number, of: number, minRounds: number })),
+  season: v.nullish(shapeOf<SeasonRules>()({ points: v.picklist(SEASON_POINTS), bestOf: numberOrNull })),
 });

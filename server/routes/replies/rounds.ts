@@ -1,8 +1,8 @@
 import * as v from 'valibot';
-import type { Foursome, Leaver, PlayerRef, Round } from '@/contract/records';
+import type { Answer, Foursome, Leaver, PlayerRef, Round } from '@/contract/records';
 import type { TeeCard } from '@/golf/contest';
 import type { LeaderboardRow } from '@/golf/leaderboard';
-import { type HouseRules, NINES } from '@/golf/types';
+import { type HouseRules, NINES, ROTATIONS } from '@/golf/types';
 import { card } from './courses';
 import { award, game, result, resultRow, scores, skinsLeft } from './games';
 import { playerKind } from './people';
@@ -26,6 +26,8 @@ export const playerRef = shapeOf<PlayerRef>()({
   markedAt: v.optional(moment),
   addedBy: v.optional(text),
   otherKeys: v.optional(texts),
+  groupIndex: v.optional(number),
+  substitute: v.optional(v.object({ forKey: text, pointsTo: v.picklist(['regular', 'substitute']) })),
 });
 
 export const foursome = shapeOf<Foursome>()({
@@ -68,6 +70,9 @@ export const round = shapeOf<Round>()({
   void: v.boolean(),
   result: v.nullable(result),
   reopenedWith: v.optional(scores),
+  rotation: v.nullable(v.picklist(ROTATIONS)),
+  answers: v.optional(v.record(text, shapeOf<Answer>()({ playing: v.boolean(), at: moment }))),
+  firstDraw: v.optional(v.array(texts)),
 });
 
 const standing = shapeOf<Omit<LeaderboardRow, 'card' | 'holeStrokes' | 'holeNets' | 'holePoints'>>()({

@@ -19,7 +19,6 @@ export const playedRound = shapeOf<PlayedRound>()({
   gross: number,
   net: number,
   scoredEveryHole: v.boolean(),
-  seasonPoints: numberOrNull,
 });
 
 const records = shapeOf<Records>()({ bestGross: v.nullable(playedRound), bestNet: v.nullable(playedRound) });
@@ -27,7 +26,7 @@ const records = shapeOf<Records>()({ bestGross: v.nullable(playedRound), bestNet
 const step = shapeOf<SeasonStep>()({
   roundId: text,
   teeTime: moment,
-  netToPar: number,
+  netToPar: numberOrNull,
   points: number,
   total: number,
 });

@@ -2,14 +2,13 @@ import { mdiTrophyOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { CardList, Chips, Heading, Message, Notice, Text } from '@/components/common';
-import { groupSeasonRace } from '@/contract/history';
+import { groupSeason, seasonsOf } from '@/contract/season';
 import type { Group, Round } from '@/contract/records';
 import { formatPoints, formatRank } from '@/golf/notation';
 import type { SeasonRow } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
-import { seasonsOf } from '@/presenters/agenda/agenda';
 import { space, useAppTheme } from '@/theme';
 
 function RaceRow({ row }: { row: SeasonRow }): ReactElement {
@@ -18,7 +17,7 @@ function RaceRow({ row }: { row: SeasonRow }): ReactElement {
   const name = isMe ? 'You' : row.name;
   const rank = formatRank(row.rank, row.tied);
   const points = formatPoints(row.points);
-  const record = `${counted(row.rounds, 'round')} · ${counted(row.wins, 'win')}`;
+  const record = `${counted(row.played, 'round')} · ${counted(row.wins, 'win')}`;
   return (
     <View
       accessible
@@ -49,7 +48,7 @@ interface Props {
 export function SeasonRace({ group, played, isAdmin }: Props): ReactElement {
   const submit = useSubmit();
   const [year, setYear] = useState(group.seasonYear);
-  const rows = useMemo(() => groupSeasonRace({ ...group, seasonYear: year }, played), [group, year, played]);
+  const rows = useMemo(() => groupSeason(group, played, year).rows, [group, year, played]);
   const options = seasonsOf(group, played).map((value) => ({ value, label: String(value) }));
   const thisYear = new Date().getFullYear();
 

@@ -12,7 +12,7 @@ const toParText = (toPar: number): string => formatToPar(Math.round(toPar * 10) 
 export function Trends({ stats: { trajectory, months } }: { stats: PlayerStats }): ReactElement {
   const year = new Date(trajectory[0].teeTime).getFullYear();
   // Someone who only plays outside groups earns no points, so their season is told by their scores.
-  const inRace = trajectory.some(({ points }) => points > 0);
+  const inRace = trajectory.some(({ points, netToPar }) => points !== 0 || netToPar === null);
   return (
     <>
       <Chart
@@ -20,7 +20,7 @@ export function Trends({ stats: { trajectory, months } }: { stats: PlayerStats }
         measure={inRace ? `Your season points through ${year}.` : `Each net score of ${year} ${NET_TO_PAR}`}
         points={trajectory.map(({ teeTime, total, netToPar }) => ({
           label: format(teeTime, 'd MMM'),
-          value: inRace ? total : netToPar,
+          value: inRace ? total : netToPar!,
         }))}
         formatValue={inRace ? formatPoints : toParText}
       />

@@ -1,4 +1,5 @@
 import type { GenericSchema, InferOutput } from 'valibot';
+import type { PlayerRefInput } from '../schemas/round';
 import type { CommandContext, Effects } from './types';
 
 export type TargetKind = 'profile' | 'course' | 'group' | 'round';
@@ -26,6 +27,8 @@ export interface CommandRule<Schema extends GenericSchema, Context extends Comma
   /** A phone sends it only after all that was queued before it. */
   waitsForAll?: true;
   readsEntries?: true;
+  /** The players that it may bring into a round. */
+  lists?: (body: InferOutput<Schema>) => PlayerRefInput[];
   apply: (context: Context, body: InferOutput<Schema>) => Effects;
 }
 

@@ -11,9 +11,10 @@ import { type RoundContext, roundViewer } from './who';
 
 type Confirmation = InferOutput<typeof confirmationsSchema>['entries'][number];
 
-function byAdmin(ref: PlayerRef, { seen = {}, ...figures }: Confirmation): PlayerRef {
+function byAdmin(ref: PlayerRef, { seen = {}, groupIndex, ...figures }: Confirmation): PlayerRef {
   const isEdit = !isListedAs({ ...ref, ...seen }, figures);
-  return isEdit || isListedAs(ref, seen) ? confirmedByAdmin(ref, figures) : ref;
+  if (!isEdit && !isListedAs(ref, seen)) return ref;
+  return { ...confirmedByAdmin(ref, figures), ...(groupIndex !== undefined && { groupIndex }) };
 }
 
 function byPlayer(

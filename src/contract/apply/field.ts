@@ -1,3 +1,4 @@
+import { groupIndexes } from '../groupHandicaps';
 import { LIMITS } from '../limits';
 import { asUsualPlayer, FORMER_PLAYER, guestRef, keysIn, keyToday, playersOf } from '../players';
 import type { Foursome, PlayerRef, Round } from '../records';
@@ -46,9 +47,10 @@ function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext):
 
 /** What the input leaves out stays as it was. A handicap that an admin changes is confirmed. */
 function refFrom(input: PlayerRefInput, known: PlayerRef | undefined, context: CommandContext): PlayerRef {
-  const { courseHandicap = null } = input;
+  const { courseHandicap = null, groupIndex } = input;
   const listed = known ?? {
     ...newRef(input, context),
+    ...(groupIndex !== undefined && { groupIndex }),
     ...(context.round && { addedBy: context.actor.id }),
     ...(courseHandicap !== null && { courseHandicap }),
   };
@@ -70,6 +72,13 @@ export function foursomesFrom(
   if (inputs.length > LIMITS.playersPerRound) throw new Refusal('too_large', TOO_MANY_PLAYERS);
   const { foursomes = [] } = context.round ?? {};
   const known = new Map(playersOf({ foursomes }).map((ref) => [ref.playerKey, ref]));
+  const isToLookUp = ({ playerKey, indexUsed }: PlayerRefInput): boolean =>
+    indexUsed === undefined && !known.has(playerKey);
+  const indexes = groupIndexes(context.group, (inputs.some(isToLookUp) && context.history?.()) || []);
+  function listed(input: PlayerRefInput): PlayerRefInput {
+    const groupIndex = indexes.get(keyToday(context.group)(input.playerKey));
+    return isToLookUp(input) ? { ...input, indexUsed: groupIndex, groupIndex } : input;
+  }
   return draw.map(({ id, playerRefs, ...given }) => {
     const before = foursomes.find((each) => each.id === id);
     const startHole = startAmong(holes, given.startHole);
@@ -78,7 +87,7 @@ export function foursomesFrom(
       id,
       startHole,
       ...(startSetAt && { startSetAt }),
-      playerRefs: playerRefs.map((input) => refFrom(input, known.get(input.playerKey), context)),
+      playerRefs: playerRefs.map((input) => refFrom(listed(input), known.get(input.playerKey), context)),
     };
   });
 }

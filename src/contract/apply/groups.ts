@@ -5,6 +5,7 @@ import { asUsualPlayer, keyToday } from '../players';
 import type { Group, Profile, UsualPlayer } from '../records';
 import { Refusal } from '../refusal';
 import { groupDetailsSchema, guestListSchema } from '../schemas/group';
+import { fixedIndexSchema } from '../schemas/league';
 import { command } from './command';
 import { groupAdmin } from './who';
 
@@ -55,9 +56,26 @@ export const editGroup = command({
   path: '/groups/:id',
   schema: groupDetailsSchema,
   who: groupAdmin,
-  apply: ({ group }, { name = group.name, seasonYear = group.seasonYear }) => ({
-    group: { ...group, name, seasonYear },
+  apply: ({ group }, changes) => ({
+    group: {
+      ...group,
+      ...Object.fromEntries(Object.entries(changes).filter(([, value]) => value !== undefined)),
+    },
   }),
+});
+
+export const fixIndex = command({
+  label: 'Override an index',
+  target: 'group',
+  path: '/groups/:id/handicaps',
+  schema: fixedIndexSchema,
+  who: groupAdmin,
+  apply({ group }, { playerKey, index }) {
+    const known = group.players.find((player) => player.playerKey === keyToday(group)(playerKey));
+    if (!known) throw new Refusal('invalid', 'That player is not in this group.');
+    const { fixedIndex, ...player } = known;
+    return { group: withPlayers(group, [index === null ? player : { ...player, fixedIndex: index }]) };
+  },
 });
 
 export const saveGuests = command({

@@ -7,7 +7,7 @@ import type { RoundContext } from './who';
 
 type Drawn = Pick<RoundDetails, 'foursomes'>;
 
-const refsIn = (drawn?: Drawn): PlayerRefInput[] =>
+export const refsIn = (drawn?: Drawn): PlayerRefInput[] =>
   drawn?.foursomes.flatMap(({ playerRefs }) => playerRefs) ?? [];
 
 const comparable = (name: string): string => foldText(name) || name;

@@ -17,7 +17,8 @@ function learnt(
   const hasNewTees = ref.teeId !== was?.teeId || (!was && couldHaveUsual);
   return {
     ...usual,
-    ...(hasNewIndex && { handicapIndex: ref.indexUsed }),
+    // The listed index must outlast the group's own, which may lapse or be turned off.
+    ...(hasNewIndex && ref.groupIndex === undefined && { handicapIndex: ref.indexUsed }),
     ...(hasNewTees && { teeName: ownTees?.teeName }),
   };
 }

@@ -1,6 +1,7 @@
 import { holesOf, usesHouseRules, usesPicks } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import { administeredGroup, administeredRound } from '../access';
+import { withAbsences } from '../attendance';
 import { scoresOf } from '../cells';
 import { playersOf, withRefs } from '../players';
 import type { Round } from '../records';
@@ -10,7 +11,7 @@ import { roundToCreateSchema } from '../schemas/pastCards';
 import { UNPLAYED } from '../unplayed';
 import { command } from './command';
 import { foursomesFrom, pastFoursomesAfter } from './field';
-import { withLatecomersMatched } from './latecomers';
+import { refsIn, withLatecomersMatched } from './latecomers';
 import { satOutAfterMark } from './onCourse';
 import { withPastCards } from './pastCards';
 import { detailsAfter, detailsIn, withArrivals } from './rebase';
@@ -53,14 +54,14 @@ function withLatecomers(round: Round, before: Round, scores: Scores): Round {
   });
 }
 
-function rearranged(context: RoundContext, details: RoundDetails, refreshCard?: boolean): Effects {
+export function rearranged(context: RoundContext, details: RoundDetails, refreshCard?: boolean): Effects {
   const { round: before, group, entries, now } = context;
   const scores = scoresOf(before, entries);
   const changed = arranged(context, before, details, refreshCard);
   checkScoresKept(before, changed, scores);
   checkRound(changed);
   const round = {
-    ...withLatecomers(changed, before, scores),
+    ...withAbsences(before, withLatecomers(changed, before, scores), group),
     pastFoursomes: pastFoursomesAfter(before, changed),
   };
   return { round: settled(before, round, scores, now), group: remembering(group, before, round) };
@@ -73,6 +74,7 @@ export const createRound = command({
   schema: roundToCreateSchema,
   who: anyone,
   names: ({ courseId, groupId }) => ({ courseId, groupId: groupId ?? undefined }),
+  lists: refsIn,
   apply(context, { id, groupId, cards, ...details }) {
     const { actor, group, round: existing } = context;
     // Two admins who bring the same past scores mean the same round.
@@ -98,6 +100,7 @@ export const editRound = command({
   who: roundAdmin,
   names: ({ courseId }) => ({ courseId }),
   readsEntries: true,
+  lists: refsIn,
   apply(found, given) {
     const [context, edit] = withLatecomersMatched(found, given);
     return rearranged(context, detailsAfter(edit, context.round), edit.refreshCard);
@@ -111,6 +114,7 @@ export const addPlayers = command({
   schema: arrivalsSchema,
   who: roundAdmin,
   readsEntries: true,
+  lists: refsIn,
   apply(found, given) {
     const [context, arrivals] = withLatecomersMatched(found, given);
     const details = detailsIn(context.round);

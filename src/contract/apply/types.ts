@@ -10,6 +10,8 @@ export interface CommandContext {
   group?: Group;
   round?: Round;
   entries: Entry[];
+  /** Any rounds, among them all that the group's indexes of `keysToLookUp` rest on. */
+  history?: () => readonly Round[];
 }
 
 /** The records that a command changed, and nothing else. */

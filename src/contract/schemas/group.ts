@@ -1,6 +1,7 @@
 import * as v from 'valibot';
 import { LIMITS } from '../limits';
 import { handicapIndex, line, uuid, wholeNumber } from './fields';
+import { handicapRulesSchema, seasonRulesSchema } from './league';
 
 const groupName = line('a name for the group', LIMITS.name);
 
@@ -21,6 +22,8 @@ export const newGroupSchema = v.object({
 export const groupDetailsSchema = v.object({
   name: v.optional(groupName),
   seasonYear: v.optional(wholeNumber('The season', 1900, 2999)),
+  handicaps: v.nullish(handicapRulesSchema),
+  season: v.nullish(seasonRulesSchema),
 });
 
 export const guestListSchema = v.object({ guests });

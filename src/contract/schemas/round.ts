@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { FOURSOME_SIZE, NINES } from '@/golf/types';
+import { FOURSOME_SIZE, NINES, ROTATIONS } from '@/golf/types';
 import { LIMITS } from '../limits';
 import { courseHandicap, handicapIndex, holeNumber, line, time, uuid, wholeNumber } from './fields';
 import { awardsSchema, gameSchema, houseRulesSchema, sideGamesSchema } from './game';
@@ -16,7 +16,10 @@ const handicapSchema = v.object({
 /** What an admin sets for each player. */
 export const playerSettingsSchema = v.object({ ...handicapSchema.entries, teeId: v.nullish(uuid) });
 
-const refBasics = { playerKey: uuid, ...playerSettingsSchema.entries };
+/** Says that the index given is the group's own. */
+const groupIndex = v.optional(v.unwrap(handicapIndex));
+
+const refBasics = { playerKey: uuid, groupIndex, ...playerSettingsSchema.entries };
 
 const playerRefSchema = v.variant('kind', [
   v.object({ kind: v.literal('member'), ...refBasics, profileId: uuid }),
@@ -50,6 +53,7 @@ export const roundSettingsSchema = v.object({
   sideGames: v.nullish(sideGamesSchema, []),
   houseRules: v.nullish(houseRulesSchema, null),
   awards: v.nullish(awardsSchema, []),
+  rotation: v.nullish(v.picklist(ROTATIONS, '“rotation” is "company", "opponents", "pairs" or null.'), null),
 });
 
 export const SETTINGS = Object.keys(roundSettingsSchema.entries) as (keyof RoundSettings)[];
@@ -76,7 +80,7 @@ export const newRoundSchema = v.object({
 
 /** A client that does not know of these must not wipe them, so an edit that leaves one out keeps it. */
 const keptUnlessGiven = v.partial(
-  v.pick(roundSettingsSchema, ['nine', 'options', 'stake', 'sideGames', 'awards']),
+  v.pick(roundSettingsSchema, ['nine', 'options', 'stake', 'sideGames', 'awards', 'rotation']),
 );
 
 export const roundEditSchema = v.object({
@@ -91,8 +95,19 @@ export const roundEditSchema = v.object({
 export const confirmationsSchema = v.object({
   entries: v.pipe(
     // `seen` is the figure that was on screen.
-    v.array(v.object({ playerKey: uuid, ...handicapSchema.entries, seen: v.optional(handicapSchema) })),
+    v.array(
+      v.object({ playerKey: uuid, ...handicapSchema.entries, groupIndex, seen: v.optional(handicapSchema) }),
+    ),
     v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS),
+  ),
+});
+
+export const substitutionSchema = v.object({
+  playerKey: uuid,
+  substitute: playerRefSchema,
+  pointsTo: v.optional(
+    v.picklist(['regular', 'substitute'], '“pointsTo” is "regular" or "substitute".'),
+    'regular',
   ),
 });
 
@@ -126,4 +141,5 @@ export type PlayerSettings = v.InferOutput<typeof playerSettingsSchema>;
 export type RoundDetails = v.InferOutput<typeof roundDetailsSchema>;
 export type RoundDetailsInput = v.InferInput<typeof roundDetailsSchema>;
 export type RoundEdit = v.InferOutput<typeof roundEditSchema>;
+export type PointsTo = v.InferOutput<typeof substitutionSchema>['pointsTo'];
 export type PlayerRefInput = v.InferOutput<typeof playerRefSchema>;

@@ -2,15 +2,12 @@ import { type GameChoice, rulesOf } from '../formats';
 import { matchesOf, pairsOf } from '../formats/sides';
 import { oneTo, sum } from '../numbers';
 import { seededRandom } from '../seededRandom';
+import { type Rotation, ROTATIONS } from '../types';
 import type { DrawPlayer } from './fill';
 import { nextFixtures } from './fixtures';
 import { familiarity, shuffleFoursomes } from './mix';
 import { cutInto } from './sizes';
 import { scorerCost, swappedToCheapest } from './swaps';
-
-/** Who is drawn together: those who have played together least, the players who have met least, or the pairs who have. */
-export const ROTATIONS = ['company', 'opponents', 'pairs'] as const;
-export type Rotation = (typeof ROTATIONS)[number];
 
 /** An earlier round: its game, and its foursomes as keys in tee order. */
 export interface EarlierDraw extends GameChoice {

@@ -1,5 +1,5 @@
-import { MAX_INDEX, STANDARD_SLOPE } from '../handicap';
-import { mean, roundedQuotient } from '../numbers';
+import { differential, indexFrom } from '../handicap';
+import { mean } from '../numbers';
 import { oldestFirst, type PlayedRound } from './playedRound';
 
 export const ROUNDS_FOR_INDEX = 3;
@@ -28,11 +28,9 @@ export const countsForIndex = (round: ScoredRound): boolean =>
 export function estimatedIndex(rounds: readonly ScoredRound[]): number | null {
   const differentials = oldestFirst(rounds.filter(countsForIndex))
     .slice(-ROUNDS_KEPT)
-    .map(({ card, gross }) => (STANDARD_SLOPE / card.slope) * (gross - card.rating))
+    .map(({ card, gross }) => differential(gross, card))
     .sort((a, b) => a - b);
   const step = SCALE.find(({ from }) => differentials.length >= from);
   if (!step) return null;
-  // Whole billionths shed the error of decimal fractions, so that an exact half rounds up.
-  const billionths = Math.round((mean(differentials.slice(0, step.best)) + step.adjustment) * 1e9);
-  return Math.min(MAX_INDEX, roundedQuotient(billionths, 1e8) / 10);
+  return indexFrom(mean(differentials.slice(0, step.best)) + step.adjustment);
 }

@@ -13,8 +13,6 @@ export interface PlayedRound {
   net: number;
   /** The player holed their own ball on every hole. */
   scoredEveryHole: boolean;
-  /** Null outside a group. */
-  seasonPoints: number | null;
 }
 
 export const oldestFirst = <Round extends { teeTime: string }>(rounds: readonly Round[]): Round[] =>

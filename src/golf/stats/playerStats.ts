@@ -3,12 +3,16 @@ import { mean } from '../numbers';
 import { countsForIndex, estimatedIndex } from './estimatedIndex';
 import { oldestFirst, type PlayedRound } from './playedRound';
 
-export interface SeasonStep {
+/** What one round adds to a season's total. */
+export interface Earned {
   roundId: string;
   teeTime: string;
-  /** Against par, for 18 holes. */
-  netToPar: number;
   points: number;
+}
+
+export interface SeasonStep extends Earned {
+  /** Against par, for 18 holes. Null where a substitute played. */
+  netToPar: number | null;
   /** Season points so far. */
   total: number;
 }
@@ -77,13 +81,16 @@ function records(rounds: PlayedRound[]): Records {
   return { bestGross: lowest('gross'), bestNet: lowest('net') };
 }
 
-function trajectory(rounds: PlayedRound[]): SeasonStep[] {
+function trajectory(rounds: PlayedRound[], earnings: Earned[]): SeasonStep[] {
+  const nets = new Map(rounds.map((round) => [round.roundId, netToPar(round)]));
+  const played = rounds.map(({ roundId, teeTime }) => ({ roundId, teeTime, points: 0 }));
+  const steps = new Map([...played, ...earnings].map((step) => [step.roundId, step]));
   let total = 0;
-  return rounds.map((round) => {
-    const points = round.seasonPoints ?? 0;
-    total += points;
-    return { roundId: round.roundId, teeTime: round.teeTime, netToPar: netToPar(round), points, total };
-  });
+  return oldestFirst([...steps.values()]).map((step) => ({
+    ...step,
+    netToPar: nets.get(step.roundId) ?? null,
+    total: (total += step.points),
+  }));
 }
 
 function courseFigures(rounds: PlayedRound[]): CourseFigures {
@@ -99,18 +106,25 @@ function courseFigures(rounds: PlayedRound[]): CourseFigures {
   };
 }
 
-/** The season is that of the latest round unless a year is given. */
-export function playerStats(playedRounds: readonly PlayedRound[], seasonYear?: number): PlayerStats {
+/** The season is that of the latest round. */
+export function playerStats(
+  playedRounds: readonly PlayedRound[],
+  earnedIn: (year: number) => Earned[] = () => [],
+): PlayerStats {
   const rounds = oldestFirst(playedRounds);
   const yearOf = (round: PlayedRound): number => new Date(round.teeTime).getFullYear();
+  const year = rounds.map(yearOf).at(-1);
   const over = (holes: number): PlayedRound[] => rounds.filter((round) => round.card.holes === holes);
   return {
     rounds: rounds.length,
     indexRounds: rounds.filter(countsForIndex).length,
     estimatedIndex: estimatedIndex(rounds),
-    trajectory: trajectory(
-      rounds.filter((round) => yearOf(round) === (seasonYear ?? yearOf(rounds[rounds.length - 1]))),
-    ),
+    trajectory: year
+      ? trajectory(
+          rounds.filter((round) => yearOf(round) === year),
+          earnedIn(year),
+        )
+      : [],
     months: grouped(rounds, monthOf).map(([month, played]) => ({
       month,
       rounds: played.length,

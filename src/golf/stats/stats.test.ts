@@ -1,4 +1,4 @@
-import { estimatedIndex, playerStats, seasonRace } from '.';
+import { estimatedIndex, placePoints, playerStats, seasonRace } from '.';
 import { oneTo } from '../numbers';
 import { flatCard, times } from '../testing/contests';
 
@@ -50,25 +50,43 @@ describe('the estimated index', () => {
   });
 });
 
-test('the season race gives 1, plus 1 for each player behind and ½ for each tied', () => {
-  const round = (ranks) => Object.entries(ranks).map(([name, rank]) => ({ playerKey: name, name, rank }));
-  expect(seasonRace([round({ a: 1, b: 2, c: 2, d: 4 }), round({ d: 1, e: 1, f: null })])).toMatchObject([
-    { name: 'a', points: 4, rank: 1, tied: false, wins: 1 },
-    { name: 'b', points: 2.5, rank: 2, tied: true, wins: 0 },
-    { name: 'c', points: 2.5, rank: 2 },
-    { name: 'd', points: 2.5, rank: 2, rounds: 2 },
-    { name: 'e', points: 1.5, rank: 5 },
+test('a place earns 1, plus 1 for each player behind and ½ for each tied', () => {
+  const ranks = [1, 2, 2, 4];
+  const points = placePoints([...ranks, null].map((rank) => ({ rank })));
+  expect(ranks.map((rank) => points[rank])).toEqual([4, 2.5, 2.5, 1]);
+});
+
+test('the season race counts the best weeks, and equal totals tie', () => {
+  const weeks = {
+    a: [2, 5, 2, -1],
+    b: [1 / 3, null, 2 / 3, 0],
+    c: [null, 1, null, null],
+    d: [0.7, 0.1 + 0.2, null, null],
+  };
+  const entries = Object.entries(weeks).map(([name, earned]) => ({ name, weeks: earned }));
+  expect(seasonRace(entries, 2)).toMatchObject([
+    { name: 'a', points: 7, played: 4, rank: 1, tied: false, dropped: [true, false, false, true] },
+    { name: 'b', points: 1, played: 3, rank: 2, tied: true, dropped: [false, false, false, true] },
+    { name: 'c', points: 1, played: 1, rank: 2 },
+    { name: 'd', points: 1, played: 2, rank: 2 },
   ]);
+  expect(seasonRace(entries, null)[0].points).toBe(8);
 });
 
 describe("a player's stats", () => {
-  const stats = playerStats([
-    played(40, 48, { card: flatCard(9), courseId: 'nine' }),
-    played(2, 90, { seasonPoints: 2.5 }),
-    played(9, 84, { seasonPoints: 4 }),
-    played(16, 78, { scoredEveryHole: false }),
-    played(-200, 84, { seasonPoints: 9 }),
-  ]);
+  const stats = playerStats(
+    [
+      played(40, 48, { card: flatCard(9), courseId: 'nine' }),
+      played(2, 90),
+      played(9, 84),
+      played(16, 78, { scoredEveryHole: false }),
+      played(-200, 84),
+    ],
+    () => [
+      { ...played(2), points: 2.5 },
+      { ...played(9), points: 4 },
+    ],
+  );
 
   test('follow the latest season', () => {
     expect(stats.trajectory.map((step) => step.total)).toEqual([2.5, 6.5, 6.5, 6.5]);

@@ -43,12 +43,6 @@ export function awaitingReview({ played }: Agenda, groups: Group[], profileId: s
   return played.filter((round) => round.heldIds.length > 0 && isRoundAdmin(round, groupOf(round), profileId));
 }
 
-/** The group's season and every year that it has played in, latest first. */
-export function seasonsOf({ seasonYear }: Group, played: Round[]): number[] {
-  const years = new Set([seasonYear, ...played.map(({ teeTime }) => new Date(teeTime).getFullYear())]);
-  return [...years].sort((a, b) => b - a);
-}
-
 /** When the user's own foursome goes off, or the first if they are not playing. */
 export function ownTeeTime(round: Round, profileId: string): Date {
   const place = round.foursomes.findIndex(({ playerRefs }) =>

@@ -1,5 +1,5 @@
-import { groupSeasonRace } from '@/contract/history';
 import type { Group, Round } from '@/contract/records';
+import { groupSeason } from '@/contract/season';
 import { formatPoints, formatRank } from '@/golf/notation';
 import { BLANK_WIDGET, type WidgetContent, type WidgetEntry } from '@/services/device/widgetContent';
 import type { Records } from '@/services/store/records';
@@ -10,17 +10,16 @@ const LEADERS = 3;
 const MOST_ENTRIES = 5;
 
 /** The race of the next round's group or, failing that, of the group that played last. */
-function seasonOf({ groups }: Records, { played }: Agenda, next?: Round): Partial<WidgetContent> {
+function seasonOf({ groups, rounds }: Records, { played }: Agenda, next?: Round): Partial<WidgetContent> {
   const groupId = next?.groupId ?? played.find((round) => round.groupId)?.groupId;
   const group: Group | undefined = groups[groupId ?? ''];
   if (!group) return {};
-  const leaders = groupSeasonRace(group, played)
-    .slice(0, LEADERS)
-    .map(({ rank, tied, name, points }) => ({
-      player: `${formatRank(rank, tied)} ${name}`,
-      points: formatPoints(points),
-    }));
-  return leaders.length > 0 ? { season: `${group.seasonYear} · ${group.name}`, leaders } : {};
+  const { year, rows } = groupSeason(group, Object.values(rounds));
+  const leaders = rows.slice(0, LEADERS).map(({ rank, tied, name, points }) => ({
+    player: `${formatRank(rank, tied)} ${name}`,
+    points: formatPoints(points),
+  }));
+  return leaders.length > 0 ? { season: `${year} · ${group.name}`, leaders } : {};
 }
 
 /** What the widget shows now and as each next round passes, so that it stays right while the app is shut. */

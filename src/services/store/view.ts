@@ -34,6 +34,7 @@ export function contextOf(view: View, command: Command, now: number): CommandCon
     course: view.courses[courseId],
     group: view.groups[round?.groupId ?? groupId],
     entries: view.entries[roundId] ?? NO_ENTRIES,
+    history: () => Object.values(view.rounds),
   };
 }
 

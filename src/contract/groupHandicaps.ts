@@ -1,0 +1,37 @@
+import { cardsNeeded, type IndexCard, indexCardOf, indexOfCards } from '@/golf/league/groupIndex';
+import { countingRounds } from './groupRounds';
+import { personKey } from './players';
+import type { Group, Round } from './records';
+
+export interface GroupCard extends IndexCard {
+  round: Round;
+}
+
+/** By person, latest first: the cards that bear on their index. Empty where the group keeps no handicaps. */
+export function groupCards(group: Group, rounds: readonly Round[]): Map<string, GroupCard[]> {
+  if (!group.handicaps) return new Map();
+  const needed = cardsNeeded(group.handicaps);
+  const cards = new Map(group.players.map(({ playerKey }): [string, GroupCard[]] => [playerKey, []]));
+  for (const round of countingRounds(group, rounds).reverse()) {
+    for (const { playerRefs } of round.foursomes) {
+      for (const ref of playerRefs) {
+        const own = cards.get(personKey(ref));
+        const card = own && own.length < needed && indexCardOf(round, ref);
+        if (card) own.push({ ...card, round });
+      }
+    }
+  }
+  return cards;
+}
+
+/** By person: the index that an admin has fixed or, failing that, their cards give. For anyone else, the listed one stands. */
+export function groupIndexes(group: Group | undefined, rounds: readonly Round[]): Map<string, number> {
+  if (!group?.handicaps) return new Map();
+  const [rules, cards] = [group.handicaps, groupCards(group, rounds)];
+  return new Map(
+    group.players.flatMap(({ playerKey, fixedIndex }) => {
+      const index = fixedIndex ?? indexOfCards(cards.get(playerKey)!, rules);
+      return index === undefined ? [] : [[playerKey, index]];
+    }),
+  );
+}
