@@ -13,7 +13,7 @@ test('a group is made with no signal, gains a guest, and reaches the server late
   await page.getByLabel('Group name').fill('Dawn Patrol');
   await button(page, 'Create').click();
 
-  await button(page, 'Add a guest').click();
+  await button(page, 'Add a player').click();
   await page.getByLabel('Name', { exact: true }).fill('Gus');
   await page.getByLabel('Handicap index').fill('+2,2');
   await button(page, 'Save').click();
@@ -61,7 +61,7 @@ test('a member has none of an admin’s controls, and can leave', async ({ phone
   const group = await seed.group(ana, [ben]);
   const page = await phone(ben, `/group/${group.id}`);
   await expect(shown(page, 'Ben (you)')).toBeVisible();
-  await expect(button(page, /Invite|Manage|Add a guest|New tournament/)).toHaveCount(0);
+  await expect(button(page, /Invite|Manage|Add a player|New tournament/)).toHaveCount(0);
 
   await button(page, 'Group settings').click();
   await expect(button(page, /Rename|season/)).toHaveCount(0);

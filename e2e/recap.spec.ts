@@ -126,6 +126,7 @@ test('a solo round becomes a group in one step, and only once', async ({ seed, p
   await expect
     .poll(async () => (await ana.get('/groups')).groups.map((group) => group.players.map(({ name }) => name)))
     .toEqual([['Ana', 'Ben', 'Cal']]);
+  await expect(page.getByRole('main')).toContainText('1 round · 1 win');
 
   const otherPhone = await phone(ana, `/round/${round.id}/recap`);
   await expect(button(otherPhone, 'Open the group')).toBeVisible();

@@ -83,6 +83,7 @@ const MIGRATIONS: Step[][] = [
       token_hash text primary key, token text not null, scope_id text not null, target_id text not null,
       foursome_id text, created_at text not null, withdrawn integer not null)`,
     'create index links_by_target on links (target_id)',
+    'alter table forecasts add column loaded_at text',
     'create table seal_keys (key text primary key)',
     `create table player_updates (
       round_id text not null, player_key text not null, scope_id text not null, version integer not null,

@@ -79,6 +79,7 @@ export interface Tables {
   forecasts: {
     course_id: string;
     time: string;
+    loaded_at?: string | null;
     temp_c: number;
     precip_prob: number | null;
     symbol: WeatherSymbol;

@@ -21,5 +21,11 @@ export async function forecastFor({ db, now }: Context, round: Round): Promise<F
   const distance = ({ time }: { time: string }): number => Math.abs(Date.parse(time) - teeTime);
   const [row] = rows.sort((a, b) => distance(a) - distance(b));
   if (!row) return { status: 'no_data' };
-  return { status: 'available', tempC: row.temp_c, precipProb: row.precip_prob, symbol: row.symbol };
+  return {
+    status: 'available',
+    tempC: row.temp_c,
+    precipProb: row.precip_prob,
+    symbol: row.symbol,
+    loadedAt: row.loaded_at ?? undefined,
+  };
 }

@@ -211,6 +211,8 @@ export interface Weather {
   /** From 0 to 1. */
   precipProb: number | null;
   symbol: WeatherSymbol;
+  /** When the server was given it. Release 1.0 did not note that. */
+  loadedAt?: string;
 }
 
 export const WEATHER_SYMBOLS = [

@@ -14,16 +14,18 @@ export function useClaimable(group: Group): Claimable[] {
 interface ClaimChange {
   busy: boolean;
   problem: string | null;
-  change: (playerKey: string) => Promise<boolean>;
+  change: (playerKey: string, intoKey?: string) => Promise<boolean>;
 }
 
-/** Takes over a name-only player, or undoes that. Both rewrite past rounds, so they need the server. */
-export function useClaimChange(groupId: string, path: 'claims' | 'claims/undo'): ClaimChange {
+/** Takes over a name-only player, undoes that, or merges two. All rewrite past rounds, so they need the server. */
+export function useClaimChange(groupId: string, path: 'claims' | 'claims/undo' | 'merges'): ClaimChange {
   const { api, sync } = useSession();
   const { run, ...attempt } = useAttempt();
-  const change = (playerKey: string) =>
+  const change = (playerKey: string, intoKey?: string) =>
     run(async () => {
-      await api.post(`/groups/${groupId}/${path}`, { playerKey });
+      // A player added a moment ago must reach the server first.
+      if (intoKey) await sync.syncNow();
+      await api.post(`/groups/${groupId}/${path}`, { playerKey, intoKey });
       await sync.syncNow();
     });
   return { ...attempt, change };

@@ -9,7 +9,11 @@ export function useConfirmHandicaps({ round: { id } }: RoundData): (...players: 
   const submit = useSubmit();
   return useCallback(
     (...players) => {
-      const entries = players.map((player) => ({ playerKey: player.playerKey, seen: figuresOf(player) }));
+      const entries = players.map((player) => ({
+        playerKey: player.playerKey,
+        seen: figuresOf(player),
+        ...(player.confirmed && { indexUsed: player.offeredIndex }),
+      }));
       submit('confirmHandicaps', id, { entries });
     },
     [submit, id],

@@ -1,5 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native';
+import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback } from 'react';
+import { AppState } from 'react-native';
 import type { Forecast, Round } from '@/contract/records';
 import {
   type CachedForecast,
@@ -11,6 +13,8 @@ import {
 import { useLocal, useDeviceValue, useSession, useSyncStatus } from './session';
 import { useIsPainted } from './useIsPainted';
 import { useNow } from './useNow';
+
+const REFRESH_MS = 15 * millisecondsInMinute;
 
 /** The weather at a round's tee time. With no connection it is the last that was fetched, if any. */
 export function useForecast(round: Round): Forecast | undefined {
@@ -30,18 +34,26 @@ export function useForecast(round: Round): Forecast | undefined {
     useCallback(() => {
       if (!isPainted || tooFarOff || !connected || !sent) return;
       const request = new AbortController();
-      api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
-        (forecast) => {
-          const held = store.state.getState().deviceValues[FORECASTS_KEY] as CachedForecast[] | undefined;
-          store.setDeviceValue(
-            FORECASTS_KEY,
-            withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),
-          );
-        },
-        // The cached forecast stands.
-        () => undefined,
-      );
-      return () => request.abort();
+      const refresh = (): unknown =>
+        api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
+          (forecast) => {
+            const held = store.state.getState().deviceValues[FORECASTS_KEY] as CachedForecast[] | undefined;
+            store.setDeviceValue(
+              FORECASTS_KEY,
+              withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),
+            );
+          },
+          // The cached forecast stands.
+          () => undefined,
+        );
+      refresh();
+      const timer = setInterval(refresh, REFRESH_MS);
+      const waking = AppState.addEventListener('change', (state) => state === 'active' && refresh());
+      return () => {
+        request.abort();
+        clearInterval(timer);
+        waking.remove();
+      };
     }, [api, store, id, courseId, teeTime, isPainted, tooFarOff, connected, sent]),
   );
 

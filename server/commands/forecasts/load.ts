@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import type { Course } from '@/contract/records';
+import { counted } from '@/golf/words';
 import { recordsOf } from '../../db/prepared';
 import type { Db } from '../../db/tables';
-import { counted } from '@/golf/words';
 import { ensureFile } from '../opening';
 import { type ForecastRow, readForecasts, type ReadingOptions } from './read';
 
@@ -10,13 +10,15 @@ const ROWS_PER_STATEMENT = 1000;
 
 /** Replaces what is stored for the same course and time, all or nothing. */
 export async function saveForecasts(db: Db, forecasts: ForecastRow[]): Promise<void> {
+  const loaded_at = new Date().toISOString();
   await db.transaction().execute(async (trx) => {
     for (let start = 0; start < forecasts.length; start += ROWS_PER_STATEMENT) {
       await trx
         .insertInto('forecasts')
-        .values(forecasts.slice(start, start + ROWS_PER_STATEMENT))
+        .values(forecasts.slice(start, start + ROWS_PER_STATEMENT).map((row) => ({ ...row, loaded_at })))
         .onConflict((conflict) =>
           conflict.columns(['course_id', 'time']).doUpdateSet(({ ref }) => ({
+            loaded_at,
             temp_c: ref('excluded.temp_c'),
             precip_prob: ref('excluded.precip_prob'),
             symbol: ref('excluded.symbol'),

@@ -1,7 +1,7 @@
 import * as v from 'valibot';
 import { type Course, type Tee, type Weather, WEATHER_SYMBOLS } from '@/contract/records';
 import type { Card, Rating } from '@/golf/types';
-import { flag, number, numberOrNull, numbers, shapeOf, text } from './shape';
+import { flag, moment, number, numberOrNull, numbers, shapeOf, text } from './shape';
 
 export const holeCount = v.picklist([9, 18]);
 
@@ -39,6 +39,7 @@ const weather = shapeOf<Weather>()({
   tempC: number,
   precipProb: numberOrNull,
   symbol: v.picklist(WEATHER_SYMBOLS),
+  loadedAt: v.optional(moment),
 });
 
 export const forecast = v.variant('status', [

@@ -9,6 +9,7 @@ import { newId } from '@/services/ids';
 import { confined } from '@/theme';
 import { GuestSheet } from './GuestSheet';
 import { MemberSheet } from './MemberSheet';
+import { PastPlayers } from './PastPlayers';
 
 function roleOf({ kind, playerKey }: UsualPlayer, { adminIds }: Group): string {
   if (kind === 'guest') return 'No account';
@@ -28,9 +29,10 @@ export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolea
       <CardList
         items={players}
         keyOf={(player) => player.playerKey}
+        footer={isAdmin && <PastPlayers group={group} onManage={setOpened} />}
         header={
           <Heading title="Usual players">
-            {isAdmin && <Button variant="outlined" icon={mdiPlus} label="Add a guest" onPress={addGuest} />}
+            {isAdmin && <Button variant="outlined" icon={mdiPlus} label="Add a player" onPress={addGuest} />}
           </Heading>
         }
       >
@@ -48,7 +50,7 @@ export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolea
                 <IconButton
                   icon={mdiDotsVertical}
                   label={`Manage ${player.name}`}
-                  disabled={player.playerKey === profileId}
+                  disabled={player.playerKey === profileId && group.adminIds.length === 1}
                   onPress={() => setOpened(player)}
                 />
               )

@@ -15,10 +15,13 @@ export function RemovePlayerRow({ group, player, onClose }: PlayerProps): ReactE
   const submit = useSubmit();
 
   async function remove(): Promise<void> {
-    const access = kind === 'member' ? ' They will no longer see the group or its rounds.' : '';
+    const access =
+      kind === 'member'
+        ? ' They will no longer see the group, and cannot rejoin until an admin lets them back.'
+        : '';
     const agreed = await confirm({
       title: `Remove ${name}?`,
-      message: `Their past results stay.${access}`,
+      message: `They leave any upcoming round. Their past results stay.${access}`,
       confirmLabel: 'Remove',
       danger: true,
     });

@@ -1,15 +1,12 @@
 import { mdiAccountCheck, mdiAccountOutline } from '@mdi/js';
-import { useState, type ReactElement } from 'react';
-import { Button, Card, confirm, Notice, Progress, Row, SearchField, Text, toast } from '@/components/common';
+import type { ReactElement } from 'react';
+import { confirm, Notice, Progress, Row, Text, toast } from '@/components/common';
+import { NameList } from '@/components/group/NameList';
 import type { Group } from '@/contract/records';
-import { matchesSearch } from '@/golf/names';
 import { formatIndex } from '@/golf/notation';
 import { counted } from '@/golf/words';
 import { useClaimable, useClaimChange } from '@/hooks/useClaims';
 import type { Claimable } from '@/services/invite/joining';
-
-const SEARCH_FROM = 8;
-const PAGE = 30;
 
 function history({ guest, rounds }: Claimable): string {
   const played = rounds > 0 ? `In ${counted(rounds, 'tournament')}` : 'No tournament yet';
@@ -20,9 +17,6 @@ function history({ guest, rounds }: Claimable): string {
 export function NameChooser({ group, onChosen }: { group: Group; onChosen: () => void }): ReactElement {
   const claimable = useClaimable(group);
   const { busy, problem, change } = useClaimChange(group.id, 'claims');
-  const [query, setQuery] = useState('');
-  const [shown, setShown] = useState(PAGE);
-  const found = claimable.filter(({ guest }) => matchesSearch(query, guest.name));
 
   async function choose({ guest: { name, playerKey }, isLikely }: Claimable): Promise<void> {
     const question = {
@@ -43,11 +37,8 @@ export function NameChooser({ group, onChosen }: { group: Group; onChosen: () =>
         any scores.
       </Text>
       {problem && <Notice tone="error" message={problem} />}
-      {claimable.length > SEARCH_FROM && (
-        <SearchField label="Search names" value={query} onChangeText={setQuery} />
-      )}
-      <Card flush>
-        {found.slice(0, shown).map((option) => (
+      <NameList items={claimable} nameOf={({ guest }) => guest.name}>
+        {(option) => (
           <Row
             key={option.guest.playerKey}
             icon={option.isLikely ? mdiAccountCheck : mdiAccountOutline}
@@ -55,12 +46,8 @@ export function NameChooser({ group, onChosen }: { group: Group; onChosen: () =>
             subtitle={history(option)}
             onPress={() => void choose(option)}
           />
-        ))}
-        {found.length === 0 && <Row title="Nobody by that name" />}
-        {found.length > shown && (
-          <Button variant="text" label="Show more names" onPress={() => setShown(shown + PAGE)} />
         )}
-      </Card>
+      </NameList>
     </>
   );
 }

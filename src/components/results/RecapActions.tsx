@@ -5,19 +5,21 @@ import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
-import { groupFrom, groupMadeFrom, soloGuests } from '@/presenters/results/soloGroup';
-import { newId } from '@/services/ids';
+import { groupFrom, groupOfSamePlayers, isSoloWithGuests } from '@/presenters/results/soloGroup';
 import type { RoundData } from '@/services/store/roundData';
 
-function GroupOffer({ round }: { round: Round }): ReactElement {
+function GroupOffer({ round }: { round: Round }): ReactElement | null {
   const navigation = useAppNavigation();
   const submit = useSubmit();
-  const madeId = useView(({ groups }) => groupMadeFrom(round, groups)?.id);
+  const same = useView(({ groups }) => (round.groupId ? undefined : groupOfSamePlayers(round, groups)));
+  const fresh = groupFrom(round);
+  const id = same?.id ?? fresh.id;
+  const isMade = round.groupId === id;
+  if (!isMade && !isSoloWithGuests(round)) return null;
   function open(): void {
-    const id = madeId ?? newId();
-    if (madeId || submit('createGroup', id, groupFrom(round, id))) navigation.navigate('Group', { id });
+    if (submit('createGroup', id, { ...fresh, id })) navigation.navigate('Group', { id });
   }
-  const label = madeId ? 'Open the group' : 'Make this a group';
+  const label = isMade ? 'Open the group' : same ? `Add to ${same.name}` : 'Make this a group';
   return <Button variant="outlined" icon={mdiAccountGroup} label={label} onPress={open} />;
 }
 
@@ -28,7 +30,7 @@ export function RecapActions({ data: { round, isAdmin } }: { data: RoundData }):
     groupId ? navigation.navigate('NewRound', { groupId, copyOf: id }) : navigation.navigate('TrackRound');
   return (
     <Cluster>
-      {soloGuests(round).length > 0 && <GroupOffer round={round} />}
+      {isAdmin && <GroupOffer round={round} />}
       {isAdmin && <Button variant="outlined" icon={mdiRepeat} label="Play again" onPress={playAgain} />}
       <Button
         variant="outlined"

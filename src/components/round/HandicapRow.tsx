@@ -3,6 +3,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Icon, IconButton, Tap, Text } from '@/components/common';
 import type { PlayerRef } from '@/contract/records';
+import { formatIndex } from '@/golf/notation';
 import type { HandicapLine } from '@/presenters/setup/handicaps';
 import { type ColorName, space, useAppTheme } from '@/theme';
 
@@ -10,6 +11,8 @@ type Handler = (player: PlayerRef) => void;
 
 interface Props extends HandicapLine {
   isMe: boolean;
+  /** A new index of theirs, which confirming would take. */
+  offered?: number;
   onExplain: Handler;
   onEdit?: Handler;
   onConfirm?: Handler;
@@ -28,10 +31,11 @@ function markOf({ out, confirmed }: PlayerRef): { path: string; color: ColorName
 }
 
 export const HandicapRow = memo(function HandicapRow(props: Props) {
-  const { player, from, figure, spoken, note, isMe, onExplain, onEdit, onConfirm } = props;
+  const { player, from, figure, spoken, note, isMe, offered, onExplain, onEdit, onConfirm } = props;
   const { colors } = useAppTheme();
   const { name } = player;
-  const status = statusOf(player);
+  const isOffered = offered !== undefined;
+  const status = isOffered ? `New index ${formatIndex(offered)} waits for an admin` : statusOf(player);
   return (
     <View style={[styles.row, isMe && { backgroundColor: colors.highlight }]}>
       <Tap
@@ -50,7 +54,7 @@ export const HandicapRow = memo(function HandicapRow(props: Props) {
             <Text variant="strong">{figure}</Text>
           </Text>
           {note !== '' && <Text variant="caption">{note}</Text>}
-          {player.awaitsAdmin && (
+          {(player.awaitsAdmin || isOffered) && (
             <Text variant="caption" color="onPending">
               {status}
             </Text>

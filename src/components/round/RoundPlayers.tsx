@@ -29,8 +29,12 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
   const explained = tapped && refNamed(round, tapped.playerKey);
   const [edited, setEdited] = useState<PlayerRef>();
   const mayEdit = (player: PlayerRef) => isAdmin || (player === me && round.state === 'upcoming');
+  const offeredTo = (player: PlayerRef) =>
+    player.confirmed && round.state === 'upcoming' ? player.offeredIndex : undefined;
   const mayConfirm = (player: PlayerRef) =>
-    !player.confirmed && !player.out && (isAdmin || (player === me && !player.awaitsAdmin));
+    player.confirmed
+      ? isAdmin && offeredTo(player) !== undefined
+      : !player.out && (isAdmin || (player === me && !player.awaitsAdmin));
 
   const own = round.foursomes.findIndex(({ playerRefs }) => me && playerRefs.includes(me));
   const order = [...round.foursomes.keys()].sort((a, b) => Number(b === own) - Number(a === own));
@@ -56,6 +60,7 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
                 key={line.player.playerKey}
                 {...line}
                 isMe={line.player === me}
+                offered={offeredTo(line.player)}
                 onExplain={setTapped}
                 onEdit={mayEdit(line.player) ? setEdited : undefined}
                 onConfirm={mayConfirm(line.player) ? confirmHandicaps : undefined}

@@ -1,6 +1,5 @@
 import {
   mdiCalendarClock,
-  mdiCloudQuestionOutline,
   mdiWeatherCloudy,
   mdiWeatherFog,
   mdiWeatherLightningRainy,
@@ -15,6 +14,8 @@ import { StyleSheet, View } from 'react-native';
 import { Icon, Text } from '@/components/common';
 import type { Round, WeatherSymbol } from '@/contract/records';
 import { useForecast } from '@/hooks/useForecast';
+import { useNow } from '@/hooks/useNow';
+import { ageText } from '@/presenters/results/age';
 import { weatherText } from '@/services/weather/forecasts';
 import { space, type ColorName } from '@/theme';
 
@@ -29,11 +30,6 @@ const skies: Record<WeatherSymbol, { icon: string; name: string }> = {
   wind: { icon: mdiWeatherWindy, name: 'Windy' },
 };
 
-const absences = {
-  not_available_yet: { icon: mdiCalendarClock, text: 'Forecast not available yet' },
-  no_data: { icon: mdiCloudQuestionOutline, text: 'No forecast for this tee time' },
-};
-
 interface Props {
   round: Round;
   /** `onFeature` on a dark green card. */
@@ -42,8 +38,10 @@ interface Props {
 
 export function WeatherLine({ round, color = 'onSurface' }: Props): ReactElement | null {
   const forecast = useForecast(round);
-  if (!forecast) return null;
+  const now = useNow();
+  if (!forecast || forecast.status === 'no_data') return null;
   const known = forecast.status === 'available';
+  const age = known && forecast.loadedAt && ageText(now - Date.parse(forecast.loadedAt));
   return (
     <View style={styles.line}>
       {known ? (
@@ -51,11 +49,12 @@ export function WeatherLine({ round, color = 'onSurface' }: Props): ReactElement
           <Icon path={skies[forecast.symbol].icon} color={color} />
         </View>
       ) : (
-        <Icon path={absences[forecast.status].icon} color={color} />
+        <Icon path={mdiCalendarClock} color={color} />
       )}
-      <Text color={color} style={styles.words}>
-        {known ? weatherText(forecast) : absences[forecast.status].text}
-      </Text>
+      <View style={styles.words}>
+        <Text color={color}>{known ? weatherText(forecast) : 'Forecast not available yet'}</Text>
+        {!!age && <Text variant="caption" color={color}>{`Updated ${age}`}</Text>}
+      </View>
     </View>
   );
 }

@@ -1,30 +1,32 @@
+import { playersKnownTo } from '@/contract/apply/founding';
 import type { CommandBody } from '@/contract/commands';
 import { LIMITS } from '@/contract/limits';
-import { playersOf } from '@/contract/players';
-import type { Group, PlayerRef, Round } from '@/contract/records';
+import { playersOf, usualPlayers } from '@/contract/players';
+import type { Group, Round } from '@/contract/records';
+import { derivedId } from '@/golf/derivedId';
 import { listed } from '@/golf/words';
 
-export const soloGuests = (round: Round): PlayerRef[] =>
-  round.groupId === null ? playersOf(round).filter(({ kind }) => kind === 'guest') : [];
+export const isSoloWithGuests = (round: Round): boolean =>
+  round.groupId === null && playersOf(round).some(({ kind }) => kind === 'guest');
 
-/** The guests keep their keys, which is how the group is known again on any of the owner's phones. */
-export function groupFrom(round: Round, id: string): CommandBody<'createGroup'> {
+/** Its id comes from the round's, so a second tap or a second phone makes the same group. */
+export function groupFrom(round: Round): CommandBody<'createGroup'> {
   const firstNames = playersOf(round).map(({ name }) => name.split(' ')[0]);
   const name = listed(firstNames);
   return {
-    id,
+    id: derivedId(round.id, 1),
     name: name.length > LIMITS.name ? `${firstNames[0]} and friends` : name,
-    guests: soloGuests(round).map(({ playerKey, name, indexUsed }) => ({
-      playerKey,
-      name,
-      handicapIndex: indexUsed,
-    })),
+    roundId: round.id,
   };
 }
 
-export function groupMadeFrom(round: Round, groups: Record<string, Group>): Group | undefined {
-  const keys = soloGuests(round).map(({ playerKey }) => playerKey);
-  return Object.values(groups).find(({ players, claims }) =>
-    [...players, ...claims.map(({ guest }) => guest)].some(({ playerKey }) => keys.includes(playerKey)),
+/** A group of the owner's that is just these players, as when the same friends have played again. */
+export function groupOfSamePlayers(round: Round, groups: Record<string, Group>): Group | undefined {
+  const { length } = playersOf(round);
+  return Object.values(groups).find(
+    (group) =>
+      group.adminIds.includes(round.ownerId) &&
+      usualPlayers(group).length === length &&
+      playersKnownTo(group, round).size === length,
   );
 }

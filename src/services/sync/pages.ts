@@ -2,6 +2,7 @@ import { recordsNamed } from '@/contract/commands';
 import type { AppSyncPage } from '@/contract/protocol';
 import { isPulled } from '../storage/UserDisk';
 import type { Change } from '../store/changes';
+import { keepOwnCards } from '../store/pastCards';
 import { type Records, withOldEntriesDropped, withPage } from '../store/records';
 import { withoutUnknownRounds } from '../store/trimming';
 import { fetchPage, type Link, targetsOf } from './link';
@@ -44,6 +45,7 @@ export async function takeIn(
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;
     let merged = withPage(before, page);
+    keepOwnCards(link.store, before, merged);
     if (trimmed) merged = withoutUnknownRounds(merged, before, queue);
     const records = withOldEntriesDropped(merged, targetsOf(queue));
     const changes = [...worthRetrying(queue, before, records), ...refused];

@@ -7,9 +7,9 @@ test('the window closes at exactly ten days', () => {
 });
 
 test.each([
-  [18.4, 0.3, '18° · 30% rain'],
-  [-3, 0, '−3° · 0% rain'],
-  [-0.2, null, '0°'],
+  [18.4, 0.3, '18°C / 65°F · 30% rain'],
+  [-3, 0, '−3°C / 27°F · 0% rain'],
+  [-0.2, null, '0°C / 32°F'],
 ])('%s degrees with a chance of %s reads "%s"', (tempC, precipProb, text) => {
   expect(weatherText({ tempC, precipProb, symbol: 'cloud' })).toBe(text);
 });

@@ -24,8 +24,10 @@ export function withForecast(cache: CachedForecast[] = [], fresh: CachedForecast
   return [fresh, ...cache.filter((each) => !isSameOuting(each, fresh))].slice(0, FORECASTS_KEPT);
 }
 
-/** "18° · 30% rain". */
+const degrees = (value: number): string => `${Math.round(value)}°`.replace('-', '−');
+
+/** "18°C / 64°F · 30% rain". */
 export function weatherText({ tempC, precipProb }: Weather): string {
-  const temperature = `${Math.round(tempC)}°`.replace('-', '−');
+  const temperature = `${degrees(tempC)}C / ${degrees(tempC * 1.8 + 32)}F`;
   return precipProb === null ? temperature : `${temperature} · ${Math.round(precipProb * 100)}% rain`;
 }
