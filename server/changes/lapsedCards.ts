@@ -16,21 +16,21 @@ const closeCards = journalled('closeCards', async (write, _scopeId, id: string) 
 });
 
 /** Closes the cards that nobody finished, and so completes their rounds. Any number of processes may run it at once. */
-export async function closeLapsedCards(context: Context): Promise<void> {
+async function closeLapsedCards(context: Context, report: (error: unknown) => void): Promise<void> {
   const due = await context.db
     .selectFrom('rounds')
     .select(['id', 'scope_id'])
     .where('cards_lapse_at', '<=', isoTime(context.now()))
     .execute();
   for (const { id, scope_id } of due) {
-    await writing(context, [scope_id], (write) => closeCards(write, scope_id, id));
+    await writing(context, [scope_id], (write) => closeCards(write, scope_id, id)).catch(report);
   }
 }
 
 /** Starts with the cards that lapsed while the server was down. Gives the function that stops it. */
 export function watchOpenCards(context: Context, log: (line: string) => void): () => Promise<void> {
-  const look = (): Promise<void> =>
-    closeLapsedCards(context).catch((error) => log(`Closing lapsed cards: ${Object(error).stack}`));
+  const report = (error: unknown): void => log(`Closing lapsed cards: ${Object(error).stack}`);
+  const look = (): Promise<void> => closeLapsedCards(context, report).catch(report);
   let looking = look();
   const timer = setInterval(() => (looking = looking.then(look)), LOOK_EVERY_MS);
   return () => {
