@@ -1,10 +1,11 @@
-import { mdiAccountPlus, mdiCogOutline, mdiFileImportOutline } from '@mdi/js';
+import { mdiAccountPlus, mdiBagSuitcaseOutline, mdiCogOutline, mdiFileImportOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button, IconButton, Message, Page, Tabs } from '@/components/common';
+import { Button, Cluster, IconButton, Message, Page, Tabs } from '@/components/common';
 import { GroupPlayers } from '@/components/group/GroupPlayers';
 import { GroupSettings } from '@/components/group/GroupSettings';
 import { SeasonRace } from '@/components/group/SeasonRace';
 import { RoundList } from '@/components/round/RoundList';
+import { TripRows } from '@/components/trip/TripRows';
 import { usualPlayers } from '@/contract/players';
 import type { Group } from '@/contract/records';
 import { counted } from '@/golf/words';
@@ -58,14 +59,25 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       {tab === 'tournaments' && (
         <RoundList
           header={
-            isAdmin ? (
-              <Button
-                variant="outlined"
-                icon={mdiFileImportOutline}
-                label="Bring past scores"
-                onPress={() => navigation.navigate('PastScores', { id })}
-              />
-            ) : undefined
+            <>
+              <TripRows group={group} />
+              {isAdmin && (
+                <Cluster>
+                  <Button
+                    variant="outlined"
+                    icon={mdiFileImportOutline}
+                    label="Bring past scores"
+                    onPress={() => navigation.navigate('PastScores', { id })}
+                  />
+                  <Button
+                    variant="outlined"
+                    icon={mdiBagSuitcaseOutline}
+                    label="New trip"
+                    onPress={() => navigation.navigate('NewTrip', { id })}
+                  />
+                </Cluster>
+              )}
+            </>
           }
           sections={[
             { title: 'Live now', rounds: live },

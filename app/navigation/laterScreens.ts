@@ -22,3 +22,6 @@ export { NewRoundScreen as NewRound } from '../round/NewRoundScreen';
 export { RecapScreen as Recap } from '../round/RecapScreen';
 export { RoundScreen as Round } from '../round/RoundScreen';
 export { TrackRoundScreen as TrackRound } from '../round/TrackRoundScreen';
+export { EditTripScreen as EditTrip } from '../trip/EditTripScreen';
+export { NewTripScreen as NewTrip } from '../trip/NewTripScreen';
+export { TripScreen as Trip } from '../trip/TripScreen';

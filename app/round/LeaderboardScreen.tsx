@@ -9,6 +9,7 @@ import { VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { TripRows } from '@/components/trip/TripRows';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useCardAction } from '@/hooks/useCardFinish';
@@ -52,6 +53,7 @@ function Leaderboard({ data }: { data: RoundData }): ReactElement {
         linesInView={12}
         above={
           <>
+            <TripRows group={data.group} roundId={round.id} />
             <TableChoice round={round} table={table} onChange={setTable} />
             {round.groupId !== null && <OfflineNotice />}
             <VoidNotice data={data} />

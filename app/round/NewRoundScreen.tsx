@@ -3,17 +3,20 @@ import { useState, type ReactElement } from 'react';
 import { confirm, Notice, Row } from '@/components/common';
 import { GroupSheet } from '@/components/setup/GroupSheet';
 import { RoundForm } from '@/components/setup/RoundForm';
+import { TripRoundNotice } from '@/components/trip/TripRoundNotice';
 import type { ScreenProps } from '@/hooks/routes';
 import { useNewRound } from '@/hooks/useNewRound';
 import { groupNameFor } from '@/presenters/setup/suggestion';
 
 export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): ReactElement {
   const round = useNewRound(route.params ?? {});
-  const { plan, group, groups, source } = round;
+  const { plan, group, groups, source, trip } = round;
   const [choosingGroup, setChoosingGroup] = useState(false);
 
   const groupName = group?.name ?? groupNameFor(plan.draft);
   const nameNote = groups.length > 0 ? 'Name' : `Also starts the group “${groupName}”`;
+
+  const subtitle = source ? `Filled in from ${source.name}` : 'New tournament';
 
   function create() {
     const id = navigation.isFocused() && round.create();
@@ -30,19 +33,23 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
       plan={plan}
       history={round.history}
       onChange={round.change}
-      subtitle={source ? `Filled in from ${source.name}` : 'New tournament'}
+      subtitle={trip ? `Part of ${trip.name}` : subtitle}
       action={{ label: 'Create', onPress: create }}
       nameNote={source ? undefined : nameNote}
       makesGroup={!group}
       notice={
-        round.resumed && (
-          <Notice
-            message="This is the draft that you left unfinished."
-            actions={[{ label: 'Start again', onPress: () => void startAgain() }]}
-          />
-        )
+        <>
+          {round.resumed && (
+            <Notice
+              message="This is the draft that you left unfinished."
+              actions={[{ label: 'Start again', onPress: () => void startAgain() }]}
+            />
+          )}
+          {trip && <TripRoundNotice {...{ trip, plan }} history={round.history} onChange={round.change} />}
+        </>
       }
       firstRow={
+        !trip &&
         groups.length > 0 && (
           <Row
             icon={mdiAccountGroup}

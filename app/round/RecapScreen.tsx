@@ -1,7 +1,7 @@
 import { useEffect, useEffectEvent, useState, type ReactElement } from 'react';
 import { Message, Page } from '@/components/common';
 import { RecapActions } from '@/components/results/RecapActions';
-import { ShareRecap, shareRecapText } from '@/components/results/ShareRecap';
+import { recapMessage, ShareRecap } from '@/components/results/ShareRecap';
 import { StandingList } from '@/components/results/StandingList';
 import { TableChoice } from '@/components/results/TableChoice';
 import { Winners } from '@/components/results/Winners';
@@ -11,9 +11,10 @@ import { summaryText } from '@/components/round/wording';
 import { DismissedScores, HeldScores } from '@/components/sync/HeldScores';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { TripRows } from '@/components/trip/TripRows';
 import type { ScreenProps } from '@/hooks/routes';
 import { useTable } from '@/hooks/useTable';
-import { hasShareSheet } from '@/services/device/share';
+import { hasShareSheet, shareText } from '@/services/device/share';
 import type { RoundData } from '@/services/store/roundData';
 
 type Props = ScreenProps<'Recap'>;
@@ -28,7 +29,7 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
   const offerShare = useEffectEvent(() => {
     navigation.setParams({ share: undefined });
     // A browser refuses if the last tap was too long ago. Nobody asked, so that is no error.
-    if (hasShareSheet()) shareRecapText(data).catch(() => undefined);
+    if (hasShareSheet()) shareText(recapMessage(data)).catch(() => undefined);
   });
   useEffect(() => {
     if (justFinished) offerShare();
@@ -52,6 +53,7 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
             <HeldScores data={data} />
             <OverrideNotice data={data} />
             <Winners data={data} game={table.game} />
+            <TripRows group={data.group} roundId={round.id} />
             <RecapActions data={data} />
             <TableChoice round={round} table={table} onChange={setTable} />
           </>

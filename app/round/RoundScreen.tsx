@@ -12,6 +12,7 @@ import { RoundPlayers } from '@/components/round/RoundPlayers';
 import { RoundSummary } from '@/components/round/RoundSummary';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { TripRows } from '@/components/trip/TripRows';
 import { unconfirmedPlayers } from '@/contract/players';
 import { rulesOf } from '@/golf/formats';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
@@ -70,6 +71,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
             <VoidNotice data={data} />
             <HeldScores data={data} />
             {!round.result && <NewCardOffer data={data} />}
+            <TripRows group={group} roundId={round.id} />
             <RoundSummary data={data} />
             <RoundActions data={data} />
             {runsOuting && links}

@@ -43,13 +43,28 @@ export async function longNamedClub(seed) {
   const wolf = await round('wolf', -1, 3);
   const live = await round('skins', 0, 11);
   const upcoming = await round('bestNetBall', 3, 0, { confirmed: false });
+  const trip = await admin.post('/trips', {
+    id: randomUUID(),
+    groupId: group.id,
+    name: 'The Honourable Company’s Twenty-Fifth Autumn Tour of the Outer Hebrides',
+    roundIds: [played, match, live].map((path) => path.split('/').pop()),
+    standing: 'net',
+    teams: ['The Lady Captain’s Invincible Irregulars', 'Us'].map((name, side) => ({
+      id: randomUUID(),
+      name,
+      playerKeys: foursomes.flatMap((four) => four.slice(2 * side, 2 * side + 2).map(({ id }) => id)),
+    })),
+  });
   const { code } = await admin.post(`/groups/${group.id}/invites`);
   const paths = { group: `/group/${group.id}`, course: `/course/${course.id}`, join: `/join/${code}` };
   const linkTo = async (body) =>
     (await admin.post(`${live.replace('round', 'rounds')}/links`, body)).url.replace(/.*?\/\/[^/]+/, '');
   const [{ id: foursomeId }] = (await admin.get(live.replace('round', 'rounds'))).foursomes;
   const links = { scoringLink: await linkTo({ foursomeId }), watchLink: await linkTo({}) };
-  return { admin, paths: { ...paths, ...links, played, match, wolf, live, upcoming } };
+  return {
+    admin,
+    paths: { ...paths, ...links, played, match, wolf, live, upcoming, trip: `/trip/${trip.id}` },
+  };
 }
 
 /** An address, then the buttons or tabs to press there. Each press leads to another view to look at. */
@@ -64,6 +79,7 @@ export const adminStops = ({
   wolf,
   live,
   upcoming,
+  trip,
 }): Record<string, Stop[]> => ({
   Home: [['/', 'Groups', 'Courses']],
   Group: [[group, 'Group settings', 'Close', 'Tournaments', 'Players', 'Manage Jo', 'Remove from group']],
@@ -102,6 +118,9 @@ export const adminStops = ({
     [`${played}/recap`, 'Share'],
     [`${match}/recap`, /You, handicap/],
   ],
+  Trip: [[trip, /^\S+, You, /, 'Close', 'Share', 'Close', 'Rounds']],
+  NewTrip: [[`${group}/new-trip`, /^Rounds/, 'Close', 'Create']],
+  EditTrip: [[`${trip}/edit`, 'More options', /^Pick the teams/]],
   Course: [[course, 'Add tees', /^Nines, own pars/]],
   NewCourse: [['/course/new', 'Save course']],
   EditCourse: [[`${course}/edit`]],

@@ -41,7 +41,7 @@ test('a trip is made once, adds up completed and live rounds, and drops void and
   await first.enter(ana, [...card(ana, 5), ...card(ben, 4)]);
   await second.enter(ana, [...card(ana, 3, holes(10)), ...card(ben, 5, holes(9))]);
   const trip = await tripOf(club, [first, second, third, { id: randomUUID() }]);
-  expect(trip.made).toEqual({ ...trip.body, bestOf: null, teams: [] });
+  expect(trip.made).toEqual({ ...trip.body, bestOf: null, plannedRounds: null, teams: [] });
   expect(await ana.send('/trips', trip.body)).toEqual(trip.made);
   expect((await ben.read(group.url)).trips).toHaveLength(1);
   expect(await trip.board()).toMatchObject({

@@ -14,7 +14,7 @@ export const screens = {
   Invite: at<ById & { roundId?: string }>('group/:id/invite'),
   /** `server` is where a shared link came from. */
   Join: at<{ code: string; roundId?: string; server?: string }>('join/:code'),
-  NewRound: at<{ groupId?: string; copyOf?: string } | undefined>('round/new'),
+  NewRound: at<{ groupId?: string; copyOf?: string; tripId?: string } | undefined>('round/new'),
   TrackRound: at('round/track'),
   Round: at<ById>('round/:id'),
   EditRound: at<ById>('round/:id/edit'),
@@ -28,6 +28,9 @@ export const screens = {
   EndRound: at<ById>('round/:id/end'),
   /** `share` is set on the phone that finished the round, and opens the share sheet once. */
   Recap: at<ById & { share?: true }>('round/:id/recap'),
+  Trip: at<ById>('trip/:id'),
+  NewTrip: at<ById>('group/:id/new-trip'),
+  EditTrip: at<ById>('trip/:id/edit'),
   Course: at<ById>('course/:id'),
   NewCourse: at<{ name?: string; from?: 'picker' } | undefined>('course/new'),
   EditCourse: at<ById>('course/:id/edit'),

@@ -1,5 +1,6 @@
 import { useMemo, useState } from 'react';
-import type { Group } from '@/contract/records';
+import type { Group, Trip } from '@/contract/records';
+import { tripIn } from '@/contract/trips';
 import type { Draft } from '@/presenters/setup/draft';
 import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import {
@@ -11,6 +12,7 @@ import {
   withComingDate,
   type Origin,
 } from '@/presenters/setup/suggestion';
+import { roundsAtHome, tripDefaults, tripFoursomes } from '@/presenters/trip/nextRound';
 import { newId } from '@/services/ids';
 import type { Routes } from './routes';
 import { useDeviceValue, useView } from './session';
@@ -23,11 +25,14 @@ interface KeptDraft {
   groupId: string;
   makesGroup: boolean;
   copyOf?: string;
+  tripId?: string;
   changes: Partial<Draft>;
 }
 
 interface NewRound extends Origin {
   plan: Plan;
+  /** The trip that the round joins. */
+  trip: Trip | undefined;
   /** Those that the user runs. */
   groups: Group[];
   /** The draft was left unfinished earlier. */
@@ -51,8 +56,8 @@ const freshDraft = (group: Group | undefined, copyOf?: string): KeptDraft => ({
 const isFor = (draft: KeptDraft, group: Group | undefined): boolean =>
   group ? draft.groupId === group.id : draft.makesGroup;
 
-/** The tournament being created. The phone keeps one draft for each group, the latest first. */
-export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>): NewRound {
+/** The tournament being created. The phone keeps one draft for each group and trip, the latest first. */
+export function useNewRound({ groupId, copyOf, tripId }: NonNullable<Routes['NewRound']>): NewRound {
   const profile = useView((view) => view.profile);
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
@@ -64,9 +69,10 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
     [allGroups, rounds, profile],
   );
   const groupWith = (id: string | null | undefined) => groups.find((group) => group.id === id);
-  const drafts = stored.filter(
+  const unfinished = stored.filter(
     (each) => !rounds[each.roundId] && (each.makesGroup || groupWith(each.groupId)),
   );
+  const drafts = unfinished.filter((each) => each.tripId === tripId);
 
   const [now] = useState(() => new Date());
   const resumed = (draft: KeptDraft): KeptDraft => ({
@@ -80,31 +86,39 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
   });
   const [resumedId] = useState(stored.find(({ roundId }) => roundId === kept.roundId)?.roundId);
 
-  const origin = useMemo((): Origin => {
+  const trip = useMemo(() => tripIn(allGroups[kept.groupId], tripId), [allGroups, kept.groupId, tripId]);
+  const [origin, history] = useMemo(() => {
+    const group: Group | undefined = allGroups[kept.groupId];
     // Leaves out the round itself, so that the form stands still while the next screen slides in.
-    const history = roundsOfGroup(rounds, kept.groupId, kept.roundId);
-    return {
-      group: allGroups[kept.groupId],
-      history,
-      source: rounds[kept.copyOf ?? ''] ?? roundsSoFar(history, now)[0],
-    };
-  }, [allGroups, rounds, kept.groupId, kept.roundId, kept.copyOf, now]);
-  const history = useMemo(() => roundsSoFar(origin.history, now), [origin, now]);
+    const all = roundsOfGroup(rounds, kept.groupId, kept.roundId);
+    const series = trip
+      ? all.filter((round) => trip.roundIds.includes(round.id) && !round.void)
+      : roundsAtHome(all, group);
+    const soFar = trip ? series : roundsSoFar(series, now);
+    const from: Origin = { group, history: series, source: rounds[kept.copyOf ?? ''] ?? soFar[0] };
+    return [from, soFar];
+  }, [allGroups, rounds, trip, kept.groupId, kept.roundId, kept.copyOf, now]);
   const plan = useMemo(() => {
-    const draft = suggestedDraft({ rounds, profile }, origin, kept.changes, now);
-    return planOf(draft, { profile, courses, group: origin.group });
-  }, [rounds, profile, courses, origin, kept.changes, now]);
+    const changes = { ...(trip && tripDefaults(trip, origin.source, now)), ...kept.changes };
+    const setting = { profile, courses, group: origin.group };
+    const usual = planOf(suggestedDraft({ rounds, profile }, origin, changes, now), setting);
+    if (!trip || kept.changes.foursomes) return usual;
+    return planOf({ ...usual.draft, foursomes: tripFoursomes(trip, usual, origin.history) }, setting);
+  }, [rounds, profile, courses, trip, origin, kept.changes, now]);
 
   const ownGroup = kept.makesGroup ? undefined : origin.group;
-  const others = drafts.filter((each) => !isFor(each, ownGroup));
+  const others = unfinished.filter((each) => each.tripId !== tripId || !isFor(each, ownGroup));
   return {
     ...origin,
     history,
     plan,
+    trip,
     groups,
     resumed: resumedId === kept.roundId,
     change(changes) {
-      const next = { ...kept, changes: { ...kept.changes, ...changes } };
+      const next = { ...kept, tripId, changes: { ...kept.changes, ...changes } };
+      // A trip's draw follows its game until the organiser takes it in hand.
+      if (trip && changes.options && !kept.changes.foursomes) delete next.changes.foursomes;
       setKept(next);
       store([next, ...others]);
     },
@@ -123,6 +137,7 @@ export function useNewRound({ groupId, copyOf }: NonNullable<Routes['NewRound']>
       const name = groupNameFor(plan.draft);
       if (makesGroup && !submit('createGroup', groupId, { id: groupId, name })) return undefined;
       if (!submit('createRound', id, { id, groupId, ...detailsOf(plan, newId) })) return undefined;
+      if (trip) submit('editTrip', groupId, { id: trip.id, roundIds: [id], base: { roundIds: [] } });
       store(others);
       return id;
     },

@@ -13,6 +13,7 @@ export const trip = shapeOf<Trip>()({
   roundIds: texts,
   standing: v.picklist(STANDINGS),
   bestOf: numberOrNull,
+  plannedRounds: numberOrNull,
   teams: v.array(shapeOf<CupTeam>()({ id: text, name: text, playerKeys: texts })),
 });
 
@@ -41,6 +42,7 @@ export const tripLeaderboard = v.object({
   teams: v.array(
     shapeOf<CupScore>()({ id: text, name: text, points: number, projected: number, needed: number }),
   ),
+  roundsToAdd: number,
   isOver: v.boolean(),
   provisional: v.boolean(),
   winners: texts,

@@ -23,15 +23,24 @@ function GroupOffer({ round }: { round: Round }): ReactElement | null {
   return <Button variant="outlined" icon={mdiAccountGroup} label={label} onPress={open} />;
 }
 
-export function RecapActions({ data: { round, isAdmin } }: { data: RoundData }): ReactElement {
+export function RecapActions({ data: { round, group, isAdmin } }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
   const { id, groupId } = round;
+  const tripId = group?.trips?.find(({ roundIds }) => roundIds.includes(id))?.id;
+  const next = tripId ? { tripId } : { copyOf: id };
   const playAgain = (): void =>
-    groupId ? navigation.navigate('NewRound', { groupId, copyOf: id }) : navigation.navigate('TrackRound');
+    groupId ? navigation.navigate('NewRound', { groupId, ...next }) : navigation.navigate('TrackRound');
   return (
     <Cluster>
       {isAdmin && <GroupOffer round={round} />}
-      {isAdmin && <Button variant="outlined" icon={mdiRepeat} label="Play again" onPress={playAgain} />}
+      {isAdmin && (
+        <Button
+          variant="outlined"
+          icon={mdiRepeat}
+          label={tripId ? 'Add next round' : 'Play again'}
+          onPress={playAgain}
+        />
+      )}
       <Button
         variant="outlined"
         icon={isAdmin ? mdiPencil : mdiTable}

@@ -27,7 +27,7 @@ function spoken({ line, headings, viewerKey }: Props): string {
   }
   const players = line.players.flatMap((player) => [
     nameOf(player, viewerKey),
-    `handicap ${player.handicap}`,
+    player.handicap && `handicap ${player.handicap}`,
     ...player.figures.map((figure, nth) => `${headings[nth]} ${figure}`),
     player.filled > 0 && `${counted(player.filled, 'hole')} at net double bogey`,
   ]);

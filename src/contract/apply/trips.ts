@@ -47,6 +47,7 @@ function tripAfter(group: Group, trip: Trip, { base, ...given }: TripEdit): Trip
     name: merged(trip.name, seen.name, wanted.name),
     standing: merged(trip.standing, seen.standing, wanted.standing),
     bestOf: merged(trip.bestOf, seen.bestOf, wanted.bestOf),
+    plannedRounds: merged(trip.plannedRounds, seen.plannedRounds, wanted.plannedRounds),
     roundIds: [...new Set([...trip.roundIds, ...added])].filter((id) => !dropped.includes(id)),
     teams: mergedTeams(group, trip.teams, seen.teams, wanted.teams),
   });

@@ -38,6 +38,7 @@ export const tripDetailsSchema = v.object({
   roundIds: ids(LIMITS.roundsPerTrip, `A trip has at most ${LIMITS.roundsPerTrip} rounds.`),
   standing: v.picklist(STANDINGS, '“standing” is "net" or "points".'),
   bestOf: v.nullable(wholeNumber('The number of rounds that count', 1, LIMITS.roundsPerTrip)),
+  plannedRounds: v.nullable(wholeNumber('The number of rounds planned', 1, LIMITS.roundsPerTrip)),
   teams: teamsSchema,
 });
 
@@ -47,6 +48,7 @@ export const newTripSchema = v.object({
   id: uuid,
   ...tripDetailsSchema.entries,
   bestOf: v.optional(tripDetailsSchema.entries.bestOf, null),
+  plannedRounds: v.optional(tripDetailsSchema.entries.plannedRounds, null),
   teams: v.nullish(teamsSchema, []),
 });
 

@@ -19,7 +19,7 @@ export interface CupScore extends Pick<CupTeam, 'id' | 'name'> {
   points: number;
   /** If those under way ended as they stand. */
   projected: number;
-  /** How many more would put it out of reach, in the matches drawn so far. */
+  /** How many more would put it out of reach. */
   needed: number;
 }
 
@@ -65,22 +65,24 @@ export function cupMatches({ round, boardOf, players }: TripRound): CupMatch[] {
   });
 }
 
+export const worthOf = (matches: readonly CupMatch[]): number =>
+  sumOfPoints(matches.map(({ teamIds, worth }) => (teamIds.some(Boolean) ? worth : 0)));
+
 /** Each player of a side has the side's points, and its team has them once. */
 const pointsFor = (teamId: string, matches: readonly CupMatch[]): number =>
   sumOfPoints(matches.map(({ sides, teamIds }) => sides[teamIds.indexOf(teamId)]?.lead.points ?? 0));
 
-export function cupScores(teams: readonly CupTeam[], matches: readonly CupMatch[]): CupScore[] {
+/** `undrawn` is a guess at the points of the rounds that are still to be set up. */
+export function cupScores(teams: readonly CupTeam[], matches: readonly CupMatch[], undrawn = 0): CupScore[] {
   const over = matches.filter(({ isOver }) => isOver);
-  const open = matches.filter(({ isOver, teamIds }) => !isOver && teamIds.some(Boolean));
+  const open = matches.filter(({ isOver }) => !isOver);
   const underWay = open.filter(({ sides }) => sides.some(({ hasBegun }) => hasBegun));
-  const total = sumOfPoints([
-    ...teams.map(({ id }) => pointsFor(id, over)),
-    ...open.map(({ worth }) => worth),
-  ]);
+  const total = sumOfPoints([...teams.map(({ id }) => pointsFor(id, over)), worthOf(open), undrawn]);
   const toWin = (Math.floor(total) + 1) / 2;
   return teams.map(({ id, name }) => {
     const points = pointsFor(id, over);
-    const needed = points > total / 2 ? 0 : sumOfPoints([toWin, -points]);
+    const hasWon = points > total / 2 && undrawn === 0;
+    const needed = hasWon ? 0 : Math.max(0.5, sumOfPoints([toWin, -points]));
     return { id, name, points, projected: pointsFor(id, [...over, ...underWay]), needed };
   });
 }

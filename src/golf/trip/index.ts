@@ -1,5 +1,5 @@
 import { winnersAmong } from '../scoreGame';
-import { type CupMatch, cupMatches, type CupScore, cupScores } from './cup';
+import { type CupMatch, cupMatches, type CupScore, cupScores, worthOf } from './cup';
 import { type TripRow, tripRows } from './standings';
 import type { TripRound, TripRules } from './types';
 
@@ -9,7 +9,9 @@ export interface TripBoard {
   teams: CupScore[];
   /** For each of a cup's rounds. */
   matches: CupMatch[][];
-  /** It has rounds, and every one is completed. */
+  /** Planned, and not yet set up. */
+  roundsToAdd: number;
+  /** It has all of its rounds, and every one is completed. */
   isOver: boolean;
   /** Player keys; empty until it is over. */
   winners: string[];
@@ -20,12 +22,15 @@ export interface TripBoard {
 export function buildTripBoard(rules: TripRules, rounds: readonly TripRound[]): TripBoard {
   const rows = tripRows(rules, rounds);
   const matches = rounds.map((round) => (rules.teams.length > 0 ? cupMatches(round) : []));
-  const teams = cupScores(rules.teams, matches.flat());
-  const isOver = rounds.length > 0 && rounds.every(({ round }) => round.state === 'completed');
+  const roundsToAdd = Math.max(0, (rules.plannedRounds ?? 1) - rounds.length);
+  const latestWorth = matches.map(worthOf).filter(Boolean).pop() ?? 0;
+  const teams = cupScores(rules.teams, matches.flat(), roundsToAdd * latestWorth);
+  const isOver = roundsToAdd === 0 && rounds.every(({ round }) => round.state === 'completed');
   return {
     rows,
     teams,
     matches,
+    roundsToAdd,
     isOver,
     winners: isOver ? winnersAmong(rows) : [],
     winningTeamId: teams.find(({ needed }) => isOver && needed === 0)?.id ?? null,

@@ -165,6 +165,11 @@ describe('a cup', () => {
     expect(cupOf(...rounds).map(([points]) => points)).toEqual([2, 1]);
   });
 
+  test('is not won while rounds are still planned, each reckoned to be like the last', () => {
+    const board = boardOf({ teams: TEAMS, plannedRounds: 3 }, fourballs);
+    expect(board).toMatchObject({ teams: [{ needed: 2 }, { needed: 3 }], winners: [], winningTeamId: null });
+  });
+
   test('that ends level has no winning team', () => {
     expect(
       boardOf({ teams: TEAMS }, played('singles', ['aw'], { a: over(0), w: over(0) })).winningTeamId,

@@ -14,6 +14,8 @@ export interface TripRules {
   standing: (typeof STANDINGS)[number];
   /** How many of each player's best rounds count. Null is all of them. */
   bestOf: number | null;
+  /** Rounds are added a day at a time, and nobody has won while there are fewer than this. */
+  plannedRounds: number | null;
   /** Two for a cup, and otherwise none. */
   teams: CupTeam[];
 }

@@ -6,7 +6,7 @@ import { outcomeLine, outcomeOf, shortenedText, sideGameLine, skinsLeft } from '
 import { BLANK, FILLED_NOTE, type Standings, standingsOf } from './standings';
 import { tablesOf } from './tables';
 
-function tableLines({ lines }: Standings, showsTotal: boolean): string[] {
+export function tableLines({ lines }: Standings, showsTotal: boolean): string[] {
   return lines.map(({ rank, opens, players, result, note }) => {
     const names = players.map(({ name, filled }) => (filled > 0 ? `${name}*` : name)).join(' & ');
     const score = showsTotal ? `${players[0].figures[1]} (${result})` : result;
@@ -18,7 +18,7 @@ function tableLines({ lines }: Standings, showsTotal: boolean): string[] {
   });
 }
 
-const section = (title: string, lines: string[]): string | null =>
+export const section = (title: string, lines: string[]): string | null =>
   lines.length > 0 ? [title, ...lines].join('\n') : null;
 
 /** The whole result as a message: each game's winners, then every table. `boards` has the main game's first. */

@@ -1,34 +1,38 @@
-import type { ReactElement, Ref } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Text } from '@/components/common';
-import { summaryText } from '@/components/round/wording';
 import { counted } from '@/golf/words';
-import { FILLED_NOTE, hasFilledHoles, shortened, standingsOf } from '@/presenters/results/standings';
-import { tablesOf } from '@/presenters/results/tables';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { FILLED_NOTE, hasFilledHoles, shortened, type Standings } from '@/presenters/results/standings';
 import { radius, space, useAppTheme } from '@/theme';
 import { StandingHeadings } from './StandingHeadings';
 import { StandingRow } from './StandingRow';
-import { Winners } from './Winners';
+
+interface Props {
+  title: string;
+  subtitle: string;
+  standings: Standings;
+  /** Their line is shown however far down it is. */
+  viewerKey?: string;
+  /** Stands above the table. */
+  children: ReactNode;
+}
 
 /** Chat apps shrink a taller picture until it cannot be read. */
 const MOST_PLAYERS = 16;
 
 /** What is shared as an image. */
-export function RecapPicture({ data, ref }: { data: RoundData; ref: Ref<View> }): ReactElement {
+export function TablePicture({ title, subtitle, standings, viewerKey, children }: Props): ReactElement {
   const { colors } = useAppTheme();
-  const { round, me } = data;
-  const board = leaderboardOf(data);
-  const { lines, ...table } = standingsOf(round, board, tablesOf(round)[0].order);
-  const shown = shortened({ lines, ...table }, MOST_PLAYERS, me?.playerKey);
-  const more = board.rows.length - shown.flatMap(({ playerKeys }) => playerKeys).length;
+  const { lines, ...table } = standings;
+  const shown = shortened(standings, MOST_PLAYERS, viewerKey);
+  const more = lines.filter((line) => !shown.includes(line)).flatMap(({ playerKeys }) => playerKeys).length;
   return (
-    <View ref={ref} collapsable={false} style={[styles.picture, { backgroundColor: colors.surround }]}>
+    <View style={[styles.picture, { backgroundColor: colors.surround }]}>
       <View>
-        <Text variant="headline">{round.name}</Text>
-        <Text variant="detail">{summaryText(round)}</Text>
+        <Text variant="headline">{title}</Text>
+        <Text variant="detail">{subtitle}</Text>
       </View>
-      <Winners data={data} />
+      {children}
       <View style={[styles.table, { backgroundColor: colors.surface }]}>
         <StandingHeadings {...table} />
         {shown.map((line) => (

@@ -1,0 +1,58 @@
+import { mdiCrown, mdiFlagCheckered } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, Text } from '@/components/common';
+import type { Outcome } from '@/presenters/results/outcome';
+import { radius, space, useAppTheme } from '@/theme';
+
+interface Props {
+  outcome: Outcome;
+  /** Said before its title, such as which game it is. */
+  about?: (string | false)[];
+  notes?: string;
+}
+
+const LONGEST_HEADLINE = 60;
+
+/** It has no shadow, which the browser's picture of it would draw as a smudge. */
+export function ResultCard({
+  outcome: { title, names, score, isWon },
+  about = [],
+  notes,
+}: Props): ReactElement {
+  const { colors } = useAppTheme();
+  return (
+    <View role="group" aria-label="Result" style={[styles.card, { backgroundColor: colors.feature }]}>
+      <View style={styles.top}>
+        <View style={[styles.disc, { backgroundColor: isWon ? colors.winner : colors.chip }]}>
+          <Icon path={isWon ? mdiCrown : mdiFlagCheckered} size={32} color={isWon ? 'onWinner' : 'primary'} />
+        </View>
+        <View style={styles.words}>
+          <Text variant="label" color="onFeatureVariant">
+            {[...about, title, score].filter(Boolean).join(' · ')}
+          </Text>
+          <Text
+            variant={names.length > LONGEST_HEADLINE ? 'label' : 'headline'}
+            color="onFeature"
+            role="heading"
+            aria-level={2}
+          >
+            {names}
+          </Text>
+        </View>
+      </View>
+      {!!notes && (
+        <Text variant="detail" color="onFeatureVariant">
+          {notes}
+        </Text>
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { gap: space.md, padding: space.lg, borderRadius: radius.card },
+  top: { flexDirection: 'row', alignItems: 'center', gap: space.md },
+  disc: { padding: space.md, borderRadius: radius.pill },
+  words: { flex: 1, gap: 2 },
+});
