@@ -1,14 +1,15 @@
 import fc from 'fast-check';
 import { NOW, serverForTests } from '../server/testing/fixtures';
 import { startTestServer } from '../server/testing/server';
-import { history, historyWithRestores, playOut } from './testing/histories';
+import { history, historyWithRestores } from './testing/histories/plans';
+import { playOut } from './testing/histories/playOut';
 
 const server = serverForTests();
 const numRuns = Number(process.env.HISTORIES ?? 200);
 const seed = Number(process.env.HISTORY_SEED ?? 20270106);
 
 test(
-  `in ${numRuns} random histories, every phone ends equal to the server and no entry is lost`,
+  `in ${numRuns} random histories, no entry is lost and the result is the same in whatever order the phones reconnect`,
   () =>
     fc.assert(
       fc.asyncProperty(history, (steps) => playOut(server, steps)),

@@ -5,13 +5,16 @@ import { OfflineNotice } from '@/components/results/OfflineNotice';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
+import { useSession } from '@/hooks/session';
 import { useNow } from '@/hooks/useNow';
-import { useSubmit } from '@/hooks/useSubmit';
+import { tryChange, useSubmit } from '@/hooks/useSubmit';
 import { progressOf } from '@/presenters/results/ending';
+import { endRound } from '@/services/store/onCourse';
 import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function EndRound({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
+  const { store } = useSession();
   const submit = useSubmit();
   const now = useNow();
   const [ending, setEnding] = useState<Ending>('whole');
@@ -21,7 +24,7 @@ function EndRound({ data }: { data: RoundData }): ReactElement {
   function end(): void {
     const isVoid = ending === 'void';
     if (isVoid && !submit('voidRound', id, { void: true })) return;
-    if (submit('endRound', id, { shorten: ending === 'shortened' }))
+    if (tryChange(() => endRound(store, id, ending === 'shortened')))
       navigation.replace('Recap', { id, ...(!isVoid && { share: true }) });
   }
 

@@ -123,7 +123,7 @@ export interface Answer {
 export interface Foursome extends golf.Foursome<PlayerRef> {
   /** When the starting hole was last changed. The latest change stands. */
   startSetAt?: string;
-  /** The starting hole that was set, while `startHole` is only a guess from the scores. */
+  /** The starting hole that was set, once `startHole` is read from the scores. */
   plannedStart?: number;
 }
 
@@ -136,6 +136,27 @@ export interface Leaver {
   order: string[];
 }
 
+export interface OutMark {
+  playerKey: string;
+  out: boolean;
+  satOut: number[];
+  updatedAt: string;
+}
+
+export interface StartMark {
+  foursomeId: string;
+  startHole: number;
+  /** Read from the scores. It gives way to a start that someone sets during play. */
+  guessed?: true;
+  updatedAt: string;
+}
+
+/** What a scorer says of a foursome besides its entries: who is out, and where it began. */
+export type Mark = OutMark | StartMark;
+
+/** One that came too long after the end to count by itself. */
+export type HeldMark = Mark & { id: string; enteredBy: string };
+
 export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings> {
   id: string;
   groupId: string | null;
@@ -147,10 +168,12 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   leavers?: Leaver[];
   /** By scorer: when they last entered anything on a card that is full and that they have not finished. */
   openCards: Record<string, string>;
-  /** The held entries that wait for an admin. */
+  /** The held entries and marks that wait for an admin. */
   heldIds: string[];
-  /** The held entries that an admin turned down. */
+  /** Those that an admin turned down. */
   dismissedIds: string[];
+  /** Every mark that was held, whatever became of it. */
+  heldMarks?: HeldMark[];
   endedAt: string | null;
   /** The final cards of a round that was reopened, since phones may have let its entries go. */
   reopenedWith?: golf.Scores;

@@ -39,6 +39,12 @@ export const foursome = shapeOf<Foursome>()({
 });
 
 const leaver = shapeOf<Leaver>()({ ref: playerRef, foursomeId: text, startHole: number, order: texts });
+const held = { id: text, enteredBy: text, updatedAt: moment };
+const heldMark = v.union([
+  v.object({ ...held, playerKey: text, out: v.boolean(), satOut: numbers }),
+  v.object({ ...held, foursomeId: text, startHole: number, guessed: flag }),
+]);
+
 const teeCard = shapeOf<TeeCard>()({ teeName: text, card });
 const state = v.picklist(['upcoming', 'live', 'completed']);
 
@@ -65,6 +71,7 @@ export const round = shapeOf<Round>()({
   openCards: v.record(text, moment),
   heldIds: texts,
   dismissedIds: texts,
+  heldMarks: v.optional(v.array(heldMark)),
   endedAt: v.nullable(moment),
   shortened: v.boolean(),
   void: v.boolean(),

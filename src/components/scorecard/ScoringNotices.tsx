@@ -31,7 +31,8 @@ export function ScoringNotices({ scoring, onChangeStart }: Props): ReactElement 
   );
   const review = { label: 'Review', onPress: () => navigation.navigate('Sync') };
   const completed = round.state === 'completed';
-  const hasJustMovedStart = !!foursome.plannedStart && lines.every(({ row }) => row.thru < 2);
+  const { startHole, plannedStart = startHole } = foursome;
+  const hasJustMovedStart = plannedStart !== startHole && lines.every(({ row }) => row.thru < 2);
   return (
     <>
       {unsaved && (
@@ -49,7 +50,7 @@ export function ScoringNotices({ scoring, onChangeStart }: Props): ReactElement 
       {!completed && access === 'score' && hasJustMovedStart && (
         <NoticeBar
           tone="info"
-          message={`Starting on hole ${foursome.startHole}, not ${foursome.plannedStart}.`}
+          message={`Starting on hole ${startHole}, not ${plannedStart}.`}
           action={{ label: 'Change', onPress: onChangeStart }}
         />
       )}

@@ -1,17 +1,20 @@
 import { type ReactElement, useState } from 'react';
 import { Notice } from '@/components/common';
-import { acceptingAll } from '@/contract/apply/reviews';
-import type { Entry } from '@/contract/records';
+import { waitingMarks } from '@/contract/apply/marks';
+import { accepting } from '@/contract/apply/reviews';
+import type { Entry, HeldMark } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
-import { describeAllHeld, describeHeld, heldEntries, isOutdated } from '@/presenters/scorecard/held';
+import { describeAllHeld, describeHeld, describeMark, heldEntries, isOutdated } from '@/presenters/scorecard/held';
 import { mayIn, type RoundData } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 import { HeldDecisions } from './HeldDecisions';
 
 /** More would push the result off the screen. */
 const MOST_LISTED = 2;
+
+type Held = Entry | HeldMark;
 
 interface Props {
   data: RoundData;
@@ -26,26 +29,28 @@ export function HeldScores({ data, named }: Props): ReactElement {
   const [showsEach, setShowsEach] = useState(false);
   const { round, profileId } = data;
   const reviews = round.heldIds.length > 0 && mayIn(data, 'reviewHeld');
-  const held = heldEntries(data).filter(({ enteredBy }) => reviews || enteredBy === profileId);
-  const accept = (entries: Entry[]): boolean =>
-    submit('reviewManyHeld', round.id, { reviews: acceptingAll(round, entries) });
+  const isShown = ({ enteredBy }: Held): boolean => reviews || enteredBy === profileId;
+  const held = heldEntries(data).filter(isShown);
+  const marks = waitingMarks(round).filter(isShown);
+  const accept = (chosen: Held[]): boolean =>
+    submit('reviewManyHeld', round.id, { reviews: accepting(chosen) });
   const overrule = (entry: Entry): boolean => tryChange(() => acceptHeld(store, round.id, [entry]));
-  const dismiss = (entries: Entry[]): boolean =>
+  const dismiss = (chosen: Held[]): boolean =>
     submit('reviewManyHeld', round.id, {
-      reviews: entries.map(({ id }) => ({ entryId: id, acceptAs: null })),
+      reviews: chosen.map(({ id }) => ({ entryId: id, acceptAs: null })),
     });
   const title = (what: string): string =>
     (reviews ? what : 'Held for an admin') + (named ? ` · ${round.name}` : '');
   const areMany = held.length > MOST_LISTED;
   const forAll = [
-    { label: 'Accept all', onPress: () => accept(held) },
-    { label: 'Dismiss all', onPress: () => dismiss(held) },
+    { label: 'Accept all', onPress: () => accept([...marks, ...held]) },
+    { label: 'Dismiss all', onPress: () => dismiss([...marks, ...held]) },
   ];
-  const forOne = (entry: Entry) => [
-    isOutdated(data, entry)
-      ? { label: 'Use it anyway', onPress: () => overrule(entry) }
-      : { label: 'Accept', onPress: () => accept([entry]) },
-    { label: 'Dismiss', onPress: () => dismiss([entry]) },
+  const forOne = (one: Held) => [
+    'hole' in one && isOutdated(data, one)
+      ? { label: 'Use it anyway', onPress: () => overrule(one) }
+      : { label: 'Accept', onPress: () => accept([one]) },
+    { label: 'Dismiss', onPress: () => dismiss([one]) },
   ];
   return (
     <>
@@ -70,6 +75,15 @@ export function HeldScores({ data, named }: Props): ReactElement {
             actions={reviews ? forOne(entry) : []}
           />
         ))}
+      {marks.map((mark) => (
+        <Notice
+          key={mark.id}
+          tone="warning"
+          title={title('Held change')}
+          message={describeMark(data, mark)}
+          actions={reviews ? forOne(mark) : []}
+        />
+      ))}
       {round.result && <HeldDecisions data={data} named={named} />}
     </>
   );

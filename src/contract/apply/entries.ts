@@ -22,6 +22,7 @@ import { asBegun } from './begunOffline';
 import { command } from './command';
 import { itemChecks } from './entryChecks';
 import { isLate, judgeLateEntries } from './lateEntries';
+import { withGuessesRevised } from './marks';
 import { withCardOpen } from './openCards';
 import { completed } from './result';
 import type { Effects } from './types';
@@ -122,7 +123,8 @@ function apply(found: ScorerContext, batch: Batch): Effects {
     : { newEntries: stamped, heldIds: before.heldIds };
 
   const holding = heldIds === before.heldIds ? before : { ...before, heldIds };
-  const round = withEntries(holding, context, newEntries, batch.cardOpen);
+  const followed = withGuessesRevised({ ...context, round: holding }, newEntries);
+  const round = withEntries(followed, context, newEntries, batch.cardOpen);
   const statusOf = statusReader(round, entries, newEntries);
   const results = admitted.map((each) => (isEntry(each) ? statusOf(each) : each));
   return {

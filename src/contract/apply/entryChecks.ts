@@ -5,8 +5,8 @@ import { netDoubleBogey } from '@/golf/handicap';
 import type { Scores } from '@/golf/types';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
-import { keysOf } from '../players';
-import type { PlayerRef, Round } from '../records';
+import { keysOf, refNamed } from '../players';
+import type { Foursome, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import {
   type AwardItem,
@@ -19,7 +19,7 @@ import {
   scoreItemSchema,
 } from '../schemas/entries';
 import { parseOrRefuse } from '../schemas/parse';
-import type { ScorerContext } from './who';
+import { scorableFoursome, type ScorerContext } from './who';
 
 const ballsByRound = new WeakMap<Round, Map<string, Ball<PlayerRef>>>();
 
@@ -35,11 +35,12 @@ function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
   return ballsByRound.get(round)!;
 }
 
+const notYours = ({ name }: { name: string }): Refusal => new Refusal('not_allowed', `${name} is not in your foursome.`);
+
 function scorableBall({ round, scorable }: ScorerContext, key: string): Ball<PlayerRef> {
   const ball = ballsByKey(round).get(key);
   if (!ball) throw new Refusal('invalid', 'That player is not in this round.');
-  if (!scorable.has(ball.playerKey))
-    throw new Refusal('not_allowed', `${ball.name} is not in your foursome.`);
+  if (!scorable.has(ball.playerKey)) throw notYours(ball);
   return ball;
 }
 
@@ -65,23 +66,28 @@ function checkScore(given: unknown, context: ScorerContext): ScoreItem {
   };
 }
 
-function checkPick(given: unknown, { round, scorable }: ScorerContext, scores: Scores): PickItem {
+/** Whether a phone with no signal could have another idea of the foursome's players, or of whose turn it is. */
+function hasChanged({ pastFoursomes, heldMarks }: Round, { id, playerRefs, startSetAt, plannedStart }: Foursome): boolean {
+  return (
+    !!(startSetAt ?? plannedStart ?? heldMarks) ||
+    playerRefs.some(({ satOut }) => satOut) ||
+    pastFoursomes.some((keys) => keys.includes(id))
+  );
+}
+
+/** A pick that was sound when it was made is kept. While it does not fit the turn, it counts as no pick. */
+function checkPick(given: unknown, context: ScorerContext, scores: Scores): PickItem {
+  const { round } = context;
   const item = onCard(round, parseOrRefuse(pickItemSchema, given));
   if (!usesPicks(round)) throw new Refusal('invalid', 'This round is not a game of Wolf.');
-  const foursome = round.foursomes.find(({ id }) => id === item.foursomeId);
-  if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
-  const keys = foursome.playerRefs.map((ref) => ref.playerKey);
-  if (!keys.every((key) => scorable.has(key))) throw new Refusal('not_allowed', 'That is not your foursome.');
-  const wolf = wolfTurnsOf(round, scores, foursome).get(item.hole)?.wolf;
-  // A phone with no signal may not know who has been marked out, and so whose turn it seems to be.
-  const isTurnCertain = !foursome.playerRefs.some(({ satOut }) => satOut?.length);
-  const partner = foursome.playerRefs.find((ref) => keysOf(ref).includes(item.partnerKey ?? ''));
-  const picksThemselves = isTurnCertain && partner?.playerKey === wolf?.playerKey;
-  if (item.partnerKey !== null && (picksThemselves || !partner)) {
-    const who = wolf ? `${wolf.name} is the Wolf, and` : 'The Wolf';
-    throw new Refusal('invalid', `${who} needs another of the foursome as partner.`);
-  }
-  return { ...item, partnerKey: partner?.playerKey ?? null };
+  const foursome = scorableFoursome(context, item.foursomeId);
+  if (item.partnerKey === null) return item;
+  const partner = refNamed(round, item.partnerKey);
+  const { wolf, others } = wolfTurnsOf(round, scores, foursome).get(item.hole) ?? {};
+  if (partner && (others?.includes(partner) || hasChanged(round, foursome)))
+    return { ...item, partnerKey: partner.playerKey };
+  const who = wolf ? `${wolf.name} is the Wolf, and` : 'The Wolf';
+  throw new Refusal('invalid', `${who} needs another of the foursome as partner.`);
 }
 
 function checkAward(given: unknown, context: ScorerContext): AwardItem {
@@ -90,9 +96,9 @@ function checkAward(given: unknown, context: ScorerContext): AwardItem {
   if (!award) throw new Refusal('invalid', 'That award is not in this round.');
   if (!isOfferedOn(award, item.hole))
     throw new Refusal('invalid', `${award.name} is not given on hole ${item.hole}.`);
-  const { players } = scorableBall(context, item.holderKey);
-  const holder = players.find((ref) => keysOf(ref).includes(item.holderKey));
-  if (!holder) throw new Refusal('invalid', 'An award goes to one of a team’s players.');
+  const holder = refNamed(context.round, item.holderKey);
+  if (!holder) throw new Refusal('invalid', 'An award goes to one of the round’s players.');
+  if (!context.scorable.has(holder.playerKey)) throw notYours(holder);
   return { ...item, holderKey: holder.playerKey };
 }
 

@@ -83,10 +83,13 @@ export function foursomesFrom(
     const before = foursomes.find((each) => each.id === id);
     const startHole = startAmong(holes, given.startHole);
     const startSetAt = before && before.startHole !== startHole ? iso(context.now) : before?.startSetAt;
+    const planned = before?.plannedStart;
+    const keepsPlan = before?.startHole === startHole && holes.includes(planned ?? 0);
     return {
       id,
       startHole,
       ...(startSetAt && { startSetAt }),
+      ...(planned && { plannedStart: keepsPlan ? planned : startHole }),
       playerRefs: playerRefs.map((input) => refFrom(listed(input), known.get(input.playerKey), context)),
     };
   });

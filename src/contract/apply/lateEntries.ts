@@ -51,15 +51,15 @@ export function judgeLateEntries(
     const before = cellHistories(entries).get(cellKey(latest)) ?? [];
     const final = finalValueOf(latest);
     const own = before.filter((entry) => sameAuthor(entry, latest));
-    // A filled-in par gives way to anyone's number; a number, only to its author's next.
-    const rivals = latest.filledAt && final !== undefined ? before : own;
+    // A filled-in par gives way to any number that counts; a number, only to its author's next.
+    const rivals = latest.filledAt ? before.filter(({ held }) => !held) : own;
     const outdated = rivals.some((entry) => byStamp(entry, latest) > 0);
     const isFree = final === undefined || !!standingEntry(before)?.filledAt;
     // One that agrees changes no result, and counts so that an older entry still on its way cannot undo it.
     const counts =
       !outdated && (final === valueOf(latest) || (isFree && isInTime(round, enteredAt(latest), now)));
     // An author's new word on a cell replaces the one of theirs that waits.
-    if (!outdated) for (const entry of own) waiting.delete(entry.id);
+    if (!outdated) for (const entry of own) if (byStamp(entry, latest) < 0) waiting.delete(entry.id);
     if (!outdated && !counts) waiting.add(latest.id);
     return history.map((entry): Entry => (counts && entry === latest ? entry : { ...entry, held: true }));
   });

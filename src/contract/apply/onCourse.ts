@@ -2,19 +2,21 @@ import { ballPlayedBy, hasScore } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { playingOrder } from '@/golf/order';
 import type { Scores } from '@/golf/types';
-import { enteredAt, scoresOf } from '../cells';
-import { foursomeOf, refNamed, withRefs } from '../players';
-import type { PlayerRef, Round } from '../records';
+import { scoresOf } from '../cells';
+import { isSame } from '../isSame';
+import { foursomeOf, refNamed } from '../players';
+import type { Mark, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { outSchema, startHoleSchema } from '../schemas/round';
-import { noLaterThan } from '../stamps';
-import { firstScore } from '../startOfPlay';
+import { iso, noLaterThan } from '../stamps';
 import { command } from './command';
-import { isInTime } from './lateEntries';
+import { isLate } from './lateEntries';
 import { leaversNamed } from './leavers';
+import { guessOf, withMarkJudged } from './marks';
 import { settled } from './result';
 import { checkStartHoles } from './roundChecks';
-import { roundScorer, type ScorerContext } from './who';
+import type { Effects } from './types';
+import { notYourFoursome, roundScorer, scorableFoursome, type ScorerContext } from './who';
 
 /** The holes that a player misses if they are marked out, or back in, as the scores stand. */
 export function satOutAfterMark(round: Round, scores: Scores, ref: PlayerRef, out: boolean): number[] {
@@ -27,18 +29,17 @@ export function satOutAfterMark(round: Round, scores: Scores, ref: PlayerRef, ou
   return order.filter((hole, turn) => (turn > lastDone ? out : ref.satOut?.includes(hole)));
 }
 
-/** Like a score, what a scorer did on the course still lands if it was done before the end. Gives its stamp. */
-function stampFor(
-  { round, scorable, isAdmin, now }: ScorerContext,
-  players: PlayerRef[],
-  updatedAt?: string,
-): string {
-  if (!players.every(({ playerKey }) => scorable.has(playerKey))) {
-    throw new Refusal('not_allowed', 'That is not your foursome.');
-  }
-  const stamp = noLaterThan(now, updatedAt);
-  if (isAdmin || !round.result || (updatedAt && isInTime(round, stamp, now))) return stamp;
-  throw new Refusal('not_allowed', 'This round is over, so only an admin can change it.');
+/** A stamp from the future comes down to now, or to just after the one that stands. */
+function stampFor(context: ScorerContext, updatedAt?: string, standing = iso(0)): string {
+  if (!updatedAt && isLate(context))
+    throw new Refusal('not_allowed', 'This round is over, so only an admin can change it.');
+  return noLaterThan(Math.max(context.now, Date.parse(standing) + 1), updatedAt);
+}
+
+function marking(context: ScorerContext, mark: Mark): Effects {
+  const { round: before, entries, now } = context;
+  const round = withMarkJudged(context, mark);
+  return isSame(round, before) ? {} : { round: settled(before, round, scoresOf(before, entries), now) };
 }
 
 export const markOut = command({
@@ -49,29 +50,17 @@ export const markOut = command({
   who: roundScorer,
   readsEntries: true,
   apply(context, { playerKey, out, satOut, updatedAt }) {
-    const { round, entries, now } = context;
+    const { round, entries, scorable } = context;
     const ref = refNamed(round, playerKey);
     if (!ref && leaversNamed(round, new Set([playerKey])).length > 0) return {};
     if (!ref) throw new Refusal('invalid', 'That player is not in this round.');
-    const markedAt = stampFor(context, [ref], updatedAt);
-    if (markedAt < (ref.markedAt ?? '')) return {};
-    const scores = scoresOf(round, entries);
-    const marked: PlayerRef = {
-      ...ref,
+    if (!scorable.has(ref.playerKey)) throw notYourFoursome();
+    return marking(context, {
+      playerKey: ref.playerKey,
       out,
-      markedAt,
-      satOut: satOut ?? satOutAfterMark(round, scores, ref, out),
-      // Someone who turns up after all must not stop the whole field from scoring.
-      confirmed: ref.confirmed || (!!ref.out && !out && round.state !== 'upcoming' && !ref.awaitsAdmin),
-    };
-    return {
-      round: settled(
-        round,
-        withRefs(round, (each) => (each === ref ? marked : each)),
-        scores,
-        now,
-      ),
-    };
+      satOut: satOut ?? satOutAfterMark(round, scoresOf(round, entries), ref, out),
+      updatedAt: stampFor(context, updatedAt, ref.markedAt),
+    });
   },
 });
 
@@ -83,21 +72,9 @@ export const setStartHole = command({
   who: roundScorer,
   readsEntries: true,
   apply(context, { foursomeId, startHole, updatedAt, guessed }) {
-    const { round: before, entries, now } = context;
-    const foursome = before.foursomes.find(({ id }) => id === foursomeId);
-    if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
-    const startSetAt = stampFor(context, foursome.playerRefs, updatedAt);
-    if (startSetAt < (foursome.startSetAt ?? '')) return {};
-    const first = guessed && firstScore(before, foursome, entries);
-    // A guess is worth nothing if it was made without seeing another scorer's earlier holes.
-    if (first && first.enteredBy !== context.actor.id && enteredAt(first) < startSetAt) return {};
-    const { plannedStart = foursome.startHole, ...others } = foursome;
-    const how = guessed ? plannedStart !== startHole && { plannedStart } : { startSetAt };
-    const foursomes = before.foursomes.map((each) =>
-      each === foursome ? { ...others, startHole, ...how } : each,
-    );
-    const round = { ...before, foursomes };
-    checkStartHoles(round);
-    return { round: settled(before, round, scoresOf(before, entries), now) };
+    const foursome = scorableFoursome(context, foursomeId);
+    checkStartHoles({ ...context.round, foursomes: [{ ...foursome, startHole }] });
+    if (guessed) return marking(context, guessOf(foursomeId, startHole));
+    return marking(context, { foursomeId, startHole, updatedAt: stampFor(context, updatedAt, foursome.startSetAt) });
   },
 });

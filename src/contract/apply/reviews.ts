@@ -1,23 +1,25 @@
 import type { InferOutput } from 'valibot';
 import { derivedId } from '@/golf/derivedId';
 import { cellHistories, cellKey, newlyStanding, scoresOf, withValues } from '../cells';
-import type { Entry, Round } from '../records';
+import type { Entry, HeldMark, Round } from '../records';
 import { Refusal } from '../refusal';
 import { dismissalsSchema, reviewSchema, reviewsSchema } from '../schemas/entries';
 import { noLaterThan, stampToCorrect } from '../stamps';
 import { command } from './command';
-import { completed } from './result';
+import { waitingMarks, withGuessesRevised, withMark } from './marks';
+import { bearsOnResult, completed } from './result';
 import type { Effects } from './types';
 import { roundAdmin, type RoundContext } from './who';
 
 type Review = InferOutput<typeof reviewSchema>;
 
-/** Accepts all that waits as of when each was entered, so the latest stands whichever phone reconnected first. */
-export function acceptingAll({ heldIds }: Round, entries: Entry[]): Review[] {
-  const waiting = new Set(heldIds);
-  return entries
-    .filter(({ id }) => waiting.has(id))
-    .map(({ id, updatedAt }) => ({ entryId: id, acceptAs: derivedId(id, 1), updatedAt }));
+/** Accepts each as of when it was made, so the latest stands whichever phone reconnected first. */
+export const accepting = (held: (Entry | HeldMark)[]): Review[] =>
+  held.map(({ id, updatedAt }) => ({ entryId: id, acceptAs: derivedId(id, 1), updatedAt }));
+
+export function acceptingAll(round: Round, entries: Entry[]): Review[] {
+  const waiting = new Set(round.heldIds);
+  return accepting([...waitingMarks(round), ...entries.filter(({ id }) => waiting.has(id))]);
 }
 
 function acceptance({ held, claimedAt, filledAt, ...value }: Entry, id: string, updatedAt: string): Entry {
@@ -26,18 +28,19 @@ function acceptance({ held, claimedAt, filledAt, ...value }: Entry, id: string, 
 }
 
 /** In order, so that of two accepted now for one cell the second stands. */
-export function reviewed({ round: before, actor, entries, now }: RoundContext, reviews: Review[]): Effects {
+export function reviewed(context: RoundContext, reviews: Review[]): Effects {
+  const { round: before, actor, entries, now } = context;
   const known = new Map(entries.map((entry) => [entry.id, entry]));
   const [waiting, dismissed] = [new Set(before.heldIds), new Set(before.dismissedIds)];
   const nextStamps = new Map<string, number>();
   const newEntries: Entry[] = [];
   for (const { entryId, acceptAs, updatedAt } of reviews) {
+    const wasWaiting = waiting.delete(entryId);
+    if (wasWaiting && acceptAs === null) dismissed.add(entryId);
     const held = known.get(entryId);
-    if (!held || !waiting.delete(entryId)) continue;
-    if (acceptAs === null) {
-      dismissed.add(entryId);
-      continue;
-    }
+    if (!held?.held || acceptAs === null) continue;
+    // A stamped acceptance stands even if a newer word from the entry's author reached the server first.
+    if (!wasWaiting && (!updatedAt || dismissed.has(entryId) || known.has(acceptAs))) continue;
     if (known.has(acceptAs)) throw new Refusal('taken', 'Another entry already has that id.');
     const key = cellKey(held);
     const next =
@@ -48,10 +51,18 @@ export function reviewed({ round: before, actor, entries, now }: RoundContext, r
     known.set(acceptAs, accepted);
     newEntries.push(accepted);
   }
-  const round = { ...before, heldIds: [...waiting], dismissedIds: [...dismissed] };
-  if (newEntries.length === 0) return waiting.size === before.heldIds.length ? {} : { round };
+  if (newEntries.length === 0 && waiting.size === before.heldIds.length) return {};
+  const marked = waitingMarks(before)
+    .filter(({ id }) => !waiting.has(id) && !dismissed.has(id))
+    .reduce<Round>((round, mark) => withMark(round, entries, mark), {
+      ...before,
+      heldIds: [...waiting],
+      dismissedIds: [...dismissed],
+    });
+  const round = withGuessesRevised({ ...context, round: marked }, newEntries);
+  if (!round.result || (newEntries.length === 0 && !bearsOnResult(before, round))) return { round, newEntries };
   const scores = withValues(scoresOf(round, entries), newlyStanding(entries, newEntries), round.card.holes);
-  return { round: round.result ? completed(round, scores, now) : round, newEntries };
+  return { round: completed(round, scores, now), newEntries };
 }
 
 export const reviewHeld = command({

@@ -8,6 +8,7 @@ import type { Round } from '../records';
 import { Refusal } from '../refusal';
 import { arrivalsSchema, nothingSchema, type RoundDetails, roundEditSchema } from '../schemas/round';
 import { roundToCreateSchema } from '../schemas/pastCards';
+import { withStartsFollowed } from '../startOfPlay';
 import { UNPLAYED } from '../unplayed';
 import { command } from './command';
 import { foursomesFrom, pastFoursomesAfter } from './field';
@@ -61,7 +62,7 @@ export function rearranged(context: RoundContext, details: RoundDetails, refresh
   checkScoresKept(before, changed, scores);
   checkRound(changed);
   const round = {
-    ...withAbsences(before, withLatecomers(changed, before, scores), group),
+    ...withStartsFollowed(withAbsences(before, withLatecomers(changed, before, scores), group), entries),
     pastFoursomes: pastFoursomesAfter(before, changed),
   };
   return { round: settled(before, round, scores, now), group: remembering(group, before, round) };

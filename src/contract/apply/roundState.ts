@@ -51,9 +51,9 @@ export const endRound = command({
   who: roundAdmin,
   readsEntries: true,
   unless: hasNotStarted,
-  apply({ round: before, entries, now }, { noShows, shorten = before.shortened }) {
+  apply({ round: before, entries, now }, { noShows, shorten = before.shortened, orWhole }) {
     const scores = scoresOf(before, entries);
-    if (shorten && !before.shortened && holesAllFinished(before, scores).length === 0) {
+    if (shorten && !orWhole && !before.shortened && holesAllFinished(before, scores).length === 0) {
       throw new Refusal(
         'wrong_state',
         'There is no hole that everyone has finished. End the round whole, or void it.',

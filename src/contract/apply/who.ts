@@ -6,7 +6,7 @@ import {
   visibleGroup,
   visibleRound,
 } from '../access';
-import type { Group, Round } from '../records';
+import type { Foursome, Group, Round } from '../records';
 import { Refusal } from '../refusal';
 import type { CommandContext } from './types';
 
@@ -45,6 +45,16 @@ export function roundScorer(found: CommandContext): ScorerContext {
   if (scorable.size === 0)
     throw new Refusal('not_allowed', 'Only this round’s players and admins can score it.');
   return { ...context, scorable };
+}
+
+export const notYourFoursome = (): Refusal => new Refusal('not_allowed', 'That is not your foursome.');
+
+/** One that the user is in, or was in before a move that their phone may not know of. */
+export function scorableFoursome({ round, isAdmin, scorable }: ScorerContext, foursomeId: string): Foursome {
+  const foursome = round.foursomes.find(({ id }) => id === foursomeId);
+  if (!foursome) throw new Refusal('invalid', 'That foursome is not in this round.');
+  if (isAdmin || scorable.has(foursomeId)) return foursome;
+  throw notYourFoursome();
 }
 
 export function roundAdmin(context: CommandContext): RoundContext {

@@ -123,13 +123,15 @@ export const startHoleSchema = v.object({
   foursomeId: uuid,
   startHole,
   updatedAt: v.optional(time),
-  /** Read from the scores, with `updatedAt` as when play began. It gives way to a start that someone sets. */
+  /** From now on the start is read from the scores, unless someone sets it during play. */
   guessed: v.optional(v.boolean()),
 });
 
 export const endingSchema = v.object({
   noShows: v.optional(v.pipe(v.array(uuid), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS)), []),
   shorten: v.optional(v.boolean()),
+  /** With no hole that all have finished, every hole counts instead of the call being refused. */
+  orWhole: v.optional(v.boolean()),
 });
 
 export const voidSchema = v.object({ void: v.boolean() });

@@ -5,5 +5,5 @@ export const alternateShot = defineFormat({
   name: 'Alternate shot',
   summary: 'Partners take turns to hit one ball.',
   options: oneBallOptions,
-  rules: (options) => oneBall({ ...options, teams: 'pairs' }, [[50, 50]]),
+  rules: (options, chosen) => oneBall({ ...options, teams: 'pairs' }, [[50, 50]], chosen),
 });

@@ -105,7 +105,8 @@ export interface Format<Options = GameOptions, Given = Rules> {
   /** What the form suggests. The default stays 100. */
   usualAllowancePct?: number;
   options: { [Key in keyof Options]: Option<Options[Key]> };
-  rules(options: Options): Given;
+  /** `chosen` has only those that the organiser gave. */
+  rules(options: Options, chosen?: GameOptions): Given;
 }
 
 const pointsAs = (points: number, unit: string): string =>
@@ -145,7 +146,7 @@ export function defineFormat<Options>(format: Format<Options, Partial<Rules>>): 
     rules: (chosen) => ({
       ...BY_NET,
       name: format.name,
-      ...format.rules({ ...standard, ...chosen } as Options),
+      ...format.rules({ ...standard, ...chosen } as Options, chosen),
     }),
   };
 }

@@ -1,4 +1,4 @@
-import type { Rules } from './format';
+import type { GameOptions, Rules } from './format';
 import { type MatchOptions, matchPlay, matchPointOptions } from './matchPlay';
 import { choice, strokesOffLowPlayer, type teams, ties } from './options';
 
@@ -15,10 +15,8 @@ interface OneBallOptions extends MatchOptions {
   match: boolean;
 }
 
-function againstField(options: OneBallOptions): Partial<Rules> {
-  const stray = (['strokes', 'nassau', 'holePts', 'totalPts'] as const).find(
-    (key) => options[key] !== oneBallOptions[key].standard,
-  );
+function againstField(options: OneBallOptions, chosen: GameOptions): Partial<Rules> {
+  const stray = ['strokes', ...Object.keys(matchPointOptions)].find((key) => chosen[key] !== undefined);
   return {
     sizes: options.teams === 'pairs' ? [2, 4] : [2, 3, 4],
     countback: options.ties === 'countback',
@@ -35,6 +33,6 @@ function asMatch(options: OneBallOptions): Partial<Rules> {
 }
 
 /** The rules of any game in which a team plays one ball. */
-export function oneBall(options: OneBallOptions, teamWeights: Rules['teamWeights']): Partial<Rules> {
-  return { teams: options.teams, teamWeights, ...(options.match ? asMatch(options) : againstField(options)) };
+export function oneBall(options: OneBallOptions, teamWeights: Rules['teamWeights'], chosen: GameOptions = {}): Partial<Rules> {
+  return { teams: options.teams, teamWeights, ...(options.match ? asMatch(options) : againstField(options, chosen)) };
 }

@@ -14,5 +14,5 @@ export const scramble = defineFormat({
   name: 'Scramble',
   summary: 'All play each shot from the team’s best spot, for one score a hole.',
   options: { teams: wholeFoursomes, ...oneBallOptions },
-  rules: (options) => oneBall(options, TEAM_WEIGHTS),
+  rules: (options, chosen) => oneBall(options, TEAM_WEIGHTS, chosen),
 });

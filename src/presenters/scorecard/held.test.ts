@@ -1,4 +1,4 @@
-import { describeAllHeld, describeHeld, heldEntries } from './held';
+import { decisionsFor, describeAllHeld, describeDecisions, describeHeld, describeMark, heldEntries } from './held';
 import { dataOf, entryBy } from './testing/rounds';
 
 const late = (by, playerKey, hole, strokes) => entryBy(by, { playerKey, hole, strokes, held: true });
@@ -29,4 +29,18 @@ test('a summary says whether accepting them all replaces anything', () => {
     'Cal and Dee sent holes 7–9 after the round ended. These would replace 1 score on the card.',
     'Cal sent holes 8 and 9 after the round ended. These only fill empty holes.',
   ]);
+});
+
+test('a held mark says what it would change, and its sender is told what became of it', () => {
+  const data = dataOf('c', []);
+  const heldMarks = [
+    { id: 'start', enteredBy: 'c', foursomeId: data.round.foursomes[0].id, startHole: 4 },
+    { id: 'out', enteredBy: 'c', playerKey: 'b', out: true },
+    { id: 'in', enteredBy: 'd', playerKey: 'b', out: false },
+  ];
+  const settled = { ...data, round: { ...data.round, heldMarks, heldIds: ['in'], dismissedIds: ['out'] } };
+  expect(describeMark(settled, heldMarks[2])).toBe('Dee sent word, after the round ended, that Ben is back in.');
+  expect(describeDecisions(settled, decisionsFor(settled))).toMatch(
+    /^An admin accepted your word that .* began on hole 4, and dismissed your word that Ben is out.$/,
+  );
 });

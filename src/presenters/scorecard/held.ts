@@ -7,7 +7,8 @@ import {
   valueIn,
   valueOf,
 } from '@/contract/cells';
-import type { Entry } from '@/contract/records';
+import { refNamed } from '@/contract/players';
+import type { Entry, HeldMark } from '@/contract/records';
 import { counted, holesText, listed } from '@/golf/words';
 import type { RoundData } from '@/services/store/roundData';
 import { authorName, cellName, valueName } from './wording';
@@ -51,30 +52,41 @@ export function describeAllHeld(data: RoundData, held: Entry[]): string {
   return `${authors} sent ${holes} after the round ended. These ${effect}.`;
 }
 
-/** The user's own held entries that were dismissed, and the entries that accept the others. */
-export function decisionsFor({ round, entries, profileId }: RoundData): Entry[] {
+/** "Cal is out", or "Foursome 2 began on hole 10". */
+function markText({ round }: RoundData, mark: HeldMark): string {
+  if ('playerKey' in mark)
+    return `${refNamed(round, mark.playerKey)?.name ?? 'a player'} is ${mark.out ? 'out' : 'back in'}`;
+  const number = round.foursomes.findIndex(({ id }) => id === mark.foursomeId) + 1;
+  return `${round.foursomes.length > 1 && number ? `Foursome ${number}` : 'play'} began on hole ${mark.startHole}`;
+}
+
+export const describeMark = (data: RoundData, mark: HeldMark): string =>
+  `${authorName(data, mark)} sent word, after the round ended, that ${markText(data, mark)}.`;
+
+type Decided = Entry | HeldMark;
+
+/** The user's own held entries that were dismissed, the entries that accept the others, and their settled marks. */
+export function decisionsFor({ round, entries, profileId }: RoundData): Decided[] {
   const dismissed = new Set(round.dismissedIds);
-  return entries.filter(
-    ({ id, enteredBy, accepts }) => enteredBy === profileId && (accepts || dismissed.has(id)),
-  );
+  return [
+    ...entries.filter(({ id, accepts }) => accepts || dismissed.has(id)),
+    ...(round.heldMarks ?? []).filter(({ id }) => !round.heldIds.includes(id)),
+  ].filter(({ enteredBy }) => enteredBy === profileId);
 }
 
 /** "An admin dismissed your 5 for Ben's 7th." */
-export function describeDecisions(data: RoundData, decisions: Entry[]): string {
-  const describe = (deed: string, entries: Entry[]): string[] => {
-    if (entries.length !== 1)
-      return entries.length > 0 ? [`${deed} ${entries.length} of your held scores`] : [];
-    return [
-      `${deed} your ${valueName(data, entries[0], valueOf(entries[0]))} for ${cellName(data, entries[0])}`,
+export function describeDecisions(data: RoundData, decisions: Decided[]): string {
+  const dismissed = new Set(data.round.dismissedIds);
+  const entryText = (entry: Entry): string =>
+    `your ${valueName(data, entry, valueOf(entry))} for ${cellName(data, entry)}`;
+  const deeds = (['accepted', 'dismissed'] as const).flatMap((deed) => {
+    const decided = decisions.filter(({ id }) => dismissed.has(id) === (deed === 'dismissed'));
+    const entries = decided.filter((each) => 'hole' in each);
+    const texts = [
+      ...(entries.length > 1 ? [`${entries.length} of your held scores`] : entries.map(entryText)),
+      ...decided.flatMap((each) => ('hole' in each ? [] : `your word that ${markText(data, each)}`)),
     ];
-  };
-  const accepted = describe(
-    'accepted',
-    decisions.filter(({ accepts }) => accepts),
-  );
-  const dismissed = describe(
-    'dismissed',
-    decisions.filter(({ accepts }) => !accepts),
-  );
-  return `An admin ${[...accepted, ...dismissed].join(', and ')}.`;
+    return texts.length > 0 ? `${deed} ${listed(texts)}` : [];
+  });
+  return `An admin ${deeds.join(', and ')}.`;
 }

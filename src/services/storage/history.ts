@@ -45,6 +45,8 @@ export function packHistory(rounds: CompletedRound[]): string {
       delete restOfScores.strokes[person.playerKey];
       return [number, indexUsed, card.map((strokes) => strokes.toString(16)).join('')];
     };
+    // All are numbered first, since a Wolf's partner may have been moved to a later foursome.
+    const refs = foursomes.map(({ playerRefs }) => playerRefs.map(packRef));
     const picksOf = (foursomeId: string): Picks =>
       Object.entries(picks[foursomeId] ?? {}).flatMap(([hole, partnerKey]): Picks => {
         const partner = partnerKey === null ? null : personByKey.get(partnerKey);
@@ -52,10 +54,10 @@ export function packHistory(rounds: CompletedRound[]): string {
       });
     return {
       ...rest,
-      foursomes: foursomes.map(({ id, startHole, playerRefs, startSetAt, plannedStart }) => [
+      foursomes: foursomes.map(({ id, startHole, startSetAt, plannedStart }, nth) => [
         id,
         startHole,
-        playerRefs.map(packRef),
+        refs[nth],
         picksOf(id),
         startSetAt,
         plannedStart,

@@ -1,8 +1,7 @@
 import { satOutAfterMark } from '@/contract/apply/onCourse';
-import { enteredAt } from '@/contract/cells';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import { iso } from '@/contract/stamps';
-import { firstScore, startOfPlay } from '@/contract/startOfPlay';
+import { startOfPlay } from '@/contract/startOfPlay';
 import type { LocalStore } from './LocalStore';
 import { roundIn, scorersScores } from './scoring';
 import { scorersEntries } from './view';
@@ -37,15 +36,18 @@ export function setStartHole(
 export function followStart(store: LocalStore, roundId: string, foursomeId: string, entering?: number): void {
   const round = roundIn(store, roundId);
   const foursome = round.foursomes.find(({ id }) => id === foursomeId);
-  if (!foursome) return;
+  if (!foursome || round.result || round.reopenedWith) return;
   const entries = scorersEntries(store.view, roundId);
   const startHole = startOfPlay(round, foursome, entries, entering);
   if (startHole === foursome.startHole) return;
-  const first = firstScore(round, foursome, entries);
-  const updatedAt = first ? enteredAt(first) : stampAfter(store, foursome.startSetAt);
-  store.submit('setStartHole', roundId, { foursomeId, startHole, updatedAt, guessed: true });
+  store.submit('setStartHole', roundId, { foursomeId, startHole, guessed: true });
 }
 
 export function finishCard(store: LocalStore, roundId: string): void {
   if (!roundIn(store, roundId).result) store.submit('finishCard', roundId, { deviceId: store.device.id });
+}
+
+/** Scores that this phone has not seen may leave no hole that all have finished. The round must still end. */
+export function endRound(store: LocalStore, roundId: string, shorten: boolean): void {
+  store.submit('endRound', roundId, { shorten, orWhole: true });
 }
