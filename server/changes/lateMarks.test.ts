@@ -61,8 +61,15 @@ test('a guessed start goes back when earlier holes arrive, also after an edit', 
 test('a guessed start stands when a fast clock’s stamps are all lowered to one moment', async () => {
   const { ben, createRound } = await league(server);
   const round = await createRound([[ben]]);
-  await ben.send(`${round.url}/start-hole`, { foursomeId: round.body.foursomes[0].id, startHole: 10, guessed: true });
-  await round.enter(ben, holes().map((turn) => score(ben, ((turn + 8) % 18) + 1, 4, NOW + DAY + turn)));
+  await ben.send(`${round.url}/start-hole`, {
+    foursomeId: round.body.foursomes[0].id,
+    startHole: 10,
+    guessed: true,
+  });
+  await round.enter(
+    ben,
+    holes().map((turn) => score(ben, ((turn + 8) % 18) + 1, 4, NOW + DAY + turn)),
+  );
   expect((await round.load()).foursomes[0].startHole).toBe(10);
 });
 
@@ -70,8 +77,17 @@ test('a Wolf pick made before a change of foursomes still lands', async () => {
   const { ana, ben, cal, createRound } = await league(server);
   const round = await createRound([[ben, cal, ana]], { format: 'wolf' });
   const [foursome] = round.body.foursomes;
-  await ana.send(round.url, { ...round.body, foursomes: [{ ...foursome, playerRefs: foursome.playerRefs.toReversed() }] });
-  const pick = { id: randomUUID(), foursomeId: foursome.id, hole: 1, partnerKey: ana.id, updatedAt: iso(ago(5)) };
+  await ana.send(round.url, {
+    ...round.body,
+    foursomes: [{ ...foursome, playerRefs: foursome.playerRefs.toReversed() }],
+  });
+  const pick = {
+    id: randomUUID(),
+    foursomeId: foursome.id,
+    hole: 1,
+    partnerKey: ana.id,
+    updatedAt: iso(ago(5)),
+  };
   expect(await round.enter(ben, [], { wolfPicks: [pick] })).toEqual(['applied']);
 });
 

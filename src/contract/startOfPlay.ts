@@ -33,7 +33,9 @@ function lacksEntries(round: Round, foursome: Foursome, entries: Entry[]): boole
     hasScore(final!, playerKey, hole) && !cellHistories(entries).has(cellKey({ playerKey, hole }));
   return (
     !!final &&
-    ballsOf(round, foursome).some(({ playerKey }) => holesOf(round).some((hole) => isLacking(playerKey, hole)))
+    ballsOf(round, foursome).some(({ playerKey }) =>
+      holesOf(round).some((hole) => isLacking(playerKey, hole)),
+    )
   );
 }
 
@@ -52,7 +54,9 @@ export function startOfPlay(round: Round, foursome: Foursome, entries: Entry[], 
   const isAlone = ballsOf(round, foursome).filter(({ out }) => !out).length < 2;
   const begun = scored.map(([{ hole }, second], nth) => {
     const next = scored[nth + 1]?.[0];
-    const wasLeftWithOne = next ? !second || byTime(second, next) > 0 : !second && hole !== (entering ?? hole);
+    const wasLeftWithOne = next
+      ? !second || byTime(second, next) > 0
+      : !second && hole !== (entering ?? hole);
     return { hole, isDoubtful: wasLeftWithOne && !isAlone };
   });
   if (entering && !begun.some(({ hole }) => hole === entering))
@@ -69,7 +73,8 @@ const isGuessed = ({ plannedStart }: Foursome): boolean => plannedStart !== unde
  */
 export function withStartsFollowed(round: Round, entries: Entry[], among = round.foursomes): Round {
   const foursomes = round.foursomes.map((each) => {
-    const startHole = isGuessed(each) && among.includes(each) ? startOfPlay(round, each, entries) : each.startHole;
+    const startHole =
+      isGuessed(each) && among.includes(each) ? startOfPlay(round, each, entries) : each.startHole;
     return startHole === each.startHole ? each : { ...each, startHole };
   });
   return foursomes.every((each, nth) => each === round.foursomes[nth]) ? round : { ...round, foursomes };
@@ -78,9 +83,13 @@ export function withStartsFollowed(round: Round, entries: Entry[], among = round
 /** The foursomes with a guessed start that these entries are for. */
 export function guessedAmong(round: Round, entries: Entry[]): Foursome[] {
   const keys = new Set(
-    entries.map((entry) => ('playerKey' in entry ? entry.playerKey : 'foursomeId' in entry && entry.foursomeId)),
+    entries.map((entry) =>
+      'playerKey' in entry ? entry.playerKey : 'foursomeId' in entry && entry.foursomeId,
+    ),
   );
   return round.foursomes.filter(
-    (each) => isGuessed(each) && (keys.has(each.id) || ballsOf(round, each).some(({ playerKey }) => keys.has(playerKey))),
+    (each) =>
+      isGuessed(each) &&
+      (keys.has(each.id) || ballsOf(round, each).some(({ playerKey }) => keys.has(playerKey))),
   );
 }

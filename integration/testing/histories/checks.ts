@@ -16,7 +16,9 @@ export async function expectPhonesToMatch(fleet, round, entries) {
   for (const phone of fleet) {
     // What is on its disk counts, not what is in its memory.
     await phone.restart();
-    const stuck = phone.queue.filter(({ refusal, command }) => !refusal || !MAY_BE_REFUSED.includes(command.type));
+    const stuck = phone.queue.filter(
+      ({ refusal, command }) => !refusal || !MAY_BE_REFUSED.includes(command.type),
+    );
     expectSame(stuck, []);
     expectSame(phone.round(round).round, round);
     const { entries: kept } = phone.round(round);
@@ -30,7 +32,10 @@ export function expectTrueResult(round, entries) {
   const { scores } = round.result;
   for (const history of cellHistories(entries).values()) {
     const standing = standingEntry(history);
-    expectSame({ history, value: valueIn(scores, history[0]) }, { history, value: standing && valueOf(standing) });
+    expectSame(
+      { history, value: valueIn(scores, history[0]) },
+      { history, value: standing && valueOf(standing) },
+    );
   }
   expectSame(round.result, resultOf(round, scores));
 }

@@ -2,7 +2,15 @@ import { createHash, randomUUID } from 'node:crypto';
 import { ballsOf } from '@/golf/balls';
 import { holesOf, usesPicks } from '@/golf/contest';
 import { playingOrder } from '@/golf/order';
-import { courseBody, createGroup, guest, iso, keyOf, roundBody, score } from '../../../server/testing/fixtures';
+import {
+  courseBody,
+  createGroup,
+  guest,
+  iso,
+  keyOf,
+  roundBody,
+  score,
+} from '../../../server/testing/fixtures';
 import { Phone } from '../Phone';
 
 /** Ids break ties, so they begin alike each time that a plan is played. */
@@ -21,7 +29,9 @@ function earlyHoles(round, orders, now) {
   for (const foursome of round.foursomes) {
     orders[foursome.id].slice(0, -2).forEach((hole, turn) => {
       const at = now - 100 + turn;
-      const scores = ballsOf(round, foursome).map((ball, nth) => score(ball, hole, 4 + ((hole + nth) % 3), at));
+      const scores = ballsOf(round, foursome).map((ball, nth) =>
+        score(ball, hole, 4 + ((hole + nth) % 3), at),
+      );
       batch.scores.push(...scores);
       if (!usesPicks(round)) return;
       const pick = { foursomeId: foursome.id, hole, partnerKey: null, updatedAt: iso(at) };
@@ -32,7 +42,10 @@ function earlyHoles(round, orders, now) {
 }
 
 /** The plan's round and its phones. The first is the admin's. */
-export async function setUp(server, { round: { game, foursomes, ...settings }, skews, unconfirmed, prefilled }) {
+export async function setUp(
+  server,
+  { round: { game, foursomes, ...settings }, skews, unconfirmed, prefilled },
+) {
   const users = [];
   const draw = foursomes.map(() => []);
   const names = ['Ana', 'Ben', 'Cal', 'Dee', 'Eli', 'Fay', 'Gus', 'Hal'];
@@ -67,7 +80,8 @@ export async function setUp(server, { round: { game, foursomes, ...settings }, s
   const url = `/rounds/${round.id}`;
   const everyone = { entries: users.map((user) => ({ playerKey: keyOf(user) })) };
   if (!unconfirmed) await admin.send(`${url}/confirmations`, everyone);
-  if (!unconfirmed && prefilled) await admin.send(`${url}/scores`, earlyHoles(round, orders, server.clock.now));
+  if (!unconfirmed && prefilled)
+    await admin.send(`${url}/scores`, earlyHoles(round, orders, server.clock.now));
   const fleet = [];
   for (const skew of skews) {
     // With more phones than players, some share an account.

@@ -40,7 +40,7 @@ export function rehearse({ round, entries, group, appliedIds, admin, now }, phon
 
   for (const phone of phones) {
     let queue = phone.queue.filter(({ id }) => !appliedIds.has(id));
-    for (let run; (run = nextRun(queue, { rounds: { [round.id]: round } }, new Set())); ) {
+    for (let run; (run = nextRun(queue, { rounds: { [round.id]: round } }, new Set()));) {
       give(phone.user.profile, commandOf(run, phone.deviceId));
       queue = queue.filter((change) => !run.includes(change));
     }
@@ -48,7 +48,8 @@ export function rehearse({ round, entries, group, appliedIds, admin, now }, phon
     if (cardsLapseAt(round) && cardsLapseAt(round) <= iso(now))
       round = withCardsClosed(round, scoresOf(round, entries), now);
   }
-  for (const [type, body] of lastWords(round, entries)) give(admin.profile, { type, targetId: round.id, body });
+  for (const [type, body] of lastWords(round, entries))
+    give(admin.profile, { type, targetId: round.id, body });
   return { round, refusals };
 }
 

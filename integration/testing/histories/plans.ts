@@ -29,7 +29,11 @@ const round = fc
     sideGames: fc.array(fc.oneof(anyGame, anyGame, fc.constant({ format: 'wolf' })), { maxLength: 4 }),
     nine: fc.constantFrom('front', 'back', 'back', null),
     foursomes: fc.array(
-      fc.record({ size: small, planned: fc.oneof(fc.constant(0), small), astray: fc.oneof(fc.constant(0), small) }),
+      fc.record({
+        size: small,
+        planned: fc.oneof(fc.constant(0), small),
+        astray: fc.oneof(fc.constant(0), small),
+      }),
       { minLength: 1, maxLength: 2 },
     ),
   })
@@ -37,7 +41,13 @@ const round = fc
     const { sizes } = rulesOf(game);
     const drawn = foursomes.map((each) => ({ ...each, size: sizes[each.size % sizes.length] }));
     const holeCount = nine && !optionProblem(game, 9) ? 9 : 18;
-    const fits = (side) => !gameProblem(game, side, holeCount, drawn.map(({ size }) => size));
+    const fits = (side) =>
+      !gameProblem(
+        game,
+        side,
+        holeCount,
+        drawn.map(({ size }) => size),
+      );
     return {
       game,
       sideGames: sideGames.filter(fits).map((side, nth) => ({ ...side, id: `side-${nth}` })),
@@ -59,7 +69,11 @@ const anyStep = fc.oneof(
   step(10, 'score', { place: small, turn, strokes }),
   step(2, 'pickUp', { place: small, turn }),
   step(4, 'par', { turn }),
-  step(3, 'playOn', { from: fc.constantFrom(0, 0, 3, -2, -2), count: fc.constantFrom(2, 2, 3, 18), place: small }),
+  step(3, 'playOn', {
+    from: fc.constantFrom(0, 0, 3, -2, -2),
+    count: fc.constantFrom(2, 2, 3, 18),
+    place: small,
+  }),
   step(3, 'pick', { place: small, turn }),
   step(3, 'award', { place: small, turn, which: small }),
   step(3, 'markOut', { place: small }),
@@ -76,7 +90,19 @@ const anyStep = fc.oneof(
   step(6, 'wait', { ms: fc.constantFrom(1, 50, MINUTE, MINUTE, 11 * MINUTE, HOUR, 3 * DAY) }),
   step(8, 'admin', {
     deed: fc.constantFrom(
-      ...['start', 'revert', 'confirm', 'move', 'allowance', 'end', 'end', 'shorten', 'shorten', 'reopen', 'void'],
+      ...[
+        'start',
+        'revert',
+        'confirm',
+        'move',
+        'allowance',
+        'end',
+        'end',
+        'shorten',
+        'shorten',
+        'reopen',
+        'void',
+      ],
       ...['accept', 'overrule', 'dismiss', 'undoDismissals'],
     ),
     hasSignal: fc.boolean(),

@@ -52,10 +52,12 @@ async function playSteps(server, day, plan) {
   const onCard = (phone, step) => tap(phone, () => cardTaps(day, phone)[step.kind](step));
   const events = {
     sync: (phone) => syncWith(phone, {}),
-    scoreInFlight: (phone, step) => syncWith(phone, { beforeReply: () => onCard(phone, { ...step, kind: 'score' }) }),
+    scoreInFlight: (phone, step) =>
+      syncWith(phone, { beforeReply: () => onCard(phone, { ...step, kind: 'score' }) }),
     loseReply: (phone) => syncWith(phone, { loseReplies: true }),
     // The phone gives up on it, but it may turn up at the server later, after newer ones.
-    strandRequest: (phone) => syncWith(phone, { intercept: () => ({ status: 504, body: 'Gateway Timeout' }) }),
+    strandRequest: (phone) =>
+      syncWith(phone, { intercept: () => ({ status: 504, body: 'Gateway Timeout' }) }),
     redeliver: (phone, { which }) => sent.length > 0 && phone.line.deliver(sent[which % sent.length]),
     restart: (phone) => phone.restart(),
     async dieSyncing(phone, { writes }) {
@@ -102,9 +104,16 @@ export async function playOut(server, plan) {
   await wait(server, MINUTE);
 
   const { db } = server;
-  const stored = async () => ({ ...(await loadRecords(db, { roundId: id })), entries: await loadEntries(db, id) });
+  const stored = async () => ({
+    ...(await loadRecords(db, { roundId: id })),
+    entries: await loadEntries(db, id),
+  });
   const userIds = fleet.map(({ user }) => user.id);
-  const applied = await db.selectFrom('applied_changes').select('key').where('user_id', 'in', userIds).execute();
+  const applied = await db
+    .selectFrom('applied_changes')
+    .select('key')
+    .where('user_id', 'in', userIds)
+    .execute();
   const appliedIds = new Set(applied.map(({ key }) => key.split(' ').at(-1)));
   const dusk = { ...(await stored()), appliedIds, admin, now: server.clock.now };
   const [order, ...others] = reconnectionOrders(fleet, plan.draw);

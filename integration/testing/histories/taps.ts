@@ -18,7 +18,10 @@ export function cardTaps({ id, orders }, phone) {
   const card = () => scorersCard(phone.round({ id }));
   const scores = () => scorersScores(store, id);
   const order = orders[card().foursome.id];
-  const cellAt = ({ place, turn }) => ({ playerKey: oneOf(card().balls, place).playerKey, hole: order.at(turn) });
+  const cellAt = ({ place, turn }) => ({
+    playerKey: oneOf(card().balls, place).playerKey,
+    hole: order.at(turn),
+  });
   const follow = (hole) => followStart(store, id, card().foursome.id, hole);
 
   function record(...values) {
@@ -42,7 +45,11 @@ export function cardTaps({ id, orders }, phone) {
       const { foursome } = card();
       const { hole, others } = wolfTurnsOf(round(), scores(), foursome).get(order.at(turn)) ?? {};
       if (!hole || !usesPicks(round())) return;
-      record({ foursomeId: foursome.id, hole, partnerKey: oneOf([...others, null], place)?.playerKey ?? null });
+      record({
+        foursomeId: foursome.id,
+        hole,
+        partnerKey: oneOf([...others, null], place)?.playerKey ?? null,
+      });
     },
     playOn({ from, count, place }) {
       for (const turn of [...order.keys()].slice(from).slice(0, count)) {

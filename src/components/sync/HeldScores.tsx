@@ -6,7 +6,13 @@ import type { Entry, HeldMark } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
-import { describeAllHeld, describeHeld, describeMark, heldEntries, isOutdated } from '@/presenters/scorecard/held';
+import {
+  describeAllHeld,
+  describeHeld,
+  describeMark,
+  heldEntries,
+  isOutdated,
+} from '@/presenters/scorecard/held';
 import { mayIn, type RoundData } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 import { HeldDecisions } from './HeldDecisions';

@@ -35,7 +35,8 @@ function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
   return ballsByRound.get(round)!;
 }
 
-const notYours = ({ name }: { name: string }): Refusal => new Refusal('not_allowed', `${name} is not in your foursome.`);
+const notYours = ({ name }: { name: string }): Refusal =>
+  new Refusal('not_allowed', `${name} is not in your foursome.`);
 
 function scorableBall({ round, scorable }: ScorerContext, key: string): Ball<PlayerRef> {
   const ball = ballsByKey(round).get(key);
@@ -67,7 +68,10 @@ function checkScore(given: unknown, context: ScorerContext): ScoreItem {
 }
 
 /** Whether a phone with no signal could have another idea of the foursome's players, or of whose turn it is. */
-function hasChanged({ pastFoursomes, heldMarks }: Round, { id, playerRefs, startSetAt, plannedStart }: Foursome): boolean {
+function hasChanged(
+  { pastFoursomes, heldMarks }: Round,
+  { id, playerRefs, startSetAt, plannedStart }: Foursome,
+): boolean {
   return (
     !!(startSetAt ?? plannedStart ?? heldMarks) ||
     playerRefs.some(({ satOut }) => satOut) ||

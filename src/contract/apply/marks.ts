@@ -36,7 +36,8 @@ function withStartMark(round: Round, entries: Entry[], mark: StartMark): Round {
     foursomes: round.foursomes.map((each) => (each === foursome ? changed : each)),
   });
   // A guess is sent just ahead of the first entry.
-  if (guessed && !hasBegun(round, foursome, entries)) return withFoursome({ ...foursome, plannedStart, startHole });
+  if (guessed && !hasBegun(round, foursome, entries))
+    return withFoursome({ ...foursome, plannedStart, startHole });
   const marked: Foursome = guessed
     ? { ...foursome, plannedStart }
     : { ...foursome, startHole, startSetAt: updatedAt, plannedStart: foursome.plannedStart && startHole };
@@ -53,12 +54,19 @@ export const waitingMarks = ({ heldMarks = [], heldIds }: Round): HeldMark[] =>
 
 function holding({ round, actor }: RoundContext, mark: Mark): Round {
   const { heldMarks = [], heldIds } = round;
-  if (isGuess(mark) && waitingMarks(round).some((each) => isGuess(each) && each.foursomeId === mark.foursomeId))
+  if (
+    isGuess(mark) &&
+    waitingMarks(round).some((each) => isGuess(each) && each.foursomeId === mark.foursomeId)
+  )
     return round;
   if (heldMarks.length >= LIMITS.playersPerRound)
     throw new Refusal('too_large', 'This round is over, and has held as many changes as it can.');
   const id = derivedId(round.id, heldMarks.length + 1);
-  return { ...round, heldMarks: [...heldMarks, { ...mark, id, enteredBy: actor.id }], heldIds: [...heldIds, id] };
+  return {
+    ...round,
+    heldMarks: [...heldMarks, { ...mark, id, enteredBy: actor.id }],
+    heldIds: [...heldIds, id],
+  };
 }
 
 /** Like a score, a player's mark counts after the end if it was made before it and comes in time. Otherwise it is held. */

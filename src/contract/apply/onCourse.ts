@@ -75,6 +75,10 @@ export const setStartHole = command({
     const foursome = scorableFoursome(context, foursomeId);
     checkStartHoles({ ...context.round, foursomes: [{ ...foursome, startHole }] });
     if (guessed) return marking(context, guessOf(foursomeId, startHole));
-    return marking(context, { foursomeId, startHole, updatedAt: stampFor(context, updatedAt, foursome.startSetAt) });
+    return marking(context, {
+      foursomeId,
+      startHole,
+      updatedAt: stampFor(context, updatedAt, foursome.startSetAt),
+    });
   },
 });

@@ -60,7 +60,8 @@ function termsOf(round: Round): unknown {
   return [holesOf(round), games, houseRules, awards, shortened, foursomes];
 }
 
-export const bearsOnResult = (before: Round, round: Round): boolean => !isSame(termsOf(before), termsOf(round));
+export const bearsOnResult = (before: Round, round: Round): boolean =>
+  !isSame(termsOf(before), termsOf(round));
 
 /**
  * `round` after a change to anything but its scores. A stored result stands unless the change bears on it, and a live

@@ -60,7 +60,8 @@ export function reviewed(context: RoundContext, reviews: Review[]): Effects {
       dismissedIds: [...dismissed],
     });
   const round = withGuessesRevised({ ...context, round: marked }, newEntries);
-  if (!round.result || (newEntries.length === 0 && !bearsOnResult(before, round))) return { round, newEntries };
+  if (!round.result || (newEntries.length === 0 && !bearsOnResult(before, round)))
+    return { round, newEntries };
   const scores = withValues(scoresOf(round, entries), newlyStanding(entries, newEntries), round.card.holes);
   return { round: completed(round, scores, now), newEntries };
 }

@@ -33,6 +33,14 @@ function asMatch(options: OneBallOptions): Partial<Rules> {
 }
 
 /** The rules of any game in which a team plays one ball. */
-export function oneBall(options: OneBallOptions, teamWeights: Rules['teamWeights'], chosen: GameOptions = {}): Partial<Rules> {
-  return { teams: options.teams, teamWeights, ...(options.match ? asMatch(options) : againstField(options, chosen)) };
+export function oneBall(
+  options: OneBallOptions,
+  teamWeights: Rules['teamWeights'],
+  chosen: GameOptions = {},
+): Partial<Rules> {
+  return {
+    teams: options.teams,
+    teamWeights,
+    ...(options.match ? asMatch(options) : againstField(options, chosen)),
+  };
 }

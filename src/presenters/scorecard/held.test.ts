@@ -1,4 +1,11 @@
-import { decisionsFor, describeAllHeld, describeDecisions, describeHeld, describeMark, heldEntries } from './held';
+import {
+  decisionsFor,
+  describeAllHeld,
+  describeDecisions,
+  describeHeld,
+  describeMark,
+  heldEntries,
+} from './held';
 import { dataOf, entryBy } from './testing/rounds';
 
 const late = (by, playerKey, hole, strokes) => entryBy(by, { playerKey, hole, strokes, held: true });
@@ -39,7 +46,9 @@ test('a held mark says what it would change, and its sender is told what became 
     { id: 'in', enteredBy: 'd', playerKey: 'b', out: false },
   ];
   const settled = { ...data, round: { ...data.round, heldMarks, heldIds: ['in'], dismissedIds: ['out'] } };
-  expect(describeMark(settled, heldMarks[2])).toBe('Dee sent word, after the round ended, that Ben is back in.');
+  expect(describeMark(settled, heldMarks[2])).toBe(
+    'Dee sent word, after the round ended, that Ben is back in.',
+  );
   expect(describeDecisions(settled, decisionsFor(settled))).toMatch(
     /^An admin accepted your word that .* began on hole 4, and dismissed your word that Ben is out.$/,
   );

@@ -22,7 +22,10 @@ function playerName({ round }: People, playerKey: string): string {
   );
 }
 
-export function authorName({ round, group, profileId }: People, { enteredBy }: Pick<Entry, 'enteredBy'>): string {
+export function authorName(
+  { round, group, profileId }: People,
+  { enteredBy }: Pick<Entry, 'enteredBy'>,
+): string {
   const linkedId = linkedFoursomeId(round, enteredBy);
   if (linkedId) {
     const number = round.foursomes.findIndex(({ id }) => id === linkedId) + 1;
