@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { ballsOf } from '@/golf/balls';
 import {
   card,
   DAY,
@@ -23,6 +24,26 @@ test('a foursome that had no signal all day counts, though it was marked as no-s
   expect(new Set(await round.enter(ben, [...card(ben, 4), ...card(cal, 6)]))).toEqual(new Set(['applied']));
   expect((await round.load()).result.winners).toEqual([ben.id]);
 });
+
+test.each(['skins', 'bestBall', 'scramble'])(
+  'so does one that an edit took out of a game of %s',
+  async (format) => {
+    const { ana, ben, createRound } = await league(server);
+    const [first, second] = [ana, ben].map((user) => [
+      user,
+      ...['Sam', 'Liz', 'Tom'].map((name) => guest(name)),
+    ]);
+    const round = await createRound([first, second], { format });
+    const [kept, taken] = round.body.foursomes;
+    const [ball] = ballsOf(round.body, taken);
+    await round.enter(ana, card(ana, 5));
+    await ana.send(`${round.url}/end`);
+    await ana.send(round.url, { ...round.body, foursomes: [kept] });
+    expect(new Set(await round.enter(ben, card(ball, 4)))).toEqual(new Set(['applied']));
+    expect((await round.load()).foursomes).toMatchObject([kept, taken]);
+    expect(await round.row(ben)).toMatchObject({ gross: 72, rank: 1 });
+  },
+);
 
 test('a scorer marks a mate as out, which completes a round that waited only for them', async () => {
   const { ben, cal, dee, createRound } = await league(server);

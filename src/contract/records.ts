@@ -127,13 +127,18 @@ export interface Foursome extends golf.Foursome<PlayerRef> {
   plannedStart?: number;
 }
 
-/** Someone whom a removal from the group took out of an upcoming round. A score for them gives them their place again. */
+/**
+ * Someone whom a removal from the group took out of an upcoming round, or an edit out of one that had begun. A score
+ * for them gives them their place again.
+ */
 export interface Leaver {
   ref: PlayerRef;
   foursomeId: string;
   startHole: number;
   /** The foursome's player keys, as they were. */
   order: string[];
+  /** Those of their team and their foursome, if these went with them. */
+  lostKeys?: string[];
 }
 
 export interface OutMark {

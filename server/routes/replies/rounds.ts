@@ -38,7 +38,13 @@ export const foursome = shapeOf<Foursome>()({
   playerRefs: v.array(playerRef),
 });
 
-const leaver = shapeOf<Leaver>()({ ref: playerRef, foursomeId: text, startHole: number, order: texts });
+const leaver = shapeOf<Leaver>()({
+  ref: playerRef,
+  foursomeId: text,
+  startHole: number,
+  order: texts,
+  lostKeys: v.optional(texts),
+});
 const held = { id: text, enteredBy: text, updatedAt: moment };
 const heldMark = v.union([
   v.object({ ...held, playerKey: text, out: v.boolean(), satOut: numbers }),

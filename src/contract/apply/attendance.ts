@@ -45,10 +45,10 @@ export const answerRound = command({
       throw new Refusal('not_allowed', 'You can answer only for yourself.');
     const updatedAt = noLaterThan(now, body.updatedAt);
     if (round.result && !body.updatedAt) throw new Refusal('wrong_state', 'This round is over.');
-    if (round.result || updatedAt < answeredAt) return {};
+    if (round.result || (!ref && updatedAt < answeredAt)) return {};
     if (!ref) return { round: withAnswer(round, playerKey, body.playing, updatedAt) };
     if (hasScored(scoresOf(round, entries), ref.playerKey)) return {};
-    const mark = { playerKey: ref.playerKey, out: !body.playing, updatedAt };
+    const mark = { playerKey: ref.playerKey, out: !body.playing, updatedAt: body.updatedAt };
     const satOut = body.playing ? undefined : [...holesOf(round)];
     return markOut.apply({ ...context, scorable: new Set([ref.playerKey]) }, { ...mark, satOut });
   },

@@ -11,7 +11,12 @@ const timeIn = (given: unknown): string => (typeof given === 'string' ? given : 
 
 function withLeaversBack(context: ScorerContext, items: Unchecked[]): ScorerContext {
   const named = new Set(
-    items.flatMap(({ playerKey, partnerKey, holderKey }) => [playerKey, partnerKey, holderKey]),
+    items.flatMap(({ playerKey, partnerKey, holderKey, foursomeId }) => [
+      playerKey,
+      partnerKey,
+      holderKey,
+      foursomeId,
+    ]),
   );
   // A stored result gains a player only from an admin, or as soon after the end as a late score would count.
   const { endedAt } = context.round;
@@ -44,8 +49,8 @@ function withClaimedIndexesBack({ round, group }: ScorerContext, items: Unchecke
 }
 
 /**
- * A round that seemed upcoming may have been under way with no signal. Its scores then take back what a removal or a
- * claim did to it meanwhile, as neither does to a live round.
+ * Players who seemed not to have begun may have been scoring with no signal. Their scores then take back what a
+ * removal or a claim did meanwhile, as neither does to someone who has scored.
  */
 export function asBegun(found: ScorerContext, given: unknown[]): ScorerContext {
   const items: Unchecked[] = given.map(Object);

@@ -1,10 +1,10 @@
-import { ballsOf } from '@/golf/balls';
+import { ballPlayedBy, ballsOf } from '@/golf/balls';
 import { gamesOf, holesOf } from '@/golf/contest';
 import { rulesOf } from '@/golf/formats';
 import { sidesOf } from '@/golf/formats/sides';
 import { isSame } from '../isSame';
 import { LIMITS } from '../limits';
-import { foursomeOf, keysOf, personKey, playersOf, withRefs } from '../players';
+import { foursomeOf, keysIn, keysOf, personKey, playersOf, withRefs } from '../players';
 import type { Foursome, Leaver, PlayerRef, Round } from '../records';
 import { refOfPerson } from './identity';
 
@@ -43,40 +43,50 @@ export function withoutPlayer(round: Round, ref: PlayerRef): Round {
   const foursome = foursomeOf(round, ref.playerKey)!;
   const playerRefs = orderWithout(ref, round, foursome);
   if (!playerRefs) return withNoShow(round, ref);
-  const { id: foursomeId, startHole } = foursome;
-  const order = foursome.playerRefs.map(({ playerKey }) => playerKey);
-  const earlier = (round.leavers ?? []).filter((leaver) => leaver.ref.playerKey !== ref.playerKey);
-  return {
-    ...round,
-    foursomes: round.foursomes
-      .map((each) => (each === foursome ? { ...each, playerRefs } : each))
-      .filter((each) => each.playerRefs.length > 0),
-    pastFoursomes: [...round.pastFoursomes, [...new Set([...order, personKey(ref), foursomeId])]].slice(
-      -LIMITS.playersPerRound,
-    ),
-    leavers: [...earlier, { ref, foursomeId, startHole, order }].slice(-LIMITS.playersPerRound),
-  };
+  const foursomes = round.foursomes
+    .map((each) => (each === foursome ? { ...each, playerRefs } : each))
+    .filter((each) => each.playerRefs.length > 0);
+  return withLeaversNoted(round, { ...round, foursomes });
+}
+
+/** Notes those who were in `before` and are not in `round`. */
+export function withLeaversNoted(before: Round, round: Round): Round {
+  const staying = new Set(round.foursomes.flatMap((each) => [each.id, ...keysIn(round, each)]));
+  const gone = playersOf(before)
+    .filter(({ playerKey }) => !staying.has(playerKey))
+    .map((ref): Leaver => {
+      const { id: foursomeId, startHole, playerRefs } = foursomeOf(before, ref.playerKey)!;
+      const shared = [foursomeId, ballPlayedBy(before, ref.playerKey)!.playerKey];
+      const lostKeys = shared.filter((key) => key !== ref.playerKey && !staying.has(key));
+      const order = playerRefs.map(({ playerKey }) => playerKey);
+      return { ref, foursomeId, startHole, order, ...(lostKeys.length > 0 && { lostKeys }) };
+    });
+  if (gone.length === 0) return round;
+  const earlier = (round.leavers ?? []).filter(({ ref }) => !foursomeOf(before, ref.playerKey));
+  return { ...round, leavers: [...earlier, ...gone].slice(-LIMITS.playersPerRound) };
 }
 
 /** Latest first, which is the order in which their leaving can be undone. */
 export const leaversNamed = ({ leavers = [] }: Round, keys: ReadonlySet<unknown>): Leaver[] =>
-  leavers.filter(({ ref }) => keysOf(ref).some((key) => keys.has(key))).reverse();
+  leavers
+    .filter(({ ref, lostKeys = [] }) => [...keysOf(ref), ...lostKeys].some((key) => keys.has(key)))
+    .reverse();
 
-/** Gives a leaver their place again, unless it has been taken. */
+/** Gives a leaver, and any mates who went with them, their place again, unless it has been taken. */
 export function withLeaverBack(round: Round, leaver: Leaver): Round {
-  const { ref, foursomeId: id, startHole, order } = leaver;
+  const { foursomeId: id, startHole, order } = leaver;
+  const isAway = ({ ref }: Leaver): boolean => !refOfPerson(round, personKey(ref));
+  const party = (round.leavers ?? []).filter((each) => isSame(each.order, order) && isAway(each));
   const foursome = round.foursomes.find((each) => each.id === id);
   const turnOf = ({ playerKey }: PlayerRef): number => [...order, playerKey].indexOf(playerKey);
-  const { awaitsAdmin, ...listed } = ref;
-  const playerRefs = [...(foursome?.playerRefs ?? []), { ...listed, confirmed: true }].sort(
-    (a, b) => turnOf(a) - turnOf(b),
-  );
-  if (refOfPerson(round, personKey(ref)) || !suitsGames(round, playerRefs)) return round;
+  const back = party.map(({ ref: { awaitsAdmin, ...listed } }) => ({ ...listed, confirmed: true }));
+  const playerRefs = [...(foursome?.playerRefs ?? []), ...back].sort((a, b) => turnOf(a) - turnOf(b));
+  if (!isAway(leaver) || !suitsGames(round, playerRefs)) return round;
   return {
     ...round,
     foursomes: foursome
       ? round.foursomes.map((each) => (each === foursome ? { ...each, playerRefs } : each))
       : [...round.foursomes, { id, startHole, playerRefs }],
-    leavers: round.leavers?.filter((each) => each !== leaver),
+    leavers: round.leavers?.filter((each) => !party.includes(each)),
   };
 }

@@ -9,6 +9,7 @@ import type { Mark, PlayerRef, Round } from '../records';
 import { Refusal } from '../refusal';
 import { outSchema, startHoleSchema } from '../schemas/round';
 import { iso, noLaterThan } from '../stamps';
+import { asBegun } from './begunOffline';
 import { command } from './command';
 import { isLate } from './lateEntries';
 import { leaversNamed } from './leavers';
@@ -71,7 +72,8 @@ export const setStartHole = command({
   schema: startHoleSchema,
   who: roundScorer,
   readsEntries: true,
-  apply(context, { foursomeId, startHole, updatedAt, guessed }) {
+  apply(found, { foursomeId, startHole, updatedAt, guessed }) {
+    const context = asBegun(found, [{ foursomeId }]);
     const foursome = scorableFoursome(context, foursomeId);
     checkStartHoles({ ...context.round, foursomes: [{ ...foursome, startHole }] });
     if (guessed) return marking(context, guessOf(foursomeId, startHole));

@@ -13,6 +13,7 @@ import { UNPLAYED } from '../unplayed';
 import { command } from './command';
 import { foursomesFrom, pastFoursomesAfter } from './field';
 import { refsIn, withLatecomersMatched } from './latecomers';
+import { withLeaversNoted } from './leavers';
 import { satOutAfterMark } from './onCourse';
 import { withPastCards } from './pastCards';
 import { detailsAfter, detailsIn, withArrivals } from './rebase';
@@ -61,8 +62,9 @@ export function rearranged(context: RoundContext, details: RoundDetails, refresh
   const changed = arranged(context, before, details, refreshCard);
   checkScoresKept(before, changed, scores);
   checkRound(changed);
+  const noted = before.state === 'upcoming' ? changed : withLeaversNoted(before, changed);
   const round = {
-    ...withStartsFollowed(withAbsences(before, withLatecomers(changed, before, scores), group), entries),
+    ...withStartsFollowed(withAbsences(before, withLatecomers(noted, before, scores), group), entries),
     pastFoursomes: pastFoursomesAfter(before, changed),
   };
   return { round: settled(before, round, scores, now), group: remembering(group, before, round) };
