@@ -80,16 +80,20 @@ test('the season race follows a correction, and a new season keeps the old one',
     [cal, opening(6)],
   ]);
   const page = await phone(ana, `/group/${round.groupId}`);
-  const rows = page.getByRole('main').getByRole('group');
+  const rows = button(page, / points?, /);
   await expect(rows).toHaveText([/^1You.*1 win3$/, /^2Ben.*2$/, /^3Cal.*1$/]);
 
   await seed.scores(ana, round, [[ana, [6]]]);
   await expect(rows).toHaveText([/^1Ben.*1 win3$/, /^T2You.*0 wins1½$/, /^T2Cal.*1½$/]);
 
   const year = new Date(round.teeTime).getFullYear();
-  await button(page, 'Group settings').click();
-  await button(page, `Start the ${year + 1} season`).click();
-  await button(page, 'Start season').click();
+  const opener = await seed.round(ana, [[ana]], {
+    group: { id: round.groupId },
+    name: 'Opener',
+    teeTime: `${year + 1}-05-01T08:00:00Z`,
+  });
+  await seed.scores(ana, opener, [[ana, [4]]]);
+  await expect(shown(page, `${year + 1} season race`)).toBeVisible();
   await expect(shown(page, 'No points yet')).toBeVisible();
   await page.getByRole('radio', { name: String(year) }).click();
   await expect(rows).toHaveCount(3);

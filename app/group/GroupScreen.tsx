@@ -1,6 +1,7 @@
 import { mdiAccountPlus, mdiBagSuitcaseOutline, mdiCogOutline, mdiFileImportOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { Button, Cluster, IconButton, Message, Page, Tabs } from '@/components/common';
+import { GroupGate } from '@/components/group/GroupGate';
 import { GroupPlayers } from '@/components/group/GroupPlayers';
 import { GroupSettings } from '@/components/group/GroupSettings';
 import { SeasonRace } from '@/components/group/SeasonRace';
@@ -55,7 +56,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       scroll={false}
       action={isAdmin ? create : undefined}
     >
-      {tab === 'season' && <SeasonRace key={group.seasonYear} {...{ group, played, isAdmin }} />}
+      {tab === 'season' && <SeasonRace {...{ group, isAdmin }} />}
       {tab === 'tournaments' && (
         <RoundList
           header={
@@ -98,16 +99,6 @@ function GroupPage({ group }: { group: Group }): ReactElement {
   );
 }
 
-export function GroupScreen({ navigation, route }: ScreenProps<'Group'>): ReactElement {
-  const group = useView(({ groups }): Group | undefined => groups[route.params.id]);
-  if (group) return <GroupPage key={group.id} group={group} />;
-  return (
-    <Page title="Group">
-      <Message
-        title="You are not in this group"
-        message="To join it, ask one of its admins for the invite link."
-        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
-      />
-    </Page>
-  );
+export function GroupScreen({ route }: ScreenProps<'Group'>): ReactElement {
+  return <GroupGate id={route.params.id}>{(group) => <GroupPage key={group.id} group={group} />}</GroupGate>;
 }

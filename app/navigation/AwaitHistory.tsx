@@ -9,7 +9,7 @@ interface Props {
 }
 
 /** These total past rounds, so with some missing they would show wrong results. */
-const NEED_EVERY_ROUND: (keyof Routes)[] = ['Group', 'PastScores', 'Stats', 'Trip'];
+const NEED_EVERY_ROUND: (keyof Routes)[] = ['Group', 'Handicaps', 'PastScores', 'Stats', 'Trip'];
 
 const noStore = () => () => undefined;
 

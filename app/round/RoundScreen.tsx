@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, Heading, Page, type PageAction, Text } from '@/components/common';
 import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
+import { RoundLeague } from '@/components/league/RoundLeague';
 import { NewCardOffer } from '@/components/round/NewCardOffer';
 import { Outstanding } from '@/components/round/Outstanding';
 import { RoundActions } from '@/components/round/RoundActions';
@@ -74,6 +75,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
             <TripRows group={group} roundId={round.id} />
             <RoundSummary data={data} />
             <RoundActions data={data} />
+            {round.state === 'upcoming' && <RoundLeague data={data} />}
             {runsOuting && links}
             {round.state === 'upcoming' && <HomeScreenHint />}
             {isOnlooker && findMyName}
@@ -89,6 +91,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
           <>
             {!isOnlooker && findMyName}
             {!runsOuting && links}
+            {round.state !== 'upcoming' && <RoundLeague data={data} />}
             <RoundCorrections data={data} />
           </>
         }

@@ -55,6 +55,11 @@ export async function longNamedClub(seed) {
       playerKeys: foursomes.flatMap((four) => four.slice(2 * side, 2 * side + 2).map(({ id }) => id)),
     })),
   });
+  await admin.post(`/groups/${group.id}`, { handicaps: {}, season: { bestOf: 1 } });
+  const onUpcoming = (path, body) => admin.post(`${upcoming.replace('round', 'rounds')}/${path}`, body);
+  const substitute = { kind: 'guest', playerKey: randomUUID(), guestName: 'Konstantinos Papadak' };
+  await onUpcoming('substitutes', { playerKey: b.id, substitute });
+  await onUpcoming('answers', { playerKey: d.id, playing: false });
   const { code } = await admin.post(`/groups/${group.id}/invites`);
   const paths = { group: `/group/${group.id}`, course: `/course/${course.id}`, join: `/join/${code}` };
   const linkTo = async (body) =>
@@ -82,11 +87,17 @@ export const adminStops = ({
   trip,
 }): Record<string, Stop[]> => ({
   Home: [['/', 'Groups', 'Courses']],
-  Group: [[group, 'Group settings', 'Close', 'Tournaments', 'Players', 'Manage Jo', 'Remove from group']],
+  Handicaps: [[`${group}/handicaps`, 'Which cards count', 'Close', /^Christopher/, 'Override']],
+  Attendance: [[`${upcoming}/who-is-in`, /^Change the substitute/], [`${played}/who-is-in`]],
+  Group: [
+    [group, 'Scoring', 'Close', 'Is it fair?', 'Close', 'Share the season', 'Close', /\. You, /],
+    [group, 'Group settings', 'Close', 'Tournaments', 'Players', 'Manage Jo', 'Remove from group'],
+  ],
   NewGroup: [['/group/new', 'Create']],
   Invite: [[`${group}/invite`]],
   PastScores: [[`${group}/past-scores`]],
   NewRound: [
+    ['/round/new', 'Draw each round'],
     [
       '/round/new',
       /between foursomes$/,

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { groupSeasonRace } from '@/contract/history';
+import { groupSeason } from '@/contract/season';
 import { playersOf } from '@/contract/players';
 import {
   card,
@@ -34,7 +34,7 @@ async function club() {
       return { ...round, result: (await round.load()).result };
     },
     async season() {
-      const rows = groupSeasonRace(await ana.read(group.url), (await ana.read('/rounds')).rounds);
+      const rows = groupSeason(await ana.read(group.url), (await ana.read('/rounds')).rounds).rows;
       return rows.map(({ name, points }) => [name, points]);
     },
   };
@@ -215,7 +215,8 @@ test('someone who has left a group keeps their own cards, and sees nobody elseâ€
   expect(await ben.read('/me/past-cards')).toEqual({ cards: [] });
 
   await about(ben, 'removals', ben);
-  expect(await ben.read('/me/stats')).toEqual(stats);
+  const outOfTheRace = [{ ...stats.trajectory[0], points: 0, total: 0 }];
+  expect(await ben.read('/me/stats')).toEqual({ ...stats, trajectory: outOfTheRace });
   const { cards } = await ben.read('/me/past-cards');
   expect(cards).toMatchObject([{ roundId: round.id, gross: 90 }]);
   expect(JSON.stringify([stats, cards])).not.toMatch(new RegExp(`Ana|${ana.id}|"gross":72`));
@@ -259,7 +260,7 @@ describe('making a group of a solo round', () => {
     const { eve, track, makeGroup } = await soloPlayer();
     const { id } = (await makeGroup((await track()).id)).body;
     const { body: group } = await makeGroup((await track(guest('bob'))).id, id);
-    expect(groupSeasonRace(group, (await eve.read('/rounds')).rounds)).toMatchObject([
+    expect(groupSeason(group, (await eve.read('/rounds')).rounds).rows).toMatchObject([
       { name: 'Eve', points: 4 },
       { name: 'Bob', points: 2 },
     ]);

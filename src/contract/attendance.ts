@@ -1,5 +1,6 @@
 import { keyToday, personKey, playersOf, usualPlayers } from './players';
 import type { Answer, Group, PlayerRef, Round } from './records';
+import { iso } from './stamps';
 
 export interface Attendee {
   /** Their `personKey`. */
@@ -68,15 +69,14 @@ export function withAbsences(before: Round, round: Round, group: Group | undefin
   const staying = new Set(playersOf(round).map(personKey));
   const gone = playersOf(before).filter((ref) => !staying.has(personKey(ref)));
   const isAbsence = gone.some((ref) => ref.out || ref.substitute);
-  if (!group || !(isAbsence || round.answers)) return round;
-  const answers = { ...round.answers };
+  if (!group || gone.length === 0) return round;
+  const [answers, strokesOfAbsent] = [{ ...round.answers }, { ...round.strokesOfAbsent }];
   for (const ref of gone) {
-    if (ref.out) answers[personKey(ref)] = { playing: false, at: ref.markedAt ?? round.teeTime };
-    else delete answers[personKey(ref)];
+    const key = personKey(ref);
+    if (ref.out) answers[key] = { playing: false, at: ref.markedAt ?? iso(0) };
+    else delete answers[key];
+    if (typeof ref.courseHandicap === 'number') strokesOfAbsent[key] = ref.courseHandicap;
   }
-  return {
-    ...round,
-    answers,
-    ...(isAbsence && { firstDraw: round.firstDraw ?? regularsDraw(before, group) }),
-  };
+  const firstDraw = round.firstDraw ?? regularsDraw(before, group);
+  return { ...round, answers, strokesOfAbsent, ...(isAbsence && { firstDraw }) };
 }

@@ -186,6 +186,8 @@ export interface Round extends RoundSettings, Omit<Contest, keyof RoundSettings>
   answers?: Record<string, Answer>;
   /** The foursomes by person, before anyone left them for being out. The next round starts from these. */
   firstDraw?: string[][];
+  /** By person: the strokes that had been typed for those who have left the draw, for when they are back. */
+  strokesOfAbsent?: Record<string, number>;
 }
 
 interface EntryStamp {

@@ -11,6 +11,7 @@ export const screens = {
   Group: at<ById>('group/:id'),
   NewGroup: at('group/new'),
   PastScores: at<ById>('group/:id/past-scores'),
+  Handicaps: at<ById>('group/:id/handicaps'),
   Invite: at<ById & { roundId?: string }>('group/:id/invite'),
   /** `server` is where a shared link came from. */
   Join: at<{ code: string; roundId?: string; server?: string }>('join/:code'),
@@ -18,6 +19,7 @@ export const screens = {
   TrackRound: at('round/track'),
   Round: at<ById>('round/:id'),
   EditRound: at<ById>('round/:id/edit'),
+  Attendance: at<ById>('round/:id/who-is-in'),
   Score: at<ById>('round/:id/score'),
   Card: at<ById & { sheet?: 'gaps' | 'paper' }>('round/:id/card'),
   Leaderboard: at<ById>('round/:id/leaderboard'),

@@ -70,9 +70,9 @@ export function groupSeason(
   const rules = group.season ?? USUAL_SEASON_RULES;
   const rounds = seasonRounds(group, anyRounds, year);
   const names = new Map(group.players.map(({ playerKey, name }) => [playerKey, name]));
-  const entries = new Map<string, SeasonEntry>();
+  const entries = new Map<string, Required<SeasonEntry>>();
 
-  function newEntry(playerKey: string): SeasonEntry {
+  function newEntry(playerKey: string): Required<SeasonEntry> {
     const name = names.get(playerKey) ?? lastNameOf(playerKey, rounds) ?? FORMER_PLAYER;
     const entry = { playerKey, name, weeks: rounds.map(() => null), wins: 0 };
     entries.set(playerKey, entry);

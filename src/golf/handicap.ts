@@ -61,6 +61,9 @@ export function handicapWorking(index: number | null, card: Card, allowancePct: 
 /** What a player's strokes come from. */
 export type Handicap = Pick<Golfer, 'indexUsed' | 'courseHandicap'>;
 
+export const hasHandicap = ({ indexUsed, courseHandicap }: Handicap): boolean =>
+  (courseHandicap ?? indexUsed) !== null;
+
 export const courseHandicapOf = ({ indexUsed, courseHandicap }: Handicap, card: Card): number =>
   courseHandicap ?? handicapWorking(indexUsed, card, 100).courseHandicap;
 

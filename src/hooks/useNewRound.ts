@@ -15,7 +15,7 @@ import {
 import { roundsAtHome, tripDefaults, tripFoursomes } from '@/presenters/trip/nextRound';
 import { newId } from '@/services/ids';
 import type { Routes } from './routes';
-import { useDeviceValue, useView } from './session';
+import { useDeviceValue, useLocal, useView } from './session';
 import { useSubmit } from './useSubmit';
 
 /** Holds only what the organiser changed, so that the rest keeps up with the group. */
@@ -62,6 +62,7 @@ export function useNewRound({ groupId, copyOf, tripId }: NonNullable<Routes['New
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
   const allGroups = useView((view) => view.groups);
+  const trimmed = useLocal((state) => state.trimmed);
   const submit = useSubmit();
   const [stored = [], store] = useDeviceValue<KeptDraft[]>('drafts');
   const groups = useMemo(
@@ -100,11 +101,11 @@ export function useNewRound({ groupId, copyOf, tripId }: NonNullable<Routes['New
   }, [allGroups, rounds, trip, kept.groupId, kept.roundId, kept.copyOf, now]);
   const plan = useMemo(() => {
     const changes = { ...(trip && tripDefaults(trip, origin.source, now)), ...kept.changes };
-    const setting = { profile, courses, group: origin.group };
+    const setting = { profile, courses, rounds, trimmed, group: origin.group };
     const usual = planOf(suggestedDraft({ rounds, profile }, origin, changes, now), setting);
     if (!trip || kept.changes.foursomes) return usual;
     return planOf({ ...usual.draft, foursomes: tripFoursomes(trip, usual, origin.history) }, setting);
-  }, [rounds, profile, courses, trip, origin, kept.changes, now]);
+  }, [rounds, trimmed, profile, courses, trip, origin, kept.changes, now]);
 
   const ownGroup = kept.makesGroup ? undefined : origin.group;
   const others = unfinished.filter((each) => each.tripId !== tripId || !isFor(each, ownGroup));

@@ -71,8 +71,8 @@ export function usePastScores(group: Group): PastScores {
 
   const roster = useMemo(() => {
     const draft = blankDraft({ name: '', teeTime: now.toISOString(), ...venue });
-    return [...planOf(draft, { profile, group, courses }).roster.values()];
-  }, [profile, group, courses, venue, now]);
+    return [...planOf(draft, { profile, group, courses, rounds }).roster.values()];
+  }, [profile, group, courses, rounds, venue, now]);
   const read = useCallback(
     (text: string, choice: ReadAs) => readScoreSheet(text, choice, chosenDay),
     [chosenDay],

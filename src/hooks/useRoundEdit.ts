@@ -7,7 +7,7 @@ import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import { roundsOfGroup } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
 import type { RoundData } from '@/services/store/roundData';
-import { useSession, useView } from './session';
+import { useLocal, useSession, useView } from './session';
 import { tryChange } from './useSubmit';
 
 interface RoundEdit {
@@ -28,14 +28,15 @@ export function useRoundEdit({ round, group, scores }: RoundData, first: Partial
   const profile = useView((view) => view.profile);
   const courses = useView((view) => view.courses);
   const rounds = useView((view) => view.rounds);
+  const trimmed = useLocal((state) => state.trimmed);
   const [changes, setChanges] = useState(first);
   // A part stops keeping up once it is changed, so it is compared with what it was changed from.
   const [changedFrom, setChangedFrom] = useState<Partial<Round>>({});
   const { id, groupId } = round;
   const history = useMemo(() => roundsOfGroup(rounds, groupId, id), [rounds, groupId, id]);
   const setting = useMemo(
-    () => ({ profile, courses, group, round, scores }),
-    [profile, courses, group, round, scores],
+    () => ({ profile, courses, group, round, scores, rounds, trimmed }),
+    [profile, courses, group, round, scores, rounds, trimmed],
   );
   const plan = useMemo(
     () => planOf({ ...draftToEdit(setting.round), ...changes }, setting),

@@ -85,6 +85,7 @@ export const round = shapeOf<Round>()({
   reopenedWith: v.optional(scores),
   rotation: v.nullable(v.picklist(ROTATIONS)),
   answers: v.optional(v.record(text, shapeOf<Answer>()({ playing: v.boolean(), at: moment }))),
+  strokesOfAbsent: v.optional(v.record(text, number)),
   firstDraw: v.optional(v.array(texts)),
 });
 

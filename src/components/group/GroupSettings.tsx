@@ -1,6 +1,7 @@
-import { mdiCalendarStar, mdiExitToApp, mdiUndo } from '@mdi/js';
+import { mdiExitToApp } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Button, Card, confirm, Row, Sheet, TextField } from '@/components/common';
+import { HandicapSwitch } from '@/components/league/HandicapSwitch';
 import type { Group } from '@/contract/records';
 import { groupDetailsSchema } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
@@ -20,22 +21,9 @@ export function GroupSettings({ group, isAdmin, onClose }: Props): ReactElement 
   const submit = useSubmit();
   const profileId = useView(({ profile }) => profile.id);
   const { typed, field, passes } = useFields({ name: group.name });
-  const thisYear = new Date().getFullYear();
-  const isAhead = group.seasonYear > thisYear;
-  const seasonYear = group.seasonYear === thisYear ? thisYear + 1 : thisYear;
-  const seasonChange = `${isAhead ? 'Go back to' : 'Start'} the ${seasonYear} season`;
 
   function rename(): void {
     if (passes(fieldProblems(groupDetailsSchema, typed)) && submit('editGroup', group.id, typed)) onClose();
-  }
-
-  async function changeSeason(): Promise<void> {
-    const agreed = await confirm({
-      title: `${seasonChange}?`,
-      message: `The race will count the tournaments played in ${seasonYear}. Other seasons are kept.`,
-      confirmLabel: isAhead ? 'Go back' : 'Start season',
-    });
-    if (agreed && submit('editGroup', group.id, { seasonYear })) onClose();
   }
 
   async function leave(): Promise<void> {
@@ -60,14 +48,7 @@ export function GroupSettings({ group, isAdmin, onClose }: Props): ReactElement 
         </>
       )}
       <Card flush>
-        {isAdmin && (
-          <Row
-            icon={isAhead ? mdiUndo : mdiCalendarStar}
-            title={seasonChange}
-            trailing={null}
-            onPress={changeSeason}
-          />
-        )}
+        {isAdmin && <HandicapSwitch group={group} />}
         <Row danger icon={mdiExitToApp} title="Leave group" trailing={null} onPress={leave} />
       </Card>
     </Sheet>

@@ -1,105 +1,89 @@
-import { mdiTrophyOutline } from '@mdi/js';
+import { mdiShareVariant, mdiTrophyOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { CardList, Chips, Heading, Message, Notice, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Button, CardList, Chips, Cluster, Heading, IconButton, Message, Text } from '@/components/common';
+import { FairnessSheet } from '@/components/league/FairnessSheet';
+import { RaceRow } from '@/components/league/RaceRow';
+import { SeasonRulesSheet } from '@/components/league/SeasonRulesSheet';
+import { ShareSeason } from '@/components/league/ShareSeason';
+import { WeeksSheet } from '@/components/league/WeeksSheet';
+import type { Group } from '@/contract/records';
 import { groupSeason, seasonsOf } from '@/contract/season';
-import type { Group, Round } from '@/contract/records';
-import { formatPoints, formatRank } from '@/golf/notation';
-import type { SeasonRow } from '@/golf/stats';
-import { counted } from '@/golf/words';
-import { useView } from '@/hooks/session';
-import { useSubmit } from '@/hooks/useSubmit';
-import { space, useAppTheme } from '@/theme';
+import { useAppNavigation } from '@/hooks/routes';
+import { useRoundList } from '@/hooks/useLeague';
+import { pairsRace } from '@/presenters/league/pairs';
+import { tableNote } from '@/presenters/league/seasonWording';
 
-function RaceRow({ row }: { row: SeasonRow }): ReactElement {
-  const { colors } = useAppTheme();
-  const isMe = useView(({ profile }) => profile.id === row.playerKey);
-  const name = isMe ? 'You' : row.name;
-  const rank = formatRank(row.rank, row.tied);
-  const points = formatPoints(row.points);
-  const record = `${counted(row.played, 'round')} · ${counted(row.wins, 'win')}`;
-  return (
-    <View
-      accessible
-      role="group"
-      aria-label={`${rank}. ${name}, ${points} ${row.points === 1 ? 'point' : 'points'}, ${record}`}
-      style={[styles.row, isMe && { backgroundColor: colors.highlight }]}
-    >
-      <Text variant="strong" tabular style={styles.rank}>
-        {rank}
-      </Text>
-      <View style={styles.player}>
-        <Text numberOfLines={1}>{name}</Text>
-        <Text variant="detail">{record}</Text>
-      </View>
-      <Text variant="title" tabular>
-        {points}
-      </Text>
-    </View>
-  );
-}
+const TABLES = [
+  { value: 'players', label: 'By player' },
+  { value: 'pairs', label: 'By pair' },
+];
 
-interface Props {
-  group: Group;
-  played: Round[];
-  isAdmin: boolean;
-}
-
-export function SeasonRace({ group, played, isAdmin }: Props): ReactElement {
-  const submit = useSubmit();
-  const [year, setYear] = useState(group.seasonYear);
-  const rows = useMemo(() => groupSeason(group, played, year).rows, [group, year, played]);
-  const options = seasonsOf(group, played).map((value) => ({ value, label: String(value) }));
-  const thisYear = new Date().getFullYear();
+export function SeasonRace({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
+  const navigation = useAppNavigation();
+  const rounds = useRoundList();
+  const [chosenYear, chooseYear] = useState<number>();
+  const [table, setTable] = useState('players');
+  /** A sheet's name, or a row's key. */
+  const [open, setOpen] = useState<string>();
+  const byPlayer = useMemo(() => groupSeason(group, rounds, chosenYear), [group, rounds, chosenYear]);
+  const pairs = useMemo(() => pairsRace(byPlayer, group), [byPlayer, group]);
+  const showsPairs = table === 'pairs' && pairs.length > 1;
+  const season = showsPairs ? { ...byPlayer, rows: pairs } : byPlayer;
+  const { year, rows } = season;
+  const years = seasonsOf(group, rounds).map((value) => ({ value, label: String(value) }));
+  const openRow = rows.find(({ playerKey }) => playerKey === open);
+  const onClose = (): void => setOpen(undefined);
+  const tool = { variant: 'outlined', style: styles.tool } as const;
 
   const header = (
     <>
-      {isAdmin && group.seasonYear < thisYear && (
-        <Notice
-          message={`The ${group.seasonYear} season is over.`}
-          actions={[
-            {
-              label: `Start the ${thisYear} season`,
-              onPress: () => submit('editGroup', group.id, { seasonYear: thisYear }),
-            },
-          ]}
+      <Heading title={`${year} season race`}>
+        {rows.length > 0 && (
+          <IconButton icon={mdiShareVariant} label="Share the season" onPress={() => setOpen('share')} />
+        )}
+      </Heading>
+      <Cluster>
+        <Button
+          {...tool}
+          label="Handicaps"
+          onPress={() => navigation.navigate('Handicaps', { id: group.id })}
         />
-      )}
-      <Heading title={`${year} season race`} />
-      {options.length > 1 && <Chips label="Season" options={options} value={year} onChange={setYear} />}
+        {isAdmin && <Button {...tool} label="Scoring" onPress={() => setOpen('rules')} />}
+        <Button {...tool} label="Is it fair?" onPress={() => setOpen('fairness')} />
+      </Cluster>
+      {years.length > 1 && <Chips label="Season" options={years} value={year} onChange={chooseYear} />}
+      {pairs.length > 1 && <Chips label="Table" options={TABLES} value={table} onChange={setTable} />}
     </>
   );
   return (
-    <CardList
-      items={rows}
-      keyOf={(row) => row.playerKey}
-      header={header}
-      footer={
-        <Text variant="detail" centred>
-          Each tournament earns 1 point, plus 1 for each player behind you and ½ for each tied.
-        </Text>
-      }
-      empty={
-        <Message
-          icon={mdiTrophyOutline}
-          title="No points yet"
-          message={`The race starts with the first completed tournament of ${year}.`}
-        />
-      }
-    >
-      {(row) => <RaceRow row={row} />}
-    </CardList>
+    <>
+      <CardList
+        items={rows}
+        keyOf={(row) => row.playerKey}
+        header={header}
+        footer={
+          <Text variant="detail" centred>
+            {tableNote(group, season)}
+            {showsPairs && ' A pair earns both its players’ points, and those won as one side once.'}
+          </Text>
+        }
+        empty={
+          <Message
+            icon={mdiTrophyOutline}
+            title="No points yet"
+            message={`The race starts with the first completed tournament of ${year}.`}
+          />
+        }
+      >
+        {(row) => <RaceRow row={row} onPress={() => setOpen(row.playerKey)} />}
+      </CardList>
+      {open === 'share' && <ShareSeason {...{ group, season, onClose }} />}
+      {open === 'rules' && <SeasonRulesSheet {...{ group, onClose }} />}
+      {open === 'fairness' && <FairnessSheet season={byPlayer} onClose={onClose} />}
+      {openRow && <WeeksSheet {...{ season, onClose }} row={openRow} />}
+    </>
   );
 }
 
-const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    paddingHorizontal: 14,
-    paddingVertical: space.sm,
-  },
-  rank: { minWidth: 32 },
-  player: { flex: 1 },
-});
+const styles = StyleSheet.create({ tool: { flexGrow: 1 } });

@@ -1,15 +1,18 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Button, Card, Tap, Text } from '@/components/common';
+import { OwnAnswer } from '@/components/league/AnswerRow';
 import { WeatherLine } from '@/components/round/WeatherLine';
 import { setupText, teeTimeText } from '@/components/round/wording';
 import { ownRef } from '@/contract/players';
 import type { Round } from '@/contract/records';
+import { hasHandicap } from '@/golf/handicap';
 import { formatIndex } from '@/golf/notation';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useSubmit } from '@/hooks/useSubmit';
 import { ownTeeTime } from '@/presenters/agenda/agenda';
+import { figuresOf, handicapText } from '@/presenters/setup/handicaps';
 import { space } from '@/theme';
 
 export function NextRoundCard({ round }: { round: Round }): ReactElement {
@@ -17,45 +20,52 @@ export function NextRoundCard({ round }: { round: Round }): ReactElement {
   const submit = useSubmit();
   const profileId = useView(({ profile }) => profile.id);
   const me = ownRef(round, profileId);
-  const toConfirm = !!me && !me.confirmed && !me.awaitsAdmin;
+  const toConfirm = !!me && !me.confirmed && !me.awaitsAdmin && !me.out;
   const open = (): void => navigation.navigate('Round', { id: round.id });
 
   return (
-    <Card feature aria-label="Next round" style={styles.card}>
-      <Tap onPress={open} style={styles.summary}>
-        <Text variant="label" color="onFeatureVariant" style={styles.when}>
-          Next round · {teeTimeText(ownTeeTime(round, profileId))}
-        </Text>
-        <Text variant="headline" color="onFeature" numberOfLines={2}>
-          {round.name}
-        </Text>
-        <Text color="onFeature">{setupText(round)}</Text>
-      </Tap>
-      <WeatherLine round={round} color="onFeature" />
-      {me?.awaitsAdmin && (
-        <Text variant="detail" color="onFeatureVariant">
-          Your new index is waiting for an admin.
-        </Text>
-      )}
-      {toConfirm && me.indexUsed === null && (
-        <Text variant="detail" color="onFeatureVariant">
-          With no index you play off 0. To give one, open the round.
-        </Text>
-      )}
-      {toConfirm ? (
-        <Button
-          variant="onFeature"
-          label={`Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`}
-          onPress={() =>
-            submit('confirmHandicaps', round.id, {
-              entries: [{ playerKey: me.playerKey, indexUsed: me.indexUsed }],
-            })
-          }
-        />
-      ) : (
-        <Button variant="onFeature" label="Open round" onPress={open} />
-      )}
-    </Card>
+    <>
+      <Card feature aria-label="Next round" style={styles.card}>
+        <Tap onPress={open} style={styles.summary}>
+          <Text variant="label" color="onFeatureVariant" style={styles.when}>
+            Next round · {teeTimeText(ownTeeTime(round, profileId))}
+          </Text>
+          <Text variant="headline" color="onFeature" numberOfLines={2}>
+            {round.name}
+          </Text>
+          <Text color="onFeature">{setupText(round)}</Text>
+        </Tap>
+        <WeatherLine round={round} color="onFeature" />
+        {me?.awaitsAdmin && (
+          <Text variant="detail" color="onFeatureVariant">
+            Your new index is waiting for an admin.
+          </Text>
+        )}
+        {toConfirm && !hasHandicap(me) && (
+          <Text variant="detail" color="onFeatureVariant">
+            With no index you play off 0. To give one, open the round.
+          </Text>
+        )}
+        {toConfirm ? (
+          <Button
+            variant="onFeature"
+            label={
+              figuresOf(me).courseHandicap === null
+                ? `Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`
+                : `Confirm my ${handicapText(me)}`
+            }
+            onPress={() =>
+              submit('confirmHandicaps', round.id, {
+                entries: [{ playerKey: me.playerKey, seen: figuresOf(me) }],
+              })
+            }
+          />
+        ) : (
+          <Button variant="onFeature" label="Open round" onPress={open} />
+        )}
+      </Card>
+      <OwnAnswer round={round} />
+    </>
   );
 }
 

@@ -1,5 +1,7 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
+import { Card, ToggleRow } from '@/components/common';
 import { HandicapSheet } from '@/components/setup/HandicapSheet';
+import { personKey, refNamed } from '@/contract/players';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { DraftPlayer } from '@/presenters/setup/draft';
@@ -22,13 +24,24 @@ interface Props {
 export function HandicapEditor({ data, playerKey, onClose }: Props): ReactElement | null {
   const submit = useSubmit();
   const { plan, tryOut, save } = useRoundEdit(data);
+  const [lasts, setLasts] = useState(true);
   const player = plan.roster.get(playerKey);
   if (!player) return null;
   const seen = figuresOf(player);
 
+  const { round, group, isAdmin } = data;
+  const ref = refNamed(round, playerKey);
+  const overrides = ({ indexUsed = null }: DraftPlayer): boolean =>
+    isAdmin && !round.result && !!group?.handicaps && ref?.groupIndex !== undefined && indexUsed !== null;
+
   function onSave({ teeId, holeCount, ...figures }: DraftPlayer) {
     if (teeId !== undefined && !save({ players: { [playerKey]: { teeId } } })) return;
-    if (submit('confirmHandicaps', data.round.id, { entries: [{ playerKey, ...figures, seen }] })) onClose();
+    const groupIndex = lasts && overrides(figures) ? figures.indexUsed! : undefined;
+    if (!submit('confirmHandicaps', round.id, { entries: [{ playerKey, ...figures, groupIndex, seen }] }))
+      return;
+    if (groupIndex !== undefined)
+      submit('fixIndex', group!.id, { playerKey: personKey(ref!), index: groupIndex });
+    onClose();
   }
 
   return (
@@ -37,9 +50,21 @@ export function HandicapEditor({ data, playerKey, onClose }: Props): ReactElemen
       subtitle={consequence(data)}
       onlyIndex={!data.isAdmin}
     >
-      {(changed) =>
-        plan.live && <EditOutcome data={data} outcome={tryOut({ players: { [playerKey]: changed } })} />
-      }
+      {(changed) => (
+        <>
+          {overrides(changed) && (
+            <Card flush>
+              <ToggleRow
+                title="Keep it for later rounds"
+                subtitle="It overrides the group’s index until you lift it, under Handicaps."
+                value={lasts}
+                onChange={setLasts}
+              />
+            </Card>
+          )}
+          {plan.live && <EditOutcome data={data} outcome={tryOut({ players: { [playerKey]: changed } })} />}
+        </>
+      )}
     </HandicapSheet>
   );
 }

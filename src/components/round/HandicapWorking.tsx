@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { PropsWithChildren, ReactElement } from 'react';
 import { Card, Notice, Row, Sheet, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { type Game, teesOf } from '@/golf/contest';
@@ -39,7 +39,12 @@ export function WorkingSteps({
 }
 
 /** A sheet that shows how one player's playing handicap comes about. */
-export function HandicapWorking({ round, player, onClose }: Props): ReactElement {
+export function HandicapWorking({
+  round,
+  player,
+  onClose,
+  children,
+}: PropsWithChildren<Props>): ReactElement {
   return (
     <Sheet
       title={`Playing handicap for ${player.name}`}
@@ -47,6 +52,7 @@ export function HandicapWorking({ round, player, onClose }: Props): ReactElement
       onClose={onClose}
     >
       <WorkingSteps round={round} player={player} />
+      {children}
     </Sheet>
   );
 }

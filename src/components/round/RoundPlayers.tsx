@@ -1,11 +1,14 @@
-import { useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Card, PagedList, Text } from '@/components/common';
+import { IndexCards } from '@/components/league/IndexCards';
 import { HandicapWorking } from '@/components/round/HandicapWorking';
-import { refNamed } from '@/contract/players';
+import { personKey, refNamed } from '@/contract/players';
 import type { PlayerRef } from '@/contract/records';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { useIsPainted } from '@/hooks/useIsPainted';
+import { useRoundList } from '@/hooks/useLeague';
+import { indexMoves } from '@/presenters/league/indexMoves';
 import { handicapSides } from '@/presenters/setup/handicaps';
 import { startText } from '@/presenters/setup/teeSheet';
 import type { RoundData } from '@/services/store/roundData';
@@ -21,7 +24,9 @@ interface Props {
 
 /** The foursomes with every handicap, the user's own first, as the page's scrolling list. */
 export function RoundPlayers({ data, above, below }: Props): ReactElement {
-  const { round, me, isAdmin } = data;
+  const { round, group, me, isAdmin } = data;
+  const rounds = useRoundList();
+  const moves = useMemo(() => indexMoves(round, group, rounds), [round, group, rounds]);
   const { colors } = useAppTheme();
   const isPainted = useIsPainted();
   const confirmHandicaps = useConfirmHandicaps(data);
@@ -48,7 +53,7 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
           <Text variant="label">{index === own && order.length > 1 ? `${title} · yours` : title}</Text>
           <Text variant="detail">{startText(round, index)}</Text>
         </View>
-        {handicapSides(round, index).map(({ heading, lines }) => (
+        {handicapSides(round, index, moves).map(({ heading, lines }) => (
           <View key={lines[0].player.playerKey}>
             {heading !== '' && (
               <Text variant="caption" style={[styles.against, { backgroundColor: colors.surfaceVariant }]}>
@@ -77,7 +82,11 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
       <PagedList items={order} pageSize={3} header={above} footer={isPainted && below}>
         {(shown) => shown.slice(0, isPainted ? undefined : 1).map(drawFoursome)}
       </PagedList>
-      {explained && <HandicapWorking round={round} player={explained} onClose={() => setTapped(undefined)} />}
+      {explained && (
+        <HandicapWorking round={round} player={explained} onClose={() => setTapped(undefined)}>
+          {group && !round.result && <IndexCards group={group} playerKey={personKey(explained)} />}
+        </HandicapWorking>
+      )}
       {edited && (
         <HandicapEditor data={data} playerKey={edited.playerKey} onClose={() => setEdited(undefined)} />
       )}

@@ -13,7 +13,7 @@ import type { FormProps } from './form';
 
 /** The round's awards, each of which unfolds to be changed, and then those that can be added in a tap. */
 export function AwardList({ plan, onChange }: FormProps): ReactElement {
-  const { draft, card, holes, problems, groupAwards } = plan;
+  const { draft, card, holes, problems, group } = plan;
   const { awards } = draft;
   const [openId, setOpenId] = useState(awards.find((_, nth) => problemAt(problems, `awards.${nth}`))?.id);
   const countsPoints = usesHouseRules(draft);
@@ -60,7 +60,7 @@ export function AwardList({ plan, onChange }: FormProps): ReactElement {
       ))}
       {awards.length < LIMITS.awards ? (
         <Card flush aria-label="Awards to add">
-          {[...suggestedAwards(awards, groupAwards, card?.par ?? []), OWN_AWARD].map((award, nth) => (
+          {[...suggestedAwards(awards, group?.awards ?? [], card?.par ?? []), OWN_AWARD].map((award, nth) => (
             <Row
               key={`${award.name} ${nth}`}
               icon={mdiPlus}

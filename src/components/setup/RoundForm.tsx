@@ -94,6 +94,12 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
         onPressIndex={(player) => setOpen({ player })}
       >
         {extras.notice}
+        {plan.draw.flat().some(({ isUnsure }) => isUnsure) && (
+          <Notice
+            tone="warning"
+            message="This phone is too full to hold the group’s past cards, so the indexes here may be out of date. The right ones are listed, for confirmation, once you have signal."
+          />
+        )}
         {!plan.saved && <ScratchWarning plan={plan} onMend={(player) => setOpen({ player })} />}
         <SettingsCard
           {...{ plan, onChange }}
@@ -118,7 +124,7 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
           />
         </Heading>
         {problems.foursomes && <Notice tone="warning" message={problems.foursomes} />}
-        <DrawTools {...{ plan, onChange, recent }} />
+        <DrawTools {...{ plan, onChange, history }} />
       </FoursomeBoard>
 
       {open === 'name' && <NameSheet {...sheet} namesGroup={extras.makesGroup} />}
@@ -135,6 +141,11 @@ export function RoundForm({ plan, onChange, subtitle, action, history, ...extras
             <HandicapSheet
               plan={plan}
               player={open.player}
+              subtitle={
+                open.player.groupIndex === undefined
+                  ? undefined
+                  : 'The group keeps their index. A change here is for this round only.'
+              }
               onSave={(changed) =>
                 closeWith({ players: withPlayer(draft.players, open.player.playerKey, changed) })
               }

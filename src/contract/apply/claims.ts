@@ -4,6 +4,7 @@ import type { Claim, Group, PlayerRef, Round, UsualPlayer } from '../records';
 import { Refusal } from '../refusal';
 import { iso } from '../stamps';
 import { withPlayers } from './groups';
+import { playsOffListedIndex } from './handicaps';
 import { refOfPerson, reidentified, withKeyMerged } from './identity';
 import { leaversNamed, withLeaverBack } from './leavers';
 
@@ -31,7 +32,7 @@ const withPerson = (round: Round, key: string, change: (ref: PlayerRef) => Playe
 function withOwnIndex(round: Round, { playerKey, handicapIndex }: UsualPlayer): Round {
   if (round.state !== 'upcoming' || handicapIndex === null) return round;
   return withPerson(round, playerKey, (ref) =>
-    ref.indexUsed === handicapIndex || (ref.courseHandicap ?? null) !== null
+    ref.indexUsed === handicapIndex || !playsOffListedIndex(ref)
       ? ref
       : { ...ref, indexUsed: handicapIndex, confirmed: false, awaitsAdmin: true },
   );

@@ -1,11 +1,12 @@
 import { isSame } from '../isSame';
 import { personKey, playersOf, withRefs } from '../players';
 import type { PlayerRef, Round, UsualPlayer } from '../records';
+import { playsOffListedIndex } from './handicaps';
 import { withNoShow, withoutPlayer } from './leavers';
 
 /** A confirmed handicap stands, with the new index offered beside it. Any other gives way, and waits for an admin. */
 function withNewIndex({ offeredIndex, ...ref }: PlayerRef, index: number | null): PlayerRef {
-  if (index === null || index === ref.indexUsed || (ref.courseHandicap ?? null) !== null) return ref;
+  if (index === null || index === ref.indexUsed || !playsOffListedIndex(ref)) return ref;
   return ref.confirmed ? { ...ref, offeredIndex: index } : { ...ref, indexUsed: index, awaitsAdmin: true };
 }
 

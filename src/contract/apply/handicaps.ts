@@ -8,6 +8,10 @@ export function isListedAs(ref: PlayerRef, figures: Partial<Handicap>): boolean 
   return indexUsed === ref.indexUsed && courseHandicap === listed;
 }
 
+/** Strokes and the group's own index each take its place. */
+export const playsOffListedIndex = ({ courseHandicap, groupIndex }: PlayerRef): boolean =>
+  (courseHandicap ?? groupIndex) === undefined;
+
 export function confirmedByAdmin(listed: PlayerRef, figures: Partial<Handicap>): PlayerRef {
   const { awaitsAdmin, offeredIndex, courseHandicap: strokes = null, ...ref } = listed;
   const { indexUsed = ref.indexUsed, courseHandicap = strokes } = figures;

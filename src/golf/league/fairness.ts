@@ -1,10 +1,10 @@
 import { coursePar } from '../card';
 import { type Contest, playedCardOf } from '../contest';
-import { courseHandicapOf, withAllowance } from '../handicap';
+import { courseHandicapOf, hasHandicap, withAllowance } from '../handicap';
 import { mean, sum } from '../numbers';
 import { places } from '../ranking';
 import { placePoints } from '../stats/seasonRace';
-import { hasHandicap, wholeCardOf } from './wholeCard';
+import { wholeCardOf } from './wholeCard';
 
 export const ALLOWANCES_TRIED = [80, 90, 100];
 export const ROUNDS_TO_TELL = 5;

@@ -1,8 +1,8 @@
 import { type Contest, holesOf, playedCardOf } from '../contest';
-import { differential, indexFrom, netDoubleBogey, parOn, playingHandicap } from '../handicap';
+import { differential, hasHandicap, indexFrom, netDoubleBogey, parOn, playingHandicap } from '../handicap';
 import { mean, sum } from '../numbers';
 import type { Golfer } from '../types';
-import { hasHandicap, wholeCardOf } from './wholeCard';
+import { wholeCardOf } from './wholeCard';
 
 /** An index is the mean of the `best` lowest differentials among the last `of`, once there are `minRounds`. */
 export interface HandicapRules {

@@ -1,10 +1,7 @@
 import { type Contest, holesOf, playedCardOf } from '../contest';
 import { rulesOf } from '../formats';
-import { type Handicap, netDoubleBogey, playingHandicap } from '../handicap';
+import { netDoubleBogey, playingHandicap } from '../handicap';
 import type { Golfer } from '../types';
-
-export const hasHandicap = ({ indexUsed, courseHandicap }: Handicap): boolean =>
-  (courseHandicap ?? indexUsed) !== null;
 
 /** A player's gross on each hole, if the round counts and they holed or picked up their own ball on every one. */
 export function wholeCardOf(round: Contest, player: Golfer): number[] | undefined {

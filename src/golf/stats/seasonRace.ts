@@ -16,7 +16,8 @@ export interface SeasonEntry {
   name: string;
   /** For each of the season's rounds, oldest first. Null where they earned nothing, by not playing. */
   weeks: (number | null)[];
-  wins: number;
+  /** Left out for a pair. */
+  wins?: number;
 }
 
 export interface SeasonRow extends SeasonEntry, Place {

@@ -1,5 +1,5 @@
 import { getDefaults } from 'valibot';
-import { personKey, playersOf } from '@/contract/players';
+import { personKey } from '@/contract/players';
 import type { PlayerRef, Round } from '@/contract/records';
 import {
   type PlayerSettings,
@@ -81,16 +81,12 @@ const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string, isBegun = fa
 export const draftToEdit = (round: Round): Draft =>
   draftFrom(round, (ref) => ref.playerKey, round.state !== 'upcoming');
 
-/** The same set-up for another day. The group remembers indexes and tees, so only strokes come from the round. */
+/** The same set-up for another day. */
 export function draftToRepeat(round: Round): Draft {
   const draft = draftFrom(round, personKey);
-  const inStrokes = playersOf(round)
-    .filter(({ courseHandicap = null }) => courseHandicap !== null)
-    .map((ref) => [personKey(ref), { courseHandicap: ref.courseHandicap, holeCount: holesOf(round).length }]);
   return {
     ...draft,
     foursomes: draft.foursomes.map(({ id, ...foursome }) => foursome),
-    players: Object.fromEntries(inStrokes),
   };
 }
 

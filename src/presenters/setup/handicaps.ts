@@ -56,7 +56,7 @@ export interface HandicapLine {
   /** The playing handicap, or the course handicap of a player who shares a ball. */
   figure: string;
   spoken: string;
-  /** Their own tees, their strokes in a match, and whether they are out. */
+  /** Their own tees, their strokes in a match, how their index has moved, and whether they are out. */
   note: string;
 }
 
@@ -71,7 +71,7 @@ const givenText = ({ gameHandicap }: Entrant): string =>
 
 const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
 
-function lineOf(round: Round, player: PlayerRef, entrant: Entrant): HandicapLine {
+function lineOf(round: Round, player: PlayerRef, entrant: Entrant, move?: string): HandicapLine {
   const { teamWeights, offLowPlayer } = rulesOf(round);
   const { teeName } = teesOf(round, player);
   const course = formatHandicap(courseHandicapOf(player, playedCardOf(round, player)));
@@ -90,6 +90,8 @@ function lineOf(round: Round, player: PlayerRef, entrant: Entrant): HandicapLine
     spoken: spoken.filter(Boolean).join(', '),
     note: joined(
       player.out && 'Out',
+      player.substitute && 'Substitute',
+      move,
       teeName !== round.teeName && `${teeName} tees`,
       offLowPlayer && !teamWeights && givenText(entrant),
     ),
@@ -97,7 +99,7 @@ function lineOf(round: Round, player: PlayerRef, entrant: Entrant): HandicapLine
 }
 
 /** The nth foursome's handicaps in the main game, side by side, with opponents next to each other. */
-export function handicapSides(round: Round, nth: number): HandicapSide[] {
+export function handicapSides(round: Round, nth: number, moves?: Map<string, string>): HandicapSide[] {
   const rules = rulesOf(round);
   const entrants = entrantsOf(round, mainGameOf(round), rules)[nth];
   const entrantOf = ({ playerKey }: PlayerRef): Entrant =>
@@ -111,7 +113,7 @@ export function handicapSides(round: Round, nth: number): HandicapSide[] {
         team && `Team handicap ${formatHandicap(team.playingHandicap)}`,
         team && rules.offLowPlayer && givenText(team),
       ),
-      lines: players.map((player) => lineOf(round, player, entrantOf(player))),
+      lines: players.map((player) => lineOf(round, player, entrantOf(player), moves?.get(player.playerKey))),
     };
   });
 }

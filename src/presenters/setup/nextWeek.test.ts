@@ -113,7 +113,7 @@ describe('awards', () => {
     const { create, next } = await club();
     create({ teeTime: saturday(-2), awards: [{ ...closest, name: 'Barkie' }] });
     create({ teeTime: saturday(-1), awards: [] });
-    expect(suggestedAwards([closest], next().groupAwards, PAR).slice(0, 2)).toMatchObject([
+    expect(suggestedAwards([closest], next().group.awards, PAR).slice(0, 2)).toMatchObject([
       { name: 'Barkie' },
       { name: 'Longest drive', holes: [5, 14] },
     ]);

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/contract/limits';
 import { keyToday } from '@/contract/players';
-import type { Course } from '@/contract/records';
+import type { Course, Group } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import {
   type RoundDetailsInput,
@@ -15,7 +15,7 @@ import { type GameChoice, rulesOf } from '@/golf/formats';
 import { fieldProblem, foursomeProblem, gameProblem, optionProblem } from '@/golf/gameFit';
 import { cardForNine } from '@/golf/nines';
 import { formatMoney } from '@/golf/notation';
-import type { Award, Card } from '@/golf/types';
+import type { Card } from '@/golf/types';
 import { awardsMoved } from './awards';
 import type { Draft, DraftFoursome } from './draft';
 import { keysIn, patched, refitted, sizesOf, startHoles } from './foursomes';
@@ -44,8 +44,8 @@ export interface Plan {
   saved: boolean;
   /** Play has begun, or is over. */
   live: boolean;
-  /** Those that the group has kept from earlier rounds. */
-  groupAwards: Award[];
+  /** Undefined while it is still to be made, and for a solo round. */
+  group: Group | undefined;
   problems: Problems;
 }
 
@@ -172,7 +172,7 @@ export function planOf(given: Draft, setting: PlanSetting): Plan {
     startHoles: startHoles(foursomes, holes, draft.shotgun),
     saved,
     live: saved && round.state !== 'upcoming',
-    groupAwards: setting.group?.awards ?? [],
+    group: setting.group,
     problems: problemsOf(draft, !!chosen, holes.length),
   };
 }

@@ -1,3 +1,4 @@
+import { groupIndexes } from '@/contract/groupHandicaps';
 import { asUsualPlayer, personKey, playersOf, usualPlayers } from '@/contract/players';
 import type { Group, Profile, Round } from '@/contract/records';
 import type { PlayerRefInput } from '@/contract/schemas/round';
@@ -16,6 +17,10 @@ export interface Candidate extends DrawPlayer {
   courseHandicap: number | null;
   /** Null for the round's own tees. */
   teeId: string | null;
+  /** The group's own index for them, where it has one. */
+  groupIndex?: number;
+  /** This phone lacks the cards behind their index, so the server is left to list it. */
+  isUnsure?: boolean;
   /** They or their team have a score, so they cannot be taken out. */
   hasScores: boolean;
 }
@@ -27,26 +32,38 @@ export interface Setting {
   /** The round being edited. */
   round?: Round;
   scores?: Scores;
+  /** By id: those that the group's own indexes come from. */
+  rounds?: Record<string, Round>;
+  /** Some past rounds are missing. */
+  trimmed?: boolean;
 }
 
-type Listed = Pick<Candidate, 'playerKey' | 'name' | 'profileId'> & DraftPlayer;
+type Listed = Pick<Candidate, 'playerKey' | 'name' | 'profileId' | 'groupIndex' | 'isUnsure'> & DraftPlayer;
 
 interface Ground {
   tees: Record<string, TeeCard>;
   holes: readonly number[];
 }
 
-function listedPlayers({ profile, group, round }: Setting, draft: Draft, { tees }: Ground): Listed[] {
+function listedPlayers(
+  { profile, group, round, rounds = {}, trimmed }: Setting,
+  draft: Draft,
+  { tees }: Ground,
+): Listed[] {
   const inRound = round ? playersOf(round).map((ref) => ({ ...ref, holeCount: holesOf(round).length })) : [];
   const taken = new Set(inRound.map(personKey));
   const teeIds = new Map(Object.entries(tees).map(([id, { teeName }]) => [foldText(teeName), id]));
+  const indexes = groupIndexes(group, Object.values(rounds));
   const usual = (group ? usualPlayers(group) : [asUsualPlayer(profile)])
     .filter(({ playerKey }) => !taken.has(playerKey))
     .map(({ playerKey, kind, name, handicapIndex, teeName }) => ({
       playerKey,
       name,
       profileId: kind === 'member' ? playerKey : null,
-      indexUsed: handicapIndex,
+      indexUsed: indexes.get(playerKey) ?? handicapIndex,
+      groupIndex: indexes.get(playerKey),
+      courseHandicap: round?.strokesOfAbsent?.[playerKey],
+      isUnsure: trimmed && !!group?.handicaps && draft.players[playerKey]?.indexUsed === undefined,
       teeId: teeName && teeIds.get(foldText(teeName)),
     }));
   const added = Object.entries(draft.newGuests).map(([playerKey, name]) => ({
@@ -79,6 +96,8 @@ export function rosterOf(setting: Setting, draft: Draft, ground: Ground): Map<st
       indexUsed,
       courseHandicap: courseHandicap && courseHandicap * (played / holeCount),
       teeId: teeId && teeId !== draft.teeId && teeId in ground.tees ? teeId : null,
+      groupIndex: listed.groupIndex,
+      isUnsure: listed.isUnsure,
       hasAccount: profileId !== null,
       hasScores: scored.has(playerKey),
     };
@@ -93,8 +112,10 @@ export function asRefInput({
   indexUsed,
   courseHandicap,
   teeId,
+  groupIndex,
+  isUnsure,
 }: Listed): PlayerRefInput {
-  const basics = { playerKey, indexUsed, courseHandicap, teeId };
+  const basics = { playerKey, ...(!isUnsure && { indexUsed, groupIndex }), courseHandicap, teeId };
   return profileId === null
     ? { kind: 'guest', ...basics, guestName: name }
     : { kind: 'member', ...basics, profileId };

@@ -3,13 +3,15 @@ import { format } from 'date-fns/format';
 import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
+import { groupIndexes } from '@/contract/groupHandicaps';
 import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { nextName, nextTeeTime, seriesName } from '@/golf/series';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '@/services/store/records';
-import { blankDraft, draftToRepeat, type Draft, type Venue } from './draft';
+import { blankDraft, type Draft, type Venue } from './draft';
 import { refitted } from './foursomes';
+import { nextDraftOf } from './nextDraw';
 
 const DAYLIGHT = { from: 6, to: 19 };
 const MORNING = { hours: 8, minutes: 0, seconds: 0, milliseconds: 0 };
@@ -124,17 +126,24 @@ export function withComingDate(changes: Partial<Draft>, now: Date): Partial<Draf
   return { ...changes, teeTime: nextTeeTime([teeTime], now)!.toISOString() };
 }
 
+/** A large field is slow to draw, and the draft is suggested again at every keystroke. */
+const repeats = new WeakMap<Origin, Draft>();
+
 /** The next tournament as the group usually plays it, with the organiser's own changes on top. */
 export function suggestedDraft(
   records: Pick<Records, 'rounds' | 'profile'>,
-  { group, history, source }: Origin,
+  origin: Origin,
   changes: Partial<Draft>,
   now: Date,
 ): Draft {
+  const { group, history, source } = origin;
+  if (source && !repeats.has(origin)) {
+    repeats.set(origin, nextDraftOf(source, origin, groupIndexes(group, Object.values(records.rounds)), now));
+  }
   const teeTime = changes.teeTime ?? usualTeeTime(history, now);
   const usual = source
     ? {
-        ...draftToRepeat(source),
+        ...repeats.get(origin)!,
         name: unusedNextName(source.name, history),
         teeTime,
         nine: nextNine(source, roundsSoFar(history, now)),

@@ -7,7 +7,7 @@ import { roundIn, scorersScores } from './scoring';
 import { scorersEntries } from './view';
 
 /** Now, or just after the stamp that it must beat if this phone's clock is behind. */
-const stampAfter = (store: LocalStore, earlier: string | undefined): string =>
+export const stampAfter = (store: LocalStore, earlier: string | undefined): string =>
   iso(Math.max(store.now(), earlier ? Date.parse(earlier) + 1 : 0));
 
 /** The holes that they miss are fixed here and now, however much is scored before the server hears. */

@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { Message, Page } from '@/components/common';
+import type { Group } from '@/contract/records';
+import { useAppNavigation } from '@/hooks/routes';
+import { useView } from '@/hooks/session';
+
+interface Props {
+  id: string;
+  children: (group: Group) => ReactElement;
+}
+
+/** Draws a screen of a group that the user is in. */
+export function GroupGate({ id, children }: Props): ReactElement {
+  const navigation = useAppNavigation();
+  const group = useView(({ groups }): Group | undefined => groups[id]);
+  if (group) return children(group);
+  return (
+    <Page title="Group">
+      <Message
+        title="You are not in this group"
+        message="To join it, ask one of its admins for the invite link."
+        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
+      />
+    </Page>
+  );
+}

@@ -1,0 +1,43 @@
+import { mdiAccountCheckOutline } from '@mdi/js';
+import type { ReactElement } from 'react';
+import { Card, Row } from '@/components/common';
+import { attendance } from '@/contract/attendance';
+import { playersOf } from '@/contract/players';
+import { useAppNavigation } from '@/hooks/routes';
+import { countsText } from '@/presenters/league/redraw';
+import { mayIn, type RoundData } from '@/services/store/roundData';
+import { OwnAnswer } from './AnswerRow';
+import { HandicapOffer } from './HandicapSwitch';
+import { NewIndexesOffer } from './NewIndexesOffer';
+import { RedrawOffer } from './RedrawOffer';
+
+/** On a round's page: who is in, and what an admin may want to bring up to date. */
+export function RoundLeague({ data }: { data: RoundData }): ReactElement | null {
+  const navigation = useAppNavigation();
+  const { round, group } = data;
+  const isUpcoming = round.state === 'upcoming';
+  const isAdmin = mayIn(data, 'substitute');
+  if (!group || round.void || !(isUpcoming || isAdmin)) return null;
+  const attendees = attendance(round, group);
+  const open = (): void => navigation.navigate('Attendance', { id: round.id });
+  const isAnyOut = attendees.some(({ ref }) => ref?.out);
+  return (
+    <>
+      {!isAdmin && <OwnAnswer round={round} />}
+      <Card flush>
+        <Row
+          icon={mdiAccountCheckOutline}
+          title={isUpcoming ? 'Who is in' : 'Substitutes'}
+          subtitle={isUpcoming ? countsText(attendees) : undefined}
+          onPress={open}
+        />
+      </Card>
+      <RedrawOffer
+        {...{ data, attendees }}
+        otherwise={isAnyOut ? [{ label: 'Find a substitute', onPress: open }] : []}
+      />
+      {isAdmin && isUpcoming && <NewIndexesOffer data={data} />}
+      {isAdmin && isUpcoming && <HandicapOffer group={group} players={playersOf(round)} />}
+    </>
+  );
+}

@@ -1,0 +1,111 @@
+import { useState, type ReactElement } from 'react';
+import { IndexField, OPTIONAL_INDEX } from '@/components/account/IndexField';
+import { Card, Sheet, Text, TextField, ToggleRow } from '@/components/common';
+import { LabelledChips } from '@/components/setup/LabelledChips';
+import type { Attendee } from '@/contract/attendance';
+import { personKey, refNamed } from '@/contract/players';
+import { guestName } from '@/contract/schemas/group';
+import { fieldProblems } from '@/contract/schemas/parse';
+import { foldText, inNameOrder, matchesSearch } from '@/golf/names';
+import { parseIndex } from '@/golf/notation';
+import { useFields } from '@/hooks/useFields';
+import { useRoundEdit } from '@/hooks/useRoundEdit';
+import { useSubmit } from '@/hooks/useSubmit';
+import { useUnsaved } from '@/hooks/useUnsaved';
+import { handicapText } from '@/presenters/setup/handicaps';
+import { asRefInput } from '@/presenters/setup/roster';
+import { newId } from '@/services/ids';
+import type { RoundData } from '@/services/store/roundData';
+
+const PLAYERS_SHOWN = 6;
+
+interface Props {
+  data: RoundData;
+  regular: Attendee;
+  onClose: () => void;
+}
+
+/** Who takes a regular's place: one of the group, someone new, or the regular again. */
+export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement {
+  const submit = useSubmit();
+  const { roster } = useRoundEdit(data).plan;
+  const current = regular.substitute;
+  const [chosenKey, choose] = useState(current?.playerKey);
+  const [pointsTo, setPointsTo] = useState(current?.substitute?.pointsTo ?? 'regular');
+  const { typed, field, passes } = useFields({ name: '', index: '' });
+  const { askThen } = useUnsaved(typed.name !== '', 'Discard this substitute?');
+
+  const everyone = inNameOrder([...roster.values()]);
+  const free = everyone.filter(
+    ({ playerKey, name }) =>
+      (playerKey === current?.playerKey || !refNamed(data.round, playerKey)) &&
+      matchesSearch(typed.name, name),
+  );
+  const chosen =
+    free.find(({ playerKey }) => playerKey === chosenKey) ??
+    everyone.find(({ name }) => typed.name !== '' && foldText(name) === foldText(typed.name));
+  const shown = free.filter((player, nth) => nth < PLAYERS_SHOWN || player === chosen);
+  const isBack = !!chosen && personKey(chosen) === regular.playerKey;
+
+  function save(): void {
+    const read = parseIndex(typed.index);
+    const problems = {
+      name: fieldProblems(guestName, typed.name)[''],
+      index: 'problem' in read ? read.problem : undefined,
+    };
+    if (!chosen && !passes(problems)) return;
+    const newcomer = {
+      playerKey: newId(),
+      name: typed.name,
+      profileId: null,
+      indexUsed: 'index' in read ? read.index : null,
+    };
+    const body = { playerKey: regular.playerKey, substitute: asRefInput(chosen ?? newcomer), pointsTo };
+    if (submit('substitute', data.round.id, body)) onClose();
+  }
+
+  return (
+    <Sheet
+      title={`Substitute for ${regular.name}`}
+      subtitle="They play off their own handicap, for this round only."
+      onClose={() => askThen(onClose)}
+      action={{ label: isBack ? 'Give the place back' : 'Save substitute', onPress: save }}
+    >
+      <TextField
+        label="Name"
+        hint="Choose a player below, or type a new name."
+        autoComplete="off"
+        {...field('name')}
+      />
+      {!chosen && typed.name !== '' && <IndexField hint={OPTIONAL_INDEX} {...field('index')} />}
+      {shown.length > 0 && (
+        <Card flush aria-label="Players who are free">
+          {shown.map((player) => (
+            <ToggleRow
+              key={player.playerKey}
+              kind="radio"
+              title={player.name}
+              subtitle={handicapText(player)}
+              value={player === chosen}
+              onChange={() => choose(player.playerKey)}
+            />
+          ))}
+        </Card>
+      )}
+      {free.length > shown.length && <Text variant="detail">Type a name to find the others.</Text>}
+      {!isBack && (
+        <LabelledChips
+          label="Season points go to"
+          choices={
+            [
+              { value: 'regular', label: regular.name },
+              { value: 'substitute', label: 'The substitute' },
+            ] as const
+          }
+          value={pointsTo}
+          onChange={setPointsTo}
+        />
+      )}
+    </Sheet>
+  );
+}

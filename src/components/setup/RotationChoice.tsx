@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { Card, MoreOptions, ToggleRow } from '@/components/common';
+import { rotationIn, rotationsFor } from '@/golf/draw/rotation';
+import type { Rotation } from '@/golf/types';
+import type { Draft } from '@/presenters/setup/draft';
+
+const WORDING = {
+  same: { title: 'Same foursomes', subtitle: 'Each round starts from the last one’s draw' },
+  company: { title: 'New company', subtitle: 'Those who have played together least' },
+  opponents: { title: 'New opponents', subtitle: 'Everyone meets once before anyone meets twice' },
+  pairs: {
+    title: 'Same pairs, new opponents',
+    subtitle: 'Partners stay together, and meet each pair in turn',
+  },
+};
+
+interface Props {
+  draft: Draft;
+  onChoose: (rotation: Rotation | null) => void;
+}
+
+/** How this round is drawn, and so each that follows it. */
+export function RotationChoice({ draft, onChoose }: Props): ReactElement {
+  const chosen = draft.rotation && rotationIn(draft, draft.rotation);
+  return (
+    <MoreOptions label="Draw each round" summary={chosen ? WORDING[chosen].title : undefined}>
+      <Card flush>
+        {[null, ...rotationsFor(draft)].map((rotation) => (
+          <ToggleRow
+            key={rotation ?? 'same'}
+            kind="radio"
+            {...WORDING[rotation ?? 'same']}
+            value={rotation === chosen}
+            onChange={() => onChoose(rotation)}
+          />
+        ))}
+      </Card>
+    </MoreOptions>
+  );
+}
