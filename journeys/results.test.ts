@@ -19,6 +19,12 @@ test('an admin shortens a round with a side game, settles a held score, shares, 
   await hand.see('Skins · Winner · 1 skin');
   await hand.see('Ana pays Ben');
 
+  const start = { foursomeId: round.foursomes[0].id, startHole: 10, updatedAt: new Date().toISOString() };
+  await ben.post(`/rounds/${round.id}/start-hole`, start);
+  await hand.see(/Ben sent word, after the round ended, that Foursome 1 began on hole 10/);
+  await hand.press('Accept');
+  await hand.see('Skins · Winner · 3 skins');
+
   for (const name of ['Share', 'Save as CSV']) await hand.press(name);
   await eventually(() => expect(JSON.stringify(hand.device.shared)).toContain('.csv'));
   for (const name of ['Close', 'Void round', 'Void', 'Count it again', 'Reopen round'])

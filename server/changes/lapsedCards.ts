@@ -16,7 +16,7 @@ const closeCards = journalled('closeCards', async (write, _scopeId, id: string) 
 });
 
 /** Closes the cards that nobody finished, and so completes their rounds. Any number of processes may run it at once. */
-async function closeLapsedCards(context: Context, report: (error: unknown) => void): Promise<void> {
+export async function closeLapsedCards(context: Context, report: (error: unknown) => void): Promise<void> {
   const due = await context.db
     .selectFrom('rounds')
     .select(['id', 'scope_id'])

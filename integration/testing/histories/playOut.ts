@@ -19,7 +19,7 @@ const NOT_OFFERED = /has not started|already over|has scored/;
 
 async function wait(server, ms) {
   server.clock.now += ms;
-  await closeLapsedCards({ db: server.db, now: () => server.clock.now });
+  await closeLapsedCards({ db: server.db, now: () => server.clock.now }, (error) => Promise.reject(error));
 }
 
 /** Gives every entry that a phone took, with the one that it corrected. */
