@@ -117,7 +117,7 @@ test('a league imports three weeks, plays three more, and makes week seven in th
   await setUp(4);
   await press('New tournament', /% handicap/);
   await page.getByRole('radio', { name: /^Singles/ }).tap();
-  await press('Done', 'Draw each round');
+  await press('Done', 'Rotate');
   await page.getByRole('radio', { name: /^New opponents/ }).tap();
   await press('Create');
   await press('Keep our own handicaps');

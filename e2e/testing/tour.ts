@@ -97,7 +97,7 @@ export const adminStops = ({
   Invite: [[`${group}/invite`]],
   PastScores: [[`${group}/past-scores`]],
   NewRound: [
-    ['/round/new', 'Draw each round'],
+    ['/round/new', 'Rotate'],
     [
       '/round/new',
       /between foursomes$/,

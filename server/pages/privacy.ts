@@ -20,9 +20,11 @@ ${contact ? `Their contact: ${escaped(contact)}` : 'Your organiser knows who tha
 <li>Your name and handicap index.
 <li>Your e-mail address and a hash of your password, or the id that Apple gives you for this app.
 <li>The groups, players’ names, courses, rounds and scores that you enter, with when you entered them.
+<li>Whether you said In or Out for a round, which its group sees.
 <li>Random ids for the phones and browsers that you sign in on.
 <li>For a short time, a count of the calls and sign-in attempts from each network address.
 </ul>
+<p>“Download my data”, in Settings, gives you a copy of your profile, groups, courses and rounds.</p>
 
 <h2>Who sees it</h2>
 <p>The members of your groups see your name, handicap and scores there, and can share the results. Every user sees the

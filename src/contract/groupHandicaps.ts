@@ -12,12 +12,16 @@ export function groupCards(group: Group, rounds: readonly Round[]): Map<string, 
   if (!group.handicaps) return new Map();
   const needed = cardsNeeded(group.handicaps);
   const cards = new Map(group.players.map(({ playerKey }): [string, GroupCard[]] => [playerKey, []]));
+  let missing = needed * cards.size;
   for (const round of countingRounds(group, rounds).reverse()) {
+    if (missing === 0) break;
     for (const { playerRefs } of round.foursomes) {
       for (const ref of playerRefs) {
         const own = cards.get(personKey(ref));
         const card = own && own.length < needed && indexCardOf(round, ref);
-        if (card) own.push({ ...card, round });
+        if (!card) continue;
+        own.push({ ...card, round });
+        missing--;
       }
     }
   }

@@ -1,5 +1,4 @@
-import { mdiScaleBalance, mdiShuffleVariant } from '@mdi/js';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Button, Text, toast } from '@/components/common';
 import { personKey } from '@/contract/players';
@@ -15,7 +14,7 @@ import type { Candidate } from '@/presenters/setup/roster';
 import { redrawn } from '@/presenters/setup/foursomes';
 import { space } from '@/theme';
 import type { FormProps } from './form';
-import { RotationChoice } from './RotationChoice';
+import { RotationSheet } from './RotationSheet';
 import { drawHint } from './wording';
 
 interface Props extends FormProps {
@@ -25,6 +24,7 @@ interface Props extends FormProps {
 
 export function DrawTools({ plan, history, onChange }: Props): ReactElement | null {
   const { draw, live, draft, group } = plan;
+  const [isChoosing, setIsChoosing] = useState(false);
   if (draw.flat().length < 2) return null;
   const canMix = !live && (draw.length > 1 || hasPairs(draft));
 
@@ -43,14 +43,13 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
     );
   }
 
-  const drawBy = (rotation: Rotation | null) =>
+  function drawBy(rotation: Rotation | null) {
     onChange({ rotation, foursomes: rotated({ ...draft, rotation }, { group, history }, new Date()) });
-  function redraw() {
-    drawBy(draft.rotation);
-    toast('Drawn from the earlier rounds.');
+    setIsChoosing(false);
+    if (rotation) toast('Drawn. Each later round is drawn the same way.');
   }
   const again = draft.rotation
-    ? { label: 'Redraw', onPress: redraw }
+    ? { label: 'Redraw', onPress: () => drawBy(draft.rotation) }
     : { label: 'Shuffle', onPress: shuffle };
 
   return (
@@ -68,10 +67,20 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
             {drawHint(draft)}
           </Text>
         )}
-        {canMix && <Button variant="outlined" icon={mdiScaleBalance} label="Balance" onPress={balance} />}
-        {canMix && <Button variant="outlined" icon={mdiShuffleVariant} {...again} />}
+        {canMix && (
+          <>
+            <Button variant="outlined" label="Balance" onPress={balance} style={styles.tool} />
+            <Button variant="outlined" {...again} style={styles.tool} />
+            <Button
+              variant={draft.rotation ? 'tonal' : 'outlined'}
+              label={draft.rotation ? 'Rotating' : 'Rotate'}
+              onPress={() => setIsChoosing(true)}
+              style={styles.tool}
+            />
+          </>
+        )}
       </View>
-      {canMix && <RotationChoice draft={draft} onChoose={drawBy} />}
+      {isChoosing && <RotationSheet draft={draft} onChoose={drawBy} onClose={() => setIsChoosing(false)} />}
     </>
   );
 }
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: space.sm,
   },
+  tool: { paddingHorizontal: 10 },
   hint: { flex: 1, minWidth: 64 },
   evenUp: { flexGrow: 1, paddingHorizontal: space.xs },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Card, MoreOptions, ToggleRow } from '@/components/common';
+import { Card, Sheet, ToggleRow } from '@/components/common';
 import { rotationIn, rotationsFor } from '@/golf/draw/rotation';
 import type { Rotation } from '@/golf/types';
 import type { Draft } from '@/presenters/setup/draft';
@@ -17,13 +17,14 @@ const WORDING = {
 interface Props {
   draft: Draft;
   onChoose: (rotation: Rotation | null) => void;
+  onClose: () => void;
 }
 
 /** How this round is drawn, and so each that follows it. */
-export function RotationChoice({ draft, onChoose }: Props): ReactElement {
+export function RotationSheet({ draft, onChoose, onClose }: Props): ReactElement {
   const chosen = draft.rotation && rotationIn(draft, draft.rotation);
   return (
-    <MoreOptions label="Draw each round" summary={chosen ? WORDING[chosen].title : undefined}>
+    <Sheet title="Draw each round" subtitle="This round, and each one after it." onClose={onClose}>
       <Card flush>
         {[null, ...rotationsFor(draft)].map((rotation) => (
           <ToggleRow
@@ -35,6 +36,6 @@ export function RotationChoice({ draft, onChoose }: Props): ReactElement {
           />
         ))}
       </Card>
-    </MoreOptions>
+    </Sheet>
   );
 }
