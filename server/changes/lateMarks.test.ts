@@ -109,3 +109,22 @@ test('a picked-up ball’s stored number follows a change of allowance', async (
   const { result } = await ana.send(round.url, { ...round.body, allowancePct: 0 });
   expect([result.scores.strokes[ana.id][0], result.rows[0].gross]).toEqual([6, 74]);
 });
+
+test('late scores that agree with the card, but show where play began, correct the result', async () => {
+  const { ben, cal, createRound } = await league(server);
+  const round = await createRound([[ben, cal]], { format: 'skins' });
+  await cal.send(`${round.url}/start-hole`, {
+    foursomeId: round.body.foursomes[0].id,
+    startHole: 10,
+    guessed: true,
+  });
+  const wins = [score(ben, 10, 3, NOW), score(cal, 1, 3, NOW)];
+  const fromTenth = [10, 11, 12, 13].map((hole) => score(cal, hole, 4, ago(30 - hole)));
+  await round.enter(cal, [...fromTenth, ...card(ben, 4), ...card(cal, 4), ...wins]);
+  expect((await round.board()).winners).toEqual([cal.id]);
+  await round.enter(
+    ben,
+    holes(4).map((hole) => score(ben, hole, 4, ago(90 - hole))),
+  );
+  expect((await round.board()).winners).toEqual([ben.id]);
+});

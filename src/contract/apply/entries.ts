@@ -24,7 +24,7 @@ import { itemChecks } from './entryChecks';
 import { isLate, judgeLateEntries } from './lateEntries';
 import { withGuessesRevised } from './marks';
 import { withCardOpen } from './openCards';
-import { completed } from './result';
+import { completed, settled } from './result';
 import type { Effects } from './types';
 import { roundScorer, type ScorerContext } from './who';
 
@@ -72,13 +72,16 @@ function admit(context: ScorerContext, batch: Batch, resent: Map<string, Entry>)
 /** The round once these entries are in: begun, completed, or with its result corrected. */
 function withEntries(
   round: Round,
-  { entries, now }: ScorerContext,
+  { round: before, entries, now }: ScorerContext,
   added: Entry[],
   cardOpen?: boolean,
 ): Round {
   const standing = newlyStanding(entries, added);
   const scores = withValues(scoresOf(round, entries), standing, round.card.holes);
-  if (round.result) return isSame(scores, round.result.scores) ? round : completed(round, scores, now);
+  if (round.result)
+    return isSame(scores, round.result.scores)
+      ? settled(before, round, scores, now)
+      : completed(round, scores, now);
   const begun: Round =
     round.state === 'upcoming' && hasAnyScore(scores) ? { ...round, state: 'live' } : round;
   if (cardOpen) return withCardOpen(begun, scores, added, now);
