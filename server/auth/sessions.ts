@@ -15,6 +15,8 @@ export interface Session {
   usedAt: string | null;
   /** Where the user's scopes stood when the token was checked. */
   latest: Cursor;
+  /** `News.count` just before the token was checked. */
+  newsCount?: number;
   /** Set for the holder of a link, who reads these rounds and nothing else of their scope. */
   roundIds?: string[];
 }
@@ -42,9 +44,7 @@ export async function startSession({ db, now }: Context, profile: Profile): Prom
 
 const TOKENS_PER_QUERY = 50;
 
-/** One query for each number of tokens, from one up. */
-const selectScopes = Array.from({ length: TOKENS_PER_QUERY }, () =>
-  prepared((db, ...tokenHashes: string[]) =>
+const selectScopes = prepared((db, ...tokenHashes: string[]) =>
     db
       .selectFrom('sessions')
       .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
@@ -60,14 +60,13 @@ const selectScopes = Array.from({ length: TOKENS_PER_QUERY }, () =>
       .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
       .where('token_hash', 'in', tokenHashes)
       .where('active', '=', 1),
-  ),
 );
 
 type Sessions = Map<string, Session>;
 
 async function loadSessions(db: Db, tokenHashes: string[]): Promise<Sessions> {
   const sessions: Sessions = new Map();
-  for (const row of await selectScopes[tokenHashes.length - 1](db, ...tokenHashes)) {
+  for (const row of await selectScopes(db, ...tokenHashes)) {
     const { tokenHash, userId, usedAt, epoch } = row;
     if (!sessions.get(tokenHash)?.latest.positions.push(row)) {
       sessions.set(tokenHash, { tokenHash, userId, usedAt, latest: { epoch, positions: [row] } });
@@ -115,8 +114,10 @@ export function authenticator(context: Context): (authorization?: string) => Pro
     }
     const tokenHash = sha256(token);
     waiting.tokenHashes.push(tokenHash);
-    const session = (await waiting.sessions).get(tokenHash);
-    return session ? keptAlive(context, session) : linkSession(context.db, tokenHash, context.now());
+    const newsCount = context.news?.count;
+    const found = (await waiting.sessions).get(tokenHash);
+    const session = await (found ? keptAlive(context, found) : linkSession(context.db, tokenHash, context.now()));
+    return { ...session, newsCount };
   };
 }
 

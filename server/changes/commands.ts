@@ -15,18 +15,11 @@ import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { journalled } from '../journal/journal';
 import { loadCourse, notePlayed, saveCourse } from '../store/courses';
+import { addEntries, loadEntries } from '../store/entries';
 import { roundsBehindIndexes } from '../store/groupRounds';
 import { saveGroup } from '../store/groups';
 import { saveRoundChange } from '../store/playerUpdates';
-import {
-  addEntries,
-  addRound,
-  buryRound,
-  hasTombstone,
-  loadEntries,
-  loadRound,
-  scopeOfRound,
-} from '../store/rounds';
+import { addRound, buryRound, hasTombstone, loadRound, scopeOfRound } from '../store/rounds';
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
 import { hasAccount, loadActor, loadProfile, saveProfile } from '../store/users';
 import { spreadProfile, spreadToRounds } from './account';

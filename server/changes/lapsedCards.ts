@@ -2,7 +2,8 @@ import { withCardsClosed } from '@/contract/apply/openCards';
 import { scoresOf } from '@/contract/cells';
 import { type Context, isoTime } from '../context';
 import { journalled } from '../journal/journal';
-import { loadEntries, loadRound, saveRound } from '../store/rounds';
+import { loadEntries } from '../store/entries';
+import { loadRound, saveRound } from '../store/rounds';
 import { writing } from '../store/scopes';
 
 const LOOK_EVERY_MS = 15_000;

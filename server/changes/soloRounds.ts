@@ -1,6 +1,7 @@
 import type { Round } from '@/contract/records';
 import { loadCourse, notePlayed } from '../store/courses';
-import { addEntries, addRound, loadEntries } from '../store/rounds';
+import { addEntries, loadEntries } from '../store/entries';
+import { addRound } from '../store/rounds';
 import { roundScope, userScope, type Write } from '../store/scopes';
 
 /** Moves a solo round into its new group under the same id, so that scores on their way to it still land. */

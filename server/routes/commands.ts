@@ -6,7 +6,7 @@ import { roundScorer } from '@/contract/apply/who';
 import { type Command, commandRules, type CommandType, parseCommand } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
 import { uuid } from '@/contract/schemas/fields';
-import type { Session } from '../auth/sessions';
+import { loadSession, type Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
 import { checkAccess } from '../changes/records';
 import type { Context } from '../context';
@@ -14,6 +14,7 @@ import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
 import { loadGroup } from '../store/groups';
 import { decodeCursor, lossOf } from '../sync/cursor';
 import { pull } from '../sync/pull';
+import { nextPage } from '../sync/sharedPages';
 import * as replies from './replies';
 import { pathKey, queryText, type Route } from './route';
 
@@ -63,12 +64,12 @@ async function handle(context: Context, request: FastifyRequest, session: Sessio
   if (since === undefined) return recordFor(userId, type, outcome);
 
   refuseRecordsToFirstRelease(request);
-  const sync = await pull(context, session, since, forApp);
+  const current = await loadSession(context.db, session.tokenHash, context.now());
+  const { page } = await nextPage(context, current, since, forApp);
   const { course, results } = outcome;
-  if (course && commandRules[type].target === 'course') {
-    sync.changes.courses = [...sync.changes.courses.filter(({ id }) => id !== course.id), course];
-  }
-  return { results, sync };
+  if (!course || commandRules[type].target !== 'course') return { results, sync: page };
+  const courses = [...page.changes.courses.filter(({ id }) => id !== course.id), course];
+  return { results, sync: { ...page, changes: { ...page.changes, courses } } };
 }
 
 const results = v.array(replies.entryResult);

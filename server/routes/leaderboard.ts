@@ -4,7 +4,7 @@ import { Refusal } from '@/contract/refusal';
 import { gamesOf, MAIN_GAME } from '@/golf/contest';
 import { buildLeaderboard } from '@/golf/leaderboard';
 import type { Context } from '../context';
-import { loadEntries } from '../store/rounds';
+import { loadEntries } from '../store/entries';
 
 export async function leaderboardReply({ db }: Context, round: Round, gameId?: string): Promise<object> {
   const game = gamesOf(round).find(({ id }) => id === (gameId || MAIN_GAME));

@@ -3,7 +3,7 @@ import type { Round } from '@/contract/records';
 import { fileName } from '@/golf/csv';
 import { resultsCsv } from '@/golf/resultsCsv';
 import type { Context } from '../context';
-import { loadEntries } from '../store/rounds';
+import { loadEntries } from '../store/entries';
 
 export async function resultsFile({ db }: Context, round: Round): Promise<Response> {
   const entries = round.result ? [] : await loadEntries(db, round.id);

@@ -1,3 +1,4 @@
+import { negotiate } from '@fastify/accept-negotiator';
 import type { FastifyReply, FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { type AppSyncPage, RECEIPTS_PER_CALL } from '@/contract/protocol';
@@ -7,9 +8,9 @@ import type { Session } from '../auth/sessions';
 import type { Context } from '../context';
 import { missingIds, replay } from '../journal/replay';
 import { namesProtocol, refuseRecordsToFirstRelease } from '../protocol';
+import { encodeCursor } from '../sync/cursor';
 import { hold } from '../sync/hold';
-import { isUpToDate, poll } from '../sync/pull';
-import { pageAfterHold } from '../sync/sharedPages';
+import { nextPage } from '../sync/sharedPages';
 import * as replies from './replies';
 import { queryText, type Route } from './route';
 
@@ -32,18 +33,22 @@ async function sync(
   context: Context,
   request: FastifyRequest,
   session: Session,
-  { raw: response }: FastifyReply,
-): Promise<AppSyncPage> {
+  reply: FastifyReply,
+): Promise<AppSyncPage | Buffer | undefined> {
   refuseRecordsToFirstRelease(request);
   const { news } = context;
+  const { raw: response } = reply;
   const since = queryText(request, 'since') ?? '';
   const seconds = secondsToWait(request);
-  const isQuiet = (current: Session): boolean => isUpToDate(current, since);
+  const isQuiet = ({ latest, userId }: Session): boolean => since === encodeCursor(latest, userId);
   const recheck = (): Promise<Session> => request.server.authenticate(request.headers.authorization);
-  const forApp = namesProtocol(request);
-  if (!news || seconds === 0 || !isQuiet(session)) return poll(context, session, since, forApp);
-  const current = await hold(session, { news, seconds, response, isQuiet, recheck });
-  return pageAfterHold(context, session.latest, current, forApp);
+  const waits = news && (seconds > 0 || !isQuiet(session));
+  const current = waits ? await hold(session, { news, seconds, response, isQuiet, recheck }) : session;
+  if (response.destroyed) return undefined;
+  const { page, gzipped } = await nextPage(context, current, since, namesProtocol(request));
+  if (!gzipped || !negotiate(request.headers['accept-encoding'] ?? '', ['gzip'])) return page;
+  reply.header('content-encoding', 'gzip').header('vary', 'accept-encoding');
+  return gzipped();
 }
 
 export const syncRoutes: Route[] = [

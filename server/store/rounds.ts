@@ -1,8 +1,7 @@
 import { millisecondsInWeek } from 'date-fns/constants';
-import { sql } from 'kysely';
 import { cardsLapseAt } from '@/contract/apply/openCards';
 import { LIMITS } from '@/contract/limits';
-import type { Entry, Round } from '@/contract/records';
+import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { isoTime } from '../context';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
@@ -11,7 +10,6 @@ import { roundScope, type Write } from './scopes';
 
 const ALWAYS = '9999';
 const NEVER = '';
-const ENTRIES_PER_INSERT = 500;
 
 /** A completed round is whole through its result, so phones need its entries only for a while. */
 function entriesUntil(round: Round, now: number): string {
@@ -130,39 +128,4 @@ export async function buryRound({ db, nextVersion, beforeSaving }: Write, round:
   await beforeSaving?.('rounds', round.id);
   await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null, null);
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
-}
-
-// As one text, since a large round has thousands and a row costs more than its parsing.
-const selectEntries = prepared((db, roundId: string) =>
-  db
-    .selectFrom(
-      db
-        .selectFrom('entries')
-        .select('record')
-        .where('round_id', '=', roundId)
-        .orderBy('version')
-        .as('ordered'),
-    )
-    .select(sql<string | null>`string_agg(record, ',')`.as('records')),
-);
-
-export async function loadEntries(db: Db, roundId: string): Promise<Entry[]> {
-  const [{ records }] = await selectEntries(db, roundId);
-  return JSON.parse(`[${records ?? ''}]`);
-}
-
-export async function addEntries(write: Write, round: Round, entries: Entry[]): Promise<void> {
-  const scope = roundScope(round);
-  const rows = entries.map((entry) => ({
-    round_id: round.id,
-    id: entry.id,
-    version: write.nextVersion(scope),
-    record: JSON.stringify(entry),
-  }));
-  for (let start = 0; start < rows.length; start += ENTRIES_PER_INSERT) {
-    await write.db
-      .insertInto('entries')
-      .values(rows.slice(start, start + ENTRIES_PER_INSERT))
-      .execute();
-  }
 }

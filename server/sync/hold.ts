@@ -11,7 +11,10 @@ interface Hold {
   recheck: () => Promise<Session>;
 }
 
-/** Waits, with no database connection, for news or the time to run out. Gives the session as it then stands. */
+/**
+ * Waits, with no database connection, for news or the time to run out, and then for a lull. Gives the session as it
+ * then stands.
+ */
 export async function hold(
   session: Session,
   { news, seconds, response, isQuiet, recheck }: Hold,
@@ -27,12 +30,16 @@ export async function hold(
   const timer = setTimeout(end, seconds * 1000);
   response.once('close', end);
   try {
-    while (!news.closed && !response.destroyed) {
-      // Listening starts before each look, so no commit falls between the two.
-      const woken = new Promise<void>((resolve) => (wake = resolve));
+    // Listening starts before each look, so no commit falls between the two.
+    const nextWake = (): Promise<void> => new Promise((resolve) => (wake = resolve));
+    let woken = isQuiet(session) && session.newsCount === news.count ? nextWake() : undefined;
+    while (!news.closed) {
+      await woken;
+      await news.lulls.next();
+      if (response.destroyed) break;
+      woken = nextWake();
       const current = await recheck();
       if (over || !isQuiet(current)) return current;
-      await woken;
     }
     return session;
   } finally {

@@ -85,6 +85,7 @@ test('a group that is left is dropped, and one that is joined comes from the sta
   await old.enter(ana, [score(ana, 1, 4)]);
   const dropped = await pull();
   expect([dropped.groupIds, dropped.changes, dropped.reset]).toEqual([[], NOTHING, undefined]);
+  await ana.send(`${group.url}/removals/undo`, { playerKey: ben.id });
   await ben.send(`/invites/${group.code}/accept`);
   expect(await pull()).toMatchObject({
     groupIds: [group.id],

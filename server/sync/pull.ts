@@ -25,6 +25,12 @@ async function lostIdsOf(db: Db, userId: string, scopeIds: string[]): Promise<st
     .map((id) => id.replace(userScope(''), ''));
 }
 
+/** The holder of a link has none. */
+export function groupIdsOf({ latest, userId, roundIds }: Session): string[] | undefined {
+  const scopeIds = latest.positions.map(({ scopeId }) => scopeId);
+  return roundIds ? undefined : scopeIds.filter((id) => id !== userScope(userId)).sort();
+}
+
 /** The next page of changes, read from one snapshot so that its counters and rows agree. */
 export function pull(
   context: Context,
@@ -35,7 +41,8 @@ export function pull(
   const cursor = decodeCursor(since, userId);
   const serverTime = isoTime(context.now());
   return reading(context, async (db) => {
-    const { latest, roundIds } = await loadSession(db, tokenHash, context.now());
+    const session = await loadSession(db, tokenHash, context.now());
+    const { latest, roundIds } = session;
     const reset = await lossOf(db, cursor, latest);
     const loss = reset && { reset: true as const, lostIds: await lostIdsOf(db, userId, reset) };
     // The app hands back its receipts before it pulls afresh.
@@ -73,23 +80,10 @@ export function pull(
       hasMore: reached !== encodeCursor(latest, userId),
       serverTime,
       changes,
-      ...(reached !== since && !roundIds && { groupIds: groupHeads.map(({ scopeId }) => scopeId).sort() }),
+      ...(reached !== since && { groupIds: groupIdsOf(session) }),
       ...loss,
       ...(receipts.length > 0 && { receipts }),
       ...(playerUpdates.length > 0 && { playerUpdates }),
     };
   });
-}
-
-export const isUpToDate = ({ latest, userId }: Session, since: string): boolean =>
-  since === encodeCursor(latest, userId);
-
-/** Like `pull`, but when nothing has changed the query that checked the token is the only one. */
-export function poll(
-  context: Context,
-  session: Session,
-  since: string,
-  forApp: boolean,
-): AppSyncPage | Promise<AppSyncPage> {
-  return isUpToDate(session, since) ? emptyPage(context, since) : pull(context, session, since, forApp);
 }

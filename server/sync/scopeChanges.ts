@@ -5,12 +5,11 @@ import { groupWithOnly, tripIn } from '@/contract/trips';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { updatedPlayers } from '../store/playerUpdates';
+import { RECEIPTS_PER_QUERY, selectReceipts, sharedBeyond } from './receipts';
 
 const PAGE_CHARACTERS = 1_000_000;
 const ROUNDS_PER_QUERY = 50;
 const ENTRIES_PER_QUERY = 2000;
-const RECEIPTS_PER_QUERY = 200;
-const END_OF_TIME = '9999';
 
 const selectProfile = prepared((db, id: string, after: number) =>
   db.selectFrom('users').select('record').where('id', '=', id).where('version', '>', after),
@@ -50,19 +49,6 @@ const only = (roundIds: string[]): typeof WHOLE_SCOPE => ({
       .where('rounds.id', 'in', roundIds)
       .execute(),
 });
-
-const selectReceipts = prepared(
-  (db, scopeId: string, after: number, upTo: number, now: string, authorId: string) =>
-    db
-      .selectFrom('journal')
-      .select(['id', 'version', 'sealed'])
-      .where('scope_id', '=', scopeId)
-      .where('version', '>', after)
-      .where('version', '<=', upTo)
-      .where((row) => row('shared_until', '>', now).or('author_id', '=', authorId))
-      .orderBy('version')
-      .limit(RECEIPTS_PER_QUERY),
-);
 
 export function noChanges(): SyncChanges {
   return { groups: [], courses: [], rounds: [], entries: [], deletedRoundIds: [] };
@@ -133,7 +119,7 @@ export class PageFiller {
             scopeId,
             reached,
             roundsEnd,
-            this.roundIds ? END_OF_TIME : this.now,
+            sharedBeyond(this.now, this.roundIds),
             after > 0 ? this.appUserId : '',
           )
         : [];
