@@ -45,21 +45,21 @@ export async function startSession({ db, now }: Context, profile: Profile): Prom
 const TOKENS_PER_QUERY = 50;
 
 const selectScopes = prepared((db, ...tokenHashes: string[]) =>
-    db
-      .selectFrom('sessions')
-      .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
-      .innerJoin('scopes', 'scopes.id', 'scope_id')
-      .select([
-        'token_hash as tokenHash',
-        'sessions.user_id as userId',
-        'used_at as usedAt',
-        'scope_id as scopeId',
-        'version',
-        'tag',
-      ])
-      .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
-      .where('token_hash', 'in', tokenHashes)
-      .where('active', '=', 1),
+  db
+    .selectFrom('sessions')
+    .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
+    .innerJoin('scopes', 'scopes.id', 'scope_id')
+    .select([
+      'token_hash as tokenHash',
+      'sessions.user_id as userId',
+      'used_at as usedAt',
+      'scope_id as scopeId',
+      'version',
+      'tag',
+    ])
+    .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
+    .where('token_hash', 'in', tokenHashes)
+    .where('active', '=', 1),
 );
 
 type Sessions = Map<string, Session>;
@@ -116,7 +116,9 @@ export function authenticator(context: Context): (authorization?: string) => Pro
     waiting.tokenHashes.push(tokenHash);
     const newsCount = context.news?.count;
     const found = (await waiting.sessions).get(tokenHash);
-    const session = await (found ? keptAlive(context, found) : linkSession(context.db, tokenHash, context.now()));
+    const session = await (found
+      ? keptAlive(context, found)
+      : linkSession(context.db, tokenHash, context.now()));
     return { ...session, newsCount };
   };
 }

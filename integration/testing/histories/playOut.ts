@@ -5,7 +5,7 @@ import { scorersEntries } from '@/services/store/view';
 import { pull } from '@/services/sync/pages';
 import { closeLapsedCards } from '../../../server/changes/lapsedCards';
 import { loadRecords } from '../../../server/changes/records';
-import { loadEntries } from '../../../server/store/rounds';
+import { loadEntries } from '../../../server/store/entries';
 import { MINUTE, NOW } from '../../../server/testing/fixtures';
 import { settle } from '../Phone';
 import { backUpInMemory, everythingOf } from '../restores';
