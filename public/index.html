@@ -40,20 +40,27 @@
         display: flex;
       }
       /* What React Native gives its Text and its View. `:where` lets any style of the app's win. */
-      :where(span, h1, h2, h3) {
+      :where(span, h1, h2, h3, [data-box], [data-tap]) {
         box-sizing: border-box;
         margin: 0;
         border: 0 solid;
       }
-      :where([data-tap]) {
+      :where([data-box], [data-tap]) {
         position: relative;
         display: flex;
         flex-direction: column;
         flex-shrink: 0;
         align-items: stretch;
-        box-sizing: border-box;
         padding: 0;
-        border: 0 solid;
+      }
+      :where([data-box]) {
+        z-index: 0;
+        align-content: flex-start;
+        min-width: 0;
+        min-height: 0;
+        list-style: none;
+      }
+      :where([data-tap]) {
         background: none;
         text-align: start;
         touch-action: manipulation;

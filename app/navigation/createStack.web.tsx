@@ -1,6 +1,7 @@
 import { createNavigatorFactory, StackRouter, useNavigationBuilder } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { Box } from '@/components/common';
 
 /** A browser shows no slides or back swipes, so it is spared the phone's animated cards, which are slow to start. */
 function PlainStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactElement {
@@ -9,13 +10,9 @@ function PlainStack(props: Parameters<typeof useNavigationBuilder>[1]): ReactEle
     state.routes.map(({ key }, position) => {
       const isCovered = position !== state.index;
       return (
-        <View
-          key={key}
-          aria-hidden={isCovered}
-          style={[StyleSheet.absoluteFill, isCovered && styles.covered]}
-        >
+        <Box key={key} aria-hidden={isCovered} style={[StyleSheet.absoluteFill, isCovered && styles.covered]}>
           {descriptors[key].render()}
-        </View>
+        </Box>
       );
     }),
   );

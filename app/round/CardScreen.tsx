@@ -1,7 +1,7 @@
 import { mdiAccountMultiple, mdiKeyboardOutline } from '@mdi/js';
 import { type ReactElement, useLayoutEffect, useRef, useState } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Button, Card, scrolling, Text } from '@/components/common';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box, Button, Card, scrolling, Text } from '@/components/common';
 import { RoundGate } from '@/components/round/RoundGate';
 import { CardFrame } from '@/components/scorecard/CardFrame';
 import { BACK_NINE_TOP, CardNames, CardTable } from '@/components/scorecard/CardTable';
@@ -48,12 +48,12 @@ function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet 
   };
   return (
     <CardFrame scoring={scoring} tab="Card" action={useCardAction(scoring)}>
-      <View style={styles.body}>
+      <Box style={styles.body}>
         <Card flush style={styles.table}>
           <CardNames lines={lines} />
           <ScrollView ref={table} {...scrolling}>
             <CardTable scoring={scoring} opensAtBackNine={opensAtBackNine} onOpen={setSheet} />
-            <View style={styles.key}>
+            <Box style={styles.key}>
               <Text variant="caption">{cardKey(round, board, lines)}</Text>
               <Button
                 variant="outlined"
@@ -69,13 +69,13 @@ function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet 
                   onPress={() => setSheet('paper')}
                 />
               )}
-            </View>
+            </Box>
           </ScrollView>
         </Card>
         <ScrollView style={styles.notices} contentContainerStyle={styles.stack}>
           <ScoringNotices scoring={scoring} onChangeStart={() => setSheet('start')} />
         </ScrollView>
-      </View>
+      </Box>
       {typeof sheet === 'object' && <StrokePad scoring={scoring} cell={sheet} onClose={close} />}
       {sheet === 'foursome' && <FoursomeSheet scoring={scoring} onOpen={setSheet} onClose={close} />}
       {sheet === 'start' && <StartSheet scoring={scoring} onClose={close} />}

@@ -1,11 +1,11 @@
 import { mdiChevronRight, mdiClose, mdiPause, mdiPlay } from '@mdi/js';
 import { useKeepAwake } from 'expo-keep-awake';
 import { useEffect, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { lettering, useBoardSizes } from '@/components/clubhouse/boardSizes';
 import { BoardTable } from '@/components/clubhouse/BoardTable';
-import { IconButton, Text } from '@/components/common';
+import { Box, IconButton, Text } from '@/components/common';
 import { usePageTitle } from '@/components/common/Page';
 import { RoundGate } from '@/components/round/RoundGate';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
@@ -48,8 +48,8 @@ function Board({ data }: { data: RoundData }): ReactElement {
   const bar = [styles.bar, { paddingHorizontal: em / 2 }];
   const ink = offline ? 'onPending' : 'onSurfaceVariant';
   return (
-    <View style={[styles.grow, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
-      <View role="banner" style={[bar, { height: sizes.top, backgroundColor: colors.feature }]}>
+    <Box style={[styles.grow, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>
+      <Box role="banner" style={[bar, { height: sizes.top, backgroundColor: colors.feature }]}>
         <Text {...lettering(em * 1.3, styles.grow)} role="heading" aria-level={1} color="onFeature">
           {name}
         </Text>
@@ -57,9 +57,9 @@ function Board({ data }: { data: RoundData }): ReactElement {
           {standingText(data)}
         </Text>
         <IconButton icon={mdiClose} color="onFeature" label="Close the board" onPress={close} />
-      </View>
+      </Box>
       <BoardTable table={pages[page]} sizes={sizes} />
-      <View
+      <Box
         role="contentinfo"
         style={[bar, { height: sizes.bottom }, offline && { backgroundColor: colors.pending }]}
       >
@@ -80,8 +80,8 @@ function Board({ data }: { data: RoundData }): ReactElement {
             <IconButton icon={mdiChevronRight} color={ink} label="Next page" onPress={turn} />
           </>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { AppMark, Button, Form, Notice, Page, Text, TextField } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { AppMark, Box, Button, Form, Notice, Page, Text, TextField } from '@/components/common';
 import { AppleButton } from '@/components/phone/AppleButton';
 import { ChooseServer, OpenLinkButton, ServerRow } from '@/components/phone';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
@@ -59,7 +59,7 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
       shortcuts={false}
       action={{ label: isNew ? 'Create account' : 'Sign in', onPress: submit, busy: attempt.busy }}
     >
-      <View style={isNew ? styles.banner : styles.hero}>
+      <Box style={isNew ? styles.banner : styles.hero}>
         <AppMark size={isNew ? 48 : 84} />
         {!isNew && (
           <Text variant="headline" centred>
@@ -69,7 +69,7 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
         <Text color="onSurfaceVariant" centred={!isNew} style={styles.pitch}>
           {invitation ?? 'Set up in seconds, score with no signal, and follow the leaderboard live. Free.'}
         </Text>
-      </View>
+      </Box>
       {state.phase === 'signedOut' && state.holdsUnsaved && (
         <Notice
           tone="error"

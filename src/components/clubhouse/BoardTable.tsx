@@ -1,7 +1,7 @@
 import { mdiCrown } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text } from '@/components/common';
 import type { WideTable } from '@/presenters/links/clubhouse';
 import { useAppTheme } from '@/theme';
 import { type BoardSizes, lettering } from './boardSizes';
@@ -22,8 +22,8 @@ export function BoardTable({ table, sizes }: { table: WideTable; sizes: BoardSiz
   const rank = { width: em * EMS.rank };
   const gutters = { paddingHorizontal: em / 2 };
   return (
-    <View role="main" style={styles.grow}>
-      <View style={[styles.row, gutters, { height: row }]}>
+    <Box role="main" style={styles.grow}>
+      <Box style={[styles.row, gutters, { height: row }]}>
         <Text {...lettering(em, styles.grow)} role="heading" aria-level={2} color="primary">
           {table.title}
         </Text>
@@ -36,29 +36,29 @@ export function BoardTable({ table, sizes }: { table: WideTable; sizes: BoardSiz
             {heading}
           </Text>
         ))}
-      </View>
-      <View role="list">
+      </Box>
+      <Box role="list">
         {lines.map((line, place) => {
           const isBanded = (isMatch ? Math.floor(place / 2) : place) % 2 === 0;
           const ink = line.winner ? 'onWinner' : 'onSurface';
           const backgroundColor = colors[line.winner ? 'winner' : isBanded ? 'surface' : 'background'];
           return (
-            <View
+            <Box
               key={line.key}
               role="listitem"
               style={[styles.row, gutters, { height: row, backgroundColor }]}
             >
-              <View style={rank}>
+              <Box style={rank}>
                 {line.winner ? (
-                  <View role="img" aria-label="Winner">
+                  <Box role="img" aria-label="Winner">
                     <Icon path={mdiCrown} size={em * 1.2} color={ink} />
-                  </View>
+                  </Box>
                 ) : (
                   <Text {...lettering(em)} color={ink}>
                     {line.rank}
                   </Text>
                 )}
-              </View>
+              </Box>
               <Text {...lettering(nameEm, styles.grow)} numberOfLines={2} color={ink}>
                 {line.note ? `${line.names} (${line.note})` : line.names}
               </Text>
@@ -73,11 +73,11 @@ export function BoardTable({ table, sizes }: { table: WideTable; sizes: BoardSiz
                   {figure}
                 </Text>
               ))}
-            </View>
+            </Box>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

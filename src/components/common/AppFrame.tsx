@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, useColorScheme, View } from 'react-native';
+import { StyleSheet, useColorScheme } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useIsWholeWindow } from '@/hooks/useWholeWindow';
 import { columnWidth, darkTheme, lightTheme } from '@/theme';
+import { Box } from './Box';
 import { CrashGuard } from './CrashGuard';
 import { DoubleTapShield } from './DoubleTapShield';
 import { Overlays } from './Overlays';
@@ -13,15 +14,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const isNarrow = !useIsWholeWindow();
   return (
     <PaperProvider theme={theme}>
-      <View style={[styles.window, { backgroundColor: theme.colors.surround }]}>
-        <View
-          style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}
-        >
+      <Box style={[styles.window, { backgroundColor: theme.colors.surround }]}>
+        <Box style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}>
           <CrashGuard>{children}</CrashGuard>
           <Overlays />
-        </View>
+        </Box>
         <DoubleTapShield />
-      </View>
+      </Box>
     </PaperProvider>
   );
 }

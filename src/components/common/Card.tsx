@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, useAppTheme } from '@/theme';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { radius, sharedStyle, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Tap } from './Tap';
 
 interface Props {
@@ -20,11 +21,14 @@ export function Card({ onPress, flush, feature, style, ...rest }: Props): ReactE
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    { backgroundColor: feature ? colors.feature : colors.surface, boxShadow: `0 1px 3px ${colors.shadow}` },
+    sharedStyle({
+      backgroundColor: feature ? colors.feature : colors.surface,
+      boxShadow: `0 1px 3px ${colors.shadow}`,
+    }),
     style,
   ];
   if (onPress) return <Tap {...rest} onPress={onPress} style={look} />;
-  return <View {...rest} role={rest['aria-label'] ? 'group' : undefined} style={look} />;
+  return <Box {...rest} role={rest['aria-label'] ? 'group' : undefined} style={look} />;
 }
 
 const styles = StyleSheet.create({

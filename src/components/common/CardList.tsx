@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Card } from './Card';
 import { PagedList, type PagedListProps } from './PagedList';
 
@@ -18,9 +19,9 @@ export function CardList<Item>({ keyOf, children, ...list }: Props<Item>): React
       {(shown) => (
         <Card flush>
           {shown.map((item, place) => (
-            <View key={keyOf(item)} style={place > 0 && ruled}>
+            <Box key={keyOf(item)} style={place > 0 && ruled}>
               {children(item)}
-            </View>
+            </Box>
           ))}
         </Card>
       )}

@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { Box, type BoxProps } from './Box';
 
 /** Lays buttons or chips side by side, wrapping when they do not fit. */
-export function Cluster({ style, ...rest }: ViewProps): ReactElement {
-  return <View {...rest} style={[styles.cluster, style]} />;
+export function Cluster({ style, ...rest }: BoxProps): ReactElement {
+  return <Box {...rest} style={[styles.cluster, style]} />;
 }
 
 const styles = StyleSheet.create({

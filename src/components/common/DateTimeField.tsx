@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { Box } from './Box';
 import { Field, type FieldWording } from './Field';
-import { MomentInput } from './MomentInput';
 import type { MomentProps } from './moment';
+import { MomentInput } from './MomentInput';
 
 interface Props extends FieldWording, Omit<MomentProps, 'part' | 'label'> {
   mode?: 'date' | 'time' | 'datetime';
@@ -15,7 +16,7 @@ export function DateTimeField(props: Props): ReactElement {
   const nameOf = (part: string) => (mode === 'datetime' ? `${wording.label}, ${part}` : wording.label);
   return (
     <Field {...wording}>
-      <View style={styles.parts}>
+      <Box style={styles.parts}>
         {mode !== 'time' && (
           <MomentInput
             part="date"
@@ -24,7 +25,7 @@ export function DateTimeField(props: Props): ReactElement {
           />
         )}
         {mode !== 'date' && <MomentInput part="time" label={nameOf('time')} {...{ value, onChange }} />}
-      </View>
+      </Box>
     </Field>
   );
 }

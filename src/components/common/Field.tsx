@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 import { radius, space } from '@/theme';
+import { Box } from './Box';
 import { Text } from './Text';
 
 export interface FieldWording {
@@ -21,7 +22,7 @@ interface Props extends FieldWording {
 /** Sets a label above any input, and its hint or error below. */
 export function Field({ label, hideLabel, hint, error, noteId, style, children }: Props): ReactElement {
   return (
-    <View style={[fieldStyles.field, style]}>
+    <Box style={[fieldStyles.field, style]}>
       {!hideLabel && (
         <Text variant="label" color="onSurfaceVariant">
           {label}
@@ -38,7 +39,7 @@ export function Field({ label, hideLabel, hint, error, noteId, style, children }
           {hint}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

@@ -1,13 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { Box } from './Box';
 import { pageContent } from './Page';
 
 /** Tells a browser's password manager that these fields belong together. */
 export function Form({ children }: { children: ReactNode }): ReactElement {
   return (
-    <View role="form" style={styles.form}>
+    <Box role="form" style={styles.form}>
       {children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { Box } from './Box';
 import { Cluster } from './Cluster';
 import { Text } from './Text';
 
@@ -13,12 +14,12 @@ interface Props {
 /** Opens a section of a page. */
 export function Heading({ title, children }: Props): ReactElement {
   return (
-    <View style={[styles.heading, !children && styles.alone]}>
+    <Box style={[styles.heading, !children && styles.alone]}>
       <Text variant="title" role="heading" aria-level={2} style={styles.title}>
         {title}
       </Text>
       {children ? <Cluster style={styles.title}>{children}</Cluster> : null}
-    </View>
+    </Box>
   );
 }
 

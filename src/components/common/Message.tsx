@@ -1,7 +1,8 @@
 import { mdiAlertCircleOutline, mdiGolf } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
+import { Box } from './Box';
 import { Button, type Action } from './Button';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -22,10 +23,10 @@ interface Props {
 export function Message({ title, message, tone = 'info', icon, actions }: Props): ReactElement {
   const { ground, ink } = useTone(tone);
   return (
-    <View style={styles.message}>
-      <View style={[styles.disc, ground]}>
+    <Box style={styles.message}>
+      <Box style={[styles.disc, ground]}>
         <Icon path={icon ?? icons[tone]} size={40} color={ink} />
-      </View>
+      </Box>
       <Text variant="headline" role="heading" aria-level={2} centred style={styles.line}>
         {title}
       </Text>
@@ -34,12 +35,12 @@ export function Message({ title, message, tone = 'info', icon, actions }: Props)
           {message}
         </Text>
       ) : null}
-      <View style={[styles.line, styles.actions]}>
+      <Box style={[styles.line, styles.actions]}>
         {actions?.map((action, place) => (
           <Button key={action.label} variant={place === 0 ? 'filled' : 'tonal'} {...action} />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { mdiChevronDown, mdiChevronUp } from '@mdi/js';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { pageContent } from './Page';
 import { Tap } from './Tap';
@@ -23,18 +24,18 @@ export function MoreOptions(props: Props): ReactElement {
   const [isOpen, setIsOpen] = useState(startsOpen);
   if (mustShow && !isOpen) setIsOpen(true);
   return (
-    <View style={styles.options}>
+    <Box style={styles.options}>
       <Tap aria-expanded={isOpen} onPress={() => setIsOpen(!isOpen)} style={styles.toggle}>
         <Icon path={isOpen ? mdiChevronUp : mdiChevronDown} color="primary" />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="strong" color="primary">
             {label}
           </Text>
           {summary && !isOpen ? <Text variant="detail">{summary}</Text> : null}
-        </View>
+        </Box>
       </Tap>
       {isOpen && children}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { mdiAlertCircleOutline, mdiAlertOutline, mdiInformationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, space } from '@/theme';
+import { Box } from './Box';
 import { Button, type Action } from './Button';
 import { Cluster } from './Cluster';
 import { Icon } from './Icon';
@@ -22,10 +23,10 @@ interface Props {
 export function Notice({ message, title, tone = 'info', icon, actions = [] }: Props): ReactElement {
   const { ground, ink } = useTone(tone);
   return (
-    <View style={[styles.notice, ground]}>
+    <Box style={[styles.notice, ground]}>
       <Icon path={icon ?? icons[tone]} size={20} color={ink} />
-      <View style={styles.body}>
-        <View role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
+      <Box style={styles.body}>
+        <Box role={tone === 'error' ? 'alert' : 'status'} aria-live="polite" style={styles.words}>
           {title ? (
             <Text variant="label" color={ink}>
               {title}
@@ -34,7 +35,7 @@ export function Notice({ message, title, tone = 'info', icon, actions = [] }: Pr
           <Text variant="detail" color={ink}>
             {message}
           </Text>
-        </View>
+        </Box>
         {actions.length > 0 && (
           <Cluster>
             {actions.map((action) => (
@@ -42,8 +43,8 @@ export function Notice({ message, title, tone = 'info', icon, actions = [] }: Pr
             ))}
           </Cluster>
         )}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

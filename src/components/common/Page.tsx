@@ -1,8 +1,9 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
+import { Box } from './Box';
 import { PageFooter, type PageAction } from './PageFooter';
 import { PageHeader, type HeaderProps } from './PageHeader';
 
@@ -33,11 +34,11 @@ export function Page(props: Props): ReactElement {
   usePageTitle(header.title);
   return (
     <KeyboardAvoidingView behavior="padding" style={[styles.fill, { paddingTop: top }]}>
-      <View role="banner">
+      <Box role="banner">
         <PageHeader {...header} />
-        {tabs ? <View style={styles.tabs}>{tabs}</View> : null}
-      </View>
-      <View role="main" style={styles.fill}>
+        {tabs ? <Box style={styles.tabs}>{tabs}</Box> : null}
+      </Box>
+      <Box role="main" style={styles.fill}>
         {scroll ? (
           <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={styles.content}>
             {children}
@@ -45,7 +46,7 @@ export function Page(props: Props): ReactElement {
         ) : (
           children
         )}
-      </View>
+      </Box>
       <PageFooter action={action} shortcuts={shortcuts} />
     </KeyboardAvoidingView>
   );

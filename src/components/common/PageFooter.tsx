@@ -1,9 +1,10 @@
 import { mdiChartLine, mdiHome } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useAppNavigation } from '@/hooks/routes';
 import { confined, radius, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import type { Action } from './Button';
 import { Hills, hillsHeight } from './Hills';
 import { IconButton } from './IconButton';
@@ -19,7 +20,7 @@ function NextStep({ label, busy, disabled, ...rest }: PageAction): ReactElement 
   const { colors } = useAppTheme();
   const ring = disabled ? colors.outlineVariant : colors.fairway;
   return (
-    <View
+    <Box
       style={[
         styles.ring,
         { backgroundColor: colors.surface, borderColor: ring, boxShadow: `0 2px 8px ${colors.shadow}` },
@@ -31,7 +32,7 @@ function NextStep({ label, busy, disabled, ...rest }: PageAction): ReactElement 
           {label}
         </Text>
       </Tap>
-    </View>
+    </Box>
   );
 }
 
@@ -40,7 +41,7 @@ const Shortcuts = memo(function Shortcuts() {
   const hasStats = navigation.getState().routeNames.includes('Stats');
   const look = { size: 28, color: 'onNearHill', style: styles.shortcut } as const;
   return (
-    <View role="navigation" style={styles.shortcuts}>
+    <Box role="navigation" style={styles.shortcuts}>
       <IconButton {...look} icon={mdiHome} label="Home" onPress={() => navigation.popTo('Home')} />
       {hasStats && (
         <IconButton
@@ -50,7 +51,7 @@ const Shortcuts = memo(function Shortcuts() {
           onPress={() => navigation.navigate('Stats', undefined, { pop: true })}
         />
       )}
-    </View>
+    </Box>
   );
 });
 
@@ -63,14 +64,14 @@ export const PageFooter = memo(function PageFooter({ action, shortcuts }: Props)
   const { colors } = useAppTheme();
   const { bottom } = useSafeAreaInsets();
   return (
-    <View role="contentinfo">
-      <View style={[styles.footer, { height: action ? footerHeight : hillsHeight }]}>
+    <Box role="contentinfo">
+      <Box style={[styles.footer, { height: action ? footerHeight : hillsHeight }]}>
         <Hills />
         {shortcuts && <Shortcuts />}
         {action && <NextStep {...action} />}
-      </View>
-      <View style={{ height: bottom, backgroundColor: colors.nearHill }} />
-    </View>
+      </Box>
+      <Box style={{ height: bottom, backgroundColor: colors.nearHill }} />
+    </Box>
   );
 });
 

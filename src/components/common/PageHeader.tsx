@@ -1,8 +1,9 @@
 import { mdiArrowLeft } from '@mdi/js';
 import { memo, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useAppNavigation } from '@/hooks/routes';
 import { confined, space } from '@/theme';
+import { Box } from './Box';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -24,9 +25,9 @@ export const PageHeader = memo(function PageHeader({
   // A page opened by a link has nothing behind it.
   const goBack = () => (navigation.canGoBack() ? navigation.goBack() : navigation.replace('Home'));
   return (
-    <View style={[styles.header, back !== false && styles.withArrow]}>
+    <Box style={[styles.header, back !== false && styles.withArrow]}>
       {back && <IconButton icon={mdiArrowLeft} label="Back" onPress={back === true ? goBack : back} />}
-      <View style={styles.titles}>
+      <Box style={styles.titles}>
         <Text
           {...confined}
           variant={back ? 'title' : 'headline'}
@@ -42,9 +43,9 @@ export const PageHeader = memo(function PageHeader({
             {subtitle}
           </Text>
         ) : null}
-      </View>
+      </Box>
       {right}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { confined, radius, sharedStyle } from '@/theme';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -23,7 +24,7 @@ export function Pill({ label, figure, minLabelWidth, tone = 'info', icon, onPres
   const words = { ...confined, variant: 'label', color: ink } as const;
   const steady = !!minLabelWidth && sharedStyle({ minWidth: minLabelWidth, textAlign: 'center' });
   const pill = (
-    <View style={[styles.pill, ground]}>
+    <Box style={[styles.pill, ground]}>
       {icon && <Icon path={icon} size={16} color={ink} />}
       <Text
         {...words}
@@ -33,7 +34,7 @@ export function Pill({ label, figure, minLabelWidth, tone = 'info', icon, onPres
         {label}
       </Text>
       {figure && <Text {...words} style={styles.figure}>{` ${figure}`}</Text>}
-    </View>
+    </Box>
   );
   if (!onPress) return pill;
   return (

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { Box } from './Box';
 import { Spinner } from './Spinner';
 import { Text } from './Text';
 
@@ -12,7 +13,7 @@ interface Props {
 
 export function Progress({ label, detail }: Props): ReactElement {
   return (
-    <View role="status" aria-live="polite" style={styles.progress}>
+    <Box role="status" aria-live="polite" style={styles.progress}>
       <Spinner size="large" color="fairway" />
       <Text variant="strong" centred>
         {label}
@@ -22,7 +23,7 @@ export function Progress({ label, detail }: Props): ReactElement {
           {detail}
         </Text>
       ) : null}
-    </View>
+    </Box>
   );
 }
 

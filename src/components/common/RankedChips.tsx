@@ -1,7 +1,8 @@
 import { mdiCrown } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { confined } from '@/theme';
+import { Box } from './Box';
 import { Cluster } from './Cluster';
 import { Pill } from './Pill';
 import { Text } from './Text';
@@ -19,9 +20,9 @@ export function RankedChips({ entries, limit = 3 }: Props): ReactElement {
     <Cluster style={styles.chips}>
       {entries.slice(0, limit).map(({ name, score, winner }, place) =>
         winner ? (
-          <View key={place} accessible role="img" aria-label={`Winner: ${name} ${score}`}>
+          <Box key={place} accessible role="img" aria-label={`Winner: ${name} ${score}`}>
             <Pill label={name} figure={score} tone="winner" icon={mdiCrown} />
-          </View>
+          </Box>
         ) : (
           <Pill key={place} label={name} figure={score} />
         ),

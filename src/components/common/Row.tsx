@@ -1,7 +1,8 @@
 import { mdiChevronRight } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { space } from '@/theme';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -27,12 +28,12 @@ export function RowContent({ title, subtitle, icon, danger }: RowWording): React
   return (
     <>
       {icon && <Icon path={icon} color={danger ? 'error' : 'fairway'} />}
-      <View style={rowStyles.grow}>
+      <Box style={rowStyles.grow}>
         <Text variant="strong" color={danger ? 'error' : 'onSurface'}>
           {title}
         </Text>
         {subtitle ? <Text variant="detail">{subtitle}</Text> : null}
-      </View>
+      </Box>
     </>
   );
 }
@@ -59,14 +60,14 @@ export function Row({
       {content}
     </Tap>
   ) : (
-    <View style={style}>{content}</View>
+    <Box style={style}>{content}</Box>
   );
   if (!control) return row;
   return (
-    <View style={rowStyles.withControl}>
+    <Box style={rowStyles.withControl}>
       {row}
       {control}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,8 @@
 import { mdiClose, mdiMagnify } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, touchSize } from '@/theme';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { TextField } from './TextField';
@@ -17,7 +18,7 @@ interface Props {
 
 export function SearchField(props: Props): ReactElement {
   return (
-    <View style={styles.field}>
+    <Box style={styles.field}>
       <TextField
         {...props}
         hideLabel
@@ -28,9 +29,9 @@ export function SearchField(props: Props): ReactElement {
         autoComplete="off"
         inputStyle={styles.input}
       />
-      <View style={styles.glass}>
+      <Box style={styles.glass}>
         <Icon path={mdiMagnify} size={22} color="onSurfaceVariant" />
-      </View>
+      </Box>
       {props.value !== '' && (
         <IconButton
           icon={mdiClose}
@@ -40,7 +41,7 @@ export function SearchField(props: Props): ReactElement {
           style={styles.clear}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

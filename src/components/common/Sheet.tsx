@@ -1,9 +1,10 @@
 import { mdiClose } from '@mdi/js';
 import { useIsFocused } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { confined, radius, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Button, type Action } from './Button';
 import { IconButton } from './IconButton';
 import { Layer } from './Layer';
@@ -36,7 +37,7 @@ export function Sheet(props: Props): ReactElement | null {
   if (!visible || !focused) return null;
   return (
     <Layer label={title} align="flex-end" onClose={onClose}>
-      <View
+      <Box
         style={[
           styles.sheet,
           tall && styles.tall,
@@ -45,8 +46,8 @@ export function Sheet(props: Props): ReactElement | null {
           { boxShadow: `0 -1px 0 ${colors.outlineVariant}` },
         ]}
       >
-        <View style={styles.header}>
-          <View style={styles.tall}>
+        <Box style={styles.header}>
+          <Box style={styles.tall}>
             <Text {...confined} variant="title" role="heading" aria-level={2}>
               {title}
             </Text>
@@ -55,10 +56,10 @@ export function Sheet(props: Props): ReactElement | null {
                 {subtitle}
               </Text>
             ) : null}
-          </View>
+          </Box>
           <IconButton icon={mdiClose} label="Close" onPress={onClose} />
-        </View>
-        {pinned ? <View style={styles.pinned}>{pinned}</View> : null}
+        </Box>
+        {pinned ? <Box style={styles.pinned}>{pinned}</Box> : null}
         {scroll ? (
           <ScrollView {...scrolling} contentContainerStyle={pageContent}>
             {children}
@@ -67,7 +68,7 @@ export function Sheet(props: Props): ReactElement | null {
           children
         )}
         {action && <Button {...action} style={styles.action} />}
-      </View>
+      </Box>
       <Overlays />
     </Layer>
   );

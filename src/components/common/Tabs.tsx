@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { confined, radius, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import type { ChoiceProps } from './choice';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -8,7 +9,7 @@ import { Text } from './Text';
 export function Tabs<Value extends string>(props: ChoiceProps<Value>): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View
+    <Box
       role="tablist"
       aria-label={props.label}
       style={[styles.tabs, { borderColor: colors.outlineVariant }]}
@@ -35,7 +36,7 @@ export function Tabs<Value extends string>(props: ChoiceProps<Value>): ReactElem
           </Tap>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

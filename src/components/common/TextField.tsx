@@ -1,14 +1,8 @@
 import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useId, useState, type ReactElement, type Ref } from 'react';
-import {
-  StyleSheet,
-  TextInput,
-  View,
-  type StyleProp,
-  type TextInputProps,
-  type TextStyle,
-} from 'react-native';
+import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
 import { space, touchSize, typeScale, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Field, fieldStyles, type FieldWording } from './Field';
 import { IconButton } from './IconButton';
 import { useEcho } from './useEcho';
@@ -65,7 +59,7 @@ export function TextField(props: Props): ReactElement {
   return (
     <Field {...{ label, hideLabel, hint, error, noteId, style }}>
       {isPassword ? (
-        <View style={styles.withButton}>
+        <Box style={styles.withButton}>
           {box}
           <IconButton
             icon={revealed ? mdiEyeOffOutline : mdiEyeOutline}
@@ -74,7 +68,7 @@ export function TextField(props: Props): ReactElement {
             onPress={() => setRevealed(!revealed)}
             style={styles.reveal}
           />
-        </View>
+        </Box>
       ) : (
         box
       )}

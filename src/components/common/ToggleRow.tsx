@@ -1,7 +1,8 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { radius, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Icon } from './Icon';
 import { RowContent, rowStyles, type RowWording } from './Row';
 import { Tap } from './Tap';
@@ -27,14 +28,14 @@ function SwitchMark({ on }: { on: boolean }): ReactElement {
     ? { backgroundColor: colors.fairway, borderColor: colors.fairway }
     : { backgroundColor: colors.surfaceVariant, borderColor: colors.outline };
   return (
-    <View style={[styles.track, track]}>
-      <View
+    <Box style={[styles.track, track]}>
+      <Box
         style={[
           on ? styles.thumbOn : styles.thumbOff,
           { backgroundColor: on ? colors.onFairway : colors.outline },
         ]}
       />
-    </View>
+    </Box>
   );
 }
 

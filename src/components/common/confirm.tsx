@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { useQuestion } from '@/hooks/useQuestion';
 import { radius, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { Button } from './Button';
 import { Cluster } from './Cluster';
 import { Layer } from './Layer';
@@ -14,7 +15,7 @@ export function OpenQuestion(): ReactElement | null {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', danger, answer } = open;
   return (
     <Layer label={title} align="center" onClose={() => answer(false)}>
-      <View style={[styles.dialog, { backgroundColor: colors.surface }]}>
+      <Box style={[styles.dialog, { backgroundColor: colors.surface }]}>
         <Text variant="headline" role="heading" aria-level={2}>
           {title}
         </Text>
@@ -27,7 +28,7 @@ export function OpenQuestion(): ReactElement | null {
           <Button variant="text" label={cancelLabel} onPress={() => answer(false)} />
           <Button variant={danger ? 'danger' : 'filled'} label={confirmLabel} onPress={() => answer(true)} />
         </Cluster>
-      </View>
+      </Box>
     </Layer>
   );
 }

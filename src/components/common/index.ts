@@ -1,5 +1,6 @@
 export { AppFrame } from './AppFrame';
 export { AppMark } from './AppMark';
+export { Box } from './Box';
 export { Button, type Action } from './Button';
 export { Card } from './Card';
 export { CardList } from './CardList';

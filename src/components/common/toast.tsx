@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { hideToast, useToast } from '@/hooks/useToast';
 import { radius, space, useAppTheme } from '@/theme';
+import { Box } from './Box';
 import { footerHeight } from './PageFooter';
 import { Tap } from './Tap';
 import { Text } from './Text';
@@ -14,14 +15,14 @@ export function ShownToast(): ReactElement {
   const action = shown?.action;
 
   return (
-    <View role="status" style={[styles.place, { bottom: bottom + footerHeight + space.xs }]}>
+    <Box role="status" style={[styles.place, { bottom: bottom + footerHeight + space.xs }]}>
       {shown && (
-        <View style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
-          <View style={styles.message}>
+        <Box style={[styles.toast, { backgroundColor: colors.inverseSurface }]}>
+          <Box style={styles.message}>
             <Text variant="detail" color="inverseOnSurface">
               {shown.message}
             </Text>
-          </View>
+          </Box>
           {action && (
             <Tap
               style={styles.action}
@@ -35,9 +36,9 @@ export function ShownToast(): ReactElement {
               </Text>
             </Tap>
           )}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

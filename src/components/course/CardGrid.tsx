@@ -1,6 +1,6 @@
 import { memo, type ReactElement, useDeferredValue } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text, TextField } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Text, TextField } from '@/components/common';
 import type { CardProblem } from '@/golf/courseRules';
 import { oneTo } from '@/golf/numbers';
 import type { Inputs } from '@/hooks/useInputs';
@@ -96,19 +96,19 @@ export function CardGrid({
   function block(first: number): ReactElement {
     const holes = oneTo(HOLES_ACROSS).map((nth) => first + nth - 1);
     const line = (heading: string, draw: (hole: number) => ReactElement) => (
-      <View key={heading} style={styles.line}>
+      <Box key={heading} style={styles.line}>
         <Text {...confined} variant="caption" style={styles.heading}>
           {heading}
         </Text>
         {holes.map((hole) => (
-          <View key={hole} style={styles.cell}>
+          <Box key={hole} style={styles.cell}>
             {hole <= card.holes && draw(hole)}
-          </View>
+          </Box>
         ))}
-      </View>
+      </Box>
     );
     return (
-      <View key={first} style={styles.block}>
+      <Box key={first} style={styles.block}>
         {line('Hole', (hole) => (
           <Text variant="label" centred>
             {hole}
@@ -122,18 +122,18 @@ export function CardGrid({
               {message}
             </Text>
           ))}
-      </View>
+      </Box>
     );
   }
 
   return (
-    <View style={styles.card}>
+    <Box style={styles.card}>
       {oneTo(Math.ceil(drawn / HOLES_ACROSS)).map((nth) => block((nth - 1) * HOLES_ACROSS + 1))}
       <Text variant="detail">
         {par === null ? '' : `Par ${par}. `}Each cell moves on by itself. For stroke index (SI) 1, type 01 or
         press Next.
       </Text>
-    </View>
+    </Box>
   );
 }
 

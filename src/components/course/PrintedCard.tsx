@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Text } from '@/components/common';
 import type { Course } from '@/contract/records';
 import { oneTo, sum } from '@/golf/numbers';
 import { space, useAppTheme } from '@/theme';
@@ -19,9 +19,9 @@ export function PrintedCard({ course }: { course: Course }): ReactElement {
           ['SI', ...ofNine(course.strokeIndex), ''],
         ];
         return (
-          <View key={total} role="table" aria-label={`Holes ${nine * 9 + 1} to ${nine * 9 + 9}`}>
+          <Box key={total} role="table" aria-label={`Holes ${nine * 9 + 1} to ${nine * 9 + 9}`}>
             {lines.map((cells, line) => (
-              <View
+              <Box
                 key={line}
                 role="row"
                 style={[styles.line, line === 0 && { backgroundColor: colors.chip }]}
@@ -40,9 +40,9 @@ export function PrintedCard({ course }: { course: Course }): ReactElement {
                     {cell}
                   </Text>
                 ))}
-              </View>
+              </Box>
             ))}
-          </View>
+          </Box>
         );
       })}
     </Card>

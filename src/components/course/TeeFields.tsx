@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { MoreOptions, TextField, ToggleRow } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, MoreOptions, TextField, ToggleRow } from '@/components/common';
 import { NINE_NAMES } from '@/golf/nines';
 import { type Nine, NINES } from '@/golf/types';
 import type { Inputs } from '@/hooks/useInputs';
@@ -50,7 +50,7 @@ export function TeeFields({
   function ratingFields(nine?: Nine): ReactElement {
     const typed = nine ? (tee[nine] ?? NO_RATING) : tee;
     return (
-      <View key={nine} style={styles.figures}>
+      <Box key={nine} style={styles.figures}>
         {FIGURES.map(({ field, label, hint, inputMode }) => (
           <TextField
             key={field}
@@ -66,7 +66,7 @@ export function TeeFields({
             style={styles.figure}
           />
         ))}
-      </View>
+      </Box>
     );
   }
 

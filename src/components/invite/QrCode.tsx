@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { View } from 'react-native';
 import Svg, { Path, Rect } from 'react-native-svg';
+import { Box } from '@/components/common';
 import { qrShape } from '@/presenters/links/qrShape';
 import { lightTheme } from '@/theme';
 
@@ -10,11 +10,11 @@ const SIZE = 232;
 export const QrCode = memo(function QrCode({ text, label }: { text: string; label: string }) {
   const { size, path } = qrShape(text);
   return (
-    <View accessible role="img" aria-label={label}>
+    <Box accessible role="img" aria-label={label}>
       <Svg width={SIZE} height={SIZE} viewBox={`0 0 ${size} ${size}`}>
         <Rect width={size} height={size} rx={2} fill={lightTheme.colors.surface} />
         <Path d={path} fill={lightTheme.colors.onSurface} />
       </Svg>
-    </View>
+    </Box>
   );
 });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Chips, Row } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Chips, Row } from '@/components/common';
 import { type Attendee, attendeeIn } from '@/contract/attendance';
 import type { Group, Round } from '@/contract/records';
 import { useView } from '@/hooks/session';
@@ -31,14 +31,14 @@ export function AnswerRow({ roundId, attendee, title }: Props): ReactElement {
       title={title}
       subtitle={placeText(attendee)}
       control={
-        <View style={styles.choice}>
+        <Box style={styles.choice}>
           <Chips
             label={title}
             options={ANSWERS}
             value={String(attendee.playing)}
             onChange={(value) => answer(attendee, value === 'true')}
           />
-        </View>
+        </Box>
       }
     />
   );

@@ -1,6 +1,6 @@
 import { useMemo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Notice, Sheet, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Notice, Sheet, Text } from '@/components/common';
 import type { Season } from '@/contract/season';
 import {
   ALLOWANCES_TRIED,
@@ -16,20 +16,20 @@ import { confined, space } from '@/theme';
 function BandRow({ band: { name, from, to, cards, fortunes } }: { band: Band }): ReactElement {
   const range = [...new Set([from, to])].map(formatHandicap).join(' to ');
   return (
-    <View role="row" style={styles.row}>
-      <View role="rowheader" style={styles.band}>
+    <Box role="row" style={styles.row}>
+      <Box role="rowheader" style={styles.band}>
         <Text {...confined} variant="strong">
           {name}
         </Text>
         <Text {...confined} variant="caption">{`Off ${range}\n${counted(cards, 'card')}`}</Text>
-      </View>
+      </Box>
       {fortunes.map(({ beaten, won }, nth) => (
-        <View key={nth} role="cell" style={styles.cell}>
+        <Box key={nth} role="cell" style={styles.cell}>
           <Text {...confined} variant="strong" tabular centred>{`${Math.round(beaten * 100)}%`}</Text>
           <Text {...confined} variant="caption" centred>{`won ${formatPoints(won)}`}</Text>
-        </View>
+        </Box>
       ))}
-    </View>
+    </Box>
   );
 }
 
@@ -52,8 +52,8 @@ export function FairnessSheet({ season, onClose }: { season: Season; onClose: ()
       )}
       {bands.length > 0 && (
         <Card>
-          <View role="table" aria-label="Share of the field beaten">
-            <View role="row" style={styles.row}>
+          <Box role="table" aria-label="Share of the field beaten">
+            <Box role="row" style={styles.row}>
               <Text {...confined} role="columnheader" variant="detail" style={styles.band}>
                 Allowance
               </Text>
@@ -67,11 +67,11 @@ export function FairnessSheet({ season, onClose }: { season: Season; onClose: ()
                   style={styles.cell}
                 >{`At ${allowance}%`}</Text>
               ))}
-            </View>
+            </Box>
             {bands.map((band) => (
               <BandRow key={band.name} band={band} />
             ))}
-          </View>
+          </Box>
         </Card>
       )}
       <Text variant="detail">

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Tap, Text } from '@/components/common';
 import { formatPoints, formatRank } from '@/golf/notation';
 import type { SeasonRow } from '@/golf/stats';
 import { useView } from '@/hooks/session';
@@ -15,21 +15,21 @@ export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
   const { colors } = useAppTheme();
   const weeks = [...row.weeks.entries()].slice(-WEEKS_SHOWN);
   return (
-    <View style={styles.row}>
-      <View style={styles.line}>
+    <Box style={styles.row}>
+      <Box style={styles.line}>
         <Text variant="strong" tabular style={styles.rank}>
           {formatRank(row.rank, row.tied)}
         </Text>
-        <View style={styles.player}>
+        <Box style={styles.player}>
           <Text numberOfLines={2}>{row.name}</Text>
           <Text variant="detail">{recordText(row)}</Text>
-        </View>
+        </Box>
         <Text variant="title" tabular>
           {formatPoints(row.points)}
         </Text>
-      </View>
+      </Box>
       {weeks.length > 1 && (
-        <View style={styles.weeks}>
+        <Box style={styles.weeks}>
           {weeks.map(([week, earned]) => {
             const counts = earned !== null && !row.dropped[week];
             return (
@@ -45,9 +45,9 @@ export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
               </Text>
             );
           })}
-        </View>
+        </Box>
       )}
-    </View>
+    </Box>
   );
 }
 

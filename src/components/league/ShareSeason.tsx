@@ -1,7 +1,7 @@
 import { mdiTable } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Text } from '@/components/common';
 import { ShareResults } from '@/components/results/ShareResults';
 import type { Group } from '@/contract/records';
 import type { Season } from '@/contract/season';
@@ -29,7 +29,7 @@ export function ShareSeason({ group, season, onClose }: Props): ReactElement {
   };
   return (
     <ShareResults {...{ name, other, onClose }} text={() => seasonText(group, season)}>
-      <View style={[styles.picture, { backgroundColor: colors.surround }]}>
+      <Box style={[styles.picture, { backgroundColor: colors.surround }]}>
         <Text variant="headline">{name}</Text>
         <Card flush>
           {season.rows.slice(0, ROWS_PICTURED).map((row) => (
@@ -38,7 +38,7 @@ export function ShareSeason({ group, season, onClose }: Props): ReactElement {
         </Card>
         {more > 0 && <Text variant="detail">And {more} more.</Text>}
         <Text variant="detail">{tableNote(group, season)}</Text>
-      </View>
+      </Box>
     </ShareResults>
   );
 }

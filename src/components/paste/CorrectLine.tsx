@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IndexField } from '@/components/account/IndexField';
-import { Button, Cluster, TextField } from '@/components/common';
+import { Box, Button, Cluster, TextField } from '@/components/common';
 import { formatIndex, parseIndex } from '@/golf/notation';
 import type { Answer, PreviewRow } from '@/presenters/paste/preview';
 import { space } from '@/theme';
@@ -26,7 +26,7 @@ export function CorrectLine({ row, onDone }: Props): ReactElement {
   const save = (): void =>
     finish(name === row.written && typedIndex === formatIndex(row.index) ? {} : { isCorrected: true });
   return (
-    <View style={styles.form}>
+    <Box style={styles.form}>
       <TextField
         label="Name"
         value={typedName}
@@ -54,7 +54,7 @@ export function CorrectLine({ row, onDone }: Props): ReactElement {
           />
         )}
       </Cluster>
-    </View>
+    </Box>
   );
 }
 

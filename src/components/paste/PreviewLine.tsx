@@ -1,7 +1,7 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { memo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chips, IconButton, Text, ToggleRow } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Chips, IconButton, Text, ToggleRow } from '@/components/common';
 import { formatIndex } from '@/golf/notation';
 import type { Answer, PreviewRow } from '@/presenters/paste/preview';
 import { rowWording } from '@/presenters/paste/wording';
@@ -35,8 +35,8 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
   }));
   return (
     <>
-      <View style={styles.line}>
-        <View style={styles.grow}>
+      <Box style={styles.line}>
+        <Box style={styles.grow}>
           <ToggleRow
             kind="checkbox"
             title={row.name}
@@ -44,7 +44,7 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
             value={row.ticked}
             onChange={(ticked) => answer({ ticked })}
           />
-        </View>
+        </Box>
         <IconButton
           icon={mdiPencilOutline}
           size={20}
@@ -52,9 +52,9 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
           label={`Correct ${row.name}`}
           onPress={() => setCorrecting(true)}
         />
-      </View>
+      </Box>
       {(doubt || note || offered !== undefined || people.length > 0) && (
-        <View style={styles.more}>
+        <Box style={styles.more}>
           {note ? <Text variant="detail">{note}</Text> : null}
           {doubt ? <Text variant="label">{doubt}</Text> : null}
           {people.length > 0 && (
@@ -76,7 +76,7 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
               onChange={(reply) => answer({ index: reply === 'yes' ? offered : null })}
             />
           )}
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,6 +1,6 @@
 import type { ComponentProps, ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chips, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Chips, Text } from '@/components/common';
 import { space } from '@/theme';
 
 /** A choice with its question written above it. */
@@ -8,10 +8,10 @@ export function Question<Value extends string | number>(
   props: ComponentProps<typeof Chips<Value>>,
 ): ReactElement {
   return (
-    <View style={styles.question}>
+    <Box style={styles.question}>
       <Text variant="label">{props.label}</Text>
       <Chips {...props} />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Text } from '@/components/common';
 import { ScoreMark } from '@/components/scorecard/ScoreMark';
 import type { HoleRow } from '@/presenters/results/holeByHole';
 import { confined, space, useAppTheme } from '@/theme';
@@ -27,7 +27,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
   };
   return (
     <Card flush>
-      <View role="table" aria-label={title}>
+      <Box role="table" aria-label={title}>
         {[heading, ...rows].map((row, place) => {
           const isHeading = row === heading;
           const isLong = row.label.length > LONGEST_BESIDE;
@@ -39,7 +39,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
             ...confined,
           } as const;
           return (
-            <View
+            <Box
               key={place}
               role="row"
               style={[styles.row, isLong && styles.twoLines, { backgroundColor: ground }]}
@@ -51,12 +51,12 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
               >
                 {row.label}
               </Text>
-              {isLong && <View style={styles.label} />}
+              {isLong && <Box style={styles.label} />}
               {row.cells.map(({ text, strokes, mark }, nth) =>
                 strokes ? (
-                  <View key={nth} role={role} style={styles.cell}>
+                  <Box key={nth} role={role} style={styles.cell}>
                     <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} mark={mark} />
-                  </View>
+                  </Box>
                 ) : (
                   <Text key={nth} {...look} role={role} centred style={styles.cell}>
                     {text}
@@ -66,10 +66,10 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
               <Text {...look} role={role} style={styles.total}>
                 {row.total}
               </Text>
-            </View>
+            </Box>
           );
         })}
-      </View>
+      </Box>
     </Card>
   );
 }

@@ -1,7 +1,7 @@
 import { mdiCrown, mdiFlagCheckered } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text } from '@/components/common';
 import type { Outcome } from '@/presenters/results/outcome';
 import { radius, space, useAppTheme } from '@/theme';
 
@@ -22,12 +22,12 @@ export function ResultCard({
 }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View role="group" aria-label="Result" style={[styles.card, { backgroundColor: colors.feature }]}>
-      <View style={styles.top}>
-        <View style={[styles.disc, { backgroundColor: isWon ? colors.winner : colors.chip }]}>
+    <Box role="group" aria-label="Result" style={[styles.card, { backgroundColor: colors.feature }]}>
+      <Box style={styles.top}>
+        <Box style={[styles.disc, { backgroundColor: isWon ? colors.winner : colors.chip }]}>
           <Icon path={isWon ? mdiCrown : mdiFlagCheckered} size={32} color={isWon ? 'onWinner' : 'primary'} />
-        </View>
-        <View style={styles.words}>
+        </Box>
+        <Box style={styles.words}>
           <Text variant="label" color="onFeatureVariant">
             {[...about, title, score].filter(Boolean).join(' · ')}
           </Text>
@@ -39,14 +39,14 @@ export function ResultCard({
           >
             {names}
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {!!notes && (
         <Text variant="detail" color="onFeatureVariant">
           {notes}
         </Text>
       )}
-    </View>
+    </Box>
   );
 }
 

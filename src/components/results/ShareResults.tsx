@@ -1,7 +1,7 @@
 import { mdiImageOutline, mdiText } from '@mdi/js';
 import { useRef, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { type Action, Button, Notice, scrolling, Sheet, toast } from '@/components/common';
+import { type Action, Box, Button, Notice, scrolling, Sheet, toast } from '@/components/common';
 import { useAttempt } from '@/hooks/useAttempt';
 import { hasShareSheet, shareImage, shareText } from '@/services/device/share';
 import { space } from '@/theme';
@@ -38,7 +38,7 @@ export function ShareResults({ name, children, text, other, onClose }: Props): R
           {children}
         </View>
       </ScrollView>
-      <View style={styles.foot}>
+      <Box style={styles.foot}>
         {problem && <Notice tone="error" message={problem} />}
         <Button
           icon={mdiImageOutline}
@@ -53,7 +53,7 @@ export function ShareResults({ name, children, text, other, onClose }: Props): R
           onPress={() => void rest.run(sendText)}
         />
         {other && <Button variant="text" {...other} onPress={() => void rest.run(other.onPress)} />}
-      </View>
+      </Box>
     </Sheet>
   );
 }

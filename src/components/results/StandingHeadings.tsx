@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
-import { Text } from '@/components/common';
+import { Box, Text } from '@/components/common';
 import type { Standings } from '@/presenters/results/standings';
 import { confined } from '@/theme';
 import { columns } from './standingColumns';
@@ -9,7 +8,7 @@ import { columns } from './standingColumns';
 export function StandingHeadings({ headings, isMatch }: Omit<Standings, 'lines'>): ReactElement {
   const widths = [columns.figure, columns.figure, isMatch ? columns.matchResult : columns.result];
   return (
-    <View aria-hidden style={columns.row}>
+    <Box aria-hidden style={columns.row}>
       <Text {...confined} variant="detail" style={columns.players}>
         Player
       </Text>
@@ -18,6 +17,6 @@ export function StandingHeadings({ headings, isMatch }: Omit<Standings, 'lines'>
           {heading}
         </Text>
       ))}
-    </View>
+    </Box>
   );
 }

@@ -1,7 +1,7 @@
 import { mdiCrown } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Tap, Text } from '@/components/common';
 import { counted } from '@/golf/words';
 import { BLANK, holds, type Line, type LinePlayer } from '@/presenters/results/standings';
 import { confined, radius, useAppTheme } from '@/theme';
@@ -56,12 +56,12 @@ function PlayerCells({ player, line, viewerKey }: Props & { player: LinePlayer }
   return (
     <>
       {line.winner ? (
-        <View style={styles.winner}>
+        <Box style={styles.winner}>
           {name}
-          <View style={[styles.crown, { backgroundColor: colors.winner }]}>
+          <Box style={[styles.crown, { backgroundColor: colors.winner }]}>
             <Icon path={mdiCrown} size={14} color="onWinner" />
-          </View>
-        </View>
+          </Box>
+        </Box>
       ) : (
         name
       )}
@@ -87,13 +87,13 @@ function Cells(props: Props): ReactElement {
       {line.players.length === 1 ? (
         <PlayerCells {...props} player={line.players[0]} />
       ) : (
-        <View style={columns.players}>
+        <Box style={columns.players}>
           {line.players.map((player) => (
-            <View key={player.playerKey} style={styles.player}>
+            <Box key={player.playerKey} style={styles.player}>
               <PlayerCells {...props} player={player} />
-            </View>
+            </Box>
           ))}
-        </View>
+        </Box>
       )}
       <Text
         {...confined}
@@ -139,9 +139,9 @@ function Standing(props: Props): ReactElement {
           <Cells {...props} />
         </Tap>
       ) : (
-        <View style={look}>
+        <Box style={look}>
           <Cells {...props} />
-        </View>
+        </Box>
       )}
     </>
   );

@@ -1,7 +1,7 @@
 import { mdiInformationOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { Chips, IconButton } from '@/components/common';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Box, Chips, IconButton } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { type Table, tablesOf } from '@/presenters/results/tables';
@@ -16,7 +16,7 @@ interface Props {
 export function TableChoice({ round, table, onChange }: Props): ReactElement {
   const navigation = useAppNavigation();
   return (
-    <View style={styles.row}>
+    <Box style={styles.row}>
       <ScrollView horizontal style={styles.chips}>
         <Chips label="Rank by" options={tablesOf(round)} value={table.value} onChange={onChange} />
       </ScrollView>
@@ -26,7 +26,7 @@ export function TableChoice({ round, table, onChange }: Props): ReactElement {
         label="Round details"
         onPress={() => navigation.navigate('Round', { id: round.id }, { pop: true })}
       />
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '@/components/common';
 import { counted } from '@/golf/words';
 import { FILLED_NOTE, hasFilledHoles, shortened, type Standings } from '@/presenters/results/standings';
 import { radius, space, useAppTheme } from '@/theme';
@@ -27,21 +27,21 @@ export function TablePicture({ title, subtitle, standings, viewerKey, children }
   const shown = shortened(standings, MOST_PLAYERS, viewerKey);
   const more = lines.filter((line) => !shown.includes(line)).flatMap(({ playerKeys }) => playerKeys).length;
   return (
-    <View style={[styles.picture, { backgroundColor: colors.surround }]}>
-      <View>
+    <Box style={[styles.picture, { backgroundColor: colors.surround }]}>
+      <Box>
         <Text variant="headline">{title}</Text>
         <Text variant="detail">{subtitle}</Text>
-      </View>
+      </Box>
       {children}
-      <View style={[styles.table, { backgroundColor: colors.surface }]}>
+      <Box style={[styles.table, { backgroundColor: colors.surface }]}>
         <StandingHeadings {...table} />
         {shown.map((line) => (
           <StandingRow key={line.key} {...table} line={line} />
         ))}
-      </View>
+      </Box>
       {more > 0 && <Text variant="detail">And {counted(more, 'more player')}.</Text>}
       {hasFilledHoles(shown) && <Text variant="detail">{FILLED_NOTE}</Text>}
-    </View>
+    </Box>
   );
 }
 

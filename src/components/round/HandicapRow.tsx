@@ -1,7 +1,7 @@
 import { mdiAccountOffOutline, mdiCheckCircle, mdiClockOutline, mdiPencilOutline } from '@mdi/js';
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Icon, IconButton, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Icon, IconButton, Tap, Text } from '@/components/common';
 import type { PlayerRef } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import type { HandicapLine } from '@/presenters/setup/handicaps';
@@ -37,14 +37,14 @@ export const HandicapRow = memo(function HandicapRow(props: Props) {
   const isOffered = offered !== undefined;
   const status = isOffered ? `New index ${formatIndex(offered)} waits for an admin` : statusOf(player);
   return (
-    <View style={[styles.row, isMe && { backgroundColor: colors.highlight }]}>
+    <Box style={[styles.row, isMe && { backgroundColor: colors.highlight }]}>
       <Tap
         aria-label={[`${name}: ${spoken}`, status, note].filter(Boolean).join('. ')}
         onPress={() => onExplain(player)}
         style={styles.player}
       >
         <Icon {...markOf(player)} size={22} />
-        <View style={styles.words}>
+        <Box style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {name}
             {isMe && <Text variant="detail"> you</Text>}
@@ -59,7 +59,7 @@ export const HandicapRow = memo(function HandicapRow(props: Props) {
               {status}
             </Text>
           )}
-        </View>
+        </Box>
       </Tap>
       {onConfirm && (
         <Button
@@ -78,7 +78,7 @@ export const HandicapRow = memo(function HandicapRow(props: Props) {
           onPress={() => onEdit(player)}
         />
       )}
-    </View>
+    </Box>
   );
 });
 

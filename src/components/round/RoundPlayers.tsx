@@ -1,6 +1,6 @@
 import { useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, PagedList, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, PagedList, Text } from '@/components/common';
 import { IndexCards } from '@/components/league/IndexCards';
 import { HandicapWorking } from '@/components/round/HandicapWorking';
 import { personKey, refNamed } from '@/contract/players';
@@ -49,12 +49,12 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
     const title = `Foursome ${index + 1}`;
     return (
       <Card key={item.id} flush aria-label={title} style={styles.foursome}>
-        <View style={styles.heading}>
+        <Box style={styles.heading}>
           <Text variant="label">{index === own && order.length > 1 ? `${title} · yours` : title}</Text>
           <Text variant="detail">{startText(round, index)}</Text>
-        </View>
+        </Box>
         {handicapSides(round, index, moves).map(({ heading, lines }) => (
-          <View key={lines[0].player.playerKey}>
+          <Box key={lines[0].player.playerKey}>
             {heading !== '' && (
               <Text variant="caption" style={[styles.against, { backgroundColor: colors.surfaceVariant }]}>
                 {heading}
@@ -71,7 +71,7 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
                 onConfirm={mayConfirm(line.player) ? confirmHandicaps : undefined}
               />
             ))}
-          </View>
+          </Box>
         ))}
       </Card>
     );

@@ -1,7 +1,7 @@
 import { mdiCalendarClock, mdiGolf, mdiShareVariant } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Row, toast } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Row, toast } from '@/components/common';
 import { WeatherLine } from '@/components/round/WeatherLine';
 import { teeTimeText } from '@/components/round/wording';
 import { RowButton } from '@/components/setup/RowButton';
@@ -46,9 +46,9 @@ export function RoundSummary({ data }: { data: RoundData }): ReactElement {
         }
       />
       {round.state === 'upcoming' && (
-        <View style={styles.weather}>
+        <Box style={styles.weather}>
           <WeatherLine round={round} />
-        </View>
+        </Box>
       )}
       <Row
         icon={mdiGolf}

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Pill, RankedChips, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Pill, RankedChips, Text } from '@/components/common';
 import { playersOf } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
@@ -29,16 +29,16 @@ export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string 
   const held = round.heldIds.length;
   return (
     <Card onPress={() => navigation.navigate(screenFor(data), { id: roundId })}>
-      <View style={styles.top}>
-        <View style={styles.words}>
+      <Box style={styles.top}>
+        <Box style={styles.words}>
           <Text variant="strong" numberOfLines={2}>
             {round.name}
           </Text>
           <Text variant="detail">{summaryText(round)}</Text>
-        </View>
+        </Box>
         {round.void ? <Pill tone="warning" label="Void" /> : round.state === 'live' && <Pill label="Live" />}
         {held > 0 && <Pill tone="warning" label={isAdmin ? `${held} held` : 'Provisional'} />}
-      </View>
+      </Box>
       {leaders.length > 0 ? (
         <RankedChips entries={leaders} limit={Math.min(MOST_CHIPS, Math.max(FEWEST_CHIPS, winners))} />
       ) : (

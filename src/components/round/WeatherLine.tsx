@@ -10,8 +10,8 @@ import {
   mdiWeatherWindy,
 } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text } from '@/components/common';
 import type { Round, WeatherSymbol } from '@/contract/records';
 import { useForecast } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
@@ -43,19 +43,19 @@ export function WeatherLine({ round, color = 'onSurface' }: Props): ReactElement
   const known = forecast.status === 'available';
   const age = known && forecast.loadedAt && ageText(now - Date.parse(forecast.loadedAt));
   return (
-    <View style={styles.line}>
+    <Box style={styles.line}>
       {known ? (
-        <View accessible role="img" aria-label={skies[forecast.symbol].name}>
+        <Box accessible role="img" aria-label={skies[forecast.symbol].name}>
           <Icon path={skies[forecast.symbol].icon} color={color} />
-        </View>
+        </Box>
       ) : (
         <Icon path={mdiCalendarClock} color={color} />
       )}
-      <View style={styles.words}>
+      <Box style={styles.words}>
         <Text color={color}>{known ? weatherText(forecast) : 'Forecast not available yet'}</Text>
         {!!age && <Text variant="caption" color={color}>{`Updated ${age}`}</Text>}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

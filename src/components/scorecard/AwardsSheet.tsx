@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Sheet, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Sheet, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { listNames } from '@/contract/players';
 import { formatToPar } from '@/golf/notation';
@@ -18,12 +18,12 @@ function AwardKeys({ scoring, offer }: { scoring: Scoring; offer: AwardOnHole })
     award.points !== 0 && `${formatToPar(award.points)} ${Math.abs(award.points) === 1 ? 'point' : 'points'}`;
   const holding = holders.length > 0 ? `${listNames(holders)} has it` : 'One player in the field';
   return (
-    <View role="group" aria-label={award.name}>
+    <Box role="group" aria-label={award.name}>
       <Text variant="strong">{award.name}</Text>
       <Text variant="detail" numberOfLines={1}>
         {[worth, award.holders === 'one' ? holding : 'Any number of players'].filter(Boolean).join(' · ')}
       </Text>
-      <View style={styles.keys}>
+      <Box style={styles.keys}>
         {card.foursome.playerRefs.map((player) => (
           <NameKey
             key={player.playerKey}
@@ -38,8 +38,8 @@ function AwardKeys({ scoring, offer }: { scoring: Scoring; offer: AwardOnHole })
             onPress={() => acts.record(...awardTap(offer, card.foursome, scores, player))}
           />
         ))}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Tap, Text } from '@/components/common';
 import { oneTo } from '@/golf/numbers';
 import type { CellState } from '@/presenters/scorecard/cellStates';
 import type { LineCell } from '@/presenters/scorecard/lines';
@@ -49,10 +49,7 @@ export const CardCell = memo(function CardCell(props: Props): ReactElement {
         </Text>
       )}
       {oneTo(Math.max(0, received)).map((nth) => (
-        <View
-          key={nth}
-          style={[styles.dot, sharedStyle({ top: nth * 6, backgroundColor: colors.fairway })]}
-        />
+        <Box key={nth} style={[styles.dot, sharedStyle({ top: nth * 6, backgroundColor: colors.fairway })]} />
       ))}
     </Tap>
   );

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement, type ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { StackedName, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, StackedName, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { cardSums } from '@/golf/card';
 import { holesOf } from '@/golf/contest';
@@ -28,7 +28,7 @@ interface LineProps {
 function TextLine({ label, par, children }: LineProps): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View
+    <Box
       role="group"
       aria-label={label}
       style={[styles.line, styles.textLine, { backgroundColor: colors.surfaceVariant }]}
@@ -40,7 +40,7 @@ function TextLine({ label, par, children }: LineProps): ReactElement {
         {par}
       </Text>
       {children}
-    </View>
+    </Box>
   );
 }
 
@@ -54,7 +54,7 @@ export function CardNames({ lines }: { lines: CardLine[] }): ReactElement {
   return (
     <TextLine label="Hole" par="Par">
       {lines.map(({ ball, isOwn }) => (
-        <View key={ball.playerKey} style={styles.value}>
+        <Box key={ball.playerKey} style={styles.value}>
           {ball.players.length > 1 ? (
             <Text {...confined} variant="label" centred numberOfLines={3}>
               {ball.name}
@@ -67,7 +67,7 @@ export function CardNames({ lines }: { lines: CardLine[] }): ReactElement {
               out
             </Text>
           )}
-        </View>
+        </Box>
       ))}
     </TextLine>
   );
@@ -107,11 +107,11 @@ export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactEle
   };
   return (
     <>
-      {drawn[0] !== holes[0] && <View style={styles.frontNine} />}
+      {drawn[0] !== holes[0] && <Box style={styles.frontNine} />}
       {drawn.map((hole) => (
         <Fragment key={hole}>
           {hasTwoNines && hole === 10 && sumLine('Out', 'out')}
-          <View style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
+          <Box style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
             <Text variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>
@@ -119,7 +119,7 @@ export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactEle
               {parOn(card, hole)}
             </Text>
             {lines.map((line) => cell(line, hole))}
-          </View>
+          </Box>
           {hasTwoNines && hole === 18 && sumLine('In', 'in')}
         </Fragment>
       ))}

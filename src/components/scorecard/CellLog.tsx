@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '@/components/common';
 import { clockText } from '@/components/round/wording';
 import type { Cell } from '@/contract/cells';
 import type { Scoring } from '@/hooks/useScoring';
@@ -27,14 +27,14 @@ export function CellLog({ scoring, cell, limit }: Props): ReactElement {
   return (
     <>
       {lines.map(({ id, text, fate, at }) => (
-        <View key={id} style={styles.line}>
+        <Box key={id} style={styles.line}>
           <Text variant="detail" color={fate ? undefined : 'onSurface'} style={styles.text}>
             {fate ? `${text} · ${fate}` : text}
           </Text>
           <Text variant="detail" tabular>
             {clockText(at)}
           </Text>
-        </View>
+        </Box>
       ))}
     </>
   );

@@ -1,7 +1,7 @@
 import { mdiAccountMultiple, mdiChevronLeft, mdiChevronRight, mdiHistory } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, IconButton, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, IconButton, Tap, Text } from '@/components/common';
 import { space } from '@/theme';
 
 export type HoleSheetName = 'holes' | 'foursome' | 'log';
@@ -33,7 +33,7 @@ export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement
     style: { width: roomy ? 64 : 52, height },
   } as const;
   return (
-    <View style={[styles.heading, { height }]}>
+    <Box style={[styles.heading, { height }]}>
       <IconButton {...arrow} icon={mdiChevronLeft} label="Previous hole" onPress={() => onTurn(-1)} />
       {!roomy && (
         <IconButton
@@ -60,13 +60,13 @@ export const HoleHeading = memo(function HoleHeading(props: Props): ReactElement
         <IconButton icon={mdiHistory} color="primary" label={LOG_LABEL} onPress={() => onOpen('log')} />
       )}
       <IconButton {...arrow} icon={mdiChevronRight} label="Next hole" onPress={() => onTurn(1)} />
-    </View>
+    </Box>
   );
 });
 
 export const HoleTools = memo(function HoleTools({ foursomeLabel, onOpen }: ToolProps): ReactElement {
   return (
-    <View style={styles.tools}>
+    <Box style={styles.tools}>
       <Button
         variant="outlined"
         icon={mdiAccountMultiple}
@@ -81,7 +81,7 @@ export const HoleTools = memo(function HoleTools({ foursomeLabel, onOpen }: Tool
         onPress={() => onOpen('log')}
         style={styles.tool}
       />
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Tap, Text } from '@/components/common';
 import { confined, radius, useAppTheme } from '@/theme';
 
 export interface Key {
@@ -22,13 +22,13 @@ interface Props {
 export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View style={styles.grid}>
+    <Box style={styles.grid}>
       {keys.map(({ number, label, note, pending }) => {
         const isCurrent = number === current;
         const ground = isCurrent ? colors.primary : pending ? colors.pending : colors.surface;
         const ink = isCurrent ? 'onPrimary' : pending ? 'onPending' : 'onSurface';
         return (
-          <View key={number} style={[styles.place, { width: `${100 / columns}%` }]}>
+          <Box key={number} style={[styles.place, { width: `${100 / columns}%` }]}>
             <Tap
               aria-label={label}
               onPress={() => onPress(number)}
@@ -41,10 +41,10 @@ export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElemen
                 {note ?? ' '}
               </Text>
             </Tap>
-          </View>
+          </Box>
         );
       })}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { type Action, Button, IconButton, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { type Action, Box, Button, IconButton, Text } from '@/components/common';
 import { useTone } from '@/components/common/tones';
 import { radius, space, touchSize } from '@/theme';
 
@@ -16,7 +16,7 @@ interface Props {
 export function NoticeBar({ message, tone, action, onDismiss }: Props): ReactElement {
   const { ground, ink } = useTone(tone);
   return (
-    <View style={[styles.bar, ground]}>
+    <Box style={[styles.bar, ground]}>
       <Text
         role={tone === 'error' ? 'alert' : 'status'}
         aria-live="polite"
@@ -28,7 +28,7 @@ export function NoticeBar({ message, tone, action, onDismiss }: Props): ReactEle
       </Text>
       {action && <Button variant="outlined" {...action} style={styles.action} />}
       {onDismiss && <IconButton icon={mdiClose} size={20} color={ink} label="Dismiss" onPress={onDismiss} />}
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement, Ref } from 'react';
-import { StyleSheet, type TextInput, View } from 'react-native';
-import { Card, Text, TextField } from '@/components/common';
+import { StyleSheet, type TextInput } from 'react-native';
+import { Box, Card, Text, TextField } from '@/components/common';
 import { parOn } from '@/golf/handicap';
 import { sum } from '@/golf/numbers';
 import type { CardLine } from '@/presenters/scorecard/lines';
@@ -47,9 +47,9 @@ export function PaperLine({
       {text !== '' && (
         <>
           {nines.map((nine) => (
-            <View key={nine[0]} style={styles.nine}>
+            <Box key={nine[0]} style={styles.nine}>
               {nine.map((hole) => (
-                <View key={hole} style={styles.hole}>
+                <Box key={hole} style={styles.hole}>
                   <Text variant="caption" allowFontScaling={false}>
                     {hole}
                   </Text>
@@ -59,12 +59,12 @@ export function PaperLine({
                     size={24}
                     provisional={!typedOn(hole)}
                   />
-                </View>
+                </Box>
               ))}
               <Text variant="label" centred tabular allowFontScaling={false} style={styles.sum}>
                 {sum(nine.map(shownOn))}
               </Text>
-            </View>
+            </Box>
           ))}
           <Text variant="label" style={styles.total}>{`Total ${sum(holes.map(shownOn))}`}</Text>
         </>

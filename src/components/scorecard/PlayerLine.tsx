@@ -1,7 +1,7 @@
 import { mdiMinus, mdiPlus } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Icon, Tap, Text } from '@/components/common';
 import { strokesLine } from '@/presenters/scorecard/standing';
 import { radius, space, useAppTheme } from '@/theme';
 import { STEPPER_SIZE } from './holeLayout';
@@ -45,11 +45,11 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
   const { playerKey, name, height, editable } = score;
   const { colors } = useAppTheme();
   const stepper = (step: 1 | -1): ReactElement =>
-    editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <View style={styles.stepper} />;
+    editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <Box style={styles.stepper} />;
   return (
     <Card flush aria-label={name} style={[styles.line, narrow && styles.wide, { height }]}>
-      <View style={styles.player}>
-        <View style={styles.naming}>
+      <Box style={styles.player}>
+        <Box style={styles.naming}>
           <Text variant="title" {...oneLine} style={styles.name}>
             {shownName}
           </Text>
@@ -63,7 +63,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
               {earnings}
             </Text>
           )}
-        </View>
+        </Box>
         <Text variant="detail" {...oneLine} adjustsFontSizeToFit style={styles.small}>
           {totals}
         </Text>
@@ -75,7 +75,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
         <Text variant="label" color="primary" {...oneLine} style={styles.small}>
           {`${'●'.repeat(Math.max(0, received))} ${strokesLine(received)}`.trim()}
         </Text>
-      </View>
+      </Box>
       {stepper(-1)}
       <ScoreButton {...score} />
       {stepper(1)}

@@ -1,7 +1,7 @@
 import { mdiCloudUploadOutline } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Tap, Text } from '@/components/common';
 import { scoreName } from '@/golf/notation';
 import type { CellState } from '@/presenters/scorecard/cellStates';
 import type { LineCell } from '@/presenters/scorecard/lines';
@@ -24,9 +24,9 @@ export interface ScoreButtonProps extends Omit<LineCell, 'received'> {
 const PendingMark = memo(function PendingMark({ shown }: { shown: boolean }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View style={[styles.pending, { backgroundColor: colors.pending }, !shown && styles.hidden]}>
+    <Box style={[styles.pending, { backgroundColor: colors.pending }, !shown && styles.hidden]}>
       <Icon path={mdiCloudUploadOutline} size={13} color="onPending" />
-    </View>
+    </Box>
   );
 });
 

@@ -1,7 +1,6 @@
 import { mdiCloseThick } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { View } from 'react-native';
-import { Icon, Text } from '@/components/common';
+import { Box, Icon, Text } from '@/components/common';
 import type { Mark } from '@/golf/formats/format';
 import { radius, sharedStyle, useAppTheme } from '@/theme';
 
@@ -56,15 +55,15 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
   );
   if (Math.abs(toPar) < 2 && !pickedUp) return number;
   return (
-    <View>
+    <Box>
       {number}
       {pickedUp ? (
-        <View style={sharedStyle({ position: 'absolute', top: line, left: line })}>
+        <Box style={sharedStyle({ position: 'absolute', top: line, left: line })}>
           <Icon path={mdiCloseThick} size={size / 3} color="onSurface" />
-        </View>
+        </Box>
       ) : (
-        <View style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
+        <Box style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
       )}
-    </View>
+    </Box>
   );
 });

@@ -1,7 +1,7 @@
 import { mdiMedalOutline } from '@mdi/js';
 import { memo, type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { atStake, type OnHole } from '@/golf/atStake';
 import type { Scoring } from '@/hooks/useScoring';
@@ -23,7 +23,7 @@ const Line = memo(function Line(
     .flatMap(({ holders }) => holders)
     .filter((holder) => props.foursome.playerRefs.includes(holder));
   return (
-    <View style={[styles.line, { minHeight: height }]}>
+    <Box style={[styles.line, { minHeight: height }]}>
       <Text
         {...confined}
         variant="label"
@@ -44,7 +44,7 @@ const Line = memo(function Line(
           style={{ height }}
         />
       )}
-    </View>
+    </Box>
   );
 });
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Sheet } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Sheet } from '@/components/common';
 import { netDoubleBogey } from '@/golf/handicap';
 import { scoreName } from '@/golf/notation';
 import { oneTo } from '@/golf/numbers';
@@ -54,9 +54,9 @@ export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | nul
   return (
     // The log is above the keys, so that a new line in it moves none of them.
     <Sheet title={`${ball.name}, hole ${hole}`} subtitle={subtitle} onClose={onClose}>
-      <View>
+      <Box>
         <CellLog scoring={scoring} cell={cell} limit={hasKeys ? 3 : undefined} />
-      </View>
+      </Box>
       {ball.out && card.access === 'score' && <OutRows scoring={scoring} players={ball.players} />}
       {hasKeys && (
         <>
@@ -66,7 +66,7 @@ export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | nul
             current={mark === 'holed' ? strokes : null}
             onPress={(number) => record({ strokes: number })}
           />
-          <View style={styles.others}>
+          <Box style={styles.others}>
             <Button
               variant="outlined"
               label="Clear"
@@ -80,7 +80,7 @@ export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | nul
               onPress={() => record({ strokes: worst, pickedUp: true })}
               style={styles.other}
             />
-          </View>
+          </Box>
         </>
       )}
     </Sheet>

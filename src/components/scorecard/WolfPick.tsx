@@ -1,7 +1,7 @@
 import { mdiPaw } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { startOfPlay } from '@/contract/startOfPlay';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
@@ -23,21 +23,21 @@ export function WolfPick({ scoring, hole, height }: Props): ReactElement {
   const startHole =
     access === 'score' ? startOfPlay(data.round, foursome, entries, hole) : foursome.startHole;
   const turn = wolfTurnsOf(data.round, scores, { ...foursome, startHole }).get(hole);
-  if (!turn) return <View style={{ height }} />;
+  if (!turn) return <Box style={{ height }} />;
   const cell = { foursomeId: foursome.id, hole };
   return (
-    <View role="radiogroup" aria-label={`${turn.wolf.name} is the Wolf`} style={[styles.strip, { height }]}>
-      <View style={styles.turn}>
+    <Box role="radiogroup" aria-label={`${turn.wolf.name} is the Wolf`} style={[styles.strip, { height }]}>
+      <Box style={styles.turn}>
         <Text variant="label" numberOfLines={1} {...confined}>
           {turn.wolf.name}
         </Text>
-        <View style={styles.role}>
+        <Box style={styles.role}>
           <Icon path={mdiPaw} size={14} color="fairway" />
           <Text variant="caption" {...confined}>
             is Wolf
           </Text>
-        </View>
-      </View>
+        </Box>
+      </Box>
       {[...turn.others, null].map((partner) => (
         <NameKey
           key={partner?.playerKey ?? 'alone'}
@@ -51,7 +51,7 @@ export function WolfPick({ scoring, hole, height }: Props): ReactElement {
           onPress={() => acts.record({ ...cell, partnerKey: partner?.playerKey ?? null })}
         />
       ))}
-    </View>
+    </Box>
   );
 }
 

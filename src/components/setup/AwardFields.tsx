@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Cluster, TextField } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Cluster, TextField } from '@/components/common';
 import { Chip } from '@/components/common/Chips';
 import { Field } from '@/components/common/Field';
 import type { Award } from '@/golf/types';
@@ -26,7 +26,7 @@ export function AwardFields({ award, holes, countsPoints, problemWith, onChange 
   const toggle = (hole: number) =>
     onChange({ holes: holes.filter((each) => award.holes.includes(each) !== (each === hole)) });
   return (
-    <View style={styles.fields}>
+    <Box style={styles.fields}>
       <TextField
         label="Award’s name"
         value={award.name}
@@ -64,7 +64,7 @@ export function AwardFields({ award, holes, countsPoints, problemWith, onChange 
           onChange={(points) => onChange({ points })}
         />
       )}
-    </View>
+    </Box>
   );
 }
 

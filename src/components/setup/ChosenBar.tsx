@@ -1,7 +1,7 @@
 import { mdiClose } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, IconButton, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Card, IconButton, Text } from '@/components/common';
 import { space } from '@/theme';
 
 interface Props {
@@ -18,14 +18,14 @@ interface Props {
 export function ChosenBar({ name, offersTees, onIndex, onTakeOut, onClose }: Props): ReactElement {
   return (
     <Card feature aria-label={`${name} is chosen`} style={styles.bar}>
-      <View role="status" style={styles.words}>
+      <Box role="status" style={styles.words}>
         <Text variant="label" color="onFeature" numberOfLines={1}>
           {name}
         </Text>
         <Text variant="caption" color="onFeatureVariant">
           Tap a new place
         </Text>
-      </View>
+      </Box>
       <Button
         variant="onFeature"
         label={offersTees ? 'Index\nor tees' : 'Index'}

@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Text, toast } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Text, toast } from '@/components/common';
 import { personKey } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
@@ -54,7 +54,7 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
 
   return (
     <>
-      <View style={styles.tools}>
+      <Box style={styles.tools}>
         {isUneven(plan) ? (
           <Button
             variant="tonal"
@@ -79,7 +79,7 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
             />
           </>
         )}
-      </View>
+      </Box>
       {isChoosing && <RotationSheet draft={draft} onChoose={drawBy} onClose={() => setIsChoosing(false)} />}
     </>
   );

@@ -7,7 +7,7 @@ import {
   type RefObject,
 } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { scrolling } from '@/components/common';
+import { Box, scrolling } from '@/components/common';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { useView } from '@/hooks/session';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
@@ -102,7 +102,7 @@ export function FoursomeBoard({
   }
 
   return (
-    <View style={styles.board}>
+    <Box style={styles.board}>
       <ScrollView
         {...scrolling}
         ref={listRef}
@@ -117,8 +117,8 @@ export function FoursomeBoard({
         >
           {children}
         </View>
-        <View style={{ height: cards.length * rowHeight }}>{[...cards.keys()].map(drawFoursome)}</View>
-        <View style={styles.footer}>
+        <Box style={{ height: cards.length * rowHeight }}>{[...cards.keys()].map(drawFoursome)}</Box>
+        <Box style={styles.footer}>
           {moving && (
             <FreePlace
               label="Start a new foursome"
@@ -126,7 +126,7 @@ export function FoursomeBoard({
               onPress={() => onPressPlace({ foursome: cards.length, position: 0 })}
             />
           )}
-        </View>
+        </Box>
       </ScrollView>
       {chosen && (
         <ChosenBar
@@ -157,7 +157,7 @@ export function FoursomeBoard({
           <TileFace {...lifted} />
         </Floating>
       )}
-    </View>
+    </Box>
   );
 }
 

@@ -1,7 +1,7 @@
 import { mdiChevronDown } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, Icon, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, Icon, Tap, Text } from '@/components/common';
 import type { Place } from '@/presenters/setup/foursomes';
 import { board, cardHeight, rowHeight } from './boardLayout';
 import { FreePlace } from './FreePlace';
@@ -50,7 +50,7 @@ function Foursome(props: Props): ReactElement {
       return <PlayerTile key={position} {...where} {...tiles[position]} {...rest} />;
     }
     return (
-      <View key={position} style={tileStyles.place}>
+      <Box key={position} style={tileStyles.place}>
         {props.inviting && position === tiles.length && (
           <FreePlace
             label="Move here"
@@ -59,13 +59,13 @@ function Foursome(props: Props): ReactElement {
             onPress={() => onPressPlace(where)}
           />
         )}
-      </View>
+      </Box>
     );
   }
 
   return (
     <Card aria-label={title} style={[styles.card, { top: nth * rowHeight }]}>
-      <View style={styles.title}>
+      <Box style={styles.title}>
         <Text variant="strong" numberOfLines={1} maxFontSizeMultiplier={1.2} style={styles.name}>
           {title}
         </Text>
@@ -79,11 +79,11 @@ function Foursome(props: Props): ReactElement {
           </Text>
           <Icon path={mdiChevronDown} size={18} color="faint" />
         </Tap>
-      </View>
+      </Box>
       {ROWS.map((row) => (
-        <View key={row[0]} style={styles.row}>
+        <Box key={row[0]} style={styles.row}>
           {row.map(place)}
-        </View>
+        </Box>
       ))}
     </Card>
   );

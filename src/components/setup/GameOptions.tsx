@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Card, ToggleRow } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Card, ToggleRow } from '@/components/common';
 import { formats, type GameChoice } from '@/golf/formats';
 import type { GameOptions as Chosen } from '@/golf/formats/format';
 import type { Option } from '@/golf/formats/options';
@@ -35,7 +35,7 @@ function PointsOption({ option: { label, suggested }, value, onChange }: PointsP
         onChange={(on) => onChange(on ? suggested : undefined)}
       />
       {value !== undefined && (
-        <View style={styles.parts}>
+        <Box style={styles.parts}>
           {typeof value === 'number'
             ? field('Points', value, onChange)
             : Object.entries(value!).map(([part, points]) =>
@@ -43,7 +43,7 @@ function PointsOption({ option: { label, suggested }, value, onChange }: PointsP
                   onChange({ ...value, [part]: typed }),
                 ),
               )}
-        </View>
+        </Box>
       )}
     </Card>
   );

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chips, MoreOptions, Notice } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Chips, MoreOptions, Notice } from '@/components/common';
 import { formats, rulesOf } from '@/golf/formats';
 import type { HouseRules } from '@/golf/types';
 import type { GameTerms } from '@/presenters/setup/games';
@@ -60,10 +60,10 @@ export function GameSettings({ plan, game, path = '', onGame, onChange }: Props)
   return (
     <>
       {rules.usesHouseRules && (
-        <View style={styles.house}>
+        <Box style={styles.house}>
           {housePoints('holeWinPts', 'Points for a hole won')}
           {housePoints('birdiePts', 'Points for a net birdie')}
-        </View>
+        </Box>
       )}
       <NumberField label="Handicap percentage" error={problems[`${path}allowancePct`]} {...allowance} />
       <Chips

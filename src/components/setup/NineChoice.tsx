@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Chips } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Chips } from '@/components/common';
 import { NINE_NAMES } from '@/golf/nines';
 import { NINES } from '@/golf/types';
 import { space } from '@/theme';
@@ -16,14 +16,14 @@ const options = [
 export function NineChoice({ plan: { draft, card }, onChange }: FormProps): ReactElement | null {
   if (card?.holes !== WHOLE) return null;
   return (
-    <View style={styles.nines}>
+    <Box style={styles.nines}>
       <Chips
         label="Holes"
         options={options}
         value={draft.nine ?? WHOLE}
         onChange={(value) => onChange({ nine: value === WHOLE ? null : value })}
       />
-    </View>
+    </Box>
   );
 }
 

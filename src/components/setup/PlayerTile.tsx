@@ -1,7 +1,7 @@
 import { mdiDragVertical } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Icon, Tap, Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Icon, Tap, Text } from '@/components/common';
 import type { Place } from '@/presenters/setup/foursomes';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { board, lifting } from './boardLayout';
@@ -34,7 +34,7 @@ export function TileFace({ name, detail, mark }: TileWording): ReactElement {
           {mark.short}
         </Text>
       )}
-      <View style={tileStyles.name}>
+      <Box style={tileStyles.name}>
         <Text
           {...confined}
           variant={name.length > LONG_NAME ? 'label' : 'strong'}
@@ -46,7 +46,7 @@ export function TileFace({ name, detail, mark }: TileWording): ReactElement {
         <Text {...confined} variant="caption" numberOfLines={1} style={tileStyles.detailLine}>
           {detail}
         </Text>
-      </View>
+      </Box>
     </>
   );
 }
@@ -70,7 +70,7 @@ export const PlayerTile = memo(function PlayerTile(props: Props) {
         ]}
       >
         <TileFace {...wording} />
-        <View style={[tileStyles.grip, gripStyle]} />
+        <Box style={[tileStyles.grip, gripStyle]} />
       </Tap>
     </Liftable>
   );

@@ -1,8 +1,8 @@
 import { mdiAccountPlus, mdiLockOutline } from '@mdi/js';
 import { memo, useMemo, useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { IndexField } from '@/components/account/IndexField';
-import { Button, CardList, Icon, Sheet, Text, TextField, ToggleRow } from '@/components/common';
+import { Box, Button, CardList, Icon, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { foldText, matchesSearch } from '@/golf/names';
 import { readPlayerList } from '@/golf/paste';
@@ -126,7 +126,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
             autoComplete="off"
           />
           {isNewName && (
-            <View style={styles.newcomer}>
+            <Box style={styles.newcomer}>
               <IndexField
                 {...entering}
                 hideLabel
@@ -137,7 +137,7 @@ export function PlayersSheet({ plan, recent, onChange, onClose, onList }: Props)
                 style={styles.index}
               />
               <Button variant="tonal" icon={mdiAccountPlus} label="Add" onPress={add} />
-            </View>
+            </Box>
           )}
         </>
       }

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, Notice, Row } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Card, Notice, Row } from '@/components/common';
 import { LIMITS } from '@/contract/limits';
 import type { Round } from '@/contract/records';
 import { formats } from '@/golf/formats';
@@ -40,10 +40,10 @@ export function SideGameOffers({ plan, recent, onAdd }: Props): ReactElement {
           title={formats[format].name}
           subtitle={formats[format].summary}
           control={
-            <View style={styles.buttons}>
+            <Box style={styles.buttons}>
               {adding('Net', net)}
               {adding('Gross', gross)}
-            </View>
+            </Box>
           }
         />
       ))}

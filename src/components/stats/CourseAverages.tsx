@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { Button, Card, Heading, Text } from '@/components/common';
+import { Box, Button, Card, Heading, Text } from '@/components/common';
 import type { PlayerStats } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import { confined, space, useAppTheme, type ColorName } from '@/theme';
@@ -14,19 +14,19 @@ function Bar(props: { label: string; value: number; scale: number; color: ColorN
   const { colors } = useAppTheme();
   const width = `${(100 * Math.max(0, value)) / scale}%`;
   return (
-    <View style={styles.bar}>
+    <Box style={styles.bar}>
       <Text {...confined} variant="detail" style={styles.label}>
         {label}
       </Text>
-      <View style={styles.track}>
+      <Box style={styles.track}>
         <Svg aria-hidden width="100%" height={BAR_HEIGHT}>
           <Rect width={width} height={BAR_HEIGHT} rx={BAR_HEIGHT / 2} fill={colors[color]} />
         </Svg>
-      </View>
+      </Box>
       <Text variant="label" tabular style={styles.value}>
         {value.toFixed(1)}
       </Text>
-    </View>
+    </Box>
   );
 }
 

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Text } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Text } from '@/components/common';
 import { formatPoints } from '@/golf/notation';
 import type { TripData } from '@/presenters/trip/tripData';
 import { cupHeadline, cupNotes } from '@/presenters/trip/wording';
@@ -9,20 +9,16 @@ import { confined, radius, space, useAppTheme } from '@/theme';
 export function CupBoard({ data }: { data: TripData }): ReactElement {
   const { colors } = useAppTheme();
   return (
-    <View role="group" aria-label="Cup" style={[styles.board, { backgroundColor: colors.feature }]}>
+    <Box role="group" aria-label="Cup" style={[styles.board, { backgroundColor: colors.feature }]}>
       <Text variant="title" color="onFeature" role="heading" aria-level={2} centred>
         {cupHeadline(data)}
       </Text>
-      <View style={styles.teams}>
+      <Box style={styles.teams}>
         {data.board.teams.map((team) => {
           const hasWon = team.needed === 0;
           const ink = hasWon ? 'onWinner' : 'onFeature';
           return (
-            <View
-              key={team.id}
-              accessible
-              style={[styles.team, hasWon && { backgroundColor: colors.winner }]}
-            >
+            <Box key={team.id} accessible style={[styles.team, hasWon && { backgroundColor: colors.winner }]}>
               <Text {...confined} variant="display" color={ink} centred>
                 {formatPoints(team.points)}
               </Text>
@@ -34,11 +30,11 @@ export function CupBoard({ data }: { data: TripData }): ReactElement {
                   {note}
                 </Text>
               ))}
-            </View>
+            </Box>
           );
         })}
-      </View>
-    </View>
+      </Box>
+    </Box>
   );
 }
 

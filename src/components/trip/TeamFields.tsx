@@ -1,7 +1,7 @@
 import { mdiAccountMultiple, mdiScaleBalance } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { Button, Card, CardList, Cluster, Row, Sheet, TextField } from '@/components/common';
+import { StyleSheet } from 'react-native';
+import { Box, Button, Card, CardList, Cluster, Row, Sheet, TextField } from '@/components/common';
 import { LabelledChips } from '@/components/setup/LabelledChips';
 import { teamIdOf } from '@/contract/trips';
 import { formatIndex } from '@/golf/notation';
@@ -70,14 +70,14 @@ export function TeamFields({ teams, players, problems, onChange }: Props): React
         <Sheet title="Pick the teams" subtitle={sizes} scroll={false} onClose={done.onPress} action={done}>
           <CardList items={players} keyOf={({ playerKey }) => playerKey} header={tools}>
             {(player) => (
-              <View style={styles.pick}>
+              <Box style={styles.pick}>
                 <LabelledChips
                   label={[player.name, formatIndex(player.indexUsed)].filter(Boolean).join(' · ')}
                   choices={[...choices, NEITHER]}
                   value={teamOf(player)}
                   onChange={(teamId) => onChange(withPick(teams, player.playerKey, teamId))}
                 />
-              </View>
+              </Box>
             )}
           </CardList>
         </Sheet>
