@@ -49,7 +49,10 @@ export function administeredRound(
 function matesOf(round: Round, profileId: string): Set<string> {
   const ownKey = linkedFoursomeId(round, profileId) ?? ownRef(round, profileId)?.playerKey ?? profileId;
   const present = round.foursomes.map((foursome) => [...keysIn(round, foursome), foursome.id]);
-  return new Set([...present, ...round.pastFoursomes].filter((keys) => keys.includes(ownKey)).flat());
+  const left = (round.leavers ?? []).map(({ order, foursomeId }) => [...order, foursomeId]);
+  return new Set(
+    [...present, ...round.pastFoursomes, ...left].filter((keys) => keys.includes(ownKey)).flat(),
+  );
 }
 
 /** The players and balls that a user scores. Former mates count: a phone with no signal cannot know of a move. */
