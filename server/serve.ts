@@ -8,20 +8,26 @@ import { startUpkeep } from './upkeep';
 
 const GRACE_MS = 5000;
 
-function addressLines({ address, family, port }: AddressInfo): string[] {
-  const everywhere = address === '0.0.0.0' || address === '::';
-  const host = everywhere ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address;
-  const ready = `Golf Tournament Tracker is ready at http://${host}:${port}`;
+const isEverywhere = (address: string): boolean => address === '0.0.0.0' || address === '::';
+
+function localOrigin({ address, family, port }: AddressInfo): string {
+  const host = isEverywhere(address) ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address;
+  return `http://${host}:${port}`;
+}
+
+function addressLines(bound: AddressInfo): string[] {
+  const { address, port } = bound;
+  const ready = `Golf Tournament Tracker is ready at ${localOrigin(bound)}`;
   if (address.startsWith('127.') || address === '::1') {
     return [ready, 'Only this computer can reach it. To open it to phones, start it with HOST=0.0.0.0.'];
   }
-  const networks = everywhere ? Object.values(networkInterfaces()).flatMap((each) => each ?? []) : [];
+  const networks = isEverywhere(address) ? Object.values(networkInterfaces()).flatMap((each) => each ?? []) : [];
   const reachable = networks.filter((network) => network.family === 'IPv4' && !network.internal);
   return [ready, ...reachable.map((network) => `Phones on this network: http://${network.address}:${port}`)];
 }
 
-/** Listens until SIGINT or SIGTERM, then finishes the calls under way and closes the database. */
-export async function serve(settings: Settings): Promise<void> {
+/** Listens until SIGINT or SIGTERM, then finishes the calls under way and closes the database. Gives its address. */
+export async function serve(settings: Settings): Promise<string> {
   const { host, port } = settings;
   const webDir = settings.webDir && existsSync(settings.webDir) ? settings.webDir : undefined;
   const db = await openWithBackup(settings);
@@ -40,6 +46,8 @@ export async function serve(settings: Settings): Promise<void> {
     throw new Error(`Cannot listen on ${host}, port ${port}: ${reason}`, { cause });
   });
   process.on('SIGINT', stop).on('SIGTERM', stop);
-  console.log(addressLines(app.server.address() as AddressInfo).join('\n'));
+  const bound = app.server.address() as AddressInfo;
+  console.log(addressLines(bound).join('\n'));
   if (!webDir) console.log(`There is no web app in ${settings.webDir}, so only the API is served.`);
+  return localOrigin(bound);
 }

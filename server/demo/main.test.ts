@@ -4,7 +4,7 @@ import { mkdtempSync, readdirSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 
-test('the demo says how to sign in, touches no real database, and leaves nothing behind', async () => {
+test('the demo says how to open each part, touches no real database, and leaves nothing behind', async () => {
   const folder = mkdtempSync(join(tmpdir(), 'golf-real-'));
   const real = { DATA_DIR: join(folder, 'data'), DATABASE_URL: `postgres:///real?host=${folder}` };
   const demo = spawn(process.execPath, ['--import', 'tsx', 'server/demo/main.ts'], {
@@ -15,13 +15,14 @@ test('the demo says how to sign in, touches no real database, and leaves nothing
   const written = () => readdirSync(folder).filter((name) => !name.startsWith('tsx'));
   try {
     let printed = '';
-    for await (const [chunk] of on(demo.stdout, 'data')) if ((printed += chunk).includes('Password')) break;
-    const [, url, email, password] = /(http:\S+).*E-mail +(\S+).*Password +(\S+)/s.exec(printed);
-    const reply = await fetch(`${url}/auth/login`, {
-      method: 'POST',
-      body: JSON.stringify({ email, password }),
-    });
-    expect(reply.status).toBe(200);
+    for await (const [chunk] of on(demo.stdout, 'data')) if ((printed += chunk).includes('password is')) break;
+    const found = (pattern) => [...printed.matchAll(pattern)].map((match) => match[1]);
+    const [[url], [password]] = [found(/Open +(http:\/\/[^/]+)/g), found(/password is (\S+)/g)];
+    const replies = await Promise.all([
+      ...found(/(\S+@\S+)/g).map((email) => fetch(`${url}/auth/login`, { method: 'POST', body: JSON.stringify({ email, password }) })),
+      ...found(/#(\S+)/g).map((token) => fetch(`${url}/sync`, { headers: { authorization: `Bearer ${token}` } })),
+    ]);
+    expect(replies.map(({ status }) => status)).toEqual(Array(7).fill(200));
     expect(written()).toEqual([expect.stringMatching(/^golf-demo-/)]);
   } finally {
     demo.kill('SIGINT');

@@ -1,13 +1,13 @@
 import { groupSeason } from '@/contract/season';
 import { playersOf } from '@/contract/players';
 import { startTestServer } from '../testing/server';
-import { DEMO_PASSWORD } from './league';
 import { seedDemo } from './seed';
+import { DEMO_PASSWORD } from './Stage';
 
-test.each(['2027-01-04T12:00:00Z', '2027-08-21T03:00:00Z'])('the demo league is whole on %s', async (day) => {
+test.each(['2027-01-04T12:00:00Z', '2027-08-21T03:00:00Z'])('the demo is whole on %s', async (day) => {
   const today = Date.parse(day);
   const server = await startTestServer({ now: () => today });
-  const demo = await seedDemo(server.db, today);
+  const { league: demo, trip, outing } = await seedDemo(server.db, today);
   const signIn = { email: demo.players[0].email, password: DEMO_PASSWORD };
   const admin = server.client((await server.client().send('/auth/login', signIn)).token);
   const { rounds } = await admin.read('/rounds');
@@ -32,5 +32,12 @@ test.each(['2027-01-04T12:00:00Z', '2027-08-21T03:00:00Z'])('the demo league is 
     precipProb: 0.3,
     symbol: 'cloud',
   });
+
+  const watch = ({ watchPath }, url) => server.client(watchPath.split('#')[1]).read(`${url}/leaderboard`);
+  const { teams } = await watch(trip, `/trips/${trip.id}`);
+  expect(teams[0].projected + teams[1].projected).toBe(8);
+  for (const { needed } of teams) expect(needed).toBeGreaterThan(0);
+  const { rows } = await watch(outing, `/rounds/${outing.roundId}`);
+  expect(rows.filter(({ thru }) => thru >= 8)).toHaveLength(72);
   await server.close();
 });

@@ -21,9 +21,11 @@ const linkSchema = v.object({ foursomeId: v.nullish(uuid) });
  * The token is in the fragment, which a browser sends to nobody. The path only tells links apart, since a browser
  * does not load a page again for another fragment.
  */
+export const linkPath = (link: LinkRow): string =>
+  `/${link.foursome_id ? 'score' : 'watch'}/${link.token_hash.slice(0, 6)}#${link.token}`;
+
 export function linkReply(context: Context, request: FastifyRequest, link: LinkRow): object {
-  const path = `${link.foursome_id ? 'score' : 'watch'}/${link.token_hash.slice(0, 6)}`;
-  return { url: `${publicOrigin(context, request)}/${path}#${link.token}`, token: link.token };
+  return { url: publicOrigin(context, request) + linkPath(link), token: link.token };
 }
 
 async function asRoundAdmin<T>(
