@@ -61,6 +61,11 @@ test('a three-round cup is set up with no signal, drawn team against team, follo
     'Eagles in the lead1½EaglesNeeds about 2 to win½BlueNeeds about 3 to win',
   );
 
+  await press('Watch link');
+  const watcher = await phone(undefined, await shown(page, /\/watch\//).innerText());
+  await expect(cup(watcher)).toContainText('1½Eagles');
+  await press('Close');
+
   const taps = await countTaps(page);
   await press('Add next round', 'Create', 'Confirm all');
   expect(await taps()).toBe(3);
@@ -73,7 +78,7 @@ test('a three-round cup is set up with no signal, drawn team against team, follo
 
   await press('Add next round', /% handicap/);
   await radio(page, /^Singles/).click();
-  await press('Done', /^Ana, /, /^Ben, /);
+  await press('Done', /^You, /, /^Ben, /);
   await expect(shown(page, /not one team against the other/)).toBeVisible();
   await press('Draw the teams', 'Create', 'Confirm all', 'Back');
   await play(
@@ -85,7 +90,7 @@ test('a three-round cup is set up with no signal, drawn team against team, follo
     10,
   );
   const player = await phone(ben, new URL(page.url()).pathname);
-  for (const each of [page, player]) {
+  for (const each of [page, player, watcher]) {
     await expect(cup(each)).toHaveText(
       'Eagles in the lead3½EaglesProjected 4½Needs 1 to win2½BlueProjected 3½Needs 2 to win',
     );
@@ -109,6 +114,11 @@ test('a three-round cup is set up with no signal, drawn team against team, follo
     ]);
   await tab(page, 'Rounds').click();
   await expect(shown(page, 'Round 2: Eagles 0, Blue 2')).toBeVisible();
+
+  await tab(watcher, 'Rounds').click();
+  await button(watcher, /^Algarve Round 3/).click();
+  await button(watcher, /^Algarve Trip/).click();
+  await expect(shown(watcher, 'Round 3: Eagles 3, Blue 1')).toBeVisible();
 
   await press('Home', 'New tournament');
   await expect(shown(page, 'Filled in from Saturday League 12')).toBeVisible();

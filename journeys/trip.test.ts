@@ -31,7 +31,12 @@ test('two admins with no signal each add a round to a trip, which keeps both, is
 
   for (const name of ['Share', 'Share text']) await hers.press(name);
   await eventually(() => expect(JSON.stringify(hers.device.shared)).toContain('1. Cal: 37'));
-  for (const name of ['Close', 'Edit trip', 'Delete trip', 'Delete']) await hers.press(name);
+  for (const name of ['Close', 'Watch link']) await hers.press(name);
+  await hers.see(/\/watch\//);
+  const watcher = await phone();
+  await watcher.open(hers.words(/\/watch\//)[0]);
+  await watcher.see(/^1, Cal, .* Points 37/);
+  for (const name of ['Withdraw this link', 'Withdraw', 'Edit trip', 'Delete trip', 'Delete']) await hers.press(name);
   await phones[1].see('This trip is not here');
   expect((await ana.get('/rounds')).rounds).toHaveLength(3);
 });

@@ -4,6 +4,7 @@ import { Button, Card, Heading, Page, Row, Text } from '@/components/common';
 import { OpenInApp } from '@/components/invite/OpenInApp';
 import { summaryText } from '@/components/round/wording';
 import { SyncBadge } from '@/components/sync/SyncBadge';
+import { TripRows } from '@/components/trip/TripRows';
 import { listNames } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
@@ -45,6 +46,7 @@ export function LinkHomeScreen({ navigation }: ScreenProps<'Home'>): ReactElemen
   const rounds = Object.values(useView((view) => view.rounds)).sort((a, b) =>
     a.teeTime.localeCompare(b.teeTime),
   );
+  const group = useView(({ groups }) => Object.values(groups)[0]);
   const isAllSent = useLocal(({ queue }) => queue.length === 0);
   return (
     <Page
@@ -56,6 +58,7 @@ export function LinkHomeScreen({ navigation }: ScreenProps<'Home'>): ReactElemen
         foursomeId ? { label: 'Score', onPress: () => navigation.navigate('Score', { id }) } : undefined
       }
     >
+      <TripRows group={group} />
       {rounds.map((round) => (
         <Fragment key={round.id}>
           <Heading title={round.name} />

@@ -17,6 +17,7 @@ const SCREENS = {
   Leaderboard: 'Leaderboard',
   Clubhouse: 'Clubhouse',
   Recap: 'Recap',
+  Trip: 'Trip',
   Sync: 'Sync',
 } as const;
 
@@ -26,7 +27,7 @@ function LinkScreens(): ReactElement {
   const { store } = useSession();
   const link = useHeldLink()!;
   const [routes] = useState(() => [
-    linkLanding(link, Object.values(store.view.rounds), Dimensions.get('window')),
+    linkLanding(link, store.view, Dimensions.get('window')),
   ]);
   return (
     <NavigationIndependentTree>

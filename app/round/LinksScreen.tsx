@@ -1,10 +1,9 @@
-import { mdiEyeOutline, mdiLinkOff, mdiQrcode, mdiTelevision } from '@mdi/js';
+import { mdiEyeOutline, mdiQrcode, mdiTelevision } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import {
   Button,
   Card,
   CardList,
-  confirm,
   Heading,
   Notice,
   Page,
@@ -14,43 +13,15 @@ import {
 } from '@/components/common';
 import { type LinkOffer, LinkSheet } from '@/components/links/LinkSheet';
 import { PrintRows } from '@/components/links/PrintRows';
+import { WithdrawLinks } from '@/components/links/WithdrawLinks';
 import { RoundGate } from '@/components/round/RoundGate';
 import { confirmationBlock, listNames, unconfirmedPlayers } from '@/contract/players';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
-import { useAttempt } from '@/hooks/useAttempt';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { startText } from '@/presenters/setup/teeSheet';
 import { roundLinks } from '@/services/invite/roundLinks';
 import type { RoundData } from '@/services/store/roundData';
-
-function Withdraw({ roundId }: { roundId: string }): ReactElement {
-  const { api } = useSession();
-  const { run, busy, problem } = useAttempt();
-  async function withdraw(): Promise<void> {
-    const agreed = await confirm({
-      title: 'Withdraw all links?',
-      message:
-        'Every link and printed code for this round stops working. Unsent scores stay on their phones, and go out when the new link is opened there.',
-      confirmLabel: 'Withdraw',
-      danger: true,
-    });
-    if (agreed && (await run(() => api.post(`/rounds/${roundId}/links/withdraw`))))
-      toast('Links withdrawn. Those shown here are new.');
-  }
-  return (
-    <>
-      {problem && <Notice tone="error" message={problem} />}
-      <Button
-        variant="text"
-        icon={mdiLinkOff}
-        label="Withdraw all links"
-        busy={busy}
-        onPress={() => void withdraw()}
-      />
-    </>
-  );
-}
 
 function Links({ data }: { data: RoundData }): ReactElement {
   const { round, isAdmin } = data;
@@ -141,7 +112,7 @@ function Links({ data }: { data: RoundData }): ReactElement {
         items={isAdmin ? numbers : []}
         keyOf={(nth) => foursomes[nth].id}
         header={header}
-        footer={isAdmin && <Withdraw roundId={id} />}
+        footer={isAdmin && <WithdrawLinks of={`/rounds/${id}`} label="Withdraw all links" message="Every link and printed code for this round stops working. Unsent scores stay on their phones, and go out when the new link is opened there." onDone={() => toast('Links withdrawn. Those shown here are new.')} />}
       >
         {(nth) => (
           <Row

@@ -1,4 +1,4 @@
-import { mdiPencilOutline, mdiPlus, mdiShareVariant } from '@mdi/js';
+import { mdiEyeOutline, mdiPencilOutline, mdiPlus, mdiShareVariant } from '@mdi/js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { Button, Cluster, Message, Notice, Page, Tabs } from '@/components/common';
@@ -6,6 +6,7 @@ import { ShareResults } from '@/components/results/ShareResults';
 import { TablePicture } from '@/components/results/TablePicture';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TripGate } from '@/components/trip/TripGate';
+import { TripLinkSheet } from '@/components/trip/TripLinkSheet';
 import { TripResult } from '@/components/trip/TripResult';
 import { TripRounds } from '@/components/trip/TripRounds';
 import { TripStandings } from '@/components/trip/TripStandings';
@@ -33,7 +34,7 @@ function TripPage({ trip, group }: { trip: Trip; group: Group }): ReactElement {
   const view = useViewInFront((whole) => whole);
   const data = useMemo(() => tripData(view, trip), [view, trip]);
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>('standings');
-  const [sheet, setSheet] = useState<'share'>();
+  const [sheet, setSheet] = useState<'share' | 'link'>();
   useFocusEffect(useCallback(() => sync.watchRound(), [sync]));
 
   const mayEdit = may('editTrip', { actor: view.profile, group });
@@ -76,7 +77,8 @@ function TripPage({ trip, group }: { trip: Trip; group: Group }): ReactElement {
       )}
       <Cluster>
         <Button variant="outlined" icon={isOver ? mdiPlus : mdiShareVariant} {...(isOver ? add : share)} />
-        <Button variant="outlined" {...edit} />
+        <Button variant="outlined" icon={mdiEyeOutline} label="Watch link" onPress={() => setSheet('link')} />
+<Button variant="outlined" {...edit} />
       </Cluster>
     </>
   );
@@ -89,6 +91,7 @@ function TripPage({ trip, group }: { trip: Trip; group: Group }): ReactElement {
       action={mayEdit && !isOver ? add : share}
     >
       {tab === 'standings' ? <TripStandings data={data} actions={actions} /> : <TripRounds data={data} />}
+      {sheet === 'link' && <TripLinkSheet trip={trip} onClose={close} />}
       {sheet === 'share' && (
         <ShareResults name={name} text={() => tripText(data)} onClose={close}>
           <TablePicture {...heading} standings={tripStandings(data)} viewerKey={view.profile.id}>

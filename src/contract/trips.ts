@@ -35,12 +35,12 @@ export function teamIdOf({ teams }: Pick<TripRules, 'teams'>, ...keys: string[])
   return keys.flatMap((key) => teams.filter(({ playerKeys }) => playerKeys.includes(key)))[0]?.id ?? null;
 }
 
-/** Who a round's players are on the trip, by their keys in the round. */
+/** Who a round's players are on the trip, by their keys in the round. A substitute with no team has that of the player they replace. */
 export function tripPlayers(trip: Trip, round: Round): Map<string, TripPlayer> {
   return new Map(
     playersOf(round).map((ref) => [
       ref.playerKey,
-      { playerKey: personKey(ref), name: ref.name, teamId: teamIdOf(trip, personKey(ref), ...keysOf(ref)) },
+      { playerKey: personKey(ref), name: ref.name, teamId: teamIdOf(trip, ...keysOf(ref), ref.substitute?.forKey ?? '') },
     ]),
   );
 }

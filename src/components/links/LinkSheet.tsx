@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Notice, Progress, Sheet, Text, toast } from '@/components/common';
 import { QrCode } from '@/components/invite/QrCode';
@@ -14,8 +14,15 @@ export interface LinkOffer {
   load: () => Promise<{ message: string; url?: string }>;
 }
 
+interface Props {
+  offer: LinkOffer;
+  onClose: () => void;
+  /** Comes beneath the link. */
+  children?: ReactNode;
+}
+
 /** A link, to scan or to send. */
-export function LinkSheet({ offer, onClose }: { offer: LinkOffer; onClose: () => void }): ReactElement {
+export function LinkSheet({ offer, onClose, children }: Props): ReactElement {
   const { value, error, retry } = useLoad(offer.load);
   const { run, problem } = useAttempt();
   const share = async (): Promise<void> => {
@@ -43,6 +50,7 @@ export function LinkSheet({ offer, onClose }: { offer: LinkOffer; onClose: () =>
           {value.url ?? value.message}
         </Text>
       )}
+      {value && children}
     </Sheet>
   );
 }

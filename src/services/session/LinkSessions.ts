@@ -53,7 +53,9 @@ export class LinkSessions {
     const { server, name, token = '' } = address;
     const page = await this.firstPage(server, token);
     const holderId = page.changes.profile!.id;
-    const link = await this.kept.add({ server, holderId, name, token }, page.changes.rounds[0]?.name);
+    // The group that comes with a trip's link has the trip's name.
+    const [subject] = [...page.changes.groups, ...page.changes.rounds];
+    const link = await this.kept.add({ server, holderId, name, token }, subject?.name);
     const session = await this.sessionOf(link);
     if (session.store.snapshot.cursor === null) await takeIn(session, received(session.store, page), null);
     // It replaces a link that was withdrawn, whose queue can now be sent.
