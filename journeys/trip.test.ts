@@ -36,7 +36,8 @@ test('two admins with no signal each add a round to a trip, which keeps both, is
   const watcher = await phone();
   await watcher.open(hers.words(/\/watch\//)[0]);
   await watcher.see(/^1, Cal, .* Points 37/);
-  for (const name of ['Withdraw this link', 'Withdraw', 'Edit trip', 'Delete trip', 'Delete']) await hers.press(name);
+  for (const name of ['Withdraw this link', 'Withdraw', 'Edit trip', 'Delete trip', 'Delete'])
+    await hers.press(name);
   await phones[1].see('This trip is not here');
   expect((await ana.get('/rounds')).rounds).toHaveLength(3);
 });

@@ -21,7 +21,9 @@ function addressLines(bound: AddressInfo): string[] {
   if (address.startsWith('127.') || address === '::1') {
     return [ready, 'Only this computer can reach it. To open it to phones, start it with HOST=0.0.0.0.'];
   }
-  const networks = isEverywhere(address) ? Object.values(networkInterfaces()).flatMap((each) => each ?? []) : [];
+  const networks = isEverywhere(address)
+    ? Object.values(networkInterfaces()).flatMap((each) => each ?? [])
+    : [];
   const reachable = networks.filter((network) => network.family === 'IPv4' && !network.internal);
   return [ready, ...reachable.map((network) => `Phones on this network: http://${network.address}:${port}`)];
 }

@@ -26,9 +26,7 @@ const screenFor = (name: keyof Routes) => screenNamed(SCREENS[name as keyof type
 function LinkScreens(): ReactElement {
   const { store } = useSession();
   const link = useHeldLink()!;
-  const [routes] = useState(() => [
-    linkLanding(link, store.view, Dimensions.get('window')),
-  ]);
+  const [routes] = useState(() => [linkLanding(link, store.view, Dimensions.get('window'))]);
   return (
     <NavigationIndependentTree>
       <NavigationContainer

@@ -1,16 +1,6 @@
 import { mdiEyeOutline, mdiQrcode, mdiTelevision } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
-import {
-  Button,
-  Card,
-  CardList,
-  Heading,
-  Notice,
-  Page,
-  Row,
-  Text,
-  toast,
-} from '@/components/common';
+import { Card, CardList, Heading, Notice, Page, Row, Text, toast } from '@/components/common';
 import { type LinkOffer, LinkSheet } from '@/components/links/LinkSheet';
 import { PrintRows } from '@/components/links/PrintRows';
 import { WithdrawLinks } from '@/components/links/WithdrawLinks';
@@ -112,7 +102,16 @@ function Links({ data }: { data: RoundData }): ReactElement {
         items={isAdmin ? numbers : []}
         keyOf={(nth) => foursomes[nth].id}
         header={header}
-        footer={isAdmin && <WithdrawLinks of={`/rounds/${id}`} label="Withdraw all links" message="Every link and printed code for this round stops working. Unsent scores stay on their phones, and go out when the new link is opened there." onDone={() => toast('Links withdrawn. Those shown here are new.')} />}
+        footer={
+          isAdmin && (
+            <WithdrawLinks
+              of={`/rounds/${id}`}
+              label="Withdraw all links"
+              message="Every link and printed code for this round stops working. Unsent scores stay on their phones, and go out when the new link is opened there."
+              onDone={() => toast('Links withdrawn. Those shown here are new.')}
+            />
+          )
+        }
       >
         {(nth) => (
           <Row

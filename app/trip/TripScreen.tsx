@@ -78,7 +78,7 @@ function TripPage({ trip, group }: { trip: Trip; group: Group }): ReactElement {
       <Cluster>
         <Button variant="outlined" icon={isOver ? mdiPlus : mdiShareVariant} {...(isOver ? add : share)} />
         <Button variant="outlined" icon={mdiEyeOutline} label="Watch link" onPress={() => setSheet('link')} />
-<Button variant="outlined" {...edit} />
+        <Button variant="outlined" {...edit} />
       </Cluster>
     </>
   );

@@ -15,12 +15,17 @@ test('the demo says how to open each part, touches no real database, and leaves 
   const written = () => readdirSync(folder).filter((name) => !name.startsWith('tsx'));
   try {
     let printed = '';
-    for await (const [chunk] of on(demo.stdout, 'data')) if ((printed += chunk).includes('password is')) break;
+    for await (const [chunk] of on(demo.stdout, 'data'))
+      if ((printed += chunk).includes('password is')) break;
     const found = (pattern) => [...printed.matchAll(pattern)].map((match) => match[1]);
     const [[url], [password]] = [found(/Open +(http:\/\/[^/]+)/g), found(/password is (\S+)/g)];
     const replies = await Promise.all([
-      ...found(/(\S+@\S+)/g).map((email) => fetch(`${url}/auth/login`, { method: 'POST', body: JSON.stringify({ email, password }) })),
-      ...found(/#(\S+)/g).map((token) => fetch(`${url}/sync`, { headers: { authorization: `Bearer ${token}` } })),
+      ...found(/(\S+@\S+)/g).map((email) =>
+        fetch(`${url}/auth/login`, { method: 'POST', body: JSON.stringify({ email, password }) }),
+      ),
+      ...found(/#(\S+)/g).map((token) =>
+        fetch(`${url}/sync`, { headers: { authorization: `Bearer ${token}` } }),
+      ),
     ]);
     expect(replies.map(({ status }) => status)).toEqual(Array(7).fill(200));
     expect(written()).toEqual([expect.stringMatching(/^golf-demo-/)]);

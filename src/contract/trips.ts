@@ -40,7 +40,11 @@ export function tripPlayers(trip: Trip, round: Round): Map<string, TripPlayer> {
   return new Map(
     playersOf(round).map((ref) => [
       ref.playerKey,
-      { playerKey: personKey(ref), name: ref.name, teamId: teamIdOf(trip, ...keysOf(ref), ref.substitute?.forKey ?? '') },
+      {
+        playerKey: personKey(ref),
+        name: ref.name,
+        teamId: teamIdOf(trip, ...keysOf(ref), ref.substitute?.forKey ?? ''),
+      },
     ]),
   );
 }

@@ -6,9 +6,16 @@ import type { Trip } from '@/contract/records';
 import { useSession } from '@/hooks/session';
 import { tripLink } from '@/services/invite/roundLinks';
 
-const GRANTS = 'Anyone who has it sees the names, handicaps and scores in this trip’s rounds, and can change nothing.';
+const GRANTS =
+  'Anyone who has it sees the names, handicaps and scores in this trip’s rounds, and can change nothing.';
 
-export function TripLinkSheet({ trip: { id, groupId, name }, onClose }: { trip: Trip; onClose: () => void }): ReactElement {
+export function TripLinkSheet({
+  trip: { id, groupId, name },
+  onClose,
+}: {
+  trip: Trip;
+  onClose: () => void;
+}): ReactElement {
   const session = useSession();
   const load = useCallback(async () => {
     const url = await tripLink(session, { id, groupId });
@@ -20,7 +27,12 @@ export function TripLinkSheet({ trip: { id, groupId, name }, onClose }: { trip: 
   }
   return (
     <LinkSheet offer={{ title: 'Watch link', grants: GRANTS, load }} onClose={onClose}>
-      <WithdrawLinks of={`/trips/${id}`} label="Withdraw this link" message="It stops working for everyone who has it. You can then share a new one." onDone={withdrawn} />
+      <WithdrawLinks
+        of={`/trips/${id}`}
+        label="Withdraw this link"
+        message="It stops working for everyone who has it. You can then share a new one."
+        onDone={withdrawn}
+      />
     </LinkSheet>
   );
 }

@@ -14,7 +14,8 @@ export function linkLanding(
   { rounds, groups }: Records,
   { width, height }: typeof BIG_SCREEN,
 ): { name: keyof Routes; params?: Routes['Round'] } {
-  if (Object.values(groups).some((group) => tripIn(group, link.targetId))) return { name: 'Trip', params: { id: link.targetId } };
+  if (Object.values(groups).some((group) => tripIn(group, link.targetId)))
+    return { name: 'Trip', params: { id: link.targetId } };
   const { live, upcoming, played } = agendaOf(Object.values(rounds));
   const round: Round | undefined = live[0] ?? played[0] ?? upcoming[0];
   if (!round) return { name: 'Home' };

@@ -9,7 +9,10 @@ async function sendChangesTo({ store, sync }: Session, targetId: string): Promis
   if (sync.status.getState().problem) throw new Unreachable();
 }
 
-export async function tripLink(session: Session, { id, groupId }: Pick<Trip, 'id' | 'groupId'>): Promise<string> {
+export async function tripLink(
+  session: Session,
+  { id, groupId }: Pick<Trip, 'id' | 'groupId'>,
+): Promise<string> {
   await sendChangesTo(session, groupId);
   return (await session.api.post<{ url: string }>(`/trips/${id}/links`)).url;
 }
