@@ -37,7 +37,7 @@ export function useForecast(round: Round): Forecast | undefined {
       const refresh = (): unknown =>
         api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
           (forecast) => {
-            const held = store.state.getState().deviceValues[FORECASTS_KEY] as CachedForecast[] | undefined;
+            const held = store.deviceValue<CachedForecast[]>(FORECASTS_KEY);
             store.setDeviceValue(
               FORECASTS_KEY,
               withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),

@@ -1,3 +1,4 @@
+import { millisecondsInHour } from 'date-fns/constants';
 import { hasOpenCard } from '@/contract/apply/openCards';
 import type { Round } from '@/contract/records';
 import { holesOf } from '@/golf/contest';
@@ -10,7 +11,7 @@ import { CARD_CHOICE_KEY, type CardChoice, type ScorersCard, scorersCard } from 
 
 const LAST_CARD_KEY = 'openCard';
 /** Long enough for a rain delay or a flat battery, and over by the next morning. */
-const RECENT_MS = 4 * 60 * 60 * 1000;
+const RECENT_MS = 4 * millisecondsInHour;
 
 interface LastCard {
   roundId: string;
@@ -34,11 +35,11 @@ export function rememberCard(
 }
 
 export function forgetCard(store: LocalStore): void {
-  if (store.state.getState().deviceValues[LAST_CARD_KEY]) store.setDeviceValue(LAST_CARD_KEY, undefined);
+  if (store.deviceValue(LAST_CARD_KEY)) store.setDeviceValue(LAST_CARD_KEY, undefined);
 }
 
 function recentCard(store: LocalStore): LastCard | undefined {
-  const last = store.state.getState().deviceValues[LAST_CARD_KEY] as LastCard | undefined;
+  const last = store.deviceValue<LastCard>(LAST_CARD_KEY);
   return last && store.now() - last.at < RECENT_MS ? last : undefined;
 }
 
@@ -78,12 +79,11 @@ export function holeToShow(store: LocalStore, round: Round, card: ScorersCard, s
 
 /** The round whose card the user was in the middle of, or had yet to finish, when the app closed. */
 export function roundToResume(store: LocalStore): string | undefined {
-  const { view, deviceValues } = store.state.getState();
   const last = recentCard(store);
-  const data = last && roundData(view, last.roundId);
+  const data = last && roundData(store.view, last.roundId);
   if (!data) return undefined;
   const { round } = data;
-  const card = scorersCard(data, deviceValues[CARD_CHOICE_KEY] as CardChoice | undefined);
+  const card = scorersCard(data, store.deviceValue<CardChoice>(CARD_CHOICE_KEY));
   const isUnfinished =
     hasOpenCard(round, authorOf(store)) || isMidCard(round, card, scorersScores(store, round.id));
   return card.access === 'score' && isUnfinished ? round.id : undefined;

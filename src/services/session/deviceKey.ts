@@ -1,5 +1,5 @@
 import type { KeyValueStore } from '../storage/types';
-import type { Device } from '../store/LocalStore';
+import type { Device } from '../store/StoredState';
 import type { Platform } from './platform';
 
 const KEY = 'deviceKey';

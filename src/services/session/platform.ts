@@ -1,6 +1,7 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { Api } from '../api/client';
-import type { Device, LocalStore } from '../store/LocalStore';
+import type { LocalStore } from '../store/LocalStore';
+import type { Device } from '../store/StoredState';
 import type { SyncLoop } from '../sync/SyncLoop';
 import type { Secrets } from './Servers';
 

@@ -6,25 +6,16 @@ import {
   isCreate,
   parseCommand,
 } from '@/contract/commands';
-import { PROTOCOL, type Receipt } from '@/contract/protocol';
+import { PROTOCOL } from '@/contract/protocol';
 import type { Course, Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { ReceiptLog } from '../storage/ReceiptLog';
-import type { KeyValueStore } from '../storage/types';
-import { isPulled, type Snapshot, UserDisk } from '../storage/UserDisk';
-import { type Change, itemOf } from './changes';
+import { isPulled, type Snapshot } from '../storage/UserDisk';
+import { type Change, itemOf, unrefused } from './changes';
 import { labelOf } from './labels';
-import { emptyRecords, including } from './records';
-import { StoredQueue } from './StoredQueue';
-import { DAYS_STORED, trimmedTo } from './trimming';
+import { including } from './records';
+import { type Device, StoredState, type Update } from './StoredState';
 import { project, type View, withRun } from './view';
-
-export interface Device {
-  id: string;
-  storage: KeyValueStore;
-  newId: () => string;
-  now: () => number;
-}
 
 export interface LocalState {
   view: View;
@@ -42,43 +33,24 @@ export interface LocalState {
   deviceValues: Record<string, unknown>;
 }
 
-/** What a reply from the server does to the store. */
-export interface Update {
-  snapshot: Snapshot;
-  answeredIds: string[];
-  /** Added to the queue, or replacing the change with the same id. */
-  changes: Change[];
-  receipts?: Receipt[];
-  /** The changes are all that is left of records which this snapshot drops, so they must reach the disk first. */
-  replacesRecords?: true;
-}
-
 /** One user's data on this device. Every change shows at once and is written straight after. */
 export class LocalStore {
   readonly state: StoreApi<LocalState>;
-  /** What the server has confirmed. */
-  snapshot: Snapshot;
   /** Milliseconds that the server's clock is ahead of this device's. */
   clockOffset = 0;
-  readonly receipts: ReceiptLog;
-  private unwrittenReceipts: Receipt[] = [];
-  private replacementIds: string[] = [];
-  private writtenSnapshot: Snapshot | undefined;
-  private readonly disk: UserDisk;
-  private readonly queue: StoredQueue;
-  private readonly daysStored = [...DAYS_STORED];
-  private lastTurn: Promise<unknown> = Promise.resolve();
+  private readonly stored: StoredState;
 
   private constructor(
     readonly device: Device,
     profile: Profile,
   ) {
-    this.disk = new UserDisk(device.storage, profile);
-    this.receipts = new ReceiptLog(device.storage, `user/${profile.id}/receipts/`);
-    this.queue = new StoredQueue(this.disk);
-    this.writtenSnapshot = this.snapshot = { records: emptyRecords(profile), cursor: null };
+    this.stored = new StoredState(device, profile, {
+      now: () => this.now(),
+      onChange: () => this.publish(),
+      onWritten: () => this.publishFailures(),
+    });
     const view = project(this.snapshot.records, [], device.id);
-    const { changes, unsavedIds } = this.queue;
+    const { changes, unsavedIds } = this.stored.queue;
     this.state = createStore<LocalState>(() => ({
       view,
       pulled: false,
@@ -94,12 +66,9 @@ export class LocalStore {
   /** Reads only what the first screen needs. Call `refresh` next. */
   static async open(device: Device, profile: Profile): Promise<LocalStore> {
     const store = new LocalStore(device, profile);
-    const [deviceValues] = await Promise.all([
-      store.disk.readDeviceValues(),
-      store.inTurn(() => store.readDisk(true)),
-    ]);
+    const [deviceValues] = await Promise.all([store.stored.disk.readDeviceValues(), store.stored.read(true)]);
     store.state.setState({ deviceValues });
-    store.clockOffset = (deviceValues.clockOffset as number | undefined) ?? 0;
+    store.clockOffset = store.deviceValue<number>('clockOffset') ?? 0;
     return store;
   }
 
@@ -107,8 +76,17 @@ export class LocalStore {
     return this.state.getState().view;
   }
 
+  /** What the server has confirmed. */
+  get snapshot(): Snapshot {
+    return this.stored.snapshot;
+  }
+
+  get receipts(): ReceiptLog {
+    return this.stored.receipts;
+  }
+
   get holdsNewerChanges(): boolean {
-    return this.queue.holdsNewer;
+    return this.stored.queue.holdsNewer;
   }
 
   /** The server's time, as best this device knows it. */
@@ -136,70 +114,51 @@ export class LocalStore {
   }
 
   retry(ids: string[]): void {
-    const refused = this.queue.changes.filter(({ id }) => ids.includes(id));
-    this.edit(refused.map(({ refusal, ...change }) => change));
+    const refused = this.stored.queue.changes.filter(({ id }) => ids.includes(id));
+    this.edit(refused.map(unrefused));
   }
 
-  async discard(ids: string[]): Promise<void> {
-    this.queue.finish(ids);
-    this.publish();
-    await this.guarded(() => this.queue.removeFinished(ids));
-    this.device.storage.tabs?.announceWrite();
+  discard(ids: string[]): Promise<void> {
+    return this.stored.discard(ids);
+  }
+
+  deviceValue<Value>(name: string): Value | undefined {
+    return this.state.getState().deviceValues[name] as Value | undefined;
   }
 
   /** Undefined removes the value. */
   setDeviceValue(name: string, value: unknown): void {
     this.state.setState(({ deviceValues }) => ({ deviceValues: { ...deviceValues, [name]: value } }));
-    void this.guarded(() => this.disk.writeDeviceValue(name, value));
+    void this.stored.writeDeviceValue(name, value);
   }
 
   /** Keeps courses from a search, so that they can be chosen with no signal. */
   async rememberCourses(courses: Course[]): Promise<void> {
     await this.update(({ records, ...reached }) => ({
       snapshot: { ...reached, records: { ...records, courses: including(records.courses, courses) } },
-      answeredIds: [],
-      changes: [],
     }));
   }
 
-  /** Runs `decide` on the newest state that any tab has stored. Resolves to false if it declines. */
+  /** Takes in what the server has said. Resolves to false if `decide` declines. */
   update(decide: (snapshot: Snapshot, queue: Change[]) => Update | undefined): Promise<boolean> {
-    return this.inTurn(async () => {
-      const mayBeStale = this.device.storage.tabs || this.disk.lacksHistory;
-      if (mayBeStale && (await this.disk.isSnapshotStale())) await this.readDisk();
-      const update = decide(this.snapshot, this.queue.changes);
-      if (!update) return false;
-      // Whoever has seen Home can count on it with no signal, so the first pull is stored before it is shown.
-      const isFirstPull = !isPulled(this.snapshot);
-      this.snapshot = update.snapshot;
-      this.unwrittenReceipts = this.unwrittenReceipts.concat(update.receipts ?? []);
-      if (update.replacesRecords)
-        this.replacementIds = this.replacementIds.concat(update.changes.map(({ id }) => id));
-      this.queue.put(update.changes);
-      this.queue.finish(update.answeredIds);
-      if (!isFirstPull) this.publish();
-      await this.writeMakingRoom();
-      if (isFirstPull) this.publish();
-      return true;
-    });
+    return this.stored.update(decide);
   }
 
   /** Takes in past rounds, and what another tab has stored. */
   refresh(): Promise<void> {
-    return this.inTurn(() => this.readDisk());
+    return this.stored.read();
   }
 
-  /** Tries again to write whatever the storage refused. */
-  async flush(): Promise<void> {
-    await this.update((snapshot) => ({ snapshot, answeredIds: [], changes: [] }));
+  flush(): Promise<void> {
+    return this.stored.flush();
   }
 
   erase(): Promise<void> {
-    return this.inTurn(() => this.disk.erase());
+    return this.stored.erase();
   }
 
   changeFor(command: Command, position = 0): Change {
-    const last = this.queue.changes.at(-1)?.sequence ?? 0;
+    const last = this.stored.queue.changes.at(-1)?.sequence ?? 0;
     return {
       id: itemOf({ command })?.id ?? this.device.newId(),
       sequence: Math.max(this.device.now(), last + 1) + position,
@@ -212,77 +171,21 @@ export class LocalStore {
 
   private edit(changes: Change[], view?: View): void {
     if (changes.length === 0) return;
-    this.queue.put(changes);
-    // The write starts before the screen redraws, since the app may be killed at any moment.
-    void this.writeQueue().then(() => (this.disk.isFull ? this.flush() : undefined));
+    this.stored.enqueue(changes);
     this.publish(view);
   }
 
-  private publish(view = project(this.snapshot.records, this.queue.changes, this.device.id)): void {
-    const { changes: queue, unsavedIds } = this.queue;
-    const { lacksHistory } = this.disk;
+  private publish(view = project(this.snapshot.records, this.stored.queue.changes, this.device.id)): void {
+    const { changes: queue, unsavedIds } = this.stored.queue;
+    const { lacksHistory } = this.stored.disk;
     const { trimmed = false } = this.snapshot;
     this.state.setState({ view, queue, unsavedIds, lacksHistory, trimmed, pulled: isPulled(this.snapshot) });
   }
 
-  private async readDisk(hurried = false): Promise<void> {
-    // The queue is read first: a change that has left it is by then in the snapshot.
-    await this.queue.read();
-    if (await this.disk.isSnapshotStale())
-      this.writtenSnapshot = this.snapshot = await this.disk.readSnapshot(hurried);
-    this.publish();
-  }
-
-  private async writeQueue(): Promise<void> {
-    if (await this.queue.write()) this.device.storage.tabs?.announceWrite();
-    const { unsavedIds } = this.queue;
-    if (unsavedIds !== this.state.getState().unsavedIds) this.state.setState({ unsavedIds });
-  }
-
-  /** On a full phone, what the server can give back makes room for what it cannot. Memory keeps it all. */
-  private async writeMakingRoom(): Promise<void> {
-    await this.writeAll();
-    while (this.disk.isFull && this.daysStored.length > 1) {
-      this.daysStored.shift();
-      this.disk.isFull = false;
-      this.writtenSnapshot = undefined;
-      await this.writeAll();
-      await this.writeQueue();
-    }
-  }
-
-  private async writeAll(): Promise<void> {
-    await this.writeQueue();
-    if (this.replacementIds.some((id) => this.queue.unsavedIds.has(id))) return;
-    this.replacementIds = [];
-    // Before the cursor, which would not bring them again. On a full phone they wait, and the records go on.
-    await this.receipts.add(this.unwrittenReceipts, this.now()).then(
-      () => (this.unwrittenReceipts = []),
-      () => undefined,
-    );
-    if (this.snapshot === this.writtenSnapshot && !this.queue.hasFinished) return;
-    await this.guarded(async () => {
-      const { snapshot } = this;
-      const stored = trimmedTo(this.daysStored[0], snapshot, this.queue.changes, this.now());
-      await this.disk.writeSnapshot(stored, this.device.newId());
-      this.writtenSnapshot = snapshot;
-      await this.queue.removeFinished();
-    });
-    this.device.storage.tabs?.announceWrite();
-  }
-
-  private async guarded(write: () => Promise<void>): Promise<void> {
-    const storageFailed = await write().then(
-      () => this.state.getState().storageFailed && this.snapshot !== this.writtenSnapshot,
-      () => true,
-    );
-    if (storageFailed !== this.state.getState().storageFailed) this.state.setState({ storageFailed });
-  }
-
-  private inTurn<T>(work: () => Promise<T>): Promise<T> {
-    const { tabs } = this.device.storage;
-    const turn = this.lastTurn.then(() => (tabs ? tabs.exclusively(work) : work()));
-    this.lastTurn = turn.catch(() => undefined);
-    return turn;
+  private publishFailures(): void {
+    const { hasFailed: storageFailed, queue } = this.stored;
+    const shown = this.state.getState();
+    if (queue.unsavedIds === shown.unsavedIds && storageFailed === shown.storageFailed) return;
+    this.state.setState({ unsavedIds: queue.unsavedIds, storageFailed });
   }
 }

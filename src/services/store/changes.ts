@@ -23,6 +23,12 @@ export function inQueueOrder(changes: Change[]): Change[] {
   return [...changes].sort((a, b) => a.sequence - b.sequence || (a.id < b.id ? -1 : 1));
 }
 
+/** The change as it is sent again. */
+export const unrefused = ({ refusal, ...change }: Change): Change => change;
+
+export const targetsOf = (queue: Change[]): Set<string> =>
+  new Set(queue.map(({ command }) => command.targetId));
+
 export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {
   if (command.type !== 'enterScores') return undefined;
   return ENTRY_LISTS.flatMap((list) => command.body[list] ?? [])[0] as EntryItem;

@@ -23,7 +23,7 @@ export function withCardsLeft(
 
 /** Saves them as a group's rounds leave the phone, so that the stats stay whole with no signal. */
 export function keepOwnCards(store: LocalStore, before: Records, after: Records): void {
-  const kept = (store.state.getState().deviceValues[PAST_CARDS_KEY] ?? []) as PlayedRound[];
+  const kept = store.deviceValue<PlayedRound[]>(PAST_CARDS_KEY) ?? [];
   const cards = withCardsLeft(kept, before, after);
   if (cards !== kept) store.setDeviceValue(PAST_CARDS_KEY, cards);
 }

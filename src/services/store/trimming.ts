@@ -1,7 +1,7 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Round } from '@/contract/records';
 import type { Snapshot } from '../storage/UserDisk';
-import type { Change } from './changes';
+import { type Change, targetsOf } from './changes';
 import { type Records, withoutRounds } from './records';
 
 /** How far back rounds are stored. Each time that the storage is full, the phone moves on a step. */
@@ -12,7 +12,7 @@ const idsOf = (rounds: Round[]): string[] => rounds.map(({ id }) => id);
 /** Leaves out the rounds played over `days` ago, each one whole, unless a change to it is waiting. */
 export function trimmedTo(days: number, snapshot: Snapshot, queue: Change[], now: number): Snapshot {
   if (days === Infinity) return snapshot;
-  const queued = new Set(queue.map(({ command }) => command.targetId));
+  const queued = targetsOf(queue);
   const past = Object.values(snapshot.records.rounds).filter(
     ({ id, teeTime }) => !queued.has(id) && now - Date.parse(teeTime) > days * millisecondsInDay,
   );

@@ -52,7 +52,7 @@ export class SyncLoop {
     private readonly api: Api,
     private readonly onSignedOut: () => void,
   ) {
-    const syncedAt = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? null;
+    const syncedAt = store.deviceValue<number>('syncedAt') ?? null;
     this.status = createStore<SyncStatus>(() => ({ syncedAt, problem: null, pulledRounds: 0 }));
     this.unsubscribe = [store.state.subscribe((state, before) => this.onChange(state, before))];
     const { tabs } = store.device.storage;
@@ -195,7 +195,7 @@ export class SyncLoop {
     pace.succeeded(store.snapshot.cursor !== cursor);
     const syncedAt = store.now();
     status.setState({ syncedAt, problem: null, outdated: false });
-    const stored = (store.state.getState().deviceValues.syncedAt as number | undefined) ?? 0;
+    const stored = store.deviceValue<number>('syncedAt') ?? 0;
     if (syncedAt - stored > STORE_SYNC_TIME_EVERY_MS) store.setDeviceValue('syncedAt', syncedAt);
     return true;
   }

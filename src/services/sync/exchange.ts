@@ -53,7 +53,6 @@ async function send(link: Link, run: Change[]): Promise<boolean> {
     const { code, message } = error;
     await store.update((snapshot) => ({
       snapshot,
-      answeredIds: [],
       changes: run.map((change) => ({ ...change, refusal: { code, message } })),
     }));
     return false;

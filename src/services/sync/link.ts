@@ -1,7 +1,6 @@
 import type { AxiosRequestConfig } from 'axios';
 import type { AppSyncPage } from '@/contract/protocol';
 import { type Api, Unreachable } from '../api/client';
-import type { Change } from '../store/changes';
 import type { LocalStore } from '../store/LocalStore';
 
 export interface Link {
@@ -17,7 +16,7 @@ const CLOCK_DRIFT_WORTH_STORING_MS = 2000;
 export function received(store: LocalStore, page: AppSyncPage | undefined): AppSyncPage {
   if (typeof page?.cursor !== 'string' || !Array.isArray(page.changes?.entries)) throw new Unreachable();
   store.clockOffset = Date.parse(page.serverTime) - store.device.now();
-  const stored = (store.state.getState().deviceValues.clockOffset as number | undefined) ?? 0;
+  const stored = store.deviceValue<number>('clockOffset') ?? 0;
   if (Math.abs(store.clockOffset - stored) > CLOCK_DRIFT_WORTH_STORING_MS)
     store.setDeviceValue('clockOffset', store.clockOffset);
   return page;
@@ -33,6 +32,3 @@ export async function fetchPage(
     await api.get<AppSyncPage>('/sync', { ...options, params: { since, ...options?.params } }),
   );
 }
-
-export const targetsOf = (queue: Change[]): Set<string> =>
-  new Set(queue.map(({ command }) => command.targetId));

@@ -1,11 +1,11 @@
 import { recordsNamed } from '@/contract/commands';
 import type { AppSyncPage } from '@/contract/protocol';
 import { isPulled } from '../storage/UserDisk';
-import type { Change } from '../store/changes';
+import { type Change, targetsOf, unrefused } from '../store/changes';
 import { keepOwnCards } from '../store/pastCards';
 import { type Records, withOldEntriesDropped, withPage } from '../store/records';
 import { withoutUnknownRounds } from '../store/trimming';
-import { fetchPage, type Link, targetsOf } from './link';
+import { fetchPage, type Link } from './link';
 import { recover } from './restore';
 
 /** What the server said of the changes in one request. */
@@ -27,7 +27,7 @@ function worthRetrying(queue: Change[], before: Records, after: Records): Change
         (!before.groups[groupId] && after.groups[groupId])
       );
     })
-    .map(({ refusal, ...change }) => change);
+    .map(unrefused);
 }
 
 /** Stores a page and those after it. The answer is stored with the last, once the records show its effect. */

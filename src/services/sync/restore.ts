@@ -1,9 +1,9 @@
 import type { AppSyncPage, Receipt } from '@/contract/protocol';
 import { ServerRefusal, Unreachable } from '../api/client';
-import type { Change } from '../store/changes';
+import { type Change, targetsOf, unrefused } from '../store/changes';
 import { emptyRecords, withOldEntriesDropped, withPage } from '../store/records';
 import { leftovers } from './leftovers';
-import { fetchPage, type Link, targetsOf } from './link';
+import { fetchPage, type Link } from './link';
 
 const CHARACTERS_PER_CALL = 200_000;
 /** A score refused for want of a player or a round may land now that they are back. */
@@ -68,7 +68,7 @@ export async function recover(link: Link): Promise<void> {
         ({ command, refusal }) =>
           command.type === 'enterScores' && WORTH_RETRYING.includes(refusal?.code ?? ''),
       )
-      .map(({ refusal, ...change }) => change);
+      .map(unrefused);
     const records = { ...fresh, courses: { ...old.courses, ...fresh.courses } };
     return {
       snapshot: {
