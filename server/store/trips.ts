@@ -1,5 +1,5 @@
 import type { Group, Round, Trip } from '@/contract/records';
-import { countingRounds, tripIn } from '@/contract/trips';
+import { tripRoundsAmong, tripIn } from '@/contract/trips';
 import type { Db } from '../db/tables';
 import { groupsOf } from './groups';
 import { loadRound } from './rounds';
@@ -12,5 +12,5 @@ export async function groupOfTrip(db: Db, userId: string, tripId: string): Promi
 export async function loadTripRounds(db: Db, trip: Trip): Promise<Round[]> {
   const found: (Round | undefined)[] = [];
   for (const id of trip.roundIds) found.push(await loadRound(db, id));
-  return countingRounds(trip, found);
+  return tripRoundsAmong(trip, found);
 }

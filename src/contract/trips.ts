@@ -27,7 +27,7 @@ export function tripIn(group: Group | undefined, id: string | undefined): Trip |
 }
 
 /** Of the rounds found under a trip's `roundIds`, those that count, oldest first. It may name any id at all. */
-export const countingRounds = (trip: Trip, found: (Round | undefined)[]): Round[] =>
+export const tripRoundsAmong = (trip: Trip, found: (Round | undefined)[]): Round[] =>
   oldestFirst(found.filter((round): round is Round => round?.groupId === trip.groupId && !round.void));
 
 /** The team of the first of these keys that has one. */

@@ -1,5 +1,5 @@
 import type { Group, Round, Trip } from '@/contract/records';
-import { countingRounds, tripIn, tripPlayers } from '@/contract/trips';
+import { tripRoundsAmong, tripIn, tripPlayers } from '@/contract/trips';
 import { buildTripBoard, type TripBoard } from '@/golf/trip';
 import type { TripRound } from '@/golf/trip/types';
 import { leaderboardOf, roundData } from '@/services/store/roundData';
@@ -16,7 +16,7 @@ export const groupWithTrip = (groups: View['groups'], tripId: string | undefined
   Object.values(groups).find((group) => tripIn(group, tripId));
 
 export const roundsOfTrip = (rounds: View['rounds'], trip: Trip): Round[] =>
-  countingRounds(
+  tripRoundsAmong(
     trip,
     trip.roundIds.map((id) => rounds[id]),
   );
