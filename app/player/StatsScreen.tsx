@@ -11,16 +11,21 @@ import { playerStats, ROUNDS_FOR_INDEX } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { usePastCards } from '@/hooks/usePastCards';
 import { useViewInFront } from '@/hooks/useViewInFront';
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement {
   const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView(({ profile }) => profile.id);
   const groups = useView((view) => view.groups);
+  const pastCards = usePastCards();
   const stats = useMemo(() => {
     const all = Object.values(rounds);
-    return playerStats(playedRounds(all, profileId), seasonEarnings(Object.values(groups), all, profileId));
-  }, [rounds, groups, profileId]);
+    return playerStats(
+      [...playedRounds(all, profileId), ...pastCards],
+      seasonEarnings(Object.values(groups), all, profileId),
+    );
+  }, [rounds, pastCards, groups, profileId]);
   return (
     <Page
       title="Stats"

@@ -97,6 +97,16 @@ describe('stats', () => {
     expect((await play(rated(73.4), card(ana, 5), 1)).estimatedIndex).toBe(13.2);
   });
 
+  test('an 81 and then a round ended early average 81', async () => {
+    const { ana, play } = await soloPlayer();
+    const course = courseBody();
+    await play(course, [...card(ana, 4, holes(9)), ...card(ana, 5, holes().slice(9))], 2);
+    expect(await play(course, card(ana, 5, holes(3)), 1)).toMatchObject({
+      courses: [{ rounds: 1, averageGross: 81 }],
+      months: [{ netToPar: 9 }],
+    });
+  });
+
   test('nine holes, and a round ended early, do not count towards the index', async () => {
     const { ana, play } = await soloPlayer();
     await play(courseBody({}, 9), card(ana, 5, holes(9)), 2);

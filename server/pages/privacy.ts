@@ -40,6 +40,7 @@ Neither contacts nor pictures are stored or sent to the server.</p>
 <p>Open Settings, in the app or <a href="/account">on the web</a>, and choose “Delete account”. Your profile, sign-in
 details and own rounds are deleted at once. Your groups keep their results, with you as “Former player”, and the
 courses that you added stay. Recent changes stay for a month, encrypted, on the server and on your groups’ phones.
+If you took over a name that an admin had typed, the group keeps that name, so that a false claim can be undone.
 Backups hold older data until whoever runs the server deletes them.</p>
 </main>
 </html>`;

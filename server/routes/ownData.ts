@@ -1,10 +1,11 @@
 import { Readable } from 'node:stream';
 import * as v from 'valibot';
+import { playedRounds } from '@/contract/history';
 import { recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { loadEntries } from '../store/entries';
 import { groupsOf } from '../store/groups';
-import { roundTexts, visiblePlaces } from '../store/roundLists';
+import { roundsLeftBy, roundTexts, visiblePlaces } from '../store/roundLists';
 import { loadProfile } from '../store/users';
 import * as replies from './replies';
 import type { Route } from './route';
@@ -17,6 +18,7 @@ async function accountOf(db: Db, userId: string): Promise<object> {
     profile: await loadProfile(db, userId),
     groups: await groupsOf(db, userId),
     courses: recordsOf(courses),
+    pastCards: playedRounds(await roundsLeftBy(db, userId), userId),
   };
 }
 
@@ -43,6 +45,7 @@ export const ownDataRoute: Route = {
     profile: replies.profile,
     groups: v.array(replies.group),
     courses: v.array(replies.course),
+    pastCards: v.array(replies.playedRound),
     rounds: v.array(v.object({ ...replies.round.entries, entries: v.array(replies.entry) })),
   }),
   handle: async ({ db }, _request, { userId }) =>

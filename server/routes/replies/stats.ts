@@ -27,6 +27,7 @@ const step = shapeOf<SeasonStep>()({
   roundId: text,
   teeTime: moment,
   netToPar: numberOrNull,
+  nineHoleNetToPar: numberOrNull,
   points: number,
   total: number,
 });
@@ -49,6 +50,7 @@ export const stats = shapeOf<PlayerStats>()({
   estimatedIndex: numberOrNull,
   trajectory: v.array(step),
   months: v.array(month),
+  nineHoleMonths: v.array(month),
   courses: v.array(courseFigures),
   records: v.object({ eighteen: records, nine: records }),
 });

@@ -4,9 +4,11 @@ import { Card, Heading, Row, Text } from '@/components/common';
 import { dayText } from '@/components/round/wording';
 import type { PlayerStats } from '@/golf/stats';
 import { useAppNavigation } from '@/hooks/routes';
+import { useViewInFront } from '@/hooks/useViewInFront';
 
 export function PersonalRecords({ records: { eighteen, nine } }: Pick<PlayerStats, 'records'>): ReactElement {
   const navigation = useAppNavigation();
+  const visible = useViewInFront(({ rounds }) => rounds);
   const bests = [
     { title: 'Best gross', total: 'gross', round: eighteen.bestGross },
     { title: 'Best net', total: 'net', round: eighteen.bestNet },
@@ -18,7 +20,10 @@ export function PersonalRecords({ records: { eighteen, nine } }: Pick<PlayerStat
       <Heading title="Personal records" />
       <Card flush>
         {bests.every(({ round }) => !round) && (
-          <Row title="None yet" subtitle="A record needs a round with every hole scored." />
+          <Row
+            title="None yet"
+            subtitle="Records, averages and trends need a round with every hole scored."
+          />
         )}
         {bests.map(
           ({ title, total, round }) =>
@@ -33,7 +38,11 @@ export function PersonalRecords({ records: { eighteen, nine } }: Pick<PlayerStat
                     {round[total]}
                   </Text>
                 }
-                onPress={() => navigation.navigate('Recap', { id: round.roundId })}
+                onPress={
+                  round.roundId in visible
+                    ? () => navigation.navigate('Recap', { id: round.roundId })
+                    : undefined
+                }
               />
             ),
         )}

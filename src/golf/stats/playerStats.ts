@@ -11,8 +11,9 @@ export interface Earned {
 }
 
 export interface SeasonStep extends Earned {
-  /** Against par, for 18 holes. Null where a substitute played. */
+  /** Null unless the player has a whole card of 18 holes. */
   netToPar: number | null;
+  nineHoleNetToPar: number | null;
   /** Season points so far. */
   total: number;
 }
@@ -21,7 +22,7 @@ export interface MonthFigures {
   /** Such as "2026-05", in local time. */
   month: string;
   rounds: number;
-  /** The mean against par, for 18 holes: a 9-hole round's figure is doubled. */
+  /** The mean. */
   netToPar: number;
 }
 
@@ -46,8 +47,9 @@ export interface PlayerStats {
   estimatedIndex: number | null;
   /** Each round of the season year, oldest first. One outside a group earns no points. */
   trajectory: SeasonStep[];
-  /** Oldest first. */
+  /** Of 18-hole cards, oldest first. */
   months: MonthFigures[];
+  nineHoleMonths: MonthFigures[];
   /** Most played first. */
   courses: CourseFigures[];
   records: { eighteen: Records; nine: Records };
@@ -62,7 +64,10 @@ function grouped(rounds: PlayedRound[], keyOf: (round: PlayedRound) => string): 
   return [...groups];
 }
 
-const netToPar = ({ net, card }: PlayedRound): number => (net - coursePar(card)) * (18 / card.holes);
+const netToPar = ({ net, card }: PlayedRound): number => net - coursePar(card);
+
+const wholeCards = (rounds: PlayedRound[], holes: 9 | 18): PlayedRound[] =>
+  rounds.filter(({ scoredEveryHole, card }) => scoredEveryHole && card.holes === holes);
 
 function monthOf({ teeTime }: PlayedRound): string {
   const date = new Date(teeTime);
@@ -72,24 +77,33 @@ function monthOf({ teeTime }: PlayedRound): string {
 /** A record stays with the round that first set it. */
 function records(rounds: PlayedRound[]): Records {
   const lowest = (total: 'gross' | 'net'): PlayedRound | null =>
-    rounds
-      .filter((round) => round.scoredEveryHole)
-      .reduce<PlayedRound | null>(
-        (best, round) => (best && best[total] <= round[total] ? best : round),
-        null,
-      );
+    rounds.reduce<PlayedRound | null>(
+      (best, round) => (best && best[total] <= round[total] ? best : round),
+      null,
+    );
   return { bestGross: lowest('gross'), bestNet: lowest('net') };
 }
 
 function trajectory(rounds: PlayedRound[], earnings: Earned[]): SeasonStep[] {
-  const nets = new Map(rounds.map((round) => [round.roundId, netToPar(round)]));
+  const [eighteens, nines] = [wholeCards(rounds, 18), wholeCards(rounds, 9)].map(
+    (cards) => new Map(cards.map((round) => [round.roundId, netToPar(round)])),
+  );
   const played = rounds.map(({ roundId, teeTime }) => ({ roundId, teeTime, points: 0 }));
   const steps = new Map([...played, ...earnings].map((step) => [step.roundId, step]));
   let total = 0;
   return oldestFirst([...steps.values()]).map((step) => ({
     ...step,
-    netToPar: nets.get(step.roundId) ?? null,
+    netToPar: eighteens.get(step.roundId) ?? null,
+    nineHoleNetToPar: nines.get(step.roundId) ?? null,
     total: (total += step.points),
+  }));
+}
+
+function monthly(rounds: PlayedRound[]): MonthFigures[] {
+  return grouped(rounds, monthOf).map(([month, played]) => ({
+    month,
+    rounds: played.length,
+    netToPar: mean(played.map(netToPar)),
   }));
 }
 
@@ -106,7 +120,7 @@ function courseFigures(rounds: PlayedRound[]): CourseFigures {
   };
 }
 
-/** The season is that of the latest round. */
+/** The season is that of the latest round. Only whole cards count towards averages, trends and records. */
 export function playerStats(
   playedRounds: readonly PlayedRound[],
   earnedIn: (year: number) => Earned[] = () => [],
@@ -114,7 +128,7 @@ export function playerStats(
   const rounds = oldestFirst(playedRounds);
   const yearOf = (round: PlayedRound): number => new Date(round.teeTime).getFullYear();
   const year = rounds.map(yearOf).at(-1);
-  const over = (holes: number): PlayedRound[] => rounds.filter((round) => round.card.holes === holes);
+  const [eighteens, nines] = [wholeCards(rounds, 18), wholeCards(rounds, 9)];
   return {
     rounds: rounds.length,
     indexRounds: rounds.filter(countsForIndex).length,
@@ -125,14 +139,11 @@ export function playerStats(
           earnedIn(year),
         )
       : [],
-    months: grouped(rounds, monthOf).map(([month, played]) => ({
-      month,
-      rounds: played.length,
-      netToPar: mean(played.map(netToPar)),
-    })),
-    courses: grouped(rounds, (round) => `${round.courseId} ${round.card.holes}`)
+    months: monthly(eighteens),
+    nineHoleMonths: monthly(nines),
+    courses: grouped([...eighteens, ...nines], (round) => `${round.courseId} ${round.card.holes}`)
       .map(([, played]) => courseFigures(played))
       .sort((a, b) => b.rounds - a.rounds),
-    records: { eighteen: records(over(18)), nine: records(over(9)) },
+    records: { eighteen: records(eighteens), nine: records(nines) },
   };
 }

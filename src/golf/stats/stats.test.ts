@@ -1,6 +1,6 @@
-import { estimatedIndex, placePoints, playerStats, seasonRace } from '.';
 import { oneTo } from '../numbers';
 import { flatCard, times } from '../testing/contests';
+import { estimatedIndex, placePoints, playerStats, seasonRace } from '.';
 
 const played = (day, gross, changes = {}) => ({
   roundId: `r${day}`,
@@ -92,12 +92,14 @@ describe("a player's stats", () => {
     expect(stats.trajectory.map((step) => step.total)).toEqual([2.5, 6.5, 6.5, 6.5]);
   });
 
-  test('average each month against par over 18 holes', () => {
+  test('follow whole cards against par, with nine holes apart', () => {
     expect(stats.months).toEqual([
       { month: '2025-10', rounds: 1, netToPar: 2 },
-      { month: '2026-05', rounds: 3, netToPar: 2 },
-      { month: '2026-06', rounds: 1, netToPar: 4 },
+      { month: '2026-05', rounds: 2, netToPar: 5 },
     ]);
+    expect(stats.nineHoleMonths).toEqual([{ month: '2026-06', rounds: 1, netToPar: 2 }]);
+    expect(stats.trajectory.map((step) => step.netToPar)).toEqual([8, 2, null, null]);
+    expect(stats.trajectory.map((step) => step.nineHoleNetToPar)).toEqual([null, null, null, 2]);
   });
 
   test('keep records for full cards, with nine holes apart', () => {
@@ -105,7 +107,7 @@ describe("a player's stats", () => {
       eighteen: { bestGross: { gross: 84, roundId: 'r-200' }, bestNet: { net: 74 } },
       nine: { bestGross: { gross: 48 } },
     });
-    expect(stats.courses).toMatchObject([{ courseId: 'heron', rounds: 4, averageGross: 84 }, { holes: 9 }]);
+    expect(stats.courses).toMatchObject([{ courseId: 'heron', rounds: 3, averageGross: 86 }, { holes: 9 }]);
     expect(stats).toMatchObject({ rounds: 5, indexRounds: 3, estimatedIndex: 10 });
   });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
-import { createGroup } from '@/contract/apply/groups';
+import { createGroup } from '@/contract/apply/founding';
 import { oneTo } from '@/golf/numbers';
 import { emptyRecords } from '@/services/store/records';
 import { readPlayerList } from '@/golf/paste';
