@@ -16,7 +16,7 @@ test('with no signal, a rename, a new index and a removal reach an upcoming roun
   anas.store.submit('editProfile', ana.id, { displayName: 'Anna', handicapIndex: 8 });
   anas.store.submit('removePlayer', group.id, { playerKey: ben.id });
   await anas.restart();
-  const shown = anas.round(round);
+  const shown = anas.store.view.rounds[round.id];
   expect(playersOf(shown)).toMatchObject([{ name: 'Anna', indexUsed: 8, confirmed: false }, { name: 'Sam' }]);
 
   await expectSettled(anas, bens);
@@ -54,11 +54,12 @@ test.each(['created', 'scored', 'moved'])(
     await syncAll(...phones);
     await reach('moved');
     phones[1].score(solo, bob, 1, 3);
-    for (const phone of phones) phone.store.submit('createGroup', '', groupFrom(phone.round(solo)));
+    for (const phone of phones)
+      phone.store.submit('createGroup', '', groupFrom(phone.store.view.rounds[solo.id]));
     await syncAll(...phones);
     const { entries, ...before } = await everythingOf(ana);
     expect(before.groups).toHaveLength(2);
-    expect(anas.round(solo)).toMatchObject({
+    expect(anas.store.view.rounds[solo.id]).toMatchObject({
       groupId: groupFrom(solo).id,
       result: { rows: [{ gross: 72 }, { gross: 88 }] },
     });

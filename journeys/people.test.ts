@@ -82,10 +82,11 @@ test('two solo rounds with the same friend become one group, with no signal', as
   await hand.press('Add to Ana and Bob');
   await hand.see(/Bob.*2 rounds/);
   await hand.setOffline(false);
-  await hand.synced();
-  const [{ groups }, { rounds: moved }] = [await ana.get('/groups'), await ana.get('/rounds')];
-  expect(groups).toMatchObject([{ players: [{ name: 'Ana' }, { name: 'Bob' }] }]);
-  expect(moved.map(({ groupId }) => groupId)).toEqual([groups[0].id, groups[0].id]);
+  await eventually(async () => {
+    const [{ groups }, { rounds: moved }] = [await ana.get('/groups'), await ana.get('/rounds')];
+    expect(groups).toMatchObject([{ players: [{ name: 'Ana' }, { name: 'Bob' }] }]);
+    expect(moved.map(({ groupId }) => groupId)).toEqual([groups[0].id, groups[0].id]);
+  });
 });
 
 test('a player resets a forgotten password, mends their tees, signs out elsewhere and deletes the account', async () => {
@@ -97,7 +98,9 @@ test('a player resets a forgotten password, mends their tees, signs out elsewher
   const hand = await phone();
   await hand.press('Forgot password?');
   await hand.see(/Ask whoever runs this server for a reset link/);
-  await hand.restart(/^http\S+/m.exec(await server.command('reset-password', ben.email, '--link'))[0]);
+  await hand.restart(
+    /\/account\/reset\S+/.exec(await server.command('reset-password', ben.email, '--link'))[0],
+  );
   await hand.type('New password', PASSWORD);
   expect((await hand.see('New password')).secureTextEntry).toBe(true);
   await hand.press('Show password');

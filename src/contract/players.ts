@@ -36,8 +36,15 @@ export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
 /** Every key that a player answers to, since a phone with no signal may know them by an older one. */
 export const keysOf = (ref: PlayerRef): string[] => [ref.playerKey, personKey(ref), ...(ref.otherKeys ?? [])];
 
+const refsByRound = new WeakMap<Round, Map<string, PlayerRef>>();
+
+/** Indexed, since a batch asks once for each of its items. */
 export function refNamed(round: Round, key: string): PlayerRef | undefined {
-  return playersOf(round).find((ref) => keysOf(ref).includes(key));
+  if (!refsByRound.has(round)) {
+    const keyed = playersOf(round).flatMap((ref) => keysOf(ref).map((each) => [each, ref] as const));
+    refsByRound.set(round, new Map(keyed.reverse()));
+  }
+  return refsByRound.get(round)!.get(key);
 }
 
 export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {

@@ -83,7 +83,8 @@ const LOGS_KEPT = { rounds: 3, entries: 3000 };
 
 /** What an admin needs to decide on held entries: they and the others for the same scores. */
 function aroundHeld(entries: Entry[], { heldIds }: Round): Entry[] {
-  const cells = new Set(entries.filter(({ id }) => heldIds.includes(id)).map(cellKey));
+  const held = new Set(heldIds);
+  const cells = new Set(entries.filter(({ id }) => held.has(id)).map(cellKey));
   const kept = entries.filter((entry) => cells.has(cellKey(entry)));
   return kept.length < entries.length ? kept : entries;
 }
