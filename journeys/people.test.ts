@@ -1,4 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { writeFileSync } from 'node:fs';
+import { join } from 'node:path';
 import { eventually, guest, PAR, PASSWORD, phone, seed, server } from './testing';
 
 async function pressEach(hand, ...names) {
@@ -37,7 +39,12 @@ test('an admin renames, merges, demotes, removes and lets back, and the removed 
   await anas.seeNo(/^Ben: /);
   await anas.setOffline(false);
   await anas.synced();
-  await anas.seeNo(/forecast/i);
+  await anas.seeNo(/forecast|°/i);
+  const file = join(server.dataDir, 'week.csv');
+  writeFileSync(file, `course,time,temperature,rain chance,symbol\nAlder Creek,${next.teeTime},18,30%,cloud`);
+  await server.command('forecasts', file);
+  for (const away of [true, false]) await anas.setInPocket(away);
+  await anas.see('18°C / 64°F · 30% rain');
 
   await anas.open(`/group/${group.id}`);
   await pressEach(anas, 'Players', 'Manage Dave', 'Merge with another player', 'David', 'Merge');

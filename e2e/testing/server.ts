@@ -35,6 +35,7 @@ export async function startServer({ fromSource = false, settings = {}, root = '.
 
   return {
     url: running.url,
+    dataDir,
     /** Runs another subcommand on the same database, and gives what it prints. */
     async command(...args) {
       const options = { env: { ...env, PUBLIC_URL: running.url } };

@@ -1,6 +1,7 @@
 import { mdiDotsVertical } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Button, Card, Heading, IconButton, Row, toast } from '@/components/common';
+import { Claims } from '@/components/invite/Claims';
 import { formerPlayers } from '@/contract/players';
 import type { Group, UsualPlayer } from '@/contract/records';
 import { useSubmit } from '@/hooks/useSubmit';
@@ -55,6 +56,7 @@ export function PastPlayers({ group, onManage }: Props): ReactElement | null {
           />
         ))}
       </Card>
+      {group.claims.some(({ profileId }) => !group.memberIds.includes(profileId)) && <Claims group={group} />}
     </>
   );
 }
