@@ -59,3 +59,20 @@ test('a back nine from mixed tees is scored with no signal, and the last card is
     expect(Object.values(scores.awards)).toMatchObject([{ hole: 16 }]);
   });
 });
+
+test('confirming from the scorecard with no signal does not undo a correction made meanwhile', async () => {
+  const [ana, ben] = await Promise.all([seed.user('Ana', 4), seed.user('Ben', 18)]);
+  const round = await seed.round(ana, [[ana, ben]], { confirmed: false });
+  const hand = await phone(ana, `/round/${round.id}/score`);
+  await hand.see('Confirm all');
+  await hand.setOffline(true);
+  await ana.post(`/rounds/${round.id}/confirmations`, { entries: [{ playerKey: ben.id, indexUsed: 12 }] });
+  await hand.press('Confirm all');
+  await hand.setOffline(false);
+  await hand.synced();
+  const { foursomes } = await ana.get(`/rounds/${round.id}`);
+  expect(foursomes[0].playerRefs).toMatchObject([
+    { indexUsed: 4, confirmed: true },
+    { indexUsed: 12, confirmed: true },
+  ]);
+});

@@ -4,7 +4,7 @@ import { Button, Card, confirm, Heading, Notice, Page, Row, Text } from '@/compo
 import { CourseGate } from '@/components/course/CourseGate';
 import { PrintedCard } from '@/components/course/PrintedCard';
 import { TeesSheet } from '@/components/course/TeesSheet';
-import { may } from '@/contract/commands';
+import { may } from '@/contract/may';
 import type { Course, Tee } from '@/contract/records';
 import { teesAuthor } from '@/contract/teeCards';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';

@@ -4,8 +4,8 @@ import { CourseForm } from '@/components/course/CourseForm';
 import { CourseGate } from '@/components/course/CourseGate';
 import type { Course } from '@/contract/records';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
 import { useCourseDraft } from '@/hooks/useCourseDraft';
+import { useMay } from '@/hooks/useMay';
 import { useSubmit } from '@/hooks/useSubmit';
 import { detailsOf, draftOf } from '@/presenters/course/courseDraft';
 
@@ -14,7 +14,7 @@ function Correction({ course }: { course: Course }): ReactElement {
   const navigation = useAppNavigation();
   const submit = useSubmit();
   const kept = useCourseDraft(id, () => draftOf(course));
-  const isMine = useView((view) => view.profile.id === course.createdBy);
+  const mayEdit = useMay('editCourse', { course });
   const showCourse = () => navigation.popTo('Course', { id });
 
   function save(): void {
@@ -23,7 +23,7 @@ function Correction({ course }: { course: Course }): ReactElement {
     showCourse();
   }
 
-  if (isMine) {
+  if (mayEdit) {
     return (
       <CourseForm
         title="Edit course"
@@ -37,8 +37,8 @@ function Correction({ course }: { course: Course }): ReactElement {
   return (
     <Page title="Edit course">
       <Message
-        title="Someone else added this course"
-        message="Only they can correct it. Anyone can add missing tees."
+        title={course.deleted ? 'This course was deleted' : 'Someone else added this course'}
+        message={course.deleted ? undefined : 'Only they can correct it. Anyone can add missing tees.'}
         actions={[{ label: 'Open the course', onPress: showCourse }]}
       />
     </Page>

@@ -11,7 +11,7 @@ import { usualPlayers } from '@/contract/players';
 import type { Group } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
+import { useMay } from '@/hooks/useMay';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { agendaOf } from '@/presenters/agenda/agenda';
 
@@ -25,7 +25,8 @@ function GroupPage({ group }: { group: Group }): ReactElement {
   const { id } = group;
   const navigation = useAppNavigation();
   const rounds = useViewInFront((view) => view.rounds);
-  const isAdmin = useView(({ profile }) => group.adminIds.includes(profile.id));
+  const mayInvite = useMay('invite', { group });
+  const mayCreate = useMay('createTournament', { group });
   const { live, upcoming, played } = useMemo(
     () => agendaOf(Object.values(rounds).filter(({ groupId }) => groupId === id)),
     [rounds, id],
@@ -48,21 +49,21 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       subtitle={counted(usualPlayers(group).length, 'player')}
       right={
         <>
-          {isAdmin && <Button variant="outlined" {...invite} />}
+          {mayInvite && <Button variant="outlined" {...invite} />}
           <IconButton icon={mdiCogOutline} label="Group settings" onPress={() => setSettingsOpen(true)} />
         </>
       }
       tabs={<Tabs label="Group" options={tabs} value={tab} onChange={setTab} />}
       scroll={false}
-      action={isAdmin ? create : undefined}
+      action={mayCreate ? create : undefined}
     >
-      {tab === 'season' && <SeasonRace {...{ group, isAdmin }} />}
+      {tab === 'season' && <SeasonRace group={group} />}
       {tab === 'tournaments' && (
         <RoundList
           header={
             <>
               <TripRows group={group} />
-              {isAdmin && (
+              {mayCreate && (
                 <Cluster>
                   <Button
                     variant="outlined"
@@ -88,13 +89,13 @@ function GroupPage({ group }: { group: Group }): ReactElement {
           empty={
             <Message
               title="No tournaments yet"
-              message={isAdmin ? 'Set up the first with the button below.' : 'An admin sets them up.'}
+              message={mayCreate ? 'Set up the first with the button below.' : 'An admin sets them up.'}
             />
           }
         />
       )}
-      {tab === 'players' && <GroupPlayers {...{ group, isAdmin }} />}
-      {settingsOpen && <GroupSettings {...{ group, isAdmin }} onClose={() => setSettingsOpen(false)} />}
+      {tab === 'players' && <GroupPlayers group={group} />}
+      {settingsOpen && <GroupSettings group={group} onClose={() => setSettingsOpen(false)} />}
     </Page>
   );
 }

@@ -4,20 +4,19 @@ import { GroupGate } from '@/components/group/GroupGate';
 import { GroupIndexSheet } from '@/components/league/GroupIndexSheet';
 import { HandicapRulesSheet } from '@/components/league/HandicapRulesSheet';
 import { HandicapSwitch } from '@/components/league/HandicapSwitch';
-import { may } from '@/contract/commands';
 import { usualPlayers } from '@/contract/players';
 import type { Group, UsualPlayer } from '@/contract/records';
 import { inNameOrder } from '@/golf/names';
 import { formatIndex } from '@/golf/notation';
 import type { ScreenProps } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
 import { useGroupIndexes } from '@/hooks/useLeague';
+import { useMay } from '@/hooks/useMay';
 import { handicapRulesText } from '@/presenters/league/indexMoves';
 import { confined } from '@/theme';
 
 function HandicapsPage({ group }: { group: Group }): ReactElement {
   const rules = group.handicaps;
-  const mayChange = useView(({ profile }) => may('editGroup', { actor: profile, group }));
+  const mayChange = useMay('editGroup', { group });
   const indexes = useGroupIndexes(group);
   const players = inNameOrder(usualPlayers(group));
   /** "rules", or a player's key. */

@@ -1,7 +1,18 @@
 import { mdiCloudOffOutline, mdiLinkOff } from '@mdi/js';
 import { useCallback, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, Card, confirm, Message, Notice, Page, Progress, Text, toast } from '@/components/common';
+import {
+  Button,
+  Card,
+  confirm,
+  DeadEnd,
+  Message,
+  Notice,
+  Page,
+  Progress,
+  Text,
+  toast,
+} from '@/components/common';
 import { Claims } from '@/components/invite/Claims';
 import { QrCode } from '@/components/invite/QrCode';
 import { InviteContact } from '@/components/phone';
@@ -11,6 +22,7 @@ import type { ScreenProps } from '@/hooks/routes';
 import { useSession, useView } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLoad } from '@/hooks/useLoad';
+import { useMay } from '@/hooks/useMay';
 import { Unreachable } from '@/services/api/client';
 import { shareText } from '@/services/device/share';
 import { inviteLink } from '@/services/invite/calls';
@@ -112,19 +124,17 @@ function Invitation({ group, round }: { group: Group; round: Round | undefined }
   );
 }
 
-export function InviteScreen({ navigation, route: { params } }: ScreenProps<'Invite'>): ReactElement {
+export function InviteScreen({ route: { params } }: ScreenProps<'Invite'>): ReactElement {
   const group = useView((view): Group | undefined => view.groups[params.id]);
   const round = useView((view): Round | undefined => view.rounds[params.roundId ?? '']);
-  const profileId = useView((view) => view.profile.id);
-  if (group?.adminIds.includes(profileId)) return <Invitation group={group} round={round} />;
+  const mayInvite = useMay('invite', { group });
+  if (group && mayInvite) return <Invitation group={group} round={round} />;
   return (
-    <Page title="Invite">
-      <Message
-        title="Only an admin can invite"
-        message="Ask an admin of the group to send its link."
-        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
-      />
-    </Page>
+    <DeadEnd
+      page="Invite"
+      title="Only an admin can invite"
+      message="Ask an admin of the group to send its link."
+    />
   );
 }
 

@@ -1,11 +1,11 @@
 import { useState, type ReactElement } from 'react';
-import { confirm, Message, Page, toast } from '@/components/common';
+import { confirm, DeadEnd, Page, toast } from '@/components/common';
 import { PastRoundDetails } from '@/components/group/PastRoundDetails';
 import { PastePreview } from '@/components/paste/PastePreview';
-import { may } from '@/contract/commands';
 import type { Group } from '@/contract/records';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { useMay } from '@/hooks/useMay';
 import { usePastScores } from '@/hooks/usePastScores';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { SCORE_ROLES } from '@/presenters/paste/columns';
@@ -63,17 +63,15 @@ function PastScoresPage({ group }: { group: Group }): ReactElement {
   );
 }
 
-export function PastScoresScreen({ navigation, route }: ScreenProps<'PastScores'>): ReactElement {
+export function PastScoresScreen({ route }: ScreenProps<'PastScores'>): ReactElement {
   const group = useView(({ groups }): Group | undefined => groups[route.params.id]);
-  const actor = useView(({ profile }) => profile);
-  if (group && may('editGroup', { actor, group })) return <PastScoresPage group={group} />;
+  const mayBring = useMay('createTournament', { group });
+  if (group && mayBring) return <PastScoresPage group={group} />;
   return (
-    <Page title={TITLE}>
-      <Message
-        title="Only the group’s admins can do this"
-        message="Send the score sheet to one of them."
-        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
-      />
-    </Page>
+    <DeadEnd
+      page={TITLE}
+      title="Only the group’s admins can do this"
+      message="Send the score sheet to one of them."
+    />
   );
 }

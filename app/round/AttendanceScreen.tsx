@@ -25,14 +25,14 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
   const [regularKey, setRegularKey] = useState<string>();
   const regular = attendees.find(({ playerKey }) => playerKey === regularKey);
   const isUpcoming = round.state === 'upcoming';
-  const isAdmin = mayIn(data, 'substitute');
+  const mayArrange = mayIn(data, 'substitute');
 
   function drawRow(attendee: Attendee): ReactElement {
     const { playerKey, name, playing, ref, substitute } = attendee;
-    const replace = isAdmin && !ref?.substitute ? () => setRegularKey(playerKey) : undefined;
+    const replace = mayArrange && !ref?.substitute ? () => setRegularKey(playerKey) : undefined;
     const plain = { title: name, subtitle: placeText(attendee) };
     if (!isUpcoming) return <Row {...plain} onPress={replace} />;
-    if (!isAdmin && playerKey !== profileId)
+    if (!mayArrange && playerKey !== profileId)
       return <Row {...plain} trailing={<Text>{ANSWER_WORDS.get(playing)}</Text>} />;
     const label = substitute ? 'Change the substitute' : 'Name a substitute';
     return (
@@ -66,7 +66,7 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
           isUpcoming ? (
             <Heading title={countsText(attendees)} />
           ) : (
-            isAdmin && <Text variant="detail">Tap the player whose place a substitute has.</Text>
+            mayArrange && <Text variant="detail">Tap the player whose place a substitute has.</Text>
           )
         }
         // Beneath the list, so that an answer moves no row from under a finger.

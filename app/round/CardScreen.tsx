@@ -18,7 +18,7 @@ import { useScoring } from '@/hooks/useScoring';
 import { isOnBackNine } from '@/presenters/scorecard/progress';
 import { holeToScore, rememberCard, rememberHole } from '@/presenters/scorecard/resume';
 import { cardKey } from '@/presenters/scorecard/standing';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
 type OpenSheet = Routes['Card']['sheet'] | 'foursome' | 'start' | ScoreCell;
@@ -28,7 +28,8 @@ function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet 
   const { store } = useSession();
   const scoring = useScoring(data);
   const { card, board, lines, scores } = scoring;
-  const { round, isAdmin } = data;
+  const { round } = data;
+  const mayTypeIn = mayIn(data, 'scoreAnyCard');
   const [sheet, setSheet] = useState(opensWith);
   const [opensAtBackNine] = useState(() =>
     isOnBackNine(round, card, holeToScore(store, round, card, scores)),
@@ -61,7 +62,7 @@ function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet 
                 label={card.canSwitch ? 'Switch foursome' : foursomeLabel(scoring)}
                 onPress={() => setSheet('foursome')}
               />
-              {isAdmin && (
+              {mayTypeIn && (
                 <Button
                   variant="outlined"
                   icon={mdiKeyboardOutline}
@@ -82,7 +83,7 @@ function WholeCard({ data, opensWith }: { data: RoundData; opensWith: OpenSheet 
       {sheet === 'gaps' && card.access === 'score' && (
         <GapsSheet scoring={scoring} onPick={goTo} onClose={close} />
       )}
-      {sheet === 'paper' && isAdmin && (
+      {sheet === 'paper' && mayTypeIn && (
         <PaperSheet key={card.foursome.id} scoring={scoring} onClose={close} />
       )}
     </CardFrame>

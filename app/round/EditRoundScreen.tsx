@@ -4,17 +4,15 @@ import { NewCardOffer } from '@/components/round/NewCardOffer';
 import { RoundGate } from '@/components/round/RoundGate';
 import { RoundForm } from '@/components/setup/RoundForm';
 import { StandingMoves } from '@/components/setup/StandingMoves';
-import { may } from '@/contract/commands';
 import { listNames } from '@/contract/players';
 import { Refusal } from '@/contract/refusal';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
-import { useView } from '@/hooks/session';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { firstProblem } from '@/presenters/setup/plan';
 import { standingMoves } from '@/presenters/setup/standingMoves';
 import { leftOutWithScores, withPlayersBack } from '@/presenters/setup/warnings';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function Editor({ data }: { data: RoundData }): ReactElement {
   const { round, entries } = data;
@@ -76,11 +74,10 @@ function Editor({ data }: { data: RoundData }): ReactElement {
 
 export function EditRoundScreen({ route, navigation }: ScreenProps<'EditRound'>): ReactElement {
   const { id } = route.params;
-  const actor = useView((view) => view.profile);
   return (
     <RoundGate id={id}>
       {(data) =>
-        may('editRound', { ...data, actor }) ? (
+        mayIn(data, 'editRound') ? (
           <Editor data={data} />
         ) : (
           <Page title={data.round.name}>

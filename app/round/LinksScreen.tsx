@@ -11,10 +11,11 @@ import { useSession } from '@/hooks/session';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { startText } from '@/presenters/setup/teeSheet';
 import { roundLinks } from '@/services/invite/roundLinks';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function Links({ data }: { data: RoundData }): ReactElement {
-  const { round, isAdmin } = data;
+  const { round } = data;
+  const mayShare = mayIn(data, 'shareLinks');
   const { id, foursomes } = round;
   const session = useSession();
   const navigation = useAppNavigation();
@@ -55,7 +56,7 @@ function Links({ data }: { data: RoundData }): ReactElement {
     <>
       <PrintRows data={data} />
       <Card flush>
-        {isAdmin && (
+        {mayShare && (
           <Row
             icon={mdiEyeOutline}
             title="Watch link"
@@ -70,7 +71,7 @@ function Links({ data }: { data: RoundData }): ReactElement {
           onPress={() => navigation.navigate('Clubhouse', { id })}
         />
       </Card>
-      {isAdmin && (
+      {mayShare && (
         <>
           <Heading title="Scoring links" />
           <Text variant="detail">
@@ -95,15 +96,15 @@ function Links({ data }: { data: RoundData }): ReactElement {
       subtitle={round.name}
       scroll={false}
       action={
-        isAdmin ? { label: 'Share scoring links', onPress: () => setOffer(scoring(...numbers)) } : undefined
+        mayShare ? { label: 'Share scoring links', onPress: () => setOffer(scoring(...numbers)) } : undefined
       }
     >
       <CardList
-        items={isAdmin ? numbers : []}
+        items={mayShare ? numbers : []}
         keyOf={(nth) => foursomes[nth].id}
         header={header}
         footer={
-          isAdmin && (
+          mayShare && (
             <WithdrawLinks
               of={`/rounds/${id}`}
               label="Withdraw all links"

@@ -14,18 +14,18 @@ import { RoundSummary } from '@/components/round/RoundSummary';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TripRows } from '@/components/trip/TripRows';
-import { unconfirmedPlayers } from '@/contract/players';
+import { mayConfirmOwn, unconfirmedPlayers } from '@/contract/players';
 import { rulesOf } from '@/golf/formats';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
 /** From this many foursomes, links and printing are offered above the players. A smaller game finds them at the foot. */
 const OUTING = 5;
 
 function useNextStep(data: RoundData): PageAction {
-  const { round, me, isAdmin } = data;
+  const { round, me } = data;
   const navigation = useAppNavigation();
   const confirmHandicaps = useConfirmHandicaps(data);
 
@@ -35,20 +35,19 @@ function useNextStep(data: RoundData): PageAction {
   });
   const waiting = unconfirmedPlayers(round);
   if (round.state === 'completed') return opening('Recap');
-  if (isAdmin && waiting.length > 0) {
+  if (waiting.length > 0 && mayIn(data, 'setAnyHandicap')) {
     return { label: 'Confirm all', onPress: () => confirmHandicaps(...waiting) };
   }
-  if (me && !me.confirmed && !me.awaitsAdmin)
-    return { label: 'Confirm my index', onPress: () => confirmHandicaps(me) };
-  return opening(me || isAdmin ? 'Score' : 'Leaderboard');
+  if (me && mayConfirmOwn(me)) return { label: 'Confirm my index', onPress: () => confirmHandicaps(me) };
+  return opening(me || mayIn(data, 'scoreAnyCard') ? 'Score' : 'Leaderboard');
 }
 
 function RoundPage({ data }: { data: RoundData }): ReactElement {
-  const { round, group, me, isAdmin } = data;
+  const { round, group, me } = data;
   const findMyName = group && <FindMyName group={group} />;
-  const isOnlooker = !me && !isAdmin;
+  const isOnlooker = !me && !mayIn(data, 'scoreAnyCard');
   const navigation = useAppNavigation();
-  const runsOuting = isAdmin && round.foursomes.length >= OUTING;
+  const runsOuting = round.foursomes.length >= OUTING && mayIn(data, 'shareLinks');
   const links = (
     <Button
       variant="outlined"

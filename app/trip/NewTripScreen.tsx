@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
+import { DeadEnd } from '@/components/common';
 import { TripForm } from '@/components/trip/TripForm';
-import { NoTrip } from '@/components/trip/TripGate';
 import type { Group } from '@/contract/records';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
@@ -13,7 +13,8 @@ export function NewTripScreen({ navigation, route }: ScreenProps<'NewTrip'>): Re
   const submit = useSubmit();
   if (!group)
     return (
-      <NoTrip
+      <DeadEnd
+        page="Trip"
         title="You are not in this group"
         message="A trip starts from the page of one of your groups."
       />

@@ -10,7 +10,7 @@ import { TripLinkSheet } from '@/components/trip/TripLinkSheet';
 import { TripResult } from '@/components/trip/TripResult';
 import { TripRounds } from '@/components/trip/TripRounds';
 import { TripStandings } from '@/components/trip/TripStandings';
-import { may } from '@/contract/commands';
+import { may } from '@/contract/may';
 import type { Group, Trip } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';

@@ -96,26 +96,13 @@ export function parseCommand(type: CommandType, targetId: string, body: unknown)
   return { type, targetId: isCreate(type) && 'id' in clean ? clean.id : targetId, body: clean } as Command;
 }
 
-function admitted(type: CommandType, found: CommandContext): CommandContext {
+/** Refuses a command that this user may not give to these records, whatever its body. */
+export function admitted(type: CommandType, found: CommandContext): CommandContext {
   const { who, unless } = ruleOf(type);
   const context = who(found);
   const obstacle = unless?.(context);
   if (obstacle) throw new Refusal('wrong_state', obstacle);
   return context;
-}
-
-/** Whether a screen should offer a command: this user may give it, to these records as they stand. */
-export function may(
-  type: CommandType,
-  records: Omit<CommandContext, 'now' | 'entries'> & Partial<CommandContext>,
-): boolean {
-  try {
-    admitted(type, { now: 0, entries: [], ...records });
-    return true;
-  } catch (error) {
-    if (error instanceof Refusal) return false;
-    throw error;
-  }
 }
 
 /** Takes a command from `parseCommand`, and throws a `Refusal` if it cannot be applied. */

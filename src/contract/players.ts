@@ -63,6 +63,9 @@ export function unconfirmedPlayers(round: Round): PlayerRef[] {
   return playersOf(round).filter((ref) => !ref.confirmed && !ref.out);
 }
 
+/** Whether a player's own confirmation is what their handicap waits for. */
+export const mayConfirmOwn = ({ confirmed, awaitsAdmin }: PlayerRef): boolean => !confirmed && !awaitsAdmin;
+
 export function withRefs(round: Round, change: (ref: PlayerRef) => PlayerRef): Round {
   const foursomes = round.foursomes.map((each) => ({ ...each, playerRefs: each.playerRefs.map(change) }));
   return { ...round, foursomes };

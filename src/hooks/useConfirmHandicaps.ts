@@ -5,7 +5,9 @@ import type { RoundData } from '@/services/store/roundData';
 import { useSubmit } from './useSubmit';
 
 /** Confirms the figures on screen and no others, so that a phone with no signal cannot undo a correction. */
-export function useConfirmHandicaps({ round: { id } }: RoundData): (...players: PlayerRef[]) => void {
+export function useConfirmHandicaps({
+  round: { id },
+}: Pick<RoundData, 'round'>): (...players: PlayerRef[]) => void {
   const submit = useSubmit();
   return useCallback(
     (...players) => {

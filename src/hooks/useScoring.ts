@@ -55,7 +55,7 @@ export interface Scoring {
 /** All that the Hole and Card tabs know of a round, and do to it. */
 export function useScoring(data: RoundData): Scoring {
   const { store } = useSession();
-  const { round, group, profileId, me, isAdmin } = data;
+  const { round, group, profileId, me } = data;
   const roundId = round.id;
   const [noted, setNoted] = useDeviceValue<CardChoice>(CARD_CHOICE_KEY);
   const choice = noted?.roundId === roundId ? noted : undefined;
@@ -66,8 +66,8 @@ export function useScoring(data: RoundData): Scoring {
   const keeping = !!choice?.keeping || entries.length > data.entries.length;
   const blocked = isScoringBlocked(round);
   const card = useMemo(
-    () => scorersCard({ round, group, profileId, me, isAdmin }, choice),
-    [round, group, profileId, me, isAdmin, choice],
+    () => scorersCard({ round, group, profileId, me }, choice),
+    [round, group, profileId, me, choice],
   );
 
   const acts = useMemo((): Acts => {

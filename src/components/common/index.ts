@@ -9,6 +9,7 @@ export { Cluster } from './Cluster';
 export { confirm } from '@/hooks/useQuestion';
 export { CrashGuard } from './CrashGuard';
 export { DateTimeField } from './DateTimeField';
+export { DeadEnd } from './DeadEnd';
 export { Form } from './Form';
 export { Heading } from './Heading';
 export { Icon } from './Icon';

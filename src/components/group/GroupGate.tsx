@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Message, Page } from '@/components/common';
 import type { Group } from '@/contract/records';
-import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { DeadEnd } from '../common';
 
 interface Props {
   id: string;
@@ -11,16 +10,13 @@ interface Props {
 
 /** Draws a screen of a group that the user is in. */
 export function GroupGate({ id, children }: Props): ReactElement {
-  const navigation = useAppNavigation();
   const group = useView(({ groups }): Group | undefined => groups[id]);
   if (group) return children(group);
   return (
-    <Page title="Group">
-      <Message
-        title="You are not in this group"
-        message="To join it, ask one of its admins for the invite link."
-        actions={[{ label: 'Go to Home', onPress: () => navigation.popTo('Home') }]}
-      />
-    </Page>
+    <DeadEnd
+      page="Group"
+      title="You are not in this group"
+      message="To join it, ask one of its admins for the invite link."
+    />
   );
 }

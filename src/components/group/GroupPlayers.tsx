@@ -5,6 +5,7 @@ import { usualPlayers } from '@/contract/players';
 import type { Group, UsualPlayer } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import { useView } from '@/hooks/session';
+import { useMay } from '@/hooks/useMay';
 import { newId } from '@/services/ids';
 import { confined } from '@/theme';
 import { GuestSheet } from './GuestSheet';
@@ -16,7 +17,8 @@ function roleOf({ kind, playerKey }: UsualPlayer, { adminIds }: Group): string {
   return adminIds.includes(playerKey) ? 'Admin' : 'Member';
 }
 
-export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
+export function GroupPlayers({ group }: { group: Group }): ReactElement {
+  const mayManage = useMay('saveGuests', { group });
   const profileId = useView(({ profile }) => profile.id);
   const players = useMemo(() => usualPlayers(group).sort((a, b) => a.name.localeCompare(b.name)), [group]);
   const [opened, setOpened] = useState<UsualPlayer>();
@@ -29,10 +31,12 @@ export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolea
       <CardList
         items={players}
         keyOf={(player) => player.playerKey}
-        footer={isAdmin && <PastPlayers group={group} onManage={setOpened} />}
+        footer={mayManage && <PastPlayers group={group} onManage={setOpened} />}
         header={
           <Heading title="Usual players">
-            {isAdmin && <Button variant="outlined" icon={mdiPlus} label="Add a player" onPress={addGuest} />}
+            {mayManage && (
+              <Button variant="outlined" icon={mdiPlus} label="Add a player" onPress={addGuest} />
+            )}
           </Heading>
         }
       >
@@ -46,7 +50,7 @@ export function GroupPlayers({ group, isAdmin }: { group: Group; isAdmin: boolea
               </Text>
             }
             control={
-              isAdmin && (
+              mayManage && (
                 <IconButton
                   icon={mdiDotsVertical}
                   label={`Manage ${player.name}`}

@@ -8,15 +8,16 @@ import { fieldProblems } from '@/contract/schemas/parse';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useFields } from '@/hooks/useFields';
+import { useMay } from '@/hooks/useMay';
 import { useSubmit } from '@/hooks/useSubmit';
 
 interface Props {
   group: Group;
-  isAdmin: boolean;
   onClose: () => void;
 }
 
-export function GroupSettings({ group, isAdmin, onClose }: Props): ReactElement {
+export function GroupSettings({ group, onClose }: Props): ReactElement {
+  const mayEdit = useMay('editGroup', { group });
   const navigation = useAppNavigation();
   const submit = useSubmit();
   const profileId = useView(({ profile }) => profile.id);
@@ -41,14 +42,14 @@ export function GroupSettings({ group, isAdmin, onClose }: Props): ReactElement 
 
   return (
     <Sheet title="Group settings" onClose={onClose}>
-      {isAdmin && (
+      {mayEdit && (
         <>
           <TextField label="Group name" autoComplete="off" onSubmitEditing={rename} {...field('name')} />
           <Button variant="tonal" label="Rename" onPress={rename} />
         </>
       )}
       <Card flush>
-        {isAdmin && <HandicapSwitch group={group} />}
+        {mayEdit && <HandicapSwitch group={group} />}
         <Row danger icon={mdiExitToApp} title="Leave group" trailing={null} onPress={leave} />
       </Card>
     </Sheet>

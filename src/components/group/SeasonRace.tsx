@@ -11,6 +11,7 @@ import type { Group } from '@/contract/records';
 import { groupSeason, seasonsOf } from '@/contract/season';
 import { useAppNavigation } from '@/hooks/routes';
 import { useRoundList } from '@/hooks/useLeague';
+import { useMay } from '@/hooks/useMay';
 import { pairsRace } from '@/presenters/league/pairs';
 import { tableNote } from '@/presenters/league/seasonWording';
 
@@ -19,7 +20,8 @@ const TABLES = [
   { value: 'pairs', label: 'By pair' },
 ];
 
-export function SeasonRace({ group, isAdmin }: { group: Group; isAdmin: boolean }): ReactElement {
+export function SeasonRace({ group }: { group: Group }): ReactElement {
+  const mayEdit = useMay('editGroup', { group });
   const navigation = useAppNavigation();
   const rounds = useRoundList();
   const [chosenYear, chooseYear] = useState<number>();
@@ -49,7 +51,7 @@ export function SeasonRace({ group, isAdmin }: { group: Group; isAdmin: boolean 
           label="Handicaps"
           onPress={() => navigation.navigate('Handicaps', { id: group.id })}
         />
-        {isAdmin && <Button {...tool} label="Scoring" onPress={() => setOpen('rules')} />}
+        {mayEdit && <Button {...tool} label="Scoring" onPress={() => setOpen('rules')} />}
         <Button {...tool} label="Is it fair?" onPress={() => setOpen('fairness')} />
       </Cluster>
       {years.length > 1 && <Chips label="Season" options={years} value={year} onChange={chooseYear} />}

@@ -4,23 +4,22 @@ import { Button, Card, Tap, Text } from '@/components/common';
 import { OwnAnswer } from '@/components/league/AnswerRow';
 import { WeatherLine } from '@/components/round/WeatherLine';
 import { setupText, teeTimeText } from '@/components/round/wording';
-import { ownRef } from '@/contract/players';
+import { mayConfirmOwn, ownRef } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { hasHandicap } from '@/golf/handicap';
-import { formatIndex } from '@/golf/notation';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
-import { useSubmit } from '@/hooks/useSubmit';
+import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { ownTeeTime } from '@/presenters/agenda/agenda';
-import { figuresOf, handicapText } from '@/presenters/setup/handicaps';
+import { ownConfirmationText } from '@/presenters/setup/handicaps';
 import { space } from '@/theme';
 
 export function NextRoundCard({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();
-  const submit = useSubmit();
+  const confirmHandicaps = useConfirmHandicaps({ round });
   const profileId = useView(({ profile }) => profile.id);
   const me = ownRef(round, profileId);
-  const toConfirm = !!me && !me.confirmed && !me.awaitsAdmin && !me.out;
+  const toConfirm = !!me && mayConfirmOwn(me) && !me.out;
   const open = (): void => navigation.navigate('Round', { id: round.id });
 
   return (
@@ -47,19 +46,7 @@ export function NextRoundCard({ round }: { round: Round }): ReactElement {
           </Text>
         )}
         {toConfirm ? (
-          <Button
-            variant="onFeature"
-            label={
-              figuresOf(me).courseHandicap === null
-                ? `Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`
-                : `Confirm my ${handicapText(me)}`
-            }
-            onPress={() =>
-              submit('confirmHandicaps', round.id, {
-                entries: [{ playerKey: me.playerKey, seen: figuresOf(me) }],
-              })
-            }
-          />
+          <Button variant="onFeature" label={ownConfirmationText(me)} onPress={() => confirmHandicaps(me)} />
         ) : (
           <Button variant="onFeature" label="Open round" onPress={open} />
         )}

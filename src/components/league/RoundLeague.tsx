@@ -16,14 +16,14 @@ export function RoundLeague({ data }: { data: RoundData }): ReactElement | null 
   const navigation = useAppNavigation();
   const { round, group } = data;
   const isUpcoming = round.state === 'upcoming';
-  const isAdmin = mayIn(data, 'substitute');
-  if (!group || round.void || !(isUpcoming || isAdmin)) return null;
+  const mayArrange = mayIn(data, 'substitute');
+  if (!group || round.void || !(isUpcoming || mayArrange)) return null;
   const attendees = attendance(round, group);
   const open = (): void => navigation.navigate('Attendance', { id: round.id });
   const isAnyOut = attendees.some(({ ref }) => ref?.out);
   return (
     <>
-      {!isAdmin && <OwnAnswer round={round} />}
+      {!mayArrange && <OwnAnswer round={round} />}
       <Card flush>
         <Row
           icon={mdiAccountCheckOutline}
@@ -36,8 +36,8 @@ export function RoundLeague({ data }: { data: RoundData }): ReactElement | null 
         {...{ data, attendees }}
         otherwise={isAnyOut ? [{ label: 'Find a substitute', onPress: open }] : []}
       />
-      {isAdmin && isUpcoming && <NewIndexesOffer data={data} />}
-      {isAdmin && isUpcoming && <HandicapOffer group={group} players={playersOf(round)} />}
+      {mayArrange && isUpcoming && <NewIndexesOffer data={data} />}
+      {mayArrange && isUpcoming && <HandicapOffer group={group} players={playersOf(round)} />}
     </>
   );
 }

@@ -7,15 +7,15 @@ import { printedResults, printedTeeSheet } from '@/presenters/print/lists';
 import { printedScorecards } from '@/presenters/print/scorecards';
 import { print } from '@/services/device/print';
 import { roundLinks } from '@/services/invite/roundLinks';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
 /** Only the codes on the scorecards need a connection, and an admin. */
 export function PrintRows({ data }: { data: RoundData }): ReactElement {
-  const { round, isAdmin } = data;
+  const { round } = data;
   const session = useSession();
   const { run, busy, problem } = useAttempt();
   const [lacksCodes, setLacksCodes] = useState(false);
-  const hasCodes = isAdmin && !round.result;
+  const hasCodes = !round.result && mayIn(data, 'shareLinks');
 
   const printing = (sheet: (data: RoundData) => string | Promise<string>) => (): void => {
     setLacksCodes(false);

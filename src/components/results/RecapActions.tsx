@@ -4,14 +4,15 @@ import { Button, Cluster } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { usePlayAgain } from '@/hooks/usePlayAgain';
 import { useSubmit } from '@/hooks/useSubmit';
 import { groupFrom, groupOfSamePlayers, isSoloWithGuests } from '@/presenters/results/soloGroup';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function GroupOffer({ round }: { round: Round }): ReactElement | null {
   const navigation = useAppNavigation();
   const submit = useSubmit();
-  const same = useView(({ groups }) => (round.groupId ? undefined : groupOfSamePlayers(round, groups)));
+  const same = useView((view) => (round.groupId ? undefined : groupOfSamePlayers(round, view)));
   const fresh = groupFrom(round);
   const id = same?.id ?? fresh.id;
   const isMade = round.groupId === id;
@@ -23,29 +24,20 @@ function GroupOffer({ round }: { round: Round }): ReactElement | null {
   return <Button variant="outlined" icon={mdiAccountGroup} label={label} onPress={open} />;
 }
 
-export function RecapActions({ data: { round, group, isAdmin } }: { data: RoundData }): ReactElement {
+export function RecapActions({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();
-  const { id, groupId } = round;
-  const tripId = group?.trips?.find(({ roundIds }) => roundIds.includes(id))?.id;
-  const next = tripId ? { tripId } : { copyOf: id };
-  const playAgain = (): void =>
-    groupId ? navigation.navigate('NewRound', { groupId, ...next }) : navigation.navigate('TrackRound');
+  const { round } = data;
+  const playAgain = usePlayAgain(data);
+  const mayCorrect = mayIn(data, 'scoreAnyCard');
   return (
     <Cluster>
-      {isAdmin && <GroupOffer round={round} />}
-      {isAdmin && (
-        <Button
-          variant="outlined"
-          icon={mdiRepeat}
-          label={tripId ? 'Add next round' : 'Play again'}
-          onPress={playAgain}
-        />
-      )}
+      {mayIn(data, 'editRound') && <GroupOffer round={round} />}
+      {playAgain && <Button variant="outlined" icon={mdiRepeat} {...playAgain} />}
       <Button
         variant="outlined"
-        icon={isAdmin ? mdiPencil : mdiTable}
-        label={isAdmin ? 'Correct scores' : 'Scorecard'}
-        onPress={() => navigation.navigate('Card', { id })}
+        icon={mayCorrect ? mdiPencil : mdiTable}
+        label={mayCorrect ? 'Correct scores' : 'Scorecard'}
+        onPress={() => navigation.navigate('Card', { id: round.id })}
       />
     </Cluster>
   );

@@ -6,12 +6,14 @@ import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useSubmit } from '@/hooks/useSubmit';
 import type { DraftPlayer } from '@/presenters/setup/draft';
 import { figuresOf } from '@/presenters/setup/handicaps';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
-function consequence({ round, isAdmin }: RoundData): string {
-  if (!isAdmin) return 'A changed index waits for an admin to confirm it.';
-  return round.state === 'upcoming' ? 'Saving confirms it.' : 'Net scores and places are worked out again.';
+function consequence(data: RoundData): string {
+  if (!mayIn(data, 'setAnyHandicap')) return 'A changed index waits for an admin to confirm it.';
+  return data.round.state === 'upcoming'
+    ? 'Saving confirms it.'
+    : 'Net scores and places are worked out again.';
 }
 
 interface Props {
@@ -29,10 +31,11 @@ export function HandicapEditor({ data, playerKey, onClose }: Props): ReactElemen
   if (!player) return null;
   const seen = figuresOf(player);
 
-  const { round, group, isAdmin } = data;
+  const { round, group } = data;
+  const maySetAny = mayIn(data, 'setAnyHandicap');
   const ref = refNamed(round, playerKey);
   const overrides = ({ indexUsed = null }: DraftPlayer): boolean =>
-    isAdmin && !round.result && !!group?.handicaps && ref?.groupIndex !== undefined && indexUsed !== null;
+    maySetAny && !round.result && !!group?.handicaps && ref?.groupIndex !== undefined && indexUsed !== null;
 
   function onSave({ teeId, holeCount, ...figures }: DraftPlayer) {
     if (teeId !== undefined && !save({ players: { [playerKey]: { teeId } } })) return;
@@ -45,11 +48,7 @@ export function HandicapEditor({ data, playerKey, onClose }: Props): ReactElemen
   }
 
   return (
-    <HandicapSheet
-      {...{ plan, player, onSave, onClose }}
-      subtitle={consequence(data)}
-      onlyIndex={!data.isAdmin}
-    >
+    <HandicapSheet {...{ plan, player, onSave, onClose }} subtitle={consequence(data)} onlyIndex={!maySetAny}>
       {(changed) => (
         <>
           {overrides(changed) && (

@@ -5,7 +5,7 @@ import { hasNewerCard } from '@/contract/teeCards';
 import { useView } from '@/hooks/session';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { handicapChangesText } from '@/presenters/setup/handicaps';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
 function NewCardSheet({ data, onClose }: { data: RoundData; onClose: () => void }): ReactElement {
@@ -30,10 +30,10 @@ function NewCardSheet({ data, onClose }: { data: RoundData; onClose: () => void 
 
 /** A round keeps the card that it was made with, until an admin takes the course's corrected one. */
 export function NewCardOffer({ data }: { data: RoundData }): ReactElement | null {
-  const { round, isAdmin } = data;
+  const { round } = data;
   const course = useView((view) => view.courses[round.courseId]);
   const [isOpen, setIsOpen] = useState(false);
-  if (!isAdmin || !course || !hasNewerCard(round, course)) return null;
+  if (!course || !hasNewerCard(round, course) || !mayIn(data, 'editRound')) return null;
   return (
     <>
       <Notice

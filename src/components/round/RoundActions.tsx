@@ -11,6 +11,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { type Action, Button, Cluster } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
+import { usePlayAgain } from '@/hooks/usePlayAgain';
 import { useSubmit } from '@/hooks/useSubmit';
 import { mayIn, type RoundData } from '@/services/store/roundData';
 
@@ -18,12 +19,12 @@ import { mayIn, type RoundData } from '@/services/store/roundData';
 export function RoundActions({ data }: { data: RoundData }): ReactElement | null {
   const navigation = useAppNavigation();
   const submit = useSubmit();
-  const { round, isAdmin } = data;
-  const { id, groupId, state } = round;
+  const playAgain = usePlayAgain(data);
+  const { id, groupId, state } = data.round;
   const actions: Action[] = [];
   const offer = (label: string, icon: string, onPress: () => void) => actions.push({ label, icon, onPress });
 
-  if (isAdmin && groupId && state !== 'completed')
+  if (groupId && state !== 'completed' && mayIn(data, 'invite'))
     offer('Invite', mdiAccountPlus, () => navigation.navigate('Invite', { id: groupId, roundId: id }));
   if (mayIn(data, 'editRound'))
     offer('Edit', mdiPencilOutline, () => navigation.navigate('EditRound', { id }));
@@ -33,9 +34,7 @@ export function RoundActions({ data }: { data: RoundData }): ReactElement | null
     offer('End round', mdiFlagCheckered, () => navigation.navigate('EndRound', { id }));
     if (mayIn(data, 'revertRound')) offer('Return to Upcoming', mdiUndo, () => submit('revertRound', id, {}));
   }
-  if (isAdmin && groupId && state === 'completed') {
-    offer('Play again', mdiRepeat, () => navigation.navigate('NewRound', { groupId, copyOf: id }));
-  }
+  if (groupId && state === 'completed' && playAgain) actions.push({ ...playAgain, icon: mdiRepeat });
   if (state !== 'upcoming')
     offer('Leaderboard', mdiPodium, () => navigation.navigate('Leaderboard', { id }, { pop: true }));
 

@@ -6,7 +6,7 @@ import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { firstProblem } from '@/presenters/setup/plan';
 import { recentOf } from '@/presenters/setup/suggestion';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
 function ExtrasEditor({
@@ -39,7 +39,10 @@ export function RoundGames({ data }: { data: RoundData }): ReactElement {
   const [extra, setExtra] = useState<Extra>();
   return (
     <>
-      <GameRows round={data.round} onOpenExtra={data.isAdmin && !data.round.result ? setExtra : undefined} />
+      <GameRows
+        round={data.round}
+        onOpenExtra={!data.round.result && mayIn(data, 'editRound') ? setExtra : undefined}
+      />
       {extra && <ExtrasEditor {...{ data, extra }} onClose={() => setExtra(undefined)} />}
     </>
   );

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
-import { Message, Page } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { roundData, type RoundData } from '@/services/store/roundData';
+import { DeadEnd } from '../common';
 
 interface Props {
   id: string;
@@ -20,15 +20,11 @@ export function RoundGate({ id, children }: Props): ReactElement {
   useFocusEffect(useCallback(() => sync.watchRound(), [sync]));
   if (data) return children(data);
   return (
-    <Page title="Round">
-      <Message
-        title="This round is not here"
-        message="It was deleted, belongs to a group that you are not in, or has not reached this phone yet. Anything that you scored is kept under Sync."
-        actions={[
-          { label: 'Go to Home', onPress: () => navigation.popTo('Home') },
-          { label: 'Open Sync', onPress: () => navigation.navigate('Sync') },
-        ]}
-      />
-    </Page>
+    <DeadEnd
+      page="Round"
+      title="This round is not here"
+      message="It was deleted, belongs to a group that you are not in, or has not reached this phone yet. Anything that you scored is kept under Sync."
+      otherWays={[{ label: 'Open Sync', onPress: () => navigation.navigate('Sync') }]}
+    />
   );
 }

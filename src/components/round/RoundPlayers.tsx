@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Box, Card, PagedList, Text } from '@/components/common';
 import { IndexCards } from '@/components/league/IndexCards';
 import { HandicapWorking } from '@/components/round/HandicapWorking';
-import { personKey, refNamed } from '@/contract/players';
+import { mayConfirmOwn, personKey, refNamed } from '@/contract/players';
 import type { PlayerRef } from '@/contract/records';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { useIsPainted } from '@/hooks/useIsPainted';
@@ -11,7 +11,7 @@ import { useRoundList } from '@/hooks/useLeague';
 import { indexMoves } from '@/presenters/league/indexMoves';
 import { handicapSides } from '@/presenters/setup/handicaps';
 import { startText } from '@/presenters/setup/teeSheet';
-import type { RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/services/store/roundData';
 import { space, useAppTheme } from '@/theme';
 import { HandicapEditor } from './HandicapEditor';
 import { HandicapRow } from './HandicapRow';
@@ -24,7 +24,8 @@ interface Props {
 
 /** The foursomes with every handicap, the user's own first, as the page's scrolling list. */
 export function RoundPlayers({ data, above, below }: Props): ReactElement {
-  const { round, group, me, isAdmin } = data;
+  const { round, group, me } = data;
+  const maySetAny = mayIn(data, 'setAnyHandicap');
   const rounds = useRoundList();
   const moves = useMemo(() => indexMoves(round, group, rounds), [round, group, rounds]);
   const { colors } = useAppTheme();
@@ -33,13 +34,13 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
   const [tapped, setTapped] = useState<PlayerRef>();
   const explained = tapped && refNamed(round, tapped.playerKey);
   const [edited, setEdited] = useState<PlayerRef>();
-  const mayEdit = (player: PlayerRef) => isAdmin || (player === me && round.state === 'upcoming');
+  const mayEdit = (player: PlayerRef) => maySetAny || (player === me && round.state === 'upcoming');
   const offeredTo = (player: PlayerRef) =>
     player.confirmed && round.state === 'upcoming' ? player.offeredIndex : undefined;
   const mayConfirm = (player: PlayerRef) =>
     player.confirmed
-      ? isAdmin && offeredTo(player) !== undefined
-      : !player.out && (isAdmin || (player === me && !player.awaitsAdmin));
+      ? maySetAny && offeredTo(player) !== undefined
+      : !player.out && (maySetAny || (player === me && mayConfirmOwn(player)));
 
   const own = round.foursomes.findIndex(({ playerRefs }) => me && playerRefs.includes(me));
   const order = [...round.foursomes.keys()].sort((a, b) => Number(b === own) - Number(a === own));

@@ -6,7 +6,7 @@ import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { leadersOf } from '@/presenters/results/leaders';
-import { roundData, type RoundData } from '@/services/store/roundData';
+import { mayIn, roundData, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 import { summaryText } from './wording';
 
@@ -23,7 +23,7 @@ export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string 
   const navigation = useAppNavigation();
   const data = useViewInFront((view) => roundData(view, roundId));
   if (!data) return null;
-  const { round, isAdmin } = data;
+  const { round } = data;
   const leaders = round.state === 'upcoming' ? [] : leadersOf(data);
   const winners = leaders.filter(({ winner }) => winner).length;
   const held = round.heldIds.length;
@@ -37,7 +37,9 @@ export const RoundTile = memo(function RoundTile({ roundId }: { roundId: string 
           <Text variant="detail">{summaryText(round)}</Text>
         </Box>
         {round.void ? <Pill tone="warning" label="Void" /> : round.state === 'live' && <Pill label="Live" />}
-        {held > 0 && <Pill tone="warning" label={isAdmin ? `${held} held` : 'Provisional'} />}
+        {held > 0 && (
+          <Pill tone="warning" label={mayIn(data, 'reviewHeld') ? `${held} held` : 'Provisional'} />
+        )}
       </Box>
       {leaders.length > 0 ? (
         <RankedChips entries={leaders} limit={Math.min(MOST_CHIPS, Math.max(FEWEST_CHIPS, winners))} />

@@ -1,32 +1,28 @@
 import type { ReactElement } from 'react';
 import type { Action } from '@/components/common';
-import { confirmationBlock, unconfirmedPlayers } from '@/contract/players';
+import { confirmationBlock, mayConfirmOwn, unconfirmedPlayers } from '@/contract/players';
 import type { PlayerRef } from '@/contract/records';
-import { formatIndex } from '@/golf/notation';
 import { useSyncStatus } from '@/hooks/session';
+import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import type { Scoring } from '@/hooks/useScoring';
-import { useSubmit } from '@/hooks/useSubmit';
+import { ownConfirmationText } from '@/presenters/setup/handicaps';
+import { mayIn } from '@/services/store/roundData';
 import { NoticeBar } from './NoticeBar';
 
 /** Says whose handicap holds up scoring, and offers whatever this user can do about it. */
 export function BlockNotice({ scoring }: { scoring: Scoring }): ReactElement {
   const { data, card, keeping, turnedAway, choose } = scoring;
-  const { round, me, isAdmin } = data;
-  const submit = useSubmit();
+  const { round, me } = data;
+  const confirmHandicaps = useConfirmHandicaps(data);
   const offline = useSyncStatus(({ problem }) => problem !== null);
 
   const confirming = (label: string, players: PlayerRef[]): Action => ({
     label,
-    onPress: () =>
-      submit('confirmHandicaps', round.id, {
-        entries: players.map(({ playerKey, indexUsed }) => ({ playerKey, indexUsed })),
-      }),
+    onPress: () => confirmHandicaps(...players),
   });
   const wayOut = (): Action | false => {
-    if (isAdmin) return confirming('Confirm all', unconfirmedPlayers(round));
-    if (me && !me.confirmed && !me.awaitsAdmin) {
-      return confirming(`Confirm my index: ${formatIndex(me.indexUsed) || 'none'}`, [me]);
-    }
+    if (mayIn(data, 'setAnyHandicap')) return confirming('Confirm all', unconfirmedPlayers(round));
+    if (me && mayConfirmOwn(me)) return confirming(ownConfirmationText(me), [me]);
     const keep = { label: 'Keep scores on this phone', onPress: () => choose({ keeping: true }) };
     return card.access === 'score' && offline && !keeping && keep;
   };

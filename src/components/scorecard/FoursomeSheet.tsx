@@ -4,6 +4,7 @@ import { Button, Card, Heading, Row, Sheet, ToggleRow } from '@/components/commo
 import { listNames } from '@/contract/players';
 import type { Foursome } from '@/contract/records';
 import type { Scoring } from '@/hooks/useScoring';
+import { mayIn } from '@/services/store/roundData';
 
 export const PAPER_CARD = 'Type in a paper card';
 
@@ -102,7 +103,7 @@ export function FoursomeSheet({ scoring, onOpen, onClose }: Props): ReactElement
             title={`Starts on hole ${foursome.startHole}`}
             onPress={() => onOpen('start')}
           />
-          {data.isAdmin && (
+          {mayIn(data, 'scoreAnyCard') && (
             <Row icon={mdiKeyboardOutline} title={PAPER_CARD} onPress={() => onOpen('paper')} />
           )}
         </Card>

@@ -3,19 +3,19 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { Card, MoreOptions, Page, Row, Text, TextField, toast, ToggleRow } from '@/components/common';
 import { LabelledChips } from '@/components/setup/LabelledChips';
 import { NumberField } from '@/components/setup/NumberField';
-import { may } from '@/contract/commands';
 import { isSame } from '@/contract/isSame';
 import type { Group, Trip } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { tripDetailsSchema } from '@/contract/schemas/trip';
 import { useView } from '@/hooks/session';
+import { useMay } from '@/hooks/useMay';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { firstTeams, pickable } from '@/presenters/trip/teams';
 import { roundsOfTrip } from '@/presenters/trip/tripData';
 import { standingText, tripSummary } from '@/presenters/trip/wording';
+import { DeadEnd } from '../common';
 import { RoundsSheet } from './RoundsSheet';
 import { TeamFields } from './TeamFields';
-import { NoTrip } from './TripGate';
 
 interface Props {
   group: Group;
@@ -41,7 +41,7 @@ const STANDING_HINTS = {
 
 export function TripForm({ group, start, title, saveLabel, onSave, onSaved, children }: Props): ReactElement {
   const allRounds = useView((view) => view.rounds);
-  const mayEdit = useView(({ profile }) => may('editTrip', { actor: profile, group }));
+  const mayEdit = useMay('editTrip', { group });
   const [draft, setDraft] = useState(start);
   // Apart from the teams, so that switching the cup off and on again loses no picks.
   const [isCup, setIsCup] = useState(start.teams.length > 0);
@@ -76,7 +76,9 @@ export function TripForm({ group, start, title, saveLabel, onSave, onSaved, chil
   }
 
   if (!mayEdit)
-    return <NoTrip title="Only an admin sets up a trip" message={`Ask an admin of ${group.name}.`} />;
+    return (
+      <DeadEnd page="Trip" title="Only an admin sets up a trip" message={`Ask an admin of ${group.name}.`} />
+    );
   return (
     <Page title={title} subtitle={group.name} action={{ label: saveLabel, onPress: save }}>
       <TextField

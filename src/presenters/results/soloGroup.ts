@@ -1,10 +1,12 @@
 import { playersKnownTo } from '@/contract/apply/founding';
 import type { CommandBody } from '@/contract/commands';
 import { LIMITS } from '@/contract/limits';
+import { may } from '@/contract/may';
 import { playersOf, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { derivedId } from '@/golf/derivedId';
 import { listed } from '@/golf/words';
+import type { Records } from '@/services/store/records';
 
 export const isSoloWithGuests = (round: Round): boolean =>
   round.groupId === null && playersOf(round).some(({ kind }) => kind === 'guest');
@@ -20,12 +22,15 @@ export function groupFrom(round: Round): CommandBody<'createGroup'> {
   };
 }
 
-/** A group of the owner's that is just these players, as when the same friends have played again. */
-export function groupOfSamePlayers(round: Round, groups: Record<string, Group>): Group | undefined {
+/** A group of the user's that is just these players, as when the same friends have played again. */
+export function groupOfSamePlayers(
+  round: Round,
+  { groups, profile }: Pick<Records, 'groups' | 'profile'>,
+): Group | undefined {
   const { length } = playersOf(round);
   return Object.values(groups).find(
     (group) =>
-      group.adminIds.includes(round.ownerId) &&
+      may('createTournament', { actor: profile, group }) &&
       usualPlayers(group).length === length &&
       playersKnownTo(group, round).size === length,
   );

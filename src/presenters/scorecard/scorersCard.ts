@@ -1,4 +1,4 @@
-import { scorableKeys } from '@/contract/access';
+import { isRoundAdmin, scorableKeys } from '@/contract/access';
 import { isLate } from '@/contract/apply/lateEntries';
 import { linkedFoursomeId } from '@/contract/links';
 import { foursomeOf } from '@/contract/players';
@@ -34,7 +34,7 @@ export interface ScorersCard {
   canSwitch: boolean;
 }
 
-type Viewer = Pick<RoundData, 'round' | 'group' | 'profileId' | 'me' | 'isAdmin'>;
+type Viewer = Pick<RoundData, 'round' | 'group' | 'profileId' | 'me'>;
 
 export function scorersCard(viewer: Viewer, choice?: CardChoice): ScorersCard {
   const { round, group, profileId, me } = viewer;
@@ -55,7 +55,11 @@ export function scorersCard(viewer: Viewer, choice?: CardChoice): ScorersCard {
     balls,
     expected: (own.length > 0 ? own : balls).filter(({ out }) => !out),
     leftOut: own.length > 0 ? leftOut : [],
-    access: !scorable.includes(foursome) ? 'watch' : isLate(viewer) ? 'ask' : 'score',
+    access: !scorable.includes(foursome)
+      ? 'watch'
+      : isLate({ round, isAdmin: isRoundAdmin(round, group, profileId) })
+        ? 'ask'
+        : 'score',
     canSwitch,
   };
 }

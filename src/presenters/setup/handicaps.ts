@@ -28,6 +28,11 @@ export function handicapText({ indexUsed, courseHandicap = null }: Handicap): st
   return indexUsed === null ? 'No index' : `Index ${formatIndex(indexUsed)}`;
 }
 
+export const ownConfirmationText = ({ indexUsed, courseHandicap = null }: Handicap): string =>
+  courseHandicap === null
+    ? `Confirm my index: ${formatIndex(indexUsed) || 'none'}`
+    : `Confirm my ${strokesText(courseHandicap)}`;
+
 /** The figures that a confirmation is of. */
 export const figuresOf = ({ indexUsed, courseHandicap = null }: Handicap): Required<Handicap> => ({
   indexUsed,

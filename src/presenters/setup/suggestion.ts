@@ -4,6 +4,7 @@ import { roundToNearestMinutes } from 'date-fns/roundToNearestMinutes';
 import { set } from 'date-fns/set';
 import { startOfDay } from 'date-fns/startOfDay';
 import { groupIndexes } from '@/contract/groupHandicaps';
+import { may } from '@/contract/may';
 import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { nextName, nextTeeTime, seriesName } from '@/golf/series';
@@ -35,7 +36,7 @@ export function groupsRunBy({
   rounds,
   profile,
 }: Pick<Records, 'groups' | 'rounds' | 'profile'>): Group[] {
-  const own = Object.values(groups).filter(({ adminIds }) => adminIds.includes(profile.id));
+  const own = Object.values(groups).filter((group) => may('createTournament', { actor: profile, group }));
   if (own.length < 2) return own;
   const played = roundsWhere(rounds, () => true).flatMap(({ groupId }) => groups[groupId ?? ''] ?? []);
   return [...new Set([...played, ...own])].filter((group) => own.includes(group));

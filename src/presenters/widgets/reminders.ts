@@ -1,5 +1,5 @@
 import { millisecondsInHour } from 'date-fns/constants';
-import { ownRef } from '@/contract/players';
+import { mayConfirmOwn, ownRef } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import type { Notice } from '@/services/device/push';
@@ -25,7 +25,7 @@ function noticesOf(round: Round, profileId: string): Notice[] {
     body,
     at: teeTime.getTime() - hours * millisecondsInHour,
   });
-  const prompts = me.confirmed || me.awaitsAdmin ? [] : HOURS_BEFORE.confirm;
+  const prompts = mayConfirmOwn(me) ? HOURS_BEFORE.confirm : [];
   const question = `${round.name}, ${teeTimeText(teeTime)}. Your index is listed as ${formatIndex(me.indexUsed) || 'none'}.`;
   return [
     ...prompts.map((hours) => notice(hours, 'Confirm your handicap', question)),

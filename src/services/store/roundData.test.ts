@@ -1,18 +1,18 @@
 import fc from 'fast-check';
 import { appended, cellHistories, scoresOf } from '@/contract/cells';
 import { entriesOf, viewOf } from '@/presenters/scorecard/testing/rounds';
-import { roundData } from './roundData';
+import { mayIn, roundData } from './roundData';
 
 test('an older and a newer view each keep their own answer, however they take turns', () => {
   const older = viewOf('a', entriesOf({ a: [4] }));
   const views = [
     older,
     { ...older, entries: { r: entriesOf({ a: [5] }) } },
-    { ...older, groups: { g: { adminIds: [] } } },
+    { ...older, groups: { g: { ...older.groups.g, adminIds: [] } } },
   ];
   const answers = views.map((view) => roundData(view, 'r'));
   views.forEach((view, position) => expect(roundData(view, 'r')).toBe(answers[position]));
-  expect(answers.map(({ scores, isAdmin }) => [scores.strokes.a[0], isAdmin])).toEqual([
+  expect(answers.map((data) => [data.scores.strokes.a[0], mayIn(data, 'editRound')])).toEqual([
     [4, true],
     [5, true],
     [4, false],

@@ -1,6 +1,5 @@
-import { isRoundAdmin } from '@/contract/access';
 import { scoresOf } from '@/contract/cells';
-import { type CommandType, may } from '@/contract/commands';
+import { type Deed, may } from '@/contract/may';
 import { ownRef } from '@/contract/players';
 import type { Entry, Group, PlayerRef, Profile, Round } from '@/contract/records';
 import { type Game, mainGameOf } from '@/golf/contest';
@@ -20,7 +19,6 @@ export interface RoundData {
   profileId: string;
   /** The user's own place in the round, if they are playing. */
   me: PlayerRef | undefined;
-  isAdmin: boolean;
 }
 
 // A covered screen asks of an older view than the one in front, so neither answer may push out the other.
@@ -48,7 +46,6 @@ export function roundData(view: View, roundId: string): RoundData | undefined {
     profile: view.profile,
     profileId,
     me: ownRef(round, profileId),
-    isAdmin: isRoundAdmin(round, group, profileId),
   }));
 }
 
@@ -61,6 +58,6 @@ export function leaderboardOf(data: RoundData, game: Game = mainGameOf(data.roun
   return boards.get(game.id)!;
 }
 
-/** Whether this user may give a command to the round as it stands. */
-export const mayIn = ({ profile, round, group, entries }: RoundData, type: CommandType): boolean =>
-  may(type, { actor: profile, round, group, entries });
+/** Whether this user may do something to the round as it stands. */
+export const mayIn = ({ profile, round, group, entries }: RoundData, deed: Deed): boolean =>
+  may(deed, { actor: profile, round, group, entries });

@@ -12,7 +12,7 @@ export function viewOf(viewer, entries = [], { format = 'stroke', foursomes = ['
   }
   return {
     profile: { id: viewer },
-    groups: { g: { adminIds: ['a'], players: [] } },
+    groups: { g: { adminIds: ['a'], memberIds: Object.keys(NAMES), players: [] } },
     rounds: { r: { id: 'r', groupId: 'g', ...UNPLAYED, ...contest } },
     entries: { r: entries },
     keptEntries: {},
