@@ -117,6 +117,17 @@ describe('a group’s own handicaps', () => {
     expect([await indexOf(ben), await indexOf(cal)]).toEqual([16, 10]);
   });
 
+  test('an override goes with a name that is taken over, and back when that is undone', async () => {
+    const { ana, ben, group, played, indexOf } = await weekly();
+    const sam = guest('Sam');
+    await played([[sam, 44]]);
+    await ana.send(`${group.url}/handicaps`, { playerKey: sam.playerKey, index: 3 });
+    await ben.send(`${group.url}/claims`, sam);
+    expect(await indexOf(ben)).toBe(3);
+    await ana.send(`${group.url}/claims/undo`, sam);
+    expect([await indexOf(ben), await indexOf(sam)]).toEqual([null, 3]);
+  });
+
   test.each([
     [{ handicaps: { best: 5, of: 3 } }, 'cannot outnumber'],
     [{ handicaps: { minRounds: 0 } }, 'from 1 to 40'],

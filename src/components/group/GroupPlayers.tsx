@@ -6,6 +6,7 @@ import type { Group, UsualPlayer } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import { useView } from '@/hooks/session';
 import { useMay } from '@/hooks/useMay';
+import { useGroupIndexes } from '@/hooks/useLeague';
 import { newId } from '@/services/ids';
 import { confined } from '@/theme';
 import { GuestSheet } from './GuestSheet';
@@ -21,6 +22,7 @@ export function GroupPlayers({ group }: { group: Group }): ReactElement {
   const mayManage = useMay('saveGuests', { group });
   const profileId = useView(({ profile }) => profile.id);
   const players = useMemo(() => usualPlayers(group).sort((a, b) => a.name.localeCompare(b.name)), [group]);
+  const indexes = useGroupIndexes(group);
   const [opened, setOpened] = useState<UsualPlayer>();
   const addGuest = (): void =>
     setOpened({ playerKey: newId(), kind: 'guest', name: '', handicapIndex: null });
@@ -43,10 +45,10 @@ export function GroupPlayers({ group }: { group: Group }): ReactElement {
         {(player) => (
           <Row
             title={player.playerKey === profileId ? `${player.name} (you)` : player.name}
-            subtitle={roleOf(player, group)}
+            subtitle={roleOf(player, group) + (indexes.has(player.playerKey) ? ' · Group index' : '')}
             trailing={
               <Text {...confined} tabular color="onSurfaceVariant">
-                {formatIndex(player.handicapIndex) || 'No index'}
+                {formatIndex(indexes.get(player.playerKey) ?? player.handicapIndex) || 'No index'}
               </Text>
             }
             control={

@@ -36,11 +36,10 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
   const { askThen } = useUnsaved(typed.name !== '', 'Discard this substitute?');
 
   const everyone = inNameOrder([...roster.values()]);
-  const free = everyone.filter(
-    ({ playerKey, name }) =>
-      (playerKey === current?.playerKey || !refNamed(data.round, playerKey)) &&
-      matchesSearch(typed.name, name),
-  );
+  // With no place to give, the substitute is someone who is already playing.
+  const hasPlace = !!(current ?? regular.ref);
+  const mayStandIn = (key: string): boolean => key === current?.playerKey || hasPlace === !refNamed(data.round, key);
+  const free = everyone.filter(({ playerKey, name }) => mayStandIn(playerKey) && matchesSearch(typed.name, name));
   const chosen =
     free.find(({ playerKey }) => playerKey === chosenKey) ??
     everyone.find(({ name }) => typed.name !== '' && foldText(name) === foldText(typed.name));
@@ -73,13 +72,13 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
     >
       <TextField
         label="Name"
-        hint="Choose a player below, or type a new name."
+        hint={hasPlace ? 'Choose one of the group, or type a new name.' : 'Choose who played for them.'}
         autoComplete="off"
         {...field('name')}
       />
-      {!chosen && typed.name !== '' && <IndexField hint={OPTIONAL_INDEX} {...field('index')} />}
+      {hasPlace && !chosen && typed.name !== '' && <IndexField hint={OPTIONAL_INDEX} {...field('index')} />}
       {shown.length > 0 && (
-        <Card flush aria-label="Players who are free">
+        <Card flush aria-label="Possible substitutes">
           {shown.map((player) => (
             <ToggleRow
               key={player.playerKey}

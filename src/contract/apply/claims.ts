@@ -100,10 +100,12 @@ export function undoClaim({ rounds, actorId, ...found }: HistoryContext, guestKe
   if (!claim) return { group: before, rounds: [] };
   const { guest, profileId, hadNoIndex } = claim;
   const borrower = before.players
-    .filter(
-      (each) => hadNoIndex && each.playerKey === profileId && each.handicapIndex === guest.handicapIndex,
-    )
-    .map((member) => ({ ...member, handicapIndex: null }));
+    .filter((each) => each.playerKey === profileId)
+    .map(({ fixedIndex, ...member }) => ({
+      ...member,
+      ...(hadNoIndex && member.handicapIndex === guest.handicapIndex && { handicapIndex: null }),
+      ...(fixedIndex !== guest.fixedIndex && { fixedIndex }),
+    }));
   const group = {
     ...withPlayers(before, [guest, ...borrower]),
     claims: before.claims.filter((other) => other !== claim),
