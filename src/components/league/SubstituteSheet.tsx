@@ -38,8 +38,11 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
   const everyone = inNameOrder([...roster.values()]);
   // With no place to give, the substitute is someone who is already playing.
   const hasPlace = !!(current ?? regular.ref);
-  const mayStandIn = (key: string): boolean => key === current?.playerKey || hasPlace === !refNamed(data.round, key);
-  const free = everyone.filter(({ playerKey, name }) => mayStandIn(playerKey) && matchesSearch(typed.name, name));
+  const mayStandIn = (key: string): boolean =>
+    key === current?.playerKey || hasPlace === !refNamed(data.round, key);
+  const free = everyone.filter(
+    ({ playerKey, name }) => mayStandIn(playerKey) && matchesSearch(typed.name, name),
+  );
   const chosen =
     free.find(({ playerKey }) => playerKey === chosenKey) ??
     everyone.find(({ name }) => typed.name !== '' && foldText(name) === foldText(typed.name));

@@ -7,6 +7,7 @@ import { submitEdit } from '../setup/edit';
 import { detailsOf, planOf } from '../setup/plan';
 import { asRefInput } from '../setup/roster';
 import { club, JANUARY, namesIn, PAR, saturday } from '../setup/testing/club';
+import { remindersFor } from '../widgets/reminders';
 import { indexMoves, outdatedIndexes } from './indexMoves';
 import { pairsRace } from './pairs';
 import { countsText, drawMismatch, redrawnForAnswers } from './redraw';
@@ -76,6 +77,18 @@ describe('who is in', () => {
 
     expect(namesIn(next())).toEqual(EIGHT);
     expect(countsText(attendees(create()))).toBe('0 in · 0 out · 12 to answer');
+  });
+
+  test('nobody is reminded of a round that they are out of, or that is void', async () => {
+    const { store, create, first, answer } = await league();
+    const round = create(first);
+    const reminders = () => remindersFor(store.view, JANUARY.getTime()).length;
+    answer(round, false, 'Ana');
+    expect(reminders()).toBe(0);
+    answer(round, true, 'Ana');
+    expect(reminders()).toBe(1);
+    store.submit('voidRound', round.id, { void: true });
+    expect(reminders()).toBe(0);
   });
 
   test('a newcomer who said In stays where the game has room', async () => {

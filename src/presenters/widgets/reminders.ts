@@ -16,7 +16,7 @@ const MOST_NOTICES = 60;
 
 function noticesOf(round: Round, profileId: string): Notice[] {
   const me = round.state !== 'completed' && ownRef(round, profileId);
-  if (!me) return [];
+  if (!me || me.out || round.void) return [];
   const teeTime = ownTeeTime(round, profileId);
   const notice = (hours: number, title: string, body: string): Notice => ({
     id: `${round.id}:${hours}`,
