@@ -89,6 +89,21 @@ test('unsent scores outlast any wait, and a link that has none is forgotten with
   await expect(openAgain({ url: old.url.slice(0, -1) })).rejects.toThrow('Part of this link is missing');
 });
 
+test('a tab that still shows a withdrawn link takes up the replacement that another has opened', async () => {
+  const { ana, round } = await twoPhones(server);
+  const storage = new MemoryStorage();
+  const stale = await (await startApp(storage))(await linkHolder(server, ana, round, 0));
+  await ana.send(`${round.url}/links/withdraw`);
+  await (
+    await startApp(storage)
+  )(await linkHolder(server, ana, round, 0));
+  await stale.sync.syncNow();
+  await settle();
+  enter(stale.store, round.id, { playerKey: ana.id, hole: 1, strokes: 6 });
+  await stale.sync.syncNow();
+  expect((await round.row(ana)).gross).toBe(6);
+});
+
 test('when the database is lost, phones bring back the links, their withdrawal and their scores', async () => {
   const { ana, ben, round, anas } = await twoPhones(server);
   const leaked = await linkHolder(server, ana, round, 0);

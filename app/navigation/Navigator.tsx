@@ -1,16 +1,14 @@
 import { NavigationContainer, useNavigationContainerRef } from '@react-navigation/native';
-import { useEffect, type ComponentType, type ReactElement } from 'react';
+import type { ComponentType, ReactElement } from 'react';
 import { LinkResume, ReminderWatch } from '@/components/phone';
 import { screens, type Routes } from '@/contract/screens';
 import { useResume } from '@/hooks/useResume';
 import { linking } from './linking';
 import { LinkNavigator } from './LinkNavigator';
-import { loadScreensAhead, screenNamed } from './screenCode';
+import { isLink, screenNamed } from './screenCode';
 import { ScreenStack, useNavigationTheme } from './ScreenStack';
 
 type Name = keyof Routes;
-
-const isLink = (name: Name) => name === 'ScoringLink' || name === 'WatchLink';
 
 const screenFor = (name: Name) => (isLink(name) ? (LinkNavigator as ComponentType) : screenNamed(name));
 
@@ -22,7 +20,6 @@ function isOpen(name: Name, signedIn: boolean): boolean {
 export function Navigator({ signedIn }: { signedIn: boolean }): ReactElement {
   const container = useNavigationContainerRef<Routes>();
   const { homeWaits, ...resume } = useResume(container);
-  useEffect(loadScreensAhead, []);
   return (
     <NavigationContainer
       ref={container}

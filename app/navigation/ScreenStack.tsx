@@ -1,5 +1,5 @@
 import { DarkTheme, DefaultTheme, type Theme } from '@react-navigation/native';
-import { useMemo, type ComponentType, type ReactElement } from 'react';
+import { useEffect, useMemo, useRef, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { CrashGuard, LayerHost } from '@/components/common';
 import type { Routes } from '@/contract/screens';
@@ -7,6 +7,7 @@ import { useAppTheme } from '@/theme';
 import { AwaitCode } from './AwaitCode';
 import { AwaitHistory } from './AwaitHistory';
 import { createStack } from './createStack';
+import { isLink, loadScreensAhead } from './screenCode';
 
 type Name = keyof Routes;
 
@@ -33,12 +34,23 @@ export function useNavigationTheme(): Theme {
   }, [dark, colors]);
 }
 
+/** Gives the function to call as each screen shows. A link that is still opening must not wait for other screens. */
+function useLoadingAhead(): (shown: Name) => void {
+  const stop = useRef<() => void>(undefined);
+  useEffect(() => () => stop.current?.(), []);
+  return (shown) => {
+    if (!isLink(shown)) stop.current ??= loadScreensAhead();
+  };
+}
+
 export function ScreenStack({ names, home, screenFor, waiting }: Props): ReactElement {
+  const onShown = useLoadingAhead();
   return (
     <Stack.Navigator
       initialRouteName={home}
       UNSTABLE_routeNamesChangeBehavior="lastUnhandled"
       screenOptions={{ headerShown: false, cardStyle: styles.card }}
+      screenListeners={({ route }) => ({ focus: () => onShown(route.name) })}
       screenLayout={({ children, navigation, route }) => (
         <CrashGuard onGoHome={() => navigation.reset({ routes: [{ name: home }] })}>
           <LayerHost>

@@ -19,6 +19,9 @@ export const useLaterScreens = create<{ later?: typeof first; failed?: boolean }
   later: Platform.OS === 'web' ? undefined : require('./laterScreens'),
 }));
 
+export const isLink = (name: keyof Routes): name is Exclude<keyof Routes, Name> =>
+  name === 'ScoringLink' || name === 'WatchLink';
+
 export const screenNamed = (name: keyof typeof first): ComponentType | undefined =>
   (first[name] ?? useLaterScreens.getState().later?.[name]) as ComponentType;
 

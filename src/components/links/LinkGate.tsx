@@ -1,6 +1,6 @@
 import { mdiCloudOffOutline, mdiLinkOff } from '@mdi/js';
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, useEffect, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { SafeAreaInsetsContext, useSafeAreaInsets } from 'react-native-safe-area-context';
 import { Message, Page, Progress } from '@/components/common';
@@ -25,6 +25,21 @@ import { space } from '@/theme';
 type Props = Routes['ScoringLink'] & { children: ReactNode };
 
 const RETRY_MS = 5000;
+/** Most links open sooner than this, and drawing a spinner would only hold them up. */
+const SPINNER_AFTER_MS = 600;
+
+function Wait(): ReactElement | null {
+  const [isSlow, setIsSlow] = useState(false);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsSlow(true), SPINNER_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isSlow ? (
+    <Unopened>
+      <Progress label="Opening the round" />
+    </Unopened>
+  ) : null;
+}
 
 function useLeave(): () => void {
   const navigation = useAppNavigation();
@@ -103,22 +118,16 @@ function Opening({ name, token, server: named, children }: Props): ReactElement 
     );
   }
   if (error && !mayPass) return <Shut message={error.message} />;
+  if (!error) return <Wait />;
+  const waiting = 'It opens by itself when there is one. After that it works with no signal.';
   return (
     <Unopened>
-      {error ? (
-        <Message
-          icon={mdiCloudOffOutline}
-          title="This link needs a connection once"
-          message={
-            error instanceof Unreachable
-              ? 'It opens by itself when there is one. After that it works with no signal.'
-              : error.message
-          }
-          actions={[{ label: 'Try again', onPress: retry }]}
-        />
-      ) : (
-        <Progress label="Opening the round" />
-      )}
+      <Message
+        icon={mdiCloudOffOutline}
+        title="This link needs a connection once"
+        message={error instanceof Unreachable ? waiting : error.message}
+        actions={[{ label: 'Try again', onPress: retry }]}
+      />
     </Unopened>
   );
 }

@@ -28,6 +28,12 @@ const GOLF_DAY_MS = 12 * millisecondsInHour;
 
 export const keyOf = ({ server, holderId }: Identity): string => `${PREFIX}${holderId}/${server}`;
 
+/** Another tab may have opened a replacement. */
+function upToDate(own: KeptLink, stored: KeptLink | null): KeptLink {
+  const isReplaced = stored && Object.keys(stored.tokens).length > Object.keys(own.tokens).length;
+  return isReplaced ? { ...stored, shownAt: own.shownAt, isInFront: own.isInFront } : own;
+}
+
 /** Each link has a storage key of its own, so that two tabs never write over each other's. */
 export class KeptLinks {
   /** By key. */
@@ -42,14 +48,9 @@ export class KeptLinks {
     return Object.values(this.state.getState());
   }
 
-  /** Takes in those that are stored, where they are newer than the ones in hand. */
   async read(): Promise<void> {
-    const { storage } = this.platform;
-    for (const key of (await storage.keys()).filter((each) => each.startsWith(PREFIX))) {
-      const link: KeptLink | null = JSON.parse((await storage.get(key)) ?? 'null');
-      if (link && link.shownAt > (this.state.getState()[key]?.shownAt ?? 0))
-        this.state.setState({ [key]: link });
-    }
+    const keys = await this.platform.storage.keys();
+    for (const key of keys.filter((each) => each.startsWith(PREFIX))) await this.readOne(key);
   }
 
   at({ server, name, token }: Pick<KeptLink, 'server' | 'name'> & { token?: string }): KeptLink | undefined {
@@ -98,13 +99,22 @@ export class KeptLinks {
     return unsent;
   }
 
+  private async readOne(key: string): Promise<KeptLink | null> {
+    const stored: KeptLink | null = JSON.parse((await this.platform.storage.get(key)) ?? 'null');
+    const own: KeptLink | undefined = this.state.getState()[key];
+    const link = own ? upToDate(own, stored) : stored;
+    if (link && link !== own) this.state.setState({ [key]: link });
+    return link;
+  }
+
   private async save(changed: Omit<KeptLink, 'shownAt'>): Promise<KeptLink> {
-    const key = keyOf(changed);
-    const shownAt = Math.max(this.platform.now(), (this.state.getState()[key]?.shownAt ?? 0) + 1);
-    const link = { ...changed, shownAt };
+    const { storage, now } = this.platform;
+    const [key, link] = [keyOf(changed), { ...changed, shownAt: now() }];
     this.state.setState({ [key]: link });
     // Full storage must not stop the scoring, which says so itself.
-    await this.platform.storage.set(key, JSON.stringify(link)).catch(console.warn);
+    await this.readOne(key)
+      .then((latest) => storage.set(key, JSON.stringify(latest)))
+      .catch(console.warn);
     return link;
   }
 }
