@@ -34,6 +34,8 @@ export async function serveApi(
 ): Promise<void> {
   await api.register(compress, {
     threshold: 500,
+    // Up to here a stream and another thread cost more than they save.
+    syncThreshold: 65_536,
     encodings: ['gzip'],
     requestEncodings: ['gzip', 'identity'],
   });

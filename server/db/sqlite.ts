@@ -4,13 +4,25 @@ import {
   type DatabaseConnection,
   type Dialect,
   type Driver,
+  type LimitNode,
+  type QueryCompiler,
   SqliteDialect,
   type SqliteDialectConfig,
   SqliteDriver,
+  SqliteQueryCompiler,
   type TransactionSettings,
+  ValueNode,
 } from 'kysely';
 
 const STATEMENTS_KEPT = 300;
+
+/** SQLite plans a statement afresh each time that a parameter is bound to its limit. */
+class LiteralLimits extends SqliteQueryCompiler {
+  protected override visitLimit(node: LimitNode): void {
+    const { limit } = node;
+    super.visitLimit(ValueNode.is(limit) ? { ...node, limit: ValueNode.createImmediate(limit.value) } : node);
+  }
+}
 
 export function sqliteDialect(file: string): Dialect {
   const sqlite = new Database(file);
@@ -50,6 +62,10 @@ export function sqliteDialect(file: string): Dialect {
   return new (class extends SqliteDialect {
     override createDriver(): Driver {
       return new LockingDriver(config);
+    }
+
+    override createQueryCompiler(): QueryCompiler {
+      return new LiteralLimits();
     }
   })(config);
 }

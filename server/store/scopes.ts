@@ -4,6 +4,7 @@ import type { Context } from '../context';
 import { isLostRace } from '../db/failures';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
+import { committed } from '../db/transactions';
 
 // A group's scope is its id. The prefixes keep a group from being given someone else's scope.
 export const userScope = (userId: string): string => `user:${userId}`;
@@ -82,9 +83,7 @@ const TRIES = 3;
 export async function writing<T>({ db, now, news }: Context, scopeIds: string[], work: Work<T>): Promise<T> {
   for (let tried = 1; ; tried++) {
     try {
-      const [outcome, touched] = await db
-        .transaction()
-        .execute((trx) => runLocked(trx, now(), scopeIds, work));
+      const [outcome, touched] = await committed(db, (trx) => runLocked(trx, now(), scopeIds, work));
       news?.announce(touched);
       return outcome;
     } catch (error) {

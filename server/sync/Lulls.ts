@@ -2,7 +2,7 @@ import { setImmediate } from 'node:timers/promises';
 
 const POLLS_PER_LULL = 20;
 /** A turn of the event loop shorter than `idle` had nothing to do. */
-const TURN_MS = { idle: 0.3, longestPutOff: 50 };
+const TURN_MS = { idle: 0.1, longestPutOff: 50 };
 
 /** Lets polls go a few at a time, when nothing else is being done. So under load news gathers, and writes do not wait. */
 export class Lulls {

@@ -19,7 +19,6 @@ export async function relayNews(news: News, connectionString: string): Promise<(
 
   async function connect(): Promise<void> {
     client = new pg.Client({ connectionString, connectionTimeoutMillis: 5000, keepAlive: true });
-    client.on('notification', ({ payload = '' }) => news.wake([payload]));
     // An unheard error event ends the process.
     client.on('error', () => {});
     client.on('end', () => {
@@ -28,6 +27,11 @@ export async function relayNews(news: News, connectionString: string): Promise<(
     });
     try {
       await client.connect();
+      const [own] = (await client.query('select pg_backend_pid() as id')).rows;
+      client.on(
+        'notification',
+        ({ processId, payload = '' }) => processId === own.id || news.wake([payload]),
+      );
       await client.query(`listen ${CHANNEL}`);
     } catch {
       return client.end();

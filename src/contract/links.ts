@@ -33,5 +33,5 @@ export function holderProfile(id: string): Profile {
 }
 
 /** A link works until a week after the last of its rounds has ended. */
-export const hasLapsed = (rounds: Round[], now: number): boolean =>
+export const hasLapsed = (rounds: Pick<Round, 'endedAt'>[], now: number): boolean =>
   rounds.every(({ endedAt }) => endedAt !== null && now > Date.parse(endedAt) + millisecondsInWeek);
