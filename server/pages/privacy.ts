@@ -29,8 +29,8 @@ ${contact ? `Their contact: ${escaped(contact)}` : 'Your organiser knows who tha
 <h2>Who sees it</h2>
 <p>The members of your groups see your name, handicap and scores there, and can share the results. Every user sees the
 courses that you add. No other player sees your e-mail address. Whoever runs the server can read all that it keeps.</p>
-<p>A round’s admin can share links to it. Anyone who has one sees that round’s names, handicaps and scores, with no
-account, until the link is withdrawn or the round has been over for a week.</p>
+<p>An admin can share links to a round or a trip. Anyone who has one sees its names, handicaps and scores, with no
+account, until the link is withdrawn or play has been over for a week.</p>
 
 <h2>What stays on your phone</h2>
 <p>A contact that you pick only addresses an invite, which you send yourself. The camera only reads a QR code.
