@@ -22,7 +22,10 @@ export async function spreadToRounds(
 ): Promise<void> {
   if (isSame(before, after.slice(0, before.length))) return;
   const rounds = await unfinishedRoundsIn(write.db, scopeId);
-  for (const round of roundsFollowing(before, after, rounds)) await saveRound(write, round);
+  for (const round of roundsFollowing(before, after, rounds)) {
+    const stored = rounds.find(({ id }) => id === round.id);
+    await saveRound(write, round, stored);
+  }
 }
 
 const updateMember = journalled(
@@ -71,7 +74,7 @@ const retireMember = journalled(
     if (!name) await spreadToRounds(write, groupId, [member], []);
     for (const round of await roundsNaming(write.db, groupId, userId)) {
       const nameless = reidentified(round, after, [userId]);
-      if (!isSame(nameless, round)) await saveRound(write, nameless);
+      if (!isSame(nameless, round)) await saveRound(write, nameless, round);
     }
   },
 );

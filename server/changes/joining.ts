@@ -93,8 +93,9 @@ const applyClaim = journalled(
       intoKey,
     );
     await saveGroup(write, group, before);
-    for (const round of rounds.filter((each, nth) => !isSame(each, played[nth])))
-      await saveRound(write, round);
+    for (const [nth, round] of rounds.entries()) {
+      if (!isSame(round, played[nth])) await saveRound(write, round, played[nth]);
+    }
     return group;
   },
 );

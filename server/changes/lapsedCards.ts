@@ -13,7 +13,7 @@ const closeCards = journalled('closeCards', async (write, _scopeId, id: string) 
   const before = await loadRound(write.db, id);
   if (!before) return;
   const round = withCardsClosed(before, scoresOf(before, await loadEntries(write.db, id)), write.now);
-  if (round !== before) await saveRound(write, round);
+  if (round !== before) await saveRound(write, round, before);
 });
 
 /** Closes the cards that nobody finished, and so completes their rounds. Any number of processes may run it at once. */

@@ -8,40 +8,30 @@ import type { RecordTable, Write } from '../store/scopes';
 export type Undo = [table: RecordTable, id: string, patch: Operation[]];
 
 /** A box, so that a patch can also make or remove the record. */
-type Boxed = { record?: Group | Round };
-
-async function boxed({ db }: Write, table: RecordTable, id: string): Promise<Boxed> {
-  const record = await (table === 'groups' ? loadGroup : loadRound)(db, id);
-  return record ? { record } : {};
-}
+const boxed = <Kept>(record: Kept | undefined): { record?: Kept } => (record ? { record } : {});
 
 /** Runs `work`, and notes how to take back what it does to groups and rounds. */
 export async function withUndo<Outcome>(
   write: Write,
   work: (write: Write) => Promise<Outcome>,
 ): Promise<{ outcome: Outcome; undo: Undo[] }> {
-  const originals = new Map<string, [RecordTable, string, Boxed]>();
+  const undo: Undo[] = [];
   const outcome = await work({
     ...write,
-    async beforeSaving(table, id) {
-      if (!originals.has(table + id)) originals.set(table + id, [table, id, await boxed(write, table, id)]);
-    },
+    noteSaved: (table, id, before, after) =>
+      undo.push([table, id, jsonPatch.compare(boxed(after), boxed(before))]),
   });
-  const undo: Undo[] = [];
-  for (const [table, id, original] of originals.values()) {
-    undo.push([table, id, jsonPatch.compare(await boxed(write, table, id), original)]);
-  }
   return { outcome, undo };
 }
 
 async function undoOne(write: Write, [table, id, patch]: Undo): Promise<void> {
-  const current = await boxed(write, table, id);
+  const current = boxed(await (table === 'groups' ? loadGroup : loadRound)(write.db, id));
   const { record } = jsonPatch.applyPatch(structuredClone(current), patch).newDocument;
   if (table === 'groups') {
     const group = current.record as Group;
     await saveGroup(write, (record as Group | undefined) ?? { ...group, memberIds: [] }, group);
   } else if (record) {
-    await saveRound(write, record as Round);
+    await saveRound(write, record as Round, current.record as Round | undefined);
   }
   if (!record) await write.db.deleteFrom(table).where('id', '=', id).execute();
 }

@@ -3,7 +3,7 @@ import * as v from 'valibot';
 import { playedRounds } from '@/contract/history';
 import { recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
-import { loadEntries } from '../store/entries';
+import { entriesAsJson } from '../store/entries';
 import { groupsOf } from '../store/groups';
 import { roundsLeftBy, roundTexts, visiblePlaces } from '../store/roundLists';
 import { loadProfile } from '../store/users';
@@ -27,11 +27,12 @@ async function* ownDataAsJson(db: Db, userId: string, account: object): AsyncGen
   let separator = '';
   yield `${JSON.stringify(account).slice(0, -1)},"rounds":[`;
   for await (const texts of roundTexts(db, await visiblePlaces(db, userId))) {
+    let rounds = '';
     for (const text of texts.filter((each) => each.includes(userId))) {
-      const round = JSON.parse(text);
-      yield separator + JSON.stringify({ ...round, entries: await loadEntries(db, round.id) });
+      rounds += `${separator}${text.slice(0, -1)},"entries":${await entriesAsJson(db, JSON.parse(text).id)}}`;
       separator = ',';
     }
+    yield rounds;
   }
   yield ']}';
 }

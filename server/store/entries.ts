@@ -25,10 +25,23 @@ const keptByRound = new LRUCache<string, Kept>({
   ttlAutopurge: true,
 });
 
+/** As one text, since a large round has thousands and a row costs more than its parsing. */
+function recordsSince(db: Db, roundId: string, version: number) {
+  const entries = db.selectFrom('entries').select('record').where('round_id', '=', roundId);
+  return db
+    .selectFrom(entries.where('version', '>', version).orderBy('version').as('added'))
+    .select(sql<string>`'[' || coalesce(string_agg(record, ','), '') || ']'`.as('records'));
+}
+
+const selectRecords = prepared(recordsSince);
+
+export async function entriesAsJson(db: Db, roundId: string): Promise<string> {
+  return (await selectRecords(db, roundId, 0))[0].records;
+}
+
 /** One statement, so that its parts agree even outside a transaction. */
 const selectSince = prepared((db, roundId: string, version: number) => {
   const entries = db.selectFrom('entries').where('round_id', '=', roundId);
-  const added = entries.select('record').where('version', '>', version).orderBy('version').as('added');
   return db
     .selectFrom('rounds')
     .innerJoin('scopes', 'scopes.id', 'rounds.scope_id')
@@ -44,11 +57,7 @@ const selectSince = prepared((db, roundId: string, version: number) => {
         .as('tagThen'),
       entries.select(sql<number>`cast(count(*) as integer)`.as('count')).as('count'),
       entries.select(({ fn }) => fn.max('version').as('last')).as('lastVersion'),
-      // As one text, since a large round has thousands and a row costs more than its parsing.
-      db
-        .selectFrom(added)
-        .select(sql<string>`string_agg(record, ',')`.as('records'))
-        .as('records'),
+      recordsSince(db, roundId, version).$asScalar().as('records'),
     ]);
 });
 
@@ -61,7 +70,7 @@ export async function loadEntries(db: Db, roundId: string): Promise<Entry[]> {
   const [found] = await selectSince(db, roundId, kept?.version ?? 0);
   if (!found) return [];
   const { version, tag, tagThen, count, lastVersion, records } = found;
-  const added: Entry[] = JSON.parse(`[${records ?? ''}]`);
+  const added: Entry[] = JSON.parse(records);
   if (kept && (kept.tag !== tagThen || kept.entries.length + added.length !== count)) {
     keptByRound.delete(roundId);
     return loadEntries(db, roundId);

@@ -72,7 +72,7 @@ const upsertGroup = prepared((db, id: string, version: number, record: string) =
 export async function saveGroup(write: Write, group: Group, before: Group | undefined): Promise<void> {
   if (group === before) return;
   const { db } = write;
-  await write.beforeSaving?.('groups', group.id);
+  write.noteSaved?.('groups', group.id, before, group);
   await upsertGroup(db, group.id, write.nextVersion(group.id), JSON.stringify(group));
   const [was, is] = [new Set(before?.memberIds), new Set(group.memberIds)];
   for (const userId of is) if (!was.has(userId)) await join(db, group.id, userId);

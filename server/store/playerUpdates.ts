@@ -23,9 +23,9 @@ export async function saveRoundChange(write: Write, round: Round, before: Round)
   const earlier = new Map(playersOf(before).map((ref) => [ref.playerKey, ref]));
   const changed = playersOf(round).filter((ref) => !isSame(ref, earlier.get(ref.playerKey)));
   const rest = withRefs(round, (ref) => earlier.get(ref.playerKey) ?? ref);
-  if (round.result || changed.length === 0 || !isSame(rest, before)) return saveRound(write, round);
+  if (round.result || changed.length === 0 || !isSame(rest, before)) return saveRound(write, round, before);
   const scope = roundScope(round);
-  await write.beforeSaving?.('rounds', round.id);
+  write.noteSaved?.('rounds', round.id, before, round);
   await updateRecord(write.db, round.id, JSON.stringify(round));
   for (const { playerKey } of changed)
     await upsertUpdate(write.db, round.id, playerKey, scope, write.nextVersion(scope));

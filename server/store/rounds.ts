@@ -76,8 +76,8 @@ const insertRound = prepared(
 );
 
 /** Fails, and overwrites nothing, if another scope has just taken the id. */
-export async function addRound({ db, now, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
-  await beforeSaving?.('rounds', round.id);
+export async function addRound({ db, now, nextVersion, noteSaved }: Write, round: Round): Promise<void> {
+  noteSaved?.('rounds', round.id, undefined, round);
   const scope = roundScope(round);
   if ((await selectLastAllowed(db, round.ownerId)).length > 0) {
     throw new Refusal('too_large', `One account can create at most ${LIMITS.roundsPerUser} rounds.`);
@@ -110,8 +110,13 @@ const updateRound = prepared(
       .where('id', '=', id),
 );
 
-export async function saveRound({ db, now, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
-  await beforeSaving?.('rounds', round.id);
+/** `before` is the round as it is stored. */
+export async function saveRound(
+  { db, now, nextVersion, noteSaved }: Write,
+  round: Round,
+  before: Round | undefined,
+): Promise<void> {
+  noteSaved?.('rounds', round.id, before, round);
   const version = nextVersion(roundScope(round));
   await updateRound(
     db,
@@ -124,8 +129,8 @@ export async function saveRound({ db, now, nextVersion, beforeSaving }: Write, r
   );
 }
 
-export async function buryRound({ db, nextVersion, beforeSaving }: Write, round: Round): Promise<void> {
-  await beforeSaving?.('rounds', round.id);
+export async function buryRound({ db, nextVersion, noteSaved }: Write, round: Round): Promise<void> {
+  noteSaved?.('rounds', round.id, round, undefined);
   await updateRound(db, round.id, null, nextVersion(roundScope(round)), NEVER, null, null);
   await db.deleteFrom('entries').where('round_id', '=', round.id).execute();
 }

@@ -23,8 +23,8 @@ export interface Write {
   /** The version for one written row. */
   nextVersion: (scopeId: string) => number;
   versionOf: (scopeId: string) => number;
-  /** Lets the journal see a record before it changes. */
-  beforeSaving?: (table: RecordTable, id: string) => Promise<void>;
+  /** Tells the journal of a record as it was stored, and as it now is. */
+  noteSaved?: (table: RecordTable, id: string, before: object | undefined, after: object | undefined) => void;
 }
 
 const lockCounter = prepared((db, id: string) =>
