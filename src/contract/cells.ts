@@ -1,4 +1,5 @@
 import { hasScored } from '@/golf/balls';
+import { cached, groupedBy } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
 import type { Entry, Round } from './records';
 import type { EntryItem, EntryList, ScoreItem } from './schemas/entries';
@@ -59,18 +60,11 @@ const historyCache = new WeakMap<Entry[], Map<string, Entry[]>>();
 
 /** Each cell's entries, oldest first. */
 export function cellHistories(entries: Entry[]): ReadonlyMap<string, Entry[]> {
-  let histories = historyCache.get(entries);
-  if (histories) return histories;
-  histories = new Map();
-  for (const entry of entries) {
-    const key = cellKey(entry);
-    const history = histories.get(key);
-    if (history) history.push(entry);
-    else histories.set(key, [entry]);
-  }
-  for (const history of histories.values()) if (history.length > 1) history.sort(byStamp);
-  historyCache.set(entries, histories);
-  return histories;
+  return cached(historyCache, entries, () => {
+    const histories = groupedBy(entries, cellKey);
+    for (const history of histories.values()) if (history.length > 1) history.sort(byStamp);
+    return histories;
+  });
 }
 
 export function standingEntry(history: Entry[] | undefined): Entry | undefined {
@@ -124,8 +118,8 @@ export function scoresOf(round: Round, entries: Entry[]): Scores {
   if (round.result) return round.result.scores;
   const { holes } = round.card;
   const start = round.reopenedWith;
-  const cached = scoresCache.get(entries);
-  if (cached?.holes === holes && cached.start === start) return cached.scores;
+  const earlier = scoresCache.get(entries);
+  if (earlier?.holes === holes && earlier.start === start) return earlier.scores;
   const standing = [...cellHistories(entries).values()].map(standingEntry).filter((entry) => !!entry);
   const scores = withValues(start ?? { strokes: {}, picks: {} }, standing, holes);
   scoresCache.set(entries, { holes, start, scores });
@@ -142,11 +136,11 @@ export function appended(entries: Entry[], added: Entry[]): Entry[] {
     histories.set(key, (known.get(key) ?? []).concat(arrivals).sort(byStamp));
   }
   historyCache.set(all, histories);
-  const cached = scoresCache.get(entries);
-  if (cached)
+  const earlier = scoresCache.get(entries);
+  if (earlier)
     scoresCache.set(all, {
-      ...cached,
-      scores: withValues(cached.scores, newlyStanding(entries, added), cached.holes),
+      ...earlier,
+      scores: withValues(earlier.scores, newlyStanding(entries, added), earlier.holes),
     });
   return all;
 }

@@ -1,5 +1,5 @@
-import { ballsOf } from '@/golf/balls';
-import { listed } from '@/golf/words';
+import { ballsIn, ballsOf } from '@/golf/balls';
+import { someOf } from '@/golf/words';
 import type { Foursome, Group, PlayerRef, Profile, Round, UsualPlayer } from './records';
 
 export const FORMER_PLAYER = 'Former player';
@@ -46,6 +46,10 @@ export function refNamed(round: Round, key: string): PlayerRef | undefined {
   }
   return refsByRound.get(round)!.get(key);
 }
+
+/** Of a player, or of a one-ball team. */
+export const nameIn = (round: Round, key: string): string | undefined =>
+  [...playersOf(round), ...ballsIn(round)].find(({ playerKey }) => playerKey === key)?.name;
 
 export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {
   return round.foursomes.find(({ playerRefs }) => playerRefs.some((ref) => ref.playerKey === playerKey));
@@ -112,8 +116,11 @@ export function formerPlayers(group: Group): UsualPlayer[] {
     );
 }
 
-export function listNames(players: { name: string }[]): string {
-  return listed(players.map((player) => player.name));
+export function listNames(players: readonly { name: string }[], most = Infinity): string {
+  return someOf(
+    players.map((player) => player.name),
+    most,
+  );
 }
 
 /** Why scoring is blocked, or null when it is not. */

@@ -7,7 +7,7 @@ import { foursomeBoard } from './foursomeBoard';
 import type { LeaderboardRow } from './leaderboard';
 import { oneTo, sum } from './numbers';
 import { type Foursome, MAX_STROKES, type Scores } from './types';
-import { listed } from './words';
+import { dotted, listed } from './words';
 
 /** A foursome on a hole. */
 export interface OnHole {
@@ -122,7 +122,7 @@ export function atStake(on: OnHole, viewerKey?: string): string | null {
     null,
   );
   const awards = contest.awards.filter((award) => award.holes.length > 0 && isOfferedOn(award, hole));
-  return [stake, ...awards.map(({ name }) => name)].filter(Boolean).join(' · ') || null;
+  return dotted([stake, ...awards.map(({ name }) => name)]) || null;
 }
 
 /** Whether a game of this round can have anything at stake on one hole. */

@@ -2,6 +2,7 @@ import { type Ball, ballHandicap, ballsOf, playersPresent } from './balls';
 import { type Contest, type Game, MAIN_GAME, playedCardOf } from './contest';
 import type { Rules } from './formats/format';
 import { matchesOf } from './formats/sides';
+import { cached } from './maps';
 import type { GameResult } from './result';
 import type { Card, Golfer } from './types';
 
@@ -62,7 +63,6 @@ const known = new WeakMap<Contest, Map<string, Entrant[][]>>();
 
 /** Each foursome's entrants in one of the round's games, in tee order. Scores come and go while these stand. */
 export function entrantsOf(contest: Contest, game: Game, rules: Rules): Entrant[][] {
-  const byGame = known.get(contest) ?? new Map<string, Entrant[][]>();
-  if (!byGame.has(game.id)) known.set(contest, byGame.set(game.id, enter(contest, game, rules)));
-  return byGame.get(game.id)!;
+  const byGame = cached(known, contest, () => new Map());
+  return cached(byGame, game.id, () => enter(contest, game, rules));
 }

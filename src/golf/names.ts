@@ -28,6 +28,9 @@ export function foldText(text: string): string {
     .normalize('NFC');
 }
 
+/** A name as it is compared. One with no letter or digit, such as an emoji, stays itself. */
+export const foldName = (name: string): string => foldText(name) || name;
+
 /** Whether each word of the query is somewhere in the fields. Spacing is ignored, so "standrews" finds "St Andrews". */
 export function matchesSearch(query: string, ...fields: string[]): boolean {
   const texts = fields.map((field) => foldText(field).replace(/ /g, ''));

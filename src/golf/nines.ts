@@ -1,4 +1,5 @@
 import { STANDARD_SLOPE } from './handicap';
+import { cached } from './maps';
 import { roundedQuotient, sum } from './numbers';
 import type { Card, Nine, Rating } from './types';
 
@@ -28,6 +29,5 @@ const ninesByCard = new WeakMap<Card, Record<Nine, Card>>();
 /** One nine as a card of its own, with its stroke indexes ranked from 1 to 9. */
 export function cardForNine(card: Card, nine: Nine | null): Card {
   if (!nine || card.holes === 9) return card;
-  if (!ninesByCard.has(card)) ninesByCard.set(card, { front: cut(card, 'front'), back: cut(card, 'back') });
-  return ninesByCard.get(card)![nine];
+  return cached(ninesByCard, card, () => ({ front: cut(card, 'front'), back: cut(card, 'back') }))[nine];
 }

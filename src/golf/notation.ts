@@ -47,6 +47,9 @@ export function formatIndex(index: number | null): string {
 
 export const formatHandicap = (handicap: number): string => (handicap < 0 ? `+${-handicap}` : `${handicap}`);
 
+export const formatStrokes = (strokes: number): string =>
+  `${formatHandicap(strokes)} ${Math.abs(strokes) === 1 ? 'stroke' : 'strokes'}`;
+
 /** "5" or "2.50". The app knows no currency. */
 export const formatMoney = (cents: number): string => (cents / 100).toFixed(cents % 100 === 0 ? 0 : 2);
 

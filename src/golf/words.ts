@@ -8,6 +8,10 @@ export function listed(items: readonly (string | number)[], conjunction = 'and')
   return `${items.slice(0, -1).join(', ')} ${conjunction} ${items[items.length - 1]}`;
 }
 
+/** "Alder Creek · White", without the parts that are empty. */
+export const dotted = (parts: readonly (string | false | 0 | null | undefined)[]): string =>
+  parts.filter(Boolean).join(' · ');
+
 /** A pattern for a month's name, short or in full. */
 export const MONTH =
   '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?';
@@ -26,6 +30,9 @@ export function holesText(holes: readonly number[]): string {
 /** The first `count`, then "3 more". It never ends in "1 more", which would take the same room. */
 export const firstFew = (items: readonly string[], count: number): readonly string[] =>
   items.length > count + 1 ? [...items.slice(0, count), `${items.length - count} more`] : items;
+
+/** "Ana, Ben and 3 more". */
+export const someOf = (items: readonly string[], count: number): string => listed(firstFew(items, count));
 
 /** Someone's own words, on one line and cut short if they are many. */
 export function quoted(text: string): string {

@@ -1,6 +1,13 @@
 import { type Contest, type Game, holesOf, mainGameOf, playedCardOf, rulesIn } from './contest';
 import { type Entrant, entrantsOf } from './entrants';
-import { courseHandicapOf, type Handicap, handicapWorking, STANDARD_SLOPE, strokesOn } from './handicap';
+import {
+  courseHandicapOf,
+  type Handicap,
+  handicapWorking,
+  hasHandicap,
+  STANDARD_SLOPE,
+  strokesOn,
+} from './handicap';
 import { formatHandicap, formatIndex } from './notation';
 import { sum } from './numbers';
 import type { Card, Golfer } from './types';
@@ -75,8 +82,7 @@ function playingStep(contest: Contest, game: Game, { present, playingHandicap }:
     const detail = `A share of each course handicap × allowance\n(${shares.join(' + ')}) ${allowed(total)}`;
     return { title: 'Team handicap', detail, value };
   }
-  const hasNone = (present[0].courseHandicap ?? present[0].indexUsed) === null;
-  const detail = hasNone
+  const detail = !hasHandicap(present[0])
     ? 'A player with no index plays off 0, whatever the tees.'
     : `Course handicap × allowance\n${unrounded(lowestFirst[0])} ${allowed(lowestFirst[0])}`;
   return { title: 'Playing handicap', detail, value };

@@ -52,6 +52,9 @@ export function useSyncStatus<T>(select: (status: SyncStatus) => T): T {
   return useStore(useSession().sync.status, select);
 }
 
+/** Whether the last try to reach the server failed. */
+export const useIsOffline = (): boolean => useSyncStatus(({ problem }) => problem !== null);
+
 /** A small value that stays on this phone for this user. Setting undefined removes it. */
 export function useDeviceValue<T>(name: string): [T | undefined, (value: T | undefined) => void] {
   const { store } = useSession();

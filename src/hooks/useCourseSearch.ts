@@ -1,4 +1,5 @@
 import { useEffect, useMemo, useState } from 'react';
+import { isSame } from '@/contract/isSame';
 import type { Course } from '@/contract/records';
 import { type CourseListing, firstCourseNames, lastTees, listCourses } from '@/presenters/course/listing';
 import { useSession, useView } from './session';
@@ -38,9 +39,7 @@ export function useCourseSearch(query: string): CourseSearch {
         setOutcome({ query, problem: null });
         // A sync that finished meanwhile has the newer copies.
         if (store.snapshot.records.courses !== known) return;
-        const corrected = courses.filter(
-          (course) => known[course.id] && JSON.stringify(known[course.id]) !== JSON.stringify(course),
-        );
+        const corrected = courses.filter((course) => known[course.id] && !isSame(known[course.id], course));
         if (corrected.length > 0) await store.rememberCourses(corrected);
       } catch (error) {
         if (!signal.aborted) setOutcome({ query, problem: (error as Error).message });

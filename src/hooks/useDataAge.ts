@@ -1,5 +1,5 @@
 import { ageText } from '@/presenters/results/age';
-import { useSession, useSyncStatus } from './session';
+import { useIsOffline, useSession, useSyncStatus } from './session';
 import { useNow } from './useNow';
 
 /** How old this phone's copy of other people's scores is, such as "5 min ago". Null if it is not known. */
@@ -9,6 +9,6 @@ export function useDataAge(): { age: string | null; offline: boolean } {
   useNow();
   return {
     age: useSyncStatus(({ syncedAt }) => (syncedAt === null ? null : ageText(store.now() - syncedAt))),
-    offline: useSyncStatus(({ problem }) => problem !== null),
+    offline: useIsOffline(),
   };
 }

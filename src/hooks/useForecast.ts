@@ -10,7 +10,7 @@ import {
   isTooFarOff,
   withForecast,
 } from '@/services/weather/forecasts';
-import { useLocal, useDeviceValue, useSession, useSyncStatus } from './session';
+import { useDeviceValue, useIsOffline, useLocal, useSession } from './session';
 import { useIsPainted } from './useIsPainted';
 import { useNow } from './useNow';
 
@@ -23,7 +23,7 @@ export function useForecast(round: Round): Forecast | undefined {
   const [cache] = useDeviceValue<CachedForecast[]>(FORECASTS_KEY);
   const tooFarOff = isTooFarOff(teeTime, useNow());
   const isPainted = useIsPainted();
-  const connected = useSyncStatus(({ problem }) => problem === null);
+  const connected = !useIsOffline();
   // Until a new or moved round has been sent, the server would answer for another time.
   const sent = useLocal(() => {
     const known: Round | undefined = store.snapshot.records.rounds[id];

@@ -2,7 +2,7 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo } from 'react';
 import type { PlayedRound } from '@/golf/stats';
 import { PAST_CARDS_KEY, withCardsLeft } from '@/services/store/pastCards';
-import { useDeviceValue, useSession, useSyncStatus } from './session';
+import { useDeviceValue, useIsOffline, useSession } from './session';
 import { useViewInFront } from './useViewInFront';
 
 /** The user's own part in the rounds of groups that they have left. With no connection, those last known. */
@@ -10,7 +10,7 @@ export function usePastCards(): PlayedRound[] {
   const { api, store } = useSession();
   const [kept, keep] = useDeviceValue<PlayedRound[]>(PAST_CARDS_KEY);
   const rounds = useViewInFront((view) => view.rounds);
-  const connected = useSyncStatus(({ problem }) => problem === null);
+  const connected = !useIsOffline();
 
   useFocusEffect(
     useCallback(() => {

@@ -3,6 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Box, MoreOptions, TextField, ToggleRow } from '@/components/common';
 import { NINE_NAMES } from '@/golf/nines';
 import { type Nine, NINES } from '@/golf/types';
+import { dotted } from '@/golf/words';
 import type { Inputs } from '@/hooks/useInputs';
 import { type CardDraft, cardDraftProblems } from '@/presenters/course/cardDraft';
 import { cardOfTee, NO_RATING, ratedNines, type TeeDraft } from '@/presenters/course/teeDraft';
@@ -88,7 +89,7 @@ export function TeeFields({
       {!tee.isUnrated && ratingFields()}
       <MoreOptions
         label="Nines, own pars or no rating"
-        summary={chosen.filter(Boolean).join(' · ')}
+        summary={dotted(chosen)}
         mustShow={hasError(...NINES, 'par', 'strokeIndex')}
       >
         {course.holes === 18 && !tee.isUnrated && NINES.map(ratingFields)}

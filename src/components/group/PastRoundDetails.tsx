@@ -2,10 +2,10 @@ import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactElement } from 'react';
 import { Card, Chips, DateTimeField, Notice, Text, TextField } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
-import { Question } from '@/components/paste/Question';
 import { NINE_NAMES } from '@/golf/nines';
 import { NINES } from '@/golf/types';
 import type { PastScores } from '@/hooks/usePastScores';
+import { LabelledChips } from '../setup/LabelledChips';
 
 const NINE_OPTIONS = NINES.map((value) => ({ value, label: NINE_NAMES[value] }));
 
@@ -21,7 +21,7 @@ export function PastRoundDetails({ scores, ...picker }: Props): ReactElement {
   return (
     <>
       {days.length > 1 && (
-        <Question
+        <LabelledChips
           label="This sheet has several rounds. Bring them one at a time."
           options={days.map((day) => ({ value: day, label: day }))}
           value={scores.day}

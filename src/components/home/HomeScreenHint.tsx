@@ -2,7 +2,7 @@ import { mdiCellphoneArrowDown } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Notice } from '@/components/common';
-import { useDeviceValue, useLocal, useSyncStatus } from '@/hooks/session';
+import { useDeviceValue, useIsOffline, useLocal } from '@/hooks/session';
 
 /** Apple's browsers alone have `standalone`, and a Mac has no touch screen. */
 function isTabOnIphone(): boolean {
@@ -13,7 +13,7 @@ function isTabOnIphone(): boolean {
 function Hint(): ReactElement | null {
   const [isDismissed, setDismissed] = useDeviceValue<true>('homeScreenHint');
   const hasPending = useLocal(({ queue }) => queue.length > 0);
-  const isConnected = useSyncStatus(({ problem }) => problem === null);
+  const isConnected = !useIsOffline();
   if (isDismissed || hasPending || !isConnected) return null;
   return (
     <Notice

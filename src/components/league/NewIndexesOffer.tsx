@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { formatIndex } from '@/golf/notation';
-import { firstFew, listed } from '@/golf/words';
+import { someOf } from '@/golf/words';
 import { useGroupIndexes } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { outdatedIndexes } from '@/presenters/league/indexMoves';
@@ -31,7 +31,7 @@ export function NewIndexesOffer({ data: { round, group } }: { data: RoundData })
     <Notice
       tone="warning"
       title="The group’s handicaps have moved since this round was made"
-      message={`${listed(firstFew(moves, NAMES_SHOWN))}.`}
+      message={`${someOf(moves, NAMES_SHOWN)}.`}
       actions={[
         { label: 'Use the new indexes', onPress: () => submit('confirmHandicaps', round.id, { entries }) },
       ]}

@@ -98,7 +98,7 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
       {!isBack && (
         <LabelledChips
           label="Season points go to"
-          choices={
+          options={
             [
               { value: 'regular', label: regular.name },
               { value: 'substitute', label: 'The substitute' },

@@ -5,7 +5,7 @@ import type { Role, Table } from '@/golf/paste';
 import { quoted } from '@/golf/words';
 import { columnName, ROLE_NAMES, unclearHandicaps, withRole } from '@/presenters/paste/columns';
 import { confined, radius, space, useAppTheme } from '@/theme';
-import { Question } from './Question';
+import { LabelledChips } from '../setup/LabelledChips';
 
 const HANDICAPS = [
   { value: 'index', label: 'Handicap indexes' },
@@ -75,7 +75,7 @@ export function ColumnChoice({ table, roles, offered, onChange }: Props): ReactE
         {columns.map(tile)}
       </ScrollView>
       {asked !== undefined && (
-        <Question<Role>
+        <LabelledChips<Role>
           label={`What is in ${quoted(columnName(table, asked))}?`}
           options={asked === open ? offered.map((value) => ({ value, label: ROLE_NAMES[value] })) : HANDICAPS}
           value={roleOf(asked)}

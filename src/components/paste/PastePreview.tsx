@@ -1,12 +1,12 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
 import { Button, CardList, Cluster, Notice, Text } from '@/components/common';
 import type { Role } from '@/golf/paste';
-import { firstFew, listed, quoted } from '@/golf/words';
+import { quoted, someOf } from '@/golf/words';
 import type { PastedList } from '@/hooks/usePastedList';
+import { LabelledChips } from '../setup/LabelledChips';
 import { ColumnChoice } from './ColumnChoice';
 import { PasteSource, type SourceWording } from './PasteSource';
 import { PreviewLine } from './PreviewLine';
-import { Question } from './Question';
 
 const SKIPPED_SHOWN = 20;
 /** As many as a phone shows. The rest are drawn a moment later. */
@@ -47,7 +47,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
         />
       )}
       {surnamesFirst !== undefined && (
-        <Question
+        <LabelledChips
           label="Is a line such as “Smith, John” one player or two?"
           options={COMMAS}
           value={surnamesFirst ? 'one' : 'two'}
@@ -66,7 +66,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
         list.unlistedTees
           .slice(0, TEES_ASKED)
           .map(({ written, teeId }) => (
-            <Question
+            <LabelledChips
               key={written}
               label={`The course has no ${quoted(written)} tees. Which are they?`}
               options={tees}
@@ -88,9 +88,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
         </Cluster>
       )}
       {skipped.length > 0 && (
-        <Text variant="detail">
-          Not read as players: {listed(firstFew(skipped.map(quoted), SKIPPED_SHOWN))}.
-        </Text>
+        <Text variant="detail">Not read as players: {someOf(skipped.map(quoted), SKIPPED_SHOWN)}.</Text>
       )}
     </>
   );

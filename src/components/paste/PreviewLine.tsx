@@ -6,8 +6,8 @@ import { formatIndex } from '@/golf/notation';
 import type { Answer, PreviewRow } from '@/presenters/paste/preview';
 import { rowWording } from '@/presenters/paste/wording';
 import { space } from '@/theme';
+import { LabelledChips } from '../setup/LabelledChips';
 import { CorrectLine } from './CorrectLine';
-import { Question } from './Question';
 
 const NEW = 'new';
 
@@ -66,7 +66,7 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
             />
           )}
           {offered !== undefined && (
-            <Question
+            <LabelledChips
               label={`Is ${formatIndex(offered)} ${row.name}’s index?`}
               options={[
                 { value: 'no', label: 'No' },

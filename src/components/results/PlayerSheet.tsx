@@ -7,6 +7,7 @@ import { ballPlayedBy } from '@/golf/balls';
 import { holesOf, teesOf } from '@/golf/contest';
 import { gameStatus, type Leaderboard } from '@/golf/leaderboard';
 import { formatHandicap } from '@/golf/notation';
+import { dotted } from '@/golf/words';
 import { useIsPainted } from '@/hooks/useIsPainted';
 import { holeByHole, holeKey, type HoleRow } from '@/presenters/results/holeByHole';
 import { FILLED_NOTE, namesOn } from '@/presenters/results/standings';
@@ -44,7 +45,7 @@ export function PlayerSheet({ data, board, playerKeys, onClose }: Props): ReactE
   const key = [...holeKey(round, board), ...(isFilled ? [FILLED_NOTE] : [])];
   const explained = playersOf(round).find(({ playerKey }) => playerKey === workingKey);
   return (
-    <Sheet title={namesOn({ players })} subtitle={about.filter(Boolean).join(' · ')} onClose={onClose}>
+    <Sheet title={namesOn({ players })} subtitle={dotted(about)} onClose={onClose}>
       <Cluster>
         {balls.map(({ playerKey, name, playingHandicap }) => (
           <Button

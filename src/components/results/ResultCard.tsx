@@ -2,6 +2,7 @@ import { mdiCrown, mdiFlagCheckered } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Icon, Text } from '@/components/common';
+import { dotted } from '@/golf/words';
 import type { Outcome } from '@/presenters/results/outcome';
 import { radius, space, useAppTheme } from '@/theme';
 
@@ -29,7 +30,7 @@ export function ResultCard({
         </Box>
         <Box style={styles.words}>
           <Text variant="label" color="onFeatureVariant">
-            {[...about, title, score].filter(Boolean).join(' · ')}
+            {dotted([...about, title, score])}
           </Text>
           <Text
             variant={names.length > LONGEST_HEADLINE ? 'label' : 'headline'}

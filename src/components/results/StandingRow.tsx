@@ -2,7 +2,7 @@ import { mdiCrown } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Icon, Tap, Text } from '@/components/common';
-import { counted } from '@/golf/words';
+import { counted, dotted } from '@/golf/words';
 import { BLANK, holds, type Line, type LinePlayer } from '@/presenters/results/standings';
 import { confined, radius, useAppTheme } from '@/theme';
 import { columns } from './standingColumns';
@@ -105,7 +105,7 @@ function Cells(props: Props): ReactElement {
       </Text>
       {(line.aside ?? line.note) && (
         <Text {...confined} variant="caption" style={[styles.under, columns.right]}>
-          {[line.note, line.aside].filter(Boolean).join(' · ')}
+          {dotted([line.note, line.aside])}
         </Text>
       )}
     </>

@@ -4,6 +4,7 @@ import { Box, Sheet, Text } from '@/components/common';
 import { cellKey } from '@/contract/cells';
 import { listNames } from '@/contract/players';
 import { formatToPar } from '@/golf/notation';
+import { dotted } from '@/golf/words';
 import type { Scoring } from '@/hooks/useScoring';
 import { type AwardOnHole, awardsOn, awardTap } from '@/presenters/scorecard/awards';
 import { space } from '@/theme';
@@ -21,7 +22,7 @@ function AwardKeys({ scoring, offer }: { scoring: Scoring; offer: AwardOnHole })
     <Box role="group" aria-label={award.name}>
       <Text variant="strong">{award.name}</Text>
       <Text variant="detail" numberOfLines={1}>
-        {[worth, award.holders === 'one' ? holding : 'Any number of players'].filter(Boolean).join(' · ')}
+        {dotted([worth, award.holders === 'one' ? holding : 'Any number of players'])}
       </Text>
       <Box style={styles.keys}>
         {card.foursome.playerRefs.map((player) => (

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Action } from '@/components/common';
 import { confirmationBlock, mayConfirmOwn, unconfirmedPlayers } from '@/contract/players';
 import type { PlayerRef } from '@/contract/records';
-import { useSyncStatus } from '@/hooks/session';
+import { useIsOffline } from '@/hooks/session';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import type { Scoring } from '@/hooks/useScoring';
 import { ownConfirmationText } from '@/presenters/setup/handicaps';
@@ -14,7 +14,7 @@ export function BlockNotice({ scoring }: { scoring: Scoring }): ReactElement {
   const { data, card, keeping, turnedAway, choose } = scoring;
   const { round, me } = data;
   const confirmHandicaps = useConfirmHandicaps(data);
-  const offline = useSyncStatus(({ problem }) => problem !== null);
+  const offline = useIsOffline();
 
   const confirming = (label: string, players: PlayerRef[]): Action => ({
     label,

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Row, Sheet } from '@/components/common';
 import { listNames } from '@/contract/players';
 import { hasFullCard } from '@/golf/progress';
-import { counted } from '@/golf/words';
+import { counted, dotted } from '@/golf/words';
 import { FINISH_CARD, useCardFinish } from '@/hooks/useCardFinish';
 import type { Scoring } from '@/hooks/useScoring';
 import { type Gap, gapsIn } from '@/presenters/scorecard/progress';
@@ -16,7 +16,7 @@ interface Props {
 
 function lackOf({ balls, lacksPick }: Gap): string {
   const lacks = [balls.length > 0 && `No score for ${listNames(balls)}`, lacksPick && 'No Wolf pick'];
-  return lacks.filter(Boolean).join(' · ');
+  return dotted(lacks);
 }
 
 /** What stands between a card and its finish. */

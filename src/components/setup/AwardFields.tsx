@@ -37,7 +37,7 @@ export function AwardFields({ award, holes, countsPoints, problemWith, onChange 
       />
       <LabelledChips
         label="On a hole it goes to"
-        choices={HOLDERS}
+        options={HOLDERS}
         value={award.holders}
         onChange={(holders) => onChange({ holders })}
       />

@@ -65,7 +65,7 @@ export function GameOptions({ game, holeCount, onChange }: Props): ReactElement 
     return (
       <Fragment key={key}>
         {choices ? (
-          <LabelledChips label={option.label} choices={choices} value={value} onChange={set} />
+          <LabelledChips label={option.label} options={choices} value={value} onChange={set} />
         ) : (
           <PointsOption option={option} value={value} onChange={set} />
         )}

@@ -90,7 +90,7 @@ export function GameSettings({ plan, game, path = '', onGame, onChange }: Props)
         {stake && rules.paysBy === 'place' && !rules.isMatch && (
           <LabelledChips
             label="The pot goes to"
-            choices={SPLITS}
+            options={SPLITS}
             value={stake.places}
             onChange={(places) => onGame({ stake: { ...stake, places } })}
           />

@@ -89,7 +89,7 @@ export function HandicapSheet({
       {offersTees && (
         <LabelledChips
           label="Tees"
-          choices={tees}
+          options={tees}
           value={typed.teeId}
           onChange={(teeId) => setTyped({ ...typed, teeId })}
         />

@@ -2,12 +2,13 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { Card, Notice, Sheet, ToggleRow } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { PastePreview } from '@/components/paste/PastePreview';
+import { listNames } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { usePastedList } from '@/hooks/usePastedList';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { LIST_ROLES } from '@/presenters/paste/columns';
 import { crowdedWording, listedFoursomes } from '@/presenters/paste/foursomes';
-import { countWording, someNames } from '@/presenters/paste/wording';
+import { countWording, NAMES_SHOWN } from '@/presenters/paste/wording';
 import { withJoiners } from '@/presenters/setup/newcomers';
 import { newId } from '@/services/ids';
 import type { FormSheetProps } from './form';
@@ -79,14 +80,14 @@ export function PasteSheet({ plan, firstText, onChange, onClose }: Props): React
         {unticked.length > 0 && (
           <Notice
             tone="warning"
-            message={`Unless ticked, ${someNames(unticked)} will be taken out of this round.`}
+            message={`Unless ticked, ${listNames(unticked, NAMES_SHOWN)} will be taken out of this round.`}
           />
         )}
         {joiners.length > 0 && unnamed.length > 0 && (
           <Card flush>
             <ToggleRow
               title="Only these play"
-              subtitle={`Takes out ${someNames(unnamed)}.`}
+              subtitle={`Takes out ${listNames(unnamed, NAMES_SHOWN)}.`}
               value={onlyThese}
               onChange={setOnlyThese}
             />

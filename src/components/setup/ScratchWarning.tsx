@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Notice } from '@/components/common';
-import { firstFew, listed } from '@/golf/words';
+import { listNames } from '@/contract/players';
 import type { Plan } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
 import { offScratch } from '@/presenters/setup/warnings';
@@ -16,12 +16,7 @@ export function ScratchWarning({
 }): ReactElement | null {
   const players = offScratch(plan);
   if (players.length === 0) return null;
-  const names = listed(
-    firstFew(
-      players.map(({ name }) => name),
-      NAMES_SHOWN,
-    ),
-  );
+  const names = listNames(players, NAMES_SHOWN);
   return (
     <Notice
       tone="warning"

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { isSame } from '@/contract/isSame';
 import { foursomesIn, type Frame, type Span } from './boardLayout';
 
 interface Nearby {
@@ -21,7 +22,7 @@ export function useNearbyFoursomes(frame: Frame): Nearby {
     Object.assign(frame, measures);
     if (frame.height === 0 || frame.headerHeight === 0) return;
     const next = { inSight: foursomesIn(frame, 0), near: foursomesIn(frame, frame.height) };
-    setSpans((was) => (JSON.stringify(was) === JSON.stringify(next) ? was : next));
+    setSpans((was) => (isSame(was, next) ? was : next));
   }
   return { ...spans, measure };
 }

@@ -7,7 +7,7 @@ import {
 import { memo, type ReactElement } from 'react';
 import { Pill } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
-import { useSyncStatus } from '@/hooks/session';
+import { useIsOffline, useSyncStatus } from '@/hooks/session';
 import { useLocalInFront } from '@/hooks/useViewInFront';
 import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
 import type { LocalState } from '@/services/store/LocalStore';
@@ -31,7 +31,7 @@ export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean })
   const navigation = useAppNavigation();
   const tone = useLocalInFront((state) => standingOf(state).tone);
   const label = useLocalInFront((state) => standingOf(state).words);
-  const offline = useSyncStatus(({ problem }) => problem !== null);
+  const offline = useIsOffline();
   const outdated = useSyncStatus((status) => status.outdated);
   const open = (): void => navigation.navigate('Sync');
   if (outdated && tone !== 'error')

@@ -7,6 +7,7 @@ import { teamIdOf } from '@/contract/trips';
 import { formatIndex } from '@/golf/notation';
 import type { CupTeam } from '@/golf/trip/types';
 import type { Golfer } from '@/golf/types';
+import { dotted } from '@/golf/words';
 import type { Problems } from '@/presenters/setup/plan';
 import { evenedTeams, withPick } from '@/presenters/trip/teams';
 import { space } from '@/theme';
@@ -72,8 +73,8 @@ export function TeamFields({ teams, players, problems, onChange }: Props): React
             {(player) => (
               <Box style={styles.pick}>
                 <LabelledChips
-                  label={[player.name, formatIndex(player.indexUsed)].filter(Boolean).join(' · ')}
-                  choices={[...choices, NEITHER]}
+                  label={dotted([player.name, formatIndex(player.indexUsed)])}
+                  options={[...choices, NEITHER]}
                   value={teamOf(player)}
                   onChange={(teamId) => onChange(withPick(teams, player.playerKey, teamId))}
                 />

@@ -97,7 +97,7 @@ export function TripForm({ group, start, title, saveLabel, onSave, onSaved, chil
       />
       <LabelledChips
         label="Standings by"
-        choices={STANDING_CHOICES}
+        options={STANDING_CHOICES}
         value={trip.standing}
         onChange={(standing) => change({ standing })}
       />

@@ -2,6 +2,7 @@ import { isOfferedOn } from '@/golf/awards';
 import { type Ball, ballHandicap, ballsIn } from '@/golf/balls';
 import { holesOf, playedCardOf, usesPicks } from '@/golf/contest';
 import { netDoubleBogey } from '@/golf/handicap';
+import { cached } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
@@ -25,14 +26,12 @@ const ballsByRound = new WeakMap<Round, Map<string, Ball<PlayerRef>>>();
 
 /** A ball answers to its own key, and to every key of each of its players. */
 function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
-  if (!ballsByRound.has(round)) {
-    const keysOfBall = (ball: Ball<PlayerRef>): string[] => [ball.playerKey, ...ball.players.flatMap(keysOf)];
-    ballsByRound.set(
-      round,
-      new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball]))),
-    );
-  }
-  return ballsByRound.get(round)!;
+  const keysOfBall = (ball: Ball<PlayerRef>): string[] => [ball.playerKey, ...ball.players.flatMap(keysOf)];
+  return cached(
+    ballsByRound,
+    round,
+    () => new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball]))),
+  );
 }
 
 const notYours = ({ name }: { name: string }): Refusal =>

@@ -1,4 +1,4 @@
-import { foldText } from '@/golf/names';
+import { foldName } from '@/golf/names';
 import { administeredRound } from '../access';
 import { keyToday, personKey, playersOf, usualPlayers } from '../players';
 import type { Group, Profile, Round } from '../records';
@@ -18,13 +18,13 @@ export function playersKnownTo(group: Group, round: Round): Map<string, string> 
   const free = new Set(usualPlayers(group).map(({ playerKey }) => playerKey));
   const known = new Map<string, string>();
   const match = (playerKey: string, key: string): unknown => free.delete(key) && known.set(playerKey, key);
-  const folded = (name: string): string => foldText(name) || name;
+
   for (const { playerKey } of playersOf(round)) match(playerKey, today(playerKey));
   for (const { playerKey, name } of playersOf(round)) {
     const isStranger =
       today(playerKey) === playerKey && !names.some((each) => today(each.playerKey) === playerKey);
     const namesakes = new Set(
-      names.filter((each) => folded(each.name) === folded(name)).map((each) => today(each.playerKey)),
+      names.filter((each) => foldName(each.name) === foldName(name)).map((each) => today(each.playerKey)),
     );
     if (isStranger && namesakes.size === 1) match(playerKey, [...namesakes][0]);
   }

@@ -1,5 +1,5 @@
 import { ballsOf } from '@/golf/balls';
-import { foldText } from '@/golf/names';
+import { foldName } from '@/golf/names';
 import { keysOf, playersOf, withRefs } from '../players';
 import type { PlayerRef, Round } from '../records';
 import type { PlayerRefInput, RoundDetails } from '../schemas/round';
@@ -9,8 +9,6 @@ type Drawn = Pick<RoundDetails, 'foursomes'>;
 
 export const refsIn = (drawn?: Drawn): PlayerRefInput[] =>
   drawn?.foursomes.flatMap(({ playerRefs }) => playerRefs) ?? [];
-
-const comparable = (name: string): string => foldText(name) || name;
 
 /** By the key that the change gives them: those whom another admin has added, unseen, by the same name. */
 function twinsIn(
@@ -25,12 +23,12 @@ function twinsIn(
       .filter(
         (ref) => ref.addedBy && ref.addedBy !== actor.id && !keysOf(ref).some((key) => inSight.has(key)),
       )
-      .map((ref) => [comparable(ref.name), ref]),
+      .map((ref) => [foldName(ref.name), ref]),
   );
   const twins = new Map<string, PlayerRef>();
   for (const ref of given) {
     if (ref.kind !== 'guest' || known.has(ref.playerKey)) continue;
-    const name = comparable(ref.guestName);
+    const name = foldName(ref.guestName);
     if (unseen.has(name)) twins.set(ref.playerKey, unseen.get(name)!);
     unseen.delete(name);
   }

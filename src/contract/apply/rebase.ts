@@ -66,7 +66,7 @@ function rebasedFoursomes(edit: Draw, base: Draw, current: Draw): Draw {
   return withArrivals(without(merged, removed), without(current, removed));
 }
 
-const refsIn = (draw: Draw): Map<string, PlayerRefInput> =>
+const refsByKey = (draw: Draw): Map<string, PlayerRefInput> =>
   new Map(draw.flatMap(({ playerRefs }) => playerRefs).map((ref) => [ref.playerKey, ref]));
 
 /** Of a player already in the round, only what the editor changed is said, so that the rest stays as it is. */
@@ -83,7 +83,7 @@ function rebasedRef(
 }
 
 function rebasedDraw(edit: Draw, base: Draw, current: Draw): Draw {
-  const [editedRefs, seenRefs, standingRefs] = [edit, base, current].map(refsIn);
+  const [editedRefs, seenRefs, standingRefs] = [edit, base, current].map(refsByKey);
   return rebasedFoursomes(edit, base, current).map((each) => {
     const [edited, seen, standing] = [edit, base, current].map(
       (draw) => draw.find(({ id }) => id === each.id)?.startHole,
@@ -123,7 +123,7 @@ export function rebased(edit: RoundDetails, base: RoundDetails, current: RoundDe
 
 /** Without a base there is no telling a new index from a stale one, so only confirming changes an index. */
 function withIndexesKept(draw: Draw, current: Draw): Draw {
-  const standing = refsIn(current);
+  const standing = refsByKey(current);
   return draw.map((each) => ({
     ...each,
     playerRefs: each.playerRefs.map((ref) =>

@@ -1,5 +1,5 @@
 import * as v from 'valibot';
-import { foldText } from '@/golf/names';
+import { foldName } from '@/golf/names';
 import { STANDINGS } from '@/golf/trip/types';
 import { LIMITS } from '../limits';
 import { line, uuid, wholeNumber } from './fields';
@@ -23,10 +23,7 @@ const teamsSchema = v.pipe(
   v.array(teamSchema),
   v.check(({ length }) => length === 0 || length === 2, 'A cup has exactly two “teams”.'),
   v.check((teams) => areDistinct(teams.map(({ id }) => id)), 'Give each team its own id.'),
-  v.check(
-    (teams) => areDistinct(teams.map(({ name }) => foldText(name) || name)),
-    'Give each team its own name.',
-  ),
+  v.check((teams) => areDistinct(teams.map(({ name }) => foldName(name))), 'Give each team its own name.'),
   v.check(
     (teams) => areDistinct(teams.flatMap(({ playerKeys }) => playerKeys)),
     'A player can be in only one team.',

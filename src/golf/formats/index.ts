@@ -1,3 +1,4 @@
+import { cached } from '../maps';
 import { alternateShot } from './alternateShot';
 import { bestBall } from './bestBall';
 import { bestNetBall } from './bestNetBall';
@@ -42,6 +43,5 @@ const rulesByOptions = new WeakMap<GameOptions, Partial<Record<FormatId, Rules>>
 
 /** Given a round, the rules of its main game. */
 export function rulesOf({ format, options = NO_OPTIONS }: GameChoice): Rules {
-  if (!rulesByOptions.has(options)) rulesByOptions.set(options, {});
-  return (rulesByOptions.get(options)![format] ??= formats[format].rules(options));
+  return (cached(rulesByOptions, options, () => ({}))[format] ??= formats[format].rules(options));
 }

@@ -36,7 +36,7 @@ describe('a card for the group’s index', () => {
   });
 
   test('may have a pick-up, but no missing hole, team ball or void round', () => {
-    expect(cardOf(times(18, 4), { indexUsed: 5 }, { pickedUp: [1] }).cappedGross).toBe(75);
+    expect(cardOf(times(18, 4).with(0, 7), { indexUsed: 5 }, { pickedUp: [1] }).cappedGross).toBe(75);
     expect(cardOf(times(17, 4))).toBeUndefined();
     expect(cardOf(blowUp, {}, { format: 'scramble' })).toBeUndefined();
     expect(cardOf(blowUp, {}, { void: true })).toBeUndefined();

@@ -1,4 +1,5 @@
 import { coursePar } from '../card';
+import { groupedBy } from '../maps';
 import { mean } from '../numbers';
 import { countsForIndex, estimatedIndex } from './estimatedIndex';
 import { oldestFirst, type PlayedRound } from './playedRound';
@@ -55,15 +56,6 @@ export interface PlayerStats {
   records: { eighteen: Records; nine: Records };
 }
 
-function grouped(rounds: PlayedRound[], keyOf: (round: PlayedRound) => string): [string, PlayedRound[]][] {
-  const groups = new Map<string, PlayedRound[]>();
-  for (const round of rounds) {
-    const key = keyOf(round);
-    if (!groups.get(key)?.push(round)) groups.set(key, [round]);
-  }
-  return [...groups];
-}
-
 const netToPar = ({ net, card }: PlayedRound): number => net - coursePar(card);
 
 const wholeCards = (rounds: PlayedRound[], holes: 9 | 18): PlayedRound[] =>
@@ -100,7 +92,7 @@ function trajectory(rounds: PlayedRound[], earnings: Earned[]): SeasonStep[] {
 }
 
 function monthly(rounds: PlayedRound[]): MonthFigures[] {
-  return grouped(rounds, monthOf).map(([month, played]) => ({
+  return [...groupedBy(rounds, monthOf)].map(([month, played]) => ({
     month,
     rounds: played.length,
     netToPar: mean(played.map(netToPar)),

@@ -4,6 +4,7 @@ import { coursePar } from '@/golf/card';
 import { inNameOrder, matchesSearch } from '@/golf/names';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Card } from '@/golf/types';
+import { dotted } from '@/golf/words';
 
 /** The tees of the latest round on each course, by course id, with the latest course first. */
 export function lastTees(rounds: readonly Round[]): Map<string, string> {
@@ -69,13 +70,11 @@ export const teeFigures = ({ rating, slope }: Pick<Tee, 'rating' | 'slope'>): st
 /** "Rating 70.6 · Slope 128", then any nines' ratings and the tees' own par. */
 export function teeSummary(tee: Tee): string {
   const { rating, slope, front, back, par, strokeIndex } = tee;
-  return [
+  return dotted([
     rating === undefined ? 'Unrated' : `Rating ${rating.toFixed(1)} · Slope ${slope}`,
     front && `Front 9: ${teeFigures(front)}`,
     back && `Back 9: ${teeFigures(back)}`,
     par && `Par ${coursePar({ par })}`,
     strokeIndex && 'Own stroke indexes',
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }

@@ -1,7 +1,7 @@
 import type { Attendee } from '@/contract/attendance';
+import { listNames } from '@/contract/players';
 import type { GameChoice } from '@/golf/formats';
 import { fieldProblem } from '@/golf/gameFit';
-import { firstFew, listed } from '@/golf/words';
 import type { DraftFoursome } from '../setup/draft';
 import { type Past, rotated } from '../setup/nextDraw';
 import { evenedUp, foursomesFor, type Plan } from '../setup/plan';
@@ -23,12 +23,7 @@ const fieldOf = (attendees: readonly Attendee[]): string[] =>
   attendees.filter(belongsInDraw).map(({ ref, playerKey }) => ref?.playerKey ?? playerKey);
 
 function are(players: Attendee[], state: string): string {
-  const names = listed(
-    firstFew(
-      players.map(({ name }) => name),
-      NAMES_SHOWN,
-    ),
-  );
+  const names = listNames(players, NAMES_SHOWN);
   return names && `${names} ${players.length === 1 ? 'is' : 'are'} ${state}.`;
 }
 

@@ -1,4 +1,5 @@
 import { gamesOf } from '@/golf/contest';
+import { dotted } from '@/golf/words';
 import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { awardLines } from '../results/extras';
 import { shortenedText, skinsLeft, waitingText } from '../results/outcome';
@@ -21,8 +22,6 @@ export interface WideTable {
   footnote: string;
 }
 
-const joined = (...parts: (string | false | null)[]): string => parts.filter(Boolean).join(' · ');
-
 export function wideTable(data: RoundData, { game, order }: Table, title: string): WideTable {
   const board = leaderboardOf(data, game);
   const { headings, lines, isMatch } = standingsOf(data.round, board, order);
@@ -38,7 +37,7 @@ export function wideTable(data: RoundData, { game, order }: Table, title: string
       winner,
       rank: isMatch && nth % 2 === 1 ? 'v' : line.rank,
       names: namesOn(line) + (hasFilledHoles([line]) ? '*' : ''),
-      note: joined(line.aside, line.note),
+      note: dotted([line.aside, line.note]),
       figures: [...furthest.figures.slice(0, shown), line.result],
     };
   };
@@ -48,12 +47,12 @@ export function wideTable(data: RoundData, { game, order }: Table, title: string
     isMatch,
     headings: [...headings.slice(0, shown), headings[2]],
     lines: lines.map(lineOf),
-    footnote: joined(
+    footnote: dotted([
       isGame && skinsLeft(board),
       isGame && waitingText(board),
       shortenedText(data.round),
       hasFilledHoles(lines) && FILLED_NOTE,
-    ),
+    ]),
   };
 }
 

@@ -1,6 +1,6 @@
 import { v5 as namedId } from 'uuid';
 import type { CommandBody } from '@/contract/commands';
-import { personKey, playersOf } from '@/contract/players';
+import { listNames, personKey, playersOf } from '@/contract/players';
 import type { Course, Round } from '@/contract/records';
 import type { PastCard } from '@/contract/schemas/pastCards';
 import { ballsIn } from '@/golf/balls';
@@ -10,7 +10,8 @@ import { FOURSOME_SIZE, type Nine, NINES } from '@/golf/types';
 import { counted, holesText } from '@/golf/words';
 import { listedFoursomes } from '../paste/foursomes';
 import type { PreviewRow } from '../paste/preview';
-import { someNames } from '../paste/wording';
+import { NAMES_SHOWN } from '../paste/wording';
+import { PLAIN_GAME } from '../setup/draft';
 import { asRefInput } from '../setup/roster';
 import { NO_SCORES } from './scoreSheet';
 
@@ -72,8 +73,14 @@ export function roundWith(players: readonly PastPlayer[], rounds: readonly Round
 
 /** What the organiser should know before saving, since a long sheet hides it and a saved round can only be voided. */
 export function cautions(rows: readonly PreviewRow[], parProblem: string | undefined): string {
-  const leftOut = someNames(rows.filter(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES));
-  const toCheck = someNames(rows.filter(({ ticked, warning }) => ticked && warning));
+  const leftOut = listNames(
+    rows.filter(({ ticked, doubt }) => !ticked && doubt && doubt !== NO_SCORES),
+    NAMES_SHOWN,
+  );
+  const toCheck = listNames(
+    rows.filter(({ ticked, warning }) => ticked && warning),
+    NAMES_SHOWN,
+  );
   return [
     leftOut && `Left out: ${leftOut}.`,
     toCheck && `A hole is missing or a total disagrees for ${toCheck}.`,
@@ -110,7 +117,7 @@ export function pastRound(
   const rest = keyed.filter((player) => !placed.has(player));
   while (rest.length > 0) drawn.push(rest.splice(0, FOURSOME_SIZE));
   return {
-    ...{ ...details, id, format: 'stroke' },
+    ...{ ...details, id, ...PLAIN_GAME },
     foursomes: drawn.map((four, nth) => ({
       id: namedId(`#${nth}`, id),
       playerRefs: four.map(({ playerKey, name, known, index, courseHandicap, teeId }) =>

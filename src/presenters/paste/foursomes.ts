@@ -1,7 +1,7 @@
 import { foldText, inNameOrder } from '@/golf/names';
 import type { Entry } from '@/golf/paste';
 import { FOURSOME_SIZE } from '@/golf/types';
-import { firstFew, listed, quoted } from '@/golf/words';
+import { quoted, someOf } from '@/golf/words';
 
 type Labelled = Pick<Entry, 'foursome'>;
 
@@ -34,5 +34,5 @@ export function crowdedWording(players: readonly Labelled[]): string | undefined
     group.players.length > FOURSOME_SIZE ? quoted(group.name) : [],
   );
   if (labels.length === 0) return undefined;
-  return `More than ${FOURSOME_SIZE} players are under ${listed(firstFew(labels, 3))}, so the app draws their foursomes.`;
+  return `More than ${FOURSOME_SIZE} players are under ${someOf(labels, 3)}, so the app draws their foursomes.`;
 }

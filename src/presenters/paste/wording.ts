@@ -1,5 +1,5 @@
-import { formatHandicap, formatIndex } from '@/golf/notation';
-import { firstFew, listed } from '@/golf/words';
+import { formatIndex, formatStrokes } from '@/golf/notation';
+import { dotted } from '@/golf/words';
 import { isToCheck, type PreviewRow } from './preview';
 
 function indexWording({ known, index, courseHandicap }: PreviewRow, isPast: boolean): string {
@@ -13,22 +13,16 @@ function indexWording({ known, index, courseHandicap }: PreviewRow, isPast: bool
 /** "Known · Index 8.4 becomes 9.1 · Red tees · Foursome 2". A round of the past changes no index. */
 export function rowWording(row: PreviewRow, isPast = false): string {
   const { courseHandicap: strokes, tees, foursome } = row;
-  return [
+  return dotted([
     !row.isOpen && (row.known ? 'Known' : 'New'),
     indexWording(row, isPast),
-    strokes !== undefined && `${formatHandicap(strokes)} ${Math.abs(strokes) === 1 ? 'stroke' : 'strokes'}`,
+    strokes !== undefined && formatStrokes(strokes),
     tees && `${tees.replace(/ tees?$/i, '')} tees`,
     foursome,
-  ]
-    .filter(Boolean)
-    .join(' · ');
+  ]);
 }
 
-/** "Ana, Ben, Cal, Dee and 3 more". */
-export function someNames(players: readonly { name: string }[]): string {
-  const names = players.map(({ name }) => name);
-  return listed(firstFew(names, 4));
-}
+export const NAMES_SHOWN = 4;
 
 export function countWording(rows: readonly PreviewRow[]): string | undefined {
   const ticked = rows.filter((row) => row.ticked).length;

@@ -1,7 +1,7 @@
 import type { Contest } from '@/golf/contest';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { sidesBy } from '@/golf/sides';
-import { counted, firstFew, listed } from '@/golf/words';
+import { counted, listed, someOf } from '@/golf/words';
 import { countbackText, deadHeatOf } from './crowned';
 import { namesOn } from './standings';
 import { gameLabel } from './tables';
@@ -26,7 +26,7 @@ export function skinsLeft({ skins }: Leaderboard): string | null {
 /** "Provisional: waiting for Ana and Ben", or null where no hole can change hands. */
 export function waitingText({ rows, waitingFor }: Leaderboard): string | null {
   const names = rows.filter(({ playerKey }) => waitingFor.includes(playerKey)).map(({ name }) => name);
-  return names.length > 0 ? `Provisional: waiting for ${listed(firstFew(names, MOST_NAMED))}` : null;
+  return names.length > 0 ? `Provisional: waiting for ${someOf(names, MOST_NAMED)}` : null;
 }
 
 function scoreOf(row: LeaderboardRow, board: Leaderboard): string {
@@ -51,7 +51,7 @@ export function outcomeOf(contest: Contest, board: Leaderboard): Outcome {
   const several = winning.length > 1 && !board.rules.isMatch ? 'Joint winners' : 'Winners';
   return {
     title: board.winners.length > 1 ? several : board.rows.length > 1 ? 'Winner' : 'Round complete',
-    names: listed(firstFew(names, MOST_NAMED)),
+    names: someOf(names, MOST_NAMED),
     score: scores.size === 1 ? [...scores][0] : null,
     isWon: true,
   };

@@ -1,8 +1,7 @@
 import { type Cell, PICKED_UP, type Value } from '@/contract/cells';
 import { linkedFoursomeId, linkHeldBy } from '@/contract/links';
-import { playersOf } from '@/contract/players';
+import { nameIn, playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
-import { ballsIn } from '@/golf/balls';
 import type { Mark } from '@/golf/formats/format';
 import { ordinal } from '@/golf/notation';
 import type { RoundData } from '@/services/store/roundData';
@@ -16,10 +15,7 @@ export const MARK_WORDS: Record<Mark, string | null> = {
 };
 
 function playerName({ round }: People, playerKey: string): string {
-  return (
-    [...playersOf(round), ...ballsIn(round)].find((ref) => ref.playerKey === playerKey)?.name ??
-    'A former player'
-  );
+  return nameIn(round, playerKey) ?? 'A former player';
 }
 
 export function authorName(

@@ -1,7 +1,7 @@
 import { formats, type GameChoice, rulesOf } from '@/golf/formats';
 import { formatMoney } from '@/golf/notation';
 import type { HouseRules } from '@/golf/types';
-import { counted } from '@/golf/words';
+import { counted, dotted } from '@/golf/words';
 import type { GameTerms } from './games';
 
 function optionTexts({ format, options = {} }: GameChoice): string[] {
@@ -26,5 +26,5 @@ export function termsText(game: GameTerms, houseRules: HouseRules | null): strin
     houseRules &&
     `${counted(houseRules.holeWinPts, 'point')} for a hole, ${houseRules.birdiePts} for a net birdie`;
   const allowance = game.allowancePct === 0 ? 'Nobody gets strokes' : `${game.allowancePct}% handicap`;
-  return [allowance, housePoints, choicesText(game)].filter(Boolean).join(' · ');
+  return dotted([allowance, housePoints, choicesText(game)]);
 }

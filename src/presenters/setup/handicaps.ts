@@ -6,8 +6,8 @@ import { type Entrant, entrantsOf } from '@/golf/entrants';
 import { rulesOf } from '@/golf/formats';
 import { sidesOf } from '@/golf/formats/sides';
 import { courseHandicapOf, type Handicap } from '@/golf/handicap';
-import { formatHandicap, formatIndex, parseNumber } from '@/golf/notation';
-import { counted, firstFew, listed } from '@/golf/words';
+import { formatHandicap, formatIndex, formatStrokes, parseNumber } from '@/golf/notation';
+import { counted, dotted, someOf } from '@/golf/words';
 
 /** Reads a handicap given in strokes. A plus handicap comes back negative, and empty text is none. */
 export function parseStrokes(text: string): { strokes: number | null } | { problem: string } {
@@ -19,19 +19,16 @@ export function parseStrokes(text: string): { strokes: number | null } | { probl
   return problem ? { problem } : { strokes };
 }
 
-const strokesText = (strokes: number): string =>
-  `${formatHandicap(strokes)} ${strokes === 1 ? 'stroke' : 'strokes'}`;
-
 /** "Index 12.4", "7 strokes" or "No index". */
 export function handicapText({ indexUsed, courseHandicap = null }: Handicap): string {
-  if (courseHandicap !== null) return strokesText(courseHandicap);
+  if (courseHandicap !== null) return formatStrokes(courseHandicap);
   return indexUsed === null ? 'No index' : `Index ${formatIndex(indexUsed)}`;
 }
 
 export const ownConfirmationText = ({ indexUsed, courseHandicap = null }: Handicap): string =>
   courseHandicap === null
     ? `Confirm my index: ${formatIndex(indexUsed) || 'none'}`
-    : `Confirm my ${strokesText(courseHandicap)}`;
+    : `Confirm my ${formatStrokes(courseHandicap)}`;
 
 /** The figures that a confirmation is of. */
 export const figuresOf = ({ indexUsed, courseHandicap = null }: Handicap): Required<Handicap> => ({
@@ -51,7 +48,7 @@ export function handicapChangesText(before: Round, after: Round): string {
     return figures[0] === figures[1] ? [] : `${ball.name} ${figures.map(formatHandicap).join(' → ')}`;
   });
   if (changes.length === 0) return 'No playing handicap would change.';
-  return `Playing handicaps would change: ${listed(firstFew(changes, CHANGES_NAMED))}.`;
+  return `Playing handicaps would change: ${someOf(changes, CHANGES_NAMED)}.`;
 }
 
 export interface HandicapLine {
@@ -74,8 +71,6 @@ export interface HandicapSide {
 const givenText = ({ gameHandicap }: Entrant): string =>
   gameHandicap === 0 ? 'Gets no strokes' : `Gets ${counted(gameHandicap, 'stroke')}`;
 
-const joined = (...parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(' · ');
-
 function lineOf(round: Round, player: PlayerRef, entrant: Entrant, move?: string): HandicapLine {
   const { teamWeights, offLowPlayer } = rulesOf(round);
   const { teeName } = teesOf(round, player);
@@ -93,13 +88,13 @@ function lineOf(round: Round, player: PlayerRef, entrant: Entrant, move?: string
     from: hasCourseStep && !teamWeights ? `${given} → ${course}` : given,
     figure: teamWeights ? course : playing,
     spoken: spoken.filter(Boolean).join(', '),
-    note: joined(
+    note: dotted([
       player.out && 'Out',
       player.substitute && 'Substitute',
       move,
       teeName !== round.teeName && `${teeName} tees`,
       offLowPlayer && !teamWeights && givenText(entrant),
-    ),
+    ]),
   };
 }
 
@@ -113,11 +108,11 @@ export function handicapSides(round: Round, nth: number, moves?: Map<string, str
     const team = rules.teamWeights && entrantOf(players[0]);
     const opposes = rules.isMatch || (rules.teams === 'pairs' && !team);
     return {
-      heading: joined(
+      heading: dotted([
         opposes && place > 0 && (place % 2 === 1 ? 'against' : 'Second match'),
         team && `Team handicap ${formatHandicap(team.playingHandicap)}`,
         team && rules.offLowPlayer && givenText(team),
-      ),
+      ]),
       lines: players.map((player) => lineOf(round, player, entrantOf(player), moves?.get(player.playerKey))),
     };
   });

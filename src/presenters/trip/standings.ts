@@ -1,7 +1,7 @@
 import { formatPoints, formatRank, formatToPar } from '@/golf/notation';
 import type { TripCard, TripRow } from '@/golf/trip/standings';
 import type { TripRules } from '@/golf/trip/types';
-import { counted } from '@/golf/words';
+import { counted, dotted } from '@/golf/words';
 import { BLANK, type Line, type Standings } from '../results/standings';
 import type { TripData } from './tripData';
 
@@ -18,7 +18,7 @@ function noteOn({ teamId, missed, cards }: TripRow, { teams }: TripRules): strin
     missed > 0 && `missed ${counted(missed, 'round')}`,
     playing && `thru ${playing.thru}`,
   ];
-  return notes.filter(Boolean).join(' · ') || null;
+  return dotted(notes) || null;
 }
 
 export function tripStandings({ trip, board }: TripData): Standings {
@@ -45,7 +45,5 @@ export function tripStandings({ trip, board }: TripData): Standings {
 
 /** "Gross 84 · Net 72 · thru 12", for one of a player's rounds. */
 export function cardText({ gross, net, thru, counts }: TripCard): string {
-  return [`Gross ${gross}`, `Net ${net}`, thru && `thru ${thru}`, !counts && 'not counted']
-    .filter(Boolean)
-    .join(' · ');
+  return dotted([`Gross ${gross}`, `Net ${net}`, thru && `thru ${thru}`, !counts && 'not counted']);
 }

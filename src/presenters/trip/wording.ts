@@ -1,10 +1,11 @@
+import { listNames } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { rulesOf } from '@/golf/formats';
 import { pointsStatus } from '@/golf/formats/format';
 import { formatPoints } from '@/golf/notation';
 import { cupGameOf, type CupScore, cupScores, worthOf } from '@/golf/trip/cup';
 import type { TripRules } from '@/golf/trip/types';
-import { counted, firstFew, listed } from '@/golf/words';
+import { counted } from '@/golf/words';
 import { dayText } from '../agenda/times';
 import { type Outcome, outcomeLine, outcomeOf } from '../results/outcome';
 import { section, tableLines } from '../results/recapText';
@@ -67,12 +68,7 @@ export function tripOutcome({ trip, board }: TripData): Outcome | null {
   );
   return {
     title: winners.length > 1 ? several : one,
-    names: listed(
-      firstFew(
-        winners.map(({ name }) => name),
-        3,
-      ),
-    ),
+    names: listNames(winners, 3),
     score: scores.size === 1 ? [...scores][0] : null,
     isWon: true,
   };

@@ -1,4 +1,5 @@
 import { cellKey } from '@/contract/cells';
+import { groupedBy } from '@/golf/maps';
 import { type Change, itemOf } from './changes';
 
 /** Changes as a golfer counts them: three taps on one score are one, and the last tap says what it is. */
@@ -30,10 +31,6 @@ export function refusedChanges(queue: Change[]): Change[] {
 
 /** Refused changes, together where they concern one record and were refused in the same words. */
 export function refusalsIn(queue: Change[]): Change[][] {
-  const byReason = new Map<string, Change[]>();
-  for (const change of refusedChanges(queue)) {
-    const reason = `${change.command.targetId}:${change.refusal?.message}`;
-    byReason.set(reason, [...(byReason.get(reason) ?? []), change]);
-  }
-  return [...byReason.values()];
+  const reasonFor = ({ command, refusal }: Change): string => `${command.targetId}:${refusal?.message}`;
+  return [...groupedBy(refusedChanges(queue), reasonFor).values()];
 }

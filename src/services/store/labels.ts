@@ -1,6 +1,5 @@
 import { type Command, commandRules } from '@/contract/commands';
-import { playersOf } from '@/contract/players';
-import { ballsIn } from '@/golf/balls';
+import { nameIn } from '@/contract/players';
 import { itemOf } from './changes';
 import type { Records } from './records';
 
@@ -8,8 +7,7 @@ function actionOf(command: Command, records: Records): string {
   if (command.type !== 'enterScores') return commandRules[command.type].label;
   const item = itemOf({ command })!;
   const round = records.rounds[command.targetId];
-  const nameOf = (key: string): string =>
-    [...playersOf(round), ...ballsIn(round)].find((ref) => ref.playerKey === key)?.name ?? 'A player';
+  const nameOf = (key: string): string => nameIn(round, key) ?? 'A player';
   if ('playerKey' in item) {
     return `${nameOf(item.playerKey)}, hole ${item.hole}: ${item.pickedUp ? 'picked up' : (item.strokes ?? 'cleared')}`;
   }

@@ -4,6 +4,7 @@ import { ownRef } from '@/contract/players';
 import type { Entry, Group, PlayerRef, Profile, Round } from '@/contract/records';
 import { type Game, mainGameOf } from '@/golf/contest';
 import { buildLeaderboard, type Leaderboard } from '@/golf/leaderboard';
+import { cached } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
 import { NO_ENTRIES } from './records';
 import type { View } from './view';
@@ -24,11 +25,6 @@ export interface RoundData {
 // A covered screen asks of an older view than the one in front, so neither answer may push out the other.
 const known = new WeakMap<Round, WeakMap<Entry[], WeakMap<Group | Round, RoundData>>>();
 
-function within<Key extends object, Value>(cache: WeakMap<Key, Value>, key: Key, make: () => Value): Value {
-  if (!cache.has(key)) cache.set(key, make());
-  return cache.get(key)!;
-}
-
 /** Gives the same object until the round, its group or its entries change. */
 export function roundData(view: View, roundId: string): RoundData | undefined {
   const round: Round | undefined = view.rounds[roundId];
@@ -36,9 +32,9 @@ export function roundData(view: View, roundId: string): RoundData | undefined {
   const group: Group | undefined = view.groups[round.groupId ?? ''];
   const entries = view.entries[roundId] ?? NO_ENTRIES;
   const profileId = view.profile.id;
-  const byEntries = within(known, round, () => new WeakMap());
-  const byGroup = within(byEntries, entries, () => new WeakMap());
-  return within(byGroup, group ?? round, () => ({
+  const byEntries = cached(known, round, () => new WeakMap());
+  const byGroup = cached(byEntries, entries, () => new WeakMap());
+  return cached(byGroup, group ?? round, () => ({
     round,
     group,
     entries,
@@ -53,9 +49,8 @@ const boardsByData = new WeakMap<RoundData, Map<string, Leaderboard>>();
 
 /** Of the main game, unless another is given. A side game costs nothing until it is asked for. */
 export function leaderboardOf(data: RoundData, game: Game = mainGameOf(data.round)): Leaderboard {
-  const boards = within(boardsByData, data, () => new Map<string, Leaderboard>());
-  if (!boards.has(game.id)) boards.set(game.id, buildLeaderboard(data.round, data.scores, game));
-  return boards.get(game.id)!;
+  const boards = cached(boardsByData, data, () => new Map<string, Leaderboard>());
+  return cached(boards, game.id, () => buildLeaderboard(data.round, data.scores, game));
 }
 
 /** Whether this user may do something to the round as it stands. */
