@@ -46,9 +46,9 @@ test('a three-round cup is set up with no signal, drawn team against team, follo
       if (nth < 3) partners.push(names.slice(0, 2).sort().join(), names.slice(2).sort().join());
     }
     const cards = round.foursomes.flatMap(({ playerRefs }, place) =>
-      playerRefs.map(({ playerKey: id }, seat) => [
+      playerRefs.map(({ playerKey: id }, position) => [
         { id },
-        overPar(strokes[place][Math.floor(seat / 2)], holes),
+        overPar(strokes[place][Math.floor(position / 2)], holes),
       ]),
     );
     await seed.scores(ana, round, cards);

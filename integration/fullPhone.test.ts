@@ -14,10 +14,10 @@ const roundCount = (phone) => Object.keys(phone.store.view.rounds).length;
 async function season({ players, weeks, megabytes = 6, afterPlay = undefined }) {
   const { ana, ben, createRound } = await league(server);
   const field = [ben, ...holes(players - 1).map((nth) => guest(`Golfer number ${nth}`, nth / 2))];
-  const lineups = holes(players / 4).map((nth) => field.slice(nth * 4 - 4, nth * 4));
+  const foursomes = holes(players / 4).map((nth) => field.slice(nth * 4 - 4, nth * 4));
   const past = [];
   for (let week = weeks; week > 0; week--) {
-    const round = await createRound(lineups, { teeTime: iso(server.clock.now - week * 7 * DAY) });
+    const round = await createRound(foursomes, { teeTime: iso(server.clock.now - week * 7 * DAY) });
     await round.enter(
       ana,
       field.flatMap((player) => card(player, 5, holes(17))),
@@ -25,9 +25,9 @@ async function season({ players, weeks, megabytes = 6, afterPlay = undefined }) 
     await afterPlay?.(round, ana, ben);
     past.push(round);
   }
-  const today = await createRound(lineups, { teeTime: iso(server.clock.now) });
+  const today = await createRound(foursomes, { teeTime: iso(server.clock.now) });
   const phone = await new Phone(server, ben, {}, new MemoryStorage(androidDisk(megabytes))).restart();
-  return { ana, ben, four: lineups[0], past, today, phone };
+  return { ana, ben, four: foursomes[0], past, today, phone };
 }
 
 async function expectRoomForACard({ phone, today, four }) {

@@ -66,7 +66,7 @@ test('news comes at once, time after time, and a held poll does not delay a push
 
 test('in a large field, news is gathered into one poll every 2 s', async () => {
   const { ana, bens, createRound, pass } = await running();
-  const field = holes(10).map((nth) => holes(4).map((seat) => guest(`Guest ${nth}.${seat}`)));
+  const field = holes(10).map((nth) => holes(4).map((position) => guest(`Guest ${nth}.${position}`)));
   const outing = await createRound(field);
   await ana.send(`${outing.url}/start`);
   loop.watchRound();

@@ -1,5 +1,5 @@
+import { leaderboardOf, roundData } from '@/presenters/roundData';
 import { upgradeStore } from '@/services/storage/format';
-import { leaderboardOf, roundData } from '@/services/store/roundData';
 import { closeLapsedCards } from '../server/changes/lapsedCards';
 import { openDump } from '../server/testing/database';
 import { MINUTE, NOW } from '../server/testing/fixtures';

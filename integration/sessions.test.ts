@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { roundData } from '@/presenters/roundData';
 import { Sessions } from '@/services/session/Sessions';
-import { roundData } from '@/services/store/roundData';
 import { enter } from '@/services/store/scoring';
 import { courseBody, DAY, holes, roundBody, serverForTests } from '../server/testing/fixtures';
 import { MemoryStorage } from './testing/memoryStorage';

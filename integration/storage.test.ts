@@ -81,9 +81,11 @@ test('past rounds lose only their entry logs, and reopen as the server has them'
 
 test('500 rounds of 144 players and a live one fit Android’s limits', async () => {
   const { ana, createRound } = await twoPhones(server);
-  const field = Array.from({ length: 144 }, (_, seat) => guest(`Golfer number ${seat}`, seat / 4));
-  const lineups = holes(36).map((number) => field.slice(number * 4 - 4, number * 4));
-  const played = await createRound(lineups);
+  const field = Array.from({ length: 144 }, (_, position) =>
+    guest(`Golfer number ${position}`, position / 4),
+  );
+  const foursomes = holes(36).map((number) => field.slice(number * 4 - 4, number * 4));
+  const played = await createRound(foursomes);
   await played.enter(
     ana,
     field.flatMap((player) => card(player, 5)),

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { byStamp } from '@/contract/cells';
+import { leaderboardOf } from '@/presenters/roundData';
 import { heldEntries } from '@/presenters/scorecard/held';
-import { leaderboardOf } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 import { scorersEntries } from '@/services/store/view';
 import {

@@ -112,7 +112,7 @@ describe('everything comes back as it was', () => {
       const { ana, ben, cal, anas, bens, createRound } = await twoPhones(server);
       const phones = [anas, bens, await Phone.signedIn(server, cal)];
       const goBack = await backUpInMemory(server);
-      const others = holes(9).map((nth) => holes(4).map((seat) => guest(`Guest ${nth}.${seat}`)));
+      const others = holes(9).map((nth) => holes(4).map((position) => guest(`Guest ${nth}.${position}`)));
       const round = await createRound([[ben], [cal], ...others]);
       await round.enter(ben, cards([ben], holes(12)));
       await round.enter(cal, cards([cal], holes(10)));

@@ -1,6 +1,5 @@
-import { OUTDATED, PROTOCOL, PROTOCOL_HEADER } from '@/contract/protocol';
-import { guest, holes, score, serverForTests } from '../server/testing/fixtures';
-import { Phone, settle } from './testing/Phone';
+import { guest, holes, serverForTests } from '../server/testing/fixtures';
+import { Phone } from './testing/Phone';
 import { twoPhones } from './testing/scene';
 
 const server = serverForTests();
@@ -69,7 +68,7 @@ test.each([
 });
 
 const crowd = (foursomes) =>
-  holes(foursomes).map((nth) => holes(4).map((seat) => guest(`Guest ${nth}.${seat}`)));
+  holes(foursomes).map((nth) => holes(4).map((position) => guest(`Guest ${nth}.${position}`)));
 
 test('a confirmation sends the app only that player', async () => {
   const { ben, cal, four, anas, createRound } = await twoPhones(server);

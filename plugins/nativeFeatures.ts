@@ -40,7 +40,7 @@ export function withNativeFeatures(config: ExpoConfig): ExpoConfig {
       [
         'expo-camera',
         {
-          cameraPermission: 'Lets you scan the QR code of an invite.',
+          cameraPermission: 'Lets you scan the QR code of an invite or a scoring link.',
           microphonePermission: false,
           recordAudioAndroid: false,
         },

@@ -1,14 +1,14 @@
 import { mdiCloudCheckOutline, mdiCloudOffOutline, mdiCloudUploadOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Card, Notice, Page, Row } from '@/components/common';
-import { teeTimeText } from '@/components/round/wording';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { RefusedChanges } from '@/components/sync/RefusedChanges';
 import { WaitingChanges } from '@/components/sync/WaitingChanges';
 import { useLocal, useSession, useSyncStatus } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
-import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
-import { roundData } from '@/services/store/roundData';
+import { teeTimeText } from '@/presenters/agenda/times';
+import { countChanges, pendingChanges, refusedChanges } from '@/presenters/backlog';
+import { roundData } from '@/presenters/roundData';
 
 export function SyncScreen(): ReactElement {
   const { sync } = useSession();

@@ -16,16 +16,16 @@ import {
 import { Claims } from '@/components/invite/Claims';
 import { QrCode } from '@/components/invite/QrCode';
 import { InviteContact } from '@/components/phone';
-import { teeTimeText } from '@/components/round/wording';
 import type { Group, Round } from '@/contract/records';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSession, useView } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { useLoad } from '@/hooks/useLoad';
 import { useMay } from '@/hooks/useMay';
+import { teeTimeText } from '@/presenters/agenda/times';
 import { Unreachable } from '@/services/api/client';
 import { shareText } from '@/services/device/share';
-import { inviteLink } from '@/services/invite/calls';
+import { inviteLink } from '@/services/links/invites';
 import { space } from '@/theme';
 
 function Invitation({ group, round }: { group: Group; round: Round | undefined }): ReactElement {

@@ -9,9 +9,9 @@ import type { Group } from '@/contract/records';
 import { type Routes, type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useReadySession, useSession, useView } from '@/hooks/session';
 import { useLoad } from '@/hooks/useLoad';
+import { claimableGuests, landingRound } from '@/presenters/joining';
 import { ServerRefusal } from '@/services/api/client';
-import { acceptInvite, invitingGroupName } from '@/services/invite/calls';
-import { claimableGuests, landingRound } from '@/services/invite/joining';
+import { acceptInvite, invitingGroupName } from '@/services/links/invites';
 import { sessions } from '@/services/session';
 
 type Link = Routes['Join'];

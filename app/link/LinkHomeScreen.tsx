@@ -2,13 +2,13 @@ import { mdiAccountMultiple, mdiPencilOutline, mdiPodium, mdiTelevision } from '
 import { Fragment, useContext, type ReactElement } from 'react';
 import { Button, Card, Heading, Page, Row, Text } from '@/components/common';
 import { OpenInApp } from '@/components/invite/OpenInApp';
-import { summaryText } from '@/components/round/wording';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TripRows } from '@/components/trip/TripRows';
 import { listNames } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { LeaveLinkContext, useHeldLink, useLocal, useReadySession, useView } from '@/hooks/session';
+import { summaryText } from '@/presenters/agenda/wording';
 
 function Ways({ round }: { round: Round }): ReactElement {
   const navigation = useAppNavigation();

@@ -1,7 +1,7 @@
 import type { LinkingOptions } from '@react-navigation/native';
 import { Platform } from 'react-native';
 import { screens, type Routes } from '@/contract/screens';
-import { incomingLinks } from '@/services/invite/incomingLinks';
+import { incomingLinks } from '@/services/links/incomingLinks';
 
 export const linking: LinkingOptions<Routes> = {
   ...incomingLinks,

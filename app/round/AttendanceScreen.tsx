@@ -11,7 +11,7 @@ import { attendance, type Attendee } from '@/contract/attendance';
 import { inNameOrder } from '@/golf/names';
 import type { ScreenProps } from '@/hooks/routes';
 import { countsText } from '@/presenters/league/redraw';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 const ANSWER_WORDS = new Map([
   [true, 'In'],

@@ -15,10 +15,10 @@ import { type Routes, type ScreenProps, useAppNavigation } from '@/hooks/routes'
 import { useSession } from '@/hooks/session';
 import { useCardAction } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { isOnBackNine } from '@/presenters/scorecard/progress';
 import { holeToScore, rememberCard, rememberHole } from '@/presenters/scorecard/resume';
 import { cardKey } from '@/presenters/scorecard/standing';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
 type OpenSheet = Routes['Card']['sheet'] | 'foursome' | 'start' | ScoreCell;

@@ -12,7 +12,7 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useDataAge } from '@/hooks/useDataAge';
 import { useWholeWindow } from '@/hooks/useWholeWindow';
 import { clubhousePages, standingText } from '@/presenters/links/clubhouse';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '@/presenters/roundData';
 import { space, useAppTheme } from '@/theme';
 
 const PAGE_MS = 10_000;

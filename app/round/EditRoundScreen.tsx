@@ -9,10 +9,10 @@ import { Refusal } from '@/contract/refusal';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { firstProblem } from '@/presenters/setup/plan';
 import { standingMoves } from '@/presenters/setup/standingMoves';
 import { leftOutWithScores, withPlayersBack } from '@/presenters/setup/warnings';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function Editor({ data }: { data: RoundData }): ReactElement {
   const { round, entries } = data;

@@ -9,8 +9,8 @@ import { useSession } from '@/hooks/session';
 import { useNow } from '@/hooks/useNow';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
 import { progressOf } from '@/presenters/results/ending';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { endRound } from '@/services/store/onCourse';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 
 function EndRound({ data }: { data: RoundData }): ReactElement {
   const navigation = useAppNavigation();

@@ -17,7 +17,7 @@ import { useDataAge } from '@/hooks/useDataAge';
 import { useScoring } from '@/hooks/useScoring';
 import { useTable } from '@/hooks/useTable';
 import { skinsLeft, waitingText } from '@/presenters/results/outcome';
-import { leaderboardOf, mayIn, type RoundData } from '@/services/store/roundData';
+import { leaderboardOf, mayIn, type RoundData } from '@/presenters/roundData';
 
 function useNextStep(data: RoundData): Action | undefined {
   const { round } = data;

@@ -9,9 +9,9 @@ import { confirmationBlock, listNames, unconfirmedPlayers } from '@/contract/pla
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { startText } from '@/presenters/setup/teeSheet';
-import { roundLinks } from '@/services/invite/roundLinks';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { roundLinks } from '@/services/links/roundLinks';
 
 function Links({ data }: { data: RoundData }): ReactElement {
   const { round } = data;

@@ -7,15 +7,15 @@ import { TableChoice } from '@/components/results/TableChoice';
 import { Winners } from '@/components/results/Winners';
 import { RoundCorrections, VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
-import { summaryText } from '@/components/round/wording';
 import { DismissedScores, HeldScores } from '@/components/sync/HeldScores';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TripRows } from '@/components/trip/TripRows';
 import type { ScreenProps } from '@/hooks/routes';
 import { useTable } from '@/hooks/useTable';
+import { summaryText } from '@/presenters/agenda/wording';
+import type { RoundData } from '@/presenters/roundData';
 import { hasShareSheet, shareText } from '@/services/device/share';
-import type { RoundData } from '@/services/store/roundData';
 
 type Props = ScreenProps<'Recap'>;
 

@@ -18,7 +18,7 @@ import { mayConfirmOwn, unconfirmedPlayers } from '@/contract/players';
 import { rulesOf } from '@/golf/formats';
 import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
 /** From this many foursomes, links and printing are offered above the players. A smaller game finds them at the foot. */

@@ -22,9 +22,9 @@ import { type ScreenProps, useAppNavigation } from '@/hooks/routes';
 import { FINISH_CARD, useCardFinish } from '@/hooks/useCardFinish';
 import { useScoring } from '@/hooks/useScoring';
 import { useShownHole } from '@/hooks/useShownHole';
+import type { RoundData } from '@/presenters/roundData';
 import { leadingLine, printedHole } from '@/presenters/scorecard/lines';
 import { endsCard, gapsIn, holeAfter, isBegun } from '@/presenters/scorecard/progress';
-import type { RoundData } from '@/services/store/roundData';
 import { space } from '@/theme';
 
 type OpenSheet = HoleSheetName | 'awards' | 'gaps' | 'start' | { playerKey: string } | null;

@@ -89,7 +89,7 @@ export function seeder(url) {
       teeId: venue.tees[0].id,
       teeTime: new Date().toISOString(),
       format: 'stroke',
-      foursomes: foursomes.map((lineup) => ({ id: randomUUID(), playerRefs: lineup.map(refOf) })),
+      foursomes: foursomes.map((foursome) => ({ id: randomUUID(), playerRefs: foursome.map(refOf) })),
       ...details,
     });
     if (!confirmed) return made;

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
+import { roundData } from '@/presenters/roundData';
 import { createApi } from '@/services/api/client';
 import { LocalStore } from '@/services/store/LocalStore';
-import { roundData } from '@/services/store/roundData';
 import { enter, fillPars } from '@/services/store/scoring';
 import { exchange } from '@/services/sync/exchange';
 import { MemoryStorage } from './memoryStorage';

@@ -16,8 +16,8 @@ const refsOf = (round) => round.foursomes.flatMap(({ playerRefs }) => playerRefs
 const guests = (count) => holes(count).map((nth) => guest(`Guest ${nth}`));
 
 /** The round's body with other line-ups, in the foursomes that it has. */
-function regroup({ body }, lineups) {
-  const { foursomes } = roundBody({ tees: [{}] }, null, lineups);
+function regroup({ body }, draw) {
+  const { foursomes } = roundBody({ tees: [{}] }, null, draw);
   return {
     ...body,
     foursomes: foursomes.map((each, nth) => ({ ...each, id: body.foursomes[nth]?.id ?? each.id })),
@@ -63,7 +63,7 @@ describe('creating', () => {
   test('a round that cannot be played is refused', async () => {
     const { ana, ben, group, course } = await league(server);
     const stranger = await server.signUp('Eve');
-    for (const [lineups, overrides, status] of [
+    for (const [draw, overrides, status] of [
       [[guests(5)], {}, 400],
       [[], {}, 400],
       [[[ben], [ben]], {}, 400],
@@ -80,7 +80,7 @@ describe('creating', () => {
       [[[ben]], { teeId: randomUUID() }, 400],
       [[[ben]], { courseId: randomUUID() }, 404],
     ]) {
-      const reply = await ana.post('/rounds', roundBody(course, group.id, lineups, overrides));
+      const reply = await ana.post('/rounds', roundBody(course, group.id, draw, overrides));
       expect([overrides, reply.status]).toEqual([overrides, status]);
     }
     expect(await ana.read('/rounds')).toEqual({ rounds: [] });

@@ -49,8 +49,8 @@ export const keyOf = (player) => player.playerKey ?? player.id;
 const refOf = (player) =>
   player.playerKey ? player : { playerKey: player.id, kind: 'member', profileId: player.id, guestName: null };
 
-/** `lineups` holds users and guests, a list for each foursome. */
-export function roundBody(course, groupId: string | null, lineups, overrides = {}) {
+/** `foursomes` holds users and guests, a list for each foursome. */
+export function roundBody(course, groupId: string | null, foursomes, overrides = {}) {
   return {
     id: randomUUID(),
     groupId,
@@ -61,7 +61,7 @@ export function roundBody(course, groupId: string | null, lineups, overrides = {
     format: 'stroke',
     allowancePct: 100,
     houseRules: null,
-    foursomes: lineups.map((players) => ({ id: randomUUID(), playerRefs: players.map(refOf) })),
+    foursomes: foursomes.map((players) => ({ id: randomUUID(), playerRefs: players.map(refOf) })),
     ...overrides,
   };
 }
@@ -93,12 +93,12 @@ export async function league(server: TestServer) {
   const course = await ana.send('/courses', courseBody());
 
   /** Its handicaps are confirmed, unless `confirm` is false. */
-  async function createRound(lineups, { confirm = true, ...overrides } = {}) {
-    const body = roundBody(course, group.id, lineups, overrides);
+  async function createRound(foursomes, { confirm = true, ...overrides } = {}) {
+    const body = roundBody(course, group.id, foursomes, overrides);
     const url = `/rounds/${body.id}`;
     const confirmAll = () =>
       ana.send(`${url}/confirmations`, {
-        entries: lineups.flat().map((player) => ({ playerKey: keyOf(player) })),
+        entries: foursomes.flat().map((player) => ({ playerKey: keyOf(player) })),
       });
     await ana.send('/rounds', body);
     if (confirm) await confirmAll();

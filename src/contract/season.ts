@@ -34,7 +34,7 @@ export const seasonsOf = (group: Group, rounds: readonly Round[]): number[] =>
     (a, b) => b - a,
   );
 
-export const seasonRounds = (group: Group, rounds: readonly Round[], year: number): Round[] =>
+const seasonRounds = (group: Group, rounds: readonly Round[], year: number): Round[] =>
   countingRounds(group, rounds).filter((round) => yearOf(round) === year);
 
 /** Nobody earns twice in one round, so a regular who played after all leaves their substitute the points. */

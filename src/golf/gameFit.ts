@@ -44,7 +44,7 @@ export function optionProblem(game: GameChoice, holeCount: number): string | nul
 }
 
 /** Why a side game cannot be played on the main game's scores, or null if it can. */
-export function sideGameProblem(main: GameChoice, game: GameChoice): string | null {
+function sideGameProblem(main: GameChoice, game: GameChoice): string | null {
   const [host, side] = [rulesOf(main), rulesOf(game)];
   if (side.teamWeights) {
     if (!host.teamWeights) return `${side.name} needs one ball a team, so it cannot go beside ${host.name}.`;

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import type { Group } from '@/contract/records';
-import { type Claimable, claimableGuests } from '@/services/invite/joining';
+import { type Claimable, claimableGuests } from '@/presenters/joining';
 import { useSession, useView } from './session';
 import { useAttempt } from './useAttempt';
 import { useViewInFront } from './useViewInFront';

@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import type { PlayerRef } from '@/contract/records';
+import type { RoundData } from '@/presenters/roundData';
 import { figuresOf } from '@/presenters/setup/handicaps';
-import type { RoundData } from '@/services/store/roundData';
 import { useSubmit } from './useSubmit';
 
 /** Confirms the figures on screen and no others, so that a phone with no signal cannot undo a correction. */

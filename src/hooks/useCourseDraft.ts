@@ -14,8 +14,8 @@ export interface KeptDraft {
 
 /** A course form's contents, kept on the phone from the first keystroke until it is saved or discarded. */
 export function useCourseDraft(courseId: string | null, fresh: () => CourseDraft): KeptDraft {
-  const [note, keep] = useDeviceValue<CourseDraft>(`courseDraft-${courseId ?? 'new'}`);
-  const [state, setState] = useState(() => ({ draft: note ?? fresh(), isRestored: note !== undefined }));
+  const [stored, keep] = useDeviceValue<CourseDraft>(`courseDraft-${courseId ?? 'new'}`);
+  const [state, setState] = useState(() => ({ draft: stored ?? fresh(), isRestored: stored !== undefined }));
   return {
     ...state,
     change(draft) {

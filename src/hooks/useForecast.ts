@@ -6,10 +6,10 @@ import type { Forecast, Round } from '@/contract/records';
 import {
   type CachedForecast,
   FORECASTS_KEY,
-  isSameOuting,
+  isSameOccasion,
   isTooFarOff,
   withForecast,
-} from '@/services/weather/forecasts';
+} from '@/presenters/agenda/forecasts';
 import { useDeviceValue, useIsOffline, useLocal, useSession } from './session';
 import { useIsPainted } from './useIsPainted';
 import { useNow } from './useNow';
@@ -27,7 +27,7 @@ export function useForecast(round: Round): Forecast | undefined {
   // Until a new or moved round has been sent, the server would answer for another time.
   const sent = useLocal(() => {
     const known: Round | undefined = store.snapshot.records.rounds[id];
-    return known !== undefined && isSameOuting(known, round);
+    return known !== undefined && isSameOccasion(known, round);
   });
 
   useFocusEffect(
@@ -37,10 +37,10 @@ export function useForecast(round: Round): Forecast | undefined {
       const refresh = (): unknown =>
         api.get<Forecast>(`/rounds/${id}/forecast`, { signal: request.signal }).then(
           (forecast) => {
-            const held = store.deviceValue<CachedForecast[]>(FORECASTS_KEY);
+            const stored = store.deviceValue<CachedForecast[]>(FORECASTS_KEY);
             store.setDeviceValue(
               FORECASTS_KEY,
-              withForecast(held, { courseId, teeTime, forecast, fetchedAt: store.now() }),
+              withForecast(stored, { courseId, teeTime, forecast, fetchedAt: store.now() }),
             );
           },
           // The cached forecast stands.
@@ -58,5 +58,5 @@ export function useForecast(round: Round): Forecast | undefined {
   );
 
   if (tooFarOff) return { status: 'not_available_yet' };
-  return cache?.find((each) => isSameOuting(each, round))?.forecast;
+  return cache?.find((each) => isSameOccasion(each, round))?.forecast;
 }

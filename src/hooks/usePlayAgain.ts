@@ -1,4 +1,4 @@
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { useAppNavigation } from './routes';
 
 /** The way from a round to setting up the one after it. Undefined for a user who may not. */

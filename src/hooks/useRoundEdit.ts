@@ -1,12 +1,12 @@
 import { useMemo, useState } from 'react';
 import type { Round } from '@/contract/records';
 import type { Refusal } from '@/contract/refusal';
+import type { RoundData } from '@/presenters/roundData';
 import { draftToEdit, type Draft } from '@/presenters/setup/draft';
 import { asSeen, roundAfter, submitEdit } from '@/presenters/setup/edit';
 import { detailsOf, planOf, type Plan } from '@/presenters/setup/plan';
 import { roundsOfGroup } from '@/presenters/setup/suggestion';
 import { newId } from '@/services/ids';
-import type { RoundData } from '@/services/store/roundData';
 import { useLocal, useSession, useView } from './session';
 import { tryChange } from './useSubmit';
 

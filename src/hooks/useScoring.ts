@@ -5,6 +5,7 @@ import type { Entry, PlayerRef } from '@/contract/records';
 import { hasScore } from '@/golf/balls';
 import type { Leaderboard } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
+import type { RoundData } from '@/presenters/roundData';
 import { type CellState, cellStates } from '@/presenters/scorecard/cellStates';
 import { type CardLine, linesOf } from '@/presenters/scorecard/lines';
 import {
@@ -14,7 +15,6 @@ import {
   scorersCard,
 } from '@/presenters/scorecard/scorersCard';
 import { followStart, markOut, setStartHole } from '@/services/store/onCourse';
-import type { RoundData } from '@/services/store/roundData';
 import { type CellValue, enter, fillPars, scorersScores, stepScore } from '@/services/store/scoring';
 import { isScoringBlocked, scorersEntries } from '@/services/store/view';
 import { useLocal, useDeviceValue, useSession, useView } from './session';

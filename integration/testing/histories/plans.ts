@@ -80,7 +80,7 @@ const anyStep = fc.oneof(
   step(1, 'setStart', { turn }),
   step(3, 'finishCard'),
   step(5, 'sync'),
-  step(1, 'scoreInFlight', { place: small, turn, strokes }),
+  step(1, 'scoreWhileSending', { place: small, turn, strokes }),
   step(1, 'loseReply'),
   step(1, 'strandRequest'),
   step(2, 'redeliver', { which: fc.nat() }),

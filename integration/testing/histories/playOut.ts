@@ -52,7 +52,7 @@ async function playSteps(server, day, plan) {
   const onCard = (phone, step) => tap(phone, () => cardTaps(day, phone)[step.kind](step));
   const events = {
     sync: (phone) => syncWith(phone, {}),
-    scoreInFlight: (phone, step) =>
+    scoreWhileSending: (phone, step) =>
       syncWith(phone, { beforeReply: () => onCard(phone, { ...step, kind: 'score' }) }),
     loseReply: (phone) => syncWith(phone, { loseReplies: true }),
     // The phone gives up on it, but it may turn up at the server later, after newer ones.

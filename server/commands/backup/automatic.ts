@@ -8,7 +8,7 @@ import { ensureRoom } from '../../health';
 import { copyPostgres, copySqlite, DRAFT_PREFIX, fileTime } from './files';
 
 /** How many of each kind are kept. */
-export const KEPT = { daily: 7, 'before-upgrade': 3 };
+const KEPT = { daily: 7, 'before-upgrade': 3 };
 
 type Kind = keyof typeof KEPT;
 

@@ -4,8 +4,8 @@ import { Card, confirm, Notice, Row, toast } from '@/components/common';
 import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
+import { countChanges } from '@/presenters/backlog';
 import { sessions } from '@/services/session';
-import { countChanges } from '@/services/store/backlog';
 import { DeleteAccountSheet } from './DeleteAccountSheet';
 
 /** Signing out, and deleting the account. */

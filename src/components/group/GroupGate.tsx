@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { DeadEnd } from '@/components/common';
 import type { Group } from '@/contract/records';
 import { useView } from '@/hooks/session';
-import { DeadEnd } from '../common';
 
 interface Props {
   id: string;

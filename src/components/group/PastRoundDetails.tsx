@@ -1,11 +1,10 @@
 import { endOfDay } from 'date-fns/endOfDay';
 import type { ReactElement } from 'react';
-import { Card, Chips, DateTimeField, Notice, Text, TextField } from '@/components/common';
+import { Card, Chips, DateTimeField, LabelledChips, Notice, Text, TextField } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { NINE_NAMES } from '@/golf/nines';
 import { NINES } from '@/golf/types';
 import type { PastScores } from '@/hooks/usePastScores';
-import { LabelledChips } from '../setup/LabelledChips';
 
 const NINE_OPTIONS = NINES.map((value) => ({ value, label: NINE_NAMES[value] }));
 

@@ -3,7 +3,6 @@ import { StyleSheet } from 'react-native';
 import { Button, Card, Tap, Text } from '@/components/common';
 import { OwnAnswer } from '@/components/league/AnswerRow';
 import { WeatherLine } from '@/components/round/WeatherLine';
-import { setupText, teeTimeText } from '@/components/round/wording';
 import { mayConfirmOwn, ownRef } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { hasHandicap } from '@/golf/handicap';
@@ -11,6 +10,8 @@ import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { ownTeeTime } from '@/presenters/agenda/agenda';
+import { teeTimeText } from '@/presenters/agenda/times';
+import { setupText } from '@/presenters/agenda/wording';
 import { ownConfirmationText } from '@/presenters/setup/handicaps';
 import { space } from '@/theme';
 

@@ -6,7 +6,7 @@ import type { Group } from '@/contract/records';
 import { formatIndex } from '@/golf/notation';
 import { counted } from '@/golf/words';
 import { useClaimable, useClaimChange } from '@/hooks/useClaims';
-import type { Claimable } from '@/services/invite/joining';
+import type { Claimable } from '@/presenters/joining';
 
 function history({ guest, rounds }: Claimable): string {
   const played = rounds > 0 ? `In ${counted(rounds, 'tournament')}` : 'No tournament yet';

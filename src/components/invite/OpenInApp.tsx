@@ -2,7 +2,7 @@ import { mdiCellphone } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { Platform } from 'react-native';
 import { Button, Notice } from '@/components/common';
-import { appLinkFor } from '@/services/invite/sharedLinks';
+import { appLinkFor } from '@/services/links/sharedLinks';
 
 /** Hands the shared link that this page was opened by to the phone app. A browser cannot tell if it is installed. */
 export function OpenInApp(): ReactElement | null {

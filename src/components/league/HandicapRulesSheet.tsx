@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Sheet } from '@/components/common';
-import { NumberField } from '@/components/setup/NumberField';
+import { NumberField, Sheet } from '@/components/common';
 import { isSame } from '@/contract/isSame';
 import { handicapRulesSchema } from '@/contract/schemas/league';
 import { fieldProblems } from '@/contract/schemas/parse';

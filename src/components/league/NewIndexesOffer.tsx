@@ -5,8 +5,8 @@ import { someOf } from '@/golf/words';
 import { useGroupIndexes } from '@/hooks/useLeague';
 import { useSubmit } from '@/hooks/useSubmit';
 import { outdatedIndexes } from '@/presenters/league/indexMoves';
+import type { RoundData } from '@/presenters/roundData';
 import { figuresOf } from '@/presenters/setup/handicaps';
-import type { RoundData } from '@/services/store/roundData';
 
 const NAMES_SHOWN = 8;
 

@@ -3,7 +3,7 @@ import { type Action, Notice, toast } from '@/components/common';
 import type { Attendee } from '@/contract/attendance';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { drawMismatch, redrawnForAnswers } from '@/presenters/league/redraw';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 interface Props {
   data: RoundData;

@@ -5,7 +5,7 @@ import { attendance } from '@/contract/attendance';
 import { playersOf } from '@/contract/players';
 import { useAppNavigation } from '@/hooks/routes';
 import { countsText } from '@/presenters/league/redraw';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { OwnAnswer } from './AnswerRow';
 import { HandicapOffer } from './HandicapSwitch';
 import { NewIndexesOffer } from './NewIndexesOffer';

@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { Card, Sheet, ToggleRow } from '@/components/common';
-import { NumberField } from '@/components/setup/NumberField';
+import { Card, NumberField, Sheet, ToggleRow } from '@/components/common';
 import { isSame } from '@/contract/isSame';
 import type { Group } from '@/contract/records';
 import { seasonRulesSchema } from '@/contract/schemas/league';

@@ -1,7 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { IndexField, OPTIONAL_INDEX } from '@/components/account/IndexField';
-import { Card, Sheet, Text, TextField, ToggleRow } from '@/components/common';
-import { LabelledChips } from '@/components/setup/LabelledChips';
+import { Card, LabelledChips, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import type { Attendee } from '@/contract/attendance';
 import { personKey, refNamed } from '@/contract/players';
 import { guestName } from '@/contract/schemas/group';
@@ -12,10 +11,10 @@ import { useFields } from '@/hooks/useFields';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useSubmit } from '@/hooks/useSubmit';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import type { RoundData } from '@/presenters/roundData';
 import { handicapText } from '@/presenters/setup/handicaps';
 import { asRefInput } from '@/presenters/setup/roster';
 import { newId } from '@/services/ids';
-import type { RoundData } from '@/services/store/roundData';
 
 const PLAYERS_SHOWN = 6;
 

@@ -5,10 +5,10 @@ import { useStore } from 'zustand';
 import { Card, Row } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { useLoad } from '@/hooks/useLoad';
+import { countChanges } from '@/presenters/backlog';
 import { linkRoute } from '@/presenters/links/landing';
 import { sessions } from '@/services/session';
 import { type KeptLink, keyOf } from '@/services/session/KeptLinks';
-import { countChanges } from '@/services/store/backlog';
 import type { LocalStore } from '@/services/store/LocalStore';
 
 function OpenRow({ link, store }: { link: KeptLink; store: LocalStore }): ReactElement {

@@ -5,9 +5,9 @@ import { useSession } from '@/hooks/session';
 import { useAttempt } from '@/hooks/useAttempt';
 import { printedResults, printedTeeSheet } from '@/presenters/print/lists';
 import { printedScorecards } from '@/presenters/print/scorecards';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { print } from '@/services/device/print';
-import { roundLinks } from '@/services/invite/roundLinks';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { roundLinks } from '@/services/links/roundLinks';
 
 /** Only the codes on the scorecards need a connection, and an admin. */
 export function PrintRows({ data }: { data: RoundData }): ReactElement {

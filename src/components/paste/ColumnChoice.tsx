@@ -1,11 +1,10 @@
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import { Tap, Text } from '@/components/common';
+import { LabelledChips, Tap, Text } from '@/components/common';
 import type { Role, Table } from '@/golf/paste';
 import { quoted } from '@/golf/words';
 import { columnName, ROLE_NAMES, unclearHandicaps, withRole } from '@/presenters/paste/columns';
 import { confined, radius, space, useAppTheme } from '@/theme';
-import { LabelledChips } from '../setup/LabelledChips';
 
 const HANDICAPS = [
   { value: 'index', label: 'Handicap indexes' },

@@ -1,9 +1,8 @@
 import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
-import { Button, CardList, Cluster, Notice, Text } from '@/components/common';
+import { Button, CardList, Cluster, LabelledChips, Notice, Text } from '@/components/common';
 import type { Role } from '@/golf/paste';
 import { quoted, someOf } from '@/golf/words';
 import type { PastedList } from '@/hooks/usePastedList';
-import { LabelledChips } from '../setup/LabelledChips';
 import { ColumnChoice } from './ColumnChoice';
 import { PasteSource, type SourceWording } from './PasteSource';
 import { PreviewLine } from './PreviewLine';

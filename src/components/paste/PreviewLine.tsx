@@ -1,12 +1,11 @@
 import { mdiPencilOutline } from '@mdi/js';
 import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Chips, IconButton, Text, ToggleRow } from '@/components/common';
+import { Box, Chips, IconButton, LabelledChips, Text, ToggleRow } from '@/components/common';
 import { formatIndex } from '@/golf/notation';
 import type { Answer, PreviewRow } from '@/presenters/paste/preview';
 import { rowWording } from '@/presenters/paste/wording';
 import { space } from '@/theme';
-import { LabelledChips } from '../setup/LabelledChips';
 import { CorrectLine } from './CorrectLine';
 
 const NEW = 'new';

@@ -2,7 +2,7 @@ import { type BarcodeScanningResult, CameraView, useCameraPermissions } from 'ex
 import { useRef, useState, type ReactElement } from 'react';
 import { Linking, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common';
-import { sharedPathIn } from '@/services/invite/sharedLinks';
+import { sharedPathIn } from '@/services/links/sharedLinks';
 import { radius } from '@/theme';
 
 /** Looks through the camera for the QR code of a shared link. */

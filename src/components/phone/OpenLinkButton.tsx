@@ -5,7 +5,7 @@ import { useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 import { Button, Sheet, TextField } from '@/components/common';
 import { useFields } from '@/hooks/useFields';
-import { sharedPathIn } from '@/services/invite/sharedLinks';
+import { sharedPathIn } from '@/services/links/sharedLinks';
 import { LinkScanner } from './LinkScanner';
 
 function LinkSheet({ onClose }: { onClose: () => void }): ReactElement {

@@ -3,7 +3,7 @@ import { Card, ToggleRow } from '@/components/common';
 import { holesOf } from '@/golf/contest';
 import { holesAllFinished } from '@/golf/progress';
 import { counted } from '@/golf/words';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '@/presenters/roundData';
 
 export type Ending = 'whole' | 'shortened' | 'void';
 

@@ -11,7 +11,7 @@ import { dotted } from '@/golf/words';
 import { useIsPainted } from '@/hooks/useIsPainted';
 import { holeByHole, holeKey, type HoleRow } from '@/presenters/results/holeByHole';
 import { FILLED_NOTE, namesOn } from '@/presenters/results/standings';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '@/presenters/roundData';
 import { HoleTable } from './HoleTable';
 
 interface Props {

@@ -7,7 +7,7 @@ import { useView } from '@/hooks/session';
 import { usePlayAgain } from '@/hooks/usePlayAgain';
 import { useSubmit } from '@/hooks/useSubmit';
 import { groupFrom, groupOfSamePlayers, isSoloWithGuests } from '@/presenters/results/soloGroup';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 function GroupOffer({ round }: { round: Round }): ReactElement | null {
   const navigation = useAppNavigation();

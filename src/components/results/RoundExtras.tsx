@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Card, Heading, Row, Text } from '@/components/common';
 import { gamesOf } from '@/golf/contest';
 import { awardLines, paymentLines } from '@/presenters/results/extras';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { leaderboardOf, type RoundData } from '@/presenters/roundData';
 
 /** Who holds each award and, once a round with stakes is over, who pays whom. */
 export function RoundExtras({ data }: { data: RoundData }): ReactElement {

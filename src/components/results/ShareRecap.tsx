@@ -1,13 +1,13 @@
 import { mdiTable } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { summaryText } from '@/components/round/wording';
 import { gamesOf } from '@/golf/contest';
 import { resultsCsv } from '@/golf/resultsCsv';
+import { summaryText } from '@/presenters/agenda/wording';
 import { recapText } from '@/presenters/results/recapText';
 import { standingsOf } from '@/presenters/results/standings';
 import { tablesOf } from '@/presenters/results/tables';
+import { leaderboardOf, type RoundData } from '@/presenters/roundData';
 import { saveFile } from '@/services/device/files';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { ShareResults } from './ShareResults';
 import { TablePicture } from './TablePicture';
 import { Winners } from './Winners';

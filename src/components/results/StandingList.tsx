@@ -2,7 +2,7 @@ import { useMemo, useState, type ReactElement, type ReactNode } from 'react';
 import { Card, PagedList, Text } from '@/components/common';
 import { FILLED_NOTE, hasFilledHoles, holds, standingsOf } from '@/presenters/results/standings';
 import type { Table } from '@/presenters/results/tables';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { leaderboardOf, type RoundData } from '@/presenters/roundData';
 import { PlayerSheet } from './PlayerSheet';
 import { RoundExtras } from './RoundExtras';
 import { StandingHeadings } from './StandingHeadings';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { type Game, MAIN_GAME } from '@/golf/contest';
 import { lowestText, outcomeOf, shortenedText, sideGameLine, skinsLeft } from '@/presenters/results/outcome';
 import { gameLabel } from '@/presenters/results/tables';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { leaderboardOf, type RoundData } from '@/presenters/roundData';
 import { ResultCard } from './ResultCard';
 
 export function Winners({ data, game }: { data: RoundData; game?: Game }): ReactElement {

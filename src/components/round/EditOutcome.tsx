@@ -3,8 +3,8 @@ import { Notice } from '@/components/common';
 import { StandingMoves } from '@/components/setup/StandingMoves';
 import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
+import type { RoundData } from '@/presenters/roundData';
 import { standingMoves } from '@/presenters/setup/standingMoves';
-import type { RoundData } from '@/services/store/roundData';
 
 /** What saving a change would do to the standings, or why it cannot be saved. */
 export const EditOutcome = ({

@@ -4,9 +4,9 @@ import { HandicapSheet } from '@/components/setup/HandicapSheet';
 import { personKey, refNamed } from '@/contract/players';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useSubmit } from '@/hooks/useSubmit';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import type { DraftPlayer } from '@/presenters/setup/draft';
 import { figuresOf } from '@/presenters/setup/handicaps';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
 function consequence(data: RoundData): string {

@@ -4,8 +4,8 @@ import { Refusal } from '@/contract/refusal';
 import { hasNewerCard } from '@/contract/teeCards';
 import { useView } from '@/hooks/session';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { handicapChangesText } from '@/presenters/setup/handicaps';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
 function NewCardSheet({ data, onClose }: { data: RoundData; onClose: () => void }): ReactElement {

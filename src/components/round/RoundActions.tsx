@@ -13,7 +13,7 @@ import { type Action, Button, Cluster } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { usePlayAgain } from '@/hooks/usePlayAgain';
 import { useSubmit } from '@/hooks/useSubmit';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 /** What this user can do with the round in its present state. */
 export function RoundActions({ data }: { data: RoundData }): ReactElement | null {

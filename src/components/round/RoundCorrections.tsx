@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { Button, confirm, Notice } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { mayIn, type RoundData } from '@/services/store/roundData';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 
 interface Props {
   data: RoundData;

@@ -4,9 +4,9 @@ import type { Extra } from '@/components/setup/form';
 import { GameRows } from '@/components/setup/GameRows';
 import { useRoundEdit } from '@/hooks/useRoundEdit';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import { firstProblem } from '@/presenters/setup/plan';
 import { recentOf } from '@/presenters/setup/suggestion';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 import { EditOutcome } from './EditOutcome';
 
 function ExtrasEditor({

@@ -1,10 +1,10 @@
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, type ReactElement } from 'react';
+import { DeadEnd } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { useSession } from '@/hooks/session';
 import { useViewInFront } from '@/hooks/useViewInFront';
-import { roundData, type RoundData } from '@/services/store/roundData';
-import { DeadEnd } from '../common';
+import { roundData, type RoundData } from '@/presenters/roundData';
 
 interface Props {
   id: string;

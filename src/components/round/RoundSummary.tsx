@@ -3,17 +3,17 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Card, Row, toast } from '@/components/common';
 import { WeatherLine } from '@/components/round/WeatherLine';
-import { teeTimeText } from '@/components/round/wording';
 import { RowButton } from '@/components/setup/RowButton';
 import { playersOf } from '@/contract/players';
 import { playedCardOf } from '@/golf/contest';
 import { isShotgun } from '@/golf/draw';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
+import { teeTimeText } from '@/presenters/agenda/times';
 import { cardFigures } from '@/presenters/course/listing';
+import type { RoundData } from '@/presenters/roundData';
 import { teeSheetText, venueText } from '@/presenters/setup/teeSheet';
 import { shareText } from '@/services/device/share';
-import type { RoundData } from '@/services/store/roundData';
 import { RoundGames } from './RoundGames';
 
 /** When, where and what is played. */

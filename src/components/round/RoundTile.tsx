@@ -5,10 +5,10 @@ import { playersOf } from '@/contract/players';
 import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useViewInFront } from '@/hooks/useViewInFront';
+import { summaryText } from '@/presenters/agenda/wording';
 import { leadersOf } from '@/presenters/results/leaders';
-import { mayIn, roundData, type RoundData } from '@/services/store/roundData';
+import { mayIn, roundData, type RoundData } from '@/presenters/roundData';
 import { space } from '@/theme';
-import { summaryText } from './wording';
 
 const FEWEST_CHIPS = 3;
 const MOST_CHIPS = 6;

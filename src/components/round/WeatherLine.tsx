@@ -15,8 +15,8 @@ import { Box, Icon, Text } from '@/components/common';
 import type { Round, WeatherSymbol } from '@/contract/records';
 import { useForecast } from '@/hooks/useForecast';
 import { useNow } from '@/hooks/useNow';
+import { weatherText } from '@/presenters/agenda/forecasts';
 import { ageText } from '@/presenters/results/age';
-import { weatherText } from '@/services/weather/forecasts';
 import { space, type ColorName } from '@/theme';
 
 const skies: Record<WeatherSymbol, { icon: string; name: string }> = {

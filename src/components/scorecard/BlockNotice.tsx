@@ -5,8 +5,8 @@ import type { PlayerRef } from '@/contract/records';
 import { useIsOffline } from '@/hooks/session';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import type { Scoring } from '@/hooks/useScoring';
+import { mayIn } from '@/presenters/roundData';
 import { ownConfirmationText } from '@/presenters/setup/handicaps';
-import { mayIn } from '@/services/store/roundData';
 import { NoticeBar } from './NoticeBar';
 
 /** Says whose handicap holds up scoring, and offers whatever this user can do about it. */

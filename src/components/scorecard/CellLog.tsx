@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Text } from '@/components/common';
-import { clockText } from '@/components/round/wording';
 import type { Cell } from '@/contract/cells';
 import type { Scoring } from '@/hooks/useScoring';
+import { clockText } from '@/presenters/agenda/times';
 import { logOf } from '@/presenters/scorecard/cellLog';
 import { space } from '@/theme';
 

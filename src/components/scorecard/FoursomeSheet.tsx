@@ -4,7 +4,7 @@ import { Button, Card, Heading, Row, Sheet, ToggleRow } from '@/components/commo
 import { listNames } from '@/contract/players';
 import type { Foursome } from '@/contract/records';
 import type { Scoring } from '@/hooks/useScoring';
-import { mayIn } from '@/services/store/roundData';
+import { mayIn } from '@/presenters/roundData';
 
 export const PAPER_CARD = 'Type in a paper card';
 

@@ -4,7 +4,7 @@ import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { useAppNavigation } from '@/hooks/routes';
 import { useLocal } from '@/hooks/session';
 import type { Scoring } from '@/hooks/useScoring';
-import { refusedChanges } from '@/services/store/backlog';
+import { refusedChanges } from '@/presenters/backlog';
 import { BlockNotice } from './BlockNotice';
 import { NoticeBar } from './NoticeBar';
 

@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Cluster, TextField } from '@/components/common';
+import { Box, Cluster, LabelledChips, NumberField, TextField } from '@/components/common';
 import { Chip } from '@/components/common/Chips';
 import { Field } from '@/components/common/Field';
 import type { Award } from '@/golf/types';
 import { space } from '@/theme';
-import { LabelledChips } from './LabelledChips';
-import { NumberField } from './NumberField';
 
 const HOLDERS = [
   { value: 'one', label: 'One player' },

@@ -1,13 +1,11 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Card, ToggleRow } from '@/components/common';
+import { Box, Card, LabelledChips, NumberField, ToggleRow } from '@/components/common';
 import { formats, type GameChoice } from '@/golf/formats';
 import type { GameOptions as Chosen } from '@/golf/formats/format';
 import type { Option } from '@/golf/formats/options';
 import { offeredOptions, withOption } from '@/presenters/setup/games';
 import { space } from '@/theme';
-import { LabelledChips } from './LabelledChips';
-import { NumberField } from './NumberField';
 
 interface PointsProps {
   option: Option;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Chips, MoreOptions, Notice } from '@/components/common';
+import { Box, Chips, LabelledChips, MoreOptions, Notice, NumberField } from '@/components/common';
 import { formats, rulesOf } from '@/golf/formats';
 import type { HouseRules } from '@/golf/types';
 import type { GameTerms } from '@/presenters/setup/games';
@@ -9,8 +9,6 @@ import { problemAt } from '@/presenters/setup/plan';
 import { space } from '@/theme';
 import type { FormProps } from './form';
 import { GameOptions } from './GameOptions';
-import { LabelledChips } from './LabelledChips';
-import { NumberField } from './NumberField';
 
 const PERCENTAGES = [100, 95, 90, 85, 75];
 

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { IndexField } from '@/components/account/IndexField';
-import { MoreOptions, Sheet, Text } from '@/components/common';
+import { LabelledChips, MoreOptions, Sheet, Text } from '@/components/common';
 import { isSame } from '@/contract/isSame';
 import { rulesOf } from '@/golf/formats';
 import { courseHandicapOf, playingHandicap } from '@/golf/handicap';
@@ -11,7 +11,6 @@ import type { DraftPlayer } from '@/presenters/setup/draft';
 import { parseStrokes } from '@/presenters/setup/handicaps';
 import type { Plan } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
-import { LabelledChips } from './LabelledChips';
 
 interface Props {
   plan: Plan;

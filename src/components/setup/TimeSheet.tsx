@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
-import { Card, DateTimeField, Sheet, ToggleRow } from '@/components/common';
+import { Card, DateTimeField, NumberField, Sheet, ToggleRow } from '@/components/common';
 import { DEFAULT_TEE_INTERVAL } from '@/contract/schemas/round';
 import type { FormSheetProps } from './form';
-import { NumberField } from './NumberField';
 
 export function TimeSheet({
   plan: { draft, problems, live },

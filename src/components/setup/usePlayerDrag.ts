@@ -40,7 +40,7 @@ interface Drag {
   offset: number;
 }
 
-interface SeatDrag {
+interface PlayerDrag {
   from: Place | undefined;
   over: Place | undefined;
   /** The corner of the lifted tile, from the corner of the list. */
@@ -57,7 +57,7 @@ export function usePlayerDrag(
   list: RefObject<ScrollView | null>,
   sizes: number[],
   onDrop: (from: Place, to: Place) => void,
-): SeatDrag {
+): PlayerDrag {
   const [from, setFrom] = useState<Place>();
   const [over, setOver] = useState<Place>();
   const [corner] = useState(() => createStore(() => ORIGIN));
@@ -73,7 +73,7 @@ export function usePlayerDrag(
     let nextFrame = 0;
 
     const fingerOf = ({ start, grab, travel }: Drag) => plus(plus(start, grab), travel);
-    function seatUnder(held: Drag): Place | undefined {
+    function placeUnder(held: Drag): Place | undefined {
       const { x, y } = fingerOf(held);
       if (y < 0 || y > frame.height) return undefined;
       return placeAt({ x, y: y + held.offset - frame.headerHeight }, frame.width, latest.current.sizes);
@@ -87,7 +87,7 @@ export function usePlayerDrag(
         drag.offset = Math.max(0, Math.min(wanted, frame.contentHeight - frame.height));
         list.current?.scrollTo({ y: drag.offset, animated: false });
       }
-      const place = seatUnder(drag);
+      const place = placeUnder(drag);
       setOver((was) =>
         was?.foursome === place?.foursome && was?.position === place?.position ? was : place,
       );
@@ -120,7 +120,7 @@ export function usePlayerDrag(
         setTimeout(() => (drag = drag === ended ? undefined : drag));
         setFrom(undefined);
         setOver(undefined);
-        const to = ended && dropped && seatUnder(ended);
+        const to = ended && dropped && placeUnder(ended);
         if (to) latest.current.onDrop(ended.from, to);
       },
       isDragging: () => drag !== undefined,

@@ -1,10 +1,10 @@
 import { mdiTrophyOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
 import { Card, Heading, Row, Text } from '@/components/common';
-import { dayText } from '@/components/round/wording';
 import type { PlayerStats } from '@/golf/stats';
 import { useAppNavigation } from '@/hooks/routes';
 import { useViewInFront } from '@/hooks/useViewInFront';
+import { dayText } from '@/presenters/agenda/times';
 
 export function PersonalRecords({ records: { eighteen, nine } }: Pick<PlayerStats, 'records'>): ReactElement {
   const navigation = useAppNavigation();

@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { Notice } from '@/components/common';
 import { useDeviceValue } from '@/hooks/session';
 import { useViewInFront } from '@/hooks/useViewInFront';
+import { roundData, type RoundData } from '@/presenters/roundData';
 import { decisionsFor, describeDecisions } from '@/presenters/scorecard/held';
-import { roundData, type RoundData } from '@/services/store/roundData';
 
 /** Tells the sender of held scores what an admin made of them, until they have read it. */
 export function HeldDecisions({ data, named }: { data: RoundData; named?: boolean }): ReactElement | null {

@@ -6,6 +6,7 @@ import type { Entry, HeldMark } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useSession } from '@/hooks/session';
 import { tryChange, useSubmit } from '@/hooks/useSubmit';
+import { mayIn, type RoundData } from '@/presenters/roundData';
 import {
   describeAllHeld,
   describeHeld,
@@ -13,7 +14,6 @@ import {
   heldEntries,
   isOutdated,
 } from '@/presenters/scorecard/held';
-import { mayIn, type RoundData } from '@/services/store/roundData';
 import { acceptHeld } from '@/services/store/scoring';
 import { HeldDecisions } from './HeldDecisions';
 

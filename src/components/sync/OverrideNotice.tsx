@@ -2,8 +2,8 @@ import type { ReactElement } from 'react';
 import { NoticeBar } from '@/components/scorecard/NoticeBar';
 import { useDeviceValue, useSession } from '@/hooks/session';
 import { tryChange } from '@/hooks/useSubmit';
+import type { RoundData } from '@/presenters/roundData';
 import { describeOverride, overridesOf, valueToRestore } from '@/presenters/scorecard/overrides';
-import type { RoundData } from '@/services/store/roundData';
 import { enter } from '@/services/store/scoring';
 
 const DISMISSALS_KEPT = 200;

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { confirm, Notice } from '@/components/common';
 import { useSession } from '@/hooks/session';
-import { countChanges, describeChanges, refusalsIn } from '@/services/store/backlog';
+import { countChanges, describeChanges, refusalsIn } from '@/presenters/backlog';
 import type { Change } from '@/services/store/changes';
 
 const LABELS_SHOWN = 4;

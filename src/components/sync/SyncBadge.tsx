@@ -9,7 +9,7 @@ import { Pill } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { useIsOffline, useSyncStatus } from '@/hooks/session';
 import { useLocalInFront } from '@/hooks/useViewInFront';
-import { countChanges, pendingChanges, refusedChanges } from '@/services/store/backlog';
+import { countChanges, pendingChanges, refusedChanges } from '@/presenters/backlog';
 import type { LocalState } from '@/services/store/LocalStore';
 
 function standingOf({ unsavedIds, queue }: LocalState): {

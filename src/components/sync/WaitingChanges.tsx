@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Card, Heading, Notice, Text } from '@/components/common';
 import { useLocal } from '@/hooks/session';
-import { describeChanges, pendingChanges } from '@/services/store/backlog';
+import { describeChanges, pendingChanges } from '@/presenters/backlog';
 import { isScoringBlocked } from '@/services/store/view';
 
 const MOST_SHOWN = 80;

@@ -1,7 +1,7 @@
 import { useMemo, type ReactElement } from 'react';
 import { CardList, Sheet, Text, ToggleRow } from '@/components/common';
-import { summaryText } from '@/components/round/wording';
 import { useView } from '@/hooks/session';
+import { summaryText } from '@/presenters/agenda/wording';
 import { roundsOfGroup } from '@/presenters/setup/suggestion';
 
 interface Props {

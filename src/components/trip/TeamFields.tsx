@@ -1,8 +1,17 @@
 import { mdiAccountMultiple, mdiScaleBalance } from '@mdi/js';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Button, Card, CardList, Cluster, Row, Sheet, TextField } from '@/components/common';
-import { LabelledChips } from '@/components/setup/LabelledChips';
+import {
+  Box,
+  Button,
+  Card,
+  CardList,
+  Cluster,
+  LabelledChips,
+  Row,
+  Sheet,
+  TextField,
+} from '@/components/common';
 import { teamIdOf } from '@/contract/trips';
 import { formatIndex } from '@/golf/notation';
 import type { CupTeam } from '@/golf/trip/types';

@@ -1,8 +1,18 @@
 import { mdiGolf, mdiTrophyOutline } from '@mdi/js';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { Card, MoreOptions, Page, Row, Text, TextField, toast, ToggleRow } from '@/components/common';
-import { LabelledChips } from '@/components/setup/LabelledChips';
-import { NumberField } from '@/components/setup/NumberField';
+import {
+  Card,
+  DeadEnd,
+  LabelledChips,
+  MoreOptions,
+  NumberField,
+  Page,
+  Row,
+  Text,
+  TextField,
+  toast,
+  ToggleRow,
+} from '@/components/common';
 import { isSame } from '@/contract/isSame';
 import type { Group, Trip } from '@/contract/records';
 import { fieldProblems } from '@/contract/schemas/parse';
@@ -13,7 +23,6 @@ import { useUnsaved } from '@/hooks/useUnsaved';
 import { firstTeams, pickable } from '@/presenters/trip/teams';
 import { roundsOfTrip } from '@/presenters/trip/tripData';
 import { standingText, tripSummary } from '@/presenters/trip/wording';
-import { DeadEnd } from '../common';
 import { RoundsSheet } from './RoundsSheet';
 import { TeamFields } from './TeamFields';
 

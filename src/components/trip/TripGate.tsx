@@ -1,9 +1,9 @@
 import { useMemo, type ReactElement } from 'react';
+import { DeadEnd } from '@/components/common';
 import type { Group, Trip } from '@/contract/records';
 import { tripIn } from '@/contract/trips';
 import { useView } from '@/hooks/session';
 import { groupWithTrip } from '@/presenters/trip/tripData';
-import { DeadEnd } from '../common';
 
 interface Props {
   id: string;

@@ -4,7 +4,7 @@ import { LinkSheet } from '@/components/links/LinkSheet';
 import { WithdrawLinks } from '@/components/links/WithdrawLinks';
 import type { Trip } from '@/contract/records';
 import { useSession } from '@/hooks/session';
-import { tripLink } from '@/services/invite/roundLinks';
+import { tripLink } from '@/services/links/roundLinks';
 
 const GRANTS =
   'Anyone who has it sees the names, handicaps and scores in this trip’s rounds, and can change nothing.';

@@ -97,9 +97,9 @@ export function foursomesFrom(
 
 /** The round's past foursomes, and those that this change breaks up. */
 export function pastFoursomesAfter(before: Round, round: Round): string[][] {
-  const lineups = (of: Round): string[][] => of.foursomes.map((each) => [...keysIn(of, each), each.id]);
-  const kept = new Set(lineups(round).map((keys) => keys.join()));
-  const changed = lineups(before).filter((keys) => !kept.has(keys.join()));
+  const drawOf = (of: Round): string[][] => of.foursomes.map((each) => [...keysIn(of, each), each.id]);
+  const kept = new Set(drawOf(round).map((keys) => keys.join()));
+  const changed = drawOf(before).filter((keys) => !kept.has(keys.join()));
   const past = new Map([...before.pastFoursomes, ...changed].map((keys) => [keys.join(), keys]));
   return [...past.values()].slice(-LIMITS.playersPerRound);
 }

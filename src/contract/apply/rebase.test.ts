@@ -3,21 +3,25 @@ import { rebased } from './rebase';
 
 const keysIn = (foursomes) => foursomes.flatMap(({ playerRefs }) => playerRefs.map((ref) => ref.playerKey));
 
-/** Any of ten players, in any of the seats of four foursomes. */
-const draw = fc.shuffledSubarray([...'abcdefghij', ...Array(12).fill(null)], { minLength: 16 }).map((seats) =>
-  [0, 1, 2, 3]
-    .map((nth) => ({
-      id: `f${nth}`,
-      startHole: 1,
-      playerRefs: seats.slice(nth * 4, nth * 4 + 4).flatMap((playerKey) => (playerKey ? { playerKey } : [])),
-    }))
-    .filter(({ playerRefs }) => playerRefs.length > 0),
-);
+/** Any of ten players, in any of the positions of four foursomes. */
+const draw = fc
+  .shuffledSubarray([...'abcdefghij', ...Array(12).fill(null)], { minLength: 16 })
+  .map((positions) =>
+    [0, 1, 2, 3]
+      .map((nth) => ({
+        id: `f${nth}`,
+        startHole: 1,
+        playerRefs: positions
+          .slice(nth * 4, nth * 4 + 4)
+          .flatMap((playerKey) => (playerKey ? { playerKey } : [])),
+      }))
+      .filter(({ playerRefs }) => playerRefs.length > 0),
+  );
 
 const merge = (...draws) => rebased(...draws.map((foursomes) => ({ foursomes }))).foursomes;
 const holds = (check) => fc.assert(fc.property(draw, draw, draw, check), { seed: 4, numRuns: 500 });
 
-test('merged draws seat, once each, everyone whom neither admin removed', () =>
+test('merged draws place, once each, everyone whom neither admin removed', () =>
   holds((edit, base, current) => {
     const [edited, seen, standing] = [edit, base, current].map(keysIn);
     const isRemoved = (key) => seen.includes(key) && !(edited.includes(key) && standing.includes(key));

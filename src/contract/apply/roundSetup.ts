@@ -6,8 +6,8 @@ import { scoresOf } from '../cells';
 import { playersOf, withRefs } from '../players';
 import type { Round } from '../records';
 import { Refusal } from '../refusal';
+import { roundToCreateSchema } from '../schemas/pastScores';
 import { arrivalsSchema, nothingSchema, type RoundDetails, roundEditSchema } from '../schemas/round';
-import { roundToCreateSchema } from '../schemas/pastCards';
 import { withStartsFollowed } from '../startOfPlay';
 import { UNPLAYED } from '../unplayed';
 import { command } from './command';
@@ -15,7 +15,7 @@ import { foursomesFrom, pastFoursomesAfter } from './field';
 import { refsIn, withLatecomersMatched } from './latecomers';
 import { withLeaversNoted } from './leavers';
 import { satOutAfterMark } from './onCourse';
-import { withPastCards } from './pastCards';
+import { withPastScores } from './pastScores';
 import { detailsAfter, detailsIn, withArrivals } from './rebase';
 import { remembering } from './remembering';
 import { settled } from './result';
@@ -90,7 +90,7 @@ export const createRound = command({
     if (groupId !== null) administeredGroup(group, actor.id);
     const drawn = arranged(context, { id, groupId, ownerId: actor.id, ...UNPLAYED }, details);
     checkRound(drawn);
-    const round = cards ? withPastCards(drawn, cards, context.now) : drawn;
+    const round = cards ? withPastScores(drawn, cards, context.now) : drawn;
     return { round, group: remembering(group, undefined, round, context.course) };
   },
 });

@@ -58,7 +58,7 @@ export const houseRulesSchema = v.object({
   birdiePts: wholeNumber('Points for a birdie', 0, LIMITS.housePoints),
 });
 
-export const awardSchema = v.object({
+const awardSchema = v.object({
   id: uuid,
   name: line('a name for the award', LIMITS.awardName),
   points: v.optional(wholeNumber('An award’s points', -LIMITS.housePoints, LIMITS.housePoints), 0),

@@ -133,7 +133,7 @@ export function playerStats(
       : [],
     months: monthly(eighteens),
     nineHoleMonths: monthly(nines),
-    courses: grouped([...eighteens, ...nines], (round) => `${round.courseId} ${round.card.holes}`)
+    courses: [...groupedBy([...eighteens, ...nines], (round) => `${round.courseId} ${round.card.holes}`)]
       .map(([, played]) => courseFigures(played))
       .sort((a, b) => b.rounds - a.rounds),
     records: { eighteen: records(eighteens), nine: records(nines) },

@@ -1,10 +1,10 @@
 import { gamesOf } from '@/golf/contest';
 import { dotted } from '@/golf/words';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { awardLines } from '../results/extras';
 import { shortenedText, skinsLeft, waitingText } from '../results/outcome';
 import { FILLED_NOTE, hasFilledHoles, type Line, namesOn, standingsOf } from '../results/standings';
 import { gameLabel, type Table, tablesOf } from '../results/tables';
+import { leaderboardOf, type RoundData } from '../roundData';
 
 /** A line of standings where there is width to spare: one row, whatever the size of the side. */
 export interface WideLine extends Pick<Line, 'key' | 'rank' | 'underPar' | 'winner'> {

@@ -2,7 +2,7 @@ import { v5 as namedId } from 'uuid';
 import type { CommandBody } from '@/contract/commands';
 import { listNames, personKey, playersOf } from '@/contract/players';
 import type { Course, Round } from '@/contract/records';
-import type { PastCard } from '@/contract/schemas/pastCards';
+import type { SheetCard } from '@/contract/schemas/pastScores';
 import { ballsIn } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { foldText } from '@/golf/names';
@@ -15,9 +15,9 @@ import { PLAIN_GAME } from '../setup/draft';
 import { asRefInput } from '../setup/roster';
 import { NO_SCORES } from './scoreSheet';
 
-export type PastPlayer = PreviewRow & Omit<PastCard, 'playerKey'> & { teeId?: string };
+export type PastPlayer = PreviewRow & Omit<SheetCard, 'playerKey'> & { teeId?: string };
 
-type Pars = PastCard['strokes'];
+type Pars = SheetCard['strokes'];
 
 const NAMESPACE = '3d0b6c52-7c1e-4b0e-9a57-5f1c2e8d4a61';
 
@@ -46,7 +46,7 @@ export function parWarning(course: Course, nine: Nine | null, pars: Pars = []): 
 }
 
 /** A picked-up hole's number follows the handicap, so only its mark is compared. */
-const cardText = (holes: readonly number[], { strokes, pickedUp }: Omit<PastCard, 'playerKey'>): string =>
+const cardText = (holes: readonly number[], { strokes, pickedUp }: Omit<SheetCard, 'playerKey'>): string =>
   holes.map((hole, nth) => (pickedUp.includes(hole) ? 'x' : strokes[nth] || '')).join();
 
 const fieldText = (cards: string[]): string =>

@@ -1,4 +1,4 @@
-import type { PastCard } from '@/contract/schemas/pastCards';
+import type { SheetCard } from '@/contract/schemas/pastScores';
 
 import { sum } from '@/golf/numbers';
 import {
@@ -46,13 +46,15 @@ export function holeColumns(
     : holes;
 }
 
-export const strokesOn = (holes: readonly HoleColumn[], cells: readonly string[] = []): PastCard['strokes'] =>
-  holes.map(({ column }) => strokesIn(cells[column]));
+export const strokesOn = (
+  holes: readonly HoleColumn[],
+  cells: readonly string[] = [],
+): SheetCard['strokes'] => holes.map(({ column }) => strokesIn(cells[column]));
 
 export const pickedUpOn = ({ headings }: Table, cells: readonly string[] = []): number[] =>
   cells[headings.indexOf(PICKED_UP_HEADING)]?.match(/\b(1[0-8]|[1-9])\b/g)?.map(Number) ?? [];
 
-export function parsOn({ rows }: Table, holes: readonly HoleColumn[]): PastCard['strokes'] | undefined {
+export function parsOn({ rows }: Table, holes: readonly HoleColumn[]): SheetCard['strokes'] | undefined {
   const cells = rows.find(isParRow);
   return cells && strokesOn(holes, cells);
 }

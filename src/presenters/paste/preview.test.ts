@@ -144,9 +144,9 @@ test('questions come first', () => {
 test('teams of two go out in pairs, and a crowd is no foursome', () => {
   const teams = preview('Name,Team\nAl,1\nBo,1\nCy,2\nDi,2\nEd,3');
   expect(listedFoursomes(teams).map(namesOf)).toEqual([['Al', 'Bo', 'Cy', 'Di'], ['Ed']]);
-  const flights = preview('Name,Flight\nAl,A\nBo,A\nCy,A\nDi,A\nEd,A');
-  expect(listedFoursomes(flights)).toEqual([]);
-  expect(crowdedWording(flights)).toMatch(/under “A”/);
+  const crowded = preview('Name,Flight\nAl,A\nBo,A\nCy,A\nDi,A\nEd,A');
+  expect(listedFoursomes(crowded)).toEqual([]);
+  expect(crowdedWording(crowded)).toMatch(/under “A”/);
 });
 
 test('whole numbers under a plain heading may be indexes or strokes', () => {

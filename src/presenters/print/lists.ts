@@ -1,11 +1,11 @@
 import type { Round } from '@/contract/records';
 import { gamesOf } from '@/golf/contest';
 import { foursomeTeeTime, isShotgun } from '@/golf/draw';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
 import { clockText, teeTimeText } from '../agenda/times';
 import { gameTables, standingText, wideTable, type WideTable } from '../links/clubhouse';
 import { outcomeLine, outcomeOf } from '../results/outcome';
 import { gameLabel, tablesOf } from '../results/tables';
+import { leaderboardOf, type RoundData } from '../roundData';
 import { type HandicapSide, handicapSides } from '../setup/handicaps';
 import { gamesText, venueText } from '../setup/teeSheet';
 import { type Html, markup, printout } from './markup';

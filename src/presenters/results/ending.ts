@@ -6,7 +6,7 @@ import { holesOf } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import { missingPicks } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 import { ageText } from './age';
 
 /** How far a foursome has got, for an admin about to end the round. */

@@ -1,6 +1,6 @@
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { formatPoints, formatToPar } from '@/golf/notation';
-import { leaderboardOf, type RoundData } from '@/services/store/roundData';
+import { leaderboardOf, type RoundData } from '../roundData';
 import { crownedIn } from './crowned';
 
 export interface Leader {

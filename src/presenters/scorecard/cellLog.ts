@@ -1,6 +1,6 @@
 import { type Cell, cellHistories, cellKey, enteredAt, standingEntry, valueOf } from '@/contract/cells';
 import type { Entry } from '@/contract/records';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 import { authorName, valueName } from './wording';
 
 export interface LogLine {

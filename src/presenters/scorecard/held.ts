@@ -10,7 +10,7 @@ import {
 import { refNamed } from '@/contract/players';
 import type { Entry, HeldMark } from '@/contract/records';
 import { counted, holesText, listed } from '@/golf/words';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 import { authorName, cellName, valueName } from './wording';
 
 /** By hole, and then oldest first, so that accepting them in turn leaves each cell with its latest. */

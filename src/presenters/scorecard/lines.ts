@@ -7,7 +7,7 @@ import { foursomeBoard } from '@/golf/foursomeBoard';
 import { parOn, strokesOn } from '@/golf/handicap';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 import type { ScorersCard } from './scorersCard';
 
 /** One ball's line of the card, with its figures in the main game. Its ranks mean nothing. */

@@ -2,8 +2,8 @@ import { cellHistories, standingEntry, valueOf } from '@/contract/cells';
 import { linkHeldBy } from '@/contract/links';
 import type { Entry } from '@/contract/records';
 import { sameAuthor } from '@/contract/stamps';
-import type { RoundData } from '@/services/store/roundData';
 import type { CellValue } from '@/services/store/scoring';
+import type { RoundData } from '../roundData';
 import { authorName, cellName, valueName } from './wording';
 
 /** A value from this phone, and the different one from another phone that now stands in its place. */

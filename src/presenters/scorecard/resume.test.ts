@@ -1,5 +1,5 @@
 import { times } from '@/golf/testing/contests';
-import { roundData } from '@/services/store/roundData';
+import { roundData } from '../roundData';
 import { forgetCard, holeToScore, holeToShow, rememberCard, rememberHole, roundToResume } from './resume';
 import { scorersCard } from './scorersCard';
 import { dataOf, entriesOf, viewOf } from './testing/rounds';

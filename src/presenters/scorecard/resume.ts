@@ -4,8 +4,8 @@ import type { Round } from '@/contract/records';
 import { holesOf } from '@/golf/contest';
 import type { Scores } from '@/golf/types';
 import type { LocalStore } from '@/services/store/LocalStore';
-import { roundData } from '@/services/store/roundData';
 import { authorOf, scorersScores } from '@/services/store/scoring';
+import { roundData } from '../roundData';
 import { isBegun, isMidCard, openingHole } from './progress';
 import { CARD_CHOICE_KEY, type CardChoice, type ScorersCard, scorersCard } from './scorersCard';
 

@@ -4,7 +4,7 @@ import { linkedFoursomeId } from '@/contract/links';
 import { foursomeOf } from '@/contract/players';
 import type { Foursome, PlayerRef } from '@/contract/records';
 import { type Ball, ballsOf } from '@/golf/balls';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 
 /** Phones have the choice stored under this name. */
 export const CARD_CHOICE_KEY = 'seat';

@@ -4,7 +4,7 @@ import { nameIn, playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
 import type { Mark } from '@/golf/formats/format';
 import { ordinal } from '@/golf/notation';
-import type { RoundData } from '@/services/store/roundData';
+import type { RoundData } from '../roundData';
 
 type People = Pick<RoundData, 'round' | 'group' | 'profileId'>;
 

@@ -20,11 +20,11 @@ export function pickable(group: Group, rounds: readonly Round[]): Golfer[] {
   return inNameOrder(onceEach([...playersIn(rounds), ...usual]));
 }
 
-const withLineups = (teams: readonly CupTeam[], lineups: string[][]): CupTeam[] =>
-  teams.map((team, nth) => ({ ...team, playerKeys: lineups[nth].slice(0, LIMITS.playersPerTeam) }));
+const withPlayers = (teams: readonly CupTeam[], keys: string[][]): CupTeam[] =>
+  teams.map((team, nth) => ({ ...team, playerKeys: keys[nth].slice(0, LIMITS.playersPerTeam) }));
 
 export const evenedTeams = (teams: readonly CupTeam[], players: readonly Golfer[]): CupTeam[] =>
-  withLineups(teams, evenTeams(players));
+  withPlayers(teams, evenTeams(players));
 
 /** The two sides of the trip's first matches, or else its players split evenly. */
 export function firstTeams(group: Group, rounds: readonly Round[]): CupTeam[] {
@@ -35,7 +35,7 @@ export function firstTeams(group: Group, rounds: readonly Round[]): CupTeam[] {
   const matches = drawn.foursomes.flatMap(({ playerRefs }) =>
     playersByMatch(cupGameOf(drawn)!, playerRefs.map(personKey)),
   );
-  return withLineups(
+  return withPlayers(
     teams,
     [0, 1].map((side) => matches.flatMap((match) => match[side])),
   );

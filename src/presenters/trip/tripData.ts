@@ -2,8 +2,8 @@ import type { Group, Round, Trip } from '@/contract/records';
 import { tripRoundsAmong, tripIn, tripPlayers } from '@/contract/trips';
 import { buildTripBoard, type TripBoard } from '@/golf/trip';
 import type { TripRound } from '@/golf/trip/types';
-import { leaderboardOf, roundData } from '@/services/store/roundData';
 import type { View } from '@/services/store/view';
+import { leaderboardOf, roundData } from '../roundData';
 
 export interface TripData {
   trip: Trip;

@@ -1,8 +1,8 @@
 import { ownRef } from '@/contract/players';
 import type { MatchState } from '@/services/device/widgetContent';
-import { leaderboardOf, roundData } from '@/services/store/roundData';
 import type { View } from '@/services/store/view';
 import { agendaOf, lapsesAt } from '../agenda/agenda';
+import { leaderboardOf, roundData } from '../roundData';
 
 /** How the round that the user is playing stands for them, or null if they are not playing one. */
 export function matchState(view: View, now: number): MatchState | null {

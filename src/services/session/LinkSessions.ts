@@ -4,7 +4,7 @@ import { type Api, createApi } from '../api/client';
 import { upgradeStore } from '../storage/format';
 import { LocalStore } from '../store/LocalStore';
 import { isSignedOut } from '../sync/exchange';
-import { received } from '../sync/link';
+import { received } from '../sync/line';
 import { takeIn } from '../sync/pages';
 import { SyncLoop } from '../sync/SyncLoop';
 import { deviceOn } from './deviceKey';

@@ -62,7 +62,7 @@ export class Sessions {
     if (server === this.servers.chosen) return;
     if (!this.servers.state.getState().known.includes(server)) await this.checkAnswers(server);
     await this.servers.choose(server);
-    if (await this.setAside()) this.showSignedOut(false);
+    if (await this.suspend()) this.showSignedOut(false);
     await this.resume();
   }
 
@@ -147,7 +147,7 @@ export class Sessions {
   }
 
   /** Stops the session and stores what it holds. Its token is kept. */
-  private async setAside(): Promise<typeof this.current> {
+  private async suspend(): Promise<typeof this.current> {
     const closing = this.current;
     if (!closing) return undefined;
     this.current = undefined;
@@ -161,7 +161,7 @@ export class Sessions {
   }
 
   private async close(expired: boolean): Promise<Session | undefined> {
-    const closing = await this.setAside();
+    const closing = await this.suspend();
     if (!closing) return undefined;
     // Another tab may have signed in since.
     if ((await this.servers.credentialsFor(closing.server))?.token === closing.token) {

@@ -50,10 +50,10 @@ function withEntries(table: Records['entries'], arrivals: Entry[]): Records['ent
   if (arrivals.length === 0) return table;
   const merged = { ...table };
   for (const roundId of new Set(arrivals.map((entry) => entry.roundId))) {
-    const held = table[roundId] ?? NO_ENTRIES;
-    const known = new Set(held.map(({ id }) => id));
+    const stored = table[roundId] ?? NO_ENTRIES;
+    const known = new Set(stored.map(({ id }) => id));
     const fresh = arrivals.filter((entry) => entry.roundId === roundId && !known.has(entry.id));
-    if (fresh.length > 0) merged[roundId] = appended(held, fresh);
+    if (fresh.length > 0) merged[roundId] = appended(stored, fresh);
   }
   return merged;
 }

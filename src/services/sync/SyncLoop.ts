@@ -5,7 +5,7 @@ import { type Api, ServerRefusal, Unreachable } from '../api/client';
 import type { LocalState, LocalStore } from '../store/LocalStore';
 import { exchange, isSignedOut } from './exchange';
 import { insisting } from './insist';
-import { fetchPage } from './link';
+import { fetchPage } from './line';
 import { nextRun } from './nextRun';
 import { HOLD_SECONDS, Pace } from './Pace';
 import { takeIn } from './pages';
@@ -165,17 +165,17 @@ export class SyncLoop {
 
   private async talk(held: boolean, signal: AbortSignal): Promise<void> {
     const { store, api, status } = this;
-    const link = {
+    const line = {
       store,
       api: insisting(api, { signal, onSilence: () => status.setState(problemIn(new Unreachable())) }),
       onProgress: (pulledRounds: number) => status.setState({ pulledRounds }),
     };
     const { unsavedIds, storageFailed } = store.state.getState();
     if (storageFailed || unsavedIds.size > 0) await store.flush();
-    if (!held) return exchange(link);
+    if (!held) return exchange(line);
     const since = store.snapshot.cursor;
     const hold = { signal, timeout: HELD_POLL_TIMEOUT_MS, params: { wait: HOLD_SECONDS } };
-    await takeIn(link, await fetchPage({ store, api }, since, hold), since);
+    await takeIn(line, await fetchPage({ store, api }, since, hold), since);
   }
 
   /** Resolves to whether it worked. */

@@ -4,7 +4,7 @@ import type { EntryResult } from '@/contract/schemas/entries';
 import { ServerRefusal, Unreachable } from '../api/client';
 import { isPulled } from '../storage/UserDisk';
 import { type Change, commandOf } from '../store/changes';
-import { type Link, received } from './link';
+import { type Line, received } from './line';
 import { nextRun } from './nextRun';
 import { type Answer, pull, takeIn } from './pages';
 
@@ -36,8 +36,8 @@ function answerFrom(run: Change[], results: EntryResult[] | undefined): Answer {
 }
 
 /** Resolves to whether the reply also brought the phone up to date. */
-async function send(link: Link, run: Change[]): Promise<boolean> {
-  const { store, api } = link;
+async function send(line: Line, run: Change[]): Promise<boolean> {
+  const { store, api } = line;
   const { type, targetId, body } = commandOf(run, store.device.id);
   const since = store.snapshot.cursor;
   const path = commandRules[type].path.replace(':id', targetId);
@@ -46,7 +46,7 @@ async function send(link: Link, run: Change[]): Promise<boolean> {
     type Reply = { results?: EntryResult[]; sync?: AppSyncPage };
     const { results, sync } = await api.post<Reply>(path, body, { headers, params: { since } });
     const page = received(store, sync);
-    await takeIn(link, page, since, page.reset ? undefined : answerFrom(run, results));
+    await takeIn(line, page, since, page.reset ? undefined : answerFrom(run, results));
     return !store.snapshot.trimmed;
   } catch (error) {
     if (!isFinal(error)) throw error;
@@ -63,17 +63,17 @@ async function send(link: Link, run: Change[]): Promise<boolean> {
  * Sends all that can be sent and takes in what is new. If some request fails, the rest still go, and then the
  * failure is thrown so that the caller tries again.
  */
-export async function exchange(link: Link): Promise<void> {
-  const { store } = link;
+export async function exchange(line: Line): Promise<void> {
+  const { store } = line;
   const stuckIds = new Set<string>();
   const failures: unknown[] = [];
   let upToDate = !isPulled(store.snapshot);
-  if (upToDate) await pull(link);
+  if (upToDate) await pull(line);
 
   for (;;) {
     const run = nextRun(store.state.getState().queue, store.snapshot.records, stuckIds);
     if (run) {
-      upToDate = await send(link, run).catch((error: unknown) => {
+      upToDate = await send(line, run).catch((error: unknown) => {
         if (isSignedOut(error)) throw error;
         stuckIds.add(run[0].command.targetId);
         failures.push(error);
@@ -83,7 +83,7 @@ export async function exchange(link: Link): Promise<void> {
       break;
     } else {
       // What comes in may unblock more of the queue.
-      await pull(link);
+      await pull(line);
       upToDate = true;
     }
   }

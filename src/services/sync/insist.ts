@@ -2,7 +2,7 @@ import type { AxiosRequestConfig } from 'axios';
 import { type Api, Unreachable } from '../api/client';
 
 const SILENCE_MS = { repeat: 3000, giveUp: 45_000 };
-/** Of JSON, which gzip makes about a kilobyte a second: the slowest link worth waiting for. */
+/** Of JSON, which gzip makes about a kilobyte a second: the slowest line worth waiting for. */
 const CHARACTERS_PER_MS = 6;
 
 interface Watch {

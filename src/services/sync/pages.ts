@@ -5,7 +5,7 @@ import { type Change, targetsOf, unrefused } from '../store/changes';
 import { keepOwnCards } from '../store/pastCards';
 import { type Records, withOldEntriesDropped, withPage } from '../store/records';
 import { withoutUnknownRounds } from '../store/trimming';
-import { fetchPage, type Link } from './link';
+import { fetchPage, type Line } from './line';
 import { recover } from './restore';
 
 /** What the server said of the changes in one request. */
@@ -32,25 +32,25 @@ function worthRetrying(queue: Change[], before: Records, after: Records): Change
 
 /** Stores a page and those after it. The answer is stored with the last, once the records show its effect. */
 export async function takeIn(
-  link: Link,
+  line: Line,
   page: AppSyncPage,
   since: string | null,
   answer = NO_ANSWER,
 ): Promise<void> {
-  if (page.reset) return recover(link);
+  if (page.reset) return recover(line);
   const { answeredIds, refused } = page.hasMore ? NO_ANSWER : answer;
-  if (page.cursor === since && answer === NO_ANSWER && !link.store.snapshot.trimmed) return;
-  const stored = await link.store.update((snapshot, queue) => {
+  if (page.cursor === since && answer === NO_ANSWER && !line.store.snapshot.trimmed) return;
+  const stored = await line.store.update((snapshot, queue) => {
     const { records: before, cursor, trimmed } = snapshot;
     // Another tab got there first. Whatever was sent is sent again, which changes nothing.
     if (cursor !== since) return undefined;
     let merged = withPage(before, page);
-    keepOwnCards(link.store, before, merged);
+    keepOwnCards(line.store, before, merged);
     if (trimmed) merged = withoutUnknownRounds(merged, before, queue);
     const records = withOldEntriesDropped(merged, targetsOf(queue));
     const changes = [...worthRetrying(queue, before, records), ...refused];
     const partial = page.hasMore && !isPulled(snapshot);
-    if (partial) link.onProgress?.(Object.keys(records.rounds).length);
+    if (partial) line.onProgress?.(Object.keys(records.rounds).length);
     return {
       snapshot: { records, cursor: page.cursor, trimmed, ...(partial && { partial }) },
       answeredIds,
@@ -58,12 +58,12 @@ export async function takeIn(
       receipts: page.receipts,
     };
   });
-  if (stored && page.hasMore) await takeIn(link, await fetchPage(link, page.cursor), page.cursor, answer);
+  if (stored && page.hasMore) await takeIn(line, await fetchPage(line, page.cursor), page.cursor, answer);
   // Pulls the rounds that were left out. The reply to a change does not, so that the queue goes first.
-  else if (link.store.snapshot.trimmed && answer === NO_ANSWER) await recover(link);
+  else if (line.store.snapshot.trimmed && answer === NO_ANSWER) await recover(line);
 }
 
-export async function pull(link: Link): Promise<void> {
-  const since = link.store.snapshot.cursor;
-  await takeIn(link, await fetchPage(link, since), since);
+export async function pull(line: Line): Promise<void> {
+  const since = line.store.snapshot.cursor;
+  await takeIn(line, await fetchPage(line, since), since);
 }

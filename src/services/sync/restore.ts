@@ -3,15 +3,15 @@ import { ServerRefusal, Unreachable } from '../api/client';
 import { type Change, targetsOf, unrefused } from '../store/changes';
 import { emptyRecords, withOldEntriesDropped, withPage } from '../store/records';
 import { leftovers } from './leftovers';
-import { fetchPage, type Link } from './link';
+import { fetchPage, type Line } from './line';
 
 const CHARACTERS_PER_CALL = 200_000;
 /** A score refused for want of a player or a round may land now that they are back. */
 const WORTH_RETRYING = ['rejected', 'not_found', 'not_allowed'];
 
 /** Oldest first, so that the server can mostly add each to the end of its journal. */
-async function handBack({ api }: Link, held: Receipt[]): Promise<void> {
-  const byId = new Map(held.map(({ id, sealed }) => [id, sealed]));
+async function handBack({ api }: Line, kept: Receipt[]): Promise<void> {
+  const byId = new Map(kept.map(({ id, sealed }) => [id, sealed]));
   const { ids } = await api.post<{ ids: string[] }>('/receipts/missing', { ids: [...byId.keys()] });
   let receipts: string[] = [];
   let size = 0;
@@ -24,11 +24,11 @@ async function handBack({ api }: Link, held: Receipt[]): Promise<void> {
   }
 }
 
-async function everyPage(link: Link): Promise<AppSyncPage[]> {
+async function everyPage(line: Line): Promise<AppSyncPage[]> {
   const pages: AppSyncPage[] = [];
   let page: AppSyncPage | undefined;
   do {
-    page = await fetchPage(link, page?.cursor ?? null);
+    page = await fetchPage(line, page?.cursor ?? null);
     if (page.reset) throw new Unreachable();
     pages.push(page);
   } while (page.hasMore);
@@ -39,20 +39,20 @@ async function everyPage(link: Link): Promise<AppSyncPage[]> {
  * Gives a restored server the changes that it lacks, then replaces the records in one step. Cut short, it leaves
  * the old records and cursor, and so starts again.
  */
-export async function recover(link: Link): Promise<void> {
-  const { store } = link;
+export async function recover(line: Line): Promise<void> {
+  const { store } = line;
   const lostCursor = store.snapshot.cursor;
-  const held = await store.receipts.all();
-  await handBack(link, held).catch((error: unknown) => {
+  const kept = await store.receipts.all();
+  await handBack(line, kept).catch((error: unknown) => {
     // A replay that faults would fault again, and must not keep this phone's scores from the server for good.
     if (!(error instanceof ServerRefusal && error.status === 500)) throw error;
   });
   // Asked only now, since a replay may have put this user out of a group again.
-  const { lostIds = [] } = await fetchPage(link, lostCursor);
-  const pages = await everyPage(link);
+  const { lostIds = [] } = await fetchPage(line, lostCursor);
+  const pages = await everyPage(line);
   const fresh = pages.reduce(withPage, emptyRecords(store.snapshot.records.profile));
   const deletedIds = pages.flatMap(({ changes }) => changes.deletedRoundIds);
-  const heldIds = new Set(held.map(({ id }) => id));
+  const keptIds = new Set(kept.map(({ id }) => id));
 
   await store.update(({ records: old, cursor }, queue) => {
     if (cursor !== lostCursor) return undefined;
@@ -75,8 +75,8 @@ export async function recover(link: Link): Promise<void> {
         cursor: pages[pages.length - 1].cursor,
         records: withOldEntriesDropped(records, targetsOf([...queue, ...requeued])),
       },
-      receipts: pages.flatMap(({ receipts = [] }) => receipts.filter(({ id }) => !heldIds.has(id))),
-      answeredIds: [],
+      receipts: pages.flatMap(({ receipts = [] }) => receipts.filter(({ id }) => !keptIds.has(id))),
+
       changes: [...requeued, ...retried],
       replacesRecords: true,
     };

@@ -3,8 +3,8 @@ import { Notice } from '@/components/common';
 import { counted } from '@/golf/words';
 import { useLocal, useReadySession } from '@/hooks/session';
 import { useServers } from '@/hooks/useServers';
+import { countChanges } from '@/presenters/backlog';
 import { serverName } from '@/services/api/serverAddress';
-import { countChanges } from '@/services/store/backlog';
 
 function WhatWaits(): ReactElement {
   const name = serverName(useServers().chosen!);

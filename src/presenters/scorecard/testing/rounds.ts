@@ -1,6 +1,6 @@
 import { UNPLAYED } from '@/contract/unplayed';
 import { contestOf } from '@/golf/testing/contests';
-import { roundData } from '@/services/store/roundData';
+import { roundData } from '../../roundData';
 
 const NAMES = { a: 'Ana', b: 'Ben', c: 'Cal', d: 'Dee', e: 'Eve' };
 

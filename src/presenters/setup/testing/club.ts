@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { oneTo } from '@/golf/numbers';
-import { roundData } from '@/services/store/roundData';
 import { enter } from '@/services/store/scoring';
+import { roundData } from '../../roundData';
 import { club as smallClub } from '../../widgets/testing/club';
 import { draftToEdit } from '../draft';
 import { detailsOf, planOf } from '../plan';

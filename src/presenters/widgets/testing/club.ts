@@ -37,7 +37,7 @@ export async function club() {
   }));
 
   /** Makes a round at `at`, and gives the ways to change it. */
-  function round(lineups, { at = SATURDAY, ...details } = {}) {
+  function round(foursomes, { at = SATURDAY, ...details } = {}) {
     const id = randomUUID();
     const body = {
       id,
@@ -48,11 +48,11 @@ export async function club() {
       format: 'stroke',
       teeTime: new Date(at).toISOString(),
       teeIntervalMinutes: 10,
-      foursomes: lineups.map((playerRefs) => ({ id: randomUUID(), playerRefs })),
+      foursomes: foursomes.map((playerRefs) => ({ id: randomUUID(), playerRefs })),
       ...details,
     };
     store.submit('createRound', id, body);
-    const confirm = () => store.submit('confirmHandicaps', id, { entries: lineups.flat() });
+    const confirm = () => store.submit('confirmHandicaps', id, { entries: foursomes.flat() });
     return {
       id,
       confirm,
@@ -62,7 +62,7 @@ export async function club() {
         if (store.view.rounds[id].state === 'upcoming') confirm();
         const updatedAt = new Date(++clock.now).toISOString();
         const scores = cards.flatMap((card, place) => {
-          const { playerKey } = lineups.flat()[place];
+          const { playerKey } = foursomes.flat()[place];
           return card.map((strokes, i) => ({ id: randomUUID(), playerKey, hole: i + 1, strokes, updatedAt }));
         });
         for (const score of scores) store.submit('enterScores', id, { scores: [score] });

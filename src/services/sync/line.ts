@@ -3,7 +3,7 @@ import type { AppSyncPage } from '@/contract/protocol';
 import { type Api, Unreachable } from '../api/client';
 import type { LocalStore } from '../store/LocalStore';
 
-export interface Link {
+export interface Line {
   store: LocalStore;
   api: Api;
   /** Told how many rounds a first pull has brought so far. */
@@ -23,7 +23,7 @@ export function received(store: LocalStore, page: AppSyncPage | undefined): AppS
 }
 
 export async function fetchPage(
-  { store, api }: Link,
+  { store, api }: Line,
   since: string | null,
   options?: AxiosRequestConfig,
 ): Promise<AppSyncPage> {

@@ -1,6 +1,6 @@
 import { useState, type ComponentProps, type ReactElement } from 'react';
-import { TextField } from '@/components/common';
 import { parseNumber } from '@/golf/notation';
+import { TextField } from './TextField';
 
 interface Props extends Omit<ComponentProps<typeof TextField>, 'value' | 'onChange'> {
   value: number;

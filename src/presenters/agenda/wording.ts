@@ -1,9 +1,7 @@
 import type { Round } from '@/contract/records';
 import { formats } from '@/golf/formats';
-import { dayText, teeTimeText } from '@/presenters/agenda/times';
-import { venueText } from '@/presenters/setup/teeSheet';
-
-export { clockText, dayText, teeTimeText } from '@/presenters/agenda/times';
+import { venueText } from '../setup/teeSheet';
+import { dayText, teeTimeText } from './times';
 
 /** "Alder Creek · White · Skins · 90%". */
 export const setupText = (round: Round): string =>

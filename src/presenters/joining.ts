@@ -1,3 +1,4 @@
+import { millisecondsInDay } from 'date-fns/constants';
 import { ownRef, personKey, playersOf } from '@/contract/players';
 import type { Group, Round, UsualPlayer } from '@/contract/records';
 import { foldText, inNameOrder } from '@/golf/names';
@@ -45,8 +46,6 @@ export function claimableGuests(group: Group, rounds: readonly Round[], profileI
     .map(({ guest, like }) => ({ guest, rounds: counts.get(guest.playerKey) ?? 0, isLikely: like > 0 }));
 }
 
-const DAY_MS = 24 * 60 * 60 * 1000;
-
 /** The tournament in the link, else the group's next one: under way, or still to come. */
 export function landingRound(
   groupId: string,
@@ -56,7 +55,9 @@ export function landingRound(
 ): Round | undefined {
   const own = rounds.filter((round) => round.groupId === groupId);
   const open = oldestFirst(
-    own.filter(({ state, teeTime }) => state !== 'completed' && Date.parse(teeTime) > now - DAY_MS),
+    own.filter(
+      ({ state, teeTime }) => state !== 'completed' && Date.parse(teeTime) > now - millisecondsInDay,
+    ),
   );
   return own.find(({ id }) => id === linkedId) ?? open[0];
 }

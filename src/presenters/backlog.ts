@@ -1,6 +1,6 @@
 import { cellKey } from '@/contract/cells';
 import { groupedBy } from '@/golf/maps';
-import { type Change, itemOf } from './changes';
+import { type Change, itemOf } from '@/services/store/changes';
 
 /** Changes as a golfer counts them: three taps on one score are one, and the last tap says what it is. */
 function latestChanges(changes: Change[]): Change[] {

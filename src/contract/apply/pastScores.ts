@@ -5,11 +5,11 @@ import { hasAnyScore } from '../cells';
 import { withRefs } from '../players';
 import type { Round } from '../records';
 import { Refusal } from '../refusal';
-import type { PastCard } from '../schemas/pastCards';
+import type { SheetCard } from '../schemas/pastScores';
 import { completed } from './result';
 
 /** A new round as already played, so that it is never live and nobody is asked to confirm a handicap of the past. */
-export function withPastCards(round: Round, cards: PastCard[], now: number): Round {
+export function withPastScores(round: Round, cards: SheetCard[], now: number): Round {
   const holes = holesOf(round);
   const balls = new Map(
     ballsIn(round).flatMap((ball) => ball.players.map(({ playerKey }) => [playerKey, ball])),

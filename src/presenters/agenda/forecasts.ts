@@ -5,15 +5,15 @@ import type { Forecast, Round, Weather } from '@/contract/records';
 export const FORECASTS_KEY = 'forecasts';
 const FORECASTS_KEPT = 20;
 
-type Outing = Pick<Round, 'courseId' | 'teeTime'>;
+type Occasion = Pick<Round, 'courseId' | 'teeTime'>;
 
 /** Kept by place and time, so that a round that is moved never shows its old weather. */
-export interface CachedForecast extends Outing {
+export interface CachedForecast extends Occasion {
   fetchedAt: number;
   forecast: Forecast;
 }
 
-export const isSameOuting = (a: Outing, b: Outing): boolean =>
+export const isSameOccasion = (a: Occasion, b: Occasion): boolean =>
   a.courseId === b.courseId && a.teeTime === b.teeTime;
 
 export const isTooFarOff = (teeTime: string, now: number): boolean =>
@@ -21,7 +21,7 @@ export const isTooFarOff = (teeTime: string, now: number): boolean =>
 
 /** Newest first; the oldest drop out. */
 export function withForecast(cache: CachedForecast[] = [], fresh: CachedForecast): CachedForecast[] {
-  return [fresh, ...cache.filter((each) => !isSameOuting(each, fresh))].slice(0, FORECASTS_KEPT);
+  return [fresh, ...cache.filter((each) => !isSameOccasion(each, fresh))].slice(0, FORECASTS_KEPT);
 }
 
 const degrees = (value: number): string => `${Math.round(value)}°`.replace('-', '−');

@@ -6,8 +6,8 @@ import { type Game, mainGameOf } from '@/golf/contest';
 import { buildLeaderboard, type Leaderboard } from '@/golf/leaderboard';
 import { cached } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
-import { NO_ENTRIES } from './records';
-import type { View } from './view';
+import { NO_ENTRIES } from '@/services/store/records';
+import type { View } from '@/services/store/view';
 
 /** A round as one user sees it. */
 export interface RoundData {

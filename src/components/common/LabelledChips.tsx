@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
-import { Chips } from '@/components/common';
-import { Field } from '@/components/common/Field';
 import { isSame } from '@/contract/isSame';
-import type { ChoiceProps } from '../common/choice';
+import { Chips } from './Chips';
+import type { ChoiceProps } from './choice';
+import { Field } from './Field';
 
 /** Chips under a label, for values of any kind. */
 export function LabelledChips<Value>({ label, options, value, onChange }: ChoiceProps<Value>): ReactElement {

@@ -4,7 +4,7 @@ import { LIMITS } from '../limits';
 import { holeNumber, uuid, wholeNumber } from './fields';
 import { newRoundSchema, TOO_MANY_PLAYERS } from './round';
 
-const pastCardSchema = v.object({
+const sheetCardSchema = v.object({
   playerKey: uuid,
   /** One for each hole played, in card order. Null where there is no score. */
   strokes: v.pipe(
@@ -17,7 +17,7 @@ const pastCardSchema = v.object({
 /** With `cards`, the round is one already played. */
 export const roundToCreateSchema = v.object({
   ...newRoundSchema.entries,
-  cards: v.optional(v.pipe(v.array(pastCardSchema), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS))),
+  cards: v.optional(v.pipe(v.array(sheetCardSchema), v.maxLength(LIMITS.playersPerRound, TOO_MANY_PLAYERS))),
 });
 
-export type PastCard = v.InferOutput<typeof pastCardSchema>;
+export type SheetCard = v.InferOutput<typeof sheetCardSchema>;

@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { appended, cellHistories, scoresOf } from '@/contract/cells';
-import { entriesOf, viewOf } from '@/presenters/scorecard/testing/rounds';
 import { mayIn, roundData } from './roundData';
+import { entriesOf, viewOf } from './scorecard/testing/rounds';
 
 test('an older and a newer view each keep their own answer, however they take turns', () => {
   const older = viewOf('a', entriesOf({ a: [4] }));
