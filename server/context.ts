@@ -21,5 +21,3 @@ export interface Context {
   checkHealth?: () => Promise<void>;
   apple?: { clientIds: string[]; keys: JWTVerifyGetKey; revoke: (grant: AppleGrant) => Promise<void> };
 }
-
-export const isoTime = (ms: number): string => new Date(ms).toISOString();

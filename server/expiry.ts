@@ -1,7 +1,8 @@
 import { millisecondsInDay } from 'date-fns/constants';
 import { RECEIPT_DAYS } from '@/contract/protocol';
+import { iso } from '@/contract/stamps';
 import { SESSION_DAYS } from './auth/sessions';
-import { type Context, isoTime } from './context';
+import type { Context } from './context';
 import type { Db } from './db/tables';
 
 /** Longer than a session, since a phone keeps its queue through a winter and a sign-in. */
@@ -31,7 +32,7 @@ async function trimChangeKeys(db: Db): Promise<void> {
 
 /** Deletes the sessions, reset links, journal and idempotency keys that have had their time. */
 export async function deleteExpired({ db, now }: Context): Promise<void> {
-  const daysAgo = (days: number): string => isoTime(now() - days * millisecondsInDay);
+  const daysAgo = (days: number): string => iso(now() - days * millisecondsInDay);
   // Rows with no time start theirs here: new keys, which spares every write the work, and the first release's sessions.
   await db
     .updateTable('applied_changes')

@@ -1,7 +1,8 @@
 import { millisecondsInMinute } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { Refusal } from '@/contract/refusal';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { sha256 } from './sessions';
 
@@ -34,10 +35,10 @@ export async function countAttempt(
   key: string,
   account: string | null = null,
 ): Promise<number> {
-  await db.deleteFrom('sign_in_attempts').where('expires_at', '<=', isoTime(now())).execute();
+  await db.deleteFrom('sign_in_attempts').where('expires_at', '<=', iso(now())).execute();
   const { count } = await db
     .insertInto('sign_in_attempts')
-    .values({ key, account, count: 1, expires_at: isoTime(now() + LOCK_MINUTES * millisecondsInMinute) })
+    .values({ key, account, count: 1, expires_at: iso(now() + LOCK_MINUTES * millisecondsInMinute) })
     .onConflict((conflict) => conflict.column('key').doUpdateSet({ count: sql`sign_in_attempts.count + 1` }))
     .returning('count')
     .executeTakeFirstOrThrow();
@@ -45,7 +46,7 @@ export async function countAttempt(
 }
 
 const counts = ({ db, now }: Context) =>
-  db.selectFrom('sign_in_attempts').select('count').where('expires_at', '>', isoTime(now()));
+  db.selectFrom('sign_in_attempts').select('count').where('expires_at', '>', iso(now()));
 
 export async function forgetAttempts(db: Db, email: string): Promise<void> {
   await db

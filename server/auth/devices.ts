@@ -1,4 +1,5 @@
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { sha256 } from './sessions';
 
@@ -13,7 +14,7 @@ export async function isKnownDevice(db: Db, userId = '', deviceKey = ''): Promis
 
 /** For a device that has just shown that it may use the account. */
 export async function rememberDevice({ db, now }: Context, userId: string, deviceKey: string): Promise<void> {
-  const signed_in_at = isoTime(now());
+  const signed_in_at = iso(now());
   await db
     .insertInto('known_devices')
     .values({ user_id: userId, key_hash: sha256(deviceKey), signed_in_at })

@@ -3,7 +3,8 @@ import type { InferOutput } from 'valibot';
 import type { Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { passwordChangeSchema, registrationSchema, signInSchema } from '@/contract/schemas/account';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import { createUser, userByEmail } from '../store/users';
 import { checkAdmission } from './admission';
 import { forgetAttempts, limitGuesses } from './attempts';
@@ -65,7 +66,7 @@ export async function setPasswordHash(
 ): Promise<Profile> {
   const { email, record } = await db
     .updateTable('users')
-    .set({ password_hash, password_set_at: isoTime(now()) })
+    .set({ password_hash, password_set_at: iso(now()) })
     .where('id', '=', userId)
     .returning(['email', 'record'])
     .executeTakeFirstOrThrow();

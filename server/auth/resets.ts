@@ -2,7 +2,8 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { InferOutput } from 'valibot';
 import { Refusal } from '@/contract/refusal';
 import type { passwordResetSchema } from '@/contract/schemas/account';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import { userByEmail } from '../store/users';
 import { countAttempt, LOCK_MINUTES } from './attempts';
 import { hashPassword, setPasswordHash, signInOnDevice } from './passwords';
@@ -20,7 +21,7 @@ export async function newResetLink(
   hours: number,
 ): Promise<string> {
   const token = newToken();
-  const expires_at = isoTime(now() + hours * millisecondsInHour);
+  const expires_at = iso(now() + hours * millisecondsInHour);
   await db
     .insertInto('password_resets')
     .values({ token_hash: sha256(token), user_id: userId, expires_at })
@@ -47,7 +48,7 @@ export async function mailResetLink(context: Context, email: string, address: st
       .selectFrom('password_resets')
       .select('token_hash')
       .where('user_id', '=', user.id)
-      .where('expires_at', '>', isoTime(now()))
+      .where('expires_at', '>', iso(now()))
       .execute();
     return working.length < LINKS_PER_ACCOUNT && newResetLink({ db: trx, now }, publicUrl, user.id, 1);
   });
@@ -71,7 +72,7 @@ export async function resetPassword(
     const link = await trx
       .deleteFrom('password_resets')
       .where('token_hash', '=', sha256(token))
-      .where('expires_at', '>', isoTime(now()))
+      .where('expires_at', '>', iso(now()))
       .returning('user_id')
       .executeTakeFirst();
     if (!link) throw new Refusal('not_found', 'This link has been used, or is too old. Ask for a new one.');

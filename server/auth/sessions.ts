@@ -2,7 +2,8 @@ import { hash, randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
 import type { Profile } from '@/contract/records';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { signedOut } from '../store/users';
@@ -34,7 +35,7 @@ export const newToken = (): string => randomBytes(24).toString('base64url');
 export const sha256 = (text: string): string => hash('sha256', text);
 
 export async function startSession({ db, now }: Context, profile: Profile): Promise<SignedIn> {
-  const [token, time] = [newToken(), isoTime(now())];
+  const [token, time] = [newToken(), iso(now())];
   await db
     .insertInto('sessions')
     .values({ token_hash: sha256(token), user_id: profile.id, created_at: time, used_at: time })
@@ -88,7 +89,7 @@ async function keptAlive({ db, now }: Context, session: Session): Promise<Sessio
   const idleDays = session.usedAt === null ? 1 : (now() - Date.parse(session.usedAt)) / millisecondsInDay;
   if (idleDays >= SESSION_DAYS) throw signedOut();
   if (idleDays >= 1) {
-    const use = db.updateTable('sessions').set({ used_at: isoTime(now()) });
+    const use = db.updateTable('sessions').set({ used_at: iso(now()) });
     // A full disk must not stop reading. The next call tries again.
     await use
       .where('token_hash', '=', session.tokenHash)

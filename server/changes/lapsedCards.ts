@@ -1,6 +1,7 @@
 import { withCardsClosed } from '@/contract/apply/openCards';
 import { scoresOf } from '@/contract/cells';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import { journalled } from '../journal/journal';
 import { loadEntries } from '../store/entries';
 import { loadRound, saveRound } from '../store/rounds';
@@ -21,7 +22,7 @@ export async function closeLapsedCards(context: Context, report: (error: unknown
   const due = await context.db
     .selectFrom('rounds')
     .select(['id', 'scope_id'])
-    .where('cards_lapse_at', '<=', isoTime(context.now()))
+    .where('cards_lapse_at', '<=', iso(context.now()))
     .execute();
   for (const { id, scope_id } of due) {
     await writing(context, [scope_id], (write) => closeCards(write, scope_id, id)).catch(report);

@@ -1,8 +1,8 @@
 import { randomBytes } from 'node:crypto';
 import { hasLapsed, type LinkTarget } from '@/contract/links';
 import { Refusal } from '@/contract/refusal';
+import { iso } from '@/contract/stamps';
 import { sha256 } from '../auth/sessions';
-import { isoTime } from '../context';
 import { journalled } from '../journal/journal';
 import { type LinkRow, roundsReachedBy, saveLinks, standingLinks } from '../store/links';
 import type { Write } from '../store/scopes';
@@ -28,7 +28,7 @@ export async function linkTo(write: Write, scope_id: string, target: LinkTarget)
     scope_id,
     target_id,
     foursome_id,
-    created_at: isoTime(now),
+    created_at: iso(now),
     withdrawn: 0,
   };
   await noteLinks(write, scope_id, [link]);

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
-import { PostgresAdapter, sql } from 'kysely';
+import { sql } from 'kysely';
 import { indexCourses, indexRounds, upgradeRecords } from './backfills';
-import type { Db } from './tables';
+import { type Db, isPostgres } from './tables';
 
 type Step = string | ((db: Db) => Promise<void>);
 
@@ -111,7 +111,7 @@ export async function migrate(
 ): Promise<void> {
   await db.transaction().execute(async (trx) => {
     // Processes that start together take turns. On SQLite the transaction itself sees to that.
-    if (trx.getExecutor().adapter instanceof PostgresAdapter) {
+    if (isPostgres(trx)) {
       await sql`select pg_advisory_xact_lock(${MIGRATION_LOCK})`.execute(trx);
     }
     await sql`create table if not exists meta (schema_version integer not null, epoch text not null)`.execute(

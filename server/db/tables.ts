@@ -1,4 +1,4 @@
-import type { Kysely } from 'kysely';
+import { type Kysely, PostgresAdapter } from 'kysely';
 import type { WeatherSymbol } from '@/contract/records';
 
 /** A `record` is JSON text in the contract's shape. Times are ISO 8601 in UTC, so they sort as text. */
@@ -88,3 +88,5 @@ export interface Tables {
 
 /** The database, or a transaction on it. */
 export type Db = Kysely<Tables>;
+
+export const isPostgres = (db: Db): boolean => db.getExecutor().adapter instanceof PostgresAdapter;

@@ -1,7 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { millisecondsInDay } from 'date-fns/constants';
 import { RECEIPT_DAYS } from '@/contract/protocol';
-import { isoTime } from '../context';
+import { iso } from '@/contract/stamps';
 import { prepared } from '../db/prepared';
 import type { Write } from '../store/scopes';
 import { plainPart, seal, sealKeys, unseal } from './seals';
@@ -81,7 +81,7 @@ export async function addToJournal(
   const { id, scopeId, at, place, authorId = null, sharedDays = RECEIPT_DAYS } = change;
   const keys = await sealKeys(write.db);
   const version = write.nextVersion(scopeId);
-  const sharedUntil = isoTime(at + sharedDays * millisecondsInDay);
+  const sharedUntil = iso(at + sharedDays * millisecondsInDay);
   const sealedUndo = undo && (undo.length > 0 ? seal(keys, undo) : '');
   await insertChange(
     write.db,

@@ -1,16 +1,18 @@
-import { scoresOf } from '@/contract/cells';
 import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { gamesOf, MAIN_GAME } from '@/golf/contest';
 import { buildLeaderboard } from '@/golf/leaderboard';
 import type { Context } from '../context';
-import { loadEntries } from '../store/entries';
+import { loadScores } from '../store/entries';
 
 export async function leaderboardReply({ db }: Context, round: Round, gameId?: string): Promise<object> {
   const game = gamesOf(round).find(({ id }) => id === (gameId || MAIN_GAME));
   if (!game) throw new Refusal('not_found', 'This round has no such game.');
-  const entries = round.result ? [] : await loadEntries(db, round.id);
-  const { rows, winners, skins, holes, waitingFor } = buildLeaderboard(round, scoresOf(round, entries), game);
+  const { rows, winners, skins, holes, waitingFor } = buildLeaderboard(
+    round,
+    await loadScores(db, round),
+    game,
+  );
   return {
     state: round.state,
     void: round.void,

@@ -1,7 +1,6 @@
 import type { FastifyRequest } from 'fastify';
 import * as v from 'valibot';
 import { administeredGroup } from '@/contract/access';
-import { scoresOf } from '@/contract/cells';
 import { linkHeldBy } from '@/contract/links';
 import type { Trip } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
@@ -16,7 +15,7 @@ import type { Session } from '../auth/sessions';
 import { runCommand } from '../changes/commands';
 import { linkTo, withdrawLinks } from '../changes/links';
 import type { Context } from '../context';
-import { loadEntries } from '../store/entries';
+import { loadScores } from '../store/entries';
 import { loadGroup } from '../store/groups';
 import { scopeOfRound } from '../store/rounds';
 import { type Write, writing } from '../store/scopes';
@@ -58,7 +57,7 @@ async function leaderboardOf(
   const rounds = await loadTripRounds(db, trip);
   const played: TripRound[] = [];
   for (const round of rounds) {
-    const scores = scoresOf(round, round.result ? [] : await loadEntries(db, round.id));
+    const scores = await loadScores(db, round);
     played.push({
       round,
       boardOf: (game) => buildLeaderboard(round, scores, game),

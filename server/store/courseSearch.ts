@@ -1,7 +1,7 @@
-import { type Expression, PostgresAdapter, sql, type SqlBool } from 'kysely';
+import { type Expression, sql, type SqlBool } from 'kysely';
 import type { Course } from '@/contract/records';
 import { foldText } from '@/golf/names';
-import type { Db } from '../db/tables';
+import { type Db, isPostgres } from '../db/tables';
 import { loadCourses, unspaced } from './courses';
 
 const MAX_RESULTS = 50;
@@ -10,7 +10,7 @@ const idsOf = (rows: { id: string }[]): string[] => rows.map(({ id }) => id);
 
 /** In half the time that LIKE takes. */
 function holdsAll(db: Db, column: string, parts: string[]): Expression<SqlBool> {
-  const find = db.getExecutor().adapter instanceof PostgresAdapter ? sql`strpos` : sql`instr`;
+  const find = isPostgres(db) ? sql`strpos` : sql`instr`;
   const tests = [...new Set(parts)].map((part) => sql`${find}(${sql.ref(column)}, ${part}) > 0`);
   return sql`(${sql.join(tests, sql` and `)})`;
 }

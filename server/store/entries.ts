@@ -1,8 +1,9 @@
 import { millisecondsInHour } from 'date-fns/constants';
 import { sql } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import { appended } from '@/contract/cells';
+import { appended, scoresOf } from '@/contract/cells';
 import type { Entry, Round } from '@/contract/records';
+import type { Scores } from '@/golf/types';
 import { prepared } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { roundScope, type Write } from './scopes';
@@ -79,6 +80,11 @@ export async function loadEntries(db: Db, roundId: string): Promise<Entry[]> {
   const areCommitted = (lastVersion ?? 0) <= version;
   if (areCommitted) keptByRound.set(roundId, { version, tag, entries });
   return entries;
+}
+
+/** A completed round's are in its result. */
+export async function loadScores(db: Db, round: Round): Promise<Scores> {
+  return scoresOf(round, round.result ? [] : await loadEntries(db, round.id));
 }
 
 /** Each entry gives three fields in turn. */

@@ -1,21 +1,20 @@
-import { millisecondsInDay, millisecondsInHour } from 'date-fns/constants';
-import { LIMITS } from '@/contract/limits';
-import type { Forecast, Round } from '@/contract/records';
-import { type Context, isoTime } from '../context';
+import { millisecondsInHour } from 'date-fns/constants';
+import { type Forecast, isTooFarOff, type Round } from '@/contract/records';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 
-const HORIZON = LIMITS.forecastDays * millisecondsInDay;
 const NEAR = 3 * millisecondsInHour;
 
 /** The loaded forecast that is nearest to the tee time. */
 export async function forecastFor({ db, now }: Context, round: Round): Promise<Forecast> {
   const teeTime = Date.parse(round.teeTime);
-  if (teeTime - now() > HORIZON) return { status: 'not_available_yet' };
+  if (isTooFarOff(round.teeTime, now())) return { status: 'not_available_yet' };
   const rows = await db
     .selectFrom('forecasts')
     .selectAll()
     .where('course_id', '=', round.courseId)
-    .where('time', '>=', isoTime(teeTime - NEAR))
-    .where('time', '<=', isoTime(teeTime + NEAR))
+    .where('time', '>=', iso(teeTime - NEAR))
+    .where('time', '<=', iso(teeTime + NEAR))
     .orderBy('time', 'desc')
     .execute();
   const distance = ({ time }: { time: string }): number => Math.abs(Date.parse(time) - teeTime);

@@ -3,7 +3,7 @@ import { cardsLapseAt } from '@/contract/apply/openCards';
 import { LIMITS } from '@/contract/limits';
 import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
-import { isoTime } from '../context';
+import { iso } from '@/contract/stamps';
 import { prepared, recordOf, recordsOf } from '../db/prepared';
 import type { Db } from '../db/tables';
 import { roundScope, type Write } from './scopes';
@@ -13,7 +13,7 @@ const NEVER = '';
 
 /** A completed round is whole through its result, so phones need its entries only for a while. */
 function entriesUntil(round: Round, now: number): string {
-  return round.state !== 'completed' || round.heldIds.length > 0 ? ALWAYS : isoTime(now + millisecondsInWeek);
+  return round.state !== 'completed' || round.heldIds.length > 0 ? ALWAYS : iso(now + millisecondsInWeek);
 }
 
 const selectScope = prepared((db, id: string) =>

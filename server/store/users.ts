@@ -2,7 +2,8 @@ import { randomUUID } from 'node:crypto';
 import { holderProfile, linkHeldBy } from '@/contract/links';
 import type { Profile } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
-import { type Context, isoTime } from '../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../context';
 import { prepared, recordOf } from '../db/prepared';
 import type { Db, Tables } from '../db/tables';
 import { userScope, type Write, writing } from './scopes';
@@ -38,7 +39,7 @@ export function createUser(
 ): Promise<Profile | undefined> {
   const id = randomUUID();
   return writing(context, [], async ({ db, now, lock, nextVersion }) => {
-    const profile: Profile = { id, displayName, handicapIndex, createdAt: isoTime(now) };
+    const profile: Profile = { id, displayName, handicapIndex, createdAt: iso(now) };
     const created = await db
       .insertInto('users')
       .values({ id, ...credentials, version: 1, record: JSON.stringify(profile) })

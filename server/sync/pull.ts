@@ -1,7 +1,8 @@
 import { holderProfile, linkHeldBy } from '@/contract/links';
 import type { AppSyncPage } from '@/contract/protocol';
+import { iso } from '@/contract/stamps';
 import { loadSession, type Session } from '../auth/sessions';
-import { type Context, isoTime } from '../context';
+import type { Context } from '../context';
 import type { Db } from '../db/tables';
 import { loadCourses } from '../store/courses';
 import { reading, userScope } from '../store/scopes';
@@ -9,7 +10,7 @@ import { decodeCursor, encodeCursor, lossOf, type Position, tagAt } from './curs
 import { noChanges, PageFiller } from './scopeChanges';
 
 export function emptyPage({ now }: Context, cursor: string): AppSyncPage {
-  return { cursor, hasMore: false, serverTime: isoTime(now()), changes: noChanges() };
+  return { cursor, hasMore: false, serverTime: iso(now()), changes: noChanges() };
 }
 
 /** Leaves out the groups that the user has left, to which they have nothing more to send. */
@@ -39,7 +40,7 @@ export function pull(
   forApp: boolean,
 ): Promise<AppSyncPage> {
   const cursor = decodeCursor(since, userId);
-  const serverTime = isoTime(context.now());
+  const serverTime = iso(context.now());
   return reading(context, async (db) => {
     const session = await loadSession(db, tokenHash, context.now());
     const { latest, roundIds } = session;

@@ -1,7 +1,8 @@
 import { linkHeldBy } from '@/contract/links';
 import type { AppSyncPage } from '@/contract/protocol';
+import { iso } from '@/contract/stamps';
 import type { Session } from '../auth/sessions';
-import { type Context, isoTime } from '../context';
+import type { Context } from '../context';
 import { userScope } from '../store/scopes';
 import { decodeCursor, encodeCursor, type Position } from './cursor';
 import { gzippedStart } from './gzippedStart';
@@ -45,7 +46,7 @@ function readingFor(context: Context, session: Session, since: string, forApp: b
   const name = `${head.scopeId} ${from.version} ${from.tag} ${head.tag} ${view}`;
   let reading = readings.get(name);
   if (!reading) {
-    reading = { authorIds: authorsOfOwnReceipts(context.db, from, head, isoTime(context.now()), session) };
+    reading = { authorIds: authorsOfOwnReceipts(context.db, from, head, iso(context.now()), session) };
     readings.set(name, reading);
     setTimeout(() => readings.delete(name), SHARED_FOR_MS).unref();
   }
@@ -80,7 +81,7 @@ export async function nextPage(
   }
   const common = await reading.common;
   if (!common) return { page: await read() };
-  const own = { cursor, serverTime: isoTime(context.now()), groupIds: groupIdsOf(session) };
+  const own = { cursor, serverTime: iso(context.now()), groupIds: groupIdsOf(session) };
   return {
     page: { ...common.fields, ...own },
     gzipped: () => (common.gzipWith ??= gzippedStart(common.fields))(own),

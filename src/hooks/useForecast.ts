@@ -2,12 +2,11 @@ import { useFocusEffect } from '@react-navigation/native';
 import { millisecondsInMinute } from 'date-fns/constants';
 import { useCallback } from 'react';
 import { AppState } from 'react-native';
-import type { Forecast, Round } from '@/contract/records';
+import { type Forecast, isTooFarOff, type Round } from '@/contract/records';
 import {
   type CachedForecast,
   FORECASTS_KEY,
   isSameOccasion,
-  isTooFarOff,
   withForecast,
 } from '@/presenters/agenda/forecasts';
 import { useDeviceValue, useIsOffline, useLocal, useSession } from './session';

@@ -3,7 +3,7 @@ import { acceptingAll } from '@/contract/apply/reviews';
 import { appended, scoresOf } from '@/contract/cells';
 import { applyCommand, parseCommand } from '@/contract/commands';
 import { Refusal } from '@/contract/refusal';
-import { seededRandom } from '@/golf/seededRandom';
+import { seededRandom } from '@/golf/random';
 import { commandOf } from '@/services/store/changes';
 import { nextRun } from '@/services/sync/nextRun';
 import { iso } from '../../../server/testing/fixtures';

@@ -2,7 +2,8 @@ import { existsSync, mkdirSync, readdirSync, statSync } from 'node:fs';
 import { rm } from 'node:fs/promises';
 import { join } from 'node:path';
 import { millisecondsInDay } from 'date-fns/constants';
-import { type Context, isoTime } from '../../context';
+import { iso } from '@/contract/stamps';
+import type { Context } from '../../context';
 import { type DatabaseLocation, sqliteFile } from '../../db/open';
 import { ensureRoom } from '../../health';
 import { copyPostgres, copySqlite, DRAFT_PREFIX, fileTime } from './files';
@@ -52,7 +53,7 @@ async function backUpAs(
 
 /** Does nothing if today, in UTC, already has its backup. */
 export function backUpDaily(location: DatabaseLocation, context: Context): Promise<void> {
-  return backUpAs('daily', isoTime(context.now()).slice(0, 10), location, context);
+  return backUpAs('daily', iso(context.now()).slice(0, 10), location, context);
 }
 
 export function backUpBeforeUpgrade(location: DatabaseLocation, context: Context): Promise<void> {

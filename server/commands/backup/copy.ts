@@ -1,5 +1,5 @@
-import { PostgresAdapter, sql } from 'kysely';
-import type { Db, Tables } from '../../db/tables';
+import { sql } from 'kysely';
+import { type Db, isPostgres, type Tables } from '../../db/tables';
 
 /** A table follows those that it refers to. The type makes a new table a compile error until it is listed. */
 const COPIED: Record<Exclude<keyof Tables, 'meta' | 'disk_probes'>, true> = {
@@ -50,7 +50,7 @@ async function* sqliteBatches(db: Db, table: keyof Tables): AsyncGenerator<objec
 
 /** Copies every row into empty tables, a batch at a time. A PostgreSQL source must be a transaction. */
 export async function copyRows(source: Db, target: Db): Promise<void> {
-  const batches = source.getExecutor().adapter instanceof PostgresAdapter ? postgresBatches : sqliteBatches;
+  const batches = isPostgres(source) ? postgresBatches : sqliteBatches;
   // An older release's schema lacks some.
   const present = (await target.introspection.getTables()).map(({ name }) => name);
   for (const table of DATA_TABLES.filter((name) => present.includes(name))) {

@@ -1,7 +1,7 @@
 import { chmodSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
-import { isoTime } from '../../context';
+import { iso } from '@/contract/stamps';
 import { connect } from '../../db/open';
 import { sqliteDialect } from '../../db/sqlite';
 import type { Db } from '../../db/tables';
@@ -12,7 +12,7 @@ import { copyRows } from './copy';
 
 export const DRAFT_PREFIX = '.draft-';
 
-export const fileTime = (ms: number): string => isoTime(ms).replaceAll(':', '');
+export const fileTime = (ms: number): string => iso(ms).replaceAll(':', '');
 
 /** Gives `work` a path for a file that is removed afterwards, unless it has been moved. */
 export async function withDraft<T>(folder: string, work: (draft: string) => Promise<T>): Promise<T> {

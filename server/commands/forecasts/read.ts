@@ -1,6 +1,6 @@
 import type { Course } from '@/contract/records';
+import { iso } from '@/contract/stamps';
 import { foldText } from '@/golf/names';
-import { isoTime } from '../../context';
 import type { Tables } from '../../db/tables';
 import { onLine, readTable, type Row } from './table';
 import { type DateOrder, possibleOrders, readTime } from './times';
@@ -52,7 +52,7 @@ export function readForecasts(text: string, courses: NamedCourse[], options: Rea
     try {
       const forecast = {
         course_id: findCourse(row),
-        time: isoTime(readTime(timeIn(row), orders, zone)),
+        time: iso(readTime(timeIn(row), orders, zone)),
         temp_c: readTemperature(row.temperature, headings.temperature),
         precip_prob: readRain(row.rain, scale),
         symbol: readSymbol(row.symbol),

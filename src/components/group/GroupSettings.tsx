@@ -33,7 +33,7 @@ export function GroupSettings({ group, onClose }: Props): ReactElement {
       message:
         group.memberIds.length === 1
           ? 'You are its only member, so the group and its tournaments will be gone for good.'
-          : 'Its tournaments leave your history and stats. You will need an invite link to come back.',
+          : 'Its tournaments leave your history, and your own scores stay in your stats. You will need an invite link to come back.',
       confirmLabel: 'Leave',
       danger: true,
     });

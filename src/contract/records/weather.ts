@@ -1,3 +1,6 @@
+import { millisecondsInDay } from 'date-fns/constants';
+import { LIMITS } from '../limits';
+
 export interface Weather {
   tempC: number;
   /** From 0 to 1. */
@@ -21,3 +24,6 @@ export type WeatherSymbol = (typeof WEATHER_SYMBOLS)[number];
 
 export type Forecast =
   ({ status: 'available' } & Weather) | { status: 'not_available_yet' } | { status: 'no_data' };
+
+export const isTooFarOff = (teeTime: string, now: number): boolean =>
+  Date.parse(teeTime) - now > LIMITS.forecastDays * millisecondsInDay;

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { FORMAT_IDS } from '../formats';
 import { fieldProblem, foursomeProblem } from '../gameFit';
 import { oneTo, sum } from '../numbers';
-import { seededRandom } from '../seededRandom';
+import { seededRandom } from '../random';
 import {
   balanceFoursomes,
   drawFoursomes,

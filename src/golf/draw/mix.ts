@@ -1,6 +1,7 @@
 import { type GameChoice, rulesOf } from '../formats';
 import { pairsOf } from '../formats/sides';
 import { mean } from '../numbers';
+import { shuffled } from '../random';
 import type { DrawPlayer } from './fill';
 import { cutInto } from './sizes';
 import { scorerCost, swappedToCheapest } from './swaps';
@@ -59,11 +60,6 @@ export function shuffleFoursomes<Player extends DrawPlayer>(
   random: () => number,
   weight = halving,
 ): Player[][] {
-  const shuffled = draw
-    .flat()
-    .map((player) => ({ player, lot: random() }))
-    .sort((a, b) => a.lot - b.lot)
-    .map(({ player }) => player);
   const asFoursome = familiarity(recent, weight);
   const asPartners = familiarity(
     recent.map((foursomes) => foursomes.flatMap(pairsOf)),
@@ -72,5 +68,8 @@ export function shuffleFoursomes<Player extends DrawPlayer>(
   const withPairs = (foursome: Player[]): number =>
     pairsOf(foursome).reduce((total, side) => total + asPartners(side), asFoursome(foursome));
   const sizes = draw.map((foursome) => foursome.length);
-  return improve(cutInto(sizes, shuffled), rulesOf(game).teams === 'pairs' ? withPairs : asFoursome);
+  return improve(
+    cutInto(sizes, shuffled(draw.flat(), random)),
+    rulesOf(game).teams === 'pairs' ? withPairs : asFoursome,
+  );
 }

@@ -1,7 +1,7 @@
 import { type GameChoice, rulesOf } from '../formats';
 import { matchesOf, pairsOf } from '../formats/sides';
 import { oneTo, sum } from '../numbers';
-import { seededRandom } from '../seededRandom';
+import { seededRandom } from '../random';
 import { type Rotation, ROTATIONS } from '../types';
 import type { DrawPlayer } from './fill';
 import { nextFixtures } from './fixtures';

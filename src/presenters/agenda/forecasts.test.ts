@@ -1,4 +1,5 @@
-import { isTooFarOff, weatherText, withForecast } from './forecasts';
+import { isTooFarOff } from '@/contract/records';
+import { weatherText, withForecast } from './forecasts';
 
 test('the window closes at exactly ten days', () => {
   const now = Date.parse('2026-05-01T08:00:00Z');

@@ -1,5 +1,3 @@
-import { millisecondsInDay } from 'date-fns/constants';
-import { LIMITS } from '@/contract/limits';
 import type { Forecast, Round, Weather } from '@/contract/records';
 
 export const FORECASTS_KEY = 'forecasts';
@@ -15,9 +13,6 @@ export interface CachedForecast extends Occasion {
 
 export const isSameOccasion = (a: Occasion, b: Occasion): boolean =>
   a.courseId === b.courseId && a.teeTime === b.teeTime;
-
-export const isTooFarOff = (teeTime: string, now: number): boolean =>
-  Date.parse(teeTime) - now > LIMITS.forecastDays * millisecondsInDay;
 
 /** Newest first; the oldest drop out. */
 export function withForecast(cache: CachedForecast[] = [], fresh: CachedForecast): CachedForecast[] {

@@ -1,5 +1,5 @@
 import { oneTo } from '@/golf/numbers';
-import { seededRandom } from '@/golf/seededRandom';
+import { seededRandom } from '@/golf/random';
 import { readDigits } from './paperCard';
 
 test.each([

@@ -2,13 +2,13 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { createGroup } from '@/contract/apply/founding';
 import { oneTo } from '@/golf/numbers';
-import { emptyRecords } from '@/services/store/records';
 import { readPlayerList } from '@/golf/paste';
+import { emptyRecords } from '@/services/store/records';
 import { previewRows } from '../paste/preview';
+import { keysIn, patched, placed, refitted, startHoles } from './foursomes';
 import { readTyped, withJoiners } from './newcomers';
 import { planOf } from './plan';
 import { usualFirst } from './roster';
-import { keysIn, patched, placed, refitted, startHoles } from './foursomes';
 import { groupNameFor, groupsRunBy, suggestedDraft } from './suggestion';
 
 const profile = { id: 'ana', displayName: 'Ana Lee', handicapIndex: 12.4, createdAt: '' };
@@ -196,7 +196,10 @@ describe('adding players', () => {
 
 test('the group that played last is offered first, and one that the user does not run is not', () => {
   const groups = Object.fromEntries(
-    ['idle', 'league', 'office', 'other'].map((id) => [id, { id, adminIds: id === 'other' ? [] : ['me'] }]),
+    ['idle', 'league', 'office', 'other'].map((id) => [
+      id,
+      { id, memberIds: ['me'], adminIds: id === 'other' ? [] : ['me'] },
+    ]),
   );
   const rounds = ['office', 'league', 'office', 'other', null].map((groupId, day) => ({
     groupId,
