@@ -133,3 +133,16 @@ test('a solo round can be watched, and shows nothing else of its owner', async (
   const news = (await watcher.read(`/sync?since=${cursor}`)).changes;
   expect([news.entries.length, news.profile]).toEqual([1, undefined]);
 });
+
+test('a link’s held poll does not share the page of the members whom the same news wakes', async () => {
+  const { ana, ben, cal, link, createRound } = await outing();
+  const other = await createRound([[ben]]);
+  const polls = [];
+  for (const reader of [ben, await link(), cal]) {
+    const { cursor } = await reader.read('/sync');
+    polls.push(reader.read(`/sync?since=${cursor}&wait=30`));
+    await reader.read(`/sync?since=${cursor}&wait=0.05`);
+  }
+  await other.enter(ana, [score(ben, 1, 3)]);
+  expect((await Promise.all(polls)).map(({ changes }) => changes.entries.length)).toEqual([1, 0, 1]);
+});
