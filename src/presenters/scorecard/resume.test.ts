@@ -11,7 +11,7 @@ function storeLeft(view, hoursAgo, hole = 1) {
   const store = {
     view,
     device: { id: 'phone' },
-    state: { getState: () => ({ view, deviceValues }) },
+    deviceValue: (name) => deviceValues[name],
     setDeviceValue: (name, value) => (deviceValues[name] = value),
   };
   rememberCard({ ...store, now: () => 0 }, 'r', scorersCard(dataOf('a')), hole);
