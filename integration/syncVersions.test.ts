@@ -1,5 +1,6 @@
-import { guest, holes, serverForTests } from '../server/testing/fixtures';
-import { Phone } from './testing/Phone';
+import { OUTDATED, PROTOCOL, PROTOCOL_HEADER } from '@/contract/protocol';
+import { guest, holes, score, serverForTests } from '../server/testing/fixtures';
+import { Phone, settle } from './testing/Phone';
 import { twoPhones } from './testing/scene';
 
 const server = serverForTests();
