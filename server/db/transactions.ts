@@ -1,6 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { SqliteAdapter } from 'kysely';
-import type { Db } from './tables';
+import { type Db, isPostgres } from './tables';
 
 const WRITES_PER_COMMIT = 20;
 
@@ -32,7 +31,7 @@ async function commitTogether(db: Db, works: Work[]): Promise<unknown[]> {
  */
 export async function committed<T>(db: Db, work: Work<T>): Promise<T> {
   const alone = (): Promise<T> => db.transaction().execute(work);
-  if (!(db.getExecutor().adapter instanceof SqliteAdapter)) return alone();
+  if (isPostgres(db)) return alone();
   const works = gathering.get(db)?.works ?? [];
   const nth = works.push(work) - 1;
   if (nth === 0) gathering.set(db, { works, outcomes: commitTogether(db, works) });

@@ -3,17 +3,6 @@ import { type Contest, holesOf } from './contest';
 import type { Scores } from './types';
 import { missingPicks } from './wolfPicks';
 
-/** The balls that are waited for, each with the holes that it lacks. */
-export function missingHoles(contest: Contest, scores: Scores): { ball: Ball; holes: number[] }[] {
-  return ballsIn(contest)
-    .filter(({ out }) => !out)
-    .map((ball) => ({
-      ball,
-      holes: holesOf(contest).filter((hole) => !hasScore(scores, ball.playerKey, hole)),
-    }))
-    .filter((missing) => missing.holes.length > 0);
-}
-
 export const hasFullCard = (contest: Contest, scores: Scores, playerKey: string): boolean =>
   holesOf(contest).every((hole) => hasScore(scores, playerKey, hole));
 

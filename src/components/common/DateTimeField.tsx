@@ -12,17 +12,13 @@ interface Props extends FieldWording, Omit<MomentProps, 'part' | 'label'> {
 
 /** In the phone's own time zone. With both parts, the inputs are named "<label>, date" and "<label>, time". */
 export function DateTimeField(props: Props): ReactElement {
-  const { mode = 'datetime', value, onChange, minimumDate, maximumDate, ...wording } = props;
+  const { mode = 'datetime', value, onChange, maximumDate, ...wording } = props;
   const nameOf = (part: string) => (mode === 'datetime' ? `${wording.label}, ${part}` : wording.label);
   return (
     <Field {...wording}>
       <Box style={styles.parts}>
         {mode !== 'time' && (
-          <MomentInput
-            part="date"
-            label={nameOf('date')}
-            {...{ value, onChange, minimumDate, maximumDate }}
-          />
+          <MomentInput part="date" label={nameOf('date')} {...{ value, onChange, maximumDate }} />
         )}
         {mode !== 'date' && <MomentInput part="time" label={nameOf('time')} {...{ value, onChange }} />}
       </Box>

@@ -5,14 +5,7 @@ import type { MomentProps } from './moment';
 
 const patterns = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-export function MomentInput({
-  part,
-  label,
-  value,
-  onChange,
-  minimumDate,
-  maximumDate,
-}: MomentProps): ReactElement {
+export function MomentInput({ part, label, value, onChange, maximumDate }: MomentProps): ReactElement {
   const { colors } = useAppTheme();
   // A half-typed date is not one yet, and must not be overwritten while the user types.
   const [typed, setTyped] = useState<string | null>(null);
@@ -30,7 +23,7 @@ export function MomentInput({
       type={part}
       aria-label={label}
       value={typed ?? saved[part]}
-      min={minimumDate && format(minimumDate, patterns.date)}
+
       max={maximumDate && format(maximumDate, patterns.date)}
       onChange={(event) => take(event.target.value)}
       onBlur={() => setTyped(null)}

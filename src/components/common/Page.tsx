@@ -1,5 +1,5 @@
 import { useFocusEffect } from '@react-navigation/native';
-import { useCallback, type ReactElement, type ReactNode, type Ref } from 'react';
+import { type ReactElement, type ReactNode, useCallback } from 'react';
 import { KeyboardAvoidingView, Platform, ScrollView, StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { space } from '@/theme';
@@ -13,7 +13,6 @@ interface Props extends HeaderProps {
   tabs?: ReactNode;
   /** False gives a bare body, for a list that scrolls itself with `pageContent` as its content style. */
   scroll?: boolean;
-  scrollRef?: Ref<ScrollView>;
   /** The next thing to do: the big button in the footer. */
   action?: PageAction;
   /** False leaves Home and Stats out of the footer. */
@@ -29,7 +28,7 @@ export function usePageTitle(title: string): void {
 }
 
 export function Page(props: Props): ReactElement {
-  const { children, tabs, scroll = true, scrollRef, action, shortcuts = true, ...header } = props;
+  const { children, tabs, scroll = true, action, shortcuts = true, ...header } = props;
   const { top } = useSafeAreaInsets();
   usePageTitle(header.title);
   return (
@@ -40,7 +39,7 @@ export function Page(props: Props): ReactElement {
       </Box>
       <Box role="main" style={styles.fill}>
         {scroll ? (
-          <ScrollView ref={scrollRef} {...scrolling} contentContainerStyle={styles.content}>
+          <ScrollView {...scrolling} contentContainerStyle={styles.content}>
             {children}
           </ScrollView>
         ) : (

@@ -12,8 +12,6 @@ interface Props {
   label: string;
   value: string;
   onChangeText: (text: string) => void;
-  onSubmitEditing?: () => void;
-  autoFocus?: boolean;
 }
 
 export function SearchField(props: Props): ReactElement {

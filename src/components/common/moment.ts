@@ -4,6 +4,5 @@ export interface MomentProps {
   label: string;
   value: Date;
   onChange: (value: Date) => void;
-  minimumDate?: Date;
   maximumDate?: Date;
 }

@@ -5,7 +5,6 @@ const tones = {
   info: { ground: 'chip', ink: 'onChip' },
   warning: { ground: 'pending', ink: 'onPending' },
   error: { ground: 'errorContainer', ink: 'onErrorContainer' },
-  neutral: { ground: 'surfaceVariant', ink: 'onSurfaceVariant' },
   winner: { ground: 'winner', ink: 'onWinner' },
 } satisfies Record<string, { ground: ColorName; ink: ColorName }>;
 
