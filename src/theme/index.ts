@@ -1,6 +1,6 @@
 import type { Palette } from './palette';
 
-export { columnWidth, radius, space, touchSize } from './metrics';
+export { columnWidth, radius, space, swipeDistance, touchSize } from './metrics';
 export { sharedStyle } from './sharedStyle';
 export { darkTheme, lightTheme, useAppTheme } from './themes';
 export { confined, typeScale, type TypeVariant } from './typeScale';

@@ -7,3 +7,6 @@ export const touchSize = 44;
 
 /** The app never grows wider than a large phone. */
 export const columnWidth = 480;
+
+/** Far enough that a gloved tap which slides is not taken for a swipe. */
+export const swipeDistance = 36;

@@ -6,6 +6,7 @@ import { columnWidth, darkTheme, lightTheme } from '@/theme';
 import { Box } from './Box';
 import { CrashGuard } from './CrashGuard';
 import { DoubleTapShield } from './DoubleTapShield';
+import { GloveZone } from './GloveZone';
 import { Overlays } from './Overlays';
 
 /** Gives the app its theme, its phone-width column, and a place for dialogs and toasts. */
@@ -16,8 +17,10 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <PaperProvider theme={theme}>
       <Box style={[styles.window, { backgroundColor: theme.colors.surround }]}>
         <Box style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}>
-          <CrashGuard>{children}</CrashGuard>
-          <Overlays />
+          <GloveZone>
+            <CrashGuard>{children}</CrashGuard>
+            <Overlays />
+          </GloveZone>
         </Box>
         <DoubleTapShield />
       </Box>

@@ -6,7 +6,6 @@ import { useAppNavigation } from '@/hooks/routes';
 import type { Scoring } from '@/hooks/useScoring';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { gameLine } from '@/presenters/scorecard/standing';
-import { GloveZone } from './GloveZone';
 
 interface Props {
   scoring: Scoring;
@@ -33,17 +32,15 @@ export function CardFrame({ scoring: { data, board, lines }, tab, action, childr
   const leaders = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
   const next = useSteadyAction(state === 'completed' ? recap : (action ?? leaders));
   return (
-    <GloveZone>
-      <Page
-        title={name}
-        subtitle={gameLine(board, lines)}
-        right={badge}
-        tabs={tabs}
-        scroll={false}
-        action={next}
-      >
-        {children}
-      </Page>
-    </GloveZone>
+    <Page
+      title={name}
+      subtitle={gameLine(board, lines)}
+      right={badge}
+      tabs={tabs}
+      scroll={false}
+      action={next}
+    >
+      {children}
+    </Page>
   );
 }

@@ -1,7 +1,8 @@
 import { type ReactElement, useMemo, useRef } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import { stepOf, SWIPE_FROM, type SwipeProps } from './swipe';
+import { swipeDistance } from '@/theme';
+import { stepOf, type SwipeProps } from './swipe';
 
 /** Turns the hole when a sideways swipe ends. The buttons that it passes over are not pressed. */
 export function HoleSwipe({ onTurn, style, children }: SwipeProps): ReactElement {
@@ -12,7 +13,7 @@ export function HoleSwipe({ onTurn, style, children }: SwipeProps): ReactElement
       Gesture.Pan()
         .runOnJS(true)
         .maxPointers(1)
-        .activeOffsetX([-SWIPE_FROM, SWIPE_FROM])
+        .activeOffsetX([-swipeDistance, swipeDistance])
         .onBegin(({ absoluteX }) => {
           startX.current = absoluteX;
         })

@@ -1,6 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
 import { StyleSheet, View, type ViewStyle } from 'react-native';
-import { stepOf, SWIPE_FROM, type SwipeProps } from './swipe';
+import { swipeDistance } from '@/theme';
+import { stepOf, type SwipeProps } from './swipe';
 
 /** A browser ends a drag of the mouse with a click on the button where it began. */
 function swallowClick(): void {
@@ -35,7 +36,7 @@ function follow(down: PointerEvent, onTurn: SwipeProps['onTurn']): void {
   function end({ type, clientX }: PointerEvent): void {
     over.abort();
     const travelX = clientX - down.clientX;
-    if (type !== 'pointerup' || Math.abs(travelX) < SWIPE_FROM) return;
+    if (type !== 'pointerup' || Math.abs(travelX) < swipeDistance) return;
     swallowClick();
     onTurn(stepOf(travelX));
   }

@@ -1,9 +1,6 @@
 import type { ReactNode } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
-/** Far enough that a gloved tap which slides is not taken for a swipe. */
-export const SWIPE_FROM = 36;
-
 export interface SwipeProps {
   onTurn: (step: 1 | -1) => void;
   style: StyleProp<ViewStyle>;

@@ -40,8 +40,8 @@ function follow(down: PointerEvent, tile: Element, { place, drag }: LiftableProp
   }
 
   function on(type: 'pointermove' | 'pointerup' | 'pointercancel', handle: typeof move): void {
-    const { signal } = listening;
-    addEventListener(type, (event) => event.pointerId === down.pointerId && handle(event), { signal });
+    const options = { capture: true, signal: listening.signal };
+    addEventListener(type, (event) => event.pointerId === down.pointerId && handle(event), options);
   }
 
   drag.press(touchOf(down));

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
-import { SWIPE_FROM } from './swipe';
+import { swipeDistance } from '@/theme';
 
 /** These come as a finger lifts. No control wants them, but React would search the app for each. */
 const UNWANTED = ['gotpointercapture', 'pointerup', 'lostpointercapture', 'pointerout', 'touchend'] as const;
@@ -19,7 +19,7 @@ function clickOnRelease(control: Element, down: TouchEvent): void {
   function onMove({ touches }: TouchEvent): void {
     const to = [...touches].find(isOwn) ?? from;
     isStill = false;
-    isTap &&= Math.hypot(to.clientX - from.clientX, to.clientY - from.clientY) < SWIPE_FROM;
+    isTap &&= Math.hypot(to.clientX - from.clientX, to.clientY - from.clientY) < swipeDistance;
   }
 
   function onEnd(event: TouchEvent): void {
@@ -29,6 +29,7 @@ function clickOnRelease(control: Element, down: TouchEvent): void {
     if (!isTap || stopsFling || event.type === 'touchcancel') return;
     if (event.cancelable) event.preventDefault();
     if (event.timeStamp - down.timeStamp > LONGEST_TAP_MS) return;
+    if (document.activeElement?.matches('input, textarea')) (document.activeElement as HTMLElement).blur();
     const { clientX, clientY } = from;
     control.dispatchEvent(new MouseEvent('click', { bubbles: true, detail: 1, clientX, clientY }));
   }
@@ -61,7 +62,7 @@ function onTouchStart(event: GestureResponderEvent): void {
 }
 
 /**
- * Makes the controls inside, and in their sheets, answer as a phone's do: when the finger lifts, unless it rested,
+ * Makes every control answer as a phone's does: when the finger lifts, unless it rested,
  * swiped, scrolled or zoomed. The browser's own click comes a frame later, and not at all if a glove slides or another
  * finger is down.
  */
