@@ -51,7 +51,13 @@ function EndRound({ data }: { data: RoundData }): ReactElement {
       action={{ label: 'End round', onPress: end }}
       scroll={false}
     >
-      <CardList items={foursomes} keyOf={(foursome) => foursome.id} header={header} footer={footer}>
+      <CardList
+        items={foursomes}
+        inSight={4}
+        keyOf={(foursome) => foursome.id}
+        header={header}
+        footer={footer}
+      >
         {({ title, lastHeard, gaps }) => (
           <Row title={`${title}: ${lastHeard}`} subtitle={gaps.join('\n') || 'Every score is in'} />
         )}

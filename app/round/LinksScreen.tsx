@@ -101,6 +101,7 @@ function Links({ data }: { data: RoundData }): ReactElement {
     >
       <CardList
         items={mayShare ? numbers : []}
+        inSight={4}
         keyOf={(nth) => foursomes[nth].id}
         header={header}
         footer={

@@ -53,6 +53,7 @@ const SHORT_FIRST_NAME = 6;
 /** "C. Anderson" where a long first name is shared, so that a line cut short still tells the two apart. */
 export function distinctName(name: string, others: readonly string[]): string {
   const [first, rest] = name.split(/ (.+)/, 2);
+  if (!rest || first.length <= SHORT_FIRST_NAME) return name;
   const isShared = others.some((other) => foldText(other.split(' ')[0]) === foldText(first));
-  return rest && isShared && first.length > SHORT_FIRST_NAME ? `${[...first][0]}. ${rest}` : name;
+  return isShared ? `${[...first][0]}. ${rest}` : name;
 }

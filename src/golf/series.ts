@@ -1,6 +1,7 @@
 import { addWeeks } from 'date-fns/addWeeks';
 import { differenceInCalendarWeeks } from 'date-fns/differenceInCalendarWeeks';
 import { isSameDay } from 'date-fns/isSameDay';
+import { startOfDay } from 'date-fns/startOfDay';
 import { ordinal } from './notation';
 import { MONTH } from './words';
 
@@ -81,17 +82,19 @@ const ROUNDS_OF_HABIT = 5;
  * commonest of the last few rounds, so neither one moved round nor one booked far ahead changes it. Null with no rounds.
  */
 export function nextTeeTime(teeTimes: readonly (Date | string)[], now: Date): Date | null {
-  const latestFirst = teeTimes.map((teeTime) => new Date(teeTime)).sort((a, b) => b.getTime() - a.getTime());
+  const latestFirst = teeTimes.map((teeTime) => new Date(teeTime).getTime()).sort((a, b) => b - a);
   if (latestFirst.length === 0) return null;
 
-  const nextWeek = addWeeks(now, 1);
-  const soFar = latestFirst.filter((date) => date <= nextWeek).slice(0, ROUNDS_OF_HABIT);
-  const habit = soFar.length > 0 ? soFar : latestFirst.slice(-1);
+  const nextWeek = addWeeks(now, 1).getTime();
+  const soFar = latestFirst.filter((time) => time <= nextWeek).slice(0, ROUNDS_OF_HABIT);
+  const habit = (soFar.length > 0 ? soFar : latestFirst.slice(-1)).map((time) => new Date(time));
   const onSameDay = (date: Date): number => habit.filter((other) => other.getDay() === date.getDay()).length;
   const usual = habit.reduce((best, date) => (onSameDay(date) > onSameDay(best) ? date : best));
+  const today = startOfDay(now).getTime();
+  const booked = latestFirst.filter((time) => time >= today);
   // Calendar weeks, not multiples of 168 hours, keep the local time when the clocks change.
   for (let weeks = differenceInCalendarWeeks(now, usual); ; weeks++) {
     const next = addWeeks(usual, weeks);
-    if (next > now && !latestFirst.some((date) => isSameDay(date, next))) return next;
+    if (next > now && !booked.some((time) => isSameDay(time, next))) return next;
   }
 }

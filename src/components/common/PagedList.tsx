@@ -1,10 +1,12 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, useWindowDimensions } from 'react-native';
 import { pageContent, scrolling } from './Page';
 
 export interface PagedListProps<Item> {
   items: readonly Item[];
   pageSize: number;
+  /** How many a tall phone shows under the header, where that is less than a page. The first paint has only those. */
+  inSight?: number;
   /** Draws the items that are shown so far. */
   children: (shown: Item[]) => ReactNode;
   header?: ReactNode;
@@ -19,8 +21,10 @@ export interface PagedListProps<Item> {
  * FlatList on the web it keeps its rows and its place while another screen covers it.
  */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { items, pageSize, children, header, footer, empty } = props;
+  const { items, pageSize, inSight = pageSize, children, header, footer, empty } = props;
   const [count, setCount] = useState(pageSize);
+  const holdsBack = Math.min(items.length, pageSize) > inSight;
+  const drawn = useDeferredValue(holdsBack, false) || !holdsBack ? count : inSight;
   const { height } = useWindowDimensions();
 
   /** `heightLeft` runs from the top of the screen to the end of what is drawn, and is 0 while covered. */
@@ -39,8 +43,8 @@ export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
       contentContainerStyle={pageContent}
     >
       {header}
-      {items.length > 0 ? children(items.slice(0, count)) : empty}
-      {count >= items.length && footer}
+      {items.length > 0 ? children(items.slice(0, drawn)) : empty}
+      {drawn >= items.length && footer}
     </ScrollView>
   );
 }

@@ -19,6 +19,8 @@ const TABLES = [
   { value: 'players', label: 'By player' },
   { value: 'pairs', label: 'By pair' },
 ];
+/** With more, a row's weeks take another line. */
+const WEEKS_ACROSS = 8;
 
 export function SeasonRace({ group }: { group: Group }): ReactElement {
   const mayEdit = useMay('editGroup', { group });
@@ -62,6 +64,7 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
     <>
       <CardList
         items={rows}
+        inSight={season.rounds.length > WEEKS_ACROSS ? 4 : 6}
         keyOf={(row) => row.playerKey}
         header={header}
         footer={

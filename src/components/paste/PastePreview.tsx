@@ -1,4 +1,4 @@
-import { useDeferredValue, type ReactElement, type ReactNode } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { Button, CardList, Cluster, LabelledChips, Notice, Text } from '@/components/common';
 import type { Role } from '@/golf/paste';
 import { quoted, someOf } from '@/golf/words';
@@ -8,8 +8,6 @@ import { PasteSource, type SourceWording } from './PasteSource';
 import { PreviewLine } from './PreviewLine';
 
 const SKIPPED_SHOWN = 20;
-/** As many as a phone shows. The rest are drawn a moment later. */
-const FIRST_ROWS = 7;
 const TEES_ASKED = 6;
 const COMMAS = [
   { value: 'one', label: 'One, surname first' },
@@ -30,7 +28,6 @@ interface Props {
 /** The pasted text, how it was read, and a line for each name. It scrolls itself. */
 export function PastePreview({ list, source, roles, isPast, children }: Props): ReactElement {
   const { table, surnamesFirst, skipped, rows } = list;
-  const drawn = useDeferredValue(rows.length > FIRST_ROWS) ? rows : rows.slice(0, FIRST_ROWS);
   const unticked = rows.filter(({ ticked, isOpen }) => !ticked && !isOpen).map(({ key }) => key);
   const open = rows.filter(({ isOpen }) => isOpen).map(({ key }) => key);
   const tees = list.tees.map(({ id, name }) => ({ value: id, label: name }));
@@ -100,12 +97,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
     <Notice message={`No players were found. ${advice}`} />
   );
   return (
-    <CardList
-      items={drawn}
-      footer={drawn.length === rows.length && footer}
-      keyOf={({ key }) => key}
-      {...{ header, empty }}
-    >
+    <CardList items={rows} inSight={6} keyOf={({ key }) => key} {...{ header, footer, empty }}>
       {(row) => <PreviewLine row={row} isPast={isPast} onAnswer={list.answer} />}
     </CardList>
   );

@@ -7,6 +7,7 @@ import { useAttempt } from '@/hooks/useAttempt';
 import type { PastedList } from '@/hooks/usePastedList';
 import { pickSpreadsheet } from '@/services/device/spreadsheets';
 import type { Worksheet } from '@/services/device/workbook';
+import { useLongPaste } from './useLongPaste';
 
 /** Nobody types this much between two frames. */
 const PASTED_LENGTH = 30;
@@ -31,6 +32,9 @@ export function PasteSource({ list, hint, ...wording }: SourceWording & { list: 
     list.setText(text);
   }
 
+  // A file past the limit would stall the field.
+  const field = useLongPaste(list.problem && list.sheetName ? '' : list.text, type);
+
   async function open(): Promise<void> {
     Keyboard.dismiss();
     setFailedOn(list.text);
@@ -49,8 +53,7 @@ export function PasteSource({ list, hint, ...wording }: SourceWording & { list: 
         {...wording}
         hint={isEmpty ? hint : undefined}
         error={(failedOn === list.text && opening.problem) || list.problem}
-        // A file past the limit would stall the field.
-        value={list.problem && list.sheetName ? '' : list.text}
+        {...field}
         onChangeText={type}
         autoCorrect={false}
         spellCheck={false}

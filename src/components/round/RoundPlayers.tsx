@@ -6,7 +6,6 @@ import { HandicapWorking } from '@/components/round/HandicapWorking';
 import { mayConfirmOwn, personKey, refNamed } from '@/contract/players';
 import type { PlayerRef } from '@/contract/records';
 import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
-import { useIsPainted } from '@/hooks/useIsPainted';
 import { useRoundList } from '@/hooks/useLeague';
 import { indexMoves } from '@/presenters/league/indexMoves';
 import { mayIn, type RoundData } from '@/presenters/roundData';
@@ -29,7 +28,6 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
   const rounds = useRoundList();
   const moves = useMemo(() => indexMoves(round, group, rounds), [round, group, rounds]);
   const { colors } = useAppTheme();
-  const isPainted = useIsPainted();
   const confirmHandicaps = useConfirmHandicaps(data);
   const [tapped, setTapped] = useState<PlayerRef>();
   const explained = tapped && refNamed(round, tapped.playerKey);
@@ -80,8 +78,8 @@ export function RoundPlayers({ data, above, below }: Props): ReactElement {
 
   return (
     <>
-      <PagedList items={order} pageSize={3} header={above} footer={isPainted && below}>
-        {(shown) => shown.slice(0, isPainted ? undefined : 1).map(drawFoursome)}
+      <PagedList items={order} pageSize={3} inSight={1} header={above} footer={below}>
+        {(shown) => shown.map(drawFoursome)}
       </PagedList>
       {explained && (
         <HandicapWorking round={round} player={explained} onClose={() => setTapped(undefined)}>

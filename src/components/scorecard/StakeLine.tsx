@@ -4,6 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Box, Button, Text } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { atStake, type OnHole } from '@/golf/atStake';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import type { Scoring } from '@/hooks/useScoring';
 import { awardsOn } from '@/presenters/scorecard/awards';
 import { confined, space } from '@/theme';
@@ -18,6 +19,7 @@ const Line = memo(function Line(
   props: Props & OnHole & { contest: Round; viewerKey?: string },
 ): ReactElement {
   const { contest, scores, hole, height, viewerKey, onOpen } = props;
+  const isPainted = useIsPainted();
   const offers = awardsOn(contest, scores, hole);
   const given = offers
     .flatMap(({ holders }) => holders)
@@ -33,7 +35,7 @@ const Line = memo(function Line(
         aria-live="polite"
         style={styles.words}
       >
-        {atStake(props, viewerKey)}
+        {isPainted && atStake(props, viewerKey)}
       </Text>
       {offers.length > 0 && (
         <Button

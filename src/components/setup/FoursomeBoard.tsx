@@ -1,11 +1,4 @@
-import {
-  useDeferredValue,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-  type RefObject,
-} from 'react';
+import { useDeferredValue, useState, type ReactElement, type ReactNode, type RefObject } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { Box, scrolling } from '@/components/common';
 import { FOURSOME_SIZE } from '@/golf/types';
@@ -24,7 +17,7 @@ import { FreePlace } from './FreePlace';
 import { TileFace, tileStyles } from './PlayerTile';
 import { useNearbyFoursomes } from './useNearbyFoursomes';
 import { usePlayerDrag } from './usePlayerDrag';
-import { cardsOf } from './wording';
+import { cardOf } from './wording';
 
 interface Props extends FormProps {
   /** Scrolls with the foursomes, above them. */
@@ -48,7 +41,6 @@ export function FoursomeBoard({
   const { draft, draw } = plan;
   const { colors } = useAppTheme();
   const profileId = useView(({ profile }) => profile.id);
-  const cards = useMemo(() => cardsOf(plan, profileId), [plan, profileId]);
   const [chosenKey, setChosenKey] = useState<string>();
   const chosen = draw.flat().find(({ playerKey }) => playerKey === chosenKey);
   const playerIn = (place: Place): Candidate | undefined => draw[place.foursome]?.[place.position];
@@ -74,17 +66,17 @@ export function FoursomeBoard({
     move(playerIn(place), to),
   );
   const moving = from !== undefined || chosen !== undefined;
-  const lifted = from && cards[from.foursome]?.tiles[from.position];
+  const lifted = from && playerIn(from) && cardOf(plan, from.foursome, profileId).tiles[from.position];
   const positionIn = (nth: number, place?: Place) => (place?.foursome === nth ? place.position : undefined);
 
   const { inSight, near, measure } = useNearbyFoursomes(frame);
   // A change is painted on the foursomes in sight first.
-  const laggingCards = useDeferredValue(cards);
+  const lagging = useDeferredValue(plan);
 
   function drawFoursome(nth: number): ReactElement | null {
     // The foursome that a drag began in stays drawn, since the drag would end with its tile.
     if (!holds(near, nth) && nth !== from?.foursome) return null;
-    const card = (!holds(inSight, nth) && laggingCards[nth]) || cards[nth];
+    const card = cardOf(!holds(inSight, nth) && lagging.draw[nth] ? lagging : plan, nth, profileId);
     return (
       <FoursomeCard
         key={nth}
@@ -117,13 +109,13 @@ export function FoursomeBoard({
         >
           {children}
         </View>
-        <Box style={{ height: cards.length * rowHeight }}>{[...cards.keys()].map(drawFoursome)}</Box>
+        <Box style={{ height: draw.length * rowHeight }}>{[...draw.keys()].map(drawFoursome)}</Box>
         <Box style={styles.footer}>
           {moving && (
             <FreePlace
               label="Start a new foursome"
-              target={over?.foursome === cards.length}
-              onPress={() => onPressPlace({ foursome: cards.length, position: 0 })}
+              target={over?.foursome === draw.length}
+              onPress={() => onPressPlace({ foursome: draw.length, position: 0 })}
             />
           )}
         </Box>

@@ -46,11 +46,12 @@ export function drawHint(draft: Draft): string {
   return usesPicks ? 'The Wolf goes in this order.' : 'Drag, or tap two to swap.';
 }
 
-export function cardsOf(plan: Plan, profileId: string): CardWording[] {
+export function cardOf(plan: Plan, nth: number, profileId: string): CardWording {
   const { draft, draw, startHoles, problems } = plan;
   const game = orderedGame(draft);
   const interval = problems.teeIntervalMinutes ? 0 : draft.teeIntervalMinutes;
-  return draw.map((players, nth) => ({
+  const players = draw[nth];
+  return {
     teeTime: clockText(foursomeTeeTime(draft.teeTime, nth, interval)),
     startHole: startHoles[nth],
     tiles: players.map((player, position) => ({
@@ -64,5 +65,5 @@ export function cardsOf(plan: Plan, profileId: string): CardWording[] {
       detail: playerDetail(plan, player),
       mark: markOf(game, position, players.length),
     })),
-  }));
+  };
 }

@@ -56,5 +56,10 @@ export function delimitedRows(text: string, delimiter: string): Row[] {
     .filter(({ cells }) => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell)));
 }
 
-export const mostly = <Item>(items: readonly Item[], test: (item: Item) => unknown): boolean =>
-  items.filter(test).length * 2 > items.length;
+export function mostly<Item>(items: readonly Item[], test: (item: Item) => unknown): boolean {
+  const half = items.length / 2;
+  let [passed, failed] = [0, 0];
+  // Stops once the rest cannot change the answer.
+  items.some((item) => (test(item) ? ++passed > half : ++failed >= half));
+  return passed > half;
+}

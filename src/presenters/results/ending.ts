@@ -37,11 +37,11 @@ function gapsOf(round: Round, scores: Scores, foursome: Foursome): string[] {
 }
 
 /** By ball: when its latest score was entered. */
-function latestScores(entries: Entry[]): Map<string, number> {
-  const latest = new Map<string, number>();
+function latestScores(entries: Entry[]): Map<string, string> {
+  const latest = new Map<string, string>();
   for (const entry of entries) {
-    if ('playerKey' in entry)
-      latest.set(entry.playerKey, Math.max(latest.get(entry.playerKey) ?? 0, Date.parse(enteredAt(entry))));
+    const at = enteredAt(entry);
+    if ('playerKey' in entry && at > (latest.get(entry.playerKey) ?? '')) latest.set(entry.playerKey, at);
   }
   return latest;
 }
@@ -50,7 +50,7 @@ function latestScores(entries: Entry[]): Map<string, number> {
 export function progressOf({ round, scores, entries }: RoundData, now: number): FoursomeProgress[] {
   const latest = latestScores(entries);
   return round.foursomes.map((foursome, nth) => {
-    const heardAt = Math.max(...keysIn(round, foursome).map((key) => latest.get(key) ?? 0));
+    const heardAt = Math.max(...keysIn(round, foursome).map((key) => Date.parse(latest.get(key) ?? '') || 0));
     return {
       id: foursome.id,
       title: `Foursome ${nth + 1}`,

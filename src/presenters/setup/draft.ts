@@ -91,7 +91,13 @@ export function draftToRepeat(round: Round): Draft {
 }
 
 /** A new index takes the place of any strokes, which would otherwise hide it. */
+export const changedPlayer = (player: DraftPlayer | undefined, set: DraftPlayer): DraftPlayer => ({
+  ...player,
+  ...('indexUsed' in set && { courseHandicap: null }),
+  ...set,
+});
+
 export const withPlayer = (players: Draft['players'], key: string, set: DraftPlayer): Draft['players'] => ({
   ...players,
-  [key]: { ...players[key], ...('indexUsed' in set && { courseHandicap: null }), ...set },
+  [key]: changedPlayer(players[key], set),
 });

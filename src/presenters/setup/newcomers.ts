@@ -4,7 +4,7 @@ import { foldText } from '@/golf/names';
 import { parseIndex } from '@/golf/notation';
 import { type Entry, readEntry } from '@/golf/paste';
 import { listedFoursomes } from '../paste/foursomes';
-import { type Draft, type DraftFoursome, withPlayer } from './draft';
+import { changedPlayer, type Draft, type DraftFoursome } from './draft';
 import { evenedUp, foursomesFor, type Plan } from './plan';
 import type { Candidate } from './roster';
 import { keysIn } from './foursomes';
@@ -52,7 +52,7 @@ export function withJoiners(
   evensUp = false,
 ): Partial<Draft> {
   const newGuests = { ...plan.draft.newGuests };
-  let { players } = plan.draft;
+  const players = { ...plan.draft.players };
   const keyed = joiners.map((joiner) => {
     const playerKey = joiner.known?.playerKey ?? newId();
     if (!joiner.known) newGuests[playerKey] = joiner.name;
@@ -62,7 +62,7 @@ export function withJoiners(
       ...(courseHandicap !== undefined && { courseHandicap, holeCount: undefined }),
       ...(teeId && { teeId }),
     };
-    if (Object.keys(given).length > 0) players = withPlayer(players, playerKey, given);
+    if (Object.keys(given).length > 0) players[playerKey] = changedPlayer(players[playerKey], given);
     return { ...joiner, playerKey };
   });
   const drawn = listedFoursomes(plan.live ? [] : keyed).map((four) => ({
