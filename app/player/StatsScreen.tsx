@@ -11,6 +11,7 @@ import { playerStats, ROUNDS_FOR_INDEX } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
+import { useIsPainted } from '@/hooks/useIsPainted';
 import { usePastCards } from '@/hooks/usePastCards';
 import { useViewInFront } from '@/hooks/useViewInFront';
 
@@ -19,6 +20,7 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement 
   const profileId = useView(({ profile }) => profile.id);
   const groups = useView((view) => view.groups);
   const pastCards = usePastCards();
+  const isPainted = useIsPainted();
   const stats = useMemo(() => {
     const all = Object.values(rounds);
     return playerStats(
@@ -42,8 +44,8 @@ export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement 
         <>
           <IndexCard stats={stats} />
           <Trends stats={stats} />
-          <PersonalRecords records={stats.records} />
-          <CourseAverages courses={stats.courses} />
+          {isPainted && <PersonalRecords records={stats.records} />}
+          {isPainted && <CourseAverages courses={stats.courses} />}
         </>
       )}
     </Page>

@@ -28,14 +28,24 @@ export function groupCards(group: Group, rounds: readonly Round[]): Map<string, 
   return cards;
 }
 
+/** Several screens ask, and a form asks again at every change. Records are replaced, never altered. */
+const known = new WeakMap<Group, { played: Round[]; indexes: Map<string, number> }>();
+
 /** By person: the index that an admin has fixed or, failing that, their cards give. For anyone else, the listed one stands. */
 export function groupIndexes(group: Group | undefined, rounds: readonly Round[]): Map<string, number> {
   if (!group?.handicaps) return new Map();
-  const [rules, cards] = [group.handicaps, groupCards(group, rounds)];
-  return new Map(
+  const played = rounds.filter(({ groupId, result }) => groupId === group.id && result);
+  const last = known.get(group);
+  if (last?.played.length === played.length && last.played.every((round, nth) => round === played[nth]))
+    return last.indexes;
+
+  const [rules, cards] = [group.handicaps, groupCards(group, played)];
+  const indexes = new Map<string, number>(
     group.players.flatMap(({ playerKey, fixedIndex }) => {
       const index = fixedIndex ?? indexOfCards(cards.get(playerKey)!, rules);
       return index === undefined ? [] : [[playerKey, index]];
     }),
   );
+  known.set(group, { played, indexes });
+  return indexes;
 }

@@ -30,7 +30,8 @@ export function keyToday(group: Group | undefined): (key: string) => string {
 }
 
 export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
-  return playersOf(round).find((ref) => ref.profileId === profileId);
+  const isOwn = (ref: PlayerRef): boolean => ref.profileId === profileId;
+  return round.foursomes.find(({ playerRefs }) => playerRefs.some(isOwn))?.playerRefs.find(isOwn);
 }
 
 /** Every key that a player answers to, since a phone with no signal may know them by an older one. */

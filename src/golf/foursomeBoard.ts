@@ -11,6 +11,9 @@ function withOnly(contest: Contest, foursome: Foursome): Contest {
   return narrowed.get(contest)!;
 }
 
+export const needsField = (contest: Contest, game: Game = mainGameOf(contest)): boolean =>
+  Boolean(contest.result || rulesIn(contest, game).acrossField);
+
 /**
  * A leaderboard that has one foursome's strokes, points and matches right, but not its ranks. The rest of the field is
  * left out unless the game is played across it.
@@ -21,6 +24,5 @@ export function foursomeBoard(
   foursome: Foursome,
   game: Game = mainGameOf(contest),
 ): Leaderboard {
-  const needsField = contest.result || rulesIn(contest, game).acrossField;
-  return buildLeaderboard(needsField ? contest : withOnly(contest, foursome), scores, game);
+  return buildLeaderboard(needsField(contest, game) ? contest : withOnly(contest, foursome), scores, game);
 }

@@ -7,6 +7,8 @@ export interface PagedListProps<Item> {
   pageSize: number;
   /** How many a tall phone shows under the header, where that is less than a page. The first paint has only those. */
   inSight?: number;
+  /** Changes when these are other items altogether, which are then painted in the same way. */
+  subject?: string;
   /** Draws the items that are shown so far. */
   children: (shown: Item[]) => ReactNode;
   header?: ReactNode;
@@ -21,10 +23,11 @@ export interface PagedListProps<Item> {
  * FlatList on the web it keeps its rows and its place while another screen covers it.
  */
 export function PagedList<Item>(props: PagedListProps<Item>): ReactElement {
-  const { items, pageSize, inSight = pageSize, children, header, footer, empty } = props;
+  const { items, pageSize, inSight = pageSize, subject = '', children, header, footer, empty } = props;
   const [count, setCount] = useState(pageSize);
   const holdsBack = Math.min(items.length, pageSize) > inSight;
-  const drawn = useDeferredValue(holdsBack, false) || !holdsBack ? count : inSight;
+  const paintedSubject = useDeferredValue(holdsBack && subject, false);
+  const drawn = holdsBack && paintedSubject !== subject ? inSight : count;
   const { height } = useWindowDimensions();
 
   /** `heightLeft` runs from the top of the screen to the end of what is drawn, and is 0 while covered. */

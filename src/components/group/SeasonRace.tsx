@@ -64,6 +64,7 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
     <>
       <CardList
         items={rows}
+        subject={`${year} ${table}`}
         inSight={season.rounds.length > WEEKS_ACROSS ? 4 : 6}
         keyOf={(row) => row.playerKey}
         header={header}

@@ -9,6 +9,7 @@ import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useGroups } from '@/hooks/useGroups';
+import { useIndexesAhead } from '@/hooks/useLeague';
 import { useViewInFront } from '@/hooks/useViewInFront';
 import { agendaOf, awaitingReview, nextRound } from '@/presenters/agenda/agenda';
 import { HomeScreenHint } from './HomeScreenHint';
@@ -23,6 +24,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
   const rounds = useViewInFront((view) => view.rounds);
   const profileId = useView(({ profile }) => profile.id);
   const groups = useGroups();
+  useIndexesAhead();
   const agenda = useMemo(() => agendaOf(Object.values(rounds)), [rounds]);
   const next = nextRound(agenda, profileId, now);
   const sections = useMemo(

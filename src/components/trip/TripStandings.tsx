@@ -46,7 +46,7 @@ export function TripStandings({ data, actions }: { data: TripData; actions: Reac
   );
   return (
     <>
-      <PagedList items={lines} pageSize={10} header={header}>
+      <PagedList items={lines} pageSize={10} inSight={data.trip.teams?.length ? 6 : 10} header={header}>
         {(shown) => (
           <Card flush>
             <StandingHeadings {...table} />

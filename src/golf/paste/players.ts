@@ -19,6 +19,7 @@ export type PlayerList = Reading & { table?: Table; surnamesFirst?: boolean; pro
 
 /** Reads the people in a sheet, a chat or a typed list. */
 export function readPlayerList(pasted: string, { roles, surnamesFirst }: ReadAs = {}): PlayerList {
+  if (pasted === '') return { entries: [], skipped: [] };
   const refused = { entries: [], skipped: [], problem: TOO_LONG };
   if (isTooLong(pasted)) return refused;
   const text = plainText(pasted);

@@ -119,17 +119,14 @@ export function playerStats(
 ): PlayerStats {
   const rounds = oldestFirst(playedRounds);
   const yearOf = (round: PlayedRound): number => new Date(round.teeTime).getFullYear();
-  const year = rounds.map(yearOf).at(-1);
+  const year = rounds.slice(-1).map(yearOf).at(0);
   const [eighteens, nines] = [wholeCards(rounds, 18), wholeCards(rounds, 9)];
   return {
     rounds: rounds.length,
     indexRounds: rounds.filter(countsForIndex).length,
     estimatedIndex: estimatedIndex(rounds),
     trajectory: year
-      ? trajectory(
-          rounds.filter((round) => yearOf(round) === year),
-          earnedIn(year),
-        )
+      ? trajectory(rounds.slice(rounds.findLastIndex((round) => yearOf(round) !== year) + 1), earnedIn(year))
       : [],
     months: monthly(eighteens),
     nineHoleMonths: monthly(nines),

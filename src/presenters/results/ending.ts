@@ -55,7 +55,10 @@ export function progressOf({ round, scores, entries }: RoundData, now: number): 
       id: foursome.id,
       title: `Foursome ${nth + 1}`,
       lastHeard: heardAt > 0 ? `last heard from ${ageText(Math.max(0, now - heardAt))}` : 'not heard from',
-      gaps: gapsOf(round, scores, foursome),
+      // Worded only for the foursomes that are drawn.
+      get gaps() {
+        return gapsOf(round, scores, foursome);
+      },
     };
   });
 }

@@ -3,11 +3,11 @@ import type { PlayerRef, Round } from '@/contract/records';
 import type { Ball } from '@/golf/balls';
 import { teesOf } from '@/golf/contest';
 import type { Mark } from '@/golf/formats/format';
-import { foursomeBoard } from '@/golf/foursomeBoard';
+import { foursomeBoard, needsField } from '@/golf/foursomeBoard';
 import { parOn, strokesOn } from '@/golf/handicap';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import type { Scores } from '@/golf/types';
-import type { RoundData } from '../roundData';
+import { leaderboardOf, type RoundData } from '../roundData';
 import type { ScorersCard } from './scorersCard';
 
 /** One ball's line of the card, with its figures in the main game. Its ranks mean nothing. */
@@ -26,11 +26,9 @@ export interface LineCell {
 }
 
 /** In tee order. */
-export function linesOf(
-  { round, scores, me }: RoundData,
-  card: ScorersCard,
-): { board: Leaderboard; lines: CardLine[] } {
-  const board = foursomeBoard(round, scores, card.foursome);
+export function linesOf(data: RoundData, card: ScorersCard): { board: Leaderboard; lines: CardLine[] } {
+  const { round, scores, me } = data;
+  const board = needsField(round) ? leaderboardOf(data) : foursomeBoard(round, scores, card.foursome);
   const lines = card.balls.map((ball) => {
     const rows = board.rows.filter(({ ballKey }) => ballKey === ball.playerKey);
     // A team's no-show has none of its figures.
