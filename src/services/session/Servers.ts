@@ -42,7 +42,7 @@ export class Servers {
     const choice = this.withStandard(stored);
     this.state.setState(choice);
     // A later build may have another default. Full storage must still open, and the next start tries again.
-    if (choice.known.length > (stored.known?.length ?? 0)) await this.save(choice).catch(console.warn);
+    if (choice.known.length > (stored.known?.length ?? 0)) void this.save(choice).catch(console.warn);
   }
 
   choose(server: string): Promise<void> {
