@@ -55,6 +55,8 @@ export async function buildApp(options: AppOptions): Promise<FastifyInstance> {
     frameworkErrors: sendError,
   });
   app.addHook('preClose', async () => news.close());
+  // Calls whose phones have hung up may still be using the database.
+  app.addHook('onClose', () => news.lulls.next());
   if (options.databaseUrl) {
     app.addHook('onClose', await (await import('./sync/postgresRelay')).relayNews(news, options.databaseUrl));
   }

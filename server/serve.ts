@@ -7,6 +7,8 @@ import type { Settings } from './settings';
 import { startUpkeep } from './upkeep';
 
 const GRACE_MS = 5000;
+/** After a restart every phone calls at once. */
+const WAITING_CONNECTIONS = 4096;
 
 const isEverywhere = (address: string): boolean => address === '0.0.0.0' || address === '::';
 
@@ -42,7 +44,7 @@ export async function serve(settings: Settings): Promise<string> {
     return (stopping ??= Promise.all([app.close(), stopUpkeep()]).then(() => db.destroy()));
   };
 
-  await app.listen({ host, port }).catch(async (cause) => {
+  await app.listen({ host, port, backlog: WAITING_CONNECTIONS }).catch(async (cause) => {
     await stop();
     const reason = cause.code === 'EADDRINUSE' ? 'it is in use. Set PORT to another.' : cause.message;
     throw new Error(`Cannot listen on ${host}, port ${port}: ${reason}`, { cause });

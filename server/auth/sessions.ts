@@ -1,6 +1,7 @@
 import { hash, randomBytes } from 'node:crypto';
 import { setImmediate } from 'node:timers/promises';
 import { millisecondsInDay } from 'date-fns/constants';
+import { sql } from 'kysely';
 import type { Profile } from '@/contract/records';
 import { iso } from '@/contract/stamps';
 import type { Context } from '../context';
@@ -45,33 +46,37 @@ export async function startSession({ db, now }: Context, profile: Profile): Prom
 
 const TOKENS_PER_QUERY = 50;
 
-const selectScopes = prepared((db, ...tokenHashes: string[]) =>
+const selectSessions = prepared((db, ...tokenHashes: string[]) =>
   db
     .selectFrom('sessions')
-    .innerJoin('memberships', 'memberships.user_id', 'sessions.user_id')
-    .innerJoin('scopes', 'scopes.id', 'scope_id')
-    .select([
-      'token_hash as tokenHash',
-      'sessions.user_id as userId',
-      'used_at as usedAt',
-      'scope_id as scopeId',
-      'version',
-      'tag',
-    ])
-    .select((query) => query.selectFrom('meta').select('epoch').$asScalar().as('epoch'))
     .where('token_hash', 'in', tokenHashes)
-    .where('active', '=', 1),
+    .select((row) => [
+      'token_hash as tokenHash',
+      'user_id as userId',
+      'used_at as usedAt',
+      row.selectFrom('meta').select('epoch').$asScalar().as('epoch'),
+      // As one text, which is read faster than a row for each, and is smaller to hold through a poll.
+      row
+        .selectFrom('memberships')
+        .innerJoin('scopes', 'scopes.id', 'scope_id')
+        .whereRef('memberships.user_id', '=', 'sessions.user_id')
+        .where('active', '=', 1)
+        .select(sql<string>`string_agg(scope_id || ' ' || version || ' ' || tag, ',')`.as('scopes'))
+        .$asScalar()
+        .as('scopes'),
+    ]),
 );
 
 type Sessions = Map<string, Session>;
 
 async function loadSessions(db: Db, tokenHashes: string[]): Promise<Sessions> {
   const sessions: Sessions = new Map();
-  for (const row of await selectScopes(db, ...tokenHashes)) {
-    const { tokenHash, userId, usedAt, epoch } = row;
-    if (!sessions.get(tokenHash)?.latest.positions.push(row)) {
-      sessions.set(tokenHash, { tokenHash, userId, usedAt, latest: { epoch, positions: [row] } });
-    }
+  for (const { tokenHash, userId, usedAt, epoch, scopes } of await selectSessions(db, ...tokenHashes)) {
+    const positions = scopes.split(',').map((scope) => {
+      const [scopeId, version, tag] = scope.split(' ');
+      return { scopeId, version: Number(version), tag };
+    });
+    sessions.set(tokenHash, { tokenHash, userId, usedAt, latest: { epoch, positions } });
   }
   return sessions;
 }

@@ -36,7 +36,7 @@ export async function hold(
     while (!news.closed) {
       await woken;
       await news.lulls.next();
-      if (response.destroyed) break;
+      if (response.destroyed || (news.closed && isQuiet(session))) break;
       woken = nextWake();
       const current = await recheck();
       if (over || !isQuiet(current)) return current;
