@@ -237,3 +237,12 @@ test('a round made with no signal lands, though one of its players has deleted t
   ]);
   expect((await ana.read(group.url)).players.map(({ name }) => name)).toEqual(['Ana', 'Cal', 'Dee']);
 });
+
+test('a round made with no signal is not blocked by a player who has been removed meanwhile', async () => {
+  const { ana, ben, cal, group, createRound } = await league(server);
+  await ana.send(`${group.url}/removals`, { playerKey: ben.id });
+  const round = await createRound([[ben, cal]], { confirm: false });
+  await cal.send(`${round.url}/confirmations`, { entries: [{ playerKey: cal.id }] });
+  expect(await round.enter(cal, [score(cal, 1, 4)])).toEqual(['applied']);
+  expect((await round.row(ben)).out).toBe(true);
+});

@@ -42,6 +42,8 @@ function newRef(input: PlayerRefInput, { actor, group, round }: CommandContext):
     name: usual.name,
     indexUsed,
     confirmed,
+    // A round made with no signal can name someone who has since left, and who could never confirm.
+    ...(group && !confirmed && !group.memberIds.includes(key) && { out: true }),
   };
 }
 
