@@ -6,16 +6,16 @@ import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
 import { hasPairs } from '@/golf/draw/rotation';
 import type { Rotation } from '@/golf/types';
-import { rotated } from '@/presenters/setup/nextDraw';
-import { recentOf } from '@/presenters/setup/suggestion';
-import { evenedUp } from '@/presenters/setup/plan';
-import { isUneven } from '@/presenters/setup/warnings';
-import type { Candidate } from '@/presenters/setup/roster';
 import { redrawn } from '@/presenters/setup/foursomes';
+import { rotated } from '@/presenters/setup/nextDraw';
+import { evenedUp } from '@/presenters/setup/plan';
+import type { Candidate } from '@/presenters/setup/roster';
+import { recentOf } from '@/presenters/setup/suggestion';
+import { isUneven } from '@/presenters/setup/warnings';
+import { drawHint } from '@/presenters/setup/wording';
 import { space } from '@/theme';
 import type { FormProps } from './form';
 import { RotationSheet } from './RotationSheet';
-import { drawHint } from './wording';
 
 interface Props extends FormProps {
   /** The group's other rounds, latest first. */

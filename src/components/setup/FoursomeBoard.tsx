@@ -4,9 +4,10 @@ import { Box, scrolling } from '@/components/common';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { useView } from '@/hooks/session';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
+import { keysIn, placed, type Place } from '@/presenters/setup/foursomes';
 import { foursomesFor } from '@/presenters/setup/plan';
 import type { Candidate } from '@/presenters/setup/roster';
-import { keysIn, placed, type Place } from '@/presenters/setup/foursomes';
+import { cardOf } from '@/presenters/setup/wording';
 import { space, useAppTheme } from '@/theme';
 import { board, rowHeight, tileWidth, type Span } from './boardLayout';
 import { ChosenBar } from './ChosenBar';
@@ -17,7 +18,6 @@ import { FreePlace } from './FreePlace';
 import { TileFace, tileStyles } from './PlayerTile';
 import { useNearbyFoursomes } from './useNearbyFoursomes';
 import { usePlayerDrag } from './usePlayerDrag';
-import { cardOf } from './wording';
 
 interface Props extends FormProps {
   /** Scrolls with the foursomes, above them. */

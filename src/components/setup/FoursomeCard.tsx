@@ -3,16 +3,11 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Card, Icon, Tap, Text } from '@/components/common';
 import type { Place } from '@/presenters/setup/foursomes';
+import type { CardWording } from '@/presenters/setup/wording';
 import { board, cardHeight, rowHeight } from './boardLayout';
 import { FreePlace } from './FreePlace';
-import { PlayerTile, tileStyles, type TileWording } from './PlayerTile';
+import { PlayerTile, tileStyles } from './PlayerTile';
 import type { DragHandlers } from './usePlayerDrag';
-
-export interface CardWording {
-  tiles: TileWording[];
-  teeTime: string;
-  startHole: number;
-}
 
 interface Props extends CardWording {
   nth: number;

@@ -3,19 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { Box, Icon, Tap, Text } from '@/components/common';
 import type { Place } from '@/presenters/setup/foursomes';
+import type { TileWording } from '@/presenters/setup/wording';
 import { confined, radius, space, useAppTheme } from '@/theme';
 import { board, lifting } from './boardLayout';
 import { Liftable } from './Liftable';
 import { gripStyle } from './pointer';
 import type { DragHandlers } from './usePlayerDrag';
-
-export interface TileWording {
-  name: string;
-  /** Their handicap and tees. */
-  detail: string;
-  /** Their pair or place in the tee order, where the format has one. */
-  mark?: { short: string; spoken: string };
-}
 
 interface Props extends Place, TileWording {
   look: 'plain' | 'chosen' | 'target' | 'lifted';

@@ -9,14 +9,14 @@ import { readPlayerList } from '@/golf/paste';
 import { counted } from '@/golf/words';
 import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { useUnsaved } from '@/hooks/useUnsaved';
+import { keysIn } from '@/presenters/setup/foursomes';
 import { namesake, readTyped, withJoiners } from '@/presenters/setup/newcomers';
 import { foursomesFor } from '@/presenters/setup/plan';
 import { usualFirst, type Candidate } from '@/presenters/setup/roster';
-import { keysIn } from '@/presenters/setup/foursomes';
+import { playerDetail } from '@/presenters/setup/wording';
 import { newId } from '@/services/ids';
 import { space } from '@/theme';
 import type { FormSheetProps } from './form';
-import { playerDetail } from './wording';
 
 interface Props extends FormSheetProps {
   recent: Round[];

@@ -9,6 +9,7 @@ import { counted } from '@/golf/words';
 import { type Draft, withPlayer } from '@/presenters/setup/draft';
 import { firstProblem } from '@/presenters/setup/plan';
 import { recentOf } from '@/presenters/setup/suggestion';
+import { titleOf } from '@/presenters/setup/wording';
 import { DrawTools } from './DrawTools';
 import { ExtrasSheet } from './ExtrasSheet';
 import type { FormProps, OpenSheet } from './form';
@@ -22,7 +23,6 @@ import { ScratchWarning } from './ScratchWarning';
 import { SettingsCard } from './SettingsCard';
 import { StartHoleSheet } from './StartHoleSheet';
 import { TimeSheet } from './TimeSheet';
-import { titleOf } from './wording';
 
 /** Where the problem at this path is mended, unless that is on the page itself. */
 function sheetFor(draft: Draft, path: string): OpenSheet | undefined {

@@ -4,10 +4,10 @@ import { Card, Row } from '@/components/common';
 import { CourseChoice } from '@/components/course/CourseChoice';
 import { teeTimeText } from '@/presenters/agenda/times';
 import { playedCard } from '@/presenters/setup/plan';
+import { spacingText, titleOf } from '@/presenters/setup/wording';
 import type { FormProps, OpenSheet } from './form';
 import { GameRows } from './GameRows';
 import { NineChoice } from './NineChoice';
-import { spacingText, titleOf } from './wording';
 
 interface Props extends FormProps {
   /** Gives the name a row, with this beneath it. */

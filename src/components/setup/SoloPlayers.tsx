@@ -7,8 +7,8 @@ import type { SoloForm } from '@/hooks/useSoloRound';
 import { withPlayer } from '@/presenters/setup/draft';
 import type { Candidate } from '@/presenters/setup/roster';
 import { withoutGuest } from '@/presenters/setup/solo';
+import { playerDetail } from '@/presenters/setup/wording';
 import { HandicapSheet } from './HandicapSheet';
-import { playerDetail } from './wording';
 
 export function SoloPlayers({ form }: { form: SoloForm }): ReactElement {
   const { plan, typed, problems, change, addGuest } = form;

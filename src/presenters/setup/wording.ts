@@ -4,13 +4,25 @@ import { distinctName } from '@/golf/names';
 import { ordinal } from '@/golf/notation';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { counted } from '@/golf/words';
-import { clockText } from '@/presenters/agenda/times';
-import type { Draft } from '@/presenters/setup/draft';
-import { handicapText } from '@/presenters/setup/handicaps';
-import type { Plan } from '@/presenters/setup/plan';
-import type { Candidate } from '@/presenters/setup/roster';
-import type { CardWording } from './FoursomeCard';
-import type { TileWording } from './PlayerTile';
+import { clockText } from '../agenda/times';
+import type { Draft } from './draft';
+import { handicapText } from './handicaps';
+import type { Plan } from './plan';
+import type { Candidate } from './roster';
+
+export interface TileWording {
+  name: string;
+  /** Their handicap and tees. */
+  detail: string;
+  /** Their pair or place in the tee order, where the format has one. */
+  mark?: { short: string; spoken: string };
+}
+
+export interface CardWording {
+  tiles: TileWording[];
+  teeTime: string;
+  startHole: number;
+}
 
 export const titleOf = ({ name }: Draft): string => name.trim() || 'No name yet';
 
