@@ -1,6 +1,6 @@
 import { mdiAccountPlus, mdiBagSuitcaseOutline, mdiCogOutline, mdiFileImportOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
-import { Button, Cluster, IconButton, Message, Page, Tabs } from '@/components/common';
+import { Button, Cluster, IconButton, Message, Page, Tabs, useIsNarrow } from '@/components/common';
 import { GroupGate } from '@/components/group/GroupGate';
 import { GroupPlayers } from '@/components/group/GroupPlayers';
 import { GroupSettings } from '@/components/group/GroupSettings';
@@ -25,6 +25,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
   const { id } = group;
   const navigation = useAppNavigation();
   const rounds = useViewInFront((view) => view.rounds);
+  const isNarrow = useIsNarrow();
   const mayInvite = useMay('invite', { group });
   const mayCreate = useMay('createTournament', { group });
   const { live, upcoming, played } = useMemo(
@@ -49,7 +50,7 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       subtitle={counted(usualPlayers(group).length, 'player')}
       right={
         <>
-          {mayInvite && <Button variant="outlined" {...invite} />}
+          {mayInvite && (isNarrow ? <IconButton {...invite} /> : <Button variant="outlined" inBar {...invite} />)}
           <IconButton icon={mdiCogOutline} label="Group settings" onPress={() => setSettingsOpen(true)} />
         </>
       }

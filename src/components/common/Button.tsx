@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, space, useAppTheme, type ColorName } from '@/theme';
+import { confined, radius, space, useAppTheme, type ColorName } from '@/theme';
 import { Icon } from './Icon';
 import { Spinner } from './Spinner';
 import { Tap } from './Tap';
@@ -28,6 +28,8 @@ const looks = {
 
 interface Props extends Action {
   variant?: keyof typeof looks;
+  /** It sits in a bar whose height is fixed. */
+  inBar?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -37,6 +39,7 @@ export function Button({
   variant = 'filled',
   busy,
   disabled,
+  inBar,
   style,
   ...rest
 }: Props): ReactElement {
@@ -57,7 +60,7 @@ export function Button({
       ]}
     >
       {busy ? <Spinner size="small" color={ink} /> : icon && <Icon path={icon} size={18} color={ink} />}
-      <Text variant={isPill ? 'strong' : 'label'} color={ink} centred style={styles.label}>
+      <Text {...(inBar && confined)} variant={isPill ? 'strong' : 'label'} color={ink} centred style={styles.label}>
         {label}
       </Text>
     </Tap>

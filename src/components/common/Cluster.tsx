@@ -9,5 +9,5 @@ export function Cluster({ style, ...rest }: BoxProps): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  cluster: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
+  cluster: { maxWidth: '100%', flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: space.sm },
 });

@@ -38,6 +38,8 @@ export function RowContent({ title, subtitle, icon, danger }: RowWording): React
   );
 }
 
+export const Chevron = (): ReactElement => <Icon path={mdiChevronRight} size={22} color="faint" />;
+
 /** A line of a list, usually inside a flush card. */
 export function Row({
   onPress,
@@ -47,7 +49,7 @@ export function Row({
   'aria-label': label,
   ...wording
 }: Props): ReactElement {
-  const chevron = onPress && !control && <Icon path={mdiChevronRight} size={22} color="faint" />;
+  const chevron = onPress && !control && <Chevron />;
   const content = (
     <>
       <RowContent {...wording} />

@@ -1,3 +1,4 @@
+export { ActionRow } from './ActionRow';
 export { AppFrame } from './AppFrame';
 export { AppMark } from './AppMark';
 export { Box } from './Box';
@@ -26,7 +27,7 @@ export { PagedList } from './PagedList';
 export { Pill } from './Pill';
 export { Progress } from './Progress';
 export { RankedChips } from './RankedChips';
-export { Row } from './Row';
+export { Chevron, Row } from './Row';
 export { SearchField } from './SearchField';
 export { Sheet } from './Sheet';
 export { StackedName } from './StackedName';
@@ -36,3 +37,4 @@ export { Text } from './Text';
 export { TextField } from './TextField';
 export { toast } from '@/hooks/useToast';
 export { ToggleRow } from './ToggleRow';
+export { useIsNarrow } from './useIsNarrow';

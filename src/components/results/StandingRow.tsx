@@ -5,7 +5,7 @@ import { Box, Icon, Tap, Text } from '@/components/common';
 import { counted, dotted } from '@/golf/words';
 import { BLANK, holds, type Line, type LinePlayer } from '@/presenters/results/standings';
 import { confined, radius, sharedStyle, useAppTheme } from '@/theme';
-import { columns } from './standingColumns';
+import { needsOwnLine, type TableLayout, useTableLayout } from './standingColumns';
 
 interface Props {
   line: Line;
@@ -42,11 +42,16 @@ function spoken({ line, headings, viewerKey }: Props): string {
   return parts.filter(Boolean).join(', ');
 }
 
-function PlayerCells({ player, line, viewerKey }: Props & { player: LinePlayer }): ReactElement {
+type CellProps = Props & TableLayout;
+
+function PlayerCells(props: CellProps & { player: LinePlayer }): ReactElement {
+  const { player, line, viewerKey, columns, nameType } = props;
   const { colors } = useAppTheme();
+  const shownName = nameOf(player, viewerKey);
+  const room = needsOwnLine(shownName) && (line.players.length === 1 ? styles.restOfLine : styles.wholeLine);
   const name = (
-    <Text {...confined} variant="strong" style={line.winner ? styles.crowned : styles.name}>
-      {nameOf(player, viewerKey)}
+    <Text {...confined} variant={nameType} style={line.winner ? styles.crowned : room || styles.name}>
+      {shownName}
       {player.filled > 0 && '*'}{' '}
       <Text {...confined} variant="detail">
         {player.handicap}
@@ -56,7 +61,7 @@ function PlayerCells({ player, line, viewerKey }: Props & { player: LinePlayer }
   return (
     <>
       {line.winner ? (
-        <Box style={styles.winner}>
+        <Box style={[styles.winner, room || styles.name]}>
           {name}
           <Box style={[styles.crown, { backgroundColor: colors.winner }]}>
             <Icon path={mdiCrown} size={14} color="onWinner" />
@@ -75,12 +80,12 @@ function PlayerCells({ player, line, viewerKey }: Props & { player: LinePlayer }
 }
 
 /** A lone player's cells sit straight in the line: every box saved is saved a dozen times as the screen opens. */
-function Cells(props: Props): ReactElement {
-  const { line, isMatch } = props;
+function Cells(props: CellProps): ReactElement {
+  const { line, isMatch, columns } = props;
   return (
     <>
       {!isMatch && (
-        <Text {...confined} variant="strong" style={styles.rank}>
+        <Text {...confined} variant="strong" style={columns.rank}>
           {line.rank}
         </Text>
       )}
@@ -99,12 +104,12 @@ function Cells(props: Props): ReactElement {
         {...confined}
         variant="strong"
         color={line.underPar ? 'underPar' : 'onSurface'}
-        style={[isMatch ? columns.matchResult : columns.result, columns.right]}
+        style={isMatch ? columns.matchResult : columns.result}
       >
         {line.result}
       </Text>
       {(line.aside ?? line.note) && (
-        <Text {...confined} variant="caption" style={[styles.under, columns.right]}>
+        <Text {...confined} variant="caption" style={styles.under}>
           {dotted([line.note, line.aside])}
         </Text>
       )}
@@ -115,8 +120,9 @@ function Cells(props: Props): ReactElement {
 function Standing(props: Props): ReactElement {
   const { line, viewerKey, onOpen } = props;
   const { colors } = useAppTheme();
+  const layout = useTableLayout();
   const look = [
-    columns.row,
+    layout.columns.row,
     styles.ruled,
     sharedStyle({
       backgroundColor: holds(line, viewerKey) ? colors.highlight : colors.surface,
@@ -136,11 +142,11 @@ function Standing(props: Props): ReactElement {
           onPress={() => onOpen(line.playerKeys)}
           style={[look, styles.tappable]}
         >
-          <Cells {...props} />
+          <Cells {...props} {...layout} />
         </Tap>
       ) : (
         <Box style={look}>
-          <Cells {...props} />
+          <Cells {...props} {...layout} />
         </Box>
       )}
     </>
@@ -154,14 +160,16 @@ export const StandingRow = memo(
 );
 
 const styles = StyleSheet.create({
-  ruled: { borderTopWidth: 1, flexWrap: 'wrap', alignContent: 'center' },
-  under: { width: '100%' },
+  ruled: { borderTopWidth: 1, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
+  under: { width: '100%', textAlign: 'right' },
   tappable: { minHeight: 47, outlineOffset: -2 },
   match: { paddingHorizontal: 14, paddingVertical: 6 },
-  rank: { minWidth: 36, paddingRight: 6 },
-  player: { flexDirection: 'row', alignItems: 'center' },
-  winner: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 5 },
+  player: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
+  winner: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flex: 1 },
+  // Leaves room for the rank, and none for a figure.
+  restOfLine: { flexGrow: 1, width: '83%' },
+  wholeLine: { width: '100%' },
   crowned: { flexShrink: 1 },
   crown: { padding: 3, borderRadius: radius.chip },
 });

@@ -112,7 +112,7 @@ export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactEle
         <Fragment key={hole}>
           {hasTwoNines && hole === 10 && sumLine('Out', 'out')}
           <Box style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
-            <Text variant="strong" centred tabular style={styles.hole}>
+            <Text {...confined} variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>
             <Text {...confined} variant="detail" centred tabular style={styles.par}>

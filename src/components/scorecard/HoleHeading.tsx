@@ -72,6 +72,7 @@ export const HoleTools = memo(function HoleTools({ foursomeLabel, onOpen }: Tool
         icon={mdiAccountMultiple}
         label={foursomeLabel}
         onPress={() => onOpen('foursome')}
+        inBar
         style={styles.tool}
       />
       <Button
@@ -79,6 +80,7 @@ export const HoleTools = memo(function HoleTools({ foursomeLabel, onOpen }: Tool
         icon={mdiHistory}
         label={LOG_LABEL}
         onPress={() => onOpen('log')}
+        inBar
         style={styles.tool}
       />
     </Box>

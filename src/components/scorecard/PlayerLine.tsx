@@ -35,7 +35,7 @@ interface Props extends ScoreButtonProps, Pick<StepperProps, 'onStep'> {
   /** Its par and stroke index, where its tees' differ from the heading's. */
   ownHole: string | null;
   received: number;
-  /** The line takes the page's gutters too. */
+  /** The line takes the page's gutters too, and the name keeps its row to itself. */
   narrow: boolean;
 }
 
@@ -46,6 +46,17 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
   const { colors } = useAppTheme();
   const stepper = (step: 1 | -1): ReactElement =>
     editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <Box style={styles.stepper} />;
+  const earned = earnings && (
+    <Text variant="label" color="onChip" {...oneLine} style={[styles.earnings, { backgroundColor: colors.chip }]}>
+      {earnings}
+    </Text>
+  );
+  const dots = '●'.repeat(Math.max(0, received));
+  const strokes = (text: string): ReactElement => (
+    <Text variant="label" color="primary" {...oneLine} style={[styles.small, styles.yielding]}>
+      {text}
+    </Text>
+  );
   return (
     <Card flush aria-label={name} style={[styles.line, narrow && styles.wide, { height }]}>
       <Box style={styles.player}>
@@ -53,16 +64,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
           <Text variant="title" {...oneLine} style={styles.name}>
             {shownName}
           </Text>
-          {earnings && (
-            <Text
-              variant="label"
-              color="onChip"
-              {...oneLine}
-              style={[styles.earnings, { backgroundColor: colors.chip }]}
-            >
-              {earnings}
-            </Text>
-          )}
+          {!narrow && earned}
         </Box>
         <Text variant="detail" {...oneLine} adjustsFontSizeToFit style={styles.small}>
           {totals}
@@ -72,9 +74,14 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
             {ownHole}
           </Text>
         )}
-        <Text variant="label" color="primary" {...oneLine} style={styles.small}>
-          {`${'●'.repeat(Math.max(0, received))} ${strokesLine(received)}`.trim()}
-        </Text>
+        {narrow && earned ? (
+          <Box style={styles.naming}>
+            {earned}
+            {strokes(received < 0 ? strokesLine(received) : dots)}
+          </Box>
+        ) : (
+          strokes(`${dots} ${strokesLine(received)}`.trim())
+        )}
       </Box>
       {stepper(-1)}
       <ScoreButton {...score} />
@@ -93,6 +100,7 @@ const styles = StyleSheet.create({
   name: { flexShrink: 1, fontSize: 17 },
   earnings: { flexShrink: 0, fontSize: 12, paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden' },
   small: { fontSize: 13, lineHeight: 17 },
+  yielding: { flexShrink: 1 },
   stepper: {
     width: STEPPER_SIZE,
     height: STEPPER_SIZE,

@@ -5,6 +5,7 @@ import { isSame } from '@/contract/isSame';
 import type { Scoring } from '@/hooks/useScoring';
 import { cellOn, leadingLine, printedHole } from '@/presenters/scorecard/lines';
 import { holeEarnings, shortName, totalsLine } from '@/presenters/scorecard/standing';
+import { confined } from '@/theme';
 import { PlayerLine } from './PlayerLine';
 
 interface Props {
@@ -28,11 +29,11 @@ export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement[]
     const isScoredHere = !card.leftOut.includes(playerKey) && (!out || cell.mark !== null);
     return (
       <Fragment key={playerKey}>
-        {ball.players.length > 1 && <Text variant="strong">{name}</Text>}
+        {ball.players.length > 1 && <Text {...confined} variant="strong">{name}</Text>}
         <PlayerLine
           {...{ ...shared, ...cell, playerKey, name, out }}
           shownName={shortName(line, lines)}
-          totals={totalsLine(round, row)}
+          totals={totalsLine(round, row, shared.narrow)}
           earnings={holeEarnings(round, row, hole)}
           ownHole={isSame(own, heading) ? null : `Par ${own.par} · SI ${own.strokeIndex}`}
           state={states.get(cellKey({ playerKey, hole }))}

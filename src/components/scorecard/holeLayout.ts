@@ -1,5 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsNarrow } from '@/components/common';
 import type { Round } from '@/contract/records';
 import { hasStakes } from '@/golf/atStake';
 import { usesPicks } from '@/golf/contest';
@@ -10,7 +11,6 @@ export const STEPPER_SIZE = 72;
 
 /** The page's header, tabs and footer. */
 const FRAME_HEIGHT = 196;
-const NARROW_UNDER = 370;
 const ROW = { least: STEPPER_SIZE + 4, comfortable: 84, most: 100 };
 
 const sizes = {
@@ -32,9 +32,10 @@ function fitted({ awards, ...size }: Sizes, body: number, round: Round): Omit<Ho
 /** Depends on no score or hole and leaves room for a notice, so that nothing that arrives moves a button. */
 export function useHoleLayout(round: Round): HoleLayout {
   const { top, bottom } = useSafeAreaInsets();
-  const { width, height } = useWindowDimensions();
+  const { height } = useWindowDimensions();
+  const narrow = useIsNarrow();
   const body = height - top - bottom - FRAME_HEIGHT;
   const roomy = fitted(sizes.roomy, body, round);
   const fit = roomy.row >= ROW.comfortable ? roomy : fitted(sizes.tight, body, round);
-  return { ...fit, narrow: width < NARROW_UNDER, row: Math.min(ROW.most, Math.max(ROW.least, fit.row)) };
+  return { ...fit, narrow, row: Math.min(ROW.most, Math.max(ROW.least, fit.row)) };
 }

@@ -25,3 +25,9 @@ test.each([
   const { board, lines } = linesOf(data, scorersCard(data));
   expect(gameLine(board, lines)).toBe(line);
 });
+
+test('a narrow line keeps the points', () => {
+  const data = dataOf('a', entriesOf({ a: [3], b: [5], c: [5] }), { format: 'niners', foursomes: ['abc'] });
+  const [{ row }] = linesOf(data, scorersCard(data)).lines;
+  expect(totalsLine(data.round, row, true)).toBe('3 · 5 pts');
+});

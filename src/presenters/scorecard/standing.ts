@@ -5,13 +5,14 @@ import { rulesOf } from '@/golf/formats';
 import { gameStatus, type Leaderboard, type LeaderboardRow } from '@/golf/leaderboard';
 import { distinctName } from '@/golf/names';
 import { formatToPar } from '@/golf/notation';
-import { counted, holesText } from '@/golf/words';
+import { counted, dotted, holesText } from '@/golf/words';
 import { type CardLine, leadingLine } from './lines';
 
 /** "Best Ball · 2 UP", from the viewer's side. In another foursome it names whose side that is. */
 export function gameLine(board: Leaderboard, lines: CardLine[]): string {
-  const { row, isOwn } = leadingLine(lines);
-  return `${board.rules.name} · ${isOwn ? '' : `${row.name}: `}${gameStatus(board, row.playerKey)}`;
+  const line = leadingLine(lines);
+  const whose = line.ball.players.length > 1 ? shortName(line, lines) : line.row.name;
+  return `${board.rules.name} · ${line.isOwn ? '' : `${whose}: `}${gameStatus(board, line.row.playerKey)}`;
 }
 
 /** What fits beside the steppers: "You", "Ben", "Your team" or "Team 2". */
@@ -23,12 +24,13 @@ export function shortName(line: CardLine, lines: CardLine[]): string {
   return others.length > 0 ? `Team ${lines.indexOf(line) + 1}` : 'Team';
 }
 
-/** "36 · +8", with the player's points where each has their own. */
-export function totalsLine(round: Round, row: LeaderboardRow): string {
+/** "36 · +8", with the player's points where each has their own. A narrow line has them in place of the "+8". */
+export function totalsLine(round: Round, row: LeaderboardRow, narrow = false): string {
   if (row.gross === null) return row.out ? 'Not playing' : 'No score yet';
   const { pointsLabel, teams, pointsText } = rulesOf(round);
-  const totals = `${row.gross} · ${formatToPar(row.grossToPar ?? 0)}`;
-  return pointsLabel && teams === 'none' ? `${totals} · ${pointsText(row.points)}` : totals;
+  const toPar = formatToPar(row.grossToPar ?? 0);
+  if (!pointsLabel || teams !== 'none') return `${row.gross} · ${toPar}`;
+  return dotted([String(row.gross), !narrow && toPar, pointsText(row.points)]);
 }
 
 /** What the hole gave a player, such as "5 pts", "2 skins" or "Won". Null where there is nothing to say. */
