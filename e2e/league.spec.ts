@@ -133,7 +133,7 @@ test('a league imports three weeks, plays three more, and makes week seven in th
   await setUp(5);
   await press('New tournament', 'Create', 'Confirm all', 'Start round');
   await play(await week(5, 'live'), 0, 3);
-  await press('Void round', 'Void');
+  await press(/^More options/, 'Void round', 'Void');
   await onServer(ana, (round) => round.void);
 
   await setUp(6);

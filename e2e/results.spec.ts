@@ -88,6 +88,7 @@ test('a rained-off round is shortened, corrected, made void and reopened', async
   await expect(winners(admin)).toHaveText('Ben');
   await expect(shown(player, "An admin accepted your 3 for Ben's 1st.")).toBeVisible();
 
+  await button(admin, /^More options/).click();
   await button(admin, 'Void round').click();
   await button(admin, 'Void').click();
   await expect(winners(admin)).toHaveText('This round counts for nothing');

@@ -21,6 +21,7 @@ test('the organiser prints and shares, and a phone with no account scores throug
     await admin.press('Close');
     return eventually(() => /http\S+/.exec(admin.device.shared[before])[0]);
   }
+  await admin.press(/^More options/);
   await admin.press('Links and printing');
   await admin.setOffline(true);
   await admin.press('Print the tee sheet');

@@ -27,7 +27,7 @@ test('an admin shortens a round with a side game, settles a held score, shares, 
 
   for (const name of ['Share', 'Save as CSV']) await hand.press(name);
   await eventually(() => expect(JSON.stringify(hand.device.shared)).toContain('.csv'));
-  for (const name of ['Close', 'Void round', 'Void', 'Count it again', 'Reopen round'])
+  for (const name of ['Close', /^More options/, 'Void round', 'Void', 'Count it again', 'Reopen round'])
     await hand.press(name);
   await hand.synced();
   expect(await ana.get(`/rounds/${round.id}`)).toMatchObject({ state: 'live', void: false });

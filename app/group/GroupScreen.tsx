@@ -50,7 +50,8 @@ function GroupPage({ group }: { group: Group }): ReactElement {
       subtitle={counted(usualPlayers(group).length, 'player')}
       right={
         <>
-          {mayInvite && (isNarrow ? <IconButton {...invite} /> : <Button variant="outlined" inBar {...invite} />)}
+          {mayInvite &&
+            (isNarrow ? <IconButton {...invite} /> : <Button variant="outlined" inBar {...invite} />)}
           <IconButton icon={mdiCogOutline} label="Group settings" onPress={() => setSettingsOpen(true)} />
         </>
       }

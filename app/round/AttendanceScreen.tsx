@@ -66,7 +66,7 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
           isUpcoming ? (
             <Heading title={countsText(attendees)} />
           ) : (
-            mayArrange && <Text variant="detail">Tap the player whose place a substitute has.</Text>
+            mayArrange && <Text variant="detail">Did someone stand in? Tap the player they replaced.</Text>
           )
         }
         // Beneath the list, so that an answer moves no row from under a finger.

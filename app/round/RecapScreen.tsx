@@ -5,8 +5,9 @@ import { recapMessage, ShareRecap } from '@/components/results/ShareRecap';
 import { StandingList } from '@/components/results/StandingList';
 import { TableChoice } from '@/components/results/TableChoice';
 import { Winners } from '@/components/results/Winners';
-import { RoundCorrections, VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
+import { RoundOptions } from '@/components/round/RoundOptions';
+import { VoidNotice } from '@/components/round/VoidNotice';
 import { DismissedScores, HeldScores } from '@/components/sync/HeldScores';
 import { OverrideNotice } from '@/components/sync/OverrideNotice';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -61,7 +62,7 @@ function Recap({ data, route, navigation }: Props & { data: RoundData }): ReactE
         below={
           <>
             <DismissedScores data={data} />
-            <RoundCorrections data={data} />
+            <RoundOptions data={data} />
           </>
         }
       />

@@ -1,16 +1,16 @@
-import { mdiQrcode } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { Button, Heading, Page, type PageAction, Text } from '@/components/common';
+import { Heading, Page, type PageAction, Text } from '@/components/common';
 import { HomeScreenHint } from '@/components/home/HomeScreenHint';
 import { FindMyName } from '@/components/invite/FindMyName';
 import { RoundLeague } from '@/components/league/RoundLeague';
 import { NewCardOffer } from '@/components/round/NewCardOffer';
 import { Outstanding } from '@/components/round/Outstanding';
 import { RoundActions } from '@/components/round/RoundActions';
-import { RoundCorrections, VoidNotice } from '@/components/round/RoundCorrections';
 import { RoundGate } from '@/components/round/RoundGate';
+import { RoundOptions } from '@/components/round/RoundOptions';
 import { RoundPlayers } from '@/components/round/RoundPlayers';
 import { RoundSummary } from '@/components/round/RoundSummary';
+import { VoidNotice } from '@/components/round/VoidNotice';
 import { HeldScores } from '@/components/sync/HeldScores';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { TripRows } from '@/components/trip/TripRows';
@@ -21,8 +21,6 @@ import { useConfirmHandicaps } from '@/hooks/useConfirmHandicaps';
 import { mayIn, type RoundData } from '@/presenters/roundData';
 
 const STATES = { upcoming: 'Upcoming', live: 'Live', completed: 'Completed' };
-/** From this many foursomes, links and printing are offered above the players. A smaller game finds them at the foot. */
-const OUTING = 5;
 
 function useNextStep(data: RoundData): PageAction {
   const { round, me } = data;
@@ -46,16 +44,6 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
   const { round, group, me } = data;
   const findMyName = group && <FindMyName group={group} />;
   const isOnlooker = !me && !mayIn(data, 'scoreAnyCard');
-  const navigation = useAppNavigation();
-  const runsOuting = round.foursomes.length >= OUTING && mayIn(data, 'shareLinks');
-  const links = (
-    <Button
-      variant="outlined"
-      icon={mdiQrcode}
-      label="Links and printing"
-      onPress={() => navigation.navigate('Links', { id: round.id })}
-    />
-  );
   return (
     <Page
       title={round.name}
@@ -74,8 +62,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
             <TripRows group={group} roundId={round.id} />
             <RoundSummary data={data} />
             <RoundActions data={data} />
-            {round.state === 'upcoming' && <RoundLeague data={data} />}
-            {runsOuting && links}
+            <RoundLeague data={data} />
             {round.state === 'upcoming' && <HomeScreenHint />}
             {isOnlooker && findMyName}
             <Outstanding round={round} />
@@ -89,9 +76,7 @@ function RoundPage({ data }: { data: RoundData }): ReactElement {
         below={
           <>
             {!isOnlooker && findMyName}
-            {!runsOuting && links}
-            {round.state !== 'upcoming' && <RoundLeague data={data} />}
-            <RoundCorrections data={data} />
+            <RoundOptions data={data} />
           </>
         }
       />

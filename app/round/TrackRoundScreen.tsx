@@ -5,10 +5,13 @@ import { FormatList } from '@/components/setup/FormatList';
 import { GameSettings } from '@/components/setup/GameSettings';
 import { NineChoice } from '@/components/setup/NineChoice';
 import { SoloPlayers } from '@/components/setup/SoloPlayers';
+import { gameName } from '@/golf/gameName';
+import { dotted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
 import { useSoloRound } from '@/hooks/useSoloRound';
 import { useUnsaved } from '@/hooks/useUnsaved';
 import { withMainGame } from '@/presenters/setup/games';
+import { termsText } from '@/presenters/setup/gameWording';
 import { playedCard, problemAt } from '@/presenters/setup/plan';
 import { soloGames } from '@/presenters/setup/solo';
 
@@ -26,6 +29,16 @@ export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): Rea
     markSaved();
     navigation.replace('Score', { id });
   }
+
+  const guests = Object.values(draft.newGuests);
+  const hasGuests = guests.length > 0;
+  const games = (
+    <FormatList
+      options={soloGames(guests)}
+      value={draft.format}
+      onChange={(format) => format === draft.format || change({ format, options: {} })}
+    />
+  );
 
   return (
     <Page title="Track a round" action={{ label: 'Start', onPress: start }}>
@@ -48,16 +61,14 @@ export function TrackRoundScreen({ navigation }: ScreenProps<'TrackRound'>): Rea
         error={form.problems.date}
       />
       <SoloPlayers form={form} />
-      <Heading title="Game" />
-      <FormatList
-        options={soloGames(Object.values(draft.newGuests))}
-        value={draft.format}
-        onChange={(format) => format === draft.format || change({ format, options: {} })}
-      />
+      {hasGuests && <Heading title="Game" />}
+      {hasGuests && games}
       <MoreOptions
         label="Game settings"
+        summary={dotted([gameName(draft), termsText(draft, draft.houseRules)])}
         mustShow={!!problemAt(plan.problems, 'allowancePct', 'options', 'stake', 'houseRules')}
       >
+        {!hasGuests && games}
         <GameSettings
           plan={plan}
           game={draft}

@@ -1,7 +1,7 @@
 import { mdiEyeOutline, mdiPencilOutline, mdiPlus, mdiShareVariant } from '@mdi/js';
 import { useFocusEffect } from '@react-navigation/native';
 import { useCallback, useMemo, useState, type ReactElement } from 'react';
-import { Button, Cluster, Message, Notice, Page, Tabs } from '@/components/common';
+import { ActionRow, Message, Notice, Page, Tabs } from '@/components/common';
 import { ShareResults } from '@/components/results/ShareResults';
 import { TablePicture } from '@/components/results/TablePicture';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -75,11 +75,13 @@ function TripPage({ trip, group }: { trip: Trip; group: Group }): ReactElement {
       {isBetweenRounds && (
         <Notice message={`${counted(roundsToAdd, 'round')} still to set up.`} actions={[end]} />
       )}
-      <Cluster>
-        <Button variant="outlined" icon={isOver ? mdiPlus : mdiShareVariant} {...(isOver ? add : share)} />
-        <Button variant="outlined" icon={mdiEyeOutline} label="Watch link" onPress={() => setSheet('link')} />
-        <Button variant="outlined" {...edit} />
-      </Cluster>
+      <ActionRow
+        actions={[
+          isOver ? { ...add, icon: mdiPlus } : { ...share, icon: mdiShareVariant },
+          { label: 'Watch link', icon: mdiEyeOutline, onPress: () => setSheet('link') },
+          edit,
+        ]}
+      />
     </>
   );
   return (

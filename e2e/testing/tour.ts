@@ -111,9 +111,9 @@ export const adminStops = ({
     ],
   ],
   EditRound: [[`${upcoming}/edit`, 'Players', 'Close', 'Paste list']],
-  TrackRound: [['/round/track']],
+  TrackRound: [['/round/track', /^Game settings/]],
   Round: [
-    [live, 'Add a side game or award', 'Awards'],
+    [live, /^More options/, 'Add a side game or award', 'Awards'],
     [upcoming, /^Maximiliana.*: /, 'Close', /^Change index for Max/],
   ],
   Score: [

@@ -56,3 +56,9 @@ export function leaderboardOf(data: RoundData, game: Game = mainGameOf(data.roun
 /** Whether this user may do something to the round as it stands. */
 export const mayIn = ({ profile, round, group, entries }: RoundData, deed: Deed): boolean =>
   may(deed, { actor: profile, round, group, entries });
+
+export const OUTING_FOURSOMES = 5;
+
+/** Links and printing are then among the first things offered. */
+export const runsOuting = (data: RoundData): boolean =>
+  data.round.foursomes.length >= OUTING_FOURSOMES && mayIn(data, 'shareLinks');

@@ -60,7 +60,13 @@ export function Button({
       ]}
     >
       {busy ? <Spinner size="small" color={ink} /> : icon && <Icon path={icon} size={18} color={ink} />}
-      <Text {...(inBar && confined)} variant={isPill ? 'strong' : 'label'} color={ink} centred style={styles.label}>
+      <Text
+        {...(inBar && confined)}
+        variant={isPill ? 'strong' : 'label'}
+        color={ink}
+        centred
+        style={styles.label}
+      >
         {label}
       </Text>
     </Tap>

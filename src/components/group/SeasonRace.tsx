@@ -1,7 +1,7 @@
 import { mdiShareVariant, mdiTrophyOutline } from '@mdi/js';
 import { useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Button, CardList, Chips, Cluster, Heading, IconButton, Message, Text } from '@/components/common';
+import { ActionRow, CardList, Chips, Cluster, Heading, IconButton, Message, Text } from '@/components/common';
 import { FairnessSheet } from '@/components/league/FairnessSheet';
 import { RaceRow } from '@/components/league/RaceRow';
 import { SeasonRulesSheet } from '@/components/league/SeasonRulesSheet';
@@ -38,7 +38,6 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
   const years = seasonsOf(group, rounds).map((value) => ({ value, label: String(value) }));
   const openRow = rows.find(({ playerKey }) => playerKey === open);
   const onClose = (): void => setOpen(undefined);
-  const tool = { variant: 'outlined', style: styles.tool } as const;
 
   const header = (
     <>
@@ -47,17 +46,19 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
           <IconButton icon={mdiShareVariant} label="Share the season" onPress={() => setOpen('share')} />
         )}
       </Heading>
-      <Cluster>
-        <Button
-          {...tool}
-          label="Handicaps"
-          onPress={() => navigation.navigate('Handicaps', { id: group.id })}
-        />
-        {mayEdit && <Button {...tool} label="Scoring" onPress={() => setOpen('rules')} />}
-        <Button {...tool} label="Is it fair?" onPress={() => setOpen('fairness')} />
-      </Cluster>
-      {years.length > 1 && <Chips label="Season" options={years} value={year} onChange={chooseYear} />}
-      {pairs.length > 1 && <Chips label="Table" options={TABLES} value={table} onChange={setTable} />}
+      <ActionRow
+        actions={[
+          { label: 'Handicaps', onPress: () => navigation.navigate('Handicaps', { id: group.id }) },
+          ...(mayEdit ? [{ label: 'Scoring', onPress: () => setOpen('rules') }] : []),
+          { label: 'Is it fair?', onPress: () => setOpen('fairness') },
+        ]}
+      />
+      {(years.length > 1 || pairs.length > 1) && (
+        <Cluster style={styles.choices}>
+          {years.length > 1 && <Chips label="Season" options={years} value={year} onChange={chooseYear} />}
+          {pairs.length > 1 && <Chips label="Table" options={TABLES} value={table} onChange={setTable} />}
+        </Cluster>
+      )}
     </>
   );
   return (
@@ -92,4 +93,4 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ tool: { flexGrow: 1 } });
+const styles = StyleSheet.create({ choices: { justifyContent: 'space-between' } });

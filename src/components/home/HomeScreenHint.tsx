@@ -19,7 +19,7 @@ function Hint(): ReactElement | null {
     <Notice
       icon={mdiCellphoneArrowDown}
       title="Add this app to your Home Screen before you score"
-      message="Tap Share, then Add to Home Screen. Open it from there and sign in once, while you have a signal."
+      message="Tap the browser’s Share button, then Add to Home Screen. Open it from there and sign in once, while you have a signal."
       actions={[{ label: 'Got it', onPress: () => setDismissed(true) }]}
     />
   );

@@ -5,6 +5,7 @@ import { type Attendee, attendeeIn } from '@/contract/attendance';
 import type { Group, Round } from '@/contract/records';
 import { useView } from '@/hooks/session';
 import { useAnswer } from '@/hooks/useLeague';
+import { asksWhoIsIn } from '@/presenters/league/redraw';
 import { space } from '@/theme';
 
 const ANSWERS = [
@@ -48,7 +49,7 @@ export function AnswerRow({ roundId, attendee, title }: Props): ReactElement {
 export function OwnAnswer({ round }: { round: Round }): ReactElement | null {
   const group = useView(({ groups }): Group | undefined => groups[round.groupId ?? '']);
   const profileId = useView(({ profile }) => profile.id);
-  const attendee = group && round.state === 'upcoming' && attendeeIn(round, group, profileId);
+  const attendee = group && asksWhoIsIn(round, group) && attendeeIn(round, group, profileId);
   if (!attendee) return null;
   return (
     <Card flush>

@@ -47,6 +47,7 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
     everyone.find(({ name }) => typed.name !== '' && foldText(name) === foldText(typed.name));
   const shown = free.filter((player, nth) => nth < PLAYERS_SHOWN || player === chosen);
   const isBack = !!chosen && personKey(chosen) === regular.playerKey;
+  const nameHint = free.length > 0 ? 'Choose one of the group, or type a new name.' : 'They need no account.';
 
   function save(): void {
     const read = parseIndex(typed.index);
@@ -74,7 +75,7 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
     >
       <TextField
         label="Name"
-        hint={hasPlace ? 'Choose one of the group, or type a new name.' : 'Choose who played for them.'}
+        hint={hasPlace ? nameHint : 'Choose who played for them.'}
         autoComplete="off"
         {...field('name')}
       />

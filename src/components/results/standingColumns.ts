@@ -4,7 +4,12 @@ import { space } from '@/theme';
 
 const columnsOf = (width: Record<'edge' | 'rank' | 'figure' | 'result' | 'matchResult', number>) =>
   StyleSheet.create({
-    row: { flexDirection: 'row', alignItems: 'center', paddingHorizontal: width.edge, paddingVertical: space.sm },
+    row: {
+      flexDirection: 'row',
+      alignItems: 'center',
+      paddingHorizontal: width.edge,
+      paddingVertical: space.sm,
+    },
     rank: { minWidth: width.rank, paddingRight: space.xs },
     players: { flex: 1, gap: space.xs },
     figure: { width: width.figure, textAlign: 'right' },

@@ -4,16 +4,16 @@ import {
   mdiPencilOutline,
   mdiPlay,
   mdiPodium,
+  mdiQrcode,
   mdiRepeat,
   mdiUndo,
 } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { type Action, Button, Cluster } from '@/components/common';
+import { type Action, ActionRow } from '@/components/common';
 import { useAppNavigation } from '@/hooks/routes';
 import { usePlayAgain } from '@/hooks/usePlayAgain';
 import { useSubmit } from '@/hooks/useSubmit';
-import { mayIn, type RoundData } from '@/presenters/roundData';
+import { mayIn, type RoundData, runsOuting } from '@/presenters/roundData';
 
 /** What this user can do with the round in its present state. */
 export function RoundActions({ data }: { data: RoundData }): ReactElement | null {
@@ -37,15 +37,7 @@ export function RoundActions({ data }: { data: RoundData }): ReactElement | null
   if (groupId && state === 'completed' && playAgain) actions.push({ ...playAgain, icon: mdiRepeat });
   if (state !== 'upcoming')
     offer('Leaderboard', mdiPodium, () => navigation.navigate('Leaderboard', { id }, { pop: true }));
+  if (runsOuting(data)) offer('Links and printing', mdiQrcode, () => navigation.navigate('Links', { id }));
 
-  if (actions.length === 0) return null;
-  return (
-    <Cluster>
-      {actions.map((action) => (
-        <Button key={action.label} variant="outlined" {...action} style={styles.action} />
-      ))}
-    </Cluster>
-  );
+  return <ActionRow actions={actions} />;
 }
-
-const styles = StyleSheet.create({ action: { flexGrow: 1 } });

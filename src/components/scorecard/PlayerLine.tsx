@@ -47,7 +47,12 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
   const stepper = (step: 1 | -1): ReactElement =>
     editable ? <Stepper {...{ playerKey, name, step, onStep }} /> : <Box style={styles.stepper} />;
   const earned = earnings && (
-    <Text variant="label" color="onChip" {...oneLine} style={[styles.earnings, { backgroundColor: colors.chip }]}>
+    <Text
+      variant="label"
+      color="onChip"
+      {...oneLine}
+      style={[styles.earnings, { backgroundColor: colors.chip }]}
+    >
       {earnings}
     </Text>
   );

@@ -29,7 +29,11 @@ export function PlayerLines({ scoring, hole, ...shared }: Props): ReactElement[]
     const isScoredHere = !card.leftOut.includes(playerKey) && (!out || cell.mark !== null);
     return (
       <Fragment key={playerKey}>
-        {ball.players.length > 1 && <Text {...confined} variant="strong">{name}</Text>}
+        {ball.players.length > 1 && (
+          <Text {...confined} variant="strong">
+            {name}
+          </Text>
+        )}
         <PlayerLine
           {...{ ...shared, ...cell, playerKey, name, out }}
           shownName={shortName(line, lines)}

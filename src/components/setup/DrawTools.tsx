@@ -1,6 +1,6 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Button, Text, toast } from '@/components/common';
+import { Box, Button, Cluster, Text, toast } from '@/components/common';
 import { personKey } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { balanceFoursomes, shuffleFoursomes } from '@/golf/draw';
@@ -68,7 +68,7 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
           </Text>
         )}
         {canMix && (
-          <>
+          <Cluster>
             <Button variant="outlined" label="Balance" onPress={balance} style={styles.tool} />
             <Button variant="outlined" {...again} style={styles.tool} />
             <Button
@@ -77,7 +77,7 @@ export function DrawTools({ plan, history, onChange }: Props): ReactElement | nu
               onPress={() => setIsChoosing(true)}
               style={styles.tool}
             />
-          </>
+          </Cluster>
         )}
       </Box>
       {isChoosing && <RotationSheet draft={draft} onChoose={drawBy} onClose={() => setIsChoosing(false)} />}

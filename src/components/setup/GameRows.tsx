@@ -1,6 +1,6 @@
 import { mdiMedalOutline, mdiPlusCircleOutline, mdiTrophyOutline, mdiTrophyVariantOutline } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { Row } from '@/components/common';
+import { Chevron, Row } from '@/components/common';
 import type { RoundSettings } from '@/contract/schemas/round';
 import { formats, rulesOf } from '@/golf/formats';
 import { gameName } from '@/golf/gameName';
@@ -28,7 +28,7 @@ export function GameRows({ round, problems = {}, onOpenMain, onOpenExtra }: Prop
   function wordingOf(game: GameTerms, ...paths: string[]) {
     const problem = problemAt(problems, ...paths, ...(rulesOf(game).usesHouseRules ? ['houseRules'] : []));
     // The form explains each game where it is chosen. Players meet it here.
-    const summary = !onOpenMain && game === round ? `\n${formats[game.format].summary}` : '';
+    const summary = !onOpenExtra && game === round ? `\n${formats[game.format].summary}` : '';
     return {
       title: gameName(game),
       subtitle: problem ?? termsText(game, houseRules) + summary,
@@ -42,6 +42,7 @@ export function GameRows({ round, problems = {}, onOpenMain, onOpenExtra }: Prop
         icon={mdiTrophyOutline}
         {...wordingOf(round, 'allowancePct', 'options', 'stake')}
         onPress={onOpenMain}
+        trailing={onOpenMain && <Chevron />}
         control={
           onOpenExtra && (
             <RowButton

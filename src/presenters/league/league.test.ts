@@ -10,7 +10,7 @@ import { club, JANUARY, namesIn, PAR, saturday } from '../setup/testing/club';
 import { remindersFor } from '../widgets/reminders';
 import { indexMoves, outdatedIndexes } from './indexMoves';
 import { pairsRace } from './pairs';
-import { countsText, drawMismatch, redrawnForAnswers } from './redraw';
+import { asksWhoIsIn, countsText, drawMismatch, redrawnForAnswers } from './redraw';
 import { seasonCsv, seasonText } from './seasonWording';
 
 const EIGHT = ['Ana Ben Cal Dee', 'Eli Fay Gus Hal'];
@@ -77,6 +77,15 @@ describe('who is in', () => {
 
     expect(namesIn(next())).toEqual(EIGHT);
     expect(countsText(attendees(create()))).toBe('0 in · 0 out · 12 to answer');
+  });
+
+  test('it is not asked of one foursome of guests, until someone answers', async () => {
+    const { create, first, drawn, answer, group, now } = await league();
+    const round = create({ ...first, foursomes: drawn('Ana Fay Gus Hal') });
+    const withMembers = (...memberIds) => asksWhoIsIn(now(round), { ...group(), memberIds });
+    expect([withMembers('ana'), withMembers('ana', 'ben')]).toEqual([false, true]);
+    answer(round, false, 'Gus');
+    expect(withMembers('ana')).toBe(true);
   });
 
   test('nobody is reminded of a round that they are out of, or that is void', async () => {

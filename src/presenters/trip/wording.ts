@@ -50,11 +50,10 @@ export function cupNotes({ board: { teams, matches, roundsToAdd } }: TripData, t
   const isUnderWay = teams.some(({ points, projected }) => points !== projected);
   const notes = isUnderWay ? [`Projected ${formatPoints(team.projected)}`] : [];
   const needed = formatPoints(team.needed);
-  if (roundsToAdd > 0)
-    return worthOf(matches.flat()) > 0 ? [...notes, `Needs about ${needed} to win`] : notes;
+  if (roundsToAdd > 0) return worthOf(matches.flat()) > 0 ? [...notes, `Needs about ${needed} more`] : notes;
   const left = worthOf(matches.flat().filter(({ isOver }) => !isOver));
   if (left === 0 || teams.some((each) => each.needed === 0)) return notes;
-  return [...notes, team.needed > left ? 'Can only tie' : `Needs ${needed} to win`];
+  return [...notes, team.needed > left ? 'Can only tie' : `Needs ${needed} more`];
 }
 
 /** Null until every round is over. */
