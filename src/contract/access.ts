@@ -1,3 +1,4 @@
+import { oncePer } from '@/golf/maps';
 import { linkedFoursomeId, linkHeldBy } from './links';
 import { keysIn, ownRef } from './players';
 import type { Group, Round } from './records';
@@ -58,5 +59,9 @@ function matesOf(round: Round, profileId: string): Set<string> {
 /** The players and balls that a user scores. Former mates count: a phone with no signal cannot know of a move. */
 export function scorableKeys(round: Round, group: Group | undefined, profileId: string): Set<string> {
   if (!isRoundAdmin(round, group, profileId)) return matesOf(round, profileId);
-  return new Set(round.foursomes.flatMap((foursome) => keysIn(round, foursome)));
+  return everyKey(round);
 }
+
+const everyKey = oncePer(
+  (round: Round) => new Set(round.foursomes.flatMap((foursome) => keysIn(round, foursome))),
+);

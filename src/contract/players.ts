@@ -1,4 +1,5 @@
 import { ballsIn, ballsOf } from '@/golf/balls';
+import { oncePer } from '@/golf/maps';
 import { someOf } from '@/golf/words';
 import type { Foursome, Group, PlayerRef, Profile, Round, UsualPlayer } from './records';
 
@@ -37,20 +38,21 @@ export function ownRef(round: Round, profileId: string): PlayerRef | undefined {
 /** Every key that a player answers to, since a phone with no signal may know them by an older one. */
 export const keysOf = (ref: PlayerRef): string[] => [ref.playerKey, personKey(ref), ...(ref.otherKeys ?? [])];
 
-const refsByRound = new WeakMap<Round, Map<string, PlayerRef>>();
+const refsByKey = oncePer((round: Round) => {
+  const keyed = playersOf(round).flatMap((ref) => keysOf(ref).map((each) => [each, ref] as const));
+  return new Map(keyed.reverse());
+});
 
 /** Indexed, since a batch asks once for each of its items. */
 export function refNamed(round: Round, key: string): PlayerRef | undefined {
-  if (!refsByRound.has(round)) {
-    const keyed = playersOf(round).flatMap((ref) => keysOf(ref).map((each) => [each, ref] as const));
-    refsByRound.set(round, new Map(keyed.reverse()));
-  }
-  return refsByRound.get(round)!.get(key);
+  return refsByKey(round).get(key);
 }
+
+const namedIn = oncePer((round: Round) => [...playersOf(round), ...ballsIn(round)]);
 
 /** Of a player, or of a one-ball team. */
 export const nameIn = (round: Round, key: string): string | undefined =>
-  [...playersOf(round), ...ballsIn(round)].find(({ playerKey }) => playerKey === key)?.name;
+  namedIn(round).find(({ playerKey }) => playerKey === key)?.name;
 
 export function foursomeOf(round: Round, playerKey: string): Foursome | undefined {
   return round.foursomes.find(({ playerRefs }) => playerRefs.some((ref) => ref.playerKey === playerKey));
@@ -125,8 +127,8 @@ export function listNames(players: readonly { name: string }[], most = Infinity)
 }
 
 /** Why scoring is blocked, or null when it is not. */
-export function confirmationBlock(round: Round): string | null {
+export const confirmationBlock = oncePer((round: Round): string | null => {
   const waiting = unconfirmedPlayers(round);
   if (waiting.length === 0) return null;
   return `Scoring opens once every handicap is confirmed. Still to confirm: ${listNames(waiting)}.`;
-}
+});

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useMemo } from 'react';
+import { memo, type ReactElement, type ReactNode, useMemo } from 'react';
 import { Page, type PageAction } from '@/components/common';
 import { PlayTabs } from '@/components/round/PlayTabs';
 import { SyncBadge } from '@/components/sync/SyncBadge';
@@ -15,6 +15,7 @@ interface Props {
   children: ReactNode;
 }
 
+const SteadyPage = memo(Page);
 const badge = <SyncBadge />;
 
 /** Keeps its identity while its label does, so that a tap on a stepper does not redraw the footer. */
@@ -32,7 +33,7 @@ export function CardFrame({ scoring: { data, board, lines }, tab, action, childr
   const leaders = { label: 'See who leads', onPress: () => navigation.replace('Leaderboard', { id }) };
   const next = useSteadyAction(state === 'completed' ? recap : (action ?? leaders));
   return (
-    <Page
+    <SteadyPage
       title={name}
       subtitle={gameLine(board, lines)}
       right={badge}
@@ -41,6 +42,6 @@ export function CardFrame({ scoring: { data, board, lines }, tab, action, childr
       action={next}
     >
       {children}
-    </Page>
+    </SteadyPage>
   );
 }

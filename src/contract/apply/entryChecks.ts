@@ -3,6 +3,7 @@ import { type Ball, ballHandicap, ballsIn } from '@/golf/balls';
 import { holesOf, playedCardOf, usesPicks } from '@/golf/contest';
 import { netDoubleBogey } from '@/golf/handicap';
 import { cached } from '@/golf/maps';
+import { oncePer } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
 import { holesText } from '@/golf/words';
@@ -22,17 +23,11 @@ import {
 import { parseOrRefuse } from '../schemas/parse';
 import { scorableFoursome, type ScorerContext } from './who';
 
-const ballsByRound = new WeakMap<Round, Map<string, Ball<PlayerRef>>>();
-
 /** A ball answers to its own key, and to every key of each of its players. */
-function ballsByKey(round: Round): Map<string, Ball<PlayerRef>> {
+const ballsByKey = oncePer((round: Round): Map<string, Ball<PlayerRef>> => {
   const keysOfBall = (ball: Ball<PlayerRef>): string[] => [ball.playerKey, ...ball.players.flatMap(keysOf)];
-  return cached(
-    ballsByRound,
-    round,
-    () => new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball]))),
-  );
-}
+  return new Map(ballsIn(round).flatMap((ball) => keysOfBall(ball).map((key) => [key, ball])));
+});
 
 const notYours = ({ name }: { name: string }): Refusal =>
   new Refusal('not_allowed', `${name} is not in your foursome.`);
