@@ -21,7 +21,9 @@ export function groupedBy<Item, Key>(items: readonly Item[], keyOf: (item: Item)
 }
 
 /** Keeps each answer for as long as its record lives. Records are replaced and never altered, so none goes stale. */
-export function oncePer<Key extends object, Answer>(workOut: (record: Key) => Answer): (record: Key) => Answer {
+export function oncePer<Key extends object, Answer>(
+  workOut: (record: Key) => Answer,
+): (record: Key) => Answer {
   const known = new WeakMap<Key, Answer>();
   return (record) => cached(known, record, () => workOut(record));
 }

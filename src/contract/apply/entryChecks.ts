@@ -2,7 +2,6 @@ import { isOfferedOn } from '@/golf/awards';
 import { type Ball, ballHandicap, ballsIn } from '@/golf/balls';
 import { holesOf, playedCardOf, usesPicks } from '@/golf/contest';
 import { netDoubleBogey } from '@/golf/handicap';
-import { cached } from '@/golf/maps';
 import { oncePer } from '@/golf/maps';
 import type { Scores } from '@/golf/types';
 import { wolfTurnsOf } from '@/golf/wolfPicks';
