@@ -14,18 +14,18 @@ export function personKey(ref: Pick<PlayerRef, 'playerKey' | 'profileId' | 'usua
   return ref.profileId ?? ref.usualKey ?? ref.playerKey;
 }
 
-const successorsByGroup = new WeakMap<Group, Map<string, string>>();
+const successorsIn = oncePer(
+  (group: Group) =>
+    new Map([
+      ...Object.entries(group.merges ?? {}),
+      ...group.claims.map(({ guest, profileId }) => [guest.playerKey, profileId] as const),
+    ]),
+);
 
 /** Gives the `personKey` of whoever once went by a key, which a claim or a merge may have changed. */
 export function keyToday(group: Group | undefined): (key: string) => string {
   if (!group) return (key) => key;
-  const successors =
-    successorsByGroup.get(group) ??
-    new Map([
-      ...Object.entries(group.merges ?? {}),
-      ...group.claims.map(({ guest, profileId }) => [guest.playerKey, profileId] as const),
-    ]);
-  successorsByGroup.set(group, successors);
+  const successors = successorsIn(group);
   const today = (key: string): string => (successors.has(key) ? today(successors.get(key)!) : key);
   return today;
 }

@@ -1,5 +1,5 @@
 import { STANDARD_SLOPE } from './handicap';
-import { cached } from './maps';
+import { oncePer } from './maps';
 import { roundedQuotient, sum } from './numbers';
 import type { Card, Nine, Rating } from './types';
 
@@ -24,10 +24,10 @@ function cut(card: Card, nine: Nine): Card {
   };
 }
 
-const ninesByCard = new WeakMap<Card, Record<Nine, Card>>();
+const ninesOfCard = oncePer((card: Card) => ({ front: cut(card, 'front'), back: cut(card, 'back') }));
 
 /** One nine as a card of its own, with its stroke indexes ranked from 1 to 9. */
 export function cardForNine(card: Card, nine: Nine | null): Card {
   if (!nine || card.holes === 9) return card;
-  return cached(ninesByCard, card, () => ({ front: cut(card, 'front'), back: cut(card, 'back') }))[nine];
+  return ninesOfCard(card)[nine];
 }
