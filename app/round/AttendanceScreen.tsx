@@ -8,6 +8,7 @@ import { SubstituteSheet } from '@/components/league/SubstituteSheet';
 import { RoundGate } from '@/components/round/RoundGate';
 import { SyncBadge } from '@/components/sync/SyncBadge';
 import { attendance, type Attendee } from '@/contract/attendance';
+import { hasScored } from '@/golf/balls';
 import { inNameOrder } from '@/golf/names';
 import type { ScreenProps } from '@/hooks/routes';
 import { countsText } from '@/presenters/league/redraw';
@@ -29,7 +30,8 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
 
   function drawRow(attendee: Attendee): ReactElement {
     const { playerKey, name, playing, ref, substitute } = attendee;
-    const replace = mayArrange && !ref?.substitute ? () => setRegularKey(playerKey) : undefined;
+    const hasPlayed = !!ref && hasScored(data.scores, ref.playerKey);
+    const replace = mayArrange && !ref?.substitute && !hasPlayed ? () => setRegularKey(playerKey) : undefined;
     const plain = { title: name, subtitle: placeText(attendee) };
     if (!isUpcoming) return <Row {...plain} onPress={replace} />;
     if (!mayArrange && playerKey !== profileId)
@@ -66,7 +68,7 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
           isUpcoming ? (
             <Heading title={countsText(attendees)} />
           ) : (
-            mayArrange && <Text variant="detail">Did someone stand in? Tap the player they replaced.</Text>
+            mayArrange && <Text variant="detail">Did someone stand in? Tap the player who was away. Anyone with scores keeps their place.</Text>
           )
         }
         // Beneath the list, so that an answer moves no row from under a finger.

@@ -72,7 +72,7 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
         footer={
           <Text variant="detail" centred>
             {tableNote(group, season)}
-            {showsPairs && ' A pair earns both its players’ points, and those won as one side once.'}
+            {showsPairs && ' A pair adds up its players’ points. Those won together count once.'}
           </Text>
         }
         empty={

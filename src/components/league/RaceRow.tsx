@@ -22,7 +22,7 @@ export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
           {formatRank(row.rank, row.tied)}
         </Text>
         <Box style={styles.player}>
-          <Text numberOfLines={2}>{row.name}</Text>
+          <Text>{row.name}</Text>
           <Text variant="detail">{recordText(row)}</Text>
         </Box>
         <Text variant="title" tabular>

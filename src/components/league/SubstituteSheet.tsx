@@ -5,6 +5,7 @@ import type { Attendee } from '@/contract/attendance';
 import { personKey, refNamed } from '@/contract/players';
 import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
+import { hasScored } from '@/golf/balls';
 import { foldText, inNameOrder, matchesSearch } from '@/golf/names';
 import { parseIndex } from '@/golf/notation';
 import { useFields } from '@/hooks/useFields';
@@ -37,8 +38,10 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
   const everyone = inNameOrder([...roster.values()]);
   // With no place to give, the substitute is someone who is already playing.
   const hasPlace = !!(current ?? regular.ref);
+  // A substitute with scores keeps the place, so only the season's points can change.
+  const isSettled = !!current && hasScored(data.scores, current.playerKey);
   const mayStandIn = (key: string): boolean =>
-    key === current?.playerKey || hasPlace === !refNamed(data.round, key);
+    key === current?.playerKey || (!isSettled && hasPlace === !refNamed(data.round, key));
   const free = everyone.filter(
     ({ playerKey, name }) => mayStandIn(playerKey) && matchesSearch(typed.name, name),
   );
@@ -73,12 +76,12 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
       onClose={() => askThen(onClose)}
       action={{ label: isBack ? 'Give the place back' : 'Save substitute', onPress: save }}
     >
-      <TextField
+      {!isSettled && <TextField
         label="Name"
         hint={hasPlace ? nameHint : 'Choose who played for them.'}
         autoComplete="off"
         {...field('name')}
-      />
+      />}
       {hasPlace && !chosen && typed.name !== '' && <IndexField hint={OPTIONAL_INDEX} {...field('index')} />}
       {shown.length > 0 && (
         <Card flush aria-label="Possible substitutes">

@@ -132,7 +132,7 @@ function Standing(props: Props): ReactElement {
   return (
     <>
       {line.opens && (
-        <Text variant="label" style={[styles.match, { backgroundColor: colors.surfaceVariant }]}>
+        <Text variant="label" style={[layout.columns.row, styles.match, { backgroundColor: colors.surfaceVariant }]}>
           {line.opens}
         </Text>
       )}
@@ -163,7 +163,7 @@ const styles = StyleSheet.create({
   ruled: { borderTopWidth: 1, flexWrap: 'wrap', alignContent: 'center', justifyContent: 'flex-end' },
   under: { width: '100%', textAlign: 'right' },
   tappable: { minHeight: 47, outlineOffset: -2 },
-  match: { paddingHorizontal: 14, paddingVertical: 6 },
+  match: { paddingVertical: 6 },
   player: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', justifyContent: 'flex-end' },
   winner: { flexDirection: 'row', alignItems: 'center', gap: 5 },
   name: { flex: 1 },
