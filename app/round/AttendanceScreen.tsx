@@ -68,7 +68,11 @@ function AttendancePage({ data }: { data: RoundData }): ReactElement {
           isUpcoming ? (
             <Heading title={countsText(attendees)} />
           ) : (
-            mayArrange && <Text variant="detail">Did someone stand in? Tap the player who was away. Anyone with scores keeps their place.</Text>
+            mayArrange && (
+              <Text variant="detail">
+                Did someone stand in? Tap the player who was away. Anyone with scores keeps their place.
+              </Text>
+            )
           )
         }
         // Beneath the list, so that an answer moves no row from under a finger.

@@ -76,12 +76,14 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
       onClose={() => askThen(onClose)}
       action={{ label: isBack ? 'Give the place back' : 'Save substitute', onPress: save }}
     >
-      {!isSettled && <TextField
-        label="Name"
-        hint={hasPlace ? nameHint : 'Choose who played for them.'}
-        autoComplete="off"
-        {...field('name')}
-      />}
+      {!isSettled && (
+        <TextField
+          label="Name"
+          hint={hasPlace ? nameHint : 'Choose who played for them.'}
+          autoComplete="off"
+          {...field('name')}
+        />
+      )}
       {hasPlace && !chosen && typed.name !== '' && <IndexField hint={OPTIONAL_INDEX} {...field('index')} />}
       {shown.length > 0 && (
         <Card flush aria-label="Possible substitutes">

@@ -132,7 +132,10 @@ function Standing(props: Props): ReactElement {
   return (
     <>
       {line.opens && (
-        <Text variant="label" style={[layout.columns.row, styles.match, { backgroundColor: colors.surfaceVariant }]}>
+        <Text
+          variant="label"
+          style={[layout.columns.row, styles.match, { backgroundColor: colors.surfaceVariant }]}
+        >
           {line.opens}
         </Text>
       )}
