@@ -4,11 +4,11 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 
-// A module runs when it is first used, so start-up pays only for the first screen. On the web, screens and their parts
-// run all their imports at once instead, so that loading a screen ahead loads all of it. What start-up runs is excepted.
+// A module runs when it is first used, so start-up pays only for the first screen. On the web, screens, their parts
+// and the rules run all their imports at once instead, so that loading a screen ahead loads all of it. What start-up runs is excepted.
 const runAtStartUp =
   /(App|HomeScreen)\.tsx$|app.navigation|components.(account|common.(?!Sheet|Layer\.|Backdrop))/;
-const loadedWhole = ['app', 'src/components', 'src/hooks']
+const loadedWhole = ['app', 'src/components', 'src/hooks', 'src/golf']
   .map((folder) => join(__dirname, folder))
   .flatMap((folder) => readdirSync(folder, { recursive: true }).map((name) => join(folder, name)))
   .filter((file) => !runAtStartUp.test(file));

@@ -1,11 +1,19 @@
 import { cardsNeeded, type IndexCard, indexCardOf, indexOfCards } from '@/golf/league/groupIndex';
+import { oncePer } from '@/golf/maps';
 import { countingRounds } from './groupRounds';
 import { personKey } from './players';
-import type { Group, Round } from './records';
+import type { Group, PlayerRef, Round } from './records';
 
 export interface GroupCard extends IndexCard {
   round: Round;
 }
+
+const cardIn = oncePer((round: Round) =>
+  oncePer((ref: PlayerRef): GroupCard | undefined => {
+    const card = indexCardOf(round, ref);
+    return card && { ...card, round };
+  }),
+);
 
 /** By person, latest first: the cards that bear on their index. Empty where the group keeps no handicaps. */
 export function groupCards(group: Group, rounds: readonly Round[]): Map<string, GroupCard[]> {
@@ -18,9 +26,9 @@ export function groupCards(group: Group, rounds: readonly Round[]): Map<string, 
     for (const { playerRefs } of round.foursomes) {
       for (const ref of playerRefs) {
         const own = cards.get(personKey(ref));
-        const card = own && own.length < needed && indexCardOf(round, ref);
+        const card = own && own.length < needed && cardIn(round)(ref);
         if (!card) continue;
-        own.push({ ...card, round });
+        own.push(card);
         missing--;
       }
     }

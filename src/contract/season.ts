@@ -35,7 +35,10 @@ export const seasonsOf = (group: Group, rounds: readonly Round[]): number[] =>
   );
 
 const seasonRounds = (group: Group, rounds: readonly Round[], year: number): Round[] =>
-  countingRounds(group, rounds).filter((round) => yearOf(round) === year);
+  countingRounds(
+    group,
+    rounds.filter((round) => yearOf(round) === year),
+  );
 
 /** Nobody earns twice in one round, so a regular who played after all leaves their substitute the points. */
 function earnerOf(ref: PlayerRef, round: Round, group: Group): string {

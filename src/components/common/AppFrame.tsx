@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
-import { PaperProvider } from 'react-native-paper';
 import { useIsWholeWindow } from '@/hooks/useWholeWindow';
 import { columnWidth, darkTheme, lightTheme } from '@/theme';
 import { Box } from './Box';
@@ -8,13 +7,14 @@ import { CrashGuard } from './CrashGuard';
 import { DoubleTapShield } from './DoubleTapShield';
 import { GloveZone } from './GloveZone';
 import { Overlays } from './Overlays';
+import { ThemeHost } from './ThemeHost';
 
 /** Gives the app its theme, its phone-width column, and a place for dialogs and toasts. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const isNarrow = !useIsWholeWindow();
   return (
-    <PaperProvider theme={theme}>
+    <ThemeHost theme={theme}>
       <Box style={[styles.window, { backgroundColor: theme.colors.surround }]}>
         <Box style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}>
           <GloveZone>
@@ -24,7 +24,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
         </Box>
         <DoubleTapShield />
       </Box>
-    </PaperProvider>
+    </ThemeHost>
   );
 }
 

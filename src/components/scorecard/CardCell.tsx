@@ -38,11 +38,13 @@ export const CardCell = memo(function CardCell(props: Props): ReactElement {
         state && { backgroundColor: state === 'unsaved' ? colors.errorContainer : colors.pending },
       ]}
     >
-      <ScoreMark
-        {...{ strokes, par, mark }}
-        size={32}
-        provisional={!!strokes && !!state && state !== 'pending'}
-      />
+      {(!!strokes || mark) && (
+        <ScoreMark
+          {...{ strokes, par, mark }}
+          size={32}
+          provisional={!!strokes && !!state && state !== 'pending'}
+        />
+      )}
       {hasOwnPar && (
         <Text variant="caption" allowFontScaling={false} style={styles.par}>
           {par}

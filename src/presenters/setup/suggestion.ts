@@ -7,6 +7,7 @@ import { groupIndexes } from '@/contract/groupHandicaps';
 import { may } from '@/contract/may';
 import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
+import { oncePer } from '@/golf/maps';
 import { nextName, nextTeeTime, seriesName } from '@/golf/series';
 import { oldestFirst } from '@/golf/stats/playedRound';
 import type { Records } from '@/services/store/records';
@@ -97,17 +98,16 @@ export interface Origin {
   source: Round | undefined;
 }
 
-const usualTeeTime = (history: readonly Round[], now: Date): string =>
-  (
-    nextTeeTime(
-      history.map((round) => round.teeTime),
-      now,
-    ) ?? firstTeeTime(now)
-  ).toISOString();
+const usualTeeTime = oncePer((history: readonly Round[]) =>
+  oncePer((now: Date): string => {
+    const teeTimes = history.map((round) => round.teeTime);
+    return (nextTeeTime(teeTimes, now) ?? firstTeeTime(now)).toISOString();
+  }),
+);
 
 /** Latest first: the rounds that the next one follows, which leaves out any booked beyond it. */
 export function roundsSoFar(history: readonly Round[], now: Date): Round[] {
-  const next = usualTeeTime(history, now);
+  const next = usualTeeTime(history)(now);
   const soFar = history.filter(({ teeTime, state }) => teeTime < next || state !== 'upcoming');
   return soFar.length > 0 ? soFar : history.slice(-1);
 }
@@ -141,7 +141,7 @@ export function suggestedDraft(
   if (source && !repeats.has(origin)) {
     repeats.set(origin, nextDraftOf(source, origin, groupIndexes(group, Object.values(records.rounds)), now));
   }
-  const teeTime = changes.teeTime ?? usualTeeTime(history, now);
+  const teeTime = changes.teeTime ?? usualTeeTime(history)(now);
   const usual = source
     ? {
         ...repeats.get(origin)!,
