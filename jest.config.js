@@ -24,7 +24,8 @@ const phone = (platform) => ({
   roots: ['<rootDir>/src', '<rootDir>/app', '<rootDir>/journeys'],
   setupFiles: ['<rootDir>/src/components/testing/nativeModules.ts'],
   testMatch: ['**/*.test.tsx', '<rootDir>/{app,journeys,src/services/device}/**/*.test.ts'],
-  moduleNameMapper,
+  // The preset would load uuid's ES module without compiling it.
+  moduleNameMapper: { ...moduleNameMapper, '^uuid$': require.resolve('uuid') },
 });
 
 const server = {
