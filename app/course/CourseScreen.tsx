@@ -40,6 +40,7 @@ function CoursePage({ course }: { course: Course }): ReactElement {
         mayEdit && (
           <Button
             variant="outlined"
+            inBar
             icon={mdiPencilOutline}
             label="Edit"
             onPress={() => navigation.navigate('EditCourse', { id })}
