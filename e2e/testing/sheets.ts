@@ -27,6 +27,13 @@ export async function openFile(page, name, content) {
   ).setFiles({ name, mimeType: 'application/octet-stream', buffer: Buffer.from(content) });
 }
 
+/** Through the clipboard, into the field that has the focus. */
+export async function paste(page, text) {
+  await page.context().grantPermissions(['clipboard-read', 'clipboard-write']);
+  await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
+  await page.keyboard.press('ControlOrMeta+V');
+}
+
 /** From a new account's Home, in five taps. */
 export async function pasteIntoFirstTournament(page, text) {
   await button(page, 'New tournament').tap();
@@ -36,5 +43,7 @@ export async function pasteIntoFirstTournament(page, text) {
   await button(page, /Alder Creek/).tap();
   await button(page, 'Paste list').tap();
   await expect(page.getByLabel('List of players')).toBeFocused();
-  await page.keyboard.insertText(text);
+  // As Excel on Windows ends its lines.
+  await paste(page, text.replaceAll('\n', '\r\n'));
+  await expect(page.getByLabel('List of players')).toHaveValue(text);
 }
