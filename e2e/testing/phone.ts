@@ -1,4 +1,3 @@
-import { expect } from '@playwright/test';
 import { PASSWORD } from './seed';
 
 export const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
@@ -13,7 +12,7 @@ export async function signIn(page, user) {
   await page.getByLabel('E-mail').fill(user.email);
   await page.getByLabel('Password', { exact: true }).fill(PASSWORD);
   await button(page, 'Sign in').click();
-  await expect(button(page, 'Home')).toBeVisible();
+  await button(page, 'Home').waitFor();
 }
 
 /** Waits until the app can open with no connection. */
