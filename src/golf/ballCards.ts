@@ -87,16 +87,26 @@ function fillIn(each: BallCard, { contest, holes }: Scoring): void {
   }
 }
 
+// A score replaces one ball's strokes and leaves the rest as they are, so only that ball's card is made again.
+const lastCards = new WeakMap<Entrant, BallCard>();
+
+const isCurrent = ({ playerKey, entered, pickedUpHoles }: BallCard, { strokes, pickedUp }: Scores): boolean =>
+  entered === (strokes[playerKey] ?? NONE) && pickedUpHoles === (pickedUp?.[playerKey] ?? NONE);
+
 /** Each foursome's cards, in tee order. A stored result has the last word on who played. */
 export function ballCards(scoring: Scoring): BallCard[][] {
   const { contest, game, rules, stored } = scoring;
   const totalled = new Set(stored?.rows.filter(({ gross }) => gross).map(({ playerKey }) => playerKey));
-  let place = 0;
+  let place = -1;
   return entrantsOf(contest, game, rules).map((entrants) =>
     entrants.map((entrant) => {
-      const card = blankCard(scoring, entrant, place++);
+      place++;
+      const last = lastCards.get(entrant);
+      if (last && isCurrent(last, scoring.scores)) return last;
+      const card = blankCard(scoring, entrant, place);
       card.hasPlayed ||= totalled.has(card.playerKey);
       fillIn(card, scoring);
+      lastCards.set(entrant, card);
       return card;
     }),
   );
