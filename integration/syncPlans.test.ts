@@ -224,3 +224,16 @@ test('of two late edits in one millisecond, the second is the one held', async (
   const { entries, round: ended } = bens.round(round);
   expect(entries.filter(({ id }) => ended.heldIds.includes(id))).toMatchObject([{ strokes: 4 }]);
 });
+
+test('a phone that was away for over a week shows the final scores of a round that is then reopened', async () => {
+  const { round, ana, ben, bens } = await twoPhones(server);
+  bens.score(round, ben, 1, 4);
+  await bens.sync();
+  await round.enter(ana, [score(ben, 1, 6, (server.clock.now += MINUTE))]);
+  await ana.send(`${round.url}/end`);
+  server.clock.now += 8 * 24 * 60 * MINUTE;
+  await bens.sync();
+  await ana.send(`${round.url}/reopen`);
+  await bens.sync();
+  expect(bens.strokes(round, ben, 1)).toBe(6);
+});

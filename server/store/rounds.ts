@@ -1,6 +1,5 @@
-import { millisecondsInWeek } from 'date-fns/constants';
 import { cardsLapseAt } from '@/contract/apply/openCards';
-import { LIMITS } from '@/contract/limits';
+import { ENTRIES_SENT_FOR_MS, LIMITS } from '@/contract/limits';
 import type { Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import { iso } from '@/contract/stamps';
@@ -13,7 +12,7 @@ const NEVER = '';
 
 /** A completed round is whole through its result, so phones need its entries only for a while. */
 function entriesUntil(round: Round, now: number): string {
-  return round.state !== 'completed' || round.heldIds.length > 0 ? ALWAYS : iso(now + millisecondsInWeek);
+  return round.state !== 'completed' || round.heldIds.length > 0 ? ALWAYS : iso(now + ENTRIES_SENT_FOR_MS);
 }
 
 const selectScope = prepared((db, id: string) =>

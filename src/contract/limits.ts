@@ -1,3 +1,5 @@
+import { millisecondsInWeek } from 'date-fns/constants';
+
 export const LIMITS = {
   batchItems: 3000,
   entriesPerRound: 50_000,
@@ -33,3 +35,6 @@ export const LIMITS = {
   bestRounds: 999,
   forecastDays: 10,
 } as const;
+
+/** For how long after a completed round last changed its entries are still sent to phones. */
+export const ENTRIES_SENT_FOR_MS = millisecondsInWeek;

@@ -1,5 +1,6 @@
 import { byStamp, cellHistories, cellKey, scoresOf, standingEntry, valueIn, valueOf } from '@/contract/cells';
 import { isSame } from '@/contract/isSame';
+import { ENTRIES_SENT_FOR_MS } from '@/contract/limits';
 import { resultOf } from '@/golf/scoreGame';
 
 /** Jest's own comparison would take much of a history's time, so it only explains a difference. */
@@ -22,8 +23,10 @@ export async function expectPhonesToMatch(fleet, round, entries) {
     expectSame(stuck, []);
     expectSame(phone.round(round).round, round);
     const { entries: kept } = phone.round(round);
-    // A phone lets go of the entries of a round that has long been over.
-    if (kept.length > 0) expectSame(inIdOrder(kept), inIdOrder(entries));
+    // A phone lets go of the entries of a round that has long been over, and then holds only those that came since.
+    const wasLongOver = Date.parse(round.endedAt) + ENTRIES_SENT_FOR_MS <= phone.store.now();
+    if (kept.length > 0)
+      expectSame(inIdOrder(kept), inIdOrder(wasLongOver ? entries.slice(-kept.length) : entries));
   }
 }
 

@@ -1,4 +1,6 @@
 import { appended, cellKey } from '@/contract/cells';
+import { isSame } from '@/contract/isSame';
+import { ENTRIES_SENT_FOR_MS } from '@/contract/limits';
 import { withRefs } from '@/contract/players';
 import type { AppSyncPage, PlayerUpdate } from '@/contract/protocol';
 import type { Course, Entry, Group, Profile, Round } from '@/contract/records';
@@ -67,13 +69,26 @@ function updatedRounds({ rounds }: Records, updates: PlayerUpdate[]): Round[] {
     });
 }
 
-export function withPage(records: Records, { changes, groupIds, playerUpdates = [] }: AppSyncPage): Records {
+/** Rounds that were scored on while this phone was away so long that those entries will never come. */
+function roundsWithGaps({ rounds }: Records, { changes, serverTime }: AppSyncPage): string[] {
+  const withArrivals = new Set(changes.entries.map(({ roundId }) => roundId));
+  return changes.rounds
+    .filter(({ id, endedAt, heldIds }) => endedAt && heldIds.length === 0 && !withArrivals.has(id))
+    .filter(({ endedAt }) => Date.parse(endedAt!) + ENTRIES_SENT_FOR_MS <= Date.parse(serverTime))
+    .filter(({ id, result }) => !isSame(rounds[id]?.result?.scores, result?.scores))
+    .map(({ id }) => id);
+}
+
+export function withPage(records: Records, page: AppSyncPage): Records {
+  const { changes, groupIds, playerUpdates = [] } = page;
+  // Kept with gaps, an old entry would stand in place of a final score if its round were reopened.
+  const whole = excluding(records.entries, roundsWithGaps(records, page));
   const merged: Records = {
     profile: changes.profile ?? records.profile,
     groups: including(records.groups, changes.groups),
     courses: including(records.courses, changes.courses),
     rounds: including(records.rounds, [...updatedRounds(records, playerUpdates), ...changes.rounds]),
-    entries: withEntries(records.entries, changes.entries),
+    entries: withEntries(whole, changes.entries),
   };
   const left = groupIds ? Object.keys(merged.groups).filter((id) => !groupIds.includes(id)) : [];
   return withoutGroups(withoutRounds(merged, changes.deletedRoundIds), left);
