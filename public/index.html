@@ -30,14 +30,27 @@
         overflow: hidden;
         overscroll-behavior: none;
         overflow-wrap: break-word;
-        white-space: pre-wrap;
         -webkit-font-smoothing: antialiased;
+      }
+      /* On the body itself, this would lay out the blanks between its tags, and look up a font to do so. */
+      body > div {
+        white-space: pre-wrap;
       }
       /* A body as tall as the navigator makes it rewrite a style sheet, and so restyle the page, for every screen. */
       #root {
         position: fixed;
         inset: 0;
         display: flex;
+      }
+      /* Readies both fonts while the scripts are still on their way. */
+      #root:empty::before,
+      #root:empty::after {
+        content: 'a';
+        font-family: Inter;
+        visibility: hidden;
+      }
+      #root:empty::after {
+        font-weight: 700;
       }
       /* What React Native gives its Text and its View. `:where` lets any style of the app's win. */
       :where(span, h1, h2, h3, [data-box], [data-tap]) {
@@ -64,6 +77,10 @@
         background: none;
         text-align: start;
         touch-action: manipulation;
+      }
+      svg {
+        flex-shrink: 0;
+        pointer-events: none;
       }
       [data-tap]:active:not([aria-disabled]) {
         opacity: 0.65;

@@ -11,8 +11,8 @@ import { usualPlayers } from '@/contract/players';
 import type { Group } from '@/contract/records';
 import { counted } from '@/golf/words';
 import { useAppNavigation, type ScreenProps } from '@/hooks/routes';
+import { useRoundList } from '@/hooks/useLeague';
 import { useMay } from '@/hooks/useMay';
-import { useViewInFront } from '@/hooks/useViewInFront';
 import { agendaOf } from '@/presenters/agenda/agenda';
 
 const tabs = [
@@ -24,12 +24,12 @@ const tabs = [
 function GroupPage({ group }: { group: Group }): ReactElement {
   const { id } = group;
   const navigation = useAppNavigation();
-  const rounds = useViewInFront((view) => view.rounds);
+  const rounds = useRoundList();
   const isNarrow = useIsNarrow();
   const mayInvite = useMay('invite', { group });
   const mayCreate = useMay('createTournament', { group });
   const { live, upcoming, played } = useMemo(
-    () => agendaOf(Object.values(rounds).filter(({ groupId }) => groupId === id)),
+    () => agendaOf(rounds.filter(({ groupId }) => groupId === id)),
     [rounds, id],
   );
   const [tab, setTab] = useState<(typeof tabs)[number]['value']>(() => {

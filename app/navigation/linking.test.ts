@@ -1,4 +1,3 @@
-import { getStateFromPath } from '@react-navigation/native';
 import { linking } from './linking';
 
 jest.mock('expo-linking', () => ({ createURL: () => 'golftracker://' }));
@@ -13,6 +12,6 @@ test.each([
   ['/course/new', 'NewCourse', undefined],
   ['/join/abc?roundId=r1', 'Join', { code: 'abc', roundId: 'r1' }],
 ])('%s opens %s', (path, name, params) => {
-  const route = getStateFromPath(path, linking.config).routes.at(-1);
+  const route = linking.getStateFromPath(path, linking.config).routes.at(-1);
   expect([route.name, route.params]).toEqual([name, params]);
 });

@@ -12,22 +12,23 @@ import { counted } from '@/golf/words';
 import type { ScreenProps } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useIsPainted } from '@/hooks/useIsPainted';
+import { useRoundList } from '@/hooks/useLeague';
 import { usePastCards } from '@/hooks/usePastCards';
-import { useViewInFront } from '@/hooks/useViewInFront';
 
 export function StatsScreen({ navigation }: ScreenProps<'Stats'>): ReactElement {
-  const rounds = useViewInFront((view) => view.rounds);
+  const rounds = useRoundList();
   const profileId = useView(({ profile }) => profile.id);
   const groups = useView((view) => view.groups);
   const pastCards = usePastCards();
   const isPainted = useIsPainted();
-  const stats = useMemo(() => {
-    const all = Object.values(rounds);
-    return playerStats(
-      [...playedRounds(all, profileId), ...pastCards],
-      seasonEarnings(Object.values(groups), all, profileId),
-    );
-  }, [rounds, pastCards, groups, profileId]);
+  const stats = useMemo(
+    () =>
+      playerStats(
+        [...playedRounds(rounds, profileId), ...pastCards],
+        seasonEarnings(Object.values(groups), rounds, profileId),
+      ),
+    [rounds, pastCards, groups, profileId],
+  );
   return (
     <Page
       title="Stats"

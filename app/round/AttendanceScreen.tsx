@@ -11,7 +11,7 @@ import { attendance, type Attendee } from '@/contract/attendance';
 import { hasScored } from '@/golf/balls';
 import { inNameOrder } from '@/golf/names';
 import type { ScreenProps } from '@/hooks/routes';
-import { countsText } from '@/presenters/league/redraw';
+import { countsText } from '@/presenters/league/answers';
 import { mayIn, type RoundData } from '@/presenters/roundData';
 
 const ANSWER_WORDS = new Map([

@@ -31,11 +31,8 @@ export function attendance(round: Round, group: Group): Attendee[] {
   const substitutes = new Map(
     players.flatMap((ref) => (ref.substitute ? [[keyToday(group)(ref.substitute.forKey), ref]] : [])),
   );
-  const names = new Map(
-    [...players.map((ref) => ({ ...ref, playerKey: personKey(ref) })), ...usualPlayers(group)].map(
-      ({ playerKey, name }) => [playerKey, name],
-    ),
-  );
+  const names = new Map(players.map((ref) => [personKey(ref), ref.name]));
+  for (const { playerKey, name } of usualPlayers(group)) names.set(playerKey, name);
   return [...names].map(([playerKey, name]) => {
     const [ref, answer] = [refs.get(playerKey), answers.get(playerKey)];
     const answeredAt = ref?.markedAt ?? answer?.at;

@@ -1,4 +1,4 @@
-import { oldestFirst } from '@/golf/stats/playedRound';
+import { oldestFirst } from '@/golf/inTime';
 import type { TripPlayer, TripRules } from '@/golf/trip/types';
 import { keysOf, keyToday, personKey, playersOf } from './players';
 import type { Group, Round, Trip } from './records';

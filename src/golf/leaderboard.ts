@@ -1,6 +1,8 @@
 import { type BallCard, ballCards, type Scoring } from './ballCards';
+import { ballsIn } from './balls';
 import { type Contest, type Game, holesOf, mainGameOf, rulesIn } from './contest';
 import { type Entrant, storedResultOf } from './entrants';
+import { rulesOf } from './formats';
 import type { Rules } from './formats/format';
 import { compareRanks, places } from './ranking';
 import type { GameResult, ResultRow } from './result';
@@ -47,6 +49,15 @@ export interface Leaderboard {
   waitingFor: string[];
 }
 
+export type Placing = ResultRow &
+  Pick<LeaderboardRow, 'name' | 'ballKey' | 'matchStatus'> &
+  Partial<LeaderboardRow>;
+
+/** Who came where, which is all of a leaderboard that a list of rounds shows. */
+export interface Placings extends Pick<Leaderboard, 'rules' | 'winners'> {
+  rows: Placing[];
+}
+
 const NO_POINTS = Array<null>(18).fill(null);
 
 function rowOf({ player, card, row, detail }: Finisher): LeaderboardRow {
@@ -90,6 +101,9 @@ function readStored(scoring: Scoring, { rows, details, skins }: GameResult): Ret
   return { finishers, skins, waitingFor: [] };
 }
 
+const winnersOf = (contest: Contest, rows: ResultRow[]): string[] =>
+  contest.state === 'completed' && !contest.void ? winnersAmong(rows) : [];
+
 /** The standings in one of a round's games. Those of a completed round are read from its stored result. */
 export function buildLeaderboard(
   contest: Contest,
@@ -109,8 +123,22 @@ export function buildLeaderboard(
     row.netRank = byNet[nth].rank;
     row.grossRank = byGross[nth].rank;
   });
-  const winners = contest.state === 'completed' && !contest.void ? winnersAmong(rows) : [];
-  return { game, rules, holes, rows, winners, skins, waitingFor };
+  return { game, rules, holes, rows, winners: winnersOf(contest, rows), skins, waitingFor };
+}
+
+/** Of a completed round's main game. It makes no cards, so a large field costs little. */
+export function storedPlacings(contest: Contest, result: GameResult): Placings {
+  const balls = new Map(
+    ballsIn(contest).flatMap((ball) =>
+      ball.players.map(({ playerKey, name }) => [playerKey, { name, ballKey: ball.playerKey }]),
+    ),
+  );
+  const rows = result.rows.map((row, nth) => ({
+    ...row,
+    ...balls.get(row.playerKey)!,
+    matchStatus: result.details[nth].matchStatus ?? null,
+  }));
+  return { rules: rulesOf(contest), rows, winners: winnersOf(contest, rows) };
 }
 
 /** The rows in net or gross order, with `rank` and `tied` for that order. */

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from 'react';
 import { isSame } from '@/contract/isSame';
 import type { Course } from '@/contract/records';
 import { type CourseListing, firstCourseNames, lastTees, listCourses } from '@/presenters/course/listing';
+import { roundList } from '@/services/store/records';
 import { useSession, useView } from './session';
 
 const TYPING_PAUSE_MS = 200;
@@ -19,7 +20,7 @@ export interface CourseSearch extends CourseListing {
 export function useCourseSearch(query: string): CourseSearch {
   const { api, store, sync } = useSession();
   const cached = useView((view) => view.courses);
-  const rounds = useView((view) => view.rounds);
+  const rounds = useView((view) => roundList(view.rounds));
   const [fromServer, setFromServer] = useState<Course[]>([]);
   const [outcome, setOutcome] = useState<{ query: string; problem: string | null }>();
   const [tries, setTries] = useState(0);
@@ -60,8 +61,8 @@ export function useCourseSearch(query: string): CourseSearch {
     });
   }, [sync, problem]);
 
-  const played = useMemo(() => lastTees(Object.values(rounds)), [rounds]);
-  const firstNames = useMemo(() => firstCourseNames(Object.values(rounds)), [rounds]);
+  const played = useMemo(() => lastTees(rounds), [rounds]);
+  const firstNames = useMemo(() => firstCourseNames(rounds), [rounds]);
   const listing = useMemo(
     () => listCourses(query, cached, fromServer, played, firstNames),
     [query, cached, fromServer, played, firstNames],

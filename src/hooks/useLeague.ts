@@ -3,14 +3,13 @@ import type { Attendee } from '@/contract/attendance';
 import { groupIndexes } from '@/contract/groupHandicaps';
 import type { Group, Round } from '@/contract/records';
 import { stampAfter } from '@/services/store/onCourse';
+import { roundList } from '@/services/store/records';
 import { useLocal, useSession } from './session';
 import { useSubmit } from './useSubmit';
 import { useViewInFront } from './useViewInFront';
 
-export function useRoundList(): Round[] {
-  const rounds = useViewInFront((view) => view.rounds);
-  return useMemo(() => Object.values(rounds), [rounds]);
-}
+/** Oldest first. */
+export const useRoundList = (): Round[] => useViewInFront((view) => roundList(view.rounds));
 
 /** By person: the group's own indexes. A phone that lacks past rounds knows none. */
 export function useGroupIndexes(group: Group | undefined): Map<string, number> {

@@ -2,7 +2,7 @@ import { millisecondsInDay } from 'date-fns/constants';
 import { ownRef, personKey, playersOf } from '@/contract/players';
 import type { Group, Round, UsualPlayer } from '@/contract/records';
 import { foldText, inNameOrder } from '@/golf/names';
-import { oldestFirst } from '@/golf/stats/playedRound';
+import { oldestFirst } from '@/golf/inTime';
 
 /** A name-only player whom a member could be. */
 export interface Claimable {

@@ -2,7 +2,7 @@ import type { Palette } from './palette';
 
 export { columnWidth, radius, space, swipeDistance, touchSize } from './metrics';
 export { sharedStyle } from './sharedStyle';
-export { darkTheme, lightTheme, useAppTheme } from './themes';
+export { darkTheme, lightTheme, ThemeContext, useAppTheme } from './themes';
 export { confined, typeScale, type TypeVariant } from './typeScale';
 
 export type ColorName = keyof Palette;

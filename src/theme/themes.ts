@@ -1,16 +1,14 @@
-import { DefaultTheme, useTheme, type MD3Theme } from 'react-native-paper';
+import { createContext, useContext } from 'react';
 import { darkPalette, lightPalette, type Palette } from './palette';
 
-type AppTheme = MD3Theme & { colors: Palette };
+export interface AppTheme {
+  dark: boolean;
+  colors: Palette;
+}
 
-// Importing MD3LightTheme or MD3DarkTheme would bundle all of Paper: its Babel plugin does not know them.
-const dress = (palette: Palette, dark: boolean): AppTheme => ({
-  ...DefaultTheme,
-  dark,
-  colors: { ...DefaultTheme.colors, ...palette },
-});
+export const lightTheme: AppTheme = { dark: false, colors: lightPalette };
+export const darkTheme: AppTheme = { dark: true, colors: darkPalette };
 
-export const lightTheme = dress(lightPalette, false);
-export const darkTheme = dress(darkPalette, true);
+export const ThemeContext = createContext(lightTheme);
 
-export const useAppTheme = (): AppTheme => useTheme<AppTheme>();
+export const useAppTheme = (): AppTheme => useContext(ThemeContext);

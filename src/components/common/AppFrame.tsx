@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { useIsWholeWindow } from '@/hooks/useWholeWindow';
-import { columnWidth, darkTheme, lightTheme } from '@/theme';
+import { columnWidth, darkTheme, lightTheme, ThemeContext } from '@/theme';
 import { Box } from './Box';
 import { CrashGuard } from './CrashGuard';
 import { DoubleTapShield } from './DoubleTapShield';
@@ -14,17 +14,21 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const theme = useColorScheme() === 'dark' ? darkTheme : lightTheme;
   const isNarrow = !useIsWholeWindow();
   return (
-    <ThemeHost theme={theme}>
-      <Box style={[styles.window, { backgroundColor: theme.colors.surround }]}>
-        <Box style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}>
-          <GloveZone>
-            <CrashGuard>{children}</CrashGuard>
-            <Overlays />
-          </GloveZone>
+    <ThemeContext value={theme}>
+      <ThemeHost>
+        <Box style={[styles.window, { backgroundColor: theme.colors.surround }]}>
+          <Box
+            style={[styles.column, isNarrow && styles.narrow, { backgroundColor: theme.colors.background }]}
+          >
+            <GloveZone>
+              <CrashGuard>{children}</CrashGuard>
+              <Overlays />
+            </GloveZone>
+          </Box>
+          <DoubleTapShield />
         </Box>
-        <DoubleTapShield />
-      </Box>
-    </ThemeHost>
+      </ThemeHost>
+    </ThemeContext>
   );
 }
 

@@ -1,7 +1,10 @@
-import type { ReactElement } from 'react';
-import { unstable_createElement } from 'react-native-web';
+import type { HTMLAttributes, ReactElement } from 'react';
+import type { BoxProps } from './Box';
+import { classesFor } from './classesFor';
 
 /** One element, which index.html lays out. The library's View also sets up a dozen hooks for touches and layout. */
-export function Box({ accessible, ...props }: { accessible?: boolean }): ReactElement {
-  return unstable_createElement('div', { ...props, 'data-box': '' });
+export function Box({ accessible, style, ...rest }: BoxProps): ReactElement {
+  // A password manager looks for the element itself.
+  const Tag = rest.role === 'form' ? 'form' : 'div';
+  return <Tag {...(rest as HTMLAttributes<HTMLElement>)} className={classesFor(style)} data-box="" />;
 }

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { radius, sharedStyle, space, useAppTheme } from '@/theme';
+import { radius, space, useAppTheme } from '@/theme';
 import { Box } from './Box';
 import { Tap } from './Tap';
 
@@ -21,10 +21,10 @@ export function Card({ onPress, flush, feature, style, ...rest }: Props): ReactE
   const look = [
     styles.card,
     flush ? styles.flush : styles.padded,
-    sharedStyle({
+    {
       backgroundColor: feature ? colors.feature : colors.surface,
       boxShadow: `0 1px 3px ${colors.shadow}`,
-    }),
+    },
     style,
   ];
   if (onPress) return <Tap {...rest} onPress={onPress} style={look} />;

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { sharedStyle, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import { Box } from './Box';
 import { Card } from './Card';
 import { PagedList, type PagedListProps } from './PagedList';
@@ -13,7 +13,7 @@ interface Props<Item> extends Omit<PagedListProps<Item>, 'pageSize' | 'children'
 /** One flush card of rows, drawn a page at a time. It scrolls itself. */
 export function CardList<Item>({ keyOf, children, ...list }: Props<Item>): ReactElement {
   const { colors } = useAppTheme();
-  const ruled = [styles.ruled, sharedStyle({ borderColor: colors.divider })];
+  const ruled = [styles.ruled, { borderColor: colors.divider }];
   return (
     <PagedList {...list} pageSize={11}>
       {(shown) => (

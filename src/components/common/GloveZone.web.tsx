@@ -1,5 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
-import { type GestureResponderEvent, StyleSheet, View } from 'react-native';
+import { type ReactNode, useEffect } from 'react';
 import { swipeDistance } from '@/theme';
 
 /** These come as a finger lifts. No control wants them, but React would search the app for each. */
@@ -47,18 +46,27 @@ function clickOnRelease(control: Element, down: TouchEvent): void {
   visualViewport?.addEventListener('resize', () => (isTap = false), options);
 }
 
-const controlOf = ({ target }: GestureResponderEvent): Element | null =>
-  (target as unknown as Element).closest('[data-tap]');
+const controlOf = ({ target }: Event): Element | null => (target as Element).closest('[data-tap]');
 
-/** React Native's responders do not hear such a touch end, so they must not hear the rest of it. */
-function keepFromResponders(event: GestureResponderEvent): void {
-  if (controlOf(event)) event.stopPropagation();
-}
+function takeTouches(): () => void {
+  const over = new AbortController();
+  const options = { capture: true, passive: true, signal: over.signal };
 
-function onTouchStart(event: GestureResponderEvent): void {
-  const control = controlOf(event);
-  if (control) clickOnRelease(control, event.nativeEvent as unknown as TouchEvent);
-  keepFromResponders(event);
+  // React Native's responders do not hear such a touch end, so they must not hear the rest of it.
+  function onStart(event: TouchEvent): void {
+    const control = controlOf(event);
+    if (!control) return;
+    event.stopPropagation();
+    clickOnRelease(control, event);
+  }
+  addEventListener('touchstart', onStart, options);
+  document.body.addEventListener('touchmove', (event) => controlOf(event) && event.stopPropagation(), {
+    ...options,
+    capture: false,
+  });
+  // Nothing answers to hovering.
+  addEventListener('pointerover', (event) => event.stopPropagation(), options);
+  return () => over.abort();
 }
 
 /**
@@ -66,12 +74,7 @@ function onTouchStart(event: GestureResponderEvent): void {
  * swiped, scrolled or zoomed. The browser's own click comes a frame later, and not at all if a glove slides or another
  * finger is down.
  */
-export function GloveZone({ children }: { children: ReactNode }): ReactElement {
-  return (
-    <View style={styles.zone} onTouchStart={onTouchStart} onTouchMove={keepFromResponders}>
-      {children}
-    </View>
-  );
+export function GloveZone({ children }: { children: ReactNode }): ReactNode {
+  useEffect(takeTouches, []);
+  return children;
 }
-
-const styles = StyleSheet.create({ zone: { flex: 1 } });

@@ -1,7 +1,6 @@
 import { memo } from 'react';
-import { StyleSheet } from 'react-native';
 import { useAppTheme, type ColorName } from '@/theme';
-import { Path, Svg } from './shapes';
+import { iconStyle, Path, Svg } from './shapes';
 
 interface Props {
   /** Any name imported from `@mdi/js`. */
@@ -13,10 +12,8 @@ interface Props {
 /** Decoration only: the control around it carries the name. */
 export const Icon = memo(function Icon({ path, size = 24, color = 'onSurface' }: Props) {
   return (
-    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={styles.icon}>
+    <Svg aria-hidden width={size} height={size} viewBox="0 0 24 24" style={iconStyle}>
       <Path d={path} fill={useAppTheme().colors[color]} />
     </Svg>
   );
 });
-
-const styles = StyleSheet.create({ icon: { flexShrink: 0, pointerEvents: 'none' } });

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { confined, radius, sharedStyle } from '@/theme';
+import { confined, radius } from '@/theme';
 import { Box } from './Box';
 import { Icon } from './Icon';
 import { Tap } from './Tap';
@@ -22,7 +22,7 @@ interface Props {
 export function Pill({ label, figure, minLabelWidth, tone = 'info', icon, onPress }: Props): ReactElement {
   const { ground, ink } = useTone(tone);
   const words = { ...confined, variant: 'label', color: ink } as const;
-  const steady = !!minLabelWidth && sharedStyle({ minWidth: minLabelWidth, textAlign: 'center' });
+  const steady = !!minLabelWidth && ({ minWidth: minLabelWidth, textAlign: 'center' } as const);
   const pill = (
     <Box style={[styles.pill, ground]}>
       {icon && <Icon path={icon} size={16} color={ink} />}

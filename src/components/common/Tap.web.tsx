@@ -1,5 +1,5 @@
-import type { KeyboardEvent, MouseEvent, ReactElement, SyntheticEvent } from 'react';
-import { unstable_createElement } from 'react-native-web';
+import type { HTMLAttributes, KeyboardEvent, MouseEvent, ReactElement, SyntheticEvent } from 'react';
+import { classesFor } from './classesFor';
 import { shieldSpot } from './DoubleTapShield';
 import { type TapProps, tapStyles } from './tapLook';
 
@@ -18,19 +18,18 @@ export function Tap({ role = 'button', style, onPress, disabled, repeats, ...res
 
   // A browser clicks only a real button for these keys.
   function onKeyDown(event: KeyboardEvent): void {
-    if (role === 'button' || (event.key !== ' ' && event.key !== 'Enter')) return;
+    if (event.key !== ' ' && event.key !== 'Enter') return;
     event.preventDefault();
     press(event);
   }
 
-  return unstable_createElement('div', {
-    ...rest,
-    role,
+  const control = {
+    ...(rest as HTMLAttributes<HTMLElement>),
+    className: classesFor([tapStyles.target, style, disabled && tapStyles.disabled]),
     onClick,
-    onKeyDown,
     'data-tap': '',
-    'aria-disabled': disabled,
-    tabIndex: disabled ? -1 : 0,
-    style: [tapStyles.target, style, disabled && tapStyles.disabled],
-  });
+    'aria-disabled': disabled || undefined,
+  };
+  if (role === 'button') return <button {...control} type="button" disabled={disabled} />;
+  return <div {...control} role={role} tabIndex={disabled ? -1 : 0} onKeyDown={onKeyDown} />;
 }

@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { StyleSheet, type TextProps } from 'react-native';
-import { sharedStyle, typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
-import { BareText } from './BareText';
+import { typeScale, useAppTheme, type ColorName, type TypeVariant } from '@/theme';
+import { bareText } from './bareText';
 
 interface Props extends TextProps {
   variant?: TypeVariant;
@@ -17,20 +17,14 @@ export const Text = memo(function Text(props: Props): ReactElement {
   const { colors } = useAppTheme();
   const quiet = variant === 'detail' || variant === 'caption';
   const ink = colors[color ?? (quiet ? 'onSurfaceVariant' : 'onSurface')];
-  return (
-    <BareText
-      maxFontSizeMultiplier={1.6}
-      {...rest}
-      style={[
-        styles.box,
-        styles[variant],
-        centred && styles.centred,
-        tabular && styles.tabular,
-        sharedStyle({ color: ink }),
-        style,
-      ]}
-    />
-  );
+  return bareText(rest, [
+    styles.box,
+    styles[variant],
+    centred && styles.centred,
+    tabular && styles.tabular,
+    { color: ink },
+    style,
+  ]);
 });
 
 const styles = StyleSheet.create({

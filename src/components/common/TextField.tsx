@@ -1,7 +1,7 @@
 import { mdiEyeOffOutline, mdiEyeOutline } from '@mdi/js';
 import { useId, useState, type ReactElement, type Ref } from 'react';
 import { StyleSheet, TextInput, type StyleProp, type TextInputProps, type TextStyle } from 'react-native';
-import { space, touchSize, typeScale, useAppTheme } from '@/theme';
+import { sharedStyle, space, touchSize, typeScale, useAppTheme } from '@/theme';
 import { Box } from './Box';
 import { Field, fieldStyles, type FieldWording } from './Field';
 import { IconButton } from './IconButton';
@@ -50,8 +50,13 @@ export function TextField(props: Props): ReactElement {
         styles.input,
         input.multiline && styles.multiline,
         isPassword && styles.password,
-        { color: colors.onSurface, backgroundColor: colors.surface, borderColor: edge },
-        { outlineColor: edge, outlineWidth: focused ? 2 : 0 },
+        sharedStyle({
+          color: colors.onSurface,
+          backgroundColor: colors.surface,
+          borderColor: edge,
+          outlineColor: edge,
+          outlineWidth: focused ? 2 : 0,
+        }),
         inputStyle,
       ]}
     />

@@ -1,5 +1,4 @@
 import type { ReactElement, ReactNode } from 'react';
-import { type MD3Theme, ThemeProvider } from 'react-native-paper';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 
 /** With none, nothing would be drawn until the insets had been measured. */
@@ -8,11 +7,7 @@ const initialMetrics = {
   insets: { top: 0, left: 0, right: 0, bottom: 0 },
 };
 
-/** Paper's own provider also loads its icons and portals, which a browser never shows. */
-export function ThemeHost({ theme, children }: { theme: MD3Theme; children: ReactNode }): ReactElement {
-  return (
-    <SafeAreaProvider initialMetrics={initialMetrics}>
-      <ThemeProvider theme={theme}>{children}</ThemeProvider>
-    </SafeAreaProvider>
-  );
+/** A browser shows none of Paper's ripples and portals, so it is spared loading them. */
+export function ThemeHost({ children }: { children: ReactNode }): ReactElement {
+  return <SafeAreaProvider initialMetrics={initialMetrics}>{children}</SafeAreaProvider>;
 }

@@ -1,6 +1,6 @@
 import { mdiCheckboxBlankOutline, mdiCheckboxMarked, mdiRadioboxBlank, mdiRadioboxMarked } from '@mdi/js';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
 import { radius, useAppTheme } from '@/theme';
 import { Box } from './Box';
 import { Icon } from './Icon';
@@ -14,6 +14,7 @@ interface Props extends RowWording {
   disabled?: boolean;
   trailing?: ReactNode;
   'aria-label'?: string;
+  style?: ViewStyle;
 }
 
 const marks = {
@@ -41,7 +42,16 @@ function SwitchMark({ on }: { on: boolean }): ReactElement {
 
 /** A row that is itself the switch, checkbox or radio button. */
 export function ToggleRow(props: Props): ReactElement {
-  const { kind = 'switch', value, onChange, disabled, trailing, 'aria-label': label, ...wording } = props;
+  const {
+    kind = 'switch',
+    value,
+    onChange,
+    disabled,
+    trailing,
+    style,
+    'aria-label': label,
+    ...wording
+  } = props;
   return (
     <Tap
       role={kind}
@@ -49,7 +59,7 @@ export function ToggleRow(props: Props): ReactElement {
       aria-label={label}
       disabled={disabled}
       onPress={() => onChange(kind === 'radio' || !value)}
-      style={rowStyles.row}
+      style={[rowStyles.row, style]}
     >
       <RowContent {...wording} />
       {trailing}

@@ -1,1 +1,3 @@
 export { Path, Svg } from 'react-native-svg';
+
+export const iconStyle = { flexShrink: 0, pointerEvents: 'none' } as const;

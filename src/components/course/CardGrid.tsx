@@ -55,6 +55,7 @@ const Cell = memo(function Cell({ row, hole, inputs, prefix, onType, onMove, ...
       inputMode="numeric"
       enterKeyHint="next"
       autoComplete="off"
+      style={styles.cell}
       inputStyle={styles.input}
     />
   );
@@ -86,6 +87,7 @@ export function CardGrid({
 
   const cell = ({ row, name }: (typeof ROWS)[number], hole: number) => (
     <Cell
+      key={hole}
       {...{ row, hole, inputs, prefix, onType, onMove }}
       label={`${name}, hole ${hole}${owner ? `, ${owner}` : ''}`}
       value={card[row][hole - 1]}
@@ -100,17 +102,13 @@ export function CardGrid({
         <Text {...confined} variant="caption" style={styles.heading}>
           {heading}
         </Text>
-        {holes.map((hole) => (
-          <Box key={hole} style={styles.cell}>
-            {hole <= card.holes && draw(hole)}
-          </Box>
-        ))}
+        {holes.map((hole) => (hole <= card.holes ? draw(hole) : <Box key={hole} style={styles.cell} />))}
       </Box>
     );
     return (
       <Box key={first} style={styles.block}>
         {line('Hole', (hole) => (
-          <Text variant="label" centred>
+          <Text key={hole} variant="label" centred style={styles.cell}>
             {hole}
           </Text>
         ))}

@@ -1,5 +1,5 @@
 import { mdiShareVariant, mdiTrophyOutline } from '@mdi/js';
-import { useMemo, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { ActionRow, CardList, Chips, Cluster, Heading, IconButton, Message, Text } from '@/components/common';
 import { FairnessSheet } from '@/components/league/FairnessSheet';
@@ -31,7 +31,10 @@ export function SeasonRace({ group }: { group: Group }): ReactElement {
   /** A sheet's name, or a row's key. */
   const [open, setOpen] = useState<string>();
   const byPlayer = useMemo(() => groupSeason(group, rounds, chosenYear), [group, rounds, chosenYear]);
-  const pairs = useMemo(() => pairsRace(byPlayer, group), [byPlayer, group]);
+  // Until the pairs are asked for, they only decide whether to offer them, so another season does not wait for them.
+  const lagging = useDeferredValue(byPlayer);
+  const paired = table === 'pairs' ? byPlayer : lagging;
+  const pairs = useMemo(() => pairsRace(paired, group), [paired, group]);
   const showsPairs = table === 'pairs' && pairs.length > 1;
   const season = showsPairs ? { ...byPlayer, rows: pairs } : byPlayer;
   const { year, rows } = season;

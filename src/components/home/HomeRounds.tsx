@@ -9,8 +9,7 @@ import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useGroups } from '@/hooks/useGroups';
-import { useIndexesAhead } from '@/hooks/useLeague';
-import { useViewInFront } from '@/hooks/useViewInFront';
+import { useIndexesAhead, useRoundList } from '@/hooks/useLeague';
 import { agendaOf, awaitingReview, nextRound } from '@/presenters/agenda/agenda';
 import { HomeScreenHint } from './HomeScreenHint';
 import { HomeShortcuts } from './HomeShortcuts';
@@ -21,11 +20,11 @@ const LIVE_ON_TOP = 2;
 
 export function HomeRounds({ now }: { now: number }): ReactElement {
   const navigation = useAppNavigation();
-  const rounds = useViewInFront((view) => view.rounds);
+  const rounds = useRoundList();
   const profileId = useView(({ profile }) => profile.id);
   const groups = useGroups();
   useIndexesAhead();
-  const agenda = useMemo(() => agendaOf(Object.values(rounds)), [rounds]);
+  const agenda = useMemo(() => agendaOf(rounds), [rounds]);
   const next = nextRound(agenda, profileId, now);
   const sections = useMemo(
     () => [
@@ -36,7 +35,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
     [agenda, next],
   );
   const track = { label: 'Track a round', onPress: () => navigation.navigate('TrackRound') };
-  const hasRounds = Object.keys(rounds).length > 0;
+  const hasRounds = rounds.length > 0;
 
   if (!hasRounds && groups.length === 0) {
     const welcome = (
@@ -84,5 +83,12 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
   const none = (
     <Message title="No rounds yet" message="Your groups’ tournaments and your own rounds show here." />
   );
-  return <RoundList sections={sections} header={header} empty={hasRounds ? undefined : none} />;
+  return (
+    <RoundList
+      sections={sections}
+      header={header}
+      inSight={next && agenda.live.length > 0 ? 2 : undefined}
+      empty={hasRounds ? undefined : none}
+    />
+  );
 }

@@ -5,7 +5,7 @@ import { type Attendee, attendeeIn } from '@/contract/attendance';
 import type { Group, Round } from '@/contract/records';
 import { useView } from '@/hooks/session';
 import { useAnswer } from '@/hooks/useLeague';
-import { asksWhoIsIn } from '@/presenters/league/redraw';
+import { asksWhoIsIn } from '@/presenters/league/answers';
 import { space } from '@/theme';
 
 const ANSWERS = [

@@ -6,14 +6,14 @@ import type { SeasonRow } from '@/golf/stats';
 import { useView } from '@/hooks/session';
 import { keysOfRow } from '@/presenters/league/pairs';
 import { recordText } from '@/presenters/league/seasonWording';
-import { confined, sharedStyle, space, useAppTheme } from '@/theme';
+import { confined, space, useAppTheme } from '@/theme';
 
 /** The row's sheet has them all. */
 const WEEKS_SHOWN = 27;
 
 export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
   const { colors } = useAppTheme();
-  const counted = sharedStyle({ backgroundColor: colors.chip });
+  const counted = { backgroundColor: colors.chip };
   const weeks = [...row.weeks.entries()].slice(-WEEKS_SHOWN);
   return (
     <Box style={styles.row}>

@@ -4,7 +4,7 @@ import { Card, Row } from '@/components/common';
 import { attendance } from '@/contract/attendance';
 import { playersOf } from '@/contract/players';
 import { useAppNavigation } from '@/hooks/routes';
-import { asksWhoIsIn, countsText } from '@/presenters/league/redraw';
+import { asksWhoIsIn, countsText } from '@/presenters/league/answers';
 import { mayIn, type RoundData } from '@/presenters/roundData';
 import { OwnAnswer } from './AnswerRow';
 import { HandicapOffer } from './HandicapSwitch';

@@ -97,7 +97,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
     <Notice message={`No players were found. ${advice}`} />
   );
   return (
-    <CardList items={rows} inSight={6} keyOf={({ key }) => key} {...{ header, footer, empty }}>
+    <CardList items={rows} inSight={table ? 4 : 6} keyOf={({ key }) => key} {...{ header, footer, empty }}>
       {(row) => <PreviewLine row={row} isPast={isPast} onAnswer={list.answer} />}
     </CardList>
   );

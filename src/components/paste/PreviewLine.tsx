@@ -35,15 +35,14 @@ export const PreviewLine = memo(function PreviewLine({ row, isPast, onAnswer }: 
   return (
     <>
       <Box style={styles.line}>
-        <Box style={styles.grow}>
-          <ToggleRow
-            kind="checkbox"
-            title={row.name}
-            subtitle={rowWording(row, isPast)}
-            value={row.ticked}
-            onChange={(ticked) => answer({ ticked })}
-          />
-        </Box>
+        <ToggleRow
+          kind="checkbox"
+          title={row.name}
+          subtitle={rowWording(row, isPast)}
+          value={row.ticked}
+          onChange={(ticked) => answer({ ticked })}
+          style={styles.grow}
+        />
         <IconButton
           icon={mdiPencilOutline}
           size={20}

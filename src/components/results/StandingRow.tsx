@@ -4,7 +4,7 @@ import { StyleSheet } from 'react-native';
 import { Box, Icon, Tap, Text } from '@/components/common';
 import { counted, dotted } from '@/golf/words';
 import { BLANK, holds, type Line, type LinePlayer } from '@/presenters/results/standings';
-import { confined, radius, sharedStyle, useAppTheme } from '@/theme';
+import { confined, radius, useAppTheme } from '@/theme';
 import { needsOwnLine, type TableLayout, useTableLayout } from './standingColumns';
 
 interface Props {
@@ -124,10 +124,10 @@ function Standing(props: Props): ReactElement {
   const look = [
     layout.columns.row,
     styles.ruled,
-    sharedStyle({
+    {
       backgroundColor: holds(line, viewerKey) ? colors.highlight : colors.surface,
       borderColor: colors.divider,
-    }),
+    },
   ];
   return (
     <>

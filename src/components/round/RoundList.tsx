@@ -7,6 +7,8 @@ interface Props {
   /** One with no rounds is left out. */
   sections: { title: string; rounds: Round[] }[];
   header?: ReactElement;
+  /** How many headings and rounds show beneath a tall header. */
+  inSight?: number;
   empty?: ReactElement;
 }
 
@@ -16,7 +18,7 @@ const drawLine = ({ key, isHeading }: Line): ReactElement =>
   isHeading ? <Heading key={key} title={key} /> : <RoundTile key={key} roundId={key} />;
 
 /** Opens as fast with 500 rounds as with five. */
-export function RoundList({ sections, header, empty }: Props): ReactElement {
+export function RoundList({ sections, header, inSight, empty }: Props): ReactElement {
   const lines = useMemo(
     () =>
       sections
@@ -28,7 +30,7 @@ export function RoundList({ sections, header, empty }: Props): ReactElement {
     [sections],
   );
   return (
-    <PagedList items={lines} pageSize={header ? 4 : 7} header={header} empty={empty}>
+    <PagedList items={lines} pageSize={header ? 4 : 7} inSight={inSight} header={header} empty={empty}>
       {(shown) => shown.map(drawLine)}
     </PagedList>
   );

@@ -4,7 +4,7 @@ import { type Action, Button, Card, confirm, MoreOptions, Row } from '@/componen
 import { dotted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useSubmit } from '@/hooks/useSubmit';
-import { asksWhoIsIn } from '@/presenters/league/redraw';
+import { asksWhoIsIn } from '@/presenters/league/answers';
 import { mayIn, type RoundData, runsOuting } from '@/presenters/roundData';
 
 /** The foot of a round's page. What most rounds never need is folded away, and named on the fold. */

@@ -5,7 +5,7 @@ import { oneTo } from '@/golf/numbers';
 import type { CellState } from '@/presenters/scorecard/cellStates';
 import type { LineCell } from '@/presenters/scorecard/lines';
 import { MARK_WORDS } from '@/presenters/scorecard/wording';
-import { sharedStyle, space, touchSize, useAppTheme } from '@/theme';
+import { space, touchSize, useAppTheme } from '@/theme';
 import { ScoreMark } from './ScoreMark';
 import type { ScoreCell } from './StrokePad';
 
@@ -51,7 +51,7 @@ export const CardCell = memo(function CardCell(props: Props): ReactElement {
         </Text>
       )}
       {oneTo(Math.max(0, received)).map((nth) => (
-        <Box key={nth} style={[styles.dot, sharedStyle({ top: nth * 6, backgroundColor: colors.fairway })]} />
+        <Box key={nth} style={[styles.dot, { top: nth * 6, backgroundColor: colors.fairway }]} />
       ))}
     </Tap>
   );

@@ -8,7 +8,7 @@ import { parOn } from '@/golf/handicap';
 import { useIsPainted } from '@/hooks/useIsPainted';
 import type { Scoring } from '@/hooks/useScoring';
 import { type CardLine, cellOn, leadingLine } from '@/presenters/scorecard/lines';
-import { confined, sharedStyle, touchSize, useAppTheme } from '@/theme';
+import { confined, touchSize, useAppTheme } from '@/theme';
 import { CardCell } from './CardCell';
 import type { ScoreCell } from './StrokePad';
 
@@ -111,7 +111,7 @@ export function CardTable({ scoring, opensAtBackNine, onOpen }: Props): ReactEle
       {drawn.map((hole) => (
         <Fragment key={hole}>
           {hasTwoNines && hole === 10 && sumLine('Out', 'out')}
-          <Box style={[styles.line, styles.ruled, sharedStyle({ borderColor: colors.divider })]}>
+          <Box style={[styles.line, styles.ruled, { borderColor: colors.divider }]}>
             <Text {...confined} variant="strong" centred tabular style={styles.hole}>
               {hole}
             </Text>

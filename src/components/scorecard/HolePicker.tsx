@@ -24,7 +24,7 @@ export function HolePicker({ scoring, hole, onPick, onClose }: Props): ReactElem
   });
   return (
     <Sheet title="Go to a hole" onClose={onClose}>
-      <KeyGrid keys={keys} columns={5} current={hole} onPress={onPick} />
+      <KeyGrid keys={keys} current={hole} onPress={onPick} />
     </Sheet>
   );
 }

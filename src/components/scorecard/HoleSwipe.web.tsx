@@ -17,11 +17,8 @@ function swallowClick(): void {
 function preventFlings(element: HTMLElement): () => void {
   const over = new AbortController();
   const options = { passive: false, signal: over.signal };
-  let start: Touch;
-  element.addEventListener('touchstart', ({ touches }) => (start = touches[0]), {
-    ...options,
-    passive: true,
-  });
+  let start: PointerEvent;
+  element.addEventListener('pointerdown', (down) => down.isPrimary && (start = down), options);
   const onMove = (event: TouchEvent): void => {
     const { clientX, clientY } = event.touches[0];
     const isSideways = Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY);

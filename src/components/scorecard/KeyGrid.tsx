@@ -13,13 +13,12 @@ export interface Key {
 
 interface Props {
   keys: Key[];
-  columns: number;
   current: number | null;
   onPress: (number: number) => void;
 }
 
-/** Numbered keys, large enough for a glove. */
-export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElement {
+/** Numbered keys, five across, large enough for a glove. */
+export function KeyGrid({ keys, current, onPress }: Props): ReactElement {
   const { colors } = useAppTheme();
   return (
     <Box style={styles.grid}>
@@ -28,20 +27,21 @@ export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElemen
         const ground = isCurrent ? colors.primary : pending ? colors.pending : colors.surface;
         const ink = isCurrent ? 'onPrimary' : pending ? 'onPending' : 'onSurface';
         return (
-          <Box key={number} style={[styles.place, { width: `${100 / columns}%` }]}>
-            <Tap
-              aria-label={label}
-              onPress={() => onPress(number)}
-              style={[styles.key, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
-            >
-              <Text {...confined} variant="headline" color={ink} tabular style={styles.number}>
-                {number}
-              </Text>
+          <Tap
+            key={number}
+            aria-label={label}
+            onPress={() => onPress(number)}
+            style={[styles.key, { backgroundColor: ground, borderColor: colors.outlineVariant }]}
+          >
+            <Text {...confined} variant="headline" color={ink} tabular style={styles.number}>
+              {number}
+            </Text>
+            {note && (
               <Text variant="caption" color={ink} numberOfLines={1} {...confined}>
-                {note ?? ' '}
+                {note}
               </Text>
-            </Tap>
-          </Box>
+            )}
+          </Tap>
         );
       })}
     </Box>
@@ -49,13 +49,13 @@ export function KeyGrid({ keys, columns, current, onPress }: Props): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -3 },
-  place: { padding: 3 },
+  grid: { flexDirection: 'row', flexWrap: 'wrap', rowGap: 6, marginHorizontal: -3 },
   key: {
+    width: '18.35%',
+    marginHorizontal: '0.8%',
     minHeight: 72,
     alignItems: 'center',
-    justifyContent: 'center',
-    paddingTop: 6,
+    paddingTop: 14,
     borderWidth: 1,
     borderRadius: radius.field,
   },

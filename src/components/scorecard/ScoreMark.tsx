@@ -2,7 +2,7 @@ import { mdiCloseThick } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { Box, Icon, Text } from '@/components/common';
 import type { Mark } from '@/golf/formats/format';
-import { radius, sharedStyle, useAppTheme } from '@/theme';
+import { radius, useAppTheme } from '@/theme';
 
 interface Props {
   /** Null or 0 leaves the place blank. */
@@ -42,12 +42,11 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
       tabular
       allowFontScaling={false}
       style={[
-        sharedStyle({ ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line }),
-        pickedUp &&
-          sharedStyle({
-            backgroundColor: colors.surfaceVariant,
-            borderRadius: size / 4,
-          }),
+        { ...border, width: size, height: size, fontSize, lineHeight: size - 2 * line },
+        pickedUp && {
+          backgroundColor: colors.surfaceVariant,
+          borderRadius: size / 4,
+        },
       ]}
     >
       {strokes || ''}
@@ -58,11 +57,11 @@ export const ScoreMark = memo(function ScoreMark(props: Props): ReactElement {
     <Box>
       {number}
       {pickedUp ? (
-        <Box style={sharedStyle({ position: 'absolute', top: line, left: line })}>
+        <Box style={{ position: 'absolute', top: line, left: line }}>
           <Icon path={mdiCloseThick} size={size / 3} color="onSurface" />
         </Box>
       ) : (
-        <Box style={sharedStyle({ ...frame, position: 'absolute', inset: line + 2 })} />
+        <Box style={{ ...frame, position: 'absolute', inset: line + 2 }} />
       )}
     </Box>
   );

@@ -22,7 +22,7 @@ export function StartSheet({ scoring: { data, card, acts }, onSet, onClose }: Pr
       subtitle="Matches, skins and the Wolf’s turns are counted from it."
       onClose={onClose}
     >
-      <KeyGrid keys={keys} columns={5} current={card.foursome.startHole} onPress={set} />
+      <KeyGrid keys={keys} current={card.foursome.startHole} onPress={set} />
     </Sheet>
   );
 }

@@ -62,7 +62,7 @@ export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | nul
         <>
           <KeyGrid
             keys={keys}
-            columns={5}
+
             current={mark === 'holed' ? strokes : null}
             onPress={(number) => record({ strokes: number })}
           />

@@ -76,11 +76,12 @@ export function FoursomeBoard({
   function drawFoursome(nth: number): ReactElement | null {
     // The foursome that a drag began in stays drawn, since the drag would end with its tile.
     if (!holds(near, nth) && nth !== from?.foursome) return null;
-    const card = cardOf(!holds(inSight, nth) && lagging.draw[nth] ? lagging : plan, nth, profileId);
+    const shown = holds(inSight, nth) ? plan : lagging;
+    if (!shown.draw[nth]) return null;
     return (
       <FoursomeCard
         key={nth}
-        {...card}
+        {...cardOf(shown, nth, profileId)}
         nth={nth}
         chosen={chosen && draw[nth].includes(chosen) ? draw[nth].indexOf(chosen) : undefined}
         lifted={positionIn(nth, from)}

@@ -1,6 +1,7 @@
 import { differential, indexFrom } from '../handicap';
+import { oldestFirst } from '../inTime';
 import { mean } from '../numbers';
-import { oldestFirst, type PlayedRound } from './playedRound';
+import type { PlayedRound } from './playedRound';
 
 export const ROUNDS_FOR_INDEX = 3;
 const ROUNDS_KEPT = 20;

@@ -3,7 +3,7 @@ import type { Card } from '../types';
 /** One player's part in one completed round. */
 export interface PlayedRound {
   roundId: string;
-  /** ISO 8601. */
+  /** ISO 8601, in UTC. */
   teeTime: string;
   courseId: string;
   courseName: string;
@@ -14,9 +14,3 @@ export interface PlayedRound {
   /** The player holed their own ball on every hole. */
   scoredEveryHole: boolean;
 }
-
-export const oldestFirst = <Round extends { teeTime: string }>(rounds: readonly Round[]): Round[] =>
-  rounds
-    .map((round) => ({ round, time: Date.parse(round.teeTime) }))
-    .sort((a, b) => a.time - b.time)
-    .map(({ round }) => round);

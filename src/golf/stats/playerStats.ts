@@ -1,8 +1,9 @@
 import { coursePar } from '../card';
+import { oldestFirst } from '../inTime';
 import { groupedBy } from '../maps';
 import { mean } from '../numbers';
 import { countsForIndex, estimatedIndex } from './estimatedIndex';
-import { oldestFirst, type PlayedRound } from './playedRound';
+import type { PlayedRound } from './playedRound';
 
 /** What one round adds to a season's total. */
 export interface Earned {

@@ -3,6 +3,7 @@ import { isRoundAdmin } from '@/contract/access';
 import { ownRef } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { foursomeTeeTime } from '@/golf/draw/edit';
+import { oldestFirst } from '@/golf/inTime';
 
 /** When a round's day is over. If it is still unfinished then, it is no longer the next or the current one. */
 export const lapsesAt = ({ teeTime }: Round): number => Date.parse(teeTime) + 12 * millisecondsInHour;
@@ -16,12 +17,8 @@ export interface Agenda {
   played: Round[];
 }
 
-// Times are stored in UTC and at one length, so they sort as text.
-const soonestFirst = (a: Round, b: Round): number =>
-  Number(a.teeTime > b.teeTime) - Number(a.teeTime < b.teeTime);
-
 export function agendaOf(rounds: readonly Round[]): Agenda {
-  const inOrder = [...rounds].sort(soonestFirst);
+  const inOrder = oldestFirst(rounds);
   const inState = (state: Round['state']): Round[] =>
     inOrder.filter((round) => (round.void ? 'completed' : round.state) === state);
   return {

@@ -2,7 +2,7 @@ import type { Course, Round, Tee } from '@/contract/records';
 import { playableTees } from '@/contract/teeCards';
 import { coursePar } from '@/golf/card';
 import { inNameOrder, matchesSearch } from '@/golf/names';
-import { oldestFirst } from '@/golf/stats/playedRound';
+import { oldestFirst } from '@/golf/inTime';
 import type { Card } from '@/golf/types';
 import { dotted } from '@/golf/words';
 

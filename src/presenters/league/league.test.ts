@@ -8,9 +8,10 @@ import { detailsOf, planOf } from '../setup/plan';
 import { asRefInput } from '../setup/roster';
 import { club, JANUARY, namesIn, PAR, saturday } from '../setup/testing/club';
 import { remindersFor } from '../widgets/reminders';
+import { asksWhoIsIn, countsText } from './answers';
 import { indexMoves, outdatedIndexes } from './indexMoves';
 import { pairsRace } from './pairs';
-import { asksWhoIsIn, countsText, drawMismatch, redrawnForAnswers } from './redraw';
+import { drawMismatch, redrawnForAnswers } from './redraw';
 import { seasonCsv, seasonText } from './seasonWording';
 
 const EIGHT = ['Ana Ben Cal Dee', 'Eli Fay Gus Hal'];

@@ -1,6 +1,5 @@
-import { attendance, type Attendee } from '@/contract/attendance';
+import type { Attendee } from '@/contract/attendance';
 import { listNames } from '@/contract/players';
-import type { Group, Round } from '@/contract/records';
 import type { GameChoice } from '@/golf/formats';
 import { fieldProblem } from '@/golf/gameFit';
 import type { DraftFoursome } from '../setup/draft';
@@ -8,20 +7,6 @@ import { type Past, rotated } from '../setup/nextDraw';
 import { evenedUp, foursomesFor, type Plan } from '../setup/plan';
 
 const NAMES_SHOWN = 4;
-
-/** An organiser with one foursome of guests has nobody to ask, unless they have answered for someone. */
-export const asksWhoIsIn = (round: Round, group: Group): boolean =>
-  round.state === 'upcoming' &&
-  (group.memberIds.length > 1 ||
-    round.foursomes.length > 1 ||
-    attendance(round, group).some(({ playing }) => playing !== undefined));
-
-/** "5 in · 1 out · 2 to answer". */
-export function countsText(attendees: readonly Attendee[]): string {
-  const count = (answer: boolean | undefined): number =>
-    attendees.filter(({ playing }) => playing === answer).length;
-  return `${count(true)} in · ${count(false)} out · ${count(undefined)} to answer`;
-}
 
 /** Someone in the draw who has not answered is taken to be playing. */
 const belongsInDraw = ({ ref, playing, substitute }: Attendee): boolean =>

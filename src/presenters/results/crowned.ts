@@ -1,7 +1,7 @@
-import type { Leaderboard } from '@/golf/leaderboard';
+import type { Leaderboard, Placings } from '@/golf/leaderboard';
 
 /** Why a game's shared first place crowns nobody, such as "Halved". Null where it does. */
-export function deadHeatOf({ rows, rules, winners }: Leaderboard): string | null {
+export function deadHeatOf({ rows, rules, winners }: Placings): string | null {
   const played = rows.filter(({ rank }) => rank !== null);
   if (winners.length === 0 || winners.length < played.length) return null;
   // With every opponent absent, all who played have won.
@@ -11,7 +11,7 @@ export function deadHeatOf({ rows, rules, winners }: Leaderboard): string | null
   return startsFromNothing && played[0].points === 0 ? `No ${rules.pointsLabel!.toLowerCase()} won` : null;
 }
 
-export const crownedIn = (board: Leaderboard): ReadonlySet<string> =>
+export const crownedIn = (board: Placings): ReadonlySet<string> =>
   new Set(deadHeatOf(board) ? [] : board.winners);
 
 /** "on the back nine". */

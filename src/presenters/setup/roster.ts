@@ -7,6 +7,7 @@ import { holesOf, type TeeCard } from '@/golf/contest';
 import type { DrawPlayer } from '@/golf/draw';
 import { foldText, inNameOrder } from '@/golf/names';
 import type { Scores } from '@/golf/types';
+import { roundList } from '@/services/store/records';
 import type { Draft, DraftPlayer } from './draft';
 
 /** Someone who can be put in the round. */
@@ -53,7 +54,7 @@ function listedPlayers(
   const inRound = round ? playersOf(round).map((ref) => ({ ...ref, holeCount: holesOf(round).length })) : [];
   const taken = new Set(inRound.map(personKey));
   const teeIds = new Map(Object.entries(tees).map(([id, { teeName }]) => [foldText(teeName), id]));
-  const indexes = groupIndexes(group, Object.values(rounds));
+  const indexes = groupIndexes(group, roundList(rounds));
   const usual = (group ? usualPlayers(group) : [asUsualPlayer(profile)])
     .filter(({ playerKey }) => !taken.has(playerKey))
     .map(({ playerKey, kind, name, handicapIndex, teeName }) => ({

@@ -9,8 +9,7 @@ import { asUsualPlayer, usualPlayers } from '@/contract/players';
 import type { Group, Round } from '@/contract/records';
 import { oncePer } from '@/golf/maps';
 import { nextName, nextTeeTime, seriesName } from '@/golf/series';
-import { oldestFirst } from '@/golf/stats/playedRound';
-import type { Records } from '@/services/store/records';
+import { type Records, roundList } from '@/services/store/records';
 import { blankDraft, type Draft, type Venue } from './draft';
 import { refitted } from './foursomes';
 import { nextDraftOf } from './nextDraw';
@@ -23,7 +22,7 @@ type Rounds = Records['rounds'];
 
 /** Latest first. */
 const roundsWhere = (rounds: Rounds, wanted: (round: Round) => boolean): Round[] =>
-  oldestFirst(Object.values(rounds).filter(wanted)).reverse();
+  roundList(rounds).filter(wanted).reverse();
 
 /** Latest first, without the round that is being set up. */
 export const roundsOfGroup = (rounds: Rounds, groupId: string | null, exceptId?: string): Round[] =>
@@ -139,7 +138,7 @@ export function suggestedDraft(
 ): Draft {
   const { group, history, source } = origin;
   if (source && !repeats.has(origin)) {
-    repeats.set(origin, nextDraftOf(source, origin, groupIndexes(group, Object.values(records.rounds)), now));
+    repeats.set(origin, nextDraftOf(source, origin, groupIndexes(group, roundList(records.rounds)), now));
   }
   const teeTime = changes.teeTime ?? usualTeeTime(history)(now);
   const usual = source

@@ -1,6 +1,6 @@
 import type { Foursome, PlayerRef, Round } from '@/contract/records';
 import { gamesOf, holesOf, teesOf } from '@/golf/contest';
-import { foursomeTeeTime, isShotgun } from '@/golf/draw';
+import { foursomeTeeTime, isShotgun } from '@/golf/draw/edit';
 import { rulesOf } from '@/golf/formats';
 import { pairsOf, sidesOf } from '@/golf/formats/sides';
 import { gameName } from '@/golf/gameName';

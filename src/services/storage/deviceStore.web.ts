@@ -1,4 +1,4 @@
-import { createStore, del, get, keys, set, type UseStore } from 'idb-keyval';
+import { createStore, del, getMany, keys, set, type UseStore } from 'idb-keyval';
 import { journalled } from './journal';
 import type { KeyValueStore } from './types';
 import { isUsersWork } from './UserDisk';
@@ -20,8 +20,24 @@ const table: UseStore = async (mode, work) => {
   }
 };
 
+let gathering: { wanted: string[]; values: Promise<(string | undefined)[]> } | undefined;
+
+/** Reads that are asked for together share a transaction, which costs more than a read does. */
+async function get(key: string): Promise<string | null> {
+  if (!gathering) {
+    const wanted: string[] = [];
+    const values = Promise.resolve().then(() => {
+      gathering = undefined;
+      return getMany<string>(wanted, table);
+    });
+    gathering = { wanted, values };
+  }
+  const place = gathering.wanted.push(key) - 1;
+  return (await gathering.values)[place] ?? null;
+}
+
 const indexed: KeyValueStore = {
-  get: async (key) => (await get<string>(key, table)) ?? null,
+  get,
   set: (key, value) => set(key, value, table),
   remove: (key) => del(key, table),
   keys: () => keys<string>(table),

@@ -67,8 +67,15 @@ export function gather(layout: Layout, profile: Profile): Records {
   const all = <T>(kind: string): T[] =>
     [...layout].flatMap(([key, list]) => (kindOf(key) === kind ? (list as T[]) : []));
   const entries: Records['entries'] = {};
-  for (const entry of all<Entry>('entries')) (entries[entry.roundId] ??= []).push(entry);
-  for (const [roundId, list] of Object.entries(entries)) entries[roundId] = Object.values(byId(list));
+  for (const [key, list] of layout) {
+    const [kind, roundId] = key.split('/');
+    if (kind === 'entries' && list.length > 0)
+      entries[roundId] = (entries[roundId] ?? []).concat(list as Entry[]);
+  }
+  for (const [roundId, list] of Object.entries(entries)) {
+    const seen = new Set<string>();
+    entries[roundId] = list.filter(({ id }) => seen.size < seen.add(id).size);
+  }
   return {
     ...emptyRecords(all<Profile>('profile')[0] ?? profile),
     courses: byId(all<Course>('courses')),

@@ -98,10 +98,11 @@ export class LocalStore {
   submit<Type extends CommandType>(type: Type, targetId: string, body: CommandBody<Type>): void {
     const command = parseCommand(type, targetId, body);
     const run = [this.changeFor(command)];
-    const { effects } = withRun(this.view, run, this.device.id);
+    const { view, effects } = withRun(this.view, run, this.device.id);
     // A second tap on Create finds its record already there.
     if (isCreate(type) && Object.keys(effects).length === 0) return;
-    this.edit(run);
+    // Scores that are kept back may count after this change, which only a replay of the queue shows.
+    this.edit(run, Object.keys(view.keptEntries).length === 0 ? view : undefined);
   }
 
   /** The path of every tap on the scorecard: it builds on the view instead of replaying the queue. */

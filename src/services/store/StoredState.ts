@@ -60,7 +60,7 @@ export class StoredState {
     this.writtenSnapshot = this.snapshot = { records: emptyRecords(profile), cursor: null };
   }
 
-  /** `hurried` leaves past rounds for the next read. */
+  /** The first read is `hurried`, and leaves past rounds for the next. */
   read(hurried = false): Promise<void> {
     return this.inTurn(() => this.readDisk(hurried));
   }
@@ -117,7 +117,7 @@ export class StoredState {
   private async readDisk(hurried = false): Promise<void> {
     // The queue is read first: a change that has left it is by then in the snapshot.
     await this.queue.read();
-    if (await this.disk.isSnapshotStale())
+    if (hurried || (await this.disk.isSnapshotStale()))
       this.writtenSnapshot = this.snapshot = await this.disk.readSnapshot(hurried);
     this.owner.onChange();
   }

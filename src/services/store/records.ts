@@ -4,6 +4,8 @@ import { ENTRIES_SENT_FOR_MS } from '@/contract/limits';
 import { withRefs } from '@/contract/players';
 import type { AppSyncPage, PlayerUpdate } from '@/contract/protocol';
 import type { Course, Entry, Group, Profile, Round } from '@/contract/records';
+import { oldestFirst } from '@/golf/inTime';
+import { oncePer } from '@/golf/maps';
 
 /** All that a phone knows for one user. A record keeps its identity until it changes. */
 export interface Records {
@@ -20,6 +22,9 @@ export const NO_ENTRIES: Entry[] = [];
 export function emptyRecords(profile: Profile): Records {
   return { profile, groups: {}, courses: {}, rounds: {}, entries: {} };
 }
+
+/** Oldest first, and sorted once for all the screens that ask. */
+export const roundList = oncePer((rounds: Records['rounds']): Round[] => oldestFirst(Object.values(rounds)));
 
 export function byId<T extends { id: string }>(list: T[]): Record<string, T> {
   return Object.fromEntries(list.map((record) => [record.id, record]));

@@ -1,1 +1,0 @@
-export { Text as BareText } from 'react-native';
