@@ -67,14 +67,25 @@ export function cellHistories(entries: Entry[]): ReadonlyMap<string, Entry[]> {
   });
 }
 
-export function standingEntry(history: Entry[] | undefined): Entry | undefined {
-  return history?.findLast((entry) => !entry.held);
+const holeCache = new WeakMap<Entry[], Map<number, Entry[]>>();
+
+const entriesByHole = (entries: Entry[]): ReadonlyMap<number, Entry[]> =>
+  cached(holeCache, entries, () => groupedBy(entries, ({ hole }) => hole));
+
+/** One cell's entries, oldest first. */
+export function historyOf(entries: Entry[], cell: Cell): Entry[] {
+  const onHole = entriesByHole(entries).get(cell.hole);
+  return (onHole && cellHistories(onHole).get(cellKey(cell))) ?? [];
+}
+
+export function standingEntry(history: Entry[]): Entry | undefined {
+  return history.findLast((entry) => !entry.held);
 }
 
 /** Those of `added` that stand once they have joined `entries`. */
 export function newlyStanding(entries: Entry[], added: Entry[]): Entry[] {
-  return [...cellHistories(added)].flatMap(([key, arrivals]) => {
-    const [arrival, before] = [standingEntry(arrivals), standingEntry(cellHistories(entries).get(key))];
+  return [...cellHistories(added).values()].flatMap((arrivals) => {
+    const [arrival, before] = [standingEntry(arrivals), standingEntry(historyOf(entries, arrivals[0]))];
     return arrival && (!before || byStamp(arrival, before) > 0) ? arrival : [];
   });
 }
@@ -120,22 +131,34 @@ export function scoresOf(round: Round, entries: Entry[]): Scores {
   const start = round.reopenedWith;
   const earlier = scoresCache.get(entries);
   if (earlier?.holes === holes && earlier.start === start) return earlier.scores;
-  const standing = [...cellHistories(entries).values()].map(standingEntry).filter((entry) => !!entry);
+  const standing = [...entriesByHole(entries).values()]
+    .flatMap((onHole) => [...cellHistories(onHole).values()])
+    .map(standingEntry)
+    .filter((entry) => !!entry);
   const scores = withValues(start ?? { strokes: {}, picks: {} }, standing, holes);
   scoresCache.set(entries, { holes, start, scores });
   return scores;
 }
 
+function withHistoriesKept(entries: Entry[], added: Entry[]): Entry[] {
+  const all = entries.concat(added);
+  const histories = new Map(cellHistories(entries));
+  for (const [key, arrivals] of cellHistories(added)) {
+    histories.set(key, (histories.get(key) ?? []).concat(arrivals).sort(byStamp));
+  }
+  historyCache.set(all, histories);
+  return all;
+}
+
 /** A new list with `added` at its end. What is known of the old list carries over, so a large field slows no tap. */
 export function appended(entries: Entry[], added: Entry[]): Entry[] {
   const all = entries.concat(added);
-  const known = historyCache.get(entries);
-  if (!known) return all;
-  const histories = new Map(known);
-  for (const [key, arrivals] of cellHistories(added)) {
-    histories.set(key, (known.get(key) ?? []).concat(arrivals).sort(byStamp));
+  if (!holeCache.has(entries)) return all;
+  const holes = new Map(entriesByHole(entries));
+  for (const [hole, arrivals] of entriesByHole(added)) {
+    holes.set(hole, withHistoriesKept(holes.get(hole) ?? [], arrivals));
   }
-  historyCache.set(all, histories);
+  holeCache.set(all, holes);
   const earlier = scoresCache.get(entries);
   if (earlier)
     scoresCache.set(all, {

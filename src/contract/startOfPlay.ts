@@ -2,7 +2,7 @@ import { ballsOf, hasScore } from '@/golf/balls';
 import { holesOf } from '@/golf/contest';
 import { likelyStart } from '@/golf/likelyStart';
 import { playingOrder } from '@/golf/order';
-import { type Cell, cellHistories, cellKey, enteredAt, valueOf } from './cells';
+import { type Cell, enteredAt, historyOf, valueOf } from './cells';
 import type { Entry, Foursome, Round } from './records';
 
 /** By its phone's own clock: stamps that were lowered together no longer show which hole came first. */
@@ -14,9 +14,8 @@ const byTime = (a: Entry, b: Entry): number => Number(timeOf(a) > timeOf(b)) - N
 function firstEntries(round: Round, foursome: Foursome, entries: Entry[]): Entry[][] {
   const { id: foursomeId, startHole, plannedStart = startHole } = foursome;
   const owners = [{ foursomeId }, ...ballsOf(round, foursome).map(({ playerKey }) => ({ playerKey }))];
-  const histories = cellHistories(entries);
   const sinceCleared = (cell: Cell): Entry | [] => {
-    const all = histories.get(cellKey(cell)) ?? [];
+    const all = historyOf(entries, cell);
     const history = all.slice(0, all.findLastIndex(({ held }) => !held) + 1);
     return history[history.findLastIndex((entry) => valueOf(entry) === undefined) + 1] ?? [];
   };
@@ -30,7 +29,7 @@ function firstEntries(round: Round, foursome: Foursome, entries: Entry[]): Entry
 function lacksEntries(round: Round, foursome: Foursome, entries: Entry[]): boolean {
   const final = round.result?.scores ?? round.reopenedWith;
   const isLacking = (playerKey: string, hole: number): boolean =>
-    hasScore(final!, playerKey, hole) && !cellHistories(entries).has(cellKey({ playerKey, hole }));
+    hasScore(final!, playerKey, hole) && historyOf(entries, { playerKey, hole }).length === 0;
   return (
     !!final &&
     ballsOf(round, foursome).some(({ playerKey }) =>

@@ -25,6 +25,6 @@ export function bareText(props: TextProps, style: TextProps['style']): ReactElem
 }
 
 const styles = StyleSheet.create({
-  oneLine: { maxWidth: '100%', overflow: 'hidden', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
+  oneLine: { maxWidth: '100%', overflow: 'clip', textOverflow: 'ellipsis', whiteSpace: 'nowrap' },
   lines: { maxWidth: '100%', overflow: 'clip', display: '-webkit-box', WebkitBoxOrient: 'vertical' },
 } as Record<string, object>);

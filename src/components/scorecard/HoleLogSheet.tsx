@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Card, Sheet, Text } from '@/components/common';
-import { cellHistories, cellKey } from '@/contract/cells';
+import { cellKey, historyOf } from '@/contract/cells';
 import { usesPicks } from '@/golf/contest';
 import type { Scoring } from '@/hooks/useScoring';
 import { CellLog } from './CellLog';
@@ -22,7 +22,7 @@ export function HoleLogSheet({ scoring, hole, onClose }: Props): ReactElement {
         cell: { awardId: award.id, holderKey: playerKey, hole },
       })),
     )
-    .filter(({ cell }) => cellHistories(scoring.entries).has(cellKey(cell)));
+    .filter(({ cell }) => historyOf(scoring.entries, cell).length > 0);
   const cells = [...scores, ...(usesPicks(scoring.data.round) ? [pick] : []), ...awards];
   return (
     <Sheet title="Who entered what" subtitle={`Hole ${hole}`} onClose={onClose}>

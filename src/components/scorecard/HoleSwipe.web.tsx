@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useRef } from 'react';
-import { StyleSheet, View, type ViewStyle } from 'react-native';
+import { StyleSheet, type ViewStyle } from 'react-native';
+import { classesFor } from '@/components/common/classesFor';
+import { useSteadyCallback } from '@/hooks/useSteadyCallback';
 import { swipeDistance } from '@/theme';
 import { stepOf, type SwipeProps } from './swipe';
 
@@ -13,51 +15,46 @@ function swallowClick(): void {
   setTimeout(() => over.abort());
 }
 
-/** Left to itself, Chrome takes a swipe for an unseen fling, and spends the next tap on stopping it. */
-function preventFlings(element: HTMLElement): () => void {
+function followSwipes(area: HTMLElement, onTurn: SwipeProps['onTurn']): () => void {
   const over = new AbortController();
-  const options = { passive: false, signal: over.signal };
-  let start: PointerEvent;
-  element.addEventListener('pointerdown', (down) => down.isPrimary && (start = down), options);
-  const onMove = (event: TouchEvent): void => {
-    const { clientX, clientY } = event.touches[0];
-    const isSideways = Math.abs(clientX - start.clientX) > Math.abs(clientY - start.clientY);
-    if (isSideways && event.cancelable && event.touches.length === 1) event.preventDefault();
-  };
-  element.addEventListener('touchmove', onMove, options);
-  return () => over.abort();
-}
+  const { signal } = over;
+  let down: PointerEvent | undefined;
 
-function follow(down: PointerEvent, onTurn: SwipeProps['onTurn']): void {
-  const over = new AbortController();
   function end({ type, clientX }: PointerEvent): void {
-    over.abort();
-    const travelX = clientX - down.clientX;
-    if (type !== 'pointerup' || Math.abs(travelX) < swipeDistance) return;
+    const travelX = down && type === 'pointerup' ? clientX - down.clientX : 0;
+    down = undefined;
+    if (Math.abs(travelX) < swipeDistance) return;
     swallowClick();
     onTurn(stepOf(travelX));
   }
+
+  /** Left to itself, Chrome takes a swipe for an unseen fling, and spends the next tap on stopping it. */
+  function preventFling(event: TouchEvent): void {
+    const { clientX, clientY } = event.touches[0];
+    const isSideways = down && Math.abs(clientX - down.clientX) > Math.abs(clientY - down.clientY);
+    if (isSideways && event.cancelable && event.touches.length === 1) event.preventDefault();
+  }
+
   // A scroll cancels the swipe, and so does a second finger.
   for (const type of ['pointerup', 'pointercancel', 'pointerdown'] as const) {
-    addEventListener(type, end, { capture: true, signal: over.signal });
+    addEventListener(type, end, { capture: true, signal });
   }
+  area.addEventListener('pointerdown', (event) => event.isPrimary && event.button === 0 && (down = event), {
+    signal,
+  });
+  area.addEventListener('touchmove', preventFling, { passive: false, signal });
+  return () => over.abort();
 }
 
 /** Pointer events do in a browser what would take 140 kB of gesture handlers. */
 export function HoleSwipe({ onTurn, style, children }: SwipeProps): ReactElement {
-  const area = useRef<View>(null);
-  useEffect(() => preventFlings(area.current as unknown as HTMLElement), []);
+  const area = useRef<HTMLDivElement>(null);
+  const turn = useSteadyCallback(onTurn);
+  useEffect(() => followSwipes(area.current!, turn), [turn]);
   return (
-    <View
-      ref={area}
-      style={[styles.area, style]}
-      onPointerDown={({ nativeEvent }) => {
-        const down = nativeEvent as unknown as PointerEvent;
-        if (down.isPrimary && down.button === 0) follow(down, onTurn);
-      }}
-    >
+    <div ref={area} className={classesFor([styles.area, style])} data-box="">
       {children}
-    </View>
+    </div>
   );
 }
 

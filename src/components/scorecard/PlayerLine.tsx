@@ -58,7 +58,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
   );
   const dots = '●'.repeat(Math.max(0, received));
   const strokes = (text: string): ReactElement => (
-    <Text variant="label" color="primary" {...oneLine} style={[styles.small, styles.yielding]}>
+    <Text variant="label" color="primary" {...oneLine} style={styles.strokes}>
       {text}
     </Text>
   );
@@ -95,6 +95,7 @@ export const PlayerLine = memo(function PlayerLine(props: Props): ReactElement {
   );
 });
 
+const small = { fontSize: 13, lineHeight: 17 };
 const oneLine = { numberOfLines: 1, maxFontSizeMultiplier: 1.15 };
 
 const styles = StyleSheet.create({
@@ -104,8 +105,8 @@ const styles = StyleSheet.create({
   naming: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   name: { flexShrink: 1, fontSize: 17 },
   earnings: { flexShrink: 0, fontSize: 12, paddingHorizontal: 4, borderRadius: 6, overflow: 'hidden' },
-  small: { fontSize: 13, lineHeight: 17 },
-  yielding: { flexShrink: 1 },
+  small,
+  strokes: { ...small, flexShrink: 1 },
   stepper: {
     width: STEPPER_SIZE,
     height: STEPPER_SIZE,

@@ -5,6 +5,7 @@ import {
   cellHistories,
   cellKey,
   hasAnyScore,
+  historyOf,
   newlyStanding,
   scoresOf,
   standingEntry,
@@ -97,7 +98,7 @@ function statusReader(round: Round, stored: Entry[], added: Entry[]): (entry: En
   return (entry) => {
     const { id } = entry;
     const key = cellKey(entry);
-    if (!standingIds.has(key)) standingIds.set(key, standingEntry(cellHistories(stored).get(key))?.id);
+    if (!standingIds.has(key)) standingIds.set(key, standingEntry(historyOf(stored, entry))?.id);
     return { id, status: heldIds.has(id) ? 'held' : standingIds.get(key) === id ? 'applied' : 'superseded' };
   };
 }
@@ -118,8 +119,8 @@ function apply(found: ScorerContext, batch: Batch): Effects {
   if (entries.length + fresh.length > LIMITS.entriesPerRound) {
     throw new Refusal('too_large', `A round holds at most ${LIMITS.entriesPerRound} scores and corrections.`);
   }
-  const stamped = [...cellHistories(fresh)].flatMap(([key, arrivals]) =>
-    lowered(arrivals, cellHistories(entries).get(key) ?? [], now),
+  const stamped = [...cellHistories(fresh).values()].flatMap((arrivals) =>
+    lowered(arrivals, historyOf(entries, arrivals[0]), now),
   );
   const { newEntries, heldIds } = isLate(context)
     ? judgeLateEntries(context, stamped)

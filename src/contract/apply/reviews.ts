@@ -1,6 +1,6 @@
 import type { InferOutput } from 'valibot';
 import { derivedId } from '@/golf/derivedId';
-import { cellHistories, cellKey, newlyStanding, scoresOf, withValues } from '../cells';
+import { cellKey, historyOf, newlyStanding, scoresOf, withValues } from '../cells';
 import type { Entry, HeldMark, Round } from '../records';
 import { Refusal } from '../refusal';
 import { dismissalsSchema, reviewSchema, reviewsSchema } from '../schemas/entries';
@@ -45,7 +45,7 @@ export function reviewed(context: RoundContext, reviews: Review[]): Effects {
     const key = cellKey(held);
     const next =
       nextStamps.get(key) ??
-      Date.parse(stampToCorrect(cellHistories(entries).get(key)!, { enteredBy: actor.id }, now));
+      Date.parse(stampToCorrect(historyOf(entries, held), { enteredBy: actor.id }, now));
     const accepted = acceptance(held, acceptAs, noLaterThan(next, updatedAt));
     nextStamps.set(key, Math.max(next, Date.parse(accepted.updatedAt) + 1));
     known.set(acceptAs, accepted);

@@ -14,6 +14,8 @@ import { pairsRace } from './pairs';
 import { drawMismatch, redrawnForAnswers } from './redraw';
 import { seasonCsv, seasonText } from './seasonWording';
 
+jest.mock('@/services/device/clock', () => ({ uses24HourClock: () => false }));
+
 const EIGHT = ['Ana Ben Cal Dee', 'Eli Fay Gus Hal'];
 
 async function league() {

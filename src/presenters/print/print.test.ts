@@ -4,6 +4,8 @@ import { dataOf, entriesOf } from '../scorecard/testing/rounds';
 import { printedResults, printedTeeSheet } from './lists';
 import { printedScorecards } from './scorecards';
 
+jest.mock('@/services/device/clock', () => ({ uses24HourClock: () => false }));
+
 const DETAILS = {
   name: 'Open',
   courseName: 'Links',

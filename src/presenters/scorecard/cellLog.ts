@@ -1,4 +1,4 @@
-import { type Cell, cellHistories, cellKey, enteredAt, standingEntry, valueOf } from '@/contract/cells';
+import { type Cell, enteredAt, historyOf, standingEntry, valueOf } from '@/contract/cells';
 import type { Entry } from '@/contract/records';
 import type { RoundData } from '../roundData';
 import { authorName, valueName } from './wording';
@@ -22,7 +22,7 @@ function deedOf(data: RoundData, entry: Entry): string {
 
 /** Everything that was entered in a cell, newest first. */
 export function logOf(data: RoundData, entries: Entry[], cell: Cell): LogLine[] {
-  const history = cellHistories(entries).get(cellKey(cell)) ?? [];
+  const history = historyOf(entries, cell);
   const standing = standingEntry(history);
   const fateOf = (entry: Entry): LogLine['fate'] => {
     if (!entry.held) return entry === standing ? null : 'replaced';

@@ -1,12 +1,4 @@
-import {
-  byStamp,
-  cellHistories,
-  cellKey,
-  enteredAt,
-  standingEntry,
-  valueIn,
-  valueOf,
-} from '@/contract/cells';
+import { byStamp, cellKey, enteredAt, historyOf, standingEntry, valueIn, valueOf } from '@/contract/cells';
 import { refNamed } from '@/contract/players';
 import type { Entry, HeldMark } from '@/contract/records';
 import { counted, holesText, listed } from '@/golf/words';
@@ -22,7 +14,7 @@ export function heldEntries({ round, entries }: RoundData): Entry[] {
 }
 
 const standingFor = ({ entries }: RoundData, entry: Entry): Entry | undefined =>
-  standingEntry(cellHistories(entries).get(cellKey(entry)));
+  standingEntry(historyOf(entries, entry));
 
 /** Whether the card has a value that was entered later, which accepting this one leaves standing. */
 export function isOutdated(data: RoundData, entry: Entry): boolean {

@@ -1,4 +1,4 @@
-import { cellHistories, standingEntry, valueOf } from '@/contract/cells';
+import { cellHistories, historyOf, standingEntry, valueOf } from '@/contract/cells';
 import { linkHeldBy } from '@/contract/links';
 import type { Entry } from '@/contract/records';
 import { sameAuthor } from '@/contract/stamps';
@@ -15,12 +15,12 @@ export interface Override {
 /** Newest first. */
 export function overridesOf(entries: Entry[], enteredBy: string, deviceId: string): Override[] {
   const overrides: Override[] = [];
-  for (const history of cellHistories(entries).values()) {
-    if (history.length < 2) continue;
-    const standing = standingEntry(history);
-    const lost = history.findLast((entry) => sameAuthor(entry, { enteredBy, deviceId }));
+  const author = { enteredBy, deviceId };
+  for (const own of cellHistories(entries.filter((entry) => sameAuthor(entry, author))).values()) {
+    const lost = own[own.length - 1];
+    const standing = standingEntry(historyOf(entries, lost));
     // One that came after the round ended is for an admin to settle.
-    if (!standing || !lost || lost.held) continue;
+    if (!standing || lost.held) continue;
     if (valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
   }
   return overrides.sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));

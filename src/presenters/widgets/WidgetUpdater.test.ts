@@ -5,6 +5,8 @@ import { REMINDERS_KEY } from './reminders';
 import { club, HOUR, SATURDAY } from './testing/club';
 import { WidgetUpdater } from './WidgetUpdater';
 
+jest.mock('@/services/device/clock', () => ({ uses24HourClock: () => false }));
+
 beforeEach(() => jest.useFakeTimers());
 afterEach(() => jest.useRealTimers());
 const settle = () => jest.runAllTimersAsync();

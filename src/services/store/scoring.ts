@@ -1,4 +1,4 @@
-import { type Cell, cellHistories, cellKey, scoresOf, strokesIn, valueIn } from '@/contract/cells';
+import { type Cell, cellKey, historyOf, scoresOf, strokesIn, valueIn } from '@/contract/cells';
 import type { Entry, Round } from '@/contract/records';
 import { Refusal } from '@/contract/refusal';
 import type { EntryItem } from '@/contract/schemas/entries';
@@ -25,8 +25,8 @@ export function roundIn(store: LocalStore, roundId: string): Round {
 export const scorersScores = (store: LocalStore, roundId: string): Scores =>
   scoresOf(roundIn(store, roundId), scorersEntries(store.view, roundId));
 
-function historyOf(store: LocalStore, roundId: string, cell: Cell): Entry[] {
-  return cellHistories(scorersEntries(store.view, roundId)).get(cellKey(cell)) ?? [];
+function scorersHistory(store: LocalStore, roundId: string, cell: Cell): Entry[] {
+  return historyOf(scorersEntries(store.view, roundId), cell);
 }
 
 export const authorOf = ({ view, device }: LocalStore): Author => ({
@@ -45,7 +45,7 @@ export function enter(store: LocalStore, roundId: string, ...values: CellValue[]
   const items = values.map((value) => ({
     ...value,
     id: store.device.newId(),
-    updatedAt: stampToCorrect(historyOf(store, roundId, value), authorOf(store), now),
+    updatedAt: stampToCorrect(scorersHistory(store, roundId, value), authorOf(store), now),
   }));
   submit(store, roundIn(store, roundId), items);
 }
@@ -70,7 +70,7 @@ export function stepScore(
 export function acceptHeld(store: LocalStore, roundId: string, held: Entry[]): void {
   const accepted = new Map<string, Entry>();
   const reviews = held.map((entry) => {
-    const history = historyOf(store, roundId, entry).concat(accepted.get(cellKey(entry)) ?? []);
+    const history = scorersHistory(store, roundId, entry).concat(accepted.get(cellKey(entry)) ?? []);
     const updatedAt = stampToCorrect(history, authorOf(store), store.now());
     accepted.set(cellKey(entry), { ...entry, updatedAt });
     return { entryId: entry.id, acceptAs: store.device.newId(), updatedAt };
@@ -90,7 +90,7 @@ export function fillPars(store: LocalStore, roundId: string, playerKeys: string[
     hole,
     id: store.device.newId(),
     strokes: teesOf(round, { teeId }).card.par[hole - 1],
-    updatedAt: stampToFill(historyOf(store, roundId, { playerKey, hole })),
+    updatedAt: stampToFill(scorersHistory(store, roundId, { playerKey, hole })),
     filledAt: new Date(store.now()).toISOString(),
   }));
   submit(store, round, items);
