@@ -1,5 +1,5 @@
 import { MONTH, quoted } from '../words';
-import { type Entry, leadingName, readTail, type Reading, undecorated } from './entry';
+import { type PastedName, leadingName, readTail, type Reading, undecorated } from './entry';
 import { readList } from './list';
 import { heeding } from './sections';
 import { hasWord, isPlainYes, soundsDoubtful, wordsOf } from './vocabulary';
@@ -55,7 +55,7 @@ function daysBetween(...stamps: string[]): number {
   return gaps.filter((gap) => gap >= 0).sort((a, b) => a - b)[0] ?? 0;
 }
 
-function answerIn({ sender: name, text, stamp }: Message, last: Message): Entry {
+function answerIn({ sender: name, text, stamp }: Message, last: Message): PastedName {
   const wrote = `Wrote ${quoted(text)}`;
   if (!saysYes(text)) return { name, index: null, doubt: wrote };
   const words = undecorated(text.replace(MEANS_IN, 'in').replace(/ (please|too)\b/gi, '')).split(/(?=[ ,(])/);
@@ -77,7 +77,7 @@ export function readChat(chat: string): Reading | undefined {
   const listAt = messages.findLastIndex(isList);
   const { entries, skipped } = readList(messages[listAt]?.text ?? '');
   const isListed = (sender: string) => entries.some(({ name }) => wordsOf(name)[0] === wordsOf(sender)[0]);
-  const answers = new Map<string, Entry>();
+  const answers = new Map<string, PastedName>();
   for (const message of messages) {
     const { sender, text } = message;
     const [before, answer] = [answers.get(sender), answerIn(message, messages.at(-1)!)];

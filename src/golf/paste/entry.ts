@@ -3,7 +3,7 @@ import { quoted } from '../words';
 import { HANDICAP, hasWord, isPlainYes, soundsDoubtful } from './vocabulary';
 
 /** Someone named in a list, a chat or a sheet. */
-export interface Entry {
+export interface PastedName {
   name: string;
   index: number | null;
   /** A number that may be their index, to take only if the organiser says so. */
@@ -22,7 +22,7 @@ export interface Entry {
 }
 
 export interface Reading {
-  entries: Entry[];
+  entries: PastedName[];
   /** Titles and sentences. The preview shows them, so that nobody is dropped unseen. */
   skipped: string[];
 }
@@ -64,14 +64,14 @@ export function firstNameFirst(text: string): string | null {
 }
 
 /** An index as written. One that could mean something else, as a minus sign could, is only offered. */
-export function indexFrom(written: string, isSure: boolean): Pick<Entry, 'index' | 'offered' | 'doubt'> {
+export function indexFrom(written: string, isSure: boolean): Pick<PastedName, 'index' | 'offered' | 'doubt'> {
   const parsed = parseIndex(written.replace(/^([-−]|plus )/i, '+'));
   if ('problem' in parsed) return { index: null, doubt: `${quoted(written)}: ${parsed.problem}` };
   return isSure && !/^[-−]/.test(written) ? parsed : { index: null, offered: parsed.index ?? undefined };
 }
 
 /** tail = [index] [remark], which is what follows a name. */
-export function readTail(tail: string): Omit<Entry, 'name'> & { hasRemark: boolean } {
+export function readTail(tail: string): Omit<PastedName, 'name'> & { hasRemark: boolean } {
   const bare = tail.replace(PAYMENT, ' ').replace(ASIDE, ' ').replace(TEES, ' ');
   // A dash is a minus sign only with a space before it and none after.
   const text = bare.replace(/^[-–—]|[-–—](?!\d)|[()[\]]/g, ' ').replace(/^[\s,.:;=!]+/, '');
@@ -88,7 +88,7 @@ export function readTail(tail: string): Omit<Entry, 'name'> & { hasRemark: boole
 }
 
 /** entry = name tail. The name is empty where the text starts with none. */
-export function readEntry(text: string): Entry {
+export function readEntry(text: string): PastedName {
   const plain = undecorated(text);
   const name = leadingName(plain);
   const { hasRemark, ...tail } = readTail(plain.slice(name.length));

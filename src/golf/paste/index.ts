@@ -1,5 +1,5 @@
 export { holeHeaded, type Role, type Table } from './columns';
-export { type Entry, leadingName, readEntry } from './entry';
+export { type PastedName, leadingName, readEntry } from './entry';
 export { MAY_BE_TITLE } from './list';
 export { matchPlayers } from './matchPlayers';
 export { type PlayerList, type ReadAs, readPlayerList } from './players';

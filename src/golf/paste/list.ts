@@ -1,5 +1,5 @@
 import { MONTH, quoted } from '../words';
-import { type Entry, firstNameFirst, leadingName, readEntry, type Reading, undecorated } from './entry';
+import { type PastedName, firstNameFirst, leadingName, readEntry, type Reading, undecorated } from './entry';
 import { heeding, isHeading, type Section, sectionUnder } from './sections';
 import { mostly } from './text';
 import { wordsOf } from './vocabulary';
@@ -20,7 +20,7 @@ export const MAY_BE_TITLE = 'May be a title';
 const SIGNATURE: Section = { doubt: 'Below the end of the message' };
 
 /** names = entry {separator entry}. A piece with no name, such as an index, belongs to the one before it. */
-function readNames(text: string): Entry[] {
+function readNames(text: string): PastedName[] {
   const pieces: string[] = [];
   for (const part of text.replace(RUN_ON, '$1;').split(SEPARATOR)) {
     if (pieces.length === 0 || leadingName(undecorated(part))) pieces.push(part);

@@ -1,10 +1,10 @@
 import { foldText } from '../names';
 import { MONTH, quoted } from '../words';
-import { type Entry, leadingName, undecorated } from './entry';
+import { type PastedName, leadingName, undecorated } from './entry';
 import { hasWord, soundsDoubtful, wordsOf } from './vocabulary';
 
 /** What a heading says of the names below it. */
-export type Section = Pick<Entry, 'doubt' | 'foursome'>;
+export type Section = Pick<PastedName, 'doubt' | 'foursome'>;
 
 const DATE = new RegExp(
   `^(mon|tues?|wed|thur?s?|fri|sat|sun) (\\d|${MONTH})|\\d(st|nd|rd|th)\\b|\\b20\\d\\d$`,
@@ -33,7 +33,7 @@ export function sectionUnder(line: string, followsPlayers: boolean): Section {
 }
 
 /** Doubts whoever a sentence such as "Sadly Ben has dropped out" is about. */
-export function heeding(sentences: string[], entries: Entry[]): Entry[] {
+export function heeding(sentences: string[], entries: PastedName[]): PastedName[] {
   const about = (text: string) =>
     wordsOf(text.replace(/['’]s\b/g, '')).map((word) => [word, `See ${quoted(text)}`] as const);
   const doubts = new Map(sentences.filter(soundsDoubtful).flatMap(about));

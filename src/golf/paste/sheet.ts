@@ -1,7 +1,7 @@
 import { foldText } from '../names';
 import { quoted } from '../words';
 import type { Role, Table } from './columns';
-import { type Entry, firstNameFirst, indexFrom, readEntry, type Reading, undecorated } from './entry';
+import { type PastedName, firstNameFirst, indexFrom, readEntry, type Reading, undecorated } from './entry';
 import { isHeading, type Section, sectionUnder } from './sections';
 import { mostly } from './text';
 import { HANDICAP, hasWord, soundsDoubtful } from './vocabulary';
@@ -20,7 +20,7 @@ const SHARED: Role[] = ['tees', 'foursome', 'start', 'status'];
 const isComing = (status: string): boolean =>
   COMING.test(status) || (hasWord(status, 'yes') && !soundsDoubtful(status));
 
-function entryOf(name: string, index: string, strokes: string): Entry {
+function entryOf(name: string, index: string, strokes: string): PastedName {
   const text = firstNameFirst(name.replace(/,(?= [JS]n?r\b)/, '')) ?? name;
   // The column says that this is a name, so only brackets, a dash or a number can end it.
   const read = /[(?]| [-–+\d]/.test(text) ? readEntry(text) : undefined;
@@ -49,7 +49,7 @@ export function readSheet({ titles, headings, rows }: Table, roles: readonly Rol
   const { entries, skipped }: Reading = { entries: [], skipped: [...titles] };
   let section: Section = {};
 
-  function playerAt(cells: string[], place: number, row: string): Entry | [] {
+  function playerAt(cells: string[], place: number, row: string): PastedName | [] {
     const cell = (role: Role, own = columns.get(role) ?? []): string =>
       cells[own.length === across ? own[place] : SHARED.includes(role) ? own[0] : -1] ?? '';
     const name = `${cell('name') || cell('first')} ${cell('last')}`.trim();

@@ -2,7 +2,7 @@ import type { SheetCard } from '@/contract/schemas/pastScores';
 
 import { sum } from '@/golf/numbers';
 import {
-  type Entry,
+  type PastedName,
   holeHeaded,
   type PlayerList,
   type ReadAs,
@@ -32,7 +32,7 @@ const isParRow = (cells: string[]): boolean => cells.some((cell) => /^pars?\W*$/
 export function holeColumns(
   { headings }: Table,
   roles: readonly Role[],
-  entries: readonly Entry[],
+  entries: readonly PastedName[],
 ): HoleColumn[] {
   const columns = roles.flatMap((role, column) => (role === 'hole' ? column : []));
   const isHeaded = columns.every((column) => holeHeaded(headings[column]));
@@ -86,7 +86,7 @@ function wrongTotal(
   }
 }
 
-function checked(entry: Entry, table: Table, roles: readonly Role[], holes: HoleColumn[]): Entry {
+function checked(entry: PastedName, table: Table, roles: readonly Role[], holes: HoleColumn[]): PastedName {
   const { cells = [] } = entry;
   const unscored = holes.filter(({ column }) => strokesIn(cells[column]) === null);
   const unread = unscored.find(({ column }) => !UNSCORED.test(cells[column] ?? ''));

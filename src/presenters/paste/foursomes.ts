@@ -1,9 +1,9 @@
 import { foldText, inNameOrder } from '@/golf/names';
-import type { Entry } from '@/golf/paste';
+import type { PastedName } from '@/golf/paste';
 import { FOURSOME_SIZE } from '@/golf/types';
 import { quoted, someOf } from '@/golf/words';
 
-type Labelled = Pick<Entry, 'foursome'>;
+type Labelled = Pick<PastedName, 'foursome'>;
 
 /** In the order listed, or by label where the list runs by something else, such as surname. */
 function byLabel<Player extends Labelled>(players: readonly Player[]): { name: string; players: Player[] }[] {

@@ -1,6 +1,6 @@
 import { LIMITS } from '@/contract/limits';
 import { foldText } from '@/golf/names';
-import { type Entry, leadingName } from '@/golf/paste';
+import { type PastedName, leadingName } from '@/golf/paste';
 
 const PARTICLES = / (d[aeiou]|de[lnr]|d[ao]s|della|l[ae]|v[ao]n|te[nr]?|[ae]l|bin|ap|y|e)(?= )/g;
 const STAND_IN = /^(player|guest|golfer) \d+$/i;
@@ -25,7 +25,7 @@ export function claimName(name: string, taken: Set<string>): string {
 }
 
 /** For each entry, why its name would be an odd one for a new player. */
-export function oddities(entries: readonly Entry[]): (string | undefined)[] {
+export function oddities(entries: readonly PastedName[]): (string | undefined)[] {
   // A phone capitalises the first name by itself, so the others show how the list was typed.
   const typed = entries.slice(1).filter(({ cells, doubt }) => !cells && !doubt);
   const isCasual = typed.filter(({ name }) => hasSmallWord(name)).length * 2 >= typed.length;

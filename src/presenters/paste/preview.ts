@@ -1,5 +1,5 @@
 import { foldText } from '@/golf/names';
-import { type Entry, matchPlayers, MAY_BE_TITLE } from '@/golf/paste';
+import { type PastedName, matchPlayers, MAY_BE_TITLE } from '@/golf/paste';
 import { listed, quoted } from '@/golf/words';
 import type { Candidate } from '../setup/roster';
 import { claimName, fittedName, oddities } from './newNames';
@@ -15,7 +15,7 @@ export interface Answer {
   isCorrected?: boolean;
 }
 
-export interface PreviewRow extends Entry {
+export interface PreviewRow extends PastedName {
   /** Survives changes to the rest of the text. */
   key: string;
   /** As it was pasted or corrected. `name` is who they will be. */
@@ -38,14 +38,14 @@ function countsOf<Key>(keys: readonly Key[]): Map<Key, number> {
   return counts;
 }
 
-function keysOf(entries: readonly Entry[]): string[] {
+function keysOf(entries: readonly PastedName[]): string[] {
   const seen = new Map<string, number>();
   return entries.map(({ name }) => `${name} #${seen.set(name, (seen.get(name) ?? 0) + 1).get(name)}`);
 }
 
 /** Who each entry will be, and whether they play. Nobody known is ticked twice, and no two new names are the same. */
 export function previewRows(
-  pasted: readonly Entry[],
+  pasted: readonly PastedName[],
   roster: Candidate[],
   answers: Record<string, Answer> = {},
 ): PreviewRow[] {

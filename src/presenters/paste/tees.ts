@@ -1,5 +1,5 @@
 import { foldText } from '@/golf/names';
-import type { Entry } from '@/golf/paste';
+import type { PastedName } from '@/golf/paste';
 
 export interface NamedTees {
   id: string;
@@ -19,7 +19,7 @@ export const teeKey = (name: string): string => foldText(name).replace(/ tees?$|
 
 /** By key: which of the course's tees each name in the list means. `chosen` holds the organiser's answers. */
 export function matchTees(
-  entries: readonly Entry[],
+  entries: readonly PastedName[],
   tees: readonly NamedTees[],
   chosen: Record<string, string>,
 ): Map<string, TeeMatch> {

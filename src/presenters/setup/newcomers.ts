@@ -2,7 +2,7 @@ import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
 import { foldText } from '@/golf/names';
 import { parseIndex } from '@/golf/notation';
-import { type Entry, readEntry } from '@/golf/paste';
+import { type PastedName, readEntry } from '@/golf/paste';
 import { listedFoursomes } from '../paste/foursomes';
 import { changedPlayer, type Draft, type DraftFoursome } from './draft';
 import { evenedUp, foursomesFor, type Plan } from './plan';
@@ -10,7 +10,10 @@ import type { Candidate } from './roster';
 import { keysIn } from './foursomes';
 
 /** Someone to put in the round: a known player, or a new name. */
-export interface Joiner extends Pick<Entry, 'name' | 'index' | 'foursome' | 'startHole' | 'courseHandicap'> {
+export interface Joiner extends Pick<
+  PastedName,
+  'name' | 'index' | 'foursome' | 'startHole' | 'courseHandicap'
+> {
   known: Candidate | null;
   teeId?: string;
 }
@@ -28,7 +31,7 @@ export function readTyped(
 ): Joiner | { nameProblem: string } | { indexProblem: string } {
   const parsed = parseIndex(indexText);
   if ('problem' in parsed) return { indexProblem: parsed.problem };
-  const whole: Entry = { name: text.trim().replace(/\s+/g, ' '), index: null };
+  const whole: PastedName = { name: text.trim().replace(/\s+/g, ' '), index: null };
   const read = /\d\)?$/.test(whole.name) && !namesake(plan, whole.name) ? readEntry(text) : whole;
   const { name, index, doubt, offered } = read.name ? read : whole;
   if (doubt || offered !== undefined) {
