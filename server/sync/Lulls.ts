@@ -1,13 +1,14 @@
 import { setImmediate } from 'node:timers/promises';
 
 const POLLS_PER_LULL = 20;
-/** A turn of the event loop shorter than `idle` had nothing to do. */
-const TURN_MS = { idle: 0.1, longestPutOff: 50 };
+/** A turn of the event loop shorter than this had nothing to do. */
+const IDLE_TURN_MS = 0.1;
+/** In turns, not time: Node takes one new connection a turn, so slow polls on every turn would starve writes. */
+const MOST_TURNS_PUT_OFF = 30;
 
 /** Lets polls go a few at a time, when nothing else is being done. So under load news gathers, and writes do not wait. */
 export class Lulls {
   private readonly waiting: (() => void)[] = [];
-  private lastAt = -Infinity;
 
   next(): Promise<void> {
     return new Promise((resolve) => {
@@ -16,12 +17,11 @@ export class Lulls {
   }
 
   private async letAllGo(): Promise<void> {
-    while (this.waiting.length > 0) {
+    for (let putOff = 0; this.waiting.length > 0;) {
       const turnBegan = performance.now();
       await setImmediate();
-      const now = performance.now();
-      if (now - turnBegan > TURN_MS.idle && now - this.lastAt < TURN_MS.longestPutOff) continue;
-      this.lastAt = now;
+      if (performance.now() - turnBegan > IDLE_TURN_MS && ++putOff < MOST_TURNS_PUT_OFF) continue;
+      putOff = 0;
       for (const go of this.waiting.splice(0, POLLS_PER_LULL)) go();
     }
   }

@@ -1,4 +1,5 @@
 import { chmodSync, mkdtempSync, renameSync, rmSync } from 'node:fs';
+import { open } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
 import Database from 'better-sqlite3';
 import { iso } from '@/contract/stamps';
@@ -49,6 +50,28 @@ function writeBackup(file: string, write: (draft: string) => Promise<unknown> | 
   });
 }
 
+const PAGES = { perStep: 100, perFlush: 2000 };
+
+/** SQLite waits for the disk at the end, on the server's only thread. So the copy is flushed as it goes, on another. */
+async function copyPages(sqlite: Database.Database, draft: string): Promise<void> {
+  const file = await open(draft, 'w');
+  let unflushed = 0;
+  let failure: unknown;
+  function progress(): number {
+    if (failure) throw failure;
+    if (unflushed >= PAGES.perFlush) return 0;
+    unflushed += PAGES.perStep;
+    if (unflushed >= PAGES.perFlush) {
+      file.datasync().then(
+        () => (unflushed = 0),
+        (error: unknown) => (failure = error),
+      );
+    }
+    return PAGES.perStep;
+  }
+  await sqlite.backup(draft, { progress }).finally(() => file.close());
+}
+
 /** Copies a database as it stands at one moment, a few pages at a time, while others go on writing to it. */
 export function copySqlite(source: string, file: string): Promise<void> {
   return writeBackup(file, async (draft) => {
@@ -56,7 +79,7 @@ export function copySqlite(source: string, file: string): Promise<void> {
     try {
       // Outside a transaction, every write by another connection would start the copy again.
       sqlite.exec('begin; select 1 from meta');
-      await sqlite.backup(draft);
+      await copyPages(sqlite, draft);
     } finally {
       sqlite.close();
     }
