@@ -14,8 +14,8 @@ function isAnotherList(before: string, next: string): boolean {
 /** A first reading costs five times a later one, so one is made while the organiser is still reaching for Paste. */
 function useWarmReader(): void {
   useEffect(() => {
-    const sample =
-      'Group\tName\tE-mail\tTees\tHCP\n1\tZoë O’Neil\ta@b\tRed\t4.1\n1\tAl Lee\ta@b\tRed\t8\n2\tBo\ta@b\tRed\t9';
+    const rows = '\n1\tZoë\tO’Neil\ta@b\tRed\t4.1\n2\tAl\tLee\ta@b\tRed\t8';
+    const sample = `Group\tFirst\tLast\tE-mail\tTees\tHCP${rows.repeat(12)}`;
     const timer = setTimeout(() => previewRows(readPlayerList(sample).entries, []), 200);
     return () => clearTimeout(timer);
   }, []);

@@ -27,13 +27,11 @@ function entryOf(name: string, index: string, strokes: string): PastedName {
   const entry = read?.name ? read : { name: undecorated(text) || text, index: null };
   // A spreadsheet shows one decimal of an index worked out to more, and keeps a plus index as a negative.
   const rounded = index.replace(/\d+\.\d{2,}$/, (figure) => Number(figure).toFixed(1));
-  const indexed = NO_NUMBER.test(index)
-    ? entry
-    : { ...entry, ...indexFrom(rounded.replace(/^[-−]/, '+'), true) };
+  if (!NO_NUMBER.test(index)) Object.assign(entry, indexFrom(rounded.replace(/^[-−]/, '+'), true));
+  if (NO_NUMBER.test(strokes)) return entry;
   const [, sign, size] = /^([+\-−](?=1?\d$))?([0-7]?\d)$/.exec(strokes.replace(/^scr(atch)?$/i, '0')) ?? [];
-  if (size) return { ...indexed, courseHandicap: (sign ? -size : +size) || 0 };
-  if (NO_NUMBER.test(strokes)) return indexed;
-  return { ...indexed, doubt: `${quoted(strokes)} is not a handicap in whole strokes` };
+  if (size) return { ...entry, courseHandicap: (sign ? -size : +size) || 0 };
+  return { ...entry, doubt: `${quoted(strokes)} is not a handicap in whole strokes` };
 }
 
 /** A player a row, or several where the sheet has several columns of names. */
@@ -60,18 +58,15 @@ export function readSheet({ titles, headings, rows }: Table, roles: readonly Rol
     const no = asked.find((nth) => !isComing(cells[nth] ?? '')) ?? cells.findIndex((each) => GONE.test(each));
     const label = cell('foursome') || section.foursome || (across > 2 ? row : '');
     const start = cell('start') && `hole ${cell('start')}`;
-    return {
-      ...{
-        ...entry,
-        ...(isCut && tenthsAt > 0 && indexFrom(`${cell('index')}.${cells[tenthsAt]}`, false)),
-        cells,
-      },
+    if (isCut && tenthsAt > 0) Object.assign(entry, indexFrom(`${cell('index')}.${cells[tenthsAt]}`, false));
+    return Object.assign(entry, {
+      cells,
       doubt:
         no < 0 ? (section.doubt ?? entry.doubt) : `${headings[no] || 'Marked'}: ${cells[no] || 'no answer'}`,
       tees: cell('tees') || undefined,
       foursome: [label.replace(/^(?=\d+$)/, kind), start].filter(Boolean).join(', ') || undefined,
       startHole: parseInt(cell('start'), 10) || undefined,
-    };
+    });
   }
 
   rows.forEach((cells, nth) => {

@@ -20,7 +20,8 @@ const OTHERS = `the and or but of at on off with from by you your we us our my i
   see just now next last today tomorrow ok okay lol plus thank cheers regards sent name player guest guests members tba
   tbd spare total par hole round note notes paid unpaid owes handicap hcp hcap hdcp hc index idx scr scratch nh omitted
   vacant empty free space spaces add venue format holes date time start meet great sounds same haha lovely delivered room
-  poll option booking reserved attendees participants entrants afternoon evening brilliant nice cool perfect`;
+  poll option booking reserved attendees participants entrants afternoon evening brilliant nice cool perfect
+  bring remember reminder wear arrive breakfast lunch`;
 
 const setOf = (...lists: string[]): ReadonlySet<string> => new Set(lists.join(' ').split(/\s+/));
 const WORDS = {

@@ -10,6 +10,7 @@ const cutTo = (text: string, length: number): string => [...text].slice(0, lengt
 
 /** A name that fits a guest's: without its middle names, and then with its end cut off. */
 export function fittedName(name: string): string {
+  if (name.length <= LIMITS.guestName) return name;
   const words = name.split(' ');
   const outer = words.length > 2 ? `${words[0]} ${words.at(-1)}` : name;
   const fitting = [name, outer].find((each) => [...each].length <= LIMITS.guestName);

@@ -51,7 +51,8 @@ export function previewRows(
 ): PreviewRow[] {
   const keys = keysOf(pasted);
   const entries = pasted.map((entry, nth) => {
-    const { name = entry.name, index = entry.index } = answers[keys[nth]] ?? {};
+    if (!answers[keys[nth]]) return entry;
+    const { name = entry.name, index = entry.index } = answers[keys[nth]];
     return { ...entry, name, index };
   });
   const takenNames = new Set(roster.map(({ name }) => foldText(name)));
@@ -87,8 +88,8 @@ export function previewRows(
     const ticked = answer.ticked ?? !doubt;
     if (ticked && known) placed.add(known);
     const name = known?.name ?? (ticked ? claimName(names[nth], takenNames) : names[nth]);
-    const note =
-      entry.note ?? (foldText(name) === foldText(entry.name) ? undefined : `Listed as ${quoted(entry.name)}`);
+    const isAsListed = name === entry.name || foldText(name) === foldText(entry.name);
+    const note = entry.note ?? (isAsListed ? undefined : `Listed as ${quoted(entry.name)}`);
     return {
       ...entry,
       key: keys[nth],
