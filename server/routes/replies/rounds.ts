@@ -35,6 +35,7 @@ export const foursome = shapeOf<Foursome>()({
   startHole: number,
   startSetAt: v.optional(moment),
   plannedStart: v.optional(number),
+  drawnStart: v.optional(number),
   playerRefs: v.array(playerRef),
 });
 

@@ -85,13 +85,14 @@ export function foursomesFrom(
     const before = foursomes.find((each) => each.id === id);
     const startHole = startAmong(holes, given.startHole);
     const startSetAt = before && before.startHole !== startHole ? iso(context.now) : before?.startSetAt;
-    const planned = before?.plannedStart;
-    const keepsPlan = before?.startHole === startHole && holes.includes(planned ?? 0);
+    const { plannedStart, drawnStart } = before ?? {};
+    const keeps = (hole: number): boolean => before?.startHole === startHole && holes.includes(hole);
     return {
       id,
       startHole,
       ...(startSetAt && { startSetAt }),
-      ...(planned && { plannedStart: keepsPlan ? planned : startHole }),
+      ...(plannedStart && { plannedStart: keeps(plannedStart) ? plannedStart : startHole }),
+      ...(drawnStart && keeps(drawnStart) && { drawnStart }),
       playerRefs: playerRefs.map((input) => refFrom(listed(input), known.get(input.playerKey), context)),
     };
   });

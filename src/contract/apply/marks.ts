@@ -29,18 +29,19 @@ function withStartMark(round: Round, entries: Entry[], mark: StartMark): Round {
   const foursome = round.foursomes.find(({ id }) => id === mark.foursomeId);
   if (!foursome) return round;
   const { startHole, updatedAt, guessed } = mark;
-  const { startSetAt = '', plannedStart = foursome.startHole } = foursome;
+  const { startSetAt = '', plannedStart = foursome.startHole, drawnStart = plannedStart } = foursome;
   if (!guessed && !stands([updatedAt, startHole], [startSetAt, plannedStart])) return round;
   const withFoursome = (changed: Foursome): Round => ({
     ...round,
     foursomes: round.foursomes.map((each) => (each === foursome ? changed : each)),
   });
+  const noted = { ...foursome, drawnStart };
   // A guess is sent just ahead of the first entry.
   if (guessed && !hasBegun(round, foursome, entries))
-    return withFoursome({ ...foursome, plannedStart, startHole });
+    return withFoursome({ ...noted, plannedStart, startHole });
   const marked: Foursome = guessed
-    ? { ...foursome, plannedStart }
-    : { ...foursome, startHole, startSetAt: updatedAt, plannedStart: foursome.plannedStart && startHole };
+    ? { ...noted, plannedStart }
+    : { ...noted, startHole, startSetAt: updatedAt, plannedStart: foursome.plannedStart && startHole };
   return withStartsFollowed(withFoursome(marked), entries, [marked]);
 }
 

@@ -37,6 +37,8 @@ export interface Foursome extends golf.Foursome<PlayerRef> {
   startSetAt?: string;
   /** The starting hole that was set, once `startHole` is read from the scores. */
   plannedStart?: number;
+  /** The draw's starting hole, once one is set or guessed on the course. The next round starts from it. */
+  drawnStart?: number;
 }
 
 /**

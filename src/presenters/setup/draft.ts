@@ -81,9 +81,13 @@ const draftFrom = (round: Round, keyOf: (ref: PlayerRef) => string, isBegun = fa
 export const draftToEdit = (round: Round): Draft =>
   draftFrom(round, (ref) => ref.playerKey, round.state !== 'upcoming');
 
-/** The same set-up for another day. */
+/** The same set-up for another day, wherever its foursomes went off on this one. */
 export function draftToRepeat(round: Round): Draft {
-  const draft = draftFrom(round, personKey);
+  const foursomes = round.foursomes.map((each) => ({
+    ...each,
+    startHole: each.drawnStart ?? each.startHole,
+  }));
+  const draft = draftFrom({ ...round, foursomes }, personKey);
   return {
     ...draft,
     foursomes: draft.foursomes.map(({ id, ...foursome }) => foursome),

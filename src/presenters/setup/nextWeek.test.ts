@@ -1,7 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { settingsIn } from '@/contract/schemas/round';
+import { packHistory, unpackHistory } from '@/services/storage/history';
 import { upgradeRecords } from '@/services/storage/upgradeRecords';
 import { suggestedAwards } from './awards';
+import { detailsOf } from './plan';
 import { withComingDate } from './suggestion';
 import { club, JANUARY, PAR, saturday } from './testing/club';
 
@@ -42,6 +44,35 @@ test.each([
   const { create, next } = await club();
   nines.forEach((each, nth) => create({ teeTime: saturday(nth - nines.length), nine: each }));
   expect(next()).toMatchObject({ draft: { nine }, startHoles: [hole, hole, hole] });
+});
+
+test('a start that moved on the course is for that day, and one in the draw carries on', async () => {
+  const { store, create, next, editing, score, drawn } = await club();
+  const foursomes = drawn('Ana Ben', 'Cal Dee', 'Eli Fay', 'Gus Hal');
+  foursomes[2].startHole = 10;
+  const round = create({ teeTime: saturday(-1), foursomes });
+  const setStart = (nth, startHole, guessed) =>
+    store.submit('setStartHole', round.id, { foursomeId: round.foursomes[nth].id, startHole, guessed });
+  setStart(0, 10, true);
+  score(round, 'Ana', 10, 4);
+  for (const hole of [10, 12]) for (const nth of [1, 2, 3]) setStart(nth, hole);
+  expect(editing(round).startHoles).toEqual([10, 12, 12, 12]);
+  expect(next().startHoles).toEqual([1, 1, 10, 1]);
+
+  const edit = detailsOf(editing(round), randomUUID);
+  edit.foursomes[3].startHole = 5;
+  store.submit('editRound', round.id, edit);
+  store.submit('endRound', round.id, {});
+  expect(next().startHoles).toEqual([1, 1, 10, 5]);
+  const ended = store.view.rounds[round.id];
+  expect(unpackHistory(packHistory([ended]))[0].foursomes).toEqual(ended.foursomes);
+});
+
+test('one foursome that went off the 10th makes no shotgun of the next round', async () => {
+  const { store, create, next } = await club();
+  const { id, foursomes } = create({ teeTime: saturday(-1), teeIntervalMinutes: 0 });
+  store.submit('setStartHole', id, { foursomeId: foursomes[1].id, startHole: 10 });
+  expect(next()).toMatchObject({ draft: { shotgun: false }, startHoles: [1, 1, 1] });
 });
 
 test('usual tees outlast a course without them, and are forgotten once the player leaves them', async () => {

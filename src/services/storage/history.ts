@@ -20,6 +20,7 @@ interface PackedRound extends Omit<Round, 'foursomes' | 'result'> {
     picks: Picks,
     startSetAt?: string | null,
     plannedStart?: number | null,
+    drawnStart?: number | null,
   ][];
   rows: Row[];
   winners: string[];
@@ -54,13 +55,14 @@ export function packHistory(rounds: CompletedRound[]): string {
       });
     return {
       ...rest,
-      foursomes: foursomes.map(({ id, startHole, startSetAt, plannedStart }, nth) => [
+      foursomes: foursomes.map(({ id, startHole, startSetAt, plannedStart, drawnStart }, nth) => [
         id,
         startHole,
         refs[nth],
         picksOf(id),
         startSetAt,
         plannedStart,
+        drawnStart,
       ]),
       rows: rows.map((row) => [personByKey.get(row.playerKey)!, row.gross, row.net, row.points, row.rank]),
       winners,
@@ -86,7 +88,7 @@ export function unpackHistory(stored: string): CompletedRound[] {
     };
     return {
       ...rest,
-      foursomes: foursomes.map(([id, startHole, refs, picks, startSetAt, plannedStart]) => {
+      foursomes: foursomes.map(([id, startHole, refs, picks, startSetAt, plannedStart, drawnStart]) => {
         for (const [hole, partner] of picks) {
           (scores.picks[id] ??= {})[hole] = partner === null ? null : people[partner].playerKey;
         }
@@ -95,6 +97,7 @@ export function unpackHistory(stored: string): CompletedRound[] {
           startHole,
           ...(startSetAt && { startSetAt }),
           ...(plannedStart && { plannedStart }),
+          ...(drawnStart && { drawnStart }),
           playerRefs: refs.map(refOf),
         };
       }),
