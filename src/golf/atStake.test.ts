@@ -89,3 +89,29 @@ describe('a match', () => {
     expect(stake('bestBall', ['abcd'], { a: [4], b: [4], c: [4] }, 1)).toBe("d's 3 wins the hole");
   });
 });
+
+describe('a Nassau', () => {
+  const nassau = { front: 1, back: 1, overall: 1 };
+
+  test.each([
+    [{ a: up(1, 7), b: up(0, 7) }, 8, 'a can win the front nine here'],
+    [{ a: up(2, 7), b: up(0, 7) }, 8, 'Dormie in the front nine'],
+    [{ a: up(0, 8), b: up(0, 8) }, 9, 'This hole decides the front nine'],
+    [{ a: up(0, 9), b: up(0, 8) }, 9, "b's 3 wins the front nine"],
+    [{ a: up(3, 8), b: up(0, 8) }, 9, null],
+    [{ a: up(3, 9), b: up(0, 8) }, 9, "b's 3 wins the hole"],
+    [{ a: up(2, 16), b: up(0, 16) }, 17, 'Dormie'],
+    [{ a: up(0, 17), b: up(0, 17) }, 18, 'This hole decides the match and the back nine'],
+    [{ a: up(1, 18), b: up(0, 17) }, 18, "b's 3 halves the match · b's 3 wins the back nine"],
+    // The eighteen were lost on the 10th, before b won the 16th.
+    [{ a: up(9, 16), b: [...up(0, 15), 3] }, 17, 'b can win the back nine here'],
+    [{ a: up(9, 12), b: up(0, 11) }, 12, "b's 3 wins the hole"],
+  ])('%j on hole %i: %s', (strokes, hole, line) => {
+    expect(stake('singles', ['ab'], strokes, hole, { options: { nassau } })).toBe(line);
+  });
+
+  test('has nothing at stake in a nine for no points', () => {
+    const options = { nassau: { ...nassau, front: 0 } };
+    expect(stake('singles', ['ab'], { a: up(0, 8), b: up(0, 8) }, 9, { options })).toBeNull();
+  });
+});

@@ -2,9 +2,11 @@ import { isOfferedOn } from './awards';
 import { type Ball, ballsIn, ballsOf, hasScore } from './balls';
 import { type Contest, type Game, gamesOf, holesOf, MAIN_GAME, rulesIn } from './contest';
 import { rulesOf } from './formats';
+import { WHOLE_MATCH } from './formats/matchPlay';
 import { matchesOf } from './formats/sides';
 import { foursomeBoard } from './foursomeBoard';
 import type { LeaderboardRow } from './leaderboard';
+import { groupedBy } from './maps';
 import { oneTo, sum } from './numbers';
 import { type Foursome, MAX_STROKES, type Scores } from './types';
 import { dotted, listed } from './words';
@@ -52,44 +54,72 @@ function prizeAtStake(on: OnHole, game: Game, winner: Ball): string | null {
   return prize ? `${rulesIn(on.contest, game).pointsText(prize)} on this hole` : null;
 }
 
-/** What a hole's result, 1 or 0, does for a side that was `lead` up with `left` to play. */
-function effectOf(result: number, lead: number, left: number): string | null {
+/** A match, or a Nassau's nine, that this hole is part of. `lead` is the first side's, and `left` counts this hole. */
+interface Stretch {
+  name: string;
+  lead: number;
+  left: number;
+}
+
+function undecidedStretches(on: OnHole, game: Game, first: Ball): Stretch[] {
+  const all = rulesIn(on.contest, game).stretches(holesOf(on.contest));
+  // A match for points by the hole is never closed out.
+  if (all.length === 0) return [{ name: '', lead: 0, left: Infinity }];
+  const { holePoints } = rowIf(on, game, first, []);
+  return all
+    .filter(({ holes }) => holes.includes(on.hole))
+    .map(({ name, holes }) => {
+      const results = holes.flatMap((hole) => (hole === on.hole ? [] : (holePoints[hole - 1] ?? [])));
+      return { name, lead: sum(results), left: holes.length - results.length };
+    })
+    .filter(({ lead, left }) => Math.abs(lead) <= left);
+}
+
+/** What a hole's result does for a side that was `lead` up. */
+function effectOf(result: number, { name, lead, left }: Stretch): string | null {
   const after = lead + result;
-  if (after >= left) return 'wins the match';
-  if (-after >= left) return null;
-  if (1 - after >= left) return left === 1 ? 'halves the match' : 'keeps the match alive';
+  if (result < 0 || -after >= left) return null;
+  if (after >= left) return `wins ${name}`;
+  if (1 - after >= left) return left === 1 ? `halves ${name}` : `keeps ${name} alive`;
   return result > 0 ? 'wins the hole' : 'halves the hole';
 }
 
-function matchAtStake(on: OnHole, game: Game, sides: Ball[][]): string | null {
-  const { holePoints, matchParts } = rowIf(on, game, sides[0][0], []);
-  const others = holesOf(on.contest).flatMap((hole) => (hole === on.hole ? [] : [holePoints[hole - 1]]));
-  const lead = sum(others.map((result) => result ?? 0));
-  // A match for points by the hole is never closed out.
-  const canClose = rulesIn(on.contest, game).showsMatchStatus || !!matchParts;
-  const left = canClose ? 1 + others.filter((result) => result === null).length : Infinity;
-  if (Math.abs(lead) > left) return null;
+/** The one ball of a match that is yet to score, and its side's result for each score from 1 up. */
+interface LastBall {
+  ball: Ball;
+  results: number[];
+}
 
-  const [last, ...rest] = yetToScore(on, sides.flat());
-  if (!last) return null;
-  if (rest.length === 0) {
-    const ownLead = sides[0].includes(last) ? lead : -lead;
-    const effects = oneTo(MAX_STROKES).map((strokes) => {
-      const result = rowIf(on, game, last, [[last, strokes]]).holePoints[on.hole - 1] ?? -1;
-      return result < 0 ? null : effectOf(result, ownLead, left);
-    });
+function stretchAtStake({ name, lead, left }: Stretch, sides: Ball[][], last?: LastBall): string | null {
+  if (last) {
+    const own = { name, left, lead: sides[0].includes(last.ball) ? lead : -lead };
+    const effects = last.results.map((result) => effectOf(result, own));
     // Nobody plays for a hole in one, and nothing is at stake if any score will do.
     const [, best] = effects;
     const needed = effects.lastIndexOf(best) + 1;
-    if (best && needed < MAX_STROKES) return `${last.name}'s ${needed} ${best}`;
+    if (best && needed < MAX_STROKES) return `${last.ball.name}'s ${needed} ${best}`;
   }
-  if (Math.abs(lead) === left) return 'Dormie';
+  if (Math.abs(lead) === left) return name === WHOLE_MATCH ? 'Dormie' : `Dormie in ${name}`;
   if (Math.abs(lead) < left - 1) return null;
-  if (lead === 0) return 'This hole decides the match';
-  return `${listed(
-    sides[lead > 0 ? 0 : 1].map(({ name }) => name),
-    '&',
-  )} can win the match here`;
+  if (lead === 0) return `This hole decides ${name}`;
+  const leaders = sides[lead > 0 ? 0 : 1].map((ball) => ball.name);
+  return `${listed(leaders, '&')} can win ${name} here`;
+}
+
+function matchAtStake(on: OnHole, game: Game, sides: Ball[][]): string | null {
+  const [ball, ...rest] = yetToScore(on, sides.flat());
+  const undecided = ball ? undecidedStretches(on, game, sides[0][0]) : [];
+  if (undecided.length === 0) return null;
+  const resultOf = (strokes: number): number =>
+    rowIf(on, game, ball, [[ball, strokes]]).holePoints[on.hole - 1] ?? -1;
+  const last = rest.length === 0 ? { ball, results: oneTo(MAX_STROKES).map(resultOf) } : undefined;
+  const lineOn = (stretch: Stretch, name: string) => stretchAtStake({ ...stretch, name }, sides, last);
+  const closing = undecided.filter(({ lead, left }) => Math.abs(lead) >= left - 1);
+  // Those of which the same is true share a sentence.
+  const alike = groupedBy(closing.length > 0 ? closing : undecided, (stretch) => lineOn(stretch, ''));
+  return (
+    dotted([...alike.values()].map((all) => lineOn(all[0], listed(all.map(({ name }) => name))))) || null
+  );
 }
 
 function inGame(on: OnHole, game: Game, balls: Ball[], viewerKey?: string): string | null {

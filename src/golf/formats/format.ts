@@ -76,6 +76,8 @@ export interface Rules {
   isMatch: boolean;
   /** The points that the two sides of a match over this many holes share. */
   matchWorth(holeCount: number): number;
+  /** What a side can close out over these holes, such as "the match" and "the front nine", the longest first. */
+  stretches(holes: readonly number[]): { name: string; holes: readonly number[] }[];
   /** Its points say only who leads a match, so the match status is shown in their place. */
   showsMatchStatus: boolean;
   /** Each hole is contested by the whole field. */
@@ -123,6 +125,7 @@ const BY_NET: Omit<Rules, 'name'> = {
   teams: 'none',
   isMatch: false,
   matchWorth: () => 0,
+  stretches: () => [],
   showsMatchStatus: false,
   acrossField: false,
   offLowPlayer: false,

@@ -1,5 +1,5 @@
 import { sum } from '../numbers';
-import { NINES } from '../types';
+import { type Nine, NINES } from '../types';
 import { type Field, type NetCard, type Outcome, pointsStatus, type Rules } from './format';
 import { Tally } from './holes';
 import { holeResults, type Match, matchStatusOf, playMatch, seenFrom, standingOf, walkover } from './match';
@@ -50,6 +50,9 @@ function pointsOf(prizes: Prize[], unopposed: number, nth: number): number {
   return Math.round(total * 1e6) / 1e6;
 }
 
+const onNine = (holes: readonly number[], nine: Nine): number[] =>
+  holes.filter((hole) => hole > 9 === (nine === 'back'));
+
 /** A Nassau's matches on the front and the back. */
 function ninesOf(
   results: (number | null)[],
@@ -58,10 +61,7 @@ function ninesOf(
 ): (Prize & { name: string; match: Match })[] {
   if (!nassau) return [];
   return NINES.map((nine) => {
-    const match = playMatch(
-      results,
-      order.filter((hole) => hole > 9 === (nine === 'back')),
-    );
+    const match = playMatch(results, onNine(order, nine));
     return { name: nine === 'back' ? 'Back' : 'Front', points: nassau[nine], lead: match.lead, match };
   });
 }
@@ -77,6 +77,8 @@ function settle(
   const whole = playMatch(results, order, isByHole(options));
   const nines = ninesOf(results, order, options);
   const begun = nines.filter(({ match }) => match.holes.length > 0);
+  // A nine goes on after the eighteen are decided.
+  const counted = whole.holes.concat(...begun.map(({ match }) => match.holes));
   const prizes = isByHole(options)
     ? prizesByHole(sides, results, field, options)
     : [...nines, { points: options.nassau?.overall ?? 1, lead: whole.lead }];
@@ -88,10 +90,12 @@ function settle(
     };
     for (const card of side) {
       const { holePoints } = Object.assign(tally.of(card), standing);
-      for (const hole of whole.holes) holePoints[hole - 1] = seenFrom(nth, results[hole - 1]!);
+      for (const hole of counted) holePoints[hole - 1] = seenFrom(nth, results[hole - 1]!);
     }
   });
 }
+
+export const WHOLE_MATCH = 'the match';
 
 /** The rules of any game in which each side plays one other. */
 export function matchPlay(options: MatchOptions): Partial<Rules> {
@@ -102,6 +106,16 @@ export function matchPlay(options: MatchOptions): Partial<Rules> {
       const { nassau, holePts = 0, totalPts = 0 } = options;
       if (nassau) return sum(Object.values(nassau));
       return showsMatchStatus ? 1 : holePts * holeCount + totalPts;
+    },
+    stretches(holes) {
+      const whole = { name: WHOLE_MATCH, holes };
+      const { nassau } = options;
+      if (!nassau) return showsMatchStatus ? [whole] : [];
+      const nines = NINES.filter((nine) => nassau[nine] > 0).map((nine) => ({
+        name: `the ${nine} nine`,
+        holes: onNine(holes, nine),
+      }));
+      return nassau.overall > 0 ? [whole, ...nines] : nines;
     },
     showsMatchStatus,
     offLowPlayer: options.strokes === 'low',
