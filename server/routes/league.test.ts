@@ -193,6 +193,24 @@ describe('who is in', () => {
     await name(sam, 'substitute');
     expect(await table()).toEqual(['1 Sam 3 in 1', '2 Ana 2 in 1', '3 Cal 1 in 1']);
   });
+
+  test('a substitute named by mistake on a played round is undone, and the right one named', async () => {
+    const { ana, ben, played, table } = await weekly({});
+    const [sam, tom] = [guest('Sam'), guest('Tom')];
+    const url = await played([
+      [sam, 40],
+      [tom, 45],
+    ]);
+    const { foursomes, result } = await ana.read(url);
+    const name = (substitute) => ana.send(`${url}/substitutes`, { playerKey: ben.id, substitute });
+    await name(sam);
+    expect(await table()).toEqual(['1 Ben 2 in 1', '2 Tom 1 in 1']);
+    const undone = await name(null);
+    expect([undone.foursomes, undone.result]).toEqual([foursomes, result]);
+    expect(await name(null)).toEqual(undone);
+    await name(tom);
+    expect(await table()).toEqual(['1 Sam 2 in 1', '2 Ben 1 in 1']);
+  });
 });
 
 test('the season counts places or game points, all or the best, and a player’s stats agree', async () => {

@@ -1,7 +1,8 @@
 import { useState, type ReactElement } from 'react';
 import { IndexField, OPTIONAL_INDEX } from '@/components/account/IndexField';
-import { Card, LabelledChips, Sheet, Text, TextField, ToggleRow } from '@/components/common';
+import { Button, Card, LabelledChips, Sheet, Text, TextField, ToggleRow } from '@/components/common';
 import type { Attendee } from '@/contract/attendance';
+import type { CommandBody } from '@/contract/commands';
 import { personKey, refNamed } from '@/contract/players';
 import { guestName } from '@/contract/schemas/group';
 import { fieldProblems } from '@/contract/schemas/parse';
@@ -52,6 +53,11 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
   const isBack = !!chosen && personKey(chosen) === regular.playerKey;
   const nameHint = free.length > 0 ? 'Choose one of the group, or type a new name.' : 'They need no account.';
 
+  function send(substitute: CommandBody<'substitute'>['substitute']): void {
+    if (submit('substitute', data.round.id, { playerKey: regular.playerKey, substitute, pointsTo }))
+      onClose();
+  }
+
   function save(): void {
     const read = parseIndex(typed.index);
     const problems = {
@@ -65,8 +71,7 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
       profileId: null,
       indexUsed: 'index' in read ? read.index : null,
     };
-    const body = { playerKey: regular.playerKey, substitute: asRefInput(chosen ?? newcomer), pointsTo };
-    if (submit('substitute', data.round.id, body)) onClose();
+    send(asRefInput(chosen ?? newcomer));
   }
 
   return (
@@ -112,6 +117,9 @@ export function SubstituteSheet({ data, regular, onClose }: Props): ReactElement
           value={pointsTo}
           onChange={setPointsTo}
         />
+      )}
+      {current && data.round.state !== 'upcoming' && (
+        <Button variant="text" label="Nobody stood in" onPress={() => send(null)} />
       )}
     </Sheet>
   );

@@ -63,6 +63,11 @@ function withPlaceGiven(context: RoundContext, holder: PlayerRef, to: PlayerRefI
   return rearranged(context, { ...details, foursomes });
 }
 
+function withoutSubstitute(round: Round, { substitute: named }: Attendee): Effects {
+  if (!named) return {};
+  return { round: withRefs(round, (ref) => (ref === named ? { ...ref, substitute: undefined } : ref)) };
+}
+
 /** Naming the regular as their own substitute gives them their place back. Naming one who is playing only records it. */
 export const substitute = command({
   label: 'Name a substitute',
@@ -72,9 +77,10 @@ export const substitute = command({
   who: roundAdmin,
   unless: unlessSolo,
   readsEntries: true,
-  lists: (body) => [body.substitute],
+  lists: (body) => (body.substitute ? [body.substitute] : []),
   apply(context, { playerKey, substitute: given, pointsTo }) {
     const regular = attendeeOrRefuse(context.round, context.group!, playerKey);
+    if (!given) return withoutSubstitute(context.round, regular);
     const forKey = regular.playerKey;
     const holder = regular.substitute ?? regular.ref;
     const drawn = refNamed(context.round, given.playerKey);

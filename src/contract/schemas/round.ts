@@ -104,7 +104,8 @@ export const confirmationsSchema = v.object({
 
 export const substitutionSchema = v.object({
   playerKey: uuid,
-  substitute: playerRefSchema,
+  /** Null says that nobody stood in: whoever was named plays for themselves. */
+  substitute: v.nullable(playerRefSchema),
   pointsTo: v.optional(
     v.picklist(['regular', 'substitute'], '“pointsTo” is "regular" or "substitute".'),
     'regular',
