@@ -18,6 +18,7 @@ test('an admin renames, merges, demotes, removes and lets back, and the removed 
   ]);
   const next = await seed.round(ana, [[ana, ben, david]], { group, course });
   await ben.post('/me', { handicapIndex: 14 });
+  const firstInvite = await ana.post(`/groups/${group.id}/invites`);
   const [anas, bens] = [await phone(ana, `/group/${group.id}`), await phone(ben)];
 
   await anas.setOffline(true);
@@ -58,6 +59,7 @@ test('an admin renames, merges, demotes, removes and lets back, and the removed 
   await (await phone(ben, '/player/stats')).see('1 completed round');
 
   const { url } = await ana.post(`/groups/${group.id}/invites`);
+  expect(url).not.toBe(firstInvite.url);
   await bens.setOffline(false);
   await bens.open(url);
   await bens.see(/An admin removed you from this group/);

@@ -17,7 +17,7 @@ import { journalled } from '../journal/journal';
 import { loadCourse, notePlayed, saveCourse } from '../store/courses';
 import { addEntries, loadEntries } from '../store/entries';
 import { roundsBehindIndexes } from '../store/groupRounds';
-import { saveGroup } from '../store/groups';
+import { loadGroup, saveGroup, withdrawInvite } from '../store/groups';
 import { saveRoundChange } from '../store/playerUpdates';
 import { addRound, buryRound, hasTombstone, loadRound, scopeOfRound } from '../store/rounds';
 import { courseScope, roundScope, userScope, type Write, writing } from '../store/scopes';
@@ -139,6 +139,13 @@ export async function isRepeat(db: Db, { actor, command, changeKey }: GivenComma
   );
 }
 
+/** Not for someone who is gone already, as when two admins each removed them. */
+async function withdrawsInvite(db: Db, command: Command): Promise<boolean> {
+  if (command.type !== 'removePlayer' || !command.body.withdrawInvite) return false;
+  const group = await loadGroup(db, command.targetId);
+  return !!group?.memberIds.includes(command.body.playerKey);
+}
+
 /**
  * Applies a command and stores what it changed, all or nothing. One whose `changeKey` this user has sent
  * before changes nothing. Gives the records as they now stand, whether or not the user may still see them.
@@ -158,7 +165,10 @@ export async function runCommand(
     const solo = command.type === 'createGroup' ? await loadRound(db, named.roundId) : undefined;
     const given = { command, actor, course: await loadCourse(db, named.courseId), solo, changeKey };
     if (await isRepeat(db, given)) return { profile: actor, ...(await loadRecords(db, named)) };
+    const endsInvite = await withdrawsInvite(db, command);
     const outcome = await applyJournalled(write, scopeId, given);
+    // Outside the journal, since a replay must not end a link that was made later.
+    if (endsInvite) await withdrawInvite(db, scopeId);
     await spreadProfile(write, actor, outcome.profile!);
     return outcome;
   });

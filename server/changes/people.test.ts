@@ -196,6 +196,19 @@ test('a removed member is refused by the invite until an admin lets them back, a
   expect(await join(ben)).toBe(200);
 });
 
+test('a removal that withdraws the invite keeps out a new account too, and spares the next link', async () => {
+  const { ana, ben, cal, group, about } = await club();
+  const alias = await server.signUp('Not Ben');
+  const join = async (code) => (await alias.post(`/invites/${code}/accept`)).status;
+  expect((await about(cal, 'removals', cal, { withdrawInvite: true })).status).toBe(403);
+  await about(ana, 'removals', ben, { withdrawInvite: true });
+  expect(await join(group.code)).toBe(404);
+
+  const { code } = await ana.send(`${group.url}/invites`);
+  await about(ana, 'removals', ben, { withdrawInvite: true });
+  expect(await join(code)).toBe(200);
+});
+
 test('an admin can be made a member again, unless they are the last', async () => {
   const { ana, ben, about } = await club();
   await about(ana, 'admins', ben);

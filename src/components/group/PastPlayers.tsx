@@ -19,7 +19,8 @@ export function PastPlayers({ group, onManage }: Props): ReactElement | null {
   if (removed.length + former.length === 0) return null;
 
   function letBack({ playerKey, name }: UsualPlayer): void {
-    if (submit('letBack', group.id, { playerKey })) toast(`${name} can join again with the invite link.`);
+    if (submit('letBack', group.id, { playerKey }))
+      toast(`${name} can join again. Send them the invite link.`);
   }
 
   return (

@@ -15,17 +15,17 @@ export function RemovePlayerRow({ group, player, onClose }: PlayerProps): ReactE
   const submit = useSubmit();
 
   async function remove(): Promise<void> {
-    const access =
-      kind === 'member'
-        ? ' They will no longer see the group, and cannot rejoin until an admin lets them back.'
-        : '';
+    const withdrawInvite = kind === 'member';
+    const access = withdrawInvite
+      ? ' They cannot see or rejoin the group until an admin lets them back. The invite link changes, so anyone yet to join needs the new one.'
+      : '';
     const agreed = await confirm({
       title: `Remove ${name}?`,
       message: `They leave any upcoming round. Their past results stay.${access}`,
       confirmLabel: 'Remove',
       danger: true,
     });
-    if (agreed && submit('removePlayer', group.id, { playerKey })) onClose();
+    if (agreed && submit('removePlayer', group.id, { playerKey, withdrawInvite })) onClose();
   }
 
   return (

@@ -1,7 +1,7 @@
 import { administeredGroup } from '../access';
 import type { Group } from '../records';
 import { Refusal } from '../refusal';
-import { playerChoiceSchema } from '../schemas/group';
+import { playerChoiceSchema, removalSchema } from '../schemas/group';
 import { command } from './command';
 import { withoutMember } from './groups';
 import { groupAdmin, groupMember } from './who';
@@ -45,11 +45,12 @@ export const removePlayer = command({
   label: 'Remove a player',
   target: 'group',
   path: '/groups/:id/removals',
-  schema: playerChoiceSchema,
+  schema: removalSchema,
   who: groupMember,
   // Leaving a group would shut out the scores still on their way to it.
   waitsForAll: true,
-  apply({ group, actor }, { playerKey }) {
+  apply({ group, actor }, { playerKey, withdrawInvite }) {
+    if (withdrawInvite) administeredGroup(group, actor.id);
     const rest = withoutMember(group, playerKey);
     if (playerKey === actor.id) return { group: withAnAdmin(rest) };
     const player = administeredGroup(group, actor.id).players.find((each) => each.playerKey === playerKey);

@@ -30,4 +30,10 @@ export const guestListSchema = v.object({ guests });
 
 export const playerChoiceSchema = v.object({ playerKey: uuid });
 
+export const removalSchema = v.object({
+  playerKey: uuid,
+  /** A member who is removed still has the group's link, and could follow it with a new account. */
+  withdrawInvite: v.optional(v.boolean()),
+});
+
 export const mergeSchema = v.object({ playerKey: uuid, intoKey: uuid });

@@ -8,9 +8,9 @@ export async function inviteLink(
   groupId: string,
   roundId?: string,
 ): Promise<string> {
-  // A group or a round made a moment ago must reach the server before anyone is sent to it.
-  const { groups, rounds } = store.snapshot.records;
-  if (!groups[groupId] || (roundId && !rounds[roundId])) await sync.syncNow();
+  // The server must first hear of a new group or round, and of a removal, which would end this link.
+  const isWaiting = store.state.getState().queue.some(({ command }) => command.targetId === groupId);
+  if (isWaiting || (roundId && !store.snapshot.records.rounds[roundId])) await sync.syncNow();
   const { url } = await api.post<{ url: string }>(`/groups/${groupId}/invites`);
   return roundId ? `${url}?roundId=${roundId}` : url;
 }
