@@ -11,7 +11,7 @@ import { copyPostgres, copySqlite, fileTime, withDraft, withMigrated, withSqlite
 import { revokeAgain } from './revocations';
 
 const UNREADABLE =
-  'The database that it replaced was damaged, so some passwords, sign-ins, links and deleted accounts may be back as they were in the backup.';
+  'The database that it replaced was damaged, so some passwords, sign-ins, links, deleted accounts and removed courses may be back as they were in the backup.';
 
 const isDamage = (error: unknown): boolean => /^SQLITE_(NOTADB|CORRUPT)/.test(Object(error).code);
 

@@ -1,7 +1,7 @@
 import { join } from 'node:path';
 import { installations, PASSWORD } from '../../../integration/testing/installation';
 import { sqliteFile } from '../../db/open';
-import { card, createGroup, league } from '../../testing/fixtures';
+import { card, courseBody, createGroup, league } from '../../testing/fixtures';
 import { withSqlite } from './files';
 
 const install = installations();
@@ -71,6 +71,20 @@ test('nor does a later backup, restored after one that was too old', async () =>
     [200, 401],
     [401, 200],
   ]);
+});
+
+test('a removed course stays removed, whichever backups are restored', async () => {
+  const site = await (await install()).start();
+  const ana = await site.signUp('Ana');
+  const monday = await backUp(site, 'monday.sqlite');
+  const [junk, real] = [await ana.send('/courses', courseBody()), await ana.send('/courses', courseBody())];
+  const thursday = await backUp(site, 'thursday.sqlite');
+  await site.run('remove-course', junk.id);
+
+  for (const files of [[thursday], [monday, thursday]]) {
+    for (const file of files) await restore(site, file);
+    expect((await ana.read(`/courses?q=${junk.name}`)).courses).toEqual([real]);
+  }
 });
 
 test('a database left behind by a move gives its old passwords to no newer backup', async () => {

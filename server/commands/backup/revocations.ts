@@ -1,6 +1,9 @@
 import { sql } from 'kysely';
+import type { Course } from '@/contract/records';
 import { deleteAccount } from '../../changes/account';
+import { recordsOf } from '../../db/prepared';
 import type { Db, Tables } from '../../db/tables';
+import { loadCourse, saveCourse } from '../../store/courses';
 import { type LinkRow, saveLinks } from '../../store/links';
 import { userScope } from '../../store/scopes';
 
@@ -82,8 +85,16 @@ async function deleteAccountsAgain(replaced: Db, backup: Db): Promise<void> {
   }
 }
 
+/** Also where the backup is older than the course, or a phone or a later backup would bring it back. */
+async function removeCoursesAgain(replaced: Db, backup: Db): Promise<void> {
+  const removed = replaced.selectFrom('courses').select('record').where('record', 'like', '%"deleted":true%');
+  for (const course of recordsOf<Course>(await removed.execute())) {
+    if (!(await loadCourse(backup, course.id))?.deleted) await saveCourse(backup, course);
+  }
+}
+
 /**
- * Takes from a copy of a backup the access that the database it replaces had taken away. Does all that it can
+ * Takes from a copy of a backup what the database it replaces had taken away. Does all that it can
  * before it throws, since a damaged database may still be readable in part.
  */
 export async function revokeAgain(replaced: Db, backup: Db): Promise<void> {
@@ -93,6 +104,7 @@ export async function revokeAgain(replaced: Db, backup: Db): Promise<void> {
     () => keepLinks(replaced, backup),
     () => keepSealKeys(replaced, backup),
     () => deleteAccountsAgain(replaced, backup),
+    () => removeCoursesAgain(replaced, backup),
   ];
   const failures: unknown[] = [];
   for (const step of steps) await step().catch((error: unknown) => failures.push(error));
