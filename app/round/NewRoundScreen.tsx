@@ -7,6 +7,7 @@ import { TripRoundNotice } from '@/components/trip/TripRoundNotice';
 import type { ScreenProps } from '@/hooks/routes';
 import { useNewRound } from '@/hooks/useNewRound';
 import { groupNameFor } from '@/presenters/setup/suggestion';
+import { cardChangesText } from '@/presenters/setup/warnings';
 
 export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): ReactElement {
   const round = useNewRound(route.params ?? {});
@@ -17,6 +18,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
   const nameNote = groups.length > 0 ? 'Name' : `Also starts the group “${groupName}”`;
 
   const subtitle = source ? `Filled in from ${source.name}` : 'New tournament';
+  const cardChanges = cardChangesText(plan, round.history);
 
   function create() {
     const id = navigation.isFocused() && round.create();
@@ -45,6 +47,7 @@ export function NewRoundScreen({ route, navigation }: ScreenProps<'NewRound'>): 
               actions={[{ label: 'Start again', onPress: () => void startAgain() }]}
             />
           )}
+          {cardChanges && <Notice tone="warning" message={cardChanges} />}
           {trip && <TripRoundNotice {...{ trip, plan }} history={round.history} onChange={round.change} />}
         </>
       }

@@ -32,6 +32,18 @@ test('a course becomes nine holes only while nobody but its author has played it
   expect((await eve.send(`/courses/${own.id}`, asNine(own))).holes).toBe(9);
 });
 
+test('its author’s new pars change no round, and cannot spoil another’s tees', async () => {
+  const { ana, eve, body, url, play, first } = await sharedCourse();
+  const par = body.par.with(0, 6);
+  await eve.send(url, { ...body, par });
+  expect(await ana.read(`/rounds/${first.id}`)).toEqual(first);
+  expect((await play()).card.par).toEqual(par);
+
+  await ana.send(`${url}/tees`, tee());
+  const allSixes = { ...body, par: par.map(() => 6), tees: [{ ...body.tees[0], rating: 90 }] };
+  expect((await eve.post(url, allSixes)).status).toBe(400);
+});
+
 test('neither a stranger nor the author can use up the room for tees, even by deleting theirs', async () => {
   const { ana, eve, url, play } = await sharedCourse();
   const rex = await server.signUp('Rex');

@@ -1,9 +1,11 @@
+import { isSame } from '@/contract/isSame';
 import { foursomeOf } from '@/contract/players';
 import type { Round } from '@/contract/records';
 import { gamesOf } from '@/golf/contest';
 import { foursomeSizes } from '@/golf/draw/sizes';
 import { fieldProblem } from '@/golf/gameFit';
 import { FOURSOME_SIZE } from '@/golf/types';
+import { holesText } from '@/golf/words';
 import type { Draft } from './draft';
 import { keysIn, sizesOf } from './foursomes';
 import { foursomesFor, type Plan } from './plan';
@@ -46,4 +48,28 @@ export function isUneven({ draft, draw, live }: Plan): boolean {
   const count = draw.flat().length;
   if (live || fieldProblem(draft, count)) return false;
   return sizesOf(draft.foursomes).sort().join() !== foursomeSizes(draft, count).sort().join();
+}
+
+const RATINGS = ['rating', 'slope', 'front', 'back'] as const;
+
+/** A course's author may be a stranger, so an organiser is told how its card differs from the group's last there. */
+export function cardChangesText(
+  { draft, card, holes }: Plan,
+  latestFirst: readonly Round[],
+): string | undefined {
+  const last = latestFirst.find(
+    ({ courseId, teeId }) => courseId === draft.courseId && teeId === draft.teeId,
+  );
+  if (!card || !last) return undefined;
+  const onHoles = (name: string, row: 'par' | 'strokeIndex'): string[] => {
+    const changed = holes.filter((hole) => card[row][hole - 1] !== last.card[row][hole - 1]);
+    return changed.length > 0 ? [`the ${name} of ${holesText(changed)}`] : [];
+  };
+  const isRerated = RATINGS.some((figure) => !isSame(card[figure], last.card[figure]));
+  const changes = [
+    ...onHoles('par', 'par'),
+    ...onHoles('stroke index', 'strokeIndex'),
+    ...(isRerated ? ['the rating or slope'] : []),
+  ];
+  return changes.length > 0 ? `The card has changed since ${last.name}: ${changes.join('; ')}.` : undefined;
 }
