@@ -4,10 +4,11 @@ import { LIMITS } from '@/contract/limits';
 import { personKey } from '@/contract/players';
 import type { Group, Round, Trip } from '@/contract/records';
 import { teamIdOf } from '@/contract/trips';
-import { type EarlierDraw, rotateFoursomes } from '@/golf/draw';
+import { type DrawPlayer, type EarlierDraw, rotateFoursomes } from '@/golf/draw';
 import { drawCup, playersByMatch } from '@/golf/draw/cupDraw';
 import { FORMAT_IDS, rulesOf } from '@/golf/formats';
 import { fieldProblem } from '@/golf/gameFit';
+import { cached, oncePer } from '@/golf/maps';
 import { cupGameOf, teamsPlayedFor } from '@/golf/trip/cup';
 import { type Draft, type DraftFoursome, PLAIN_GAME } from '../setup/draft';
 import { redrawn, refitted } from '../setup/foursomes';
@@ -43,17 +44,27 @@ const drawOf = (round: Round): EarlierDraw => ({
   foursomes: round.foursomes.map(({ playerRefs }) => playerRefs.map(personKey)),
 });
 
+/** A large field is slow to draw, and the form asks at every keystroke. Each draw is kept by all that it depends on. */
+const drawsAfter = oncePer<readonly Round[], Map<string, DrawPlayer[][]>>(() => new Map());
+
 /** New company after the trip's rounds in `history`, latest first. A cup's matches set its teams against each other. */
 export function tripFoursomes(trip: Trip, plan: Plan, history: readonly Round[]): DraftFoursome[] {
   const foursomes = evenedUp(plan);
-  const draw = foursomes.map(({ playerKeys }) => playerKeys.map((key) => plan.roster.get(key)!));
-  const match = trip.teams.length > 0 && cupGameOf(plan.draft);
-  const earlier = history.map(drawOf);
-  const teams = trip.teams.map(({ playerKeys }) => playerKeys);
-  return redrawn(
-    foursomes,
-    match ? drawCup(match, draw, teams, earlier) : rotateFoursomes(plan.draft, 'company', draw, earlier),
+  const draw = foursomes.map(({ playerKeys }) =>
+    playerKeys.map((playerKey): DrawPlayer => {
+      const { indexUsed, hasAccount } = plan.roster.get(playerKey)!;
+      return { playerKey, indexUsed, hasAccount };
+    }),
   );
+  const match = trip.teams.length > 0 && cupGameOf(plan.draft);
+  const { format, options } = match || plan.draft;
+  const game = { format, options };
+  const teams = match && trip.teams.map(({ playerKeys }) => playerKeys);
+  const drawn = cached(drawsAfter(history), JSON.stringify([game, draw, teams]), () => {
+    const earlier = history.map(drawOf);
+    return teams ? drawCup(game, draw, teams, earlier) : rotateFoursomes(game, 'company', draw, earlier);
+  });
+  return redrawn(foursomes, drawn);
 }
 
 /** How many of a cup's matches are not one team against the other. */

@@ -1,7 +1,14 @@
+import { drawCup } from '@/golf/draw/cupDraw';
 import { blankDraft } from '../setup/draft';
-import { roundsAtHome, strayMatches, tripDefaults } from './nextRound';
+import { club } from '../setup/testing/club';
+import { roundsAtHome, strayMatches, tripDefaults, tripFoursomes } from './nextRound';
 import { firstTeams } from './teams';
 import { countingNotes } from './wording';
+
+jest.mock('@/golf/draw/cupDraw', () => {
+  const real = jest.requireActual('@/golf/draw/cupDraw');
+  return { ...real, drawCup: jest.fn(real.drawCup) };
+});
 
 const cupOf = (...teams) => ({
   name: 'Algarve',
@@ -27,6 +34,24 @@ test('a cup opens with a match that its numbers suit', () => {
     'singles',
     'stroke',
   ]);
+});
+
+test('a cup is drawn again only when its game, players or teams change', async () => {
+  const { next, keys } = await club();
+  const everyone = Object.values(keys);
+  const teams = [everyone.slice(0, 6), everyone.slice(6)];
+  const history = [];
+  const draw = (changes, cup = cupOf(...teams)) =>
+    tripFoursomes(cup, next({ format: 'bestBall', ...changes }), history);
+  const first = draw();
+  for (const changes of [{ name: 'Day 1' }, { allowancePct: 90 }, { nine: 'back' }])
+    expect(draw(changes)).toEqual(first);
+  expect(drawCup).toHaveBeenCalledTimes(1);
+
+  draw({ format: 'singles' });
+  draw({ foursomes: first.slice(1) });
+  draw({}, cupOf(teams[1], teams[0]));
+  expect(drawCup).toHaveBeenCalledTimes(4);
 });
 
 test('the form says what would not count', () => {
