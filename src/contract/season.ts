@@ -1,3 +1,4 @@
+import { oncePer } from '@/golf/maps';
 import type { Earned } from '@/golf/stats';
 import {
   placePoints,
@@ -18,13 +19,14 @@ export interface Season {
   rows: SeasonRow[];
 }
 
-const yearOf = ({ teeTime }: Round): number => new Date(teeTime).getFullYear();
+const yearOf = oncePer(({ teeTime }: Round): number => new Date(teeTime).getFullYear());
 
 /** The year of the group's latest round to have begun. Its `seasonYear` stands in before that, or once it has a round. */
 export function seasonInPlay({ id, seasonYear }: Group, rounds: readonly Round[]): number {
   const years = rounds
     .filter((round) => round.groupId === id && !round.void)
-    .flatMap((round) => (round.state !== 'upcoming' || yearOf(round) === seasonYear ? yearOf(round) : []));
+    .filter((round) => round.state !== 'upcoming' || yearOf(round) === seasonYear)
+    .map(yearOf);
   return years.length > 0 ? Math.max(...new Set(years)) : seasonYear;
 }
 

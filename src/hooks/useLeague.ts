@@ -1,4 +1,4 @@
-import { useEffect, useMemo } from 'react';
+import { useMemo } from 'react';
 import type { Attendee } from '@/contract/attendance';
 import { groupIndexes } from '@/contract/groupHandicaps';
 import type { Group, Round } from '@/contract/records';
@@ -16,19 +16,6 @@ export function useGroupIndexes(group: Group | undefined): Map<string, number> {
   const rounds = useRoundList();
   const trimmed = useLocal((state) => state.trimmed);
   return useMemo(() => groupIndexes(trimmed ? undefined : group, rounds), [group, rounds, trimmed]);
-}
-
-const AFTER_START_UP_MS = 1000;
-
-/** A large group's indexes take a moment to work out, so that is done before a tap needs them. */
-export function useIndexesAhead(): void {
-  const groups = useViewInFront((view) => view.groups);
-  const rounds = useRoundList();
-  useEffect(() => {
-    const workOut = (): void => Object.values(groups).forEach((group) => groupIndexes(group, rounds));
-    const timer = setTimeout(workOut, AFTER_START_UP_MS);
-    return () => clearTimeout(timer);
-  }, [groups, rounds]);
 }
 
 export function useAnswer(roundId: string): (attendee: Attendee, playing: boolean) => void {

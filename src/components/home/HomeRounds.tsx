@@ -9,7 +9,8 @@ import { counted } from '@/golf/words';
 import { useAppNavigation } from '@/hooks/routes';
 import { useView } from '@/hooks/session';
 import { useGroups } from '@/hooks/useGroups';
-import { useIndexesAhead, useRoundList } from '@/hooks/useLeague';
+import { useRoundList } from '@/hooks/useLeague';
+import { useTotalsAhead } from '@/hooks/useTotalsAhead';
 import { agendaOf, awaitingReview, nextRound } from '@/presenters/agenda/agenda';
 import { HomeScreenHint } from './HomeScreenHint';
 import { HomeShortcuts } from './HomeShortcuts';
@@ -23,7 +24,7 @@ export function HomeRounds({ now }: { now: number }): ReactElement {
   const rounds = useRoundList();
   const profileId = useView(({ profile }) => profile.id);
   const groups = useGroups();
-  useIndexesAhead();
+  useTotalsAhead();
   const agenda = useMemo(() => agendaOf(rounds), [rounds]);
   const next = nextRound(agenda, profileId, now);
   const sections = useMemo(

@@ -1,6 +1,6 @@
 import { memo } from 'react';
-import Svg, { Path, Rect } from 'react-native-svg';
 import { Box } from '@/components/common';
+import { Path, Rect, Svg } from '@/components/common/shapes';
 import { qrShape } from '@/presenters/links/qrShape';
 import { lightTheme } from '@/theme';
 

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Polyline, Text as SvgText } from 'react-native-svg';
 import { Card, Text } from '@/components/common';
+import { Circle, G, Line, Polyline, Svg, SvgText } from '@/components/common/shapes';
 import { space, typeScale, useAppTheme } from '@/theme';
 import { axisTicks } from './axis';
 

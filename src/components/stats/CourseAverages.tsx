@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Svg, { Rect } from 'react-native-svg';
 import { Box, Button, Card, Heading, Text } from '@/components/common';
+import { Rect, Svg } from '@/components/common/shapes';
 import type { PlayerStats } from '@/golf/stats';
 import { counted } from '@/golf/words';
 import { confined, space, useAppTheme, type ColorName } from '@/theme';
