@@ -70,7 +70,8 @@ function takeTouches(): () => void {
   const over = new AbortController();
   const { signal } = over;
   const first = { capture: true, signal };
-  addEventListener('touchstart', onStart, first);
+  // On the document, so that a touch which is stopped at the window never becomes a press.
+  document.addEventListener('touchstart', onStart, first);
   addEventListener('touchmove', onMove, first);
   addEventListener('touchend', onEnd, first);
   addEventListener('touchcancel', onEnd, first);
