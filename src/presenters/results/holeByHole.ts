@@ -94,7 +94,7 @@ export function holeByHole(
   const { par, strokeIndex } = teesOf(contest, ballPlayedBy(contest, first.playerKey)!).card;
   const card = [
     numbers('Par', 'quiet', par),
-    { ...numbers('Index', 'quiet', strokeIndex), total: '' },
+    { ...numbers('SI', 'quiet', strokeIndex), total: '' },
     ...players.flatMap(ownRows),
   ];
   if (!pointsLabel) return card;

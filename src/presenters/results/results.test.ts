@@ -49,6 +49,16 @@ describe('standings', () => {
     expect(order('net')).toBe('1,b,−1 2,a,E');
     expect(order('gross')).toBe('1,a,E 2,b,+1');
   });
+
+  test('a gross game calls no figure net', () => {
+    const gross = { allowancePct: 0, indexes: { b: 36 } };
+    const strokes = { a: times(9, 4), b: times(9, 5) };
+    const live = tableOf(contestOf('skins', ['ab'], gross), strokes);
+    const final = tableOf(contestOf('skins', ['ab'], { ...gross, ...over }), strokes);
+    for (const { headings } of [live, final]) expect(headings).toEqual(['Thru', 'Gross', 'Skins']);
+    expect(live.lines[1].players[0].figures).toEqual(['9', '+9']);
+    expect(final.lines[1].players[0].figures).toEqual(['9', '45']);
+  });
 });
 
 describe('the outcome', () => {

@@ -62,13 +62,14 @@ const NET = column('Net', (row) => row.net);
 const NET_TO_PAR = column('Net', (row) => row.netToPar, formatToPar);
 const GROSS_TO_PAR = column('Gross', (row) => row.grossToPar, formatToPar);
 
-function columnsFor({ state }: Contest, { rules }: Leaderboard, order: Order): Column[] {
+function columnsFor({ state }: Contest, { game, rules }: Leaderboard, order: Order): Column[] {
   const isOver = state === 'completed';
   if (order === 'format') {
     const heading = rules.pointsLabel!;
     const result: Column = rules.showsMatchStatus
       ? { heading, text: (row) => row.matchStatus ?? BLANK }
       : column(heading, (row) => row.points, formatPoints);
+    if (game.allowancePct === 0) return [THRU, isOver ? GROSS : GROSS_TO_PAR, result];
     return isOver ? [GROSS, NET, result] : [THRU, NET_TO_PAR, result];
   }
   const [total, other, toPar] = order === 'net' ? [NET, GROSS, NET_TO_PAR] : [GROSS, NET, GROSS_TO_PAR];
