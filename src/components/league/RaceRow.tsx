@@ -25,7 +25,7 @@ export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
           <Text>{row.name}</Text>
           <Text variant="detail">{recordText(row)}</Text>
         </Box>
-        <Text variant="title" tabular>
+        <Text variant="title">
           {formatPoints(row.points)}
         </Text>
       </Box>

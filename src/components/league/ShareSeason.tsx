@@ -1,13 +1,13 @@
 import { mdiTable } from '@mdi/js';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { Box, Card, Text } from '@/components/common';
+import { Box, Text } from '@/components/common';
 import { ShareResults } from '@/components/results/ShareResults';
+import { pictureStyles } from '@/components/results/TablePicture';
 import type { Group } from '@/contract/records';
 import type { Season } from '@/contract/season';
 import { seasonCsv, seasonText, seasonTitle, tableNote } from '@/presenters/league/seasonWording';
 import { saveFile } from '@/services/device/files';
-import { space, useAppTheme } from '@/theme';
+import { useAppTheme } from '@/theme';
 import { RaceLine } from './RaceRow';
 
 const ROWS_PICTURED = 16;
@@ -29,18 +29,16 @@ export function ShareSeason({ group, season, onClose }: Props): ReactElement {
   };
   return (
     <ShareResults {...{ name, other, onClose }} text={() => seasonText(group, season)}>
-      <Box style={[styles.picture, { backgroundColor: colors.surround }]}>
+      <Box style={[pictureStyles.picture, { backgroundColor: colors.surround }]}>
         <Text variant="headline">{name}</Text>
-        <Card flush>
+        <Box style={[pictureStyles.table, { backgroundColor: colors.surface }]}>
           {season.rows.slice(0, ROWS_PICTURED).map((row) => (
             <RaceLine key={row.playerKey} row={row} />
           ))}
-        </Card>
+        </Box>
         {more > 0 && <Text variant="detail">And {more} more.</Text>}
         <Text variant="detail">{tableNote(group, season)}</Text>
       </Box>
     </ShareResults>
   );
 }
-
-const styles = StyleSheet.create({ picture: { gap: space.sm, padding: space.lg } });

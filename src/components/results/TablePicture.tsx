@@ -27,13 +27,13 @@ export function TablePicture({ title, subtitle, standings, viewerKey, children }
   const shown = shortened(standings, MOST_PLAYERS, viewerKey);
   const more = lines.filter((line) => !shown.includes(line)).flatMap(({ playerKeys }) => playerKeys).length;
   return (
-    <Box style={[styles.picture, { backgroundColor: colors.surround }]}>
+    <Box style={[pictureStyles.picture, { backgroundColor: colors.surround }]}>
       <Box>
         <Text variant="headline">{title}</Text>
         <Text variant="detail">{subtitle}</Text>
       </Box>
       {children}
-      <Box style={[styles.table, { backgroundColor: colors.surface }]}>
+      <Box style={[pictureStyles.table, { backgroundColor: colors.surface }]}>
         <StandingHeadings {...table} />
         {shown.map((line) => (
           <StandingRow key={line.key} {...table} line={line} />
@@ -45,7 +45,8 @@ export function TablePicture({ title, subtitle, standings, viewerKey, children }
   );
 }
 
-const styles = StyleSheet.create({
+/** The table is no `Card`, whose shadow the browser's picture would draw as a smudge. */
+export const pictureStyles = StyleSheet.create({
   picture: { gap: 10, padding: space.lg },
   table: { borderRadius: radius.card, overflow: 'hidden' },
 });
