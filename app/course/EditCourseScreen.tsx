@@ -27,7 +27,7 @@ function Correction({ course }: { course: Course }): ReactElement {
     return (
       <CourseForm
         title="Edit course"
-        subtitle="Rounds already set up keep their card"
+        subtitle="Existing rounds keep their card"
         kept={kept}
         savedTees={course.tees}
         onSave={save}

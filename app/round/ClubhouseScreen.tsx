@@ -45,7 +45,7 @@ function Board({ data }: { data: RoundData }): ReactElement {
 
   const close = (): void =>
     navigation.canGoBack() ? navigation.goBack() : navigation.replace('Leaderboard', { id });
-  const bar = [styles.bar, { paddingHorizontal: em / 2 }];
+  const bar = [styles.bar, { paddingHorizontal: sizes.gutter }];
   const ink = offline ? 'onPending' : 'onSurfaceVariant';
   return (
     <Box style={[styles.grow, { paddingTop: insets.top, paddingBottom: insets.bottom }]}>

@@ -1,6 +1,6 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { AppMark, Box, Button, Form, Notice, Page, Text, TextField } from '@/components/common';
+import { AppMark, Box, Button, Form, Notice, Page, Text, TextField, useIsNarrow } from '@/components/common';
 import { AppleButton } from '@/components/phone/AppleButton';
 import { ChooseServer, OpenLinkButton, ServerRow } from '@/components/phone';
 import { registrationSchema, signInSchema } from '@/contract/schemas/account';
@@ -37,6 +37,8 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
   const { typed, passes } = form;
   const attempt = useAttempt();
   const [hasForgotten, setHasForgotten] = useState(false);
+  // On a small phone the large mark would push "Create an account" out of sight.
+  const isRoomy = !useIsNarrow() && !isNew;
 
   if (state.phase === 'signedIn') return <FirstPull session={state.session} />;
   if (!server) return <ChooseServer />;
@@ -59,8 +61,8 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
       shortcuts={false}
       action={{ label: isNew ? 'Create account' : 'Sign in', onPress: submit, busy: attempt.busy }}
     >
-      <Box style={isNew ? styles.banner : styles.hero}>
-        <AppMark size={isNew ? 48 : 84} />
+      <Box style={[isNew ? styles.banner : styles.hero, isRoomy && styles.roomy]}>
+        <AppMark size={isRoomy ? 84 : 48} />
         {!isNew && (
           <Text variant="headline" centred>
             Golf Tournament Tracker
@@ -112,7 +114,8 @@ export function SignInForm({ invitation, inviteCode, children }: Props): ReactEl
 }
 
 const styles = StyleSheet.create({
-  hero: { alignItems: 'center', gap: space.sm, paddingVertical: space.lg },
+  hero: { alignItems: 'center', gap: space.sm },
+  roomy: { paddingVertical: space.lg },
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.md },
   pitch: { flexShrink: 1, maxWidth: 320 },
 });

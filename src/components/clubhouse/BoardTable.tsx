@@ -11,16 +11,16 @@ const EMS = { rank: 2.4, figure: 3, matchResult: 6.4, letter: 0.56 };
 
 export function BoardTable({ table, sizes }: { table: WideTable; sizes: BoardSizes }): ReactElement {
   const { colors } = useAppTheme();
-  const { em, row, width } = sizes;
+  const { em, gutter, row, width } = sizes;
   const { headings, lines, isMatch } = table;
   const isResult = (nth: number): boolean => nth === headings.length - 1;
   const widths = headings.map((_, nth) => em * (isMatch && isResult(nth) ? EMS.matchResult : EMS.figure));
-  const room = widths.reduce((left, taken) => left - taken, width - em * (EMS.rank + 1));
+  const room = widths.reduce((left, taken) => left - taken, width - em * EMS.rank - 2 * gutter);
   const longest = Math.max(...lines.map(({ names, note }) => names.length + note.length));
   // Long names shrink to fit one line, down to the size at which the row has room for two.
   const nameEm = Math.min(em, Math.max(room / (longest * EMS.letter), row / 2.6));
   const rank = { width: em * EMS.rank };
-  const gutters = { paddingHorizontal: em / 2 };
+  const gutters = { paddingHorizontal: gutter };
   return (
     <Box role="main" style={styles.grow}>
       <Box style={[styles.row, gutters, { height: row }]}>

@@ -1,7 +1,7 @@
 import { type StyleProp, type TextProps, type TextStyle, useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { LINES_PER_PAGE } from '@/presenters/links/clubhouse';
-import { touchSize, typeScale, type TypeVariant } from '@/theme';
+import { space, touchSize, typeScale, type TypeVariant } from '@/theme';
 
 export interface BoardSizes {
   width: number;
@@ -11,6 +11,7 @@ export interface BoardSizes {
   bottom: number;
   /** The size of a line's text. */
   em: number;
+  gutter: number;
 }
 
 /** A page fills the screen exactly, since nobody is there to scroll it. */
@@ -20,7 +21,8 @@ export function useBoardSizes(): BoardSizes {
   const height = whole - insets.top - insets.bottom;
   const [top, bottom] = [0.12, 0.06].map((share) => Math.max(touchSize, height * share));
   const row = Math.floor((height - top - bottom) / (LINES_PER_PAGE + 1));
-  return { width, top, row, bottom, em: Math.max(typeScale.label.fontSize, Math.min(row * 0.6, width / 30)) };
+  const em = Math.max(typeScale.label.fontSize, Math.min(row * 0.6, width / 30));
+  return { width, top, row, bottom, em, gutter: Math.max(space.md, em / 2) };
 }
 
 /** Props for text that is sized by the screen, and not by the phone's setting. */

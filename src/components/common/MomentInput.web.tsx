@@ -23,7 +23,6 @@ export function MomentInput({ part, label, value, onChange, maximumDate }: Momen
       type={part}
       aria-label={label}
       value={typed ?? saved[part]}
-
       max={maximumDate && format(maximumDate, patterns.date)}
       onChange={(event) => take(event.target.value)}
       onBlur={() => setTyped(null)}
@@ -43,7 +42,8 @@ const box = {
   minWidth: 0,
   height: 48,
   boxSizing: 'border-box',
-  padding: `0 ${space.md}px`,
+  // The browser's own icon brings its margin, and a small phone needs the room for "AM".
+  padding: `0 ${space.xs}px 0 ${space.sm}px`,
   borderRadius: radius.field,
   fontFamily: typeScale.body.fontFamily,
   fontSize: typeScale.body.fontSize,

@@ -136,7 +136,7 @@ export function CardGrid({
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.md },
+  card: { gap: space.lg },
   block: { gap: space.xs },
   line: { flexDirection: 'row', alignItems: 'center', gap: space.xs },
   heading: { width: 30 },

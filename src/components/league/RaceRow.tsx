@@ -25,9 +25,7 @@ export function RaceLine({ row }: { row: SeasonRow }): ReactElement {
           <Text>{row.name}</Text>
           <Text variant="detail">{recordText(row)}</Text>
         </Box>
-        <Text variant="title">
-          {formatPoints(row.points)}
-        </Text>
+        <Text variant="title">{formatPoints(row.points)}</Text>
       </Box>
       {weeks.length > 1 && (
         <Box style={styles.weeks}>

@@ -88,13 +88,15 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
       )}
     </>
   );
-  const advice = table?.rows.length
-    ? 'Tap the column that holds the names.'
-    : isPast
-      ? source.hint
-      : 'Give each player a line, starting with their name.';
+  const lacksNames = !list.roles.some((role) => ['name', 'first', 'last'].includes(role));
+  const advice =
+    table?.rows.length && lacksNames
+      ? 'Tap the column that holds the names.'
+      : isPast
+        ? 'Give each player a row, with a column for each hole.'
+        : 'Give each player a line, starting with their name.';
   const empty = list.text.trim() !== '' && !list.problem && (
-    <Notice message={`No players were found. ${advice}`} />
+    <Notice message={`No ${isPast ? 'cards' : 'players'} were found. ${advice}`} />
   );
   return (
     <CardList items={rows} inSight={table ? 4 : 6} keyOf={({ key }) => key} {...{ header, footer, empty }}>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { Box, Card, Text } from '@/components/common';
+import { Box, Card, Text, useIsNarrow } from '@/components/common';
 import { ScoreMark } from '@/components/scorecard/ScoreMark';
 import type { HoleRow } from '@/presenters/results/holeByHole';
 import { confined, space, useAppTheme } from '@/theme';
@@ -19,6 +19,7 @@ const LONGEST_BESIDE = 6;
 /** Nine holes of a card. */
 export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
   const { colors } = useAppTheme();
+  const markSize = useIsNarrow() ? 20 : 24;
   const heading: HoleRow = {
     label: 'Hole',
     kind: 'points',
@@ -55,7 +56,7 @@ export function HoleTable({ title, holes, par, rows }: Props): ReactElement {
               {row.cells.map(({ text, strokes, mark }, nth) =>
                 strokes ? (
                   <Box key={nth} role={role} style={styles.cell}>
-                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={24} mark={mark} />
+                    <ScoreMark strokes={strokes} par={par[holes[nth] - 1]} size={markSize} mark={mark} />
                   </Box>
                 ) : (
                   <Text key={nth} {...look} role={role} centred style={styles.cell}>
@@ -87,5 +88,5 @@ const styles = StyleSheet.create({
   longLabel: { width: '100%' },
   twoLines: { paddingVertical: space.xs },
   cell: { flex: 1, alignItems: 'center' },
-  total: { width: 36, textAlign: 'right' },
+  total: { width: 32, textAlign: 'right' },
 });

@@ -17,7 +17,7 @@ function AwardKeys({ scoring, offer }: { scoring: Scoring; offer: AwardOnHole })
   const { award, hole, holders } = offer;
   const worth =
     award.points !== 0 && `${formatToPar(award.points)} ${Math.abs(award.points) === 1 ? 'point' : 'points'}`;
-  const holding = holders.length > 0 ? `${listNames(holders)} has it` : 'One player in the field';
+  const holding = holders.length > 0 ? `${listNames(holders)} has it` : 'One winner in the whole field';
   return (
     <Box role="group" aria-label={award.name}>
       <Text variant="strong">{award.name}</Text>

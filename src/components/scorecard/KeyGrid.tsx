@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     marginHorizontal: '0.8%',
     minHeight: 72,
     alignItems: 'center',
-    paddingTop: 14,
+    justifyContent: 'center',
     borderWidth: 1,
     borderRadius: radius.field,
   },

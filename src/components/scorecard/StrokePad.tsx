@@ -62,7 +62,6 @@ export function StrokePad({ scoring, cell, onClose }: Props): ReactElement | nul
         <>
           <KeyGrid
             keys={keys}
-
             current={mark === 'holed' ? strokes : null}
             onPress={(number) => record({ strokes: number })}
           />
