@@ -1,7 +1,8 @@
 import { useRoute } from '@react-navigation/native';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { useState } from 'react';
-import { BackHandler, Modal } from 'react-native';
+import { BackHandler, Modal, useColorScheme } from 'react-native';
+import { darkTheme } from '@/theme';
 import { renderScreen } from '../testing/renderScreen';
 import { confirm, Page, Sheet, Text, TextField } from '.';
 
@@ -55,6 +56,16 @@ test('Android’s back closes the top layer alone', () => {
   goBack();
   expect(screen.getByText('Setup')).toBeVisible();
   spy.mockRestore();
+});
+
+test('a sheet and a question take the dark theme through their portals', () => {
+  jest.mocked(useColorScheme).mockReturnValue('dark');
+  renderScreen({ NewRound: Setup });
+  expect(screen.getByText('On NewRound')).toHaveStyle({ color: darkTheme.colors.onSurface });
+  act(() => void confirm({ title: 'Start again?', confirmLabel: 'Start' }));
+  expect(screen.getByText('Start again?')).toHaveStyle({ color: darkTheme.colors.onSurface });
+  press('Cancel');
+  jest.mocked(useColorScheme).mockReturnValue('light');
 });
 
 test('a field in a sheet ends on what its screen made of the typing', () => {
