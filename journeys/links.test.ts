@@ -31,10 +31,13 @@ test('an invite comes in by pasting, by its QR code and from the web page', asyn
   await register(hand, 'ben@example.com');
   await hand.see('Pasted Cup');
 
-  hand.device.refuses = [];
   await hand.open('/?tab=groups');
   await hand.press('Paste or scan a link');
   await hand.press('Scan a QR code');
+  await hand.press('Open settings');
+  await hand.setInPocket(true);
+  hand.device.refuses = [];
+  await hand.setInPocket(false);
   await hand.scan('https://menu.test/lunch');
   await hand.see(/^That QR code is not from this app/);
   await hand.scan(await invitation(server, 'Scanned Cup'));

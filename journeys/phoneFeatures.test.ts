@@ -40,6 +40,30 @@ test('an invite goes to a contact, and a recap’s picture to the share sheet', 
   await eventually(() => expect(hand.device.shared).toEqual(['file:///cache/snapshot.png']));
 });
 
+test('an app that is started unseen asks for news only once it is shown', async () => {
+  const ana = await seed.user('Ana', 4);
+  const hand = await phone(ana);
+  hand.kill();
+  await seed.round(ana, [[ana]], { name: 'Late Cup' });
+  Object.assign(hand.device, { requests: [], widget: null });
+  await hand.restart(undefined, 'background');
+  await eventually(() => expect(hand.device.widget).not.toBeNull());
+  expect(hand.device.requests).toEqual([]);
+  await hand.setInPocket(false);
+  await hand.see(/Late Cup/);
+});
+
+test('a score goes out at once on a kind of network that has no name', async () => {
+  const ana = await seed.user('Ana', 4);
+  const round = await seed.round(ana, [[ana]]);
+  const hand = await phone(ana, `/round/${round.id}/score`, { networkType: 'UNKNOWN' });
+  await hand.setOffline(true);
+  await hand.press('Add a stroke for Ana');
+  await hand.see('1 pending');
+  await hand.setOffline(false);
+  await hand.synced();
+});
+
 // Only Android's store has a limit.
 if (Platform.OS === 'android') {
   test('a full store takes a score, and shows no stats until past rounds are back', async () => {

@@ -32,9 +32,9 @@ export class Phone {
   ) {}
 
   /** Kills the app if it is running, and starts it from its icon, or by a link or a path such as `/account`. */
-  async restart(address?) {
+  async restart(address?, appState = 'active') {
     this.kill();
-    Object.assign(this.device, { launchLink: linkTo(address) ?? null, appState: 'active' });
+    Object.assign(this.device, { launchLink: linkTo(address) ?? null, appState });
     this.app = new Launch(this.device, this.startApp);
     await this.app.rest();
   }
@@ -99,7 +99,9 @@ export class Phone {
   /** Holds a QR code before the camera, once that is open. */
   async scan(data) {
     await eventually(() => expect(this.device.listenerCount('barcode')).toBe(1));
-    await this.happen(() => this.device.emit('barcode', { type: 'qr', data }));
+    await this.happen(() =>
+      this.device.emit('barcode', { type: 'qr', data, ...(Platform.OS === 'android' && { raw: data }) }),
+    );
   }
 
   /** Taps one of `device.notices`, which starts the app if it is not running. */

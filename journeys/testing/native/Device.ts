@@ -8,6 +8,7 @@ export class Device extends EventEmitter {
   defaultServer;
   servers = [];
   online = true;
+  networkType = 'WIFI';
   appState = 'active';
   launchLink = null;
   uses24hourClock = true;
@@ -22,7 +23,7 @@ export class Device extends EventEmitter {
 
   /** The permissions that the user says no to when asked: `camera`, `contacts` or `notifications`. */
   refuses = [];
-  asked = new Set();
+  timesAsked = { camera: 0, contacts: 0, notifications: 0 };
   /** Whom the user picks from their contacts: `{ phones, emails }`. */
   contact = null;
   /** The file that the user picks: `{ name, content }`. */
@@ -54,11 +55,12 @@ export class Device extends EventEmitter {
     this.emit(name, value);
   }
 
-  /** Follows expo-modules-core's PermissionsService.kt and EXPermissionsService.m. */
+  /** Follows expo-modules-core's PermissionsService.kt and EXPermissionsService.m. Android asks twice, iOS once. */
   permission(name, { ask = false } = {}) {
-    if (ask) this.asked.add(name);
+    if (ask) this.timesAsked[name]++;
     const answer = this.refuses.includes(name) ? 'denied' : 'granted';
-    const status = this.asked.has(name) ? answer : 'undetermined';
-    return { status, granted: status === 'granted', canAskAgain: status !== 'denied', expires: 'never' };
+    const status = this.timesAsked[name] > 0 ? answer : 'undetermined';
+    const canAskAgain = status !== 'denied' || (Platform.OS === 'android' && this.timesAsked[name] < 2);
+    return { status, granted: status === 'granted', canAskAgain, expires: 'never' };
   }
 }

@@ -25,7 +25,14 @@ export function notifications(app) {
   };
 }
 
-/** Follows expo-widgets' WidgetObject.swift, LiveActivityFactory.swift and LiveActivity.swift. */
+/** UserDefaults takes only a property list, which has no null. */
+const asPropertyList = (value) =>
+  JSON.parse(JSON.stringify(value), (key, each) => {
+    if (each === null) throw new Error(`Attempt to insert a non-property list object at ${key}`);
+    return each;
+  });
+
+/** Follows expo-widgets' WidgetObject.swift, WidgetsStorage.swift, LiveActivityFactory.swift and LiveActivity.swift. */
 export function iosWidgets({ device, method }) {
   function start(props, url) {
     const activity = {
@@ -40,22 +47,29 @@ export function iosWidgets({ device, method }) {
     return activity;
   }
   return {
-    createWidget: () => ({ updateTimeline: (timeline) => void (device.widget = timeline) }),
+    createWidget: () => ({ updateTimeline: (timeline) => void (device.widget = asPropertyList(timeline)) }),
     createLiveActivity: () => ({ start, getInstances: () => [...device.liveActivities] }),
   };
 }
 
-/** Follows react-native-android-widget's AndroidWidgetModule.java, with one widget on the home screen. */
+const widgetCode = (path) => jest.requireActual(`react-native-android-widget/lib/commonjs/${path}`);
+
+/** Follows react-native-android-widget's request-widget-update.tsx, with one widget on the home screen. */
 export const androidWidgets = ({ device, method }) => ({
-  FlexWidget: 'FlexWidget',
-  TextWidget: 'TextWidget',
+  ...widgetCode('widgets/FlexWidget'),
+  ...widgetCode('widgets/TextWidget'),
   registerWidgetTaskHandler() {},
-  requestWidgetUpdate: method(({ renderWidget }) => void (device.widget = renderWidget())),
+  requestWidgetUpdate: method(({ renderWidget }) => {
+    device.widget = widgetCode('api/build-widget-tree').buildWidgetTree(renderWidget());
+  }),
 });
 
-/** Follows expo-alternate-app-icons' ExpoAlternateAppIconsModule.swift. */
-export const appIcons = ({ device, method }) => ({
-  supportsAlternateIcons: true,
-  getAppIconName: () => device.icon,
-  setAlternateAppIcon: method((name) => (device.icon = name)),
-});
+/** Follows ExpoAlternateAppIconsModule.swift, and its Kotlin twin, which names the icon that the app was opened by. */
+export function appIcons({ device, method }) {
+  const openedBy = device.icon;
+  return {
+    supportsAlternateIcons: true,
+    getAppIconName: () => (Platform.OS === 'android' ? openedBy : device.icon),
+    setAlternateAppIcon: method((name) => (device.icon = name)),
+  };
+}

@@ -36,10 +36,6 @@ export const viewShot = ({ method }) => ({
 /** Follows expo-clipboard's ClipboardModule.kt and ClipboardModule.swift. */
 export const clipboard = ({ device, method }) => ({
   getStringAsync: method(() => device.clipboard),
-  setStringAsync: method((text) => {
-    device.clipboard = text;
-    return true;
-  }),
 });
 
 /** Follows expo-contacts' ContactsNextModule.swift and ContactsNextModule.kt. */

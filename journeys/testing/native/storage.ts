@@ -1,3 +1,6 @@
+import { randomUUID } from 'node:crypto';
+import { extname } from 'node:path';
+
 /** Follows async-storage's AsyncStorageModule.java and RNCAsyncStorage.mm: calls run in order, off the app's thread. */
 export function asyncStorage({ device: { disk }, method }) {
   const read = (key) => disk.get(key) ?? null;
@@ -23,11 +26,11 @@ export function secureStore({ device: { keychain }, method }) {
   };
 }
 
-/** Follows expo-file-system's FileSystemFile.kt and FileSystemFile.swift. */
+/** Follows expo-file-system's pathUtilities, FileSystemFile.kt and FileSystemFile.swift. */
 export const fileSystem = ({ device: { files }, method }) => ({
   Paths: { cache: 'file:///cache' },
-  File: function File(...parts) {
-    const uri = parts.join('/');
+  File: function File(base, ...names) {
+    const uri = [base, ...names.map(encodeURIComponent)].join('/');
     return {
       uri,
       write: (content) => void files.set(uri, Buffer.from(content)),
@@ -36,12 +39,12 @@ export const fileSystem = ({ device: { files }, method }) => ({
   },
 });
 
-/** Follows expo-document-picker's DocumentPickerModule.kt and DocumentPickerModule.swift, which copy to the cache. */
+/** Follows expo-document-picker's DocumentPickerModule.kt and DocumentPickerModule.swift, which copy under a new name. */
 export const documentPicker = ({ device, method }) => ({
   getDocumentAsync: method(() => {
     if (!device.document) return { canceled: true, assets: null };
     const { name, content } = device.document;
-    const uri = `file:///cache/DocumentPicker/${name}`;
+    const uri = `file:///cache/DocumentPicker/${randomUUID()}${extname(name)}`;
     device.files.set(uri, Buffer.from(content));
     return { canceled: false, assets: [{ name, uri, size: Buffer.byteLength(content) }] };
   }),

@@ -1,5 +1,6 @@
 import { createHash, getRandomValues } from 'node:crypto';
 import { createElement } from 'react';
+import { Platform } from 'react-native';
 
 /** Follows React Native's AppStateModule.kt and RCTAppState.mm. Only iOS passes through `inactive`. */
 export const appState = (app) => ({
@@ -15,10 +16,12 @@ export const backHandler = (app) => ({ addEventListener: (event, listener) => ap
 /** Follows expo-network's NetworkModule.kt and NetworkModule.swift. */
 export function network(app) {
   function state() {
-    const { online } = app.device;
-    return { type: online ? 'WIFI' : 'NONE', isConnected: online, isInternetReachable: online };
+    const { online, networkType } = app.device;
+    const isConnected = online && (Platform.OS === 'ios' || networkType !== 'UNKNOWN');
+    return { type: online ? networkType : 'NONE', isConnected, isInternetReachable: online };
   }
   return {
+    NetworkStateType: { NONE: 'NONE' },
     getNetworkStateAsync: app.method(state),
     addNetworkStateListener: (listener) => app.on('online', () => listener(state())),
   };
@@ -32,10 +35,15 @@ export const linking = (app) => ({
   openSettings: app.method(() => void app.device.opened.push('app-settings:')),
 });
 
-/** Follows expo-linking's ExpoLinkingModule.kt and ExpoLinkingModule.swift, which keep the latest link until cleared. */
+/**
+ * Follows expo-linking's LinkingReactActivityLifecycleListener.kt and LinkingAppDelegateSubscriber.swift. They keep the
+ * latest link until it is cleared, except that on iOS a web link replaces none.
+ */
 export function expoLinking(app) {
   let latest = app.device.launchLink;
-  app.on('url', ({ url }) => (latest = url));
+  app.on('url', ({ url }) => {
+    if (!latest || Platform.OS === 'android' || !url.startsWith('http')) latest = url;
+  });
   return {
     ...jest.requireActual('expo-linking'),
     ...linking(app),
@@ -47,7 +55,7 @@ export function expoLinking(app) {
 /** Follows expo-crypto's CryptoModule.kt and CryptoModule.swift. */
 export const crypto = (app) => ({
   CryptoDigestAlgorithm: { SHA256: 'SHA-256' },
-  getRandomBytes: (count) => getRandomValues(new Uint8Array(count)),
+  getRandomValues,
   digestStringAsync: app.method((algorithm, text) => createHash(algorithm).update(text).digest('hex')),
 });
 

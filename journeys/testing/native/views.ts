@@ -38,7 +38,7 @@ export function dateTimePicker(app) {
   return { __esModule: true, default: DateTimePicker, DateTimePickerAndroid: { open } };
 }
 
-/** Follows expo-camera's ExpoCameraView.kt and CameraViewModule.kt: with no permission it sees nothing. */
+/** Follows expo-camera's ExpoCameraView.kt, which sees nothing without permission, and Expo's PermissionsHook.ts. */
 export function camera(app) {
   const { device, method } = app;
   const ask = method(() => device.permission('camera', { ask: true }));
@@ -46,9 +46,11 @@ export function camera(app) {
   return {
     useCameraPermissions({ request: asksAtOnce = false } = {}) {
       const [permission, setPermission] = useState(null);
-      const [request] = useState(() => () => ask().then((answer) => (setPermission(answer), answer)));
+      const [calls] = useState(() =>
+        [ask, check].map((call) => () => call().then((answer) => (setPermission(answer), answer))),
+      );
       useEffect(() => void (asksAtOnce ? ask : check)().then(setPermission), []);
-      return [permission, request];
+      return [permission, ...calls];
     },
     CameraView({ onBarcodeScanned, ...props }) {
       const scans = onBarcodeScanned && device.permission('camera').granted;

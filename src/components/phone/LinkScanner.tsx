@@ -1,16 +1,23 @@
 import { type BarcodeScanningResult, CameraView, useCameraPermissions } from 'expo-camera';
-import { useRef, useState, type ReactElement } from 'react';
-import { Linking, StyleSheet, View } from 'react-native';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { AppState, Linking, StyleSheet, View } from 'react-native';
 import { Notice } from '@/components/common';
 import { sharedPathIn } from '@/services/links/sharedLinks';
 import { radius } from '@/theme';
 
 /** Looks through the camera for the QR code of a shared link. */
 export function LinkScanner({ onFound }: { onFound: (path: string) => void }): ReactElement {
-  const [permission] = useCameraPermissions({ request: true });
+  const [permission, , checkPermission] = useCameraPermissions({ request: true });
   const [problem, setProblem] = useState<string>();
   // The camera reports a code in every frame that shows it.
   const found = useRef(false);
+  const isOff = permission?.granted === false;
+  // Android tells a running app nothing when the camera is switched on in its settings.
+  useEffect(() => {
+    if (!isOff) return;
+    const returns = AppState.addEventListener('change', (state) => state === 'active' && checkPermission());
+    return () => returns.remove();
+  }, [isOff, checkPermission]);
 
   function read({ data, raw }: BarcodeScanningResult): void {
     if (found.current) return;
@@ -21,7 +28,7 @@ export function LinkScanner({ onFound }: { onFound: (path: string) => void }): R
     onFound(path);
   }
 
-  if (permission && !permission.granted) {
+  if (isOff) {
     return (
       <Notice
         tone="warning"

@@ -11,7 +11,7 @@ jest.mock('expo-crypto', () => {
   return {
     CryptoDigestAlgorithm: { SHA256: 'sha256' },
     digestStringAsync: async (algorithm, text) => crypto.createHash(algorithm).update(text).digest('hex'),
-    getRandomBytes: (count) => new Uint8Array(crypto.randomBytes(count)),
+    getRandomValues: crypto.getRandomValues,
   };
 });
 

@@ -38,6 +38,10 @@ test('a CSV file is one sheet, and cancelling gives none', async () => {
   expect(await pickSpreadsheet()).toEqual([]);
 });
 
+test('a file of unknown size is held to the limit', async () => {
+  await expect(pick('a.csv', new Uint8Array(6e6), null)).rejects.toThrow(/over 5 MB/);
+});
+
 test.each([
   ['a.xls', 'old', undefined, /Save a.xls as .xlsx or CSV/],
   ['a.csv', ' \n', undefined, /a.csv is empty/],

@@ -17,8 +17,9 @@ const TYPES = [
 export async function pickSpreadsheet(): Promise<Worksheet[]> {
   const { assets } = await getDocumentAsync({ type: TYPES, base64: false });
   if (!assets?.length) return [];
-  const [{ name, size = 0 }] = assets;
-  if (size > MAX_FILE_MB * 1e6)
+  const [{ name, size }] = assets;
+  // On Android, the app that holds the file need not give its size.
+  if ((size ?? (await bytesOf(assets[0])).length) > MAX_FILE_MB * 1e6)
     throw new Error(`${name} is over ${MAX_FILE_MB} MB. Paste only the rows that you need.`);
   if (/\.(xls|ods|numbers|pdf|docx?|zip)$/i.test(name))
     throw new Error(`Save ${name} as .xlsx or CSV first, or paste from it.`);
