@@ -2,16 +2,14 @@ import type { ReactElement } from 'react';
 import { Card, Heading, Notice, Text } from '@/components/common';
 import { useLocal } from '@/hooks/session';
 import { describeChanges, pendingChanges } from '@/presenters/backlog';
-import { isScoringBlocked } from '@/services/store/view';
+import { isBlockedScore } from '@/services/store/view';
 
 const MOST_SHOWN = 80;
 
 export function WaitingChanges(): ReactElement {
   const { view, queue } = useLocal((state) => state);
   const pending = pendingChanges(queue);
-  const blocked = pending.some(
-    ({ command }) => command.type === 'enterScores' && isScoringBlocked(view.rounds[command.targetId]),
-  );
+  const blocked = pending.some(({ command }) => isBlockedScore(command, view));
   return (
     <>
       <Heading title="Waiting to be sent" />

@@ -19,6 +19,9 @@ export function isScoringBlocked(round: Round | undefined): boolean {
   return !!round && round.state !== 'completed' && confirmationBlock(round) !== null;
 }
 
+export const isBlockedScore = ({ type, targetId }: Command, { rounds }: Records): boolean =>
+  type === 'enterScores' && isScoringBlocked(rounds[targetId]);
+
 /** A round's entries as its scorer sees them. */
 export function scorersEntries(view: View, roundId: string): Entry[] {
   return view.keptEntries[roundId] ?? view.entries[roundId] ?? NO_ENTRIES;
@@ -75,7 +78,7 @@ function withEffects(view: View, effects: Effects, targetId: string): View {
 export function withRun(view: View, run: Change[], deviceId: string): { view: View; effects: Effects } {
   const command = commandOf(run, deviceId);
   const { targetId } = command;
-  if (command.type === 'enterScores' && isScoringBlocked(view.rounds[targetId])) {
+  if (isBlockedScore(command, view)) {
     const author = { roundId: targetId, enteredBy: view.profile.id, deviceId };
     const kept = [
       ...scorersEntries(view, targetId),
@@ -102,8 +105,7 @@ export function project(records: Records, queue: Change[], deviceId: string): Vi
       if (!(error instanceof Refusal)) throw error;
     }
   };
-  const isBlocked = ({ command }: Change): boolean =>
-    command.type === 'enterScores' && isScoringBlocked(view.rounds[command.targetId]);
+  const isBlocked = ({ command }: Change): boolean => isBlockedScore(command, view);
 
   for (const run of runsOf(standing)) {
     if (isBlocked(run[0])) {

@@ -1,7 +1,7 @@
 import { commandRules, isCreate, recordsNamed } from '@/contract/commands';
 import { type Change, runsOf } from '../store/changes';
 import type { Records } from '../store/records';
-import { isScoringBlocked } from '../store/view';
+import { isBlockedScore } from '../store/view';
 
 /** The next request to send. A record in `stuckIds` holds up only the changes that name it. */
 export function nextRun(
@@ -14,7 +14,7 @@ export function nextRun(
   for (const run of runsOf(candidates)) {
     const [{ command, refusal }] = run;
     // Blocked scores let the confirmation behind them go first.
-    if (command.type === 'enterScores' && isScoringBlocked(records.rounds[command.targetId])) continue;
+    if (isBlockedScore(command, records)) continue;
     const needed = [command.targetId, ...Object.values(recordsNamed(command))];
     const waits = commandRules[command.type].waitsForAll
       ? waitingIds.size > 0
