@@ -1,7 +1,7 @@
 import { emptyRow } from './card';
 import type { Contest, Game } from './contest';
 import { type Entrant, entrantsOf } from './entrants';
-import type { Mark, NetCard, Rules } from './formats/format';
+import type { HoleMark, NetCard, Rules } from './formats/format';
 import { netDoubleBogey, parOn, strokesOn } from './handicap';
 import type { GameResult } from './result';
 import type { Scores } from './types';
@@ -60,7 +60,7 @@ function blankCard({ contest, scores }: Scoring, entrant: Entrant, place: number
   };
 }
 
-function markOn({ entered, pickedUpHoles, hasPlayed, isAwaited }: BallCard, hole: number): Mark | null {
+function markOn({ entered, pickedUpHoles, hasPlayed, isAwaited }: BallCard, hole: number): HoleMark | null {
   if (entered[hole - 1]) return pickedUpHoles.includes(hole) ? 'pickedUp' : 'holed';
   return hasPlayed && !isAwaited ? 'missing' : null;
 }

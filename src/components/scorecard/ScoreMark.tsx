@@ -1,7 +1,7 @@
 import { mdiCloseThick } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { Box, Icon, Text } from '@/components/common';
-import type { Mark } from '@/golf/formats/format';
+import type { HoleMark } from '@/golf/formats/format';
 import { radius, useAppTheme } from '@/theme';
 
 interface Props {
@@ -12,7 +12,7 @@ interface Props {
   /** Faint and dashed: a number that nobody entered, or one that does not count. */
   provisional?: boolean;
   /** A ball picked up is shaded and has a cross, and a missing hole's net double bogey is provisional. */
-  mark?: Mark | null;
+  mark?: HoleMark | null;
 }
 
 /** A score as it is marked on paper: ringed under par, boxed over par, and doubly so from two strokes. */

@@ -4,7 +4,7 @@ import type { Golfer, HouseRules, Scores, SkinsLeft } from '../types';
 import type { Option } from './options';
 
 /** A hole that was `pickedUp` or is `missing` counts as net double bogey. */
-export type Mark = 'holed' | 'pickedUp' | 'missing';
+export type HoleMark = 'holed' | 'pickedUp' | 'missing';
 
 /** One ball as a format sees it. Arrays run from hole 1, and are null where there is nothing to count. */
 export interface NetCard extends Pick<Golfer, 'playerKey' | 'out' | 'satOut'> {
@@ -17,7 +17,7 @@ export interface NetCard extends Pick<Golfer, 'playerKey' | 'out' | 'satOut'> {
   isAwaited: boolean;
   /** Gross as entered, with 0 for none, also on holes that a shortened round leaves out. */
   entered: readonly number[];
-  marks: (Mark | null)[];
+  marks: (HoleMark | null)[];
   /** Against the ball's own par, so that mixed tees compare. */
   netsToPar: (number | null)[];
 }

@@ -1,6 +1,6 @@
 import { ballPlayedBy, ballsOf } from '@/golf/balls';
 import { type Contest, teesOf } from '@/golf/contest';
-import type { Mark } from '@/golf/formats/format';
+import type { HoleMark } from '@/golf/formats/format';
 import { matchesOf } from '@/golf/formats/sides';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { formatPoints } from '@/golf/notation';
@@ -12,7 +12,7 @@ export interface HoleCell {
   text: string;
   /** Set for a score that was really made, which takes its birdie or bogey mark. */
   strokes?: number;
-  mark?: Mark;
+  mark?: HoleMark;
 }
 
 export interface HoleRow {

@@ -2,7 +2,7 @@ import { strokesIn } from '@/contract/cells';
 import type { PlayerRef, Round } from '@/contract/records';
 import type { Ball } from '@/golf/balls';
 import { teesOf } from '@/golf/contest';
-import type { Mark } from '@/golf/formats/format';
+import type { HoleMark } from '@/golf/formats/format';
 import { foursomeBoard, needsField } from '@/golf/foursomeBoard';
 import { parOn, strokesOn } from '@/golf/handicap';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
@@ -19,7 +19,7 @@ export interface CardLine {
 
 export interface LineCell {
   strokes: number | null;
-  mark: Mark | null;
+  mark: HoleMark | null;
   par: number;
   /** The handicap strokes that count in the main game. Negative where one is given back. */
   received: number;

@@ -2,13 +2,13 @@ import { type Cell, PICKED_UP, type Value } from '@/contract/cells';
 import { linkedFoursomeId, linkHeldBy } from '@/contract/links';
 import { nameIn, playersOf } from '@/contract/players';
 import type { Entry } from '@/contract/records';
-import type { Mark } from '@/golf/formats/format';
+import type { HoleMark } from '@/golf/formats/format';
 import { ordinal } from '@/golf/notation';
 import type { RoundData } from '../roundData';
 
 type People = Pick<RoundData, 'round' | 'group' | 'profileId'>;
 
-export const MARK_WORDS: Record<Mark, string | null> = {
+export const MARK_WORDS: Record<HoleMark, string | null> = {
   holed: null,
   pickedUp: 'picked up',
   missing: 'filled in',
