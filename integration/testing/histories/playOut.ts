@@ -1,4 +1,4 @@
-import { cellHistories, cellKey, standingEntry } from '@/contract/cells';
+import { historyOf, standingEntry } from '@/contract/cells';
 import { Refusal } from '@/contract/refusal';
 import { itemOf } from '@/services/store/changes';
 import { scorersEntries } from '@/services/store/view';
@@ -32,14 +32,14 @@ async function playSteps(server, day, plan) {
 
   function tap(phone, act) {
     const before = new Set(phone.queue);
-    const histories = cellHistories(scorersEntries(phone.store.view, id));
+    const entries = scorersEntries(phone.store.view, id);
     try {
       act();
     } catch (error) {
       if (!(error instanceof Refusal) || !NOT_OFFERED.test(error.message)) throw error;
     }
     for (const item of phone.queue.filter((each) => !before.has(each)).flatMap((each) => itemOf(each) ?? []))
-      made.push({ item, corrected: standingEntry(histories.get(cellKey(item))) });
+      made.push({ item, corrected: standingEntry(historyOf(entries, item)) });
   }
 
   async function syncWith(phone, faults) {
