@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { appended, cellHistories, scoresOf } from '@/contract/cells';
+import { appended, historyOf, scoresOf } from '@/contract/cells';
 import { mayIn, roundData } from './roundData';
 import { entriesOf, viewOf } from './scorecard/testing/rounds';
 
@@ -35,7 +35,8 @@ test('scores and histories carried over from an earlier list equal those worked 
       const [earlier, before] = [entries, scoresOf(round, entries)];
       entries = appended(entries, batch);
       expect(scoresOf(round, entries)).toEqual(scoresOf(round, [...entries]));
-      expect(cellHistories(entries)).toEqual(cellHistories([...entries]));
+      const historiesIn = (list) => entries.map((cell) => historyOf(list, cell));
+      expect(historiesIn(entries)).toEqual(historiesIn([...entries]));
       expect(before).toEqual(scoresOf(round, [...earlier]));
     }
   });
