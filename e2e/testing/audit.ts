@@ -22,7 +22,7 @@ function pageFaults() {
     const [inner, outer] = [element.getBoundingClientRect(), parent.getBoundingClientRect()];
     return inner.left < outer.left - 1 || inner.right > outer.right + 1;
   }
-  const spilling = inSight('[dir=auto], button, input, textarea').filter(sticksOut);
+  const spilling = inSight('span, h1, h2, h3, button, input, textarea').filter(sticksOut);
   const wide = document.documentElement.scrollWidth > innerWidth ? ['The page scrolls sideways'] : [];
   const loose = inSight('[type=password]:not(form *)').map((field) => `In no form: ${nameOf(field)}`);
   return [
