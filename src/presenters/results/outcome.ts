@@ -1,7 +1,7 @@
 import type { Contest } from '@/golf/contest';
 import type { Leaderboard, LeaderboardRow } from '@/golf/leaderboard';
 import { sidesBy } from '@/golf/sides';
-import { counted, listed, someOf } from '@/golf/words';
+import { counted, firstFew, listed, someOf } from '@/golf/words';
 import { countbackText, deadHeatOf } from './crowned';
 import { namesOn } from './standings';
 import { gameLabel } from './tables';
@@ -51,7 +51,8 @@ export function outcomeOf(contest: Contest, board: Leaderboard): Outcome {
   const several = winning.length > 1 && !board.rules.isMatch ? 'Joint winners' : 'Winners';
   return {
     title: board.winners.length > 1 ? several : board.rows.length > 1 ? 'Winner' : 'Round complete',
-    names: someOf(names, MOST_NAMED),
+    // In "Ana & Ben and Cal & Dee", Ben and Cal would seem to be partners.
+    names: board.winners.length > names.length ? firstFew(names, MOST_NAMED).join(', ') : someOf(names, MOST_NAMED),
     score: scores.size === 1 ? [...scores][0] : null,
     isWon: true,
   };

@@ -82,6 +82,12 @@ describe('the outcome', () => {
     expect(outcomeOf(contest, board)).toMatchObject({ names: 'a and g', score: null });
   });
 
+  test('winning pairs are parted by a comma', () => {
+    const contest = contestOf('bestBall', ['abcd', 'efgh'], over);
+    const board = buildLeaderboard(contest, scoresOf({ a: [4], b: [4], g: [4], h: [4] }));
+    expect(outcomeOf(contest, board).names).toBe('a & b, g & h');
+  });
+
   test.each([
     ['singles', ['ab'], {}, 'Halved'],
     ['skins', ['abc'], {}, 'No skins won'],
