@@ -6,5 +6,5 @@ export type BoxProps = Pick<
   'children' | 'style' | 'role' | 'accessible' | Extract<keyof ViewProps, `aria-${string}`>
 >;
 
-/** A View that is only laid out and read. One that is measured or hears touches is React Native's own. */
+/** A View that is only laid out and read. One that moves, is measured or hears touches is React Native's own. */
 export const Box: ComponentType<BoxProps> = View;

@@ -52,7 +52,10 @@ export function outcomeOf(contest: Contest, board: Leaderboard): Outcome {
   return {
     title: board.winners.length > 1 ? several : board.rows.length > 1 ? 'Winner' : 'Round complete',
     // In "Ana & Ben and Cal & Dee", Ben and Cal would seem to be partners.
-    names: board.winners.length > names.length ? firstFew(names, MOST_NAMED).join(', ') : someOf(names, MOST_NAMED),
+    names:
+      board.winners.length > names.length
+        ? firstFew(names, MOST_NAMED).join(', ')
+        : someOf(names, MOST_NAMED),
     score: scores.size === 1 ? [...scores][0] : null,
     isWon: true,
   };
