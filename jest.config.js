@@ -51,4 +51,6 @@ const withPostgres = findPostgres() || process.env.REQUIRE_POSTGRES === '1';
 module.exports = {
   projects: [logic, phone('ios'), phone('android'), server, ...(withPostgres ? [postgres] : [])],
   testTimeout: 60_000,
+  // Phone tests grow a worker to 2 GB, which takes longer to free than the 500 ms that Jest gives it to exit.
+  workerIdleMemoryLimit: '700MB',
 };
