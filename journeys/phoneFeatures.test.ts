@@ -57,7 +57,10 @@ test('a score goes out at once on a kind of network that has no name', async () 
   const ana = await seed.user('Ana', 4);
   const round = await seed.round(ana, [[ana]]);
   const hand = await phone(ana, `/round/${round.id}/score`, { networkType: 'UNKNOWN' });
+  const tries = hand.device.requests.length;
   await hand.setOffline(true);
+  // After a failed try with no network, the next is 30 s away.
+  await eventually(() => expect(hand.device.requests.length).toBeGreaterThan(tries));
   await hand.press('Add a stroke for Ana');
   await hand.see('1 pending');
   await hand.setOffline(false);
