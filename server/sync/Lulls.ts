@@ -1,6 +1,6 @@
 import { setImmediate } from 'node:timers/promises';
 
-const POLLS_PER_LULL = 20;
+const POLLS_PER_LULL = 10;
 /** A turn of the event loop shorter than this had nothing to do. */
 const IDLE_TURN_MS = 0.1;
 /** In turns, not time: Node takes one new connection a turn, so slow polls on every turn would starve writes. */
