@@ -1,5 +1,5 @@
 import { oneTo } from './numbers';
-import { counted, listed } from './words';
+import { counted, holesText, listed } from './words';
 
 export const MIN_PAR = 3;
 export const MAX_PAR = 6;
@@ -47,7 +47,7 @@ function rowProblems(
   }
   const wrong = holesWhere(row, (value) => !isWithin(value, min, max));
   if (wrong.length === 0) return [];
-  const who = wrong.length === 1 ? `Hole ${wrong[0]} needs` : `Holes ${listed(wrong)} need`;
+  const who = `${holesText(wrong).replace('h', 'H')} ${wrong.length === 1 ? 'needs' : 'need'}`;
   return [{ field, holes: wrong, message: `${who} a ${one} from ${min} to ${max}.` }];
 }
 
