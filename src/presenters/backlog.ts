@@ -1,18 +1,19 @@
 import { cellKey } from '@/contract/cells';
-import { groupedBy } from '@/golf/maps';
+import { groupedBy, oncePer } from '@/golf/maps';
 import { type Change, itemOf } from '@/services/store/changes';
+
+const subjectOf = oncePer((change: Change): string => {
+  const item = itemOf(change);
+  return item ? `${change.command.targetId}:${cellKey(item)}` : change.id;
+});
 
 /** Changes as a golfer counts them: three taps on one score are one, and the last tap says what it is. */
 function latestChanges(changes: Change[]): Change[] {
-  const bySubject = changes.map((change): [string, Change] => {
-    const item = itemOf(change);
-    return [item ? `${change.command.targetId}:${cellKey(item)}` : change.id, change];
-  });
-  return [...new Map(bySubject).values()];
+  return [...new Map(changes.map((change) => [subjectOf(change), change])).values()];
 }
 
 export function countChanges(changes: Change[]): number {
-  return latestChanges(changes).length;
+  return new Set(changes.map(subjectOf)).size;
 }
 
 /** The first few by name, and how many more there are. */

@@ -6,22 +6,29 @@ import {
 } from '@mdi/js';
 import { memo, type ReactElement } from 'react';
 import { Pill } from '@/components/common';
+import { oncePer } from '@/golf/maps';
 import { useAppNavigation } from '@/hooks/routes';
 import { useIsOffline, useSyncStatus } from '@/hooks/session';
 import { useLocalInFront } from '@/hooks/useViewInFront';
 import { countChanges, pendingChanges, refusedChanges } from '@/presenters/backlog';
 import type { LocalState } from '@/services/store/LocalStore';
 
-function standingOf({ unsavedIds, queue }: LocalState): {
-  words: string;
+interface Standing {
+  label: string;
   tone: 'error' | 'warning' | 'info';
-} {
-  if (unsavedIds.size > 0) return { words: 'Not saved', tone: 'error' };
-  const refused = countChanges(refusedChanges(queue));
-  if (refused > 0) return { words: `${refused} refused`, tone: 'error' };
-  const pending = countChanges(pendingChanges(queue));
-  return pending > 0 ? { words: `${pending} pending`, tone: 'warning' } : { words: 'Synced', tone: 'info' };
 }
+
+const UNSAVED: Standing = { label: 'Not saved', tone: 'error' };
+
+const standingWith = oncePer((queue: LocalState['queue']): Standing => {
+  const refused = countChanges(refusedChanges(queue));
+  if (refused > 0) return { label: `${refused} refused`, tone: 'error' };
+  const pending = countChanges(pendingChanges(queue));
+  return pending > 0 ? { label: `${pending} pending`, tone: 'warning' } : { label: 'Synced', tone: 'info' };
+});
+
+const standingOf = ({ unsavedIds, queue }: LocalState): Standing =>
+  unsavedIds.size > 0 ? UNSAVED : standingWith(queue);
 
 /** Fits "9 pending", so that a tap moves nothing else in the header. */
 const LABEL_WIDTH = 66;
@@ -30,7 +37,7 @@ const LABEL_WIDTH = 66;
 export const SyncBadge = memo(function SyncBadge({ quiet }: { quiet?: boolean }): ReactElement | null {
   const navigation = useAppNavigation();
   const tone = useLocalInFront((state) => standingOf(state).tone);
-  const label = useLocalInFront((state) => standingOf(state).words);
+  const label = useLocalInFront((state) => standingOf(state).label);
   const offline = useIsOffline();
   const outdated = useSyncStatus((status) => status.outdated);
   const open = (): void => navigation.navigate('Sync');

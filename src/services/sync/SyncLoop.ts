@@ -114,13 +114,13 @@ export class SyncLoop {
   }
 
   private onChange({ queue }: LocalState, before: LocalState): void {
-    if (queue === before.queue) return;
+    if (queue === before.queue || !this.connected) return;
     const known = new Map(before.queue.map((change) => [change.id, change]));
     const sendable = queue.some((change) => {
       const was = known.get(change.id);
       return !change.refusal && (!was || was.refusal);
     });
-    if (sendable && this.connected) this.schedule(AFTER_CHANGE_MS);
+    if (sendable) this.schedule(AFTER_CHANGE_MS);
   }
 
   /** Brings the next try forward, and never puts it off. */
