@@ -43,7 +43,9 @@ const BETWEEN_SCREENS_MS = 30;
 /** Fetches and runs each screen's code ahead of use, one at a time so that no tap waits. Returns how to stop. */
 export function loadScreensAhead(): () => void {
   let steps: [waitMs: number, load: () => unknown][] = [
-    [FIRST_PAINT_MS, fetchLaterScreens],
+    // The likeliest first tap is on the round in play.
+    [FIRST_PAINT_MS, () => screenNamed('Score')],
+    [0, fetchLaterScreens],
     [START_UP_MS, () => require('@/contract/commands')],
     [BETWEEN_SCREENS_MS, () => Object.values(require('@/components/common'))],
   ];

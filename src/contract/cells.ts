@@ -69,7 +69,8 @@ export function cellHistories(entries: Entry[]): ReadonlyMap<string, Entry[]> {
 
 const holeCache = new WeakMap<Entry[], Map<number, Entry[]>>();
 
-const entriesByHole = (entries: Entry[]): ReadonlyMap<number, Entry[]> =>
+/** A hole's list keeps its identity until that hole gains an entry. */
+export const entriesByHole = (entries: Entry[]): ReadonlyMap<number, Entry[]> =>
   cached(holeCache, entries, () => groupedBy(entries, ({ hole }) => hole));
 
 /** One cell's entries, oldest first. */

@@ -1,4 +1,5 @@
 import { oldestFirst } from '@/golf/inTime';
+import { oncePer } from '@/golf/maps';
 import type { TripPlayer, TripRules } from '@/golf/trip/types';
 import { keysOf, keyToday, personKey, playersOf } from './players';
 import type { Group, Round, Trip } from './records';
@@ -30,9 +31,15 @@ export function tripIn(group: Group | undefined, id: string | undefined): Trip |
 export const tripRoundsAmong = (trip: Trip, found: (Round | undefined)[]): Round[] =>
   oldestFirst(found.filter((round): round is Round => round?.groupId === trip.groupId && !round.void));
 
+const teamIdsByKey = oncePer(
+  (teams: TripRules['teams']) =>
+    new Map(teams.flatMap((team) => team.playerKeys.map((key) => [key, team.id] as const)).reverse()),
+);
+
 /** The team of the first of these keys that has one. */
 export function teamIdOf({ teams }: Pick<TripRules, 'teams'>, ...keys: string[]): string | null {
-  return keys.flatMap((key) => teams.filter(({ playerKeys }) => playerKeys.includes(key)))[0]?.id ?? null;
+  const teamIds = teamIdsByKey(teams);
+  return teamIds.get(keys.find((key) => teamIds.has(key)) ?? '') ?? null;
 }
 
 /** Who a round's players are on the trip, by their keys in the round. A substitute with no team has that of the player they replace. */

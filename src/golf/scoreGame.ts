@@ -3,6 +3,7 @@ import { type BallCard, ballCards, type Scoring } from './ballCards';
 import { type Contest, type Game, holesOf, mainGameOf, rulesIn } from './contest';
 import { countbackFigures, countbackStretches } from './countback';
 import type { Earnings, Field } from './formats/format';
+import { cached } from './maps';
 import { playingOrder } from './order';
 import { holesAllFinished } from './progress';
 import type { GameResult, Result, ResultRow, RowDetail } from './result';
@@ -26,6 +27,7 @@ const NO_TIE_BREAKS: readonly number[] = [];
 
 function fieldOf({ contest, scores, holes }: Scoring, foursomes: BallCard[][], cards: BallCard[]): Field {
   const all = holesOf(contest);
+  const orders = new Map<number, number[]>();
   return {
     holes,
     isOver: contest.state === 'completed',
@@ -33,7 +35,7 @@ function fieldOf({ contest, scores, holes }: Scoring, foursomes: BallCard[][], c
     awards: awardsWon(contest.awards, scores, holes),
     cards,
     foursomes: contest.foursomes.map(({ id, startHole }, nth) => {
-      const order = playingOrder(all, startHole);
+      const order = cached(orders, startHole, () => playingOrder(all, startHole));
       return {
         order,
         counting: holes === all ? order : playingOrder(holes, startHole),

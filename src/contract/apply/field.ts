@@ -76,9 +76,11 @@ export function foursomesFrom(
   const known = new Map(playersOf({ foursomes }).map((ref) => [ref.playerKey, ref]));
   const isToLookUp = ({ playerKey, indexUsed }: PlayerRefInput): boolean =>
     indexUsed === undefined && !known.has(playerKey);
-  const indexes = groupIndexes(context.group, (inputs.some(isToLookUp) && context.history?.()) || []);
+  const indexes = inputs.some(isToLookUp)
+    ? groupIndexes(context.group, context.history?.() ?? [])
+    : undefined;
   function listed(input: PlayerRefInput): PlayerRefInput {
-    const groupIndex = indexes.get(keyToday(context.group)(input.playerKey));
+    const groupIndex = indexes?.get(keyToday(context.group)(input.playerKey));
     return isToLookUp(input) ? { ...input, indexUsed: groupIndex, groupIndex } : input;
   }
   return draw.map(({ id, playerRefs, ...given }) => {

@@ -1,7 +1,8 @@
-import { cellHistories, historyOf, standingEntry, valueOf } from '@/contract/cells';
+import { cellHistories, entriesByHole, standingEntry, valueOf } from '@/contract/cells';
 import { linkHeldBy } from '@/contract/links';
 import type { Entry } from '@/contract/records';
-import { sameAuthor } from '@/contract/stamps';
+import { type Author, sameAuthor } from '@/contract/stamps';
+import { oncePer } from '@/golf/maps';
 import type { CellValue } from '@/services/store/scoring';
 import type { RoundData } from '../roundData';
 import { authorName, cellName, valueName } from './wording';
@@ -12,18 +13,23 @@ export interface Override {
   standing: Entry;
 }
 
+const correctedAmong = oncePer((entries: Entry[]) =>
+  [...cellHistories(entries).values()].filter(({ length }) => length > 1),
+);
+
+function overrideIn(history: Entry[], author: Author): Override | [] {
+  const standing = standingEntry(history);
+  const lost = history.findLast((entry) => sameAuthor(entry, author));
+  // One that came after the round ended is for an admin to settle.
+  return standing && lost && !lost.held && valueOf(lost) !== valueOf(standing) ? { lost, standing } : [];
+}
+
 /** Newest first. */
 export function overridesOf(entries: Entry[], enteredBy: string, deviceId: string): Override[] {
-  const overrides: Override[] = [];
-  const author = { enteredBy, deviceId };
-  for (const own of cellHistories(entries.filter((entry) => sameAuthor(entry, author))).values()) {
-    const lost = own[own.length - 1];
-    const standing = standingEntry(historyOf(entries, lost));
-    // One that came after the round ended is for an admin to settle.
-    if (!standing || lost.held) continue;
-    if (valueOf(lost) !== valueOf(standing)) overrides.push({ lost, standing });
-  }
-  return overrides.sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));
+  return [...entriesByHole(entries).values()]
+    .flatMap(correctedAmong)
+    .flatMap((history) => overrideIn(history, { enteredBy, deviceId }))
+    .sort((a, b) => (a.standing.updatedAt < b.standing.updatedAt ? 1 : -1));
 }
 
 /** "Ana changed Ben's 7th from 5 to 6". */

@@ -39,6 +39,8 @@ const OUT_OF_ROOM = /disk is full|no space|out of space|quota/i;
 /** Changes and device values, which the server cannot give back. */
 export const isUsersWork = (key: string): boolean => /^user\/[^/]+\/(queue|note)\//.test(key);
 
+export const isHistoryKey = (key: string): boolean => key.includes('/history/');
+
 /** One user's corner of the device's storage. */
 export class UserDisk {
   /** True while past rounds are still unread. No snapshot may be written until they are read. */

@@ -1,7 +1,7 @@
-import { createStore, del, getMany, keys, set, type UseStore } from 'idb-keyval';
+import { createStore, del, get, getMany, keys, set, type UseStore } from 'idb-keyval';
 import { journalled } from './journal';
 import type { KeyValueStore } from './types';
-import { isUsersWork } from './UserDisk';
+import { isHistoryKey, isUsersWork } from './UserDisk';
 
 const NAME = 'golf-tournament-tracker';
 const channel = new BroadcastChannel(NAME);
@@ -23,7 +23,7 @@ const table: UseStore = async (mode, work) => {
 let gathering: { wanted: string[]; values: Promise<(string | undefined)[]> } | undefined;
 
 /** Reads that are asked for together share a transaction, which costs more than a read does. */
-async function get(key: string): Promise<string | null> {
+async function getTogether(key: string): Promise<string | undefined> {
   if (!gathering) {
     const wanted: string[] = [];
     const values = Promise.resolve().then(() => {
@@ -33,11 +33,12 @@ async function get(key: string): Promise<string | null> {
     gathering = { wanted, values };
   }
   const place = gathering.wanted.push(key) - 1;
-  return (await gathering.values)[place] ?? null;
+  return (await gathering.values)[place];
 }
 
 const indexed: KeyValueStore = {
-  get,
+  // Past rounds are slow to unpack, so they come a key at a time, and a tap can fall between.
+  get: async (key) => (await (isHistoryKey(key) ? get<string>(key, table) : getTogether(key))) ?? null,
   set: (key, value) => set(key, value, table),
   remove: (key) => del(key, table),
   keys: () => keys<string>(table),
