@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { ballsIn } from '../balls';
 import { gameProblem, optionProblem } from '../gameFit';
-import { buildLeaderboard } from '../leaderboard';
+import { buildLeaderboard, storedPlacings } from '../leaderboard';
 import { oneTo, sum } from '../numbers';
 import { resultOf } from '../scoreGame';
 import { sidesBy } from '../sides';
@@ -89,6 +89,14 @@ describe.each(GAMES)('$format $options', (game) => {
       expect(awarded).toBeCloseTo(
         AT_STAKE_IN_FIELD[game.format] ?? sum(board.rows.flatMap(({ holePoints }) => holePoints)),
       );
+    });
+  });
+
+  test('a list of rounds places everyone as the leaderboard does', () => {
+    holds(days(game, true), ({ contest, scores }) => {
+      const ended = { ...contest, state: 'completed' };
+      const stored = { ...ended, result: resultOf(ended, scores) };
+      expect(buildLeaderboard(stored, scores)).toMatchObject(storedPlacings(stored, stored.result));
     });
   });
 
