@@ -51,7 +51,7 @@ export interface Leaderboard {
 
 export type Placing = ResultRow &
   Pick<LeaderboardRow, 'name' | 'ballKey' | 'matchStatus'> &
-  Partial<LeaderboardRow>;
+  Partial<Pick<LeaderboardRow, 'netToPar'>>;
 
 /** Who came where, which is all of a leaderboard that a list of rounds shows. */
 export interface Placings extends Pick<Leaderboard, 'rules' | 'winners'> {

@@ -17,13 +17,11 @@ export function useTotalsAhead(): void {
   const groups = useViewInFront((view) => view.groups);
   const rounds = useRoundList();
   useEffect(() => {
-    const latestTrips = Object.values(groups).flatMap(
-      (group) => tripIn(group, group.trips?.at(-1)?.id) ?? [],
-    );
+    const withTrips = Object.values(groups).filter(({ trips }) => trips?.length);
     const timers = [
       ...Object.values(groups).map((group) => () => groupIndexes(group, rounds)),
       () => ownStats(store.view, store.deviceValue(PAST_CARDS_KEY)),
-      ...latestTrips.map((trip) => () => tripData(store.view, trip)),
+      ...withTrips.map((group) => () => tripData(store.view, tripIn(group, group.trips!.at(-1)!.id)!)),
     ].map((workOut, nth) => setTimeout(workOut, AFTER_START_UP_MS + nth * APART_MS));
     return () => timers.forEach(clearTimeout);
   }, [store, groups, rounds]);

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Button, CardList, Cluster, LabelledChips, Notice, Text } from '@/components/common';
-import type { Role } from '@/golf/paste';
+import { isNaming, type Role } from '@/golf/paste';
 import { quoted, someOf } from '@/golf/words';
 import type { PastedList } from '@/hooks/usePastedList';
 import { ColumnChoice } from './ColumnChoice';
@@ -88,7 +88,7 @@ export function PastePreview({ list, source, roles, isPast, children }: Props): 
       )}
     </>
   );
-  const lacksNames = !list.roles.some((role) => ['name', 'first', 'last'].includes(role));
+  const lacksNames = !list.roles.some(isNaming);
   const advice =
     table?.rows.length && lacksNames
       ? 'Tap the column that holds the names.'

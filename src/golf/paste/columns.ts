@@ -40,7 +40,7 @@ export interface Table {
 const isNumber = (cell: string): boolean => /^[+-]?\d\d?([.,]\d+)?$/.test(cell);
 const holdsNames = (cells: string[]): boolean =>
   mostly(cells, (cell) => !/@/.test(cell) && leadingName(cell)[1]);
-const isNaming = (role: Role): boolean => ['name', 'first', 'last'].includes(role);
+export const isNaming = (role: Role): boolean => ['name', 'first', 'last'].includes(role);
 /** Row numbers and foursomes count up from 0 or 1. */
 const countsUp = (cells: string[]): boolean =>
   [...new Set(cells)].every((cell, nth) => +cell - nth === Math.min(+cells[0], 1));

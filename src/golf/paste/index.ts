@@ -1,4 +1,4 @@
-export { holeHeaded, type Role, type Table } from './columns';
+export { holeHeaded, isNaming, type Role, type Table } from './columns';
 export { type PastedName, leadingName, readEntry } from './entry';
 export { MAY_BE_TITLE } from './list';
 export { matchPlayers } from './matchPlayers';

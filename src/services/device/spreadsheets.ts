@@ -19,12 +19,13 @@ export async function pickSpreadsheet(): Promise<Worksheet[]> {
   if (!assets?.length) return [];
   const [{ name, size }] = assets;
   // On Android, the app that holds the file need not give its size.
-  if ((size ?? (await bytesOf(assets[0])).length) > MAX_FILE_MB * 1e6)
+  const unsized = typeof size === 'number' ? undefined : await bytesOf(assets[0]);
+  if ((size ?? unsized!.length) > MAX_FILE_MB * 1e6)
     throw new Error(`${name} is over ${MAX_FILE_MB} MB. Paste only the rows that you need.`);
   if (/\.(xls|ods|numbers|pdf|docx?|zip)$/i.test(name))
     throw new Error(`Save ${name} as .xlsx or CSV first, or paste from it.`);
 
-  const bytes = await bytesOf(assets[0]);
+  const bytes = unsized ?? (await bytesOf(assets[0]));
   const sheets = /\.xls[xm]$/i.test(name)
     ? await (await import('./workbook')).readWorkbook(bytes)
     : [{ name: name.replace(/\.\w+$/, ''), text: new TextDecoder().decode(bytes) }];

@@ -1,7 +1,7 @@
 import { listOf } from '@/contract/cells';
 import type { Command, CommandBody } from '@/contract/commands';
 import { LIMITS } from '@/contract/limits';
-import type { EntryItem } from '@/contract/schemas/entries';
+import { ENTRY_LISTS, type EntryItem } from '@/contract/schemas/entries';
 
 /** One thing that the user did, waiting for the server's answer. Each entry is its own change. */
 export interface Change {
@@ -31,8 +31,8 @@ export const targetsOf = (queue: Change[]): Set<string> =>
 
 export function itemOf({ command }: Pick<Change, 'command'>): EntryItem | undefined {
   if (command.type !== 'enterScores') return undefined;
-  const { scores, wolfPicks, awards } = command.body;
-  return (scores?.[0] ?? wolfPicks?.[0] ?? awards?.[0]) as EntryItem;
+  const list = ENTRY_LISTS.find((each) => command.body[each]?.length);
+  return list && (command.body[list]![0] as EntryItem);
 }
 
 /** The app's cards stay open for corrections until "Finish card". */
